@@ -1,0 +1,24 @@
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  now: () => number;
+  timeZone: () => string;
+}
+
+/** A yes or no that changes over time. */
+export interface Signal {
+  get: () => boolean;
+  subscribe: (onChange: () => void) => Unsubscribe;
+}
+
+/** Holds the session between runs. It is empty after a reinstall. */
+export interface SessionVault {
+  load: () => Promise<{ token: string; cache: string } | null>;
+  save: (session: { token: string; cache: string }) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+export interface Haptics {
+  tap: () => void;
+  success: () => void;
+}

@@ -1,0 +1,59 @@
+import type { TextLine } from '@pfs/core/photo/text-line';
+import type { ComponentType, Ref } from 'react';
+
+/** An upright JPEG without EXIF data, at an address that `Image` can show. */
+export interface Photo {
+  uri: string;
+}
+
+export interface ScannedCode {
+  digits: string;
+  symbology: 'ean-13' | 'ean-8' | 'upc-a' | 'upc-e';
+}
+
+export type CameraAccess = 'granted' | 'denied' | 'no-camera';
+
+export interface ViewfinderHandle {
+  takePhoto: () => Promise<Photo>;
+}
+
+export interface ViewfinderProps {
+  ref?: Ref<ViewfinderHandle>;
+  /** The camera is released while false. */
+  active: boolean;
+  torchOn: boolean;
+  onReady: (abilities: { hasTorch: boolean }) => void;
+  onError: () => void;
+  /** Looks for barcodes while set, and reports a code only after two equal reads. */
+  onBarcode?: (code: ScannedCode) => void;
+}
+
+export interface Camera {
+  /** Asks the user only if they haven't answered yet. */
+  requestAccess: () => Promise<CameraAccess>;
+  /** Null in a browser, whose settings a page can't open. */
+  openSettings: (() => Promise<void>) | null;
+  /** Fills its parent. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+}
+
+export type PickOutcome =
+  { status: 'picked'; photos: Photo[] } | { status: 'cancelled' | 'not-an-image' | 'too-large' };
+
+export interface Gallery {
+  pick: (options: { limit: number; purpose: 'reading' | 'portrait' }) => Promise<PickOutcome>;
+}
+
+export interface BarcodeReader {
+  read: (photo: Photo) => Promise<ScannedCode | null>;
+}
+
+export interface Ocr {
+  /** Loads the engine. False when it must be downloaded and can't be; a later call tries again. */
+  prepare: () => Promise<boolean>;
+  /** Rejects when `signal` aborts. */
+  read: (
+    photo: Photo,
+    options: { signal: AbortSignal; onProgress: (fraction: number) => void },
+  ) => Promise<TextLine[]>;
+}

@@ -1,0 +1,29 @@
+import type { AuthBrowser, Billing } from './accounts';
+import type { Clock, Haptics, SessionVault, Signal } from './device';
+import type { Documents } from './documents';
+import type { BarcodeReader, Camera, Gallery, Ocr } from './imaging';
+import type { Notifications } from './notifications';
+import type { Storage } from './storage';
+import type { TrainingAids } from './training-aids';
+
+/** Everything that the app needs from outside itself. An entry point hands it to `createApp`. */
+export interface Platform {
+  serverUrl: string;
+  locale: string;
+  clock: Clock;
+  newId: () => string;
+  online: Signal;
+  foreground: Signal;
+  haptics: Haptics;
+  sessionVault: SessionVault;
+  storage: Storage;
+  billing: Billing;
+  authBrowser: AuthBrowser;
+  camera: Camera;
+  gallery: Gallery;
+  barcodeReader: BarcodeReader;
+  ocr: Ocr;
+  documents: Documents;
+  trainingAids: TrainingAids;
+  notifications: Notifications;
+}

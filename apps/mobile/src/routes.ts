@@ -1,0 +1,43 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type PetSegment = 'journal' | 'care' | 'plan' | 'scans';
+export type LogKind = 'meal' | 'walk' | 'weight' | 'vaccination';
+
+export type TabRoutes = {
+  Pets: undefined;
+  /** With `scanId`, the next label photo is added to that scan. */
+  Scan: { mode?: 'barcode' | 'label' | 'food'; petId?: string; scanId?: string } | undefined;
+  Assistant: { petId?: string; scanId?: string } | undefined;
+  Training: undefined;
+};
+
+/** Params are strings, since a browser keeps them in its address bar. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  PetForm: { petId?: string } | undefined;
+  PetDetail: { petId: string; segment?: PetSegment };
+  LogEntry: { petId?: string; kind?: LogKind; recordId?: string; scanId?: string };
+  ScanResult: { scanId: string };
+  ScanCorrection: { scanId: string; field?: string };
+  TypeLabel: { barcode?: string } | undefined;
+  CatalogueSearch: undefined;
+  SavedScans: undefined;
+  /** Comma-separated. */
+  Compare: { scanIds: string };
+  TrialSetup: { petId: string };
+  Trial: { petId: string };
+  FoodHistory: { petId: string };
+  /** `tags` is a JSON array of the sensitivities that were just added. */
+  SensitivityCheck: { petId: string; tags: string };
+  TrainingSession: { skill: string; petId?: string };
+  Settings: undefined;
+  Household: undefined;
+  DeleteAccount: undefined;
+  Reminders: undefined;
+  VetReport: { petId?: string } | undefined;
+  DataExport: undefined;
+  Paywall: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,0 +1,110 @@
+import { readdirSync } from 'node:fs';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const mobile = 'apps/mobile/src';
+const server = 'apps/server/src';
+const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+
+/** A part of `root` may import only itself and the listed parts of `root`. */
+function layer(root, part, allowed) {
+  return { target: `${root}/${part}`, from: root, except: [part, ...allowed] };
+}
+
+const layers = [
+  layer(mobile, 'ports', []),
+  layer(mobile, 'text', []),
+  layer(mobile, 'ui', ['text']),
+  layer(mobile, 'data', ['ports']),
+  layer(mobile, 'platform', ['ports']),
+  layer(mobile, 'hooks', ['ui', 'text', 'data', 'ports', 'routes.ts']),
+  ...readdirSync(new URL(`${mobile}/features`, import.meta.url)).map((feature) =>
+    layer(mobile, `features/${feature}`, ['ui', 'text', 'hooks', 'data', 'ports', 'routes.ts']),
+  ),
+  { target: `${mobile}/shell`, from: `${mobile}/platform` },
+  layer(server, 'ports', []),
+  layer(server, 'adapters', ['ports']),
+  layer(server, 'features', ['db', 'http', 'ports']),
+  { target: `${server}/features`, from: `${server}/features/*/routes.ts` },
+];
+
+const standIns = {
+  group: ['@pfs/dev-*', '**/dev/**', '**/test/**', '**/e2e/**', '**/bench/**'],
+  message: 'Product code is handed its stand-ins and never imports them.',
+};
+const deviceModules = {
+  group: ['expo-*', '!expo-status-bar', 'react-native-vision-camera*', '@react-native-community/*'],
+  message: 'Reach the device through a port.',
+};
+const runtimes = {
+  group: ['node:*', 'react', 'react-*', 'expo*', '@pfs/*'],
+  message: 'Core is pure rules.',
+};
+
+function banImports(files, ...patterns) {
+  return { files, ignores: tests, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/.cache/', 'test-results/']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommendedTypeChecked.map(({ rules }) => rules)),
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+      'no-nested-ternary': 'error',
+    },
+    languageOptions: {
+      parserOptions: {
+        project: ['packages/*/tsconfig.json', 'apps/*/tsconfig.json', 'tsconfig.json'],
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+  },
+  {
+    settings: { 'import/ignore': ['node_modules'] },
+    // tsc already checks these, and far faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-named-as-default': 'off',
+    },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['{apps,packages}/*/src/**'],
+    ignores: tests,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layers }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
+    },
+  },
+  banImports(['apps/**'], standIns),
+  banImports([`${mobile}/{features,hooks,data,shell,text}/**`], standIns, deviceModules),
+  banImports(['packages/core/**'], standIns, runtimes),
+  {
+    files: ['packages/core/src/**', `${mobile}/{features,hooks,data,shell,text,ui}/**`],
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'The clock is passed in.' },
+        { object: 'Math', property: 'random', message: 'Randomness is passed in.' },
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+      ],
+    },
+  },
+);

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { productSchema } from '../food/product';
+import { daySchema } from '../values/schemas';
+
+/** Where a catalogue product came from, and what other entries for its barcode say. */
+export const listingSchema = z.object({
+  source: z.enum(['own-household', 'other-household', 'open-pet-food-facts']),
+  enteredOn: daySchema.nullable(),
+  /** How many independent sources give this ingredient list, itself included. */
+  agreeingSources: z.int().min(1),
+  disagreeing: z.array(productSchema),
+});
+export type Listing = z.infer<typeof listingSchema>;

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { daySchema, idSchema } from '../values/schemas';
+
+export const speciesSchema = z.enum(['dog', 'cat']);
+export type Species = z.infer<typeof speciesSchema>;
+
+export const MAX_PET_NAME_LENGTH = 30;
+export const MAX_SENSITIVITY_LENGTH = 40;
+export const MAX_SENSITIVITIES = 40;
+export const WEIGHT_KG = { min: 0.5, max: 100 };
+
+export const weightKgSchema = z.number().min(WEIGHT_KG.min).max(WEIGHT_KG.max);
+
+export const petSchema = z.object({
+  name: z.string().trim().min(1).max(MAX_PET_NAME_LENGTH),
+  species: speciesSchema,
+  birthDate: daySchema,
+  sex: z.enum(['female', 'male']),
+  neutered: z.boolean(),
+  breeding: z.enum(['none', 'pregnant', 'nursing']),
+  weightKg: weightKgSchema,
+  activity: z.enum(['low', 'normal', 'high']),
+  bodyScore: z.int().min(1).max(9),
+  // The form caps the count. A cap here would reject the merge of two members' tags.
+  sensitivities: z.array(z.string().trim().min(1).max(MAX_SENSITIVITY_LENGTH)),
+  mealsPerDay: z.int().min(1).max(6),
+  photoId: idSchema.nullable(),
+});
+export type Pet = z.infer<typeof petSchema>;
+
+const HEAVIEST_USUAL_KG: Record<Species, number> = { dog: 90, cat: 12 };
+
+/** Allowed, but more often a lost decimal mark or pounds typed as kg, so forms ask first. */
+export function isUnusualWeight(species: Species, weightKg: number): boolean {
+  return weightKg > HEAVIEST_USUAL_KG[species];
+}

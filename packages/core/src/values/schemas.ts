@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+export const idSchema = z.uuid();
+
+/** Milliseconds since the Unix epoch, up to the end of the year 9999. */
+export const instantSchema = z.int().min(0).max(253_402_300_799_999);
+
+/** A calendar day, `YYYY-MM-DD`. It stays a string so that no time zone can move it. */
+export const daySchema = z.iso.date();
+export type Day = string;
