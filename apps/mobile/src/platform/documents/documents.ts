@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { Documents, ExportedFile } from '../../ports/documents';
+import { readReportFonts } from './report-fonts';
+
+const APPLE_TYPES: Record<ExportedFile['mimeType'], string> = {
+  'application/pdf': 'com.adobe.pdf',
+  'application/json': 'public.json',
+  'text/csv': 'public.comma-separated-values-text',
+};
+
+export const documents: Documents = {
+  delivery: 'share',
+
+  async deliver({ name, mimeType, content }) {
+    // The receiving app may still be reading when the sheet closes, so the next export tidies up.
+    const folder = new Directory(Paths.cache, 'exports');
+    if (folder.exists) folder.delete();
+    folder.create();
+
+    const file = new File(folder, name);
+    file.create();
+    file.write(content);
+    await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
+  },
+
+  loadReportFonts: () =>
+    readReportFonts(async (asset) => {
+      const { localUri, uri } = await asset.downloadAsync();
+      return new File(localUri ?? uri).bytes();
+    }),
+};
