@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../values/schemas';
+import { displayNameSchema, emailedCodeSchema } from './account-fields';
 import { emptySchema, type Route } from './route';
 
 export const entitlementSchema = z.object({
@@ -39,4 +40,29 @@ export const getProfile = {
   access: 'user',
   input: emptySchema,
   output: profileSchema,
+} satisfies Route;
+
+export const updateAccount = {
+  method: 'PATCH',
+  path: '/api/account',
+  access: 'user',
+  input: z.object({ displayName: displayNameSchema.optional(), backupOn: z.boolean().optional() }),
+  output: profileSchema,
+} satisfies Route;
+
+/** Emails a code, so that holding an unlocked phone is not enough to delete its account. */
+export const requestDeletionCode = {
+  method: 'POST',
+  path: '/api/account/deletion-code',
+  access: 'user',
+  input: emptySchema,
+  output: z.object({ requestId: idSchema }),
+} satisfies Route;
+
+export const deleteAccount = {
+  method: 'POST',
+  path: '/api/account/deletion',
+  access: 'user',
+  input: z.object({ requestId: idSchema, code: emailedCodeSchema }),
+  output: emptySchema,
 } satisfies Route;
