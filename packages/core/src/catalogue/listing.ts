@@ -11,3 +11,11 @@ export const listingSchema = z.object({
   disagreeing: z.array(productSchema),
 });
 export type Listing = z.infer<typeof listingSchema>;
+
+export const listedProductSchema = z.object({ product: productSchema, listing: listingSchema });
+export type ListedProduct = z.infer<typeof listedProductSchema>;
+
+/** The source's licence, the ODbL, asks for this link wherever its data is shown. */
+export function openPetFoodFactsUrl(barcode: string): string {
+  return `https://world.openpetfoodfacts.org/product/${barcode}`;
+}
