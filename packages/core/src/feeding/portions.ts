@@ -1,3 +1,4 @@
+import { foodName } from '../food/food-name';
 import type { Product } from '../food/product';
 import type { Pet } from '../pets/pet';
 import type { Day } from '../values/schemas';
@@ -43,11 +44,6 @@ interface PlanInputs {
   today: Day;
   /** The plan's scans that still exist, by id. */
   labels: ReadonlyMap<string, Product>;
-}
-
-/** The name that meals keep. */
-export function foodName({ name, brand }: Product): string {
-  return name ?? brand ?? 'Unnamed food';
 }
 
 function currentLabel({ scanId, product }: PlanFood, { plan, labels }: PlanInputs): Product {

@@ -1,6 +1,7 @@
+import { foodName } from '../food/food-name';
 import type { Product } from '../food/product';
 import { MEAL_GRAMS, type Meal, type MealFood } from './meal';
-import { foodName, type ResolvedPlan } from './portions';
+import type { ResolvedPlan } from './portions';
 
 export type FoodCopy = Omit<MealFood, 'grams'>;
 type NamedFood = Pick<MealFood, 'name' | 'scanId'>;

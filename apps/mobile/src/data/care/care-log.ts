@@ -1,0 +1,36 @@
+import type { CareDetail } from '@pfs/core/care/care';
+import { latestVaccinations, nextDoses, type NextDose } from '@pfs/core/care/vaccinations';
+import { weighingsOf, type Weighing } from '@pfs/core/care/weight-trend';
+import type { Day } from '@pfs/core/values/schemas';
+import type { Records } from '../household-data';
+
+const TREND_WEIGHINGS = 30;
+
+export async function loadRecentWeighings(records: Records, petId: string): Promise<Weighing[]> {
+  return weighingsOf(await records.list('care', { petId, kind: 'weight', limit: TREND_WEIGHINGS }));
+}
+
+export async function loadNextDoses(
+  records: Records,
+  petId: string,
+  today: Day,
+): Promise<NextDose[]> {
+  return nextDoses(await records.list('care', { petId, kind: 'vaccination' }), today);
+}
+
+/** What a new entry starts from. */
+export interface CareHabits {
+  lastWalk: CareDetail | null;
+  vaccineNames: string[];
+}
+
+export async function loadCareHabits(records: Records, petId: string): Promise<CareHabits> {
+  const [[walk], vaccinations] = await Promise.all([
+    records.list('care', { petId, kind: 'walk', limit: 1 }),
+    records.list('care', { petId, kind: 'vaccination' }),
+  ]);
+  return {
+    lastWalk: walk?.detail ?? null,
+    vaccineNames: latestVaccinations(vaccinations).map(({ name }) => name),
+  };
+}

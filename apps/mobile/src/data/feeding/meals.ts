@@ -1,0 +1,57 @@
+import {
+  intakeOf,
+  mealsByDay,
+  SAME_FEED_MS,
+  spanOfDays,
+  type Intake,
+  type MealDay,
+} from '@pfs/core/feeding/intake';
+import type { MealFood } from '@pfs/core/feeding/meal';
+import type { ResolvedPlan } from '@pfs/core/feeding/portions';
+import { usualMeal } from '@pfs/core/feeding/usual-meal';
+import type { Stored } from '@pfs/core/sync/record-types';
+import type { Day } from '@pfs/core/values/schemas';
+import type { Records } from '../household-data';
+import { loadPlan } from './plans';
+
+export interface FeedingToday {
+  plan: ResolvedPlan;
+  intake: Intake;
+  lastMeal: Stored<'meal'> | null;
+  usual: MealFood[] | null;
+}
+
+export async function loadFeedingToday(
+  records: Records,
+  pet: Stored<'pet'>,
+  today: Day,
+  timeZone: string,
+): Promise<FeedingToday> {
+  const [plan, meals, [lastMeal = null]] = await Promise.all([
+    loadPlan(records, pet, today),
+    records.list('meal', { petId: pet.id, ...spanOfDays(today, today, timeZone) }),
+    records.list('meal', { petId: pet.id, limit: 1 }),
+  ]);
+  return { plan, intake: intakeOf(meals), lastMeal, usual: usualMeal(plan, lastMeal) };
+}
+
+export async function loadMealDays(
+  records: Records,
+  petId: string,
+  [first, last]: [Day, Day],
+  timeZone: string,
+): Promise<MealDay<Stored<'meal'>>[]> {
+  const span = spanOfDays(first, last, timeZone);
+  return mealsByDay(await records.list('meal', { petId, ...span, oldestFirst: true }), timeZone);
+}
+
+/** Looks ahead as well, since another member's clock may run fast. */
+export async function findRecentMeal(
+  records: Records,
+  petId: string,
+  now: number,
+): Promise<Stored<'meal'> | null> {
+  const span = { from: now - SAME_FEED_MS, to: now + SAME_FEED_MS };
+  const [meal = null] = await records.list('meal', { petId, ...span, limit: 1 });
+  return meal;
+}
