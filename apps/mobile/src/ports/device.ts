@@ -22,3 +22,9 @@ export interface Haptics {
   tap: () => void;
   success: () => void;
 }
+
+export interface Lifecycle {
+  onUncaughtError: (listener: (error: unknown) => void) => Unsubscribe;
+  /** Makes a browser ask before it closes or reloads the page. A phone can't. */
+  warnBeforeClosing: (() => Unsubscribe) | null;
+}

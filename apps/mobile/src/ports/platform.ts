@@ -1,5 +1,5 @@
 import type { AuthBrowser, Billing } from './accounts';
-import type { Clock, Haptics, SessionVault, Signal } from './device';
+import type { Clock, Haptics, Lifecycle, SessionVault, Signal } from './device';
 import type { Documents } from './documents';
 import type { BarcodeReader, Camera, Gallery, Ocr } from './imaging';
 import type { Notifications } from './notifications';
@@ -9,12 +9,14 @@ import type { TrainingAids } from './training-aids';
 /** Everything that the app needs from outside itself. An entry point hands it to `createApp`. */
 export interface Platform {
   serverUrl: string;
+  fetch: (url: string, request: RequestInit) => Promise<Response>;
   locale: string;
   clock: Clock;
   newId: () => string;
   online: Signal;
   foreground: Signal;
   haptics: Haptics;
+  lifecycle: Lifecycle;
   sessionVault: SessionVault;
   storage: Storage;
   billing: Billing;

@@ -1,0 +1,3 @@
+import type { StackScreens } from './stack-screens';
+
+export const trainingScreens: StackScreens = {};

@@ -1,0 +1,87 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Row } from './layout';
+import { Heading } from './text';
+import { size, space, useColors, useLargeText } from './theme';
+
+export interface PageProps {
+  title: string;
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** Fixed at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Off when the content is a list that scrolls by itself; give that list `pageContent`. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+export function Page({ title, leading, actions, footer, scrolls = true, children }: PageProps) {
+  const colors = useColors();
+  const compactTitle = useLargeText() || leading;
+  return (
+    <View role="main" style={[styles.fill, { backgroundColor: colors.canvas }]}>
+      <Row gap="xs" style={[styles.header, !leading && styles.headerWithoutLeading]}>
+        {leading}
+        <Heading
+          level={1}
+          variant={compactTitle ? 'heading' : 'largeTitle'}
+          numberOfLines={2}
+          style={styles.fill}
+        >
+          {title}
+        </Heading>
+        {actions}
+      </Row>
+      {scrolls ? <PageScroll>{children}</PageScroll> : <View style={styles.fill}>{children}</View>}
+      {footer && <Footer>{footer}</Footer>}
+    </View>
+  );
+}
+
+export function PageScroll({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      style={styles.fill}
+      contentContainerStyle={pageContent}
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function Footer({ children }: { children: ReactNode }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const paint = { backgroundColor: colors.surface, borderColor: colors.divider };
+  const paddingBottom = space.md + (aboveTabBar ? 0 : insets.bottom);
+  return (
+    <Column gap="sm" style={[styles.footer, paint, { paddingBottom }]}>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { minHeight: size.row, paddingHorizontal: space.xs, paddingTop: space.sm },
+  headerWithoutLeading: { paddingLeft: space.lg, paddingTop: space.lg },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.huge,
+  },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});
+
+export const pageContent = styles.content;

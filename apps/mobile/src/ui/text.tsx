@@ -1,0 +1,39 @@
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from './palette';
+import { typography, useColors } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', centered, style, ...rest }: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      style={[
+        styles.text,
+        typography[variant],
+        { color: colors[color] },
+        centered && styles.centered,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 }) {
+  return <Text role="heading" aria-level={level} variant="bodyStrong" {...rest} />;
+}
+
+/** Details, hints and disclaimers. */
+export function Note(props: TextProps) {
+  return <Text variant="secondary" color="textMuted" {...props} />;
+}
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});
