@@ -25,3 +25,10 @@ export interface Plot {
   target?: { y: number; label: string };
   markers?: ChartMarkers[];
 }
+
+export interface PlotCanvasProps {
+  plot: Plot;
+  ySpan: [number, number];
+  /** The room on every side for the dots at the plot's edges. */
+  inset: number;
+}

@@ -1,0 +1,1 @@
+export { PlotCanvas as Canvas } from './plot-canvas';

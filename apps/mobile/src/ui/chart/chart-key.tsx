@@ -1,0 +1,42 @@
+import Circle from 'lucide-react-native/icons/circle';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Square from 'lucide-react-native/icons/square';
+import Triangle from 'lucide-react-native/icons/triangle';
+import { Icon } from '../icon';
+import { Row } from '../layout';
+import { Text } from '../text';
+import { useColors } from '../theme';
+import type { ChartMarkers, Plot } from './plot';
+
+const SHAPES = { circle: Circle, triangle: Triangle, square: Square };
+export const MARKER_SIZE = 12;
+
+export function Marker({ shape, tone }: Pick<ChartMarkers, 'shape' | 'tone'>) {
+  const color = useColors()[tone];
+  const Shape = SHAPES[shape];
+  return <Shape size={MARKER_SIZE} color={color} fill={color} />;
+}
+
+export function ChartKey({ target, markers }: { target: Plot['target']; markers: ChartMarkers[] }) {
+  if (!target && markers.length === 0) return null;
+  return (
+    <Row wrap>
+      {target && (
+        <Row gap="xs">
+          <Icon glyph={Ellipsis} size={18} />
+          <Text variant="caption" color="textMuted">
+            {target.label}
+          </Text>
+        </Row>
+      )}
+      {markers.map(({ label, shape, tone }) => (
+        <Row key={label} gap="xs">
+          <Marker shape={shape} tone={tone} />
+          <Text variant="caption" color="textMuted">
+            {label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
