@@ -1,3 +1,6 @@
+import type { Product } from '@pfs/core/food/product';
+import { readLabel } from '@pfs/core/label/read-label';
+
 export interface SampleProduct {
   name: string;
   brand: string;
@@ -99,3 +102,7 @@ Guaranteed Analysis: Crude Protein (min) 9%, Crude Fat (min) 5%, Crude Fiber (ma
 Calorie Content: 980 kcal/kg, 360 kcal/can.`,
   },
 } satisfies Record<string, SampleProduct>;
+
+export function productOf({ name, brand, label }: SampleProduct): Product {
+  return { ...readLabel(label), name, brand };
+}

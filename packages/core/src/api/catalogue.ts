@@ -6,6 +6,9 @@ import type { Route } from './route';
 
 export const SEARCH_LENGTH = { min: 2, max: 100 };
 
+/** Entries travel with other people's scans. The longest real labels are half this size. */
+const MAX_SHARED_LENGTH = 12_000;
+
 /** An unknown barcode is an everyday answer, not a refusal: `found` is null. */
 export const lookUpProduct = {
   method: 'GET',
@@ -36,10 +39,15 @@ export const confirmProduct = {
   access: 'pro',
   input: z.object({
     barcode: barcodeSchema,
-    product: productSchema.refine(
-      ({ ingredients }) => ingredients.length > 0,
-      'Add the ingredients before sharing this food.',
-    ),
+    product: productSchema
+      .refine(
+        ({ ingredients }) => ingredients.length > 0,
+        'Add the ingredients before sharing this food.',
+      )
+      .refine(
+        (product) => JSON.stringify(product).length <= MAX_SHARED_LENGTH,
+        'This ingredient list is too long to share.',
+      ),
   }),
   output: z.object({ listing: listingSchema }),
   maxBodyBytes: 65_536,

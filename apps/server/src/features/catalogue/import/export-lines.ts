@@ -1,0 +1,20 @@
+import { open } from 'node:fs/promises';
+import { createInterface } from 'node:readline';
+import { pipeline, Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+
+async function download(url: string): Promise<Readable> {
+  const response = await fetch(url, { headers: { 'User-Agent': 'PetFoodScanner/1.0' } });
+  if (!response.ok || !response.body) throw new Error(`${url} answered ${response.status}.`);
+  return Readable.fromWeb(response.body);
+}
+
+/** The lines of a file or URL, unzipped if its name ends in `.gz`. */
+export async function* exportLines(source: string): AsyncGenerator<string> {
+  const isUrl = /^https?:\/\//i.test(source);
+  const bytes = isUrl ? await download(source) : (await open(source)).createReadStream();
+  const isZipped = /\.gz$/i.test(isUrl ? new URL(source).pathname : source);
+  // A failure anywhere in the pipeline destroys its last stream, which ends the loop with it.
+  const input = isZipped ? pipeline(bytes, createGunzip(), () => undefined) : bytes;
+  yield* createInterface({ input, crlfDelay: Infinity });
+}
