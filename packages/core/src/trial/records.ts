@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ingredientListSchema } from '../food/product';
+import { mealSchema } from '../feeding/meal';
 import { daySchema, idSchema, instantSchema } from '../values/schemas';
 
 export const DEFAULT_TRIAL_DAYS = 56;
@@ -7,13 +7,12 @@ export const TRIAL_DAYS = { min: 7, max: 365 };
 export const CHALLENGE_DAYS = 14;
 export const MAX_ITCH_SCORE = 10;
 export const MAX_TRIAL_FOODS = 10;
-const MAX_FOOD_NAME_LENGTH = 500;
 
 /** A copy, so that deleting a scan doesn't turn past meals into slips. Free text has only a name. */
-export const trialFoodSchema = z.object({
-  name: z.string().trim().min(1).max(MAX_FOOD_NAME_LENGTH),
-  scanId: idSchema.nullable(),
-  ingredients: ingredientListSchema,
+const trialFoodSchema = mealSchema.shape.foods.element.pick({
+  name: true,
+  scanId: true,
+  ingredients: true,
 });
 export type TrialFood = z.infer<typeof trialFoodSchema>;
 

@@ -1,0 +1,128 @@
+import type { Stored } from '@pfs/core/sync/record-types';
+import {
+  dietOf,
+  foodsOutsideDiet,
+  stageOf,
+  trialCovers,
+  type TrialStage,
+} from '@pfs/core/trial/diet';
+import type { TrialFood } from '@pfs/core/trial/records';
+import {
+  latestScoreByDay,
+  trialTimeline,
+  type StoredDiet,
+  type TrialTimeline,
+} from '@pfs/core/trial/timeline';
+import { DAY_MS, dayOf, startOfDay } from '@pfs/core/values/days';
+import type { Day } from '@pfs/core/values/schemas';
+import type { Change, Records } from '../household-data';
+
+export const TRIAL_TOPICS = ['trial', 'challenge', 'itchScore'] as const;
+
+async function loadDiet(
+  records: Records,
+  trial: Stored<'trial'>,
+  timeZone: string,
+): Promise<StoredDiet> {
+  return dietOf(trial, await records.list('challenge', { petId: trial.petId }), timeZone);
+}
+
+/** Scores are filed under midnight UTC of their day. */
+export function loadScores(records: Records, petId: string, firstDay: Day, lastDay: Day | null) {
+  const to = lastDay === null ? undefined : Date.parse(lastDay) + DAY_MS;
+  return records.list('itchScore', { petId, from: Date.parse(firstDay), to });
+}
+
+export async function loadOpenTrial(
+  records: Records,
+  petId: string,
+): Promise<Stored<'trial'> | null> {
+  const trials = await records.list('trial', { petId });
+  return trials.find(({ endedAt }) => endedAt === null) ?? null;
+}
+
+export interface TrialToday {
+  stage: TrialStage;
+  score: Stored<'itchScore'> | null;
+}
+
+export async function loadTrialToday(
+  records: Records,
+  petId: string,
+  today: Day,
+  timeZone: string,
+): Promise<TrialToday | null> {
+  const trial = await loadOpenTrial(records, petId);
+  if (!trial) return null;
+  const stage = stageOf(await loadDiet(records, trial, timeZone), today);
+  const scores = latestScoreByDay(await loadScores(records, petId, today, today));
+  return { stage, score: scores.get(today) ?? null };
+}
+
+export async function loadTrialTimeline(
+  records: Records,
+  trial: Stored<'trial'>,
+  today: Day,
+  timeZone: string,
+): Promise<TrialTimeline> {
+  const { petId, startDay, endedAt } = trial;
+  const [diet, scores, meals] = await Promise.all([
+    loadDiet(records, trial, timeZone),
+    loadScores(records, petId, startDay, endedAt === null ? null : dayOf(endedAt, timeZone)),
+    records.list('meal', { petId, from: startOfDay(startDay, timeZone), to: endedAt ?? undefined }),
+  ]);
+  return trialTimeline({ ...diet, scores, meals }, today, timeZone);
+}
+
+/** The whole of each trial that touches the given days, oldest first. */
+export async function loadTrialTimelines(
+  records: Records,
+  petId: string,
+  [firstDay, lastDay]: [Day, Day],
+  today: Day,
+  timeZone: string,
+): Promise<TrialTimeline[]> {
+  const from = startOfDay(firstDay, timeZone);
+  const trials = await records.list('trial', { petId, oldestFirst: true });
+  return Promise.all(
+    trials
+      .filter(({ startDay, endedAt }) => startDay <= lastDay && (endedAt ?? Infinity) >= from)
+      .map((trial) => loadTrialTimeline(records, trial, today, timeZone)),
+  );
+}
+
+/** Null when the meal keeps to the pet's trial, or no trial covers its time. */
+export async function findSlip(
+  records: Records,
+  meal: { petId: string; at: number; foods: readonly TrialFood[] },
+  timeZone: string,
+): Promise<{ diet: StoredDiet; foods: TrialFood[] } | null> {
+  const trials = await records.list('trial', { petId: meal.petId });
+  const trial = trials.find((candidate) => trialCovers(candidate, meal.at, timeZone));
+  if (!trial) return null;
+  const diet = await loadDiet(records, trial, timeZone);
+  const foods = foodsOutsideDiet(diet, meal, timeZone);
+  return foods.length > 0 ? { diet, foods } : null;
+}
+
+/** Meals stay, and so does whatever falls on a day that another of the pet's trials covers. */
+export async function trialDeletionChanges(
+  records: Records,
+  trial: Stored<'trial'>,
+  timeZone: string,
+): Promise<Change[]> {
+  const query = { petId: trial.petId };
+  const others = (await records.list('trial', query)).filter(({ id }) => id !== trial.id);
+  const isLeftOver = (day: Day) =>
+    !others.some((other) => trialCovers(other, startOfDay(day, timeZone), timeZone));
+
+  const scores = (await records.list('itchScore', query)).filter(({ day }) => isLeftOver(day));
+  const challenges = (await records.list('challenge', query)).filter(({ startDay }) =>
+    isLeftOver(startDay),
+  );
+  return [
+    { action: 'delete', type: 'trial', id: trial.id },
+    ...scores.map(({ id }): Change => ({ action: 'delete', type: 'itchScore', id })),
+    ...challenges.map(({ id }): Change => ({ action: 'delete', type: 'challenge', id })),
+  ];
+}

@@ -1,0 +1,21 @@
+import { wordsOf } from '../catalogue/words';
+import type { TrialFood } from './records';
+
+function readsAlike(first: string, second: string): boolean {
+  if (first === second) return true;
+  const letters = wordsOf(first).join('');
+  return letters !== '' && letters === wordsOf(second).join('');
+}
+
+/**
+ * Two scans are one food only if their lists agree, since a range of recipes can share a name.
+ * Nothing is matched loosely: "beet" is one letter from "beef".
+ */
+export function isSameFood(first: TrialFood, second: TrialFood): boolean {
+  if (first.scanId !== null && first.scanId === second.scanId) return true;
+  if (first.ingredients.length > 0 && second.ingredients.length > 0) {
+    return readsAlike(first.ingredients.join(), second.ingredients.join());
+  }
+  const oneWasTyped = first.scanId === null || second.scanId === null;
+  return oneWasTyped && readsAlike(first.name, second.name);
+}
