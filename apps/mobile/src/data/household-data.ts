@@ -1,6 +1,7 @@
 import type { Fields, RecordType, Stored } from '@pfs/core/sync/record-types';
 import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
+import type { ApiFailure } from '../ports/api';
 import type { Unsubscribe } from '../ports/device';
 import type { Photo } from '../ports/imaging';
 
@@ -16,13 +17,18 @@ export type WriteOutcome = 'saved' | 'pro-needed' | 'gone' | 'storage-failed';
 
 /** Records in the order of their own time (a meal's, a scan's), newest first by default. */
 export interface RecordQuery {
+  /** For scans, any of the pets that it was made for. */
   petId?: string;
   /** A care record's kind, `saved` for saved scans, `reaction` for meals with one. */
   kind?: string;
+  barcode?: string;
+  /** A record that has a day and no time counts as that day's midnight in UTC. */
   from?: number;
   /** Exclusive. */
   to?: number;
   oldestFirst?: boolean;
+  /** The last record of the page before. */
+  after?: { time: number; id: string };
   limit?: number;
 }
 
@@ -55,26 +61,48 @@ export interface Photos {
   /** Downloads a photo that this device doesn't hold yet. Null if it can't be had now. */
   open: (photoId: string) => Promise<Photo | null>;
   bytes: (photoId: string) => Promise<Uint8Array | null>;
+  /** Removes the photo unless a record or a device-only value still names it. */
   discard: (photoId: string) => Promise<void>;
 }
+
+/** A count of unsent changes that reaches this stands for any higher one too. */
+export const MAX_COUNTED = 1000;
 
 export interface SyncStatus {
   backupOn: boolean;
   syncing: boolean;
   lastSyncedAt: number | null;
+  /** Records and photos. */
   waiting: number;
+  /** For want of Pro. They are sent again when it returns. */
   refused: number;
+  /** Unknown to the server, or past its limits. They are sent again when the app next starts. */
+  rejected: number;
   failure: string | null;
 }
 
 export interface Sync {
   status: StoreApi<SyncStatus>;
+  /** For when the user asks: it also makes held deletes final. Other syncs start by themselves. */
   run: () => Promise<void>;
   setBackup: (on: boolean) => Promise<void>;
+  /** Gets every record and photo that only the server has, even with backup off. Sends nothing. */
+  fetchEverything: () => Promise<ApiFailure | null>;
+  /** Fetches everything first, and leaves backup off. */
+  deleteCloudCopy: () => Promise<ApiFailure | null>;
 }
 
-/** What a live query depends on. */
-export type Topic = RecordType | LocalCollection<unknown>;
+/** What this device still holds of households that the user has left. It is never sent unasked. */
+export interface EarlierCopies {
+  petNames: () => Promise<string[]>;
+  carryIn: () => Promise<void>;
+  discard: () => Promise<void>;
+}
+
+/** What a live query depends on. `photo` is the arrival of one that couldn't be had earlier. */
+export type Topic = RecordType | 'photo' | LocalCollection<unknown>;
+
+export type Announce = (topicNames: string[]) => void;
 
 /** One user's copy of one household, on this device. */
 export interface HouseholdData {
@@ -82,6 +110,7 @@ export interface HouseholdData {
   local: LocalStore;
   photos: Photos;
   sync: Sync;
+  earlierCopies: EarlierCopies;
   /** Reports the record types and collection names that a write or a pull changed. */
   onChange: (listener: (topicNames: ReadonlySet<string>) => void) => Unsubscribe;
   close: () => Promise<void>;

@@ -1,0 +1,100 @@
+import type { Api } from '../ports/api';
+import type { Clock, Signal } from '../ports/device';
+import type { PhotoFolder, Storage, StorageOwner } from '../ports/storage';
+import { openHouseholdCopy, type HouseholdCopy } from './database/household-copy';
+import { createLocalStore } from './database/local-store';
+import type { Announce, HouseholdData } from './household-data';
+import { createPhotos } from './photos/photos';
+import { createEarlierCopies } from './records/earlier-copies';
+import { createRecords } from './records/records';
+import { EVERY_RECORD_TYPE } from './records/topics';
+import { loadBackupSetting } from './sync/backup-setting';
+import { startSync } from './sync/sync';
+
+/** Waits for a run of changes to end, so that a first sync doesn't sweep after every page. */
+const PHOTO_SWEEP_DELAY_MS = 1000;
+
+export interface HouseholdDataOptions extends StorageOwner {
+  householdId: string;
+  storage: Storage;
+  api: Api;
+  clock: Clock;
+  newId: () => string;
+  online: Signal;
+  foreground: Signal;
+  pro: Signal;
+  backupDefault: boolean;
+  onWaitingForOtherTab: () => void;
+}
+
+function createChangeFeed(): { announce: Announce; onChange: HouseholdData['onChange'] } {
+  const listeners = new Set<(topicNames: ReadonlySet<string>) => void>();
+  return {
+    announce(topicNames) {
+      const names = new Set(topicNames);
+      if (names.size > 0) listeners.forEach((listener) => listener(names));
+    },
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+async function assemble(
+  options: HouseholdDataOptions & { copy: HouseholdCopy; photoFolder: PhotoFolder },
+): Promise<HouseholdData> {
+  const { copy } = options;
+  const { announce, onChange } = createChangeFeed();
+  const local = createLocalStore(copy.query, announce);
+  const photos = createPhotos({ ...options, announce });
+  const backup = await loadBackupSetting({ ...options, local });
+  const sync = await startSync({ ...options, backup, photos, announce });
+  const records = createRecords({ ...options, announce, onOutboxChange: sync.onOutboxChange });
+
+  // Tidying can wait for the next time if the disk is full. Reading and syncing must not.
+  const settleDeletes = () => records.settleDeletes().catch(() => undefined);
+  const sweepPhotos = () => void photos.removeUnused().catch(() => undefined);
+
+  await settleDeletes();
+  let sweepTimer = setTimeout(sweepPhotos, PHOTO_SWEEP_DELAY_MS);
+  const stopSweeping = onChange((topics) => {
+    if (!topics.has('pet') && !topics.has('scan')) return;
+    clearTimeout(sweepTimer);
+    sweepTimer = setTimeout(sweepPhotos, PHOTO_SWEEP_DELAY_MS);
+  });
+
+  let closing: Promise<void> | undefined;
+  return {
+    records,
+    local,
+    photos,
+    sync: { ...sync, run: () => settleDeletes().then(sync.run) },
+    earlierCopies: createEarlierCopies(copy, () => {
+      announce(EVERY_RECORD_TYPE);
+      return sync.onOutboxChange();
+    }),
+    onChange,
+    close() {
+      sync.stop();
+      records.stop();
+      stopSweeping();
+      clearTimeout(sweepTimer);
+      closing ??= copy.close();
+      return closing;
+    },
+  };
+}
+
+/** Rejects if the store can't be read, and leaves it untouched. */
+export async function openHouseholdData(options: HouseholdDataOptions): Promise<HouseholdData> {
+  const { storage, serverUrl, userId, householdId, onWaitingForOtherTab } = options;
+  const { database, photoFolder } = await storage.open({ serverUrl, userId }, onWaitingForOtherTab);
+  try {
+    const copy = await openHouseholdCopy(database, householdId);
+    return await assemble({ ...options, copy, photoFolder });
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,81 @@
+import type { RefusedEdit } from '@pfs/core/api/sync';
+import { cellsSchema } from '@pfs/core/sync/cells';
+import { indexOf } from '@pfs/core/sync/record-fields';
+import { latestStamp } from '@pfs/core/sync/stamps';
+import { byKey, type RecordKey, type SyncedRecord } from '@pfs/core/sync/synced-record';
+import type { SqlValue } from '../../ports/storage';
+import type { Rows } from '../database/household-copy';
+
+/** The outbox is every record whose state isn't `synced`. */
+export interface LocalRecord extends SyncedRecord {
+  state: 'synced' | 'waiting' | RefusedEdit['reason'];
+}
+
+/** Matches the records that `keysParameter` lists. */
+export const HAS_LISTED_KEY = '(type, id) in (select value ->> 0, value ->> 1 from json_each(?))';
+
+export function keysParameter(keys: RecordKey[]): string {
+  return JSON.stringify(keys.map(({ type, id }) => [type, id]));
+}
+
+export async function selectRecords(
+  { query, household }: Rows,
+  clauses: string,
+  parameters: SqlValue[] = [],
+): Promise<LocalRecord[]> {
+  const rows = await query<Omit<LocalRecord, 'cells'> & { cells: string | null }>(
+    `select type, id, author_id as authorId, state, cells from records
+     where household = ? and ${clauses}`,
+    [household, ...parameters],
+  );
+  return rows.map((row) => ({
+    ...row,
+    cells: row.cells === null ? null : cellsSchema.parse(JSON.parse(row.cells)),
+  }));
+}
+
+export async function findRecords(
+  rows: Rows,
+  keys: RecordKey[],
+): Promise<Map<string, LocalRecord>> {
+  return byKey(await selectRecords(rows, HAS_LISTED_KEY, [keysParameter(keys)]));
+}
+
+function toColumns({ type, id, authorId, state, cells }: LocalRecord): SqlValue[] {
+  const { petId, kind, time, barcode, photoIds } = indexOf(type, cells) ?? {};
+  return [
+    type,
+    id,
+    authorId,
+    state,
+    cells ? 0 : 1,
+    latestStamp(cells),
+    petId ?? null,
+    kind ?? null,
+    time ?? 0,
+    barcode ?? null,
+    photoIds?.length ? JSON.stringify(photoIds) : null,
+    cells && JSON.stringify(cells),
+  ];
+}
+
+/** One statement for any number of records: in a browser each is a round trip to a worker. */
+export async function saveRecords(
+  { query, household }: Rows,
+  records: LocalRecord[],
+): Promise<void> {
+  if (records.length === 0) return;
+  await query(
+    `insert into records (household, type, id, author_id, state, deleted, updated_at,
+                          pet_id, kind, time, barcode, photo_ids, cells)
+     select ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+            value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11
+     from json_each(?) where true
+     on conflict do update set
+       author_id = excluded.author_id, state = excluded.state,
+       deleted = max(deleted, excluded.deleted), updated_at = excluded.updated_at,
+       pet_id = excluded.pet_id, kind = excluded.kind, time = excluded.time,
+       barcode = excluded.barcode, photo_ids = excluded.photo_ids, cells = excluded.cells`,
+    [household, JSON.stringify(records.map(toColumns))],
+  );
+}

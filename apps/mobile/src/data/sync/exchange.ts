@@ -1,0 +1,60 @@
+import { syncRecords, type SyncReply, type SyncRequest } from '@pfs/core/api/sync';
+import { isSameValue } from '@pfs/core/sync/cells';
+import type { ApiResult } from '../../ports/api';
+import type { Rows } from '../database/household-copy';
+import type { Announce } from '../household-data';
+import { topicsOf } from '../records/topics';
+import { applyPage } from './apply-page';
+import { lowerFutureStamps, nextEdits, offerEverythingAgain } from './outbox';
+import { readProgress, saveClockOffset } from './progress';
+import { TRANSFER_TIMEOUT_MS, type ServerLink } from './server-link';
+
+interface ExchangeOptions {
+  push: boolean;
+  signal: AbortSignal;
+  announce: Announce;
+}
+
+const CANCELLED = { ok: false, code: 'cancelled', message: 'Syncing was stopped.' } as const;
+const STUCK = {
+  ok: false,
+  code: 'server-error',
+  message: 'The server keeps asking for the same changes.',
+} as const;
+
+async function applyReply(rows: Rows, request: SyncRequest, reply: SyncReply, now: number) {
+  if ('serverTime' in reply) await saveClockOffset(rows, reply.serverTime - now);
+  if (reply.status === 'page') await applyPage(rows, reply, request.edits);
+  if (reply.status === 'clock-ahead') await lowerFutureStamps(rows, reply.serverTime);
+  if (reply.status === 'restored') await offerEverythingAgain(rows);
+}
+
+/** Goes on until neither side has more to give, or the cloud copy proves to be deleted. */
+export async function exchangeRecords(
+  { copy, api, clock, householdId }: ServerLink,
+  { push, signal, announce }: ExchangeOptions,
+): Promise<ApiResult<SyncReply>> {
+  let last: { request: SyncRequest; reply: SyncReply } | undefined;
+  for (;;) {
+    const edits = push ? await nextEdits(copy) : [];
+    if (last?.reply.status === 'page' && !last.reply.more && edits.length === 0) {
+      return { ok: true, value: last.reply };
+    }
+    const request = { householdId, cursor: (await readProgress(copy)).cursor, edits };
+    if (signal.aborted) return CANCELLED;
+    if (isSameValue(request, last?.request)) return STUCK;
+
+    const result = await api.call(syncRecords, request, { signal, timeoutMs: TRANSFER_TIMEOUT_MS });
+    if (signal.aborted) return CANCELLED;
+    if (!result.ok || result.value.status === 'erased') return result;
+
+    const reply = result.value;
+    const now = clock.now();
+    await copy.transaction((rows) => applyReply(rows, request, reply, now));
+    if (reply.status === 'page') {
+      const deleted = reply.records.filter(({ cells }) => !cells);
+      announce(topicsOf([...reply.records, ...reply.refused], deleted));
+    }
+    last = { request, reply };
+  }
+}

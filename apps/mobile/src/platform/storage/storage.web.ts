@@ -1,0 +1,42 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import type { Storage } from '../../ports/storage';
+import { browserPhotoFolder, unlessMissing } from './browser-photo-folder';
+import { openSqlite, storeNameOf } from './sqlite';
+
+const LOCK_NAME = 'pet-food-scanner-storage';
+
+let tabLock: Promise<void> | undefined;
+
+/** SQLite's worker keeps every database file open until its tab closes, and so the lock is too. */
+function claimForThisTab(onWaiting?: () => void): Promise<void> {
+  tabLock ??= new Promise((onClaimed, onFailure) => {
+    const holdForever = () => new Promise<void>(() => onClaimed());
+    navigator.locks
+      .request(LOCK_NAME, { ifAvailable: true }, (lock) => {
+        if (lock) return holdForever();
+        onWaiting?.();
+        return navigator.locks.request(LOCK_NAME, holdForever);
+      })
+      .catch(onFailure);
+  });
+  return tabLock;
+}
+
+export const storage: Storage = {
+  async open(owner, onWaitingForOtherTab) {
+    await claimForThisTab(onWaitingForOtherTab);
+    // Not awaited: Firefox asks the user, who may never answer.
+    void navigator.storage.persist();
+    const name = await storeNameOf(owner);
+    const root = await navigator.storage.getDirectory();
+    const photos = await root.getDirectoryHandle(name, { create: true });
+    return { database: await openSqlite(`${name}.db`), photoFolder: browserPhotoFolder(photos) };
+  },
+  async erase(owner) {
+    await claimForThisTab();
+    const name = await storeNameOf(owner);
+    const root = await navigator.storage.getDirectory();
+    await deleteDatabaseAsync(`${name}.db`);
+    await unlessMissing(root.removeEntry(name, { recursive: true }));
+  },
+};

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { syncedRecordSchema } from '../sync/synced-record';
+import { idSchema, instantSchema } from '../values/schemas';
+import { emptySchema, type Route } from './route';
+
+export const MAX_EDITS_PER_SYNC = 500;
+export const MAX_PHOTO_BYTES = 8_000_000;
+
+export const cursorSchema = z.object({
+  /** The device holds every change up to this version. */
+  version: z.int().min(0),
+  /** The newest commit that the device has heard of, and its random tag. */
+  commit: z.int().min(1),
+  tag: idSchema,
+});
+export type Cursor = z.infer<typeof cursorSchema>;
+
+const refusedEditSchema = syncedRecordSchema
+  .pick({ type: true, id: true })
+  .extend({ reason: z.enum(['pro-needed', 'rejected']) });
+export type RefusedEdit = z.infer<typeof refusedEditSchema>;
+
+const pageSchema = z.object({
+  status: z.literal('page'),
+  serverTime: instantSchema,
+  pro: z.boolean(),
+  /** What changed after the cursor, and the server's copy of each accepted edit. */
+  records: z.array(syncedRecordSchema),
+  refused: z.array(refusedEditSchema),
+  cursor: cursorSchema.nullable(),
+  more: z.boolean(),
+});
+export type SyncPage = z.infer<typeof pageSchema>;
+
+/** Pushes edits, then pulls one page. Any reply but a page means that no edit was taken. */
+export const syncRecords = {
+  method: 'POST',
+  path: '/api/sync',
+  access: 'member',
+  input: z.object({
+    /** Checked against the session, so that one household's edits never land in the next. */
+    householdId: idSchema,
+    cursor: cursorSchema.nullable(),
+    edits: z.array(syncedRecordSchema).max(MAX_EDITS_PER_SYNC),
+  }),
+  output: z.discriminatedUnion('status', [
+    pageSchema,
+    z.object({ status: z.literal('clock-ahead'), serverTime: instantSchema }),
+    z.object({ status: z.enum(['restored', 'erased']) }),
+  ]),
+  maxBodyBytes: 4_000_000,
+} satisfies Route;
+export type SyncRequest = z.infer<typeof syncRecords.input>;
+export type SyncReply = z.infer<typeof syncRecords.output>;
+
+export const deleteCloudCopy = {
+  method: 'DELETE',
+  path: '/api/sync',
+  access: 'member',
+  input: z.object({ householdId: idSchema }),
+  output: emptySchema,
+} satisfies Route;
+
+/** PUT stores a JPEG here and GET returns it. */
+export function photoPath(householdId: string, photoId: string): string {
+  return `/api/media/households/${householdId}/${photoId}.jpg`;
+}

@@ -1,0 +1,32 @@
+import type { Meal } from '../src/feeding/meal';
+import type { Pet } from '../src/pets/pet';
+
+export function samplePet(overrides: Partial<Pet> = {}): Pet {
+  return {
+    name: 'Miso',
+    species: 'cat',
+    birthDate: '2020-03-01',
+    sex: 'female',
+    neutered: true,
+    breeding: 'none',
+    weightKg: 4.2,
+    activity: 'normal',
+    bodyScore: 5,
+    sensitivities: [],
+    mealsPerDay: 2,
+    photoId: null,
+    ...overrides,
+  };
+}
+
+export function sampleMeal(petId: string, overrides: Partial<Meal> = {}): Meal {
+  const ingredients = ['Salmon', 'Rice', 'Peas', 'Salmon oil', 'Minerals', 'Taurine'];
+  return {
+    petId,
+    at: Date.parse('2027-01-07T08:00Z'),
+    foods: [{ name: 'Salmon kibble', scanId: null, grams: 30, kcalPerKg: 3800, ingredients }],
+    reaction: null,
+    note: null,
+    ...overrides,
+  };
+}
