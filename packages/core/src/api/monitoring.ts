@@ -35,6 +35,15 @@ export const reportEvent = {
   output: emptySchema,
 } satisfies Route;
 
+/** Succeeds only while the server can reach its database. */
+export const checkHealth = {
+  method: 'GET',
+  path: '/api/health',
+  access: 'public',
+  input: emptySchema,
+  output: z.object({ status: z.literal('ok') }),
+} satisfies Route;
+
 /** Keeps an error's kind and its positions in the bundle. Its message may quote the user. */
 export function crashEvent(thrown: unknown): MonitoringEvent {
   const error = thrown instanceof Error ? thrown : null;

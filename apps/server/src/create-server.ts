@@ -1,0 +1,66 @@
+import express, { type Express } from 'express';
+import type { Logger } from 'pino';
+import { openDatabase } from './db/database';
+import { migrate } from './db/migrate';
+import { mountAccountRoutes } from './features/account/routes';
+import { mountAuthRoutes, mountSocialRoutes } from './features/auth/routes';
+import { mountCatalogueRoutes } from './features/catalogue/routes';
+import { mountHouseholdRoutes } from './features/households/routes';
+import { mountMonitoringRoutes } from './features/monitoring/routes';
+import { createApi, type Endpoint } from './http/api';
+import type { Context, Ports } from './http/context';
+import { errorHandler } from './http/error-handler';
+import { deriveKeys } from './http/keys';
+import { Refused } from './http/refusal';
+import { serveWebApp } from './http/web-app';
+
+/** Express tries routes in order, so the busiest come first. */
+const FEATURES = [
+  mountCatalogueRoutes,
+  mountAccountRoutes,
+  mountAuthRoutes,
+  mountSocialRoutes,
+  mountHouseholdRoutes,
+  mountMonitoringRoutes,
+];
+
+export interface ServerSettings {
+  databaseUrl: string;
+  poolSize: number;
+  secret: string;
+  publicUrl: string;
+  /** How many proxies in front of the server may be believed about a client's address. */
+  proxyHops: number;
+  requestsPerMinute: number;
+  /** The app's web export, or null to serve only the API. */
+  webDir: string | null;
+}
+
+export interface Server {
+  app: Express;
+  context: Context;
+  endpoints: readonly Endpoint[];
+  close: () => Promise<void>;
+}
+
+export async function createServer(
+  settings: ServerSettings,
+  ports: Ports,
+  log: Logger,
+): Promise<Server> {
+  const { db, pool } = openDatabase(settings.databaseUrl, settings.poolSize);
+  await migrate(db);
+  const keys = deriveKeys(settings.secret);
+  const context = { ...ports, db, pool, keys, log, publicUrl: settings.publicUrl };
+
+  const app = express().disable('x-powered-by').set('trust proxy', settings.proxyHops);
+  const api = createApi(app, context, settings.requestsPerMinute);
+  for (const mountFeature of FEATURES) mountFeature(api, context);
+  app.use('/api', () => {
+    throw new Refused('not-found', 'There is no such route. The app may need an update.');
+  });
+  if (settings.webDir) app.use(serveWebApp(settings.webDir));
+  app.use(errorHandler(log));
+
+  return { app, context, endpoints: api.endpoints, close: () => db.destroy() };
+}

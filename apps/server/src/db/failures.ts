@@ -1,0 +1,18 @@
+import pg from 'pg';
+
+/** Connection trouble, no resources, shutdown, and deadlock. */
+const PASSING_SQL_STATES = /^(08|53|57|40)/;
+
+/** pg gives its own connection errors no code. */
+const CONNECTION_TROUBLE = /connect|ECONNRESET|EPIPE|ETIMEDOUT/i;
+
+/** Whether the same request may well succeed in a moment. */
+export function isOutage(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return PASSING_SQL_STATES.test(error.code ?? '');
+  if (error instanceof AggregateError) return error.errors.some(isOutage);
+  return error instanceof Error && CONNECTION_TROUBLE.test(error.message);
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505';
+}

@@ -1,0 +1,16 @@
+import { Migrator, type Migration } from 'kysely';
+import type { Db } from './database';
+import * as accounts from './migrations/0001-accounts';
+import * as catalogue from './migrations/0003-catalogue';
+
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-accounts': accounts,
+  '0003-catalogue': catalogue,
+};
+
+/** One transaction under an advisory lock, so servers that start together migrate once. */
+export async function migrate(db: Db, migrations = MIGRATIONS): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('The database could not be migrated.', { cause: error });
+}

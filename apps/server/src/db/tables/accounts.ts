@@ -1,0 +1,84 @@
+import type { SocialProvider } from '@pfs/core/api/auth';
+import type { Store } from '@pfs/core/api/billing';
+import type { Generated } from 'kysely';
+
+/** Who a provider says the user is. It is stored once it is linked to an account. */
+export interface SocialIdentity {
+  provider: SocialProvider;
+  issuer: string;
+  subject: string;
+  sealedRefreshToken: string | null;
+}
+
+export interface SocialClaim {
+  identity: SocialIdentity;
+  email: string | null;
+  controlsMailbox: boolean;
+}
+
+/** Work outside the database that must follow a commit, even if the server stops first. */
+export type JobTask =
+  | { kind: 'remove-files'; keys: string[] }
+  | { kind: 'revoke-grant'; provider: SocialProvider; sealedRefreshToken: string };
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    displayName: string;
+    /** Null until the user, their first Pro or joining a household sets it. */
+    backupOn: boolean | null;
+    createdAt: number;
+  };
+  sessions: { id: Generated<string>; userId: string; expiresAt: number };
+  emailedCodes: {
+    id: string;
+    email: string;
+    purpose: 'sign-in' | 'deletion';
+    codeDigest: string;
+    tries: Generated<number>;
+    identityToLink: SocialIdentity | null;
+    expiresAt: number;
+  };
+  socialIdentities: SocialIdentity & { userId: string };
+  socialFlows: {
+    state: string;
+    nonce: string;
+    codeVerifier: string;
+    provider: SocialProvider;
+    returnTo: 'app' | 'web';
+    secretDigest: string;
+    expiresAt: number;
+  };
+  socialReturns: {
+    codeDigest: string;
+    secretDigest: string;
+    claim: SocialClaim;
+    expiresAt: number;
+  };
+  households: {
+    id: Generated<string>;
+    name: string;
+    ownerId: string;
+    inviteCode: string | null;
+    inviteExpiresAt: number | null;
+    /** The last version given to one of the household's records. */
+    version: Generated<number>;
+  };
+  memberships: {
+    userId: string;
+    householdId: string;
+    joinedAt: number;
+    /** Orders members even when they joined in the same millisecond. */
+    seniority: Generated<number>;
+  };
+  entitlements: {
+    source: Store | 'operator';
+    reference: string;
+    userId: string;
+    expiresAt: number;
+    nextCheckAt: number | null;
+  };
+  jobs: { id: Generated<number>; task: JobTask; attempts: Generated<number>; runAt: number };
+  rateLimits: { key: string; points: number; expire: number | null };
+}

@@ -1,0 +1,20 @@
+import type { Profile } from '@pfs/core/api/account';
+import type { Context } from '../../http/context';
+import { readEntitlement } from '../billing/entitlements';
+import { readHouseholdOf } from '../households/households';
+import { readUser } from './users';
+
+export async function readProfile(context: Context, userId: string): Promise<Profile> {
+  const { db, clock, monitor } = context;
+  const now = clock.now();
+  return {
+    user: await readUser(db, userId),
+    household: await readHouseholdOf(db, userId, now),
+    entitlement: await readEntitlement(db, userId, now),
+    services: {
+      assistant: false,
+      labelModel: false,
+      monitoring: monitor !== null,
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { CODE_DIGITS } from '@pfs/core/api/account-fields';
+import type { SocialIdentity } from '../../db/tables/accounts';
+import type { Context } from '../../http/context';
+import { digest } from '../../http/keys';
+import { refund, spend, type RateLimit } from '../../http/rate-limit';
+import { Refused } from '../../http/refusal';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../ports/clock';
+import { CODE_LIFE_MINUTES, codeMail, type CodePurpose } from './code-mail';
+
+const TRIES_PER_CODE = 5;
+
+const CODES_PER_ADDRESS: RateLimit = {
+  name: 'codes-per-address',
+  uses: 10,
+  perMs: HOUR_MS,
+  message: 'Too many codes have been asked for.',
+};
+const CODES_PER_NETWORK = { ...CODES_PER_ADDRESS, name: 'codes-per-network', uses: 100 };
+
+/** Counted across codes. Otherwise asking for a new code would buy five more guesses. */
+const MISSES_PER_ADDRESS: RateLimit = {
+  name: 'code-misses-per-address',
+  uses: 10,
+  perMs: DAY_MS,
+  message: 'Too many wrong codes for this address.',
+};
+
+interface CodeRequest {
+  email: string;
+  purpose: CodePurpose;
+  network: string;
+  identityToLink?: SocialIdentity;
+}
+
+/** Limits are kept apart by purpose, so that a stranger's sign-in tries cannot block a deletion. */
+const limitKey = (purpose: CodePurpose, email: string) => `${purpose} ${email}`;
+
+/** Never looks at the accounts, so its answer cannot tell whether an address has one. */
+export async function sendCode(
+  context: Context,
+  { email, purpose, network, identityToLink }: CodeRequest,
+): Promise<{ requestId: string }> {
+  const { db, clock, keys, mailer } = context;
+  await spend(context, CODES_PER_NETWORK, network);
+  await spend(context, CODES_PER_ADDRESS, limitKey(purpose, email));
+
+  const id = randomUUID();
+  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  const codeDigest = digest(keys, id, email, code);
+  const expiresAt = clock.now() + CODE_LIFE_MINUTES * MINUTE_MS;
+  await db
+    .insertInto('emailedCodes')
+    .values({ id, email, purpose, codeDigest, identityToLink, expiresAt })
+    .execute();
+
+  try {
+    await mailer.send(codeMail(email, purpose, code));
+  } catch (cause) {
+    await refund(context, CODES_PER_ADDRESS, limitKey(purpose, email));
+    const message = "We couldn't send the email. Check the address, or try again in a moment.";
+    throw new Refused('unavailable', message, { cause });
+  }
+  return { requestId: id };
+}
+
+const deadCode = () => new Refused('invalid', 'That code no longer works. Ask for a new one.');
+
+export async function redeemCode(
+  context: Context,
+  { requestId, code, purpose }: { requestId: string; code: string; purpose: CodePurpose },
+): Promise<{ email: string; identityToLink: SocialIdentity | null }> {
+  const { db, clock, keys } = context;
+
+  // The try is taken before the comparison and in one statement, or parallel tries all get one.
+  const { email, codeDigest } = await db
+    .updateTable('emailedCodes')
+    .set((row) => ({ tries: row('tries', '+', 1) }))
+    .where('id', '=', requestId)
+    .where('purpose', '=', purpose)
+    .where('tries', '<', TRIES_PER_CODE)
+    .where('expiresAt', '>', clock.now())
+    .returning(['email', 'codeDigest'])
+    .executeTakeFirstOrThrow(deadCode);
+
+  await spend(context, MISSES_PER_ADDRESS, limitKey(purpose, email));
+  if (digest(keys, requestId, email, code) !== codeDigest) {
+    throw new Refused('invalid', "That code isn't right. Check the newest email and try again.");
+  }
+  await refund(context, MISSES_PER_ADDRESS, limitKey(purpose, email));
+
+  return db
+    .deleteFrom('emailedCodes')
+    .where('id', '=', requestId)
+    .returning(['email', 'identityToLink'])
+    .executeTakeFirstOrThrow(deadCode);
+}

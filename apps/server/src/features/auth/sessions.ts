@@ -1,0 +1,36 @@
+import type { SignedIn } from '@pfs/core/api/auth';
+import type { Caller } from '../../http/access';
+import type { Context } from '../../http/context';
+import { signSessionToken } from '../../http/session-token';
+import { DAY_MS } from '../../ports/clock';
+import { readProfile } from '../account/profile';
+
+const SESSION_LIFE_MS = 180 * DAY_MS;
+
+interface Session {
+  id: string;
+  userId: string;
+  expiresAt: number;
+}
+
+async function issueToken(context: Context, { id, userId, expiresAt }: Session): Promise<SignedIn> {
+  const profile = await readProfile(context, userId);
+  const claims = { sid: id, uid: userId, entitled: profile.entitlement.active };
+  return { token: signSessionToken(context.keys, claims, expiresAt), profile };
+}
+
+export async function startSession(context: Context, userId: string): Promise<SignedIn> {
+  const session = await context.db
+    .insertInto('sessions')
+    .values({ userId, expiresAt: context.clock.now() + SESSION_LIFE_MS })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return issueToken(context, session);
+}
+
+export async function extendSession(context: Context, caller: Caller): Promise<SignedIn> {
+  const { sessionId: id, userId } = caller;
+  const expiresAt = context.clock.now() + SESSION_LIFE_MS;
+  await context.db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute();
+  return issueToken(context, { id, userId, expiresAt });
+}

@@ -1,0 +1,107 @@
+import { MAX_MEMBERS } from '@pfs/core/api/households';
+import type { Db } from '../../db/database';
+import type { Member } from '../../http/access';
+import { Refused } from '../../http/refusal';
+import { lockUser, updateUser } from '../account/users';
+import {
+  changeHousehold,
+  householdIdOf,
+  lockHouseholds,
+  membersOf,
+  updateHousehold,
+} from './households';
+import { deadInvite, NO_INVITE } from './invites';
+
+interface Newcomer {
+  userId: string;
+  displayName?: string;
+}
+
+export function foundHousehold(
+  db: Db,
+  { userId, displayName, name }: Newcomer & { name: string },
+  now: number,
+): Promise<string> {
+  return db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    await updateUser(transaction, userId, { displayName });
+    // A request repeated after a lost reply finds the household that it made.
+    const existingId = await householdIdOf(transaction, userId);
+    if (existingId) return existingId;
+
+    const { householdId } = await transaction
+      .insertInto('households')
+      .values({ name, ownerId: userId })
+      .returning('id as householdId')
+      .executeTakeFirstOrThrow();
+    await transaction
+      .insertInto('memberships')
+      .values({ userId, householdId, joinedAt: now })
+      .execute();
+    return householdId;
+  });
+}
+
+export function acceptInvite(
+  db: Db,
+  { userId, displayName, householdId, code }: Newcomer & { householdId: string; code: string },
+  now: number,
+): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    const formerId = await householdIdOf(transaction, userId);
+    const locked = await lockHouseholds(transaction, [householdId, formerId ?? householdId]);
+    if (locked.find(({ id }) => id === householdId)?.inviteCode !== code) throw deadInvite();
+
+    await updateUser(transaction, userId, { displayName, backupOn: true });
+    if (formerId === householdId) return;
+
+    if ((await membersOf(transaction, householdId)).length >= MAX_MEMBERS) {
+      throw new Refused('conflict', `That household is full: it has ${MAX_MEMBERS} members.`);
+    }
+    await leaveAnyHousehold(transaction, userId);
+    await transaction
+      .insertInto('memberships')
+      .values({ userId, householdId, joinedAt: now })
+      .execute();
+  });
+}
+
+async function endMembership(transaction: Db, householdId: string, userId: string) {
+  const { numDeletedRows } = await transaction
+    .deleteFrom('memberships')
+    .where('householdId', '=', householdId)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
+
+export async function leaveAnyHousehold(transaction: Db, userId: string): Promise<void> {
+  await lockUser(transaction, userId);
+  const householdId = await householdIdOf(transaction, userId);
+  if (!householdId) return;
+
+  const [household] = await lockHouseholds(transaction, [householdId]);
+  await endMembership(transaction, householdId, userId);
+  if (household?.ownerId !== userId) return;
+
+  const [heir] = await membersOf(transaction, householdId);
+  if (heir) await updateHousehold(transaction, householdId, { ownerId: heir.id });
+  else await transaction.deleteFrom('households').where('id', '=', householdId).execute();
+}
+
+export function expelMember(db: Db, caller: Member, userId: string): Promise<void> {
+  return changeHousehold(db, caller, async (transaction, role) => {
+    if (role !== 'owner') {
+      throw new Refused('forbidden', "Only the household's owner can remove a member.");
+    }
+    if (userId === caller.userId) {
+      throw new Refused('conflict', 'To remove yourself, leave the household.');
+    }
+    if (!(await endMembership(transaction, caller.householdId, userId))) {
+      throw new Refused('not-found', 'That person is not in your household.');
+    }
+    // The removed member knows the code.
+    await updateHousehold(transaction, caller.householdId, NO_INVITE);
+  });
+}

@@ -1,0 +1,57 @@
+import {
+  createHousehold,
+  createInvite,
+  joinHousehold,
+  leaveHousehold,
+  removeMember,
+  renameHousehold,
+} from '@pfs/core/api/households';
+import type { Api } from '../../http/api';
+import { clientNetwork } from '../../http/client-network';
+import type { Context } from '../../http/context';
+import { Refused } from '../../http/refusal';
+import { readProfile } from '../account/profile';
+import { readUser } from '../account/users';
+import { changeHousehold, updateHousehold } from './households';
+import { findInvitingHousehold, renewInvite } from './invites';
+import { acceptInvite, expelMember, foundHousehold, leaveAnyHousehold } from './membership';
+
+export function mountHouseholdRoutes(api: Api, context: Context): void {
+  const { db, clock } = context;
+
+  api.mount(createHousehold, async ({ input, caller: { userId } }) => {
+    await foundHousehold(db, { ...input, userId }, clock.now());
+    return readProfile(context, userId);
+  });
+
+  api.mount(renameHousehold, async ({ input, caller }) => {
+    await changeHousehold(db, caller, (transaction) =>
+      updateHousehold(transaction, caller.householdId, input),
+    );
+    return readProfile(context, caller.userId);
+  });
+
+  api.mount(createInvite, async ({ caller }) => {
+    const { backupOn } = await readUser(db, caller.userId);
+    if (!backupOn) throw new Refused('conflict', 'Turn on cloud backup to share your household.');
+    await renewInvite(db, caller, clock.now());
+    return readProfile(context, caller.userId);
+  });
+
+  api.mount(joinHousehold, async ({ input, caller: { userId }, request }) => {
+    const guess = { code: input.code, userId, network: clientNetwork(request) };
+    const householdId = await findInvitingHousehold(context, guess);
+    await acceptInvite(db, { ...input, userId, householdId }, clock.now());
+    return readProfile(context, userId);
+  });
+
+  api.mount(leaveHousehold, async ({ caller: { userId } }) => {
+    await db.transaction().execute((transaction) => leaveAnyHousehold(transaction, userId));
+    return readProfile(context, userId);
+  });
+
+  api.mount(removeMember, async ({ input, caller }) => {
+    await expelMember(db, caller, input.userId);
+    return readProfile(context, caller.userId);
+  });
+}

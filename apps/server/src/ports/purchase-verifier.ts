@@ -1,0 +1,17 @@
+/** A subscription as its store describes it now. */
+export interface Subscription {
+  /** The store's lasting name for it, which `lookUp` takes. */
+  reference: string;
+  /** The user that the app named to the store when buying, if the store recorded one. */
+  buyerId: string | null;
+  /** When access ends, counting any grace period. It is in the past after a refund. */
+  expiresAt: number;
+}
+
+/** Calls reject when the store cannot be asked. */
+export interface PurchaseVerifier {
+  /** The reference that the app's purchase token claims to have. It proves nothing. */
+  referenceIn: (purchaseToken: string) => string | null;
+  /** Null when the store knows no such subscription to Pro. */
+  lookUp: (reference: string) => Promise<Subscription | null>;
+}
