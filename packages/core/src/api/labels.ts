@@ -8,7 +8,11 @@ export const parseLabel = {
   path: '/api/labels/readings',
   access: 'pro',
   maxBodyBytes: 131_072,
-  input: z.object({ text: z.string().max(MAX_LABEL_TEXT_LENGTH), modelConsent: z.boolean() }),
+  input: z.object({
+    text: z.string().max(MAX_LABEL_TEXT_LENGTH),
+    fromPhoto: z.boolean(),
+    modelConsent: z.boolean(),
+  }),
   output: productSchema,
 } satisfies Route;
 

@@ -1,0 +1,22 @@
+export interface PoisonLine {
+  name: string;
+  /** As it is written and dialled in its own country. */
+  number: string;
+  charges: boolean;
+}
+
+const POISON_LINES: Partial<Record<string, PoisonLine[]>> = {
+  US: [
+    { name: 'ASPCA Animal Poison Control', number: '888-426-4435', charges: true },
+    { name: 'Pet Poison Helpline', number: '855-764-7661', charges: true },
+  ],
+  GB: [{ name: 'Animal PoisonLine', number: '01202 509000', charges: true }],
+  AU: [{ name: 'Animal Poisons Helpline', number: '1300 869 738', charges: false }],
+  NZ: [{ name: 'Animal Poisons Helpline', number: '0800 869 738', charges: false }],
+};
+
+/** None for other regions: a number that can't be reached would cost time. */
+export function poisonLinesFor(locale: string): PoisonLine[] {
+  const [, region = ''] = /-([A-Z]{2})\b/.exec(locale) ?? [];
+  return POISON_LINES[region] ?? [];
+}
