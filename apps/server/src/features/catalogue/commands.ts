@@ -1,0 +1,59 @@
+import { BARCODE_FAULT_MESSAGES, readBarcode } from '@pfs/core/catalogue/barcode';
+import { foodName } from '@pfs/core/food/food-name';
+import type { Db } from '../../db/database';
+import { listEntries, withdrawEntry } from './entries';
+import { exportLines } from './import/export-lines';
+import { importCatalogue, type ImportCounts } from './import/import-catalogue';
+
+function showProgress({ read, kept }: ImportCounts): void {
+  process.stderr.write(`Read ${read}, kept ${kept}${process.stderr.isTTY ? '\r' : '\n'}`);
+}
+
+function importReport({ read, kept, written, skipped }: ImportCounts): string {
+  const reasons = Object.entries(skipped).sort(([, first], [, second]) => second - first);
+  return [
+    `Read ${read} records. Kept ${kept}, of which ${written} were new or changed.`,
+    ...reasons.map(([reason, count]) => `Skipped ${count}: ${reason}`),
+  ].join('\n');
+}
+
+export const importCommand = {
+  usage: 'FILE_OR_URL',
+  async run(db: Db, [source]: string[]): Promise<string> {
+    if (!source)
+      throw new Error('Name an Open Pet Food Facts export: a .jsonl or .jsonl.gz file or URL.');
+    // npm runs a script in the project's root, and keeps the folder it was called from in INIT_CWD.
+    const lines = exportLines(source, process.env.INIT_CWD ?? '.');
+    const counts = await importCatalogue(db, lines, showProgress).catch((cause: Error) => {
+      throw new Error(`Couldn't import ${source}: ${cause.message}. It is safe to run again.`);
+    });
+    if (counts.read === (counts.skipped['not a product record'] ?? 0)) {
+      throw new Error(
+        `${source} holds no products. Use the export in JSON Lines, .jsonl or .jsonl.gz.`,
+      );
+    }
+    return importReport(counts);
+  },
+};
+
+export const entriesCommand = {
+  usage: 'BARCODE',
+  async run(db: Db, digits: string[]): Promise<string> {
+    const code = readBarcode(digits.join(''));
+    if (!code.ok) throw new Error(BARCODE_FAULT_MESSAGES[code.fault]);
+    const lines = (await listEntries(db, code.barcode)).map(({ product, ...entry }) => {
+      const { species, kcalPerKg, ingredients } = product;
+      return JSON.stringify({ ...entry, name: foodName(product), species, kcalPerKg, ingredients });
+    });
+    return lines.join('\n') || 'No user has entered this barcode.';
+  },
+};
+
+export const withdrawCommand = {
+  usage: 'ENTRY_ID',
+  async run(db: Db, [entryId = '']: string[]): Promise<string> {
+    const found = /^\d{1,15}$/.test(entryId) && (await withdrawEntry(db, Number(entryId)));
+    if (!found) throw new Error(`There is no entry with the id "${entryId}".`);
+    return `Entry ${entryId} is withdrawn.`;
+  },
+};
