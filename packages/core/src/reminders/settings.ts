@@ -38,3 +38,7 @@ export function mealTimesOf(
   const candidates = [settings.mealTimesByPet[pet.id], ...USUAL_MEAL_TIMES];
   return candidates.find((times) => times?.length === pet.mealsPerDay) ?? [];
 }
+
+export function wantsReminders({ meals, itchScore, vaccinations }: ReminderSettings): boolean {
+  return meals || itchScore || vaccinations;
+}

@@ -41,6 +41,8 @@ export interface ChallengeResult extends OnDay {
 export interface TrialTimeline {
   trial: Stored<'trial'>;
   stage: TrialStage;
+  /** Today, or the day the trial ended. */
+  reachedDay: Day;
   /** The day the trial ended, or else the last one that has been planned or reached. */
   lastDayNumber: number;
   scores: (OnDay & { score: number })[];
@@ -116,5 +118,22 @@ export function trialTimeline(records: TrialRecords, today: Day, timeZone: strin
   const planned = [trial.lengthDays, ...challenges.map(({ lastDayNumber }) => lastDayNumber)];
   const lastDayNumber = Math.max(1, reached.dayNumber, ...(trial.endedAt === null ? planned : []));
   const stage = stageOf(records, today);
-  return { trial, stage, lastDayNumber, scores, reactions, slips, challenges };
+  return {
+    trial,
+    stage,
+    reachedDay: reached.day,
+    lastDayNumber,
+    scores,
+    reactions,
+    slips,
+    challenges,
+  };
+}
+
+/** The earliest day on which another food can come back: one at a time, and after the diet. */
+export function firstFreeDay({ trial, challenges }: TrialTimeline): Day {
+  const freeDayNumbers = challenges.map(({ status, lastDayNumber }) =>
+    status === 'stopped' ? lastDayNumber : lastDayNumber + 1,
+  );
+  return addDays(trial.startDay, Math.max(trial.lengthDays + 1, ...freeDayNumbers) - 1);
 }

@@ -1,6 +1,11 @@
 import { menusOf, type Menu } from '@pfs/core/history/menus';
 import { flareWindowStart, newFoods, type NewFood } from '@pfs/core/history/new-foods';
+import { recheck, type Recheck } from '@pfs/core/history/recheck';
+import type { Stored } from '@pfs/core/sync/record-types';
+import type { Day } from '@pfs/core/values/schemas';
+import { loadPlan } from '../feeding/plans';
 import type { Records } from '../household-data';
+import { loadOpenTrial } from './trials';
 
 export async function loadMenus(
   records: Records,
@@ -26,4 +31,20 @@ export async function loadFoodsBeforeReaction(
     loadMenus(records, { petId, to: from }),
   ]);
   return { foods: newFoods(recent, earlier), journalIsNew: earlier.length === 0 };
+}
+
+export async function loadRechecks(
+  records: Records,
+  pet: Stored<'pet'>,
+  tags: readonly string[],
+  today: Day,
+): Promise<Recheck[]> {
+  const [plan, trial, saved, menus] = await Promise.all([
+    loadPlan(records, pet, today),
+    loadOpenTrial(records, pet.id),
+    records.list('scan', { kind: 'saved' }),
+    loadMenus(records, { petId: pet.id }),
+  ]);
+  const known = { planned: plan.portions, inTrial: trial?.foods ?? [], saved, menus };
+  return tags.map((tag) => recheck(tag, pet.species, known));
 }

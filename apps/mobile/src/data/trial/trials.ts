@@ -13,9 +13,10 @@ import {
   type StoredDiet,
   type TrialTimeline,
 } from '@pfs/core/trial/timeline';
-import { DAY_MS, dayOf, startOfDay } from '@pfs/core/values/days';
+import { dayOf, startOfDay } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Change, Records } from '../household-data';
+import { loadScores } from './scores';
 
 export const TRIAL_TOPICS = ['trial', 'challenge', 'itchScore'] as const;
 
@@ -27,12 +28,6 @@ async function loadDiet(
   return dietOf(trial, await records.list('challenge', { petId: trial.petId }), timeZone);
 }
 
-/** Scores are filed under midnight UTC of their day. */
-export function loadScores(records: Records, petId: string, firstDay: Day, lastDay: Day | null) {
-  const to = lastDay === null ? undefined : Date.parse(lastDay) + DAY_MS;
-  return records.list('itchScore', { petId, from: Date.parse(firstDay), to });
-}
-
 export async function loadOpenTrial(
   records: Records,
   petId: string,
@@ -42,6 +37,7 @@ export async function loadOpenTrial(
 }
 
 export interface TrialToday {
+  trial: Stored<'trial'>;
   stage: TrialStage;
   score: Stored<'itchScore'> | null;
 }
@@ -56,7 +52,7 @@ export async function loadTrialToday(
   if (!trial) return null;
   const stage = stageOf(await loadDiet(records, trial, timeZone), today);
   const scores = latestScoreByDay(await loadScores(records, petId, today, today));
-  return { stage, score: scores.get(today) ?? null };
+  return { trial, stage, score: scores.get(today) ?? null };
 }
 
 export async function loadTrialTimeline(
@@ -68,7 +64,7 @@ export async function loadTrialTimeline(
   const { petId, startDay, endedAt } = trial;
   const [diet, scores, meals] = await Promise.all([
     loadDiet(records, trial, timeZone),
-    loadScores(records, petId, startDay, endedAt === null ? null : dayOf(endedAt, timeZone)),
+    loadScores(records, petId, startDay, endedAt === null ? today : dayOf(endedAt, timeZone)),
     records.list('meal', { petId, from: startOfDay(startDay, timeZone), to: endedAt ?? undefined }),
   ]);
   return trialTimeline({ ...diet, scores, meals }, today, timeZone);

@@ -1,0 +1,66 @@
+import type { Agenda, PetAgenda } from '@pfs/core/reminders/reminders';
+import {
+  NO_REMINDERS,
+  reminderSettingsSchema,
+  wantsReminders,
+  type ReminderSettings,
+} from '@pfs/core/reminders/settings';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { addDays, startOfDay } from '@pfs/core/values/days';
+import type { Day } from '@pfs/core/values/schemas';
+import { loadNextDoses } from '../care/care-log';
+import type { HouseholdData, LocalCollection, LocalStore, Records } from '../household-data';
+import { loadScores } from '../trial/scores';
+import { loadOpenTrial } from '../trial/trials';
+
+export const REMINDER_SETTINGS: LocalCollection<ReminderSettings> = {
+  name: 'reminder-settings',
+  schema: reminderSettingsSchema,
+};
+const KEY = 'settings';
+
+export async function loadReminderSettings(local: LocalStore): Promise<ReminderSettings> {
+  return (await local.get(REMINDER_SETTINGS, KEY)) ?? NO_REMINDERS;
+}
+
+export function saveReminderSettings(local: LocalStore, settings: ReminderSettings): Promise<void> {
+  return local.put(REMINDER_SETTINGS, KEY, settings);
+}
+
+async function loadPetAgenda(
+  records: Records,
+  { id, name, mealsPerDay }: Stored<'pet'>,
+  today: Day,
+  timeZone: string,
+): Promise<PetAgenda> {
+  const [meals, trial, scores, vaccinations] = await Promise.all([
+    records.list('meal', { petId: id, from: startOfDay(addDays(today, -2), timeZone) }),
+    loadOpenTrial(records, id),
+    // A member further east may have scored tomorrow already.
+    loadScores(records, id, today, addDays(today, 1)),
+    loadNextDoses(records, id, today),
+  ]);
+  return {
+    id,
+    name,
+    mealsPerDay,
+    recentMealsAt: meals.map(({ at }) => at),
+    trialStartDay: trial?.startDay ?? null,
+    scoredDays: scores.map(({ day }) => day),
+    vaccinations,
+  };
+}
+
+export async function loadAgenda(
+  { records, local }: HouseholdData,
+  today: Day,
+  timeZone: string,
+): Promise<Agenda> {
+  const settings = await loadReminderSettings(local);
+  const pets = wantsReminders(settings) ? await records.list('pet') : [];
+  pets.sort((first, second) => first.name.localeCompare(second.name));
+  return {
+    settings,
+    pets: await Promise.all(pets.map((pet) => loadPetAgenda(records, pet, today, timeZone))),
+  };
+}

@@ -1,0 +1,14 @@
+import type { Agenda } from '@pfs/core/reminders/reminders';
+import { loadAgenda, REMINDER_SETTINGS } from '../../data/reminders/agenda';
+import { useFormats, useToday } from '../../hooks/use-formats';
+import { useLiveQuery } from '../../hooks/use-live-query';
+
+export function useAgenda(): Agenda | undefined {
+  const today = useToday();
+  const { timeZone } = useFormats();
+  return useLiveQuery({
+    key: ['agenda', today, timeZone],
+    topics: [REMINDER_SETTINGS, 'pet', 'meal', 'care', 'trial', 'itchScore'],
+    load: (data) => loadAgenda(data, today, timeZone),
+  }).data;
+}

@@ -1,0 +1,62 @@
+import { MAX_TRIAL_FOODS, TRIAL_DAYS, trialSchema, type TrialFood } from '@pfs/core/trial/records';
+import { isSameFood } from '@pfs/core/trial/same-food';
+import type { Day } from '@pfs/core/values/schemas';
+import { z } from 'zod';
+import type { Formats } from '../../text/formats';
+import { fixedUnit, numberField } from '../../text/number-field';
+
+const foodFields = { foods: z.array(trialSchema.shape.foods.element), typedFood: z.string() };
+
+export function withTypedFood(foods: TrialFood[], typed: string): TrialFood[] {
+  const food = { name: typed.trim(), scanId: null, ingredients: [] };
+  const isNew = food.name !== '' && !foods.some((other) => isSameFood(food, other));
+  return isNew ? [...foods, food] : foods;
+}
+
+function refuseFoods(context: z.RefinementCtx, message: string): never {
+  context.addIssue({ code: 'custom', path: ['typedFood'], message });
+  return z.NEVER;
+}
+
+export function dayField([first, last]: [Day, Day], formats: Formats) {
+  return z.iso
+    .date('Choose a day')
+    .refine(
+      (day) => day >= first && day <= last,
+      `Choose a day from ${formats.date(first)} to ${formats.date(last)}`,
+    );
+}
+
+/** A name that was typed but not yet added counts as chosen. */
+export function trialFormSchema(startDays: [Day, Day], formats: Formats) {
+  return z
+    .object({
+      ...foodFields,
+      startDay: dayField(startDays, formats),
+      lengthDays: numberField({
+        range: TRIAL_DAYS,
+        unit: fixedUnit('days'),
+        whole: true,
+        missing: 'Enter the number of days',
+      }),
+    })
+    .transform(({ typedFood, ...trial }, context) => {
+      const foods = withTypedFood(trial.foods, typedFood);
+      if (foods.length === 0) return refuseFoods(context, 'Name at least one food');
+      if (foods.length > MAX_TRIAL_FOODS) {
+        return refuseFoods(context, `A trial can allow at most ${MAX_TRIAL_FOODS} foods`);
+      }
+      return { ...trial, foods };
+    });
+}
+
+export function challengeFormSchema(startDays: [Day, Day], formats: Formats) {
+  return z
+    .object({ ...foodFields, startDay: dayField(startDays, formats) })
+    .transform(({ foods, typedFood, startDay }, context) => {
+      const [food, another] = withTypedFood(foods, typedFood);
+      if (!food) return refuseFoods(context, 'Name the food');
+      if (another) return refuseFoods(context, 'One food at a time: clear this name, or the tick');
+      return { food, startDay };
+    });
+}

@@ -1,0 +1,32 @@
+import type { Stored } from '@pfs/core/sync/record-types';
+import type { TrialTimeline } from '@pfs/core/trial/timeline';
+import { useState } from 'react';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/layout';
+import { Heading } from '../../ui/text';
+import { ItchSheet } from './itch-sheet';
+import { TrialChart } from './trial-chart';
+
+export function ItchCard({ pet, timeline }: { pet: Stored<'pet'>; timeline: TrialTimeline }) {
+  const [scoring, setScoring] = useState(false);
+  const { trial, stage, reachedDay, scores } = timeline;
+  const isDue = stage.kind !== 'ended' && scores.at(-1)?.day !== reachedDay;
+  return (
+    <Card>
+      <Heading>Itch score</Heading>
+      <TrialChart timeline={timeline} />
+      <Button
+        label={isDue ? 'Score today' : 'Change a score'}
+        variant={isDue ? 'primary' : 'secondary'}
+        onPress={() => setScoring(true)}
+      />
+      {scoring && (
+        <ItchSheet
+          pet={pet}
+          days={[trial.startDay, reachedDay]}
+          onClose={() => setScoring(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import type { Stored } from '@pfs/core/sync/record-types';
+import { MAX_ITCH_SCORE } from '@pfs/core/trial/records';
+import { latestScoreByDay } from '@pfs/core/trial/timeline';
+import type { Day } from '@pfs/core/values/schemas';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { loadScores, scoreChanges } from '../../data/trial/scores';
+import { useData } from '../../hooks/use-data';
+import { useFormats } from '../../hooks/use-formats';
+import { useLiveQuery } from '../../hooks/use-live-query';
+import { usePlatform } from '../../hooks/use-platform';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { useWrite } from '../../hooks/use-write';
+import { Button } from '../../ui/button';
+import { Field } from '../../ui/form/field';
+import { MomentInput } from '../../ui/form/moment-input';
+import { Row } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { SyncMark } from '../../ui/sync-mark';
+import { Note, Text } from '../../ui/text';
+import { radius, size } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { dayField } from './forms';
+
+const SCORES = Array.from({ length: MAX_ITCH_SCORE + 1 }, (_, score) => score);
+
+interface ItchSheetProps {
+  pet: Stored<'pet'>;
+  /** The days that can be scored. It opens on the last. */
+  days: [Day, Day];
+  onClose: () => void;
+}
+
+/** A tap on a number saves it. */
+export function ItchSheet({ pet, days, onClose }: ItchSheetProps) {
+  const { records } = useData();
+  const { newId } = usePlatform();
+  const { write } = useWrite();
+  const { withPro } = useProGate();
+  const [, lastDay] = days;
+  const [day, setDay] = useState(lastDay);
+  const error = dayField(days, useFormats()).safeParse(day).error?.issues[0]?.message;
+  const { data: scores } = useLiveQuery({
+    key: ['itch-scores', pet.id, days],
+    topics: ['itchScore'],
+    load: async () => latestScoreByDay(await loadScores(records, pet.id, ...days)),
+  });
+  const current = scores?.get(day);
+
+  async function save(score: number | null) {
+    await write(await scoreChanges(records, { petId: pet.id, day, score }, newId));
+  }
+
+  function pick(score: number | null) {
+    onClose();
+    if (score === null) void save(null);
+    else withPro(() => save(score));
+  }
+
+  return (
+    <Sheet title={`How itchy was ${pet.name}?`} onClose={onClose}>
+      <Field label="Day" error={error}>
+        <MomentInput
+          mode="date"
+          label="Day"
+          value={day}
+          max={lastDay}
+          error={error}
+          onChange={setDay}
+        />
+      </Field>
+      {!error && <ItchScale value={current?.score} onPick={pick} />}
+      <Note>0 is no itching. 5 is often, but not while eating or playing. 10 hardly stops.</Note>
+      {current && <SyncMark state={current.syncState} />}
+      <Row gap="sm" stacks>
+        {current && <Button grow label="Remove score" variant="plain" onPress={() => pick(null)} />}
+        <Button grow label="Cancel" variant="plain" onPress={onClose} />
+      </Row>
+    </Sheet>
+  );
+}
+
+function ItchScale({ value, onPick }: { value?: number; onPick: (score: number) => void }) {
+  return (
+    <Row wrap gap="sm" role="radiogroup" aria-label="Itch score" style={styles.scale}>
+      {SCORES.map((score) => (
+        <Touchable
+          key={score}
+          role="radio"
+          label={String(score)}
+          aria-checked={score === value}
+          fill={score === value ? 'accent' : 'accentSoft'}
+          style={styles.score}
+          onPress={() => onPick(score)}
+        >
+          <Text variant="heading" color={score === value ? 'onAccent' : 'accent'}>
+            {score}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: { justifyContent: 'center' },
+  score: {
+    minWidth: size.target + 2,
+    minHeight: size.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+});

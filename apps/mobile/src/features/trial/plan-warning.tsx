@@ -1,0 +1,37 @@
+import { copyOfFood } from '@pfs/core/feeding/usual-meal';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { loadPlan } from '../../data/feeding/plans';
+import { findSlip } from '../../data/trial/trials';
+import { useFormats, useToday } from '../../hooks/use-formats';
+import { useLiveQuery } from '../../hooks/use-live-query';
+import { usePlatform } from '../../hooks/use-platform';
+import { listOf } from '../../text/grammar';
+import { Notice } from '../../ui/notice';
+import { ChangePlanButton } from './change-plan-button';
+
+/** One tap logs the plan's foods, so a plan from before the trial would offer a slip at every meal. */
+export function PlanWarning({ pet }: { pet: Stored<'pet'> }) {
+  const { clock } = usePlatform();
+  const { timeZone } = useFormats();
+  const today = useToday();
+  const { data: slip } = useLiveQuery({
+    key: ['plan-outside-trial', pet.id, today, timeZone],
+    topics: ['trial', 'challenge', 'plan', 'scan'],
+    async load({ records }) {
+      const { portions } = await loadPlan(records, pet, today);
+      const foods = portions.map(({ product, scanId }) => copyOfFood(product, scanId));
+      return findSlip(records, { petId: pet.id, at: clock.now(), foods }, timeZone);
+    },
+  });
+  if (!slip) return null;
+
+  const names = listOf(slip.foods.map(({ name }) => name));
+  return (
+    <Notice
+      tone="warning"
+      message={`${pet.name}’s plan still has ${names}, which the trial doesn’t allow.`}
+    >
+      <ChangePlanButton petId={pet.id} />
+    </Notice>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Stored } from '@pfs/core/sync/record-types';
+import type { TrialStage } from '@pfs/core/trial/diet';
+import { CHALLENGE_DAYS } from '@pfs/core/trial/records';
+import type { TrialTimeline } from '@pfs/core/trial/timeline';
+import { useFormats, useToday } from '../../hooks/use-formats';
+import { listOf } from '../../text/grammar';
+import { stageText, trialDatesText } from '../../text/trial';
+import { Card, Column } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
+import { SyncMark } from '../../ui/sync-mark';
+import { Heading, Note, Text } from '../../ui/text';
+import { NewChallenge } from './new-challenge';
+
+function fractionOf(stage: TrialStage): number | null {
+  if (stage.kind === 'elimination') return stage.dayNumber / stage.lengthDays;
+  return stage.kind === 'challenge' ? stage.dayNumber / CHALLENGE_DAYS : null;
+}
+
+export function TrialProgress({ pet, timeline }: { pet: Stored<'pet'>; timeline: TrialTimeline }) {
+  const formats = useFormats();
+  const today = useToday();
+  const { trial, stage } = timeline;
+  const fraction = fractionOf(stage);
+  return (
+    <Card>
+      <Heading variant="title">{stageText(stage)}</Heading>
+      {fraction !== null && <ProgressBar label="Days so far" fraction={fraction} />}
+      <Column gap="xs">
+        <Text>Diet: {listOf(trial.foods.map(({ name }) => name))}</Text>
+        <Note>{trialDatesText(trial, formats)}</Note>
+        <SyncMark state={trial.syncState} />
+      </Column>
+      {stage.kind === 'between-challenges' && (
+        <NewChallenge key={today} pet={pet} timeline={timeline} />
+      )}
+    </Card>
+  );
+}

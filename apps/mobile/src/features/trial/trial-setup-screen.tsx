@@ -1,0 +1,96 @@
+import type { Stored } from '@pfs/core/sync/record-types';
+import { DEFAULT_TRIAL_DAYS, TRIAL_DAYS } from '@pfs/core/trial/records';
+import { addDays, dayOf } from '@pfs/core/values/days';
+import type { Day } from '@pfs/core/values/schemas';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFormats, useToday } from '../../hooks/use-formats';
+import { useLeaveGuard } from '../../hooks/use-leave-guard';
+import { usePlatform } from '../../hooks/use-platform';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { useWrite } from '../../hooks/use-write';
+import type { ScreenProps } from '../../routes';
+import { Button } from '../../ui/button';
+import { Form, FormMoment, FormNumber } from '../../ui/form/form';
+import { useForm } from '../../ui/form/use-form';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Note } from '../../ui/text';
+import { FoodChoice } from './food-choice';
+import { trialFormSchema } from './forms';
+import { PetScreen } from './pet-screen';
+
+export function TrialSetupScreen({ route: { params } }: ScreenProps<'TrialSetup'>) {
+  return (
+    <PetScreen
+      petId={params.petId}
+      title="Food trial"
+      query={{
+        key: ['trial-setup'],
+        topics: ['trial'],
+        load: (records, pet) => records.list('trial', { petId: pet.id }),
+      }}
+    >
+      {(pet, trials) => <TrialForm pet={pet} trials={trials} />}
+    </PetScreen>
+  );
+}
+
+/** Within a year of `usualDay`, which catches a mistyped year, and not during an earlier trial. */
+function possibleStartDays(usualDay: Day, trials: Stored<'trial'>[], timeZone: string): [Day, Day] {
+  const lastEnd = dayOf(Math.max(0, ...trials.map(({ endedAt }) => endedAt ?? 0)), timeZone);
+  const yearBefore = addDays(usualDay, -TRIAL_DAYS.max);
+  return [lastEnd > yearBefore ? lastEnd : yearBefore, addDays(usualDay, TRIAL_DAYS.max)];
+}
+
+function TrialForm({ pet, trials }: { pet: Stored<'pet'>; trials: Stored<'trial'>[] }) {
+  const navigation = useNavigation();
+  const { newId } = usePlatform();
+  const formats = useFormats();
+  const today = useToday();
+  const { write } = useWrite();
+  const { gated } = useProGate();
+  const [edited] = useState(() => trials.find(({ endedAt }) => endedAt === null));
+  const { foods = [], startDay = today, lengthDays = DEFAULT_TRIAL_DAYS } = edited ?? {};
+
+  const form = useForm({
+    initialValues: { foods, typedFood: '', startDay, lengthDays: String(lengthDays) },
+    schema: trialFormSchema(possibleStartDays(startDay, trials, formats.timeZone), formats),
+    async onSubmit(choices) {
+      const fields = { ...choices, petId: pet.id, endedAt: null };
+      const saved = await write([
+        edited
+          ? { action: 'update', type: 'trial', id: edited.id, before: edited, after: choices }
+          : { action: 'create', type: 'trial', id: newId(), fields },
+      ]);
+      if (!saved) return;
+      releaseGuard();
+      navigation.dispatch(StackActions.popTo('Trial', { petId: pet.id }));
+    },
+  });
+  const releaseGuard = useLeaveGuard(form.dirty);
+
+  return (
+    <Screen
+      title={edited ? 'Edit food trial' : 'Start a food trial'}
+      footer={<Button label={edited ? 'Save' : 'Start trial'} {...gated(form.submit)} />}
+    >
+      <Note>
+        {pet.name} eats only these foods for the whole trial. Everyone in the household is told
+        before they log anything else.
+      </Note>
+      <Form form={form}>
+        <FoodChoice pet={pet} label="Allowed food" several />
+        <FormMoment name="startDay" label="First day" mode="date" />
+        <FormNumber
+          name="lengthDays"
+          label="Length"
+          unit="days"
+          inputMode="numeric"
+          hint={`Vets usually ask for ${DEFAULT_TRIAL_DAYS} days.`}
+        />
+      </Form>
+      <Notice message="Choose the diet with your vet. Treats, chews, flavoured medicines and toothpaste can all spoil a trial." />
+    </Screen>
+  );
+}

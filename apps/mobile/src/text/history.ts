@@ -1,0 +1,45 @@
+import type { EatenSources } from '@pfs/core/history/eaten-sources';
+import type { MealCount } from '@pfs/core/history/menus';
+import type { NewFood } from '@pfs/core/history/new-foods';
+import { dayOf } from '@pfs/core/values/days';
+import type { Formats } from './formats';
+import { capitalised, countOf, listOf } from './grammar';
+
+export function dateAt(instant: number, formats: Formats): string {
+  return formats.date(dayOf(instant, formats.timeZone));
+}
+
+export function mealCountText({ mealCount, firstAt, lastAt }: MealCount, formats: Formats): string {
+  const dates = new Set([dateAt(firstAt, formats), dateAt(lastAt, formats)]);
+  return `${countOf(mealCount, 'meal')} · ${[...dates].join(' to ')}`;
+}
+
+export function newFoodText(food: NewFood, formats: Formats): string {
+  const { previouslyAt } = food;
+  const before =
+    previouslyAt === null ? '' : ` · before that, last on ${dateAt(previouslyAt, formats)}`;
+  return mealCountText(food, formats) + before;
+}
+
+export function gapsText({ unknownMealCount, vagueMealCount }: EatenSources): string {
+  return `${countOf(unknownMealCount, 'meal')} had unknown ingredients, and ${countOf(vagueMealCount, 'meal')} had vague ones.`;
+}
+
+/** Proteins that as many meals may have hidden share a line. The least doubtful come first. */
+export function neverLoggedLines({
+  neverLogged,
+}: EatenSources): { names: string; doubt: string }[] {
+  const counts = [...new Set(neverLogged.map(({ mayHideCount }) => mayHideCount))];
+  return counts
+    .sort((first, second) => first - second)
+    .map((count) => {
+      const proteins = neverLogged.filter(({ mayHideCount }) => mayHideCount === count);
+      return {
+        names: capitalised(listOf(proteins.map(({ name }) => name))),
+        doubt:
+          count === 0
+            ? 'Not listed in any meal'
+            : `Not listed, but may be hidden by vague terms in ${countOf(count, 'meal')}`,
+      };
+    });
+}
