@@ -29,6 +29,10 @@ export function kcalText(kcal: number): string {
   return `${Math.round(kcal)} kcal`;
 }
 
+export function kcalPerKgText(kcalPerKg: number): string {
+  return `${kcalText(kcalPerKg)}/kg`;
+}
+
 export function uncountedText(meals: number): string {
   return `${countOf(meals, 'meal')} not counted`;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { weightKgSchema } from '../pets/pet';
-import { daySchema, idSchema, instantSchema } from '../values/schemas';
+import { dayOf } from '../values/days';
+import { daySchema, idSchema, instantSchema, type Day } from '../values/schemas';
 
 export const WALK_MINUTES = { min: 1, max: 1440 };
 export const WALK_KM = { min: 0.01, max: 200 };
@@ -30,3 +31,7 @@ export const careSchema = z.object({
   detail: careDetailSchema,
 });
 export type Care = z.infer<typeof careSchema>;
+
+export function careDay({ at, detail }: Care, timeZone: string): Day {
+  return detail.kind === 'vaccination' ? detail.givenOn : dayOf(at, timeZone);
+}

@@ -1,4 +1,5 @@
 import { addDays, dayOf, MINUTE_MS, startOfDay } from '../values/days';
+import { groupByDay } from '../values/group-by-day';
 import type { Day } from '../values/schemas';
 import type { Meal } from './meal';
 
@@ -49,12 +50,11 @@ export function mealsByDay<Logged extends Meal>(
   meals: Logged[],
   timeZone: string,
 ): MealDay<Logged>[] {
-  const byDay = new Map<Day, Logged[]>();
-  for (const meal of meals) {
-    const day = dayOf(meal.at, timeZone);
-    byDay.set(day, [...(byDay.get(day) ?? []), meal]);
-  }
-  return [...byDay].map(([day, eaten]) => ({ day, meals: eaten, intake: intakeOf(eaten) }));
+  return groupByDay(meals, ({ at }) => dayOf(at, timeZone)).map(([day, eaten]) => ({
+    day,
+    meals: eaten,
+    intake: intakeOf(eaten),
+  }));
 }
 
 /** From the start of `first` up to, but not including, the start of the day after `last`. */
@@ -71,6 +71,13 @@ export function averageKcal(
   if (whole.length === 0) return null;
   const total = whole.reduce((sum, { intake }) => sum + intake.kcal, 0);
   return { kcal: total / whole.length, days: whole.length };
+}
+
+/** Rounded portions can add up to a shade over the target, which isn't worth a remark. */
+const ROUNDING_SHARE = 0.02;
+
+export function kcalOverTarget({ kcal }: Intake, kcalTarget: number): number | null {
+  return kcal > kcalTarget * (1 + ROUNDING_SHARE) ? kcal - kcalTarget : null;
 }
 
 export const SAME_FEED_MS = 30 * MINUTE_MS;

@@ -7,7 +7,7 @@ export const MAX_FOODS_PER_MEAL = 8;
 export const MAX_NOTE_LENGTH = 1000;
 
 /** A copy made when the meal was logged, so that changing or deleting a scan leaves history alone. */
-const mealFoodSchema = z.object({
+export const mealFoodSchema = z.object({
   name: z.string().trim().min(1).max(MAX_PRODUCT_NAME_LENGTH),
   scanId: idSchema.nullable(),
   grams: z.number().min(MEAL_GRAMS.min).max(MEAL_GRAMS.max),

@@ -65,6 +65,11 @@ export function blankPlan(petId: string): Plan {
   };
 }
 
+/** Carries nothing over from the food before: 140 g of wet food must not become 140 g of kibble. */
+export function newMainFood(food: Omit<PlanFood, 'acceptsEstimate'>): MainFood {
+  return { ...food, acceptsEstimate: false, amount: null };
+}
+
 export function foodsOf({ mainFood, fixedFoods }: Plan): PlanFood[] {
   return mainFood ? [mainFood, ...fixedFoods] : fixedFoods;
 }

@@ -21,7 +21,11 @@ function isOutside(value: number, { min, max }: Range): boolean {
 export type EnergyDoubt = 'low' | 'high' | 'unlike-analysis';
 
 /** Catches a figure per cup or per 100 g, or one in kJ, that was typed as kcal/kg. */
-export function energyDoubt(kcalPerKg: number, product: Product, pet: Pet): EnergyDoubt | null {
+export function energyDoubt(
+  kcalPerKg: number,
+  product: Product,
+  pet: Pick<Pet, 'species'>,
+): EnergyDoubt | null {
   const estimate = estimateKcalPerKg(product, pet.species);
   if (estimate !== null && !isOutside(kcalPerKg / estimate, USUAL_RATIO_TO_ANALYSIS)) return null;
   if (kcalPerKg < USUAL_KCAL_PER_KG.min) return 'low';

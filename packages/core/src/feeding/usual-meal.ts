@@ -1,9 +1,10 @@
 import { foodName } from '../food/food-name';
 import type { Product } from '../food/product';
+import type { ChosenFood } from './entries';
 import { MEAL_GRAMS, type Meal, type MealFood } from './meal';
 import type { ResolvedPlan } from './portions';
 
-export type FoodCopy = Omit<MealFood, 'grams'>;
+type FoodCopy = Omit<MealFood, 'grams'>;
 type NamedFood = Pick<MealFood, 'name' | 'scanId'>;
 
 export function copyOfFood(
@@ -40,4 +41,57 @@ function plannedMeal({ portions }: ResolvedPlan): MealFood[] | null {
 /** What one tap logs: the plan's portions, or else the last meal again. */
 export function usualMeal(plan: ResolvedPlan, lastMeal: Meal | null): MealFood[] | null {
   return plannedMeal(plan) ?? lastMeal?.foods ?? null;
+}
+
+export interface FeedingHabits {
+  plan: ResolvedPlan;
+  mealsPerDay: number;
+  lastMeal: Meal | null;
+  recentFoods: MealFood[];
+}
+
+/** What a new entry opens with: the usual foods, in the amounts last logged if it was of those. */
+export function startingFoods({ plan, lastMeal }: FeedingHabits): MealFood[] {
+  const usual = usualMeal(plan, lastMeal) ?? [];
+  if (!lastMeal || !areSameFoods(usual, lastMeal.foods)) return usual;
+  return usual.map((food) => ({
+    ...food,
+    grams: lastMeal.foods.find((last) => isSameFood(last, food))?.grams ?? food.grams,
+  }));
+}
+
+/** Each food once, as it was last eaten. Takes meals newest first. */
+export function distinctFoods(meals: Meal[]): MealFood[] {
+  const foods = meals.flatMap((meal) => meal.foods);
+  return foods.filter(
+    (food, index) => foods.findIndex((other) => isSameFood(other, food)) === index,
+  );
+}
+
+function wholeMealGrams(
+  { kcalPerKg, completeness }: Product,
+  { plan, mealsPerDay }: FeedingHabits,
+): number | null {
+  if (kcalPerKg === null || plan.kcalTarget === null || completeness === 'complementary')
+    return null;
+  return ((plan.kcalTarget - plan.treatKcal) / mealsPerDay / kcalPerKg) * 1000;
+}
+
+/**
+ * Fills in what the owner has already said about a food, in the plan or the journal. A new food is
+ * given a whole meal's calories if it is `alone` in the bowl.
+ */
+export function suggestServing(
+  { scanId, product }: ChosenFood,
+  habits: FeedingHabits,
+  { alone }: { alone: boolean },
+): { food: ChosenFood; grams: number | null } {
+  const isThisFood = (food: NamedFood) => isSameFood(food, { scanId, name: foodName(product) });
+  const planned = habits.plan.portions.find(isThisFood);
+  const eaten = habits.recentFoods.find(isThisFood);
+
+  const kcalPerKg = planned?.kcalPerKg ?? product.kcalPerKg ?? eaten?.kcalPerKg ?? null;
+  const grams =
+    planned?.gramsPerMeal ?? eaten?.grams ?? (alone ? wholeMealGrams(product, habits) : null);
+  return { food: { scanId, product: { ...product, kcalPerKg } }, grams };
 }

@@ -8,7 +8,7 @@ import {
 } from '@pfs/core/feeding/intake';
 import type { MealFood } from '@pfs/core/feeding/meal';
 import type { ResolvedPlan } from '@pfs/core/feeding/portions';
-import { usualMeal } from '@pfs/core/feeding/usual-meal';
+import { distinctFoods, usualMeal, type FeedingHabits } from '@pfs/core/feeding/usual-meal';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Records } from '../household-data';
@@ -54,4 +54,23 @@ export async function findRecentMeal(
   const span = { from: now - SAME_FEED_MS, to: now + SAME_FEED_MS };
   const [meal = null] = await records.list('meal', { petId, ...span, limit: 1 });
   return meal;
+}
+
+const MEALS_FOR_HABITS = 60;
+
+export async function loadFeedingHabits(
+  records: Records,
+  pet: Stored<'pet'>,
+  today: Day,
+): Promise<FeedingHabits> {
+  const [plan, meals] = await Promise.all([
+    loadPlan(records, pet, today),
+    records.list('meal', { petId: pet.id, limit: MEALS_FOR_HABITS }),
+  ]);
+  return {
+    plan,
+    mealsPerDay: pet.mealsPerDay,
+    recentFoods: distinctFoods(meals),
+    lastMeal: meals[0] ?? null,
+  };
 }

@@ -1,0 +1,47 @@
+import { mealEntrySchema } from '@pfs/core/feeding/entries';
+import { DAY_MS } from '@pfs/core/values/days';
+import { idSchema, instantSchema } from '@pfs/core/values/schemas';
+import { z } from 'zod';
+import type { HouseholdData, LocalCollection, LocalStore } from '../household-data';
+
+const KEPT_FOR_MS = 7 * DAY_MS;
+
+const mealDraftSchema = z.object({
+  /** The id that the meal will have, so that a draft which outlives its save can't be saved twice. */
+  mealId: idSchema,
+  petId: idSchema,
+  /** The scan that the entry was opened from. Logging a scan leaves the pet's other draft alone. */
+  scanId: idSchema.nullable(),
+  savedAt: instantSchema,
+  entry: mealEntrySchema,
+});
+export type MealDraft = z.infer<typeof mealDraftSchema>;
+
+export const MEAL_DRAFTS: LocalCollection<MealDraft> = {
+  name: 'meal-drafts',
+  schema: mealDraftSchema,
+};
+
+export function saveMealDraft(local: LocalStore, draft: MealDraft): Promise<void> {
+  return local.put(MEAL_DRAFTS, draft.mealId, draft);
+}
+
+export function discardMealDraft(local: LocalStore, mealId: string): Promise<void> {
+  return local.remove(MEAL_DRAFTS, mealId);
+}
+
+/** Also discards any pet's drafts that are over a week old or already saved. */
+export async function loadMealDrafts(
+  { local, records }: HouseholdData,
+  petId: string,
+  now: number,
+): Promise<MealDraft[]> {
+  const drafts: MealDraft[] = [];
+  for (const draft of await local.list(MEAL_DRAFTS)) {
+    const isSpent =
+      now - draft.savedAt > KEPT_FOR_MS || (await records.get('meal', draft.mealId)) !== null;
+    if (isSpent) await discardMealDraft(local, draft.mealId);
+    else if (draft.petId === petId) drafts.push(draft);
+  }
+  return drafts;
+}

@@ -1,0 +1,82 @@
+import type { CareDetail, CareKind } from '@pfs/core/care/care';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { useNavigation } from '@react-navigation/native';
+import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
+import { loadCareHabits, type CareHabits } from '../../data/care/care-log';
+import { EntryPage } from '../../hooks/entry-page';
+import { useFormats } from '../../hooks/use-formats';
+import { useLeaveGuard } from '../../hooks/use-leave-guard';
+import { useOpeningQuery } from '../../hooks/use-opening-query';
+import { usePlatform } from '../../hooks/use-platform';
+import { useForm } from '../../ui/form/use-form';
+import { Loaded } from '../../ui/states';
+import { CARE_FORM_SCHEMAS, careEntryOf, withUntouchedValues } from './care-entry';
+import { CareFields } from './care-fields';
+import { useCareActions } from './use-care-actions';
+
+export interface CareFormHandle {
+  unsaved: boolean;
+}
+
+interface CareFormProps {
+  ref?: Ref<CareFormHandle>;
+  pet: Stored<'pet'>;
+  kind: CareKind;
+  /** Null for a new record. */
+  care: Stored<'care'> | null;
+}
+
+export function CareForm(props: CareFormProps) {
+  const query = useOpeningQuery(['care-form'], ({ records }) =>
+    loadCareHabits(records, props.pet.id),
+  );
+  return <Loaded query={query}>{(habits) => <OpenCareForm {...props} {...habits} />}</Loaded>;
+}
+
+function OpenCareForm({
+  ref,
+  pet,
+  kind,
+  care,
+  lastWalk,
+  vaccineNames,
+}: CareFormProps & CareHabits) {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const { clock } = usePlatform();
+  const { save, remove } = useCareActions(pet, care);
+  const lastEntries: Record<CareKind, CareDetail | null> = {
+    walk: lastWalk,
+    weight: { kind: 'weight', weightKg: pet.weightKg },
+    vaccination: null,
+  };
+  const [opened] = useState(() => care ?? { at: clock.now(), detail: lastEntries[kind] });
+
+  const form = useForm({
+    initialValues: careEntryOf(opened.at, opened.detail, formats),
+    schema: useMemo(() => CARE_FORM_SCHEMAS[kind](formats, clock.now), [kind, formats, clock]),
+    async onSubmit(typed, { values }) {
+      const detail = withUntouchedValues(typed.detail, values, opened.detail, formats);
+      leaveIf(await save({ petId: pet.id, at: typed.at, detail }));
+    },
+  });
+  const release = useLeaveGuard(form.dirty);
+  useImperativeHandle(ref, () => ({ unsaved: form.dirty }));
+
+  function leaveIf(done: boolean) {
+    if (!done) return;
+    release();
+    navigation.goBack();
+  }
+
+  return (
+    <EntryPage form={form} record={care} onDelete={() => remove().then(leaveIf)}>
+      <CareFields
+        kind={kind}
+        isNew={care === null}
+        species={pet.species}
+        vaccineNames={vaccineNames}
+      />
+    </EntryPage>
+  );
+}

@@ -1,0 +1,43 @@
+import { weightTrend, type Weighing } from '@pfs/core/care/weight-trend';
+import { dayOf } from '@pfs/core/values/days';
+import { toShown } from '@pfs/core/values/units';
+import { useFormats } from '../../hooks/use-formats';
+import { fastLossText, weightTrendText } from '../../text/care';
+import { Chart } from '../../ui/chart/chart';
+import type { Plot } from '../../ui/chart/plot';
+import { Card } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Heading } from '../../ui/text';
+
+export function WeightCard({ weighings }: { weighings: Weighing[] }) {
+  const formats = useFormats();
+  const trend = weightTrend(weighings);
+  if (trend === null) return null;
+
+  const unit = formats.units.bodyWeight;
+  const fastLoss = fastLossText(trend, formats);
+  const xRange: Plot['xRange'] = [trend.first.at, trend.latest.at];
+  const plot: Plot = {
+    xRange,
+    xTicks: [...new Set(xRange)].map((at) => ({
+      x: at,
+      label: formats.shortDate(dayOf(at, formats.timeZone)),
+    })),
+    line: weighings.map(({ at, weightKg }) => ({ x: at, y: toShown(weightKg, unit) })),
+  };
+  return (
+    <>
+      {fastLoss ? (
+        <Notice tone="warning" title="Ask a vet about this weight loss" message={fastLoss} />
+      ) : null}
+      <Card gap="sm">
+        <Heading>Weight, in {unit.symbol}</Heading>
+        <Chart
+          plot={plot}
+          summary={weightTrendText(trend, formats)}
+          formatY={(weight) => formats.number(weight, unit.decimals)}
+        />
+      </Card>
+    </>
+  );
+}

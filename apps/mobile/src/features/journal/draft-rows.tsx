@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { loadMealDrafts, MEAL_DRAFTS } from '../../data/feeding/meal-drafts';
+import { useFormats, useToday } from '../../hooks/use-formats';
+import { useLiveQuery } from '../../hooks/use-live-query';
+import { usePlatform } from '../../hooks/use-platform';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { foodNamesText } from '../../text/feeding';
+import { ListRow, RowGroup } from '../../ui/list-row';
+import { momentText } from './journal-text';
+
+export function DraftRows({ petId }: { petId: string }) {
+  const navigation = useNavigation();
+  const { clock } = usePlatform();
+  const { gated } = useProGate();
+  const today = useToday();
+  const formats = useFormats();
+  const { data: drafts = [] } = useLiveQuery({
+    key: ['meal-drafts', petId, today],
+    topics: [MEAL_DRAFTS],
+    load: (data) => loadMealDrafts(data, petId, clock.now()),
+  });
+  if (drafts.length === 0) return null;
+
+  return (
+    <RowGroup>
+      {drafts.map(({ mealId, scanId, savedAt, entry }) => (
+        <ListRow
+          key={mealId}
+          icon={PencilLine}
+          title="Resume draft"
+          detail={`${foodNamesText(entry.foods.filter(({ name }) => name)) || 'Meal'} · ${momentText(savedAt, today, formats)}`}
+          {...gated(() => navigation.navigate('LogEntry', { petId, ...(scanId && { scanId }) }))}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,128 @@
+import type { MealFood } from '@pfs/core/feeding/meal';
+import { areSameFoods } from '@pfs/core/feeding/usual-meal';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { loadFeedingToday, type FeedingToday } from '../../data/feeding/meals';
+import { useData } from '../../hooks/use-data';
+import { useFormats, useToday } from '../../hooks/use-formats';
+import { useLiveQuery } from '../../hooks/use-live-query';
+import { useOnline } from '../../hooks/use-platform';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { useAuthorName, useProfile } from '../../hooks/use-session';
+import { amountsText, foodNamesText } from '../../text/feeding';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Loaded } from '../../ui/states';
+import { SyncMark } from '../../ui/sync-mark';
+import { Note, Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { CaloriesToday } from './calories-today';
+import { momentText } from './journal-text';
+import { useOneTapMeal } from './use-one-tap-meal';
+
+export function FeedingSummary({ pet }: { pet: Stored<'pet'> }) {
+  const today = useToday();
+  const { timeZone } = useFormats();
+  const query = useLiveQuery({
+    key: ['feeding-today', pet, today, timeZone],
+    topics: ['meal', 'plan', 'scan'],
+    load: ({ records }) => loadFeedingToday(records, pet, today, timeZone),
+    keepPrevious: true,
+  });
+  return <Loaded query={query}>{(feeding) => <Summary pet={pet} {...feeding} />}</Loaded>;
+}
+
+function Summary({ pet, plan, intake, lastMeal, usual }: FeedingToday & { pet: Stored<'pet'> }) {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const { gated } = useProGate();
+  const { log, undo, logged, busy } = useOneTapMeal(pet);
+  const openEntry = gated(() => navigation.navigate('LogEntry', { petId: pet.id }));
+
+  function logLabel(foods: MealFood[]): string {
+    const isChange = lastMeal !== null && !areSameFoods(foods, lastMeal.foods);
+    return `Log ${amountsText(foods, formats)}${isChange ? ` ${foodNamesText(foods)}` : ''}`;
+  }
+  const label = usual ? logLabel(usual) : 'Add meal';
+
+  return (
+    <Column>
+      <CaloriesToday intake={intake} kcalTarget={plan.kcalTarget} />
+      {logged ? (
+        <Row gap="xs">
+          <Icon glyph={Check} color="accent" size={20} />
+          <Text role="status" aria-live="polite" variant="secondaryStrong">
+            Logged {amountsText(logged.foods, formats)}
+          </Text>
+          <View style={styles.undo}>
+            <Button
+              label="Undo"
+              spokenLabel={`Undo ${pet.name}’s meal`}
+              variant="plain"
+              onPress={undo}
+            />
+          </View>
+        </Row>
+      ) : (
+        <LastFed meal={lastMeal} />
+      )}
+      {lastMeal?.syncState === 'refused' && <SyncMark state="refused" />}
+      <LastSynced />
+      <Row gap="sm" stacks align="stretch">
+        <Button
+          grow
+          label={label}
+          spokenLabel={`${label} for ${pet.name}`}
+          busy={busy}
+          {...(usual ? gated(() => log(usual)) : openEntry)}
+        />
+        <Button
+          label="Other…"
+          spokenLabel={`Other entry for ${pet.name}`}
+          variant="secondary"
+          {...openEntry}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+function LastFed({ meal }: { meal: Stored<'meal'> | null }) {
+  const today = useToday();
+  const formats = useFormats();
+  const authorName = useAuthorName();
+  if (meal === null) return <Note>No meals logged yet</Note>;
+  return (
+    <Note numberOfLines={3}>
+      Last fed {momentText(meal.at, today, formats)} by {authorName(meal.authorId)} ·{' '}
+      {foodNamesText(meal.foods)}
+    </Note>
+  );
+}
+
+/** Someone else may have fed the pet since. */
+function LastSynced() {
+  const today = useToday();
+  const formats = useFormats();
+  const online = useOnline();
+  const { household } = useProfile();
+  const { backupOn, lastSyncedAt, failure } = useStore(useData().sync.status);
+  const isShared = backupOn && (household?.members.length ?? 0) > 1;
+  if (!isShared || (online && failure === null)) return null;
+  return (
+    <Note>
+      {lastSyncedAt === null
+        ? 'Not synced yet'
+        : `Last synced ${momentText(lastSyncedAt, today, formats)}`}
+    </Note>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Takes no more height than the line it replaces, so the buttons stay under the thumb.
+  undo: { marginLeft: 'auto', marginVertical: -space.md },
+});

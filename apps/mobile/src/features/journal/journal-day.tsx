@@ -1,0 +1,53 @@
+import { doubleFedIds, type MealDay } from '@pfs/core/feeding/intake';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useFormats, useToday } from '../../hooks/use-formats';
+import { useAuthorName } from '../../hooks/use-session';
+import {
+  amountsText,
+  foodNamesText,
+  intakeText,
+  mealKcalText,
+  reactionText,
+} from '../../text/feeding';
+import { DayGroup } from '../../ui/day-list';
+import { LogRow } from '../../ui/log-row';
+
+export function JournalDay({ day, meals, intake }: MealDay<Stored<'meal'>>) {
+  const title = useFormats().relativeDay(day, useToday());
+  const doubleFed = doubleFedIds(meals);
+  return (
+    <DayGroup title={title} total={intakeText(intake)}>
+      {meals.map((meal) => (
+        <MealRow key={meal.id} meal={meal} doubleFed={doubleFed.has(meal.id)} />
+      ))}
+    </DayGroup>
+  );
+}
+
+function MealRow({ meal, doubleFed }: { meal: Stored<'meal'>; doubleFed: boolean }) {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const authorName = useAuthorName();
+  const { id, petId, at, foods, reaction, authorId, syncState } = meal;
+  const warnings = [
+    reaction && { icon: TriangleAlert, label: reactionText(reaction) },
+    doubleFed ? { icon: Copy, label: 'Fed twice? Two people logged a meal' } : null,
+  ].filter((warning) => warning !== null);
+
+  return (
+    <LogRow
+      title={foodNamesText(foods)}
+      detail={[
+        `${formats.time(at)} by ${authorName(authorId)}`,
+        amountsText(foods, formats),
+        mealKcalText(meal),
+      ].join(' · ')}
+      badges={warnings.map((warning) => ({ ...warning, tone: 'warning' }))}
+      syncState={syncState}
+      onPress={() => navigation.navigate('LogEntry', { petId, kind: 'meal', recordId: id })}
+    />
+  );
+}

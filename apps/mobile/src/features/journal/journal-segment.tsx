@@ -1,0 +1,63 @@
+import { mealsByDay } from '@pfs/core/feeding/intake';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useMemo, type ReactNode } from 'react';
+import { useDayPages } from '../../hooks/use-day-pages';
+import { useFormats } from '../../hooks/use-formats';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { JOURNAL_DISCLAIMER } from '../../text/feeding';
+import { Button } from '../../ui/button';
+import { DayList } from '../../ui/day-list';
+import { Footer } from '../../ui/page';
+import { EmptyState, Loaded } from '../../ui/states';
+import { DraftRows } from './draft-rows';
+import { JournalDay } from './journal-day';
+import { useWeek, WeekChart } from './week-chart';
+
+export function JournalSegment({ pet, header }: { pet: Stored<'pet'>; header?: ReactNode }) {
+  const navigation = useNavigation();
+  const { timeZone } = useFormats();
+  const { gated } = useProGate();
+  const week = useWeek(pet);
+  const { query, loadMore } = useDayPages('meal', pet.id);
+  const days = useMemo(() => mealsByDay(query.data ?? [], timeZone), [query.data, timeZone]);
+
+  return (
+    <>
+      {/* The list waits for the chart's figures, or its rows would jump down under a finger. */}
+      <Loaded<unknown> query={week.data ? query : week}>
+        {() => (
+          <DayList
+            days={days}
+            renderDay={(day) => <JournalDay {...day} />}
+            onEndReached={loadMore}
+            header={
+              <>
+                {week.data && <WeekChart {...week.data} />}
+                <DraftRows petId={pet.id} />
+                {header}
+              </>
+            }
+            empty={
+              <EmptyState
+                icon={Utensils}
+                title="No meals yet"
+                detail={`Log what ${pet.name} eats, and any reaction to it.`}
+              />
+            }
+            footnote={JOURNAL_DISCLAIMER}
+          />
+        )}
+      </Loaded>
+      <Footer>
+        <Button
+          label="Add meal"
+          icon={Plus}
+          {...gated(() => navigation.navigate('LogEntry', { petId: pet.id }))}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { averageKcal, type MealDay } from '@pfs/core/feeding/intake';
+import type { Meal } from '@pfs/core/feeding/meal';
+import { dayOf } from '@pfs/core/values/days';
+import type { Day } from '@pfs/core/values/schemas';
+import { intakeText, kcalText, uncountedText } from '../../text/feeding';
+import type { Formats } from '../../text/formats';
+import { countOf } from '../../text/grammar';
+
+/** The time alone if it is today. */
+export function momentText(at: number, today: Day, formats: Formats): string {
+  const day = dayOf(at, formats.timeZone);
+  if (day === today) return formats.time(at);
+  return `${formats.relativeDay(day, today).replace('Yesterday', 'yesterday')} at ${formats.time(at)}`;
+}
+
+export function weekSummary(days: MealDay<Meal>[], kcalTarget: number | null, today: Day): string {
+  const againstTarget = kcalTarget === null ? '' : `, against a target of ${kcalText(kcalTarget)}`;
+  const uncounted = days.reduce((total, { intake }) => total + intake.uncountedMeals, 0);
+  const average = averageKcal(days, today);
+  if (average) {
+    const leftOut = uncounted > 0 ? ` (${uncountedText(uncounted)})` : '';
+    return `Averaged ${kcalText(average.kcal)} over ${countOf(average.days, 'past day')}${againstTarget}${leftOut}.`;
+  }
+  const soFar = days.find(({ day }) => day === today);
+  return soFar
+    ? `Today so far: ${intakeText(soFar.intake)}${againstTarget}.`
+    : `This week: ${uncountedText(uncounted)}.`;
+}

@@ -1,0 +1,106 @@
+import {
+  chosenFoodOf,
+  foodEntryOf,
+  typedFood,
+  type ChosenFood,
+  type FoodEntry,
+} from '@pfs/core/feeding/entries';
+import { MAX_FOODS_PER_MEAL } from '@pfs/core/feeding/meal';
+import { suggestServing, type FeedingHabits } from '@pfs/core/feeding/usual-meal';
+import type { Pet } from '@pfs/core/pets/pet';
+import type { Unit } from '@pfs/core/values/units';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { AvoidNotice } from '../../hooks/avoid-notice';
+import { FormFood } from '../../hooks/form-food';
+import { useFormats } from '../../hooks/use-formats';
+import { Button } from '../../ui/button';
+import { FormNumber, useFormField } from '../../ui/form/form';
+import { FormEnergy } from '../../ui/form/form-energy';
+import { Card, Row } from '../../ui/layout';
+
+interface MealFoodsProps {
+  pet: Pet;
+  habits: FeedingHabits;
+  unit: Unit;
+}
+
+export function MealFoods(props: MealFoodsProps) {
+  const { value: foods, readOnly, change } = useFormField<FoodEntry[]>('foods');
+  const remove = (food: FoodEntry) => change(foods.filter((other) => other !== food));
+  return (
+    <>
+      {foods.map((food, index) => (
+        <FoodCard
+          key={index}
+          name={`foods.${index}`}
+          onRemove={foods.length > 1 ? () => remove(food) : null}
+          {...props}
+        />
+      ))}
+      {!readOnly && foods.length < MAX_FOODS_PER_MEAL && (
+        <Button
+          label="Add another food"
+          icon={Plus}
+          variant="plain"
+          onPress={() => change([...foods, foodEntryOf(null)])}
+        />
+      )}
+    </>
+  );
+}
+
+interface FoodCardProps extends MealFoodsProps {
+  name: string;
+  /** Null for a meal's only food. */
+  onRemove: (() => void) | null;
+}
+
+function FoodCard({ name, pet, habits, unit, onRemove }: FoodCardProps) {
+  const formats = useFormats();
+  const { value: entry, readOnly } = useFormField<FoodEntry>(name);
+  const [editsEnergy, setEditsEnergy] = useState(entry.energy.typed !== '');
+  const food = entry.chosen ?? typedFood(entry.name);
+  const isCounted = food.product.kcalPerKg !== null;
+  const showsEnergy = editsEnergy || entry.energy.typed !== '' || (!isCounted && entry.name !== '');
+
+  function entryFor(chosen: ChosenFood | null): FoodEntry {
+    if (chosen === null) return foodEntryOf(null);
+    const serving = suggestServing(chosen, habits, { alone: onRemove === null });
+    return foodEntryOf(serving.food, entry.amount || formats.typed(serving.grams, unit));
+  }
+
+  return (
+    <Card>
+      <FormFood
+        name={name}
+        species={pet.species}
+        familiar={habits.recentFoods.map(chosenFoodOf)}
+        entryFor={entryFor}
+      />
+      <AvoidNotice food={food} pet={pet} />
+      <FormNumber name={`${name}.amount`} label="Amount" unit={unit.symbol} />
+      {showsEnergy && (
+        <FormEnergy
+          name={`${name}.energy`}
+          hint={isCounted ? 'For this meal only' : 'Optional. Without it, this food isn’t counted'}
+        />
+      )}
+      {!readOnly && (onRemove || (isCounted && !showsEnergy)) && (
+        <Row wrap spread>
+          {isCounted && !showsEnergy && (
+            <Button label="Edit calories" variant="plain" onPress={() => setEditsEnergy(true)} />
+          )}
+          {onRemove && (
+            <Button
+              label="Remove"
+              spokenLabel={`Remove ${entry.name || 'this food'}`}
+              variant="plain"
+              onPress={onRemove}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,144 @@
+import type { ChosenFood } from '@pfs/core/feeding/entries';
+import type { FeedingHabits } from '@pfs/core/feeding/usual-meal';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { UNITS } from '@pfs/core/values/units';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { loadMealDrafts, type MealDraft } from '../../data/feeding/meal-drafts';
+import { loadFeedingHabits } from '../../data/feeding/meals';
+import { EntryPage } from '../../hooks/entry-page';
+import { useFormats, useToday } from '../../hooks/use-formats';
+import { useLeaveGuard } from '../../hooks/use-leave-guard';
+import { useOpeningQuery } from '../../hooks/use-opening-query';
+import { usePlatform } from '../../hooks/use-platform';
+import { useWrite } from '../../hooks/use-write';
+import { Button } from '../../ui/button';
+import { FormText } from '../../ui/form/form';
+import { FormWhen } from '../../ui/form/form-when';
+import { useForm } from '../../ui/form/use-form';
+import { Notice } from '../../ui/notice';
+import { Loaded } from '../../ui/states';
+import { momentText } from './journal-text';
+import { mealFormSchema, newMealEntry, savedMealEntry } from './meal-entry';
+import { MealFoods } from './meal-foods';
+import { ReactionFields } from './reaction-fields';
+import { useDraftAutosave } from './use-draft-autosave';
+import { useSaveMeal } from './use-save-meal';
+
+interface MealFormProps {
+  pet: Stored<'pet'>;
+  /** Null for a new meal. */
+  meal: Stored<'meal'> | null;
+  /** The food that a new meal starts with. */
+  scanId: string | null;
+  /** Shown under the fields. */
+  children?: ReactNode;
+}
+
+export function MealForm(props: MealFormProps) {
+  const { pet, meal, scanId } = props;
+  const { clock, newId } = usePlatform();
+  const today = useToday();
+  const query = useOpeningQuery(['meal-form'], async (data) => {
+    const drafts = meal ? [] : await loadMealDrafts(data, pet.id, clock.now());
+    const draft = drafts.find((other) => other.scanId === scanId) ?? null;
+    const scan = scanId === null ? null : await data.records.get('scan', scanId);
+    return {
+      mealId: meal?.id ?? draft?.mealId ?? newId(),
+      draft,
+      scanned: scan && { scanId: scan.id, product: scan.product },
+      habits: await loadFeedingHabits(data.records, pet, today),
+    };
+  });
+  return (
+    <Loaded query={query}>
+      {(opening) => (
+        <OpenMealForm
+          key={opening.mealId}
+          {...props}
+          {...opening}
+          onDiscarded={() => void query.refetch()}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+interface OpenMealFormProps extends MealFormProps {
+  mealId: string;
+  draft: MealDraft | null;
+  scanned: ChosenFood | null;
+  habits: FeedingHabits;
+  onDiscarded: () => void;
+}
+
+function useMealForm({ pet, meal, mealId, scanId, draft, scanned, habits }: OpenMealFormProps) {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const { clock } = usePlatform();
+  const { removeWithUndo } = useWrite();
+  const save = useSaveMeal(pet, mealId, meal);
+  const [initialValues] = useState(() =>
+    meal
+      ? savedMealEntry(meal, formats)
+      : (draft?.entry ?? newMealEntry(habits, scanned, clock.now(), formats)),
+  );
+
+  const form = useForm({
+    initialValues,
+    schema: useMemo(
+      () => mealFormSchema(initialValues.unitSystem, formats.timeZone, clock.now),
+      [initialValues, formats, clock],
+    ),
+    async onSubmit(typed, { values }) {
+      if (!(await save(typed, { foodsTouched: values.foods !== initialValues.foods }))) return;
+      void endDraft();
+      leave();
+    },
+  });
+  const isDraft = meal === null && (form.dirty || draft !== null);
+  const endDraft = useDraftAutosave(
+    { mealId, petId: pet.id, scanId },
+    isDraft ? form.values : null,
+  );
+  const release = useLeaveGuard(meal !== null && form.dirty);
+
+  function leave() {
+    release();
+    navigation.goBack();
+  }
+
+  async function remove() {
+    if (await removeWithUndo('meal', mealId, 'Meal deleted')) leave();
+  }
+
+  return { form, remove, endDraft };
+}
+
+function OpenMealForm(props: OpenMealFormProps) {
+  const { pet, meal, draft, habits, onDiscarded, children } = props;
+  const { form, remove, endDraft } = useMealForm(props);
+  const formats = useFormats();
+  const today = useToday();
+  return (
+    <EntryPage form={form} record={meal} onDelete={remove}>
+      {draft && (
+        <Notice
+          tone="accent"
+          message={`Resumed your draft from ${momentText(draft.savedAt, today, formats)}.`}
+        >
+          <Button
+            label="Discard draft"
+            variant="plain"
+            onPress={() => endDraft().then(onDiscarded)}
+          />
+        </Notice>
+      )}
+      <MealFoods pet={pet} habits={habits} unit={UNITS[form.values.unitSystem].food} />
+      <FormWhen name="when" today={today} />
+      <ReactionFields />
+      <FormText name="note" label="Note" multiline />
+      {children}
+    </EntryPage>
+  );
+}

@@ -1,0 +1,52 @@
+import type { MealEntry } from '@pfs/core/feeding/entries';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { discardMealDraft, saveMealDraft, type MealDraft } from '../../data/feeding/meal-drafts';
+import { useData } from '../../hooks/use-data';
+import { usePlatform } from '../../hooks/use-platform';
+import { STORAGE_FAILED } from '../../text/saving';
+import { showToast } from '../../ui/toast';
+
+const AUTOSAVE_EVERY_MS = 5000;
+
+/**
+ * Keeps `entry` as a draft: every few seconds, when the app is put away, and on leaving. A null
+ * entry has nothing worth keeping. Gives a function that ends the draft.
+ */
+export function useDraftAutosave(
+  ids: Omit<MealDraft, 'entry' | 'savedAt'>,
+  entry: MealEntry | null,
+) {
+  const { local } = useData();
+  const { clock, foreground, lifecycle } = usePlatform();
+  const [kept, setKept] = useState(entry);
+  const ended = useRef(false);
+  const isBehind = entry !== kept;
+
+  const keep = useEffectEvent(() => {
+    if (ended.current || !isBehind) return;
+    const writing = entry
+      ? saveMealDraft(local, { ...ids, entry, savedAt: clock.now() })
+      : discardMealDraft(local, ids.mealId);
+    writing.then(
+      () => setKept(entry),
+      () => showToast(STORAGE_FAILED),
+    );
+  });
+
+  useEffect(() => {
+    const timer = setInterval(() => keep(), AUTOSAVE_EVERY_MS);
+    const unsubscribe = foreground.subscribe(() => keep());
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+      keep();
+    };
+  }, [foreground]);
+
+  useEffect(() => (isBehind ? lifecycle.warnBeforeClosing?.() : undefined), [isBehind, lifecycle]);
+
+  return function endDraft(): Promise<void> {
+    ended.current = true;
+    return discardMealDraft(local, ids.mealId);
+  };
+}

@@ -1,0 +1,72 @@
+import type { MealFood } from '@pfs/core/feeding/meal';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { findRecentMeal } from '../../data/feeding/meals';
+import { useData } from '../../hooks/use-data';
+import { useFormats } from '../../hooks/use-formats';
+import { usePlatform } from '../../hooks/use-platform';
+import { useAuthorName } from '../../hooks/use-session';
+import { useSlipCheck } from '../../hooks/use-slip-check';
+import { useWrite } from '../../hooks/use-write';
+import { amountsText } from '../../text/feeding';
+import { useDialog } from '../../ui/dialog';
+
+const DOUBLE_TAP_MS = 500;
+
+export function useOneTapMeal(pet: Stored<'pet'>) {
+  const { records } = useData();
+  const { clock, newId, haptics } = usePlatform();
+  const { write } = useWrite();
+  const dialog = useDialog();
+  const formats = useFormats();
+  const authorName = useAuthorName();
+  const confirmFoods = useSlipCheck();
+  const [logged, setLogged] = useState<{ id: string; foods: MealFood[] } | null>(null);
+  const [busy, setBusy] = useState(false);
+  // A second tap can land before React has drawn the busy button.
+  const tapped = useRef(false);
+
+  useFocusEffect(useCallback(() => () => setLogged(null), []));
+
+  async function confirmNotJustFed(): Promise<boolean> {
+    const recent = await findRecentMeal(records, pet.id, clock.now());
+    if (recent === null) return true;
+    return dialog.confirm({
+      title: `${pet.name} has just been fed`,
+      message: `${amountsText(recent.foods, formats)} was logged at ${formats.time(recent.at)} by ${authorName(recent.authorId)}.`,
+      confirmLabel: 'Log another meal',
+    });
+  }
+
+  async function save(foods: MealFood[]) {
+    const id = newId();
+    const fields = { petId: pet.id, at: clock.now(), foods, reaction: null, note: null };
+    if (!(await confirmNotJustFed()) || !(await confirmFoods(pet, fields))) return;
+    if (!(await write([{ action: 'create', type: 'meal', id, fields }]))) return;
+    haptics.success();
+    setLogged({ id, foods });
+  }
+
+  async function log(foods: MealFood[]) {
+    if (tapped.current) return;
+    tapped.current = true;
+    setBusy(true);
+    try {
+      await Promise.all([
+        save(foods),
+        new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)),
+      ]);
+    } finally {
+      tapped.current = false;
+      setBusy(false);
+    }
+  }
+
+  async function undo() {
+    if (logged && (await write([{ action: 'delete', type: 'meal', id: logged.id }])))
+      setLogged(null);
+  }
+
+  return { log, undo, logged, busy };
+}

@@ -1,0 +1,143 @@
+import { estimateKcalPerKg } from '@pfs/core/feeding/food-energy';
+import type { Portion } from '@pfs/core/feeding/portions';
+import type { ReactNode } from 'react';
+import { useFormats } from '../../hooks/use-formats';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { kcalText, servingsText } from '../../text/feeding';
+import { ENTER_ENERGY } from '../../text/food-field';
+import { countOf } from '../../text/grammar';
+import { Button } from '../../ui/button';
+import { Badge } from '../../ui/chip';
+import { Card, Column, Divider } from '../../ui/layout';
+import { Heading, Note, Text } from '../../ui/text';
+import type { SectionProps } from './plan-props';
+import { EnergyEditor, TargetEditor } from './value-editors';
+
+/** The amount to put in the bowl, or else the one thing that is needed to work it out. */
+export function BowlCard(props: SectionProps) {
+  const { pet, plan, edit } = props;
+  const unknownFixed = plan.fixed.find(({ kcalPerKg }) => kcalPerKg === null);
+
+  if (plan.portions.length > 0 && plan.main?.gramsPerDay !== null) {
+    return (
+      <Card role="group" aria-label="Portions">
+        {plan.portions.map((portion, index) => (
+          <PortionFigure
+            key={index}
+            portion={portion}
+            mealsPerDay={pet.mealsPerDay}
+            leads={index === 0}
+          />
+        ))}
+      </Card>
+    );
+  }
+  if (plan.kcalTarget === null) {
+    return (
+      <Prompt
+        title="Enter your vet’s daily figure"
+        why={`A ${pet.breeding} ${pet.species}’s needs vary too much to estimate.`}
+        onEdit={() => edit({ part: 'target' })}
+      >
+        <TargetEditor {...props} />
+      </Prompt>
+    );
+  }
+  if (unknownFixed) {
+    const index = plan.fixed.indexOf(unknownFixed);
+    return (
+      <Prompt
+        title={ENTER_ENERGY}
+        why={`${unknownFixed.name} lists no calories.`}
+        onEdit={() => edit({ part: 'fixed', index })}
+      />
+    );
+  }
+  return (
+    <Prompt
+      title={ENTER_ENERGY}
+      why={`It turns ${pet.name}’s ${kcalText(plan.kcalTarget)} a day into portions.`}
+      onEdit={() => edit({ part: 'energy' })}
+    >
+      <EnergyEditor {...props} />
+      <EstimateOffer {...props} />
+    </Prompt>
+  );
+}
+
+interface PromptProps {
+  title: string;
+  why: string;
+  onEdit: () => void;
+  children?: ReactNode;
+}
+
+function Prompt({ title, why, onEdit, children }: PromptProps) {
+  const { isPro, gated } = useProGate();
+  return (
+    <Card>
+      <Column gap="xs">
+        <Heading variant="heading">{title}</Heading>
+        <Note>{why}</Note>
+      </Column>
+      {isPro && children ? children : <Button label="Enter it" {...gated(onEdit)} />}
+    </Card>
+  );
+}
+
+function EstimateOffer({
+  pet,
+  plan: {
+    main,
+    choices: { mainFood },
+  },
+  save,
+}: SectionProps) {
+  const estimate = main && estimateKcalPerKg(main.product, pet.species);
+  if (estimate === null || mainFood === null) return null;
+  return (
+    <>
+      <Divider />
+      <Note>The label gives no calories. Its analysis suggests about {estimate} kcal/kg.</Note>
+      <Button
+        label="Use the estimate"
+        variant="secondary"
+        onPress={() => save({ mainFood: { ...mainFood, acceptsEstimate: true } })}
+      />
+    </>
+  );
+}
+
+function PortionFigure({
+  portion,
+  mealsPerDay,
+  leads,
+}: {
+  portion: Portion;
+  mealsPerDay: number;
+  leads: boolean;
+}) {
+  const formats = useFormats();
+  const { name, gramsPerMeal, gramsPerDay, energySource } = portion;
+  if (gramsPerMeal === null || gramsPerDay === null) return null;
+  const servings = servingsText(portion, gramsPerMeal, formats);
+  return (
+    <>
+      {!leads && <Divider />}
+      <Column gap="xs">
+        <Text color="textMuted">
+          <Text variant={leads ? 'figure' : 'title'}>
+            {leads ? '' : '+ '}
+            {formats.food(gramsPerMeal)}
+          </Text>{' '}
+          per meal
+        </Text>
+        <Text>
+          {countOf(mealsPerDay, 'meal')} · {formats.food(gramsPerDay)} a day
+        </Text>
+        <Note>{servings ? `${name} · ${servings} a meal` : name}</Note>
+        {energySource === 'estimate' && <Badge label="Calories estimated from the analysis" />}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,196 @@
+import { foodEntryOf, typedFood, type ChosenFood, type FoodEntry } from '@pfs/core/feeding/entries';
+import { estimateKcalPerKg } from '@pfs/core/feeding/food-energy';
+import {
+  newMainFood,
+  SERVINGS_PER_DAY,
+  type FixedFood,
+  type PlanFood,
+} from '@pfs/core/feeding/plan';
+import { servingGramsOf, type Portion } from '@pfs/core/feeding/portions';
+import { copyOfFood, isSameFood } from '@pfs/core/feeding/usual-meal';
+import type { Pet } from '@pfs/core/pets/pet';
+import type { Unit } from '@pfs/core/values/units';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { AvoidNotice } from '../../hooks/avoid-notice';
+import { FormFood } from '../../hooks/form-food';
+import { useFormats } from '../../hooks/use-formats';
+import { kcalPerKgText } from '../../text/feeding';
+import {
+  amountField,
+  energyDoubtText,
+  ENTER_ENERGY,
+  enteredFood,
+  foodFields,
+} from '../../text/food-field';
+import { fixedUnit, numberField } from '../../text/number-field';
+import { Button } from '../../ui/button';
+import { FormNumber, useFormField } from '../../ui/form/form';
+import { FormEnergy } from '../../ui/form/form-energy';
+import { Note } from '../../ui/text';
+import { EditForm } from './edit-form';
+import type { EditorProps } from './plan-props';
+
+const SERVINGS = fixedUnit('', 2);
+
+function plannedEntry(
+  portion: Portion | null | undefined,
+  food: PlanFood | null | undefined,
+  amount = '',
+): FoodEntry {
+  const entry = foodEntryOf(
+    portion ? { scanId: portion.scanId, product: portion.product } : null,
+    amount,
+  );
+  return { ...entry, energy: { ...entry.energy, typed: String(food?.kcalPerKg ?? '') } };
+}
+
+function PlanFoodFields({
+  pet,
+  energyHint,
+  children,
+}: {
+  pet: Pet;
+  energyHint: (food: ChosenFood) => string | undefined;
+  children?: ReactNode;
+}) {
+  const formats = useFormats();
+  const { value: entry } = useFormField<FoodEntry>('food');
+  const food = entry.chosen ?? typedFood(entry.name);
+  const { kcalPerKg } = food.product;
+  const hint =
+    kcalPerKg === null
+      ? energyHint(food)
+      : `Leave empty to use the label’s ${kcalPerKgText(kcalPerKg)}`;
+  const entryFor = (chosen: ChosenFood | null) =>
+    foodEntryOf(
+      chosen,
+      formats.typed(chosen && servingGramsOf(chosen.product, null), formats.units.food),
+    );
+
+  return (
+    <>
+      <FormFood name="food" species={pet.species} entryFor={entryFor} />
+      <AvoidNotice food={food} pet={pet} />
+      {entry.name !== '' && (
+        <>
+          {children}
+          <FormEnergy name="food.energy" hint={hint} />
+        </>
+      )}
+    </>
+  );
+}
+
+const mainFoodSchema = z.object({ food: foodFields }).transform(({ food }) => enteredFood(food));
+
+export function MainFoodEditor({ pet, plan: { main, choices }, save, onClose }: EditorProps) {
+  function saveFood(food: z.output<typeof mainFoodSchema>) {
+    const kept =
+      main && isSameFood(main, copyOfFood(food.product, food.scanId)) && choices.mainFood;
+    return save({ mainFood: kept ? { ...kept, ...food } : newMainFood(food) });
+  }
+
+  return (
+    <EditForm
+      title="Main food"
+      initialValues={{ food: plannedEntry(main, choices.mainFood) }}
+      schema={mainFoodSchema}
+      doubtOf={(food) => energyDoubtText(food, pet)}
+      onSave={saveFood}
+      onClose={onClose}
+    >
+      <PlanFoodFields pet={pet} energyHint={() => 'You can add this later'} />
+      {main && <RemoveFood remove={() => save({ mainFood: null })} onClose={onClose} />}
+    </EditForm>
+  );
+}
+
+function fixedFoodSchema({ species }: Pet, unit: Unit) {
+  return z
+    .object({
+      food: foodFields.extend({ amount: amountField(unit) }),
+      servings: numberField({
+        range: SERVINGS_PER_DAY,
+        unit: SERVINGS,
+        missing: 'Enter how many a day',
+      }),
+    })
+    .transform(({ food, servings }, context): FixedFood => {
+      const entered = enteredFood(food);
+      if (
+        (entered.kcalPerKg ??
+          entered.product.kcalPerKg ??
+          estimateKcalPerKg(entered.product, species)) === null
+      ) {
+        context.addIssue({
+          code: 'custom',
+          path: ['food', 'energy', 'typed'],
+          message: ENTER_ENERGY,
+        });
+      }
+      return {
+        ...entered,
+        acceptsEstimate: true,
+        servingsPerDay: servings,
+        servingGrams: food.amount,
+      };
+    });
+}
+
+export function FixedFoodEditor({
+  pet,
+  plan,
+  save,
+  onClose,
+  index,
+}: EditorProps & { index: number }) {
+  const formats = useFormats();
+  const unit = formats.units.food;
+  const { fixedFoods } = plan.choices;
+  const opened = fixedFoods[index];
+  const replaceWith = (...foods: FixedFood[]) =>
+    save({ fixedFoods: [...fixedFoods.slice(0, index), ...foods, ...fixedFoods.slice(index + 1)] });
+
+  function energyHint({ product }: ChosenFood): string | undefined {
+    const estimate = estimateKcalPerKg(product, pet.species);
+    return estimate === null
+      ? undefined
+      : `Leave empty to use an estimate from the analysis, ${estimate} kcal/kg`;
+  }
+
+  return (
+    <EditForm
+      title="Food in a fixed amount"
+      initialValues={{
+        food: plannedEntry(
+          plan.fixed[index],
+          opened,
+          formats.typed(opened?.servingGrams ?? null, unit),
+        ),
+        servings: formats.typed(opened?.servingsPerDay ?? 1, SERVINGS),
+      }}
+      schema={fixedFoodSchema(pet, unit)}
+      doubtOf={(food) => energyDoubtText(food, pet)}
+      onSave={replaceWith}
+      onClose={onClose}
+    >
+      {!opened && <Note>Such as two pouches a day. The main food fills the rest.</Note>}
+      <PlanFoodFields pet={pet} energyHint={energyHint}>
+        <FormNumber name="food.amount" label="One pouch, can or serving" unit={unit.symbol} />
+        <FormNumber name="servings" label="How many a day" />
+      </PlanFoodFields>
+      {opened && <RemoveFood remove={replaceWith} onClose={onClose} />}
+    </EditForm>
+  );
+}
+
+function RemoveFood({ remove, onClose }: { remove: () => Promise<boolean>; onClose?: () => void }) {
+  return (
+    <Button
+      label="Remove from plan"
+      variant="danger"
+      onPress={async () => (await remove()) && onClose?.()}
+    />
+  );
+}

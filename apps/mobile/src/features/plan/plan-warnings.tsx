@@ -1,0 +1,36 @@
+import { isBreeding } from '@pfs/core/feeding/calories';
+import { kcalOffTarget } from '@pfs/core/feeding/portions';
+import { AvoidNotice } from '../../hooks/avoid-notice';
+import { kcalText } from '../../text/feeding';
+import { Notice } from '../../ui/notice';
+import type { PlanProps } from './plan-props';
+
+export function PlanWarnings({ pet, plan }: PlanProps) {
+  const gapKcal = kcalOffTarget(plan);
+  const hasOwnFigure = plan.kcalTarget !== null || Boolean(plan.choices.mainFood?.amount);
+  return (
+    <>
+      {plan.portions.map((portion, index) => (
+        <AvoidNotice key={index} food={portion} pet={pet} />
+      ))}
+      {plan.main?.product.completeness === 'complementary' && (
+        <Notice
+          tone="warning"
+          title="Not a complete food"
+          message={`${plan.main.name} is labelled complementary, so it can’t be the whole diet.`}
+        />
+      )}
+      {isBreeding(pet) && hasOwnFigure && (
+        <Notice
+          tone="warning"
+          message={`${pet.name} is ${pet.breeding}, and her needs change from week to week. Check these figures with your vet.`}
+        />
+      )}
+      {gapKcal !== null && (
+        <Notice
+          message={`These amounts come to ${kcalText(Math.abs(gapKcal))} a day ${gapKcal > 0 ? 'over' : 'under'} the target.`}
+        />
+      )}
+    </>
+  );
+}

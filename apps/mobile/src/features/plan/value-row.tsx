@@ -1,0 +1,72 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet } from 'react-native';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { Button } from '../../ui/button';
+import { Badge } from '../../ui/chip';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { listRow } from '../../ui/list-row';
+import { Note, Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+export interface Override {
+  /** What the value would be without the edit. Null if there is nothing to go back to. */
+  otherwise: string | null;
+  recalculate: () => unknown;
+}
+
+interface ValueRowProps {
+  label: string;
+  value: string | null;
+  detail?: string | null;
+  override?: Override | null;
+  onEdit: () => void;
+}
+
+export function ValueRow({ label, value, detail, override, onEdit }: ValueRowProps) {
+  const { gated } = useProGate();
+  const { locked, onPress } = gated(onEdit);
+  const shown = value ?? 'Not set';
+  return (
+    <>
+      <Touchable
+        label={[label, shown, detail, override && 'edited'].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={listRow}
+      >
+        <Row gap="sm" grow spread wrap>
+          <Row gap="sm" wrap style={styles.value}>
+            <Text>{label}</Text>
+            {override && <Badge label="edited" icon={Pencil} tone="accent" />}
+          </Row>
+          <Column gap="none" align="flex-end" style={styles.value}>
+            <Text variant={value ? 'bodyStrong' : 'body'} color={value ? 'text' : 'textMuted'}>
+              {shown}
+            </Text>
+            {detail ? <Note>{detail}</Note> : null}
+          </Column>
+        </Row>
+        <Icon glyph={locked ? Lock : ChevronRight} color="textMuted" size={20} />
+      </Touchable>
+      {override?.otherwise ? (
+        <Row gap="none" spread wrap style={styles.override}>
+          <Note>{override.otherwise}</Note>
+          <Button
+            label="Recalculate"
+            spokenLabel={`Recalculate ${label.toLowerCase()}`}
+            variant="plain"
+            {...gated(override.recalculate)}
+          />
+        </Row>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '100%' },
+  override: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.xs },
+});
