@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { syncedRecordSchema } from '../sync/synced-record';
+import { byKey, syncedRecordSchema } from '../sync/synced-record';
 import { idSchema, instantSchema } from '../values/schemas';
 import { emptySchema, type Route } from './route';
 
@@ -41,7 +41,13 @@ export const syncRecords = {
     /** Checked against the session, so that one household's edits never land in the next. */
     householdId: idSchema,
     cursor: cursorSchema.nullable(),
-    edits: z.array(syncedRecordSchema).max(MAX_EDITS_PER_SYNC),
+    edits: z
+      .array(syncedRecordSchema)
+      .max(MAX_EDITS_PER_SYNC)
+      .refine(
+        (edits) => byKey(edits).size === edits.length,
+        'A record can be sent only once in a sync.',
+      ),
   }),
   output: z.discriminatedUnion('status', [
     pageSchema,
@@ -62,6 +68,6 @@ export const deleteCloudCopy = {
 } satisfies Route;
 
 /** PUT stores a JPEG here and GET returns it. */
-export function photoPath(householdId: string, photoId: string): string {
+export function photoPath(householdId: string, photoId: string): Route['path'] {
   return `/api/media/households/${householdId}/${photoId}.jpg`;
 }

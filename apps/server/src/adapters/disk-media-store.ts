@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { MediaStore } from '../ports/media-store';
+
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
+
+/** Several servers may share the folder: each writes beside it and then renames. */
+export function diskMediaStore(folder: string): MediaStore {
+  const incoming = join(folder, 'incoming');
+
+  return {
+    async write(key, bytes) {
+      const target = join(folder, key);
+      const partial = join(incoming, `${encodeURIComponent(key)}.${randomUUID()}`);
+      await mkdir(incoming, { recursive: true });
+      await mkdir(dirname(target), { recursive: true });
+      try {
+        await writeFile(partial, bytes, { flush: true });
+        await rename(partial, target);
+      } finally {
+        await rm(partial, { force: true });
+      }
+    },
+
+    read: (key) => readFile(join(folder, key)).catch(nullIfMissing),
+
+    async remove(key) {
+      await rm(join(folder, key), { force: true });
+      const partials = (await readdir(incoming).catch(nullIfMissing)) ?? [];
+      const leftByCrashes = partials.filter((name) => name.startsWith(encodeURIComponent(key)));
+      for (const name of leftByCrashes) await rm(join(incoming, name), { force: true });
+    },
+  };
+}

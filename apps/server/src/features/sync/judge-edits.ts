@@ -1,0 +1,88 @@
+import type { RefusedEdit } from '@pfs/core/api/sync';
+import { mergeCells, type Cells } from '@pfs/core/sync/cells';
+import { indexOf, isFieldOf } from '@pfs/core/sync/record-fields';
+import { isRecordType, RECORD_TYPES, type RecordType } from '@pfs/core/sync/record-types';
+import { MAX_RECORD_CHARS, type SyncedRecord } from '@pfs/core/sync/synced-record';
+import type { Member } from '../../http/access';
+import type { Revision } from './commit';
+import type { SyncState, Target } from './read-state';
+import { bytesOf, fromRow, isPrivate, tombstoneOf } from './record-rows';
+
+export const MAX_HOUSEHOLD_BYTES = 500_000_000;
+
+export interface Judgement {
+  /** The server's copy of each record whose edit it took, changed by it or not. */
+  accepted: SyncedRecord[];
+  revisions: Revision[];
+  refused: RefusedEdit[];
+}
+
+/** A device offers other members' records too, after a restore or a move to another household. */
+function asNewRecord(type: RecordType, edit: SyncedRecord, target: Target, userId: string) {
+  if (!edit.cells) return tombstoneOf({ ...edit, authorId: userId });
+  if (isPrivate(type)) return { ...edit, authorId: userId };
+  if (target.claimedAuthorExists) return edit;
+  const staysWithoutAuthor = RECORD_TYPES[type].belongsTo === 'household';
+  return staysWithoutAuthor ? { ...edit, authorId: null } : tombstoneOf(edit);
+}
+
+function fitsType(type: RecordType, cells: Cells): boolean {
+  const namesAreKnown = Object.keys(cells).every((name) => isFieldOf(type, name));
+  return namesAreKnown && JSON.stringify(cells).length <= MAX_RECORD_CHARS;
+}
+
+/** Gives `stored` itself when the edit adds nothing. */
+function judge(
+  edit: SyncedRecord,
+  { target, stored }: { target: Target; stored: SyncedRecord | null },
+  { userId, entitled }: Member,
+  deletedPetIds: Set<string>,
+): SyncedRecord | RefusedEdit['reason'] {
+  const { type } = edit;
+  if (!isRecordType(type)) return 'rejected';
+  if (stored && isPrivate(type) && stored.authorId !== userId) return 'rejected';
+
+  const merged = stored
+    ? { ...stored, cells: mergeCells(stored.cells, edit.cells) }
+    : asNewRecord(type, edit, target, userId);
+  if (stored && merged.cells === stored.cells) return stored;
+  if (!merged.cells) return tombstoneOf(merged);
+
+  const index = indexOf(type, merged.cells);
+  if (!index || !fitsType(type, merged.cells)) return 'rejected';
+  if (index.petId && deletedPetIds.has(index.petId)) return tombstoneOf(merged);
+  return entitled ? merged : 'pro-needed';
+}
+
+export function deletedPetsIn(records: SyncedRecord[]): string[] {
+  return records.filter(({ type, cells }) => type === 'pet' && !cells).map(({ id }) => id);
+}
+
+export function judgeEdits(edits: SyncedRecord[], state: SyncState, caller: Member): Judgement {
+  const { accepted, revisions, refused }: Judgement = { accepted: [], revisions: [], refused: [] };
+  const deletedPetIds = new Set([...(state.deletedPetIds ?? []), ...deletedPetsIn(edits)]);
+  let freeBytes = MAX_HOUSEHOLD_BYTES - (state.head?.storedBytes ?? 0);
+
+  for (const [place, edit] of edits.entries()) {
+    const target = state.targets?.[place];
+    if (!target) break;
+    const { type, id } = edit;
+    const stored = target.isStored ? fromRow({ ...target, type, id }) : null;
+    const record = judge(edit, { target, stored }, caller, deletedPetIds);
+    if (typeof record === 'string') {
+      refused.push({ type, id, reason: record });
+      continue;
+    }
+
+    const replacedBytes = stored ? bytesOf(target.cells) : 0;
+    const addedBytes = bytesOf(record.cells && JSON.stringify(record.cells)) - replacedBytes;
+    if (addedBytes > Math.max(freeBytes, 0)) {
+      refused.push({ type, id, reason: 'rejected' });
+      continue;
+    }
+    freeBytes -= addedBytes;
+    accepted.push(record);
+    if (record !== stored) revisions.push({ record, replacedBytes });
+  }
+  return { accepted, revisions, refused };
+}

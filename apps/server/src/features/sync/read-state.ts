@@ -1,0 +1,67 @@
+import type { SyncRequest } from '@pfs/core/api/sync';
+import { CALLER_COLUMNS, type CallerRow } from '../../http/access';
+import { selectHead, type Head } from './commit';
+import type { RecordRow } from './record-rows';
+import type { Run } from './statements';
+
+/** Small edits can name large rows. Those past this are left unanswered, and so are sent again. */
+const MAX_TARGET_BYTES = 4_000_000;
+
+/** What the server knows of one edit's record. */
+export interface Target extends Pick<RecordRow, 'authorId' | 'cells'> {
+  isStored: boolean;
+  claimedAuthorExists: boolean;
+}
+
+/** All that a sync is decided on, from one snapshot. */
+export interface SyncState extends CallerRow {
+  head: Head | null;
+  /** Null when the server doesn't know the cursor's commit. */
+  cursorErased: boolean | null;
+  /** In the order of the edits. */
+  targets?: Target[];
+  deletedPetIds?: string[];
+}
+
+const STATE_COLUMNS = `
+  ${CALLER_COLUMNS},
+  ${selectHead('callers.household_id')} as head,
+  (select erased from sync_commits
+   where household_id = callers.household_id and number = $2 and tag = $3) as "cursorErased"`;
+
+const READ_FOR_PULL = {
+  name: 'read-for-pull',
+  text: `select ${STATE_COLUMNS} from callers where session_id = $1`,
+};
+
+const READ_FOR_PUSH = {
+  name: 'read-for-push',
+  text: `
+    select ${STATE_COLUMNS},
+      array(select id from records
+            where household_id = callers.household_id and type = 'pet' and cells is null
+      ) as "deletedPetIds",
+      (select json_agg(target order by place) from (
+         select place, stored.id is not null as "isStored", stored.author_id as "authorId", cells,
+           (select true from users where id = edit."authorId") is not null as "claimedAuthorExists",
+           sum(coalesce(octet_length(cells), 0)) over (order by place) as "bytesSoFar"
+         from rows from (json_to_recordset($4) as (type text, id uuid, "authorId" uuid))
+           with ordinality as edit (type, id, "authorId", place)
+         left join lateral (
+           select id, author_id, cells from records
+           where (household_id, type, id) = (callers.household_id, edit.type, edit.id) limit 1
+         ) as stored on true
+       ) as target where "bytesSoFar" <= ${MAX_TARGET_BYTES}) as targets
+    from callers where session_id = $1`,
+};
+
+export async function readState(
+  run: Run,
+  sessionId: string,
+  { cursor, edits }: SyncRequest,
+): Promise<SyncState | undefined> {
+  const values = [sessionId, cursor?.commit, cursor?.tag];
+  if (edits.length === 0) return (await run<SyncState>(READ_FOR_PULL, values))[0];
+  const keys = JSON.stringify(edits, ['type', 'id', 'authorId']);
+  return (await run<SyncState>(READ_FOR_PUSH, [...values, keys]))[0];
+}
