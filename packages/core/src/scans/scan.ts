@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { listingSchema } from '../catalogue/listing';
-import { productSchema } from '../food/product';
+import { BLANK_PRODUCT, MAX_LABEL_TEXT_LENGTH, productSchema } from '../food/product';
 import { idSchema, instantSchema } from '../values/schemas';
 
 export const MAX_PHOTOS_PER_SCAN = 6;
@@ -17,8 +17,31 @@ export const scanSchema = z.object({
   product: productSchema,
   listing: listingSchema.nullable(),
   photoIds: z.array(idSchema).max(MAX_PHOTOS_PER_SCAN),
+  /** What was typed, or read from each photo, so that a later photo can be merged with it. */
+  labelTexts: z.array(z.string().max(MAX_LABEL_TEXT_LENGTH)),
+  /** The product's fields that the owner set. No later reading overrules them. */
+  corrected: z.array(productSchema.keyof()),
   /** The owner tapped "Matches the pack". */
   confirmed: z.boolean(),
   saved: z.boolean(),
 });
 export type Scan = z.infer<typeof scanSchema>;
+
+export function newScan(fields: Pick<Scan, 'createdAt' | 'petIds'> & Partial<Scan>): Scan {
+  return {
+    origin: 'label-text',
+    barcode: null,
+    product: BLANK_PRODUCT,
+    listing: null,
+    photoIds: [],
+    labelTexts: [],
+    corrected: [],
+    confirmed: false,
+    saved: false,
+    ...fields,
+  };
+}
+
+export function hasIngredients({ product }: Pick<Scan, 'product'>): boolean {
+  return product.ingredients.length > 0;
+}

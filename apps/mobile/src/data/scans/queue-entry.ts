@@ -1,0 +1,34 @@
+import { photoIdsOf, type QueuedScan, type ScanMode } from '@pfs/core/scans/queued-scan';
+import { addTypedLabel } from '@pfs/core/scans/readings';
+import { MAX_PHOTOS_PER_SCAN } from '@pfs/core/scans/scan';
+import type { Photo } from '../../ports/imaging';
+import type { Photos } from '../household-data';
+
+/** A barcode is in its canonical form. */
+export type ScanInput =
+  { barcode: string } | { text: string } | { photos: Photo[]; mode: ScanMode };
+
+type SoFar = Pick<QueuedScan, 'id' | 'scan' | 'unreadPhotoIds'>;
+
+/** Photos are copied to lasting storage first, so that an entry never names one that is gone. */
+export async function createEntry(
+  photos: Photos,
+  soFar: SoFar,
+  input: ScanInput,
+): Promise<QueuedScan | 'too-many-photos'> {
+  const draft = { ...soFar, status: 'draft' as const, failure: null };
+  if ('barcode' in input) {
+    const scan = { ...soFar.scan, barcode: input.barcode };
+    return { ...draft, mode: 'barcode', step: 'recall-barcode', scan };
+  }
+  if ('text' in input) {
+    const scan = addTypedLabel({ ...soFar.scan, photoIds: photoIdsOf(soFar) }, input.text);
+    return { ...draft, mode: 'label', step: 'parse-label', scan, unreadPhotoIds: [] };
+  }
+
+  if (photoIdsOf(soFar).length + input.photos.length > MAX_PHOTOS_PER_SCAN)
+    return 'too-many-photos';
+  const keptIds = await Promise.all(input.photos.map((photo) => photos.keep(photo)));
+  const unreadPhotoIds = [...soFar.unreadPhotoIds, ...keptIds];
+  return { ...draft, mode: input.mode, step: 'read-photos', unreadPhotoIds };
+}

@@ -1,0 +1,133 @@
+import { isOwnKnowledge } from '@pfs/core/scans/corrections';
+import { isProvisional, photoIdsOf } from '@pfs/core/scans/queued-scan';
+import { newScan } from '@pfs/core/scans/scan';
+import type { Unsubscribe } from '../../ports/device';
+import type { WriteOutcome } from '../household-data';
+import { createEntry, type ScanInput } from './queue-entry';
+import { findByBarcode, loadScan, QUEUED_SCANS, scanUpdateChanges } from './scan-records';
+import { createScanRunner, type ScanEvents } from './scan-runner';
+import type { ScanServices } from './step';
+
+/** A phone can be online while the server is out of reach, and no event says when that ends. */
+const RETRY_DRAFTS_MS = 15_000;
+
+export interface ScanRequest {
+  input: ScanInput;
+  petIds: string[];
+  /** Adds the input to this scan, in place of any photos of it that couldn't be read. */
+  scanId?: string;
+}
+
+export type AddOutcome =
+  /** `known`: the household has its own scan of this barcode, and that is the answer. */
+  { status: 'queued' | 'known'; id: string } | { status: 'too-many-photos' | 'storage-failed' };
+
+export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDone']) {
+  const { data, online, clock, newId } = services;
+  const listeners = new Set<ScanEvents['onReading']>();
+  const runner = createScanRunner(services, {
+    onReading: (id) => listeners.forEach((listener) => listener(id)),
+    onDone,
+  });
+
+  async function discardPhotos(photoIds: string[]): Promise<void> {
+    await Promise.all(photoIds.map((photoId) => data.photos.discard(photoId)));
+  }
+
+  async function reopenOwnScan(barcode: string, petIds: string[]): Promise<AddOutcome | null> {
+    const own = await findByBarcode(data.records, barcode);
+    if (own === null || !isOwnKnowledge(own)) return null;
+    const after = { ...own, petIds: [...new Set([...own.petIds, ...petIds])] };
+    await data.records.write(await scanUpdateChanges(data.records, own, after));
+    return { status: 'known', id: own.id };
+  }
+
+  async function enqueue({
+    input,
+    petIds,
+    scanId: id = newId(),
+  }: ScanRequest): Promise<AddOutcome> {
+    const known = 'barcode' in input && (await reopenOwnScan(input.barcode, petIds));
+    if (known) return known;
+
+    await runner.halt(id);
+    const { queued, scan: reading } = await loadScan(data, id);
+    const scan = reading ?? {
+      ...(queued?.scan ?? newScan({ createdAt: clock.now(), petIds })),
+      petIds,
+    };
+    const isRetake = queued?.status === 'failed' && 'photos' in input;
+    const unreadPhotoIds = isRetake ? [] : (queued?.unreadPhotoIds ?? []);
+    const entry = await createEntry(data.photos, { id, scan, unreadPhotoIds }, input);
+    if (entry === 'too-many-photos') return { status: entry };
+
+    await runner.store(entry);
+    if (isRetake) await discardPhotos(queued.unreadPhotoIds);
+    void runner.run(id);
+    return { status: 'queued', id };
+  }
+
+  /** A scan that a restart left "processing" is a draft again. A running one just goes on. */
+  async function runDrafts(): Promise<void> {
+    const scans = await data.local.list(QUEUED_SCANS).catch(() => []);
+    for (const { id, status } of scans) {
+      if (status !== 'failed') void runner.run(id);
+    }
+  }
+
+  function start(): Unsubscribe {
+    const runIfOnline = () => void (online.get() && runDrafts());
+    const unsubscribe = online.subscribe(runIfOnline);
+    const timer = setInterval(runIfOnline, RETRY_DRAFTS_MS);
+    void runDrafts();
+    return () => {
+      unsubscribe();
+      clearInterval(timer);
+      runner.haltAll();
+    };
+  }
+
+  /** Keeps the photos, so that the scan can be retried. */
+  async function cancel(id: string): Promise<void> {
+    await runner.halt(id);
+    const queued = await data.local.get(QUEUED_SCANS, id);
+    if (queued) await runner.store({ ...queued, status: 'failed', failure: { code: 'cancelled' } });
+  }
+
+  /** Makes a provisional reading final without the server, so that it can be saved or corrected. */
+  async function accept(id: string): Promise<WriteOutcome> {
+    const shown = await data.local.get(QUEUED_SCANS, id);
+    if (shown === null || !isProvisional(shown)) return 'saved';
+    await runner.halt(id);
+    const queued = await data.local.get(QUEUED_SCANS, id);
+    return queued ? runner.finish(queued, queued.scan) : 'saved';
+  }
+
+  /** Drops what is queued. A finished scan that it was adding to stays as it was. */
+  async function discard(id: string): Promise<void> {
+    await runner.halt(id);
+    const { queued, record } = await loadScan(data, id);
+    if (queued === null) return;
+    await data.local.remove(QUEUED_SCANS, id);
+    await discardPhotos(
+      photoIdsOf(queued).filter((photoId) => !record?.photoIds.includes(photoId)),
+    );
+  }
+
+  return {
+    progress: runner.progress,
+    start,
+    add: (request: ScanRequest) =>
+      enqueue(request).catch((): AddOutcome => ({ status: 'storage-failed' })),
+    retry: runner.run,
+    cancel,
+    accept,
+    discard,
+    onReading(listener: ScanEvents['onReading']): Unsubscribe {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export type ScanQueue = ReturnType<typeof createScanQueue>;

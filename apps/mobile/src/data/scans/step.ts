@@ -1,0 +1,33 @@
+import type { QueuedScan, ScanFailure, ScanStep } from '@pfs/core/scans/queued-scan';
+import type { Scan } from '@pfs/core/scans/scan';
+import type { Api } from '../../ports/api';
+import type { Platform } from '../../ports/platform';
+import type { HouseholdData } from '../household-data';
+
+/** For each photo and each request. Downloading the OCR engine doesn't count. */
+export const SCAN_TIMEOUT_MS = 30_000;
+
+export interface ScanServices extends Pick<
+  Platform,
+  'ocr' | 'barcodeReader' | 'online' | 'clock' | 'newId'
+> {
+  data: HouseholdData;
+  api: Pick<Api, 'call'>;
+}
+
+export type StepOutcome =
+  | { status: 'next'; step: ScanStep; scan: Scan }
+  | { status: 'done'; scan: Scan }
+  | { status: 'draft' }
+  | { status: 'failed'; failure: ScanFailure };
+
+export interface StepControls {
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
+
+export type Step = (queued: QueuedScan, controls: StepControls) => Promise<StepOutcome>;
+
+export function failed(code: Exclude<ScanFailure['code'], 'refused'>): StepOutcome {
+  return { status: 'failed', failure: { code } };
+}

@@ -1,0 +1,114 @@
+import { foodName } from '@pfs/core/food/food-name';
+import { judgeForPets, type KnownPet } from '@pfs/core/scans/pet-verdicts';
+import type { QueuedScan } from '@pfs/core/scans/queued-scan';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { dayOf } from '@pfs/core/values/days';
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDeleteScan } from '../../hooks/use-delete-scan';
+import { useFormats, useToday } from '../../hooks/use-formats';
+import { FOOD_KINDS, queuedName, queuedText, STATUS_NAMES } from '../../text/scans';
+import { VERDICT_NAMES } from '../../text/verdict-levels';
+import { IconButton } from '../../ui/button';
+import { Badge } from '../../ui/chip';
+import { Card, Column, Row } from '../../ui/layout';
+import { SyncMark } from '../../ui/sync-mark';
+import { Note, Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { VerdictChip } from '../../ui/verdict-chip';
+
+interface RowFrameProps {
+  scanId: string;
+  name: string;
+  detail: string;
+  /** What `children` show, for a screen reader. */
+  summary: string;
+  checkbox?: ReactNode;
+  children: ReactNode;
+}
+
+function RowFrame({ scanId, name, detail, summary, checkbox, children }: RowFrameProps) {
+  const navigation = useNavigation();
+  const deleteScan = useDeleteScan();
+  return (
+    <Card flush style={styles.card}>
+      {checkbox}
+      <Touchable
+        label={[name, detail, summary].join(', ')}
+        onPress={() => navigation.navigate('ScanResult', { scanId })}
+        style={[styles.body, !checkbox && styles.bodyAlone]}
+      >
+        <Column gap="none">
+          <Text variant="bodyStrong">{name}</Text>
+          <Note>{detail}</Note>
+        </Column>
+        {children}
+      </Touchable>
+      <IconButton
+        label={`Delete ${name}`}
+        icon={Trash}
+        color="textMuted"
+        onPress={() => deleteScan(scanId)}
+      />
+    </Card>
+  );
+}
+
+interface ScanRowProps {
+  scan: Stored<'scan'>;
+  pets: readonly KnownPet[];
+  checkbox?: ReactNode;
+}
+
+export function ScanRow({ scan, pets, checkbox }: ScanRowProps) {
+  const formats = useFormats();
+  const today = useToday();
+  const verdicts = judgeForPets(scan, pets, today);
+  const { species } = scan.product;
+  const day = formats.relativeDay(dayOf(scan.createdAt, formats.timeZone), today);
+  return (
+    <RowFrame
+      scanId={scan.id}
+      name={foodName(scan.product)}
+      detail={species ? `${FOOD_KINDS[species]} · ${day}` : day}
+      summary={verdicts
+        .map(({ pet, verdict }) => `${pet.name}: ${VERDICT_NAMES[verdict.level]}`)
+        .join(', ')}
+      checkbox={checkbox}
+    >
+      <Row gap="sm" wrap>
+        {verdicts.map(({ pet, verdict }) => (
+          <Row key={pet.id} gap="xs" wrap style={styles.verdict}>
+            <VerdictChip level={verdict.level} />
+            <Text variant="secondary">{pet.name}</Text>
+          </Row>
+        ))}
+      </Row>
+      <SyncMark state={scan.syncState} />
+    </RowFrame>
+  );
+}
+
+export function QueuedRow({ queued }: { queued: QueuedScan }) {
+  const status = STATUS_NAMES[queued.status];
+  return (
+    <RowFrame
+      scanId={queued.id}
+      name={queuedName(queued)}
+      detail={queuedText(queued)}
+      summary={status}
+    >
+      <Badge label={status} tone={queued.status === 'failed' ? 'warning' : 'neutral'} />
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  body: { flex: 1, gap: space.sm, paddingVertical: space.md, outlineOffset: -2 },
+  bodyAlone: { paddingLeft: space.lg },
+  verdict: { maxWidth: '100%' },
+});

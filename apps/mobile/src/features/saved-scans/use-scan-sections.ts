@@ -1,0 +1,43 @@
+import type { QueuedScan } from '@pfs/core/scans/queued-scan';
+import { scanMatcher } from '@pfs/core/scans/search';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { useMemo } from 'react';
+import { useQueuedScans } from '../../hooks/use-scan-queue';
+import { useLatestScans, useSavedScans } from './use-scans';
+
+interface ScanSection {
+  key: string;
+  data: (QueuedScan | Stored<'scan'>)[];
+}
+
+/** Every scan on this device is in one of the sections, so that none is out of reach. */
+export function useScanSections(search: string) {
+  const queued = useQueuedScans();
+  const saved = useSavedScans();
+  const { query: latest, showMore } = useLatestScans({ unpaged: search !== '' });
+  const parts = [queued, saved, latest];
+
+  const sections = useMemo(() => {
+    if (!queued.data || !saved.data || !latest.data) return undefined;
+    const matches = scanMatcher(search);
+    const all: ScanSection[] = [
+      { key: 'Not finished', data: queued.data.filter(({ scan }) => matches(scan)) },
+      { key: 'Saved', data: saved.data.filter(matches) },
+      {
+        key: 'Recent, not saved',
+        data: latest.data.filter((scan) => !scan.saved && matches(scan)),
+      },
+    ];
+    return all.filter(({ data }) => data.length > 0);
+  }, [queued.data, saved.data, latest.data, search]);
+
+  return {
+    query: {
+      data: sections,
+      isError: parts.some(({ isError }) => isError),
+      refetch: () => Promise.all(parts.map(({ refetch }) => refetch())),
+    },
+    isEmpty: parts.every(({ data = [] }) => data.length === 0),
+    showMore,
+  };
+}

@@ -1,0 +1,66 @@
+import { chosenPets } from '@pfs/core/scans/pet-verdicts';
+import { useNavigation } from '@react-navigation/native';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { usePets } from '../../hooks/use-records';
+import { useDeleteScan } from '../../hooks/use-delete-scan';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import type { ShownScan } from './shown-scan';
+import { useScanEdits } from './use-scan-edits';
+
+export function ActionBar({ scanId, scan }: ShownScan) {
+  const navigation = useNavigation();
+  const { gated } = useProGate();
+  const { accept, edit } = useScanEdits(scanId);
+  const [firstPet, ...otherPets] = chosenPets(scan.petIds, usePets().data ?? []);
+  const petId = otherPets.length === 0 ? firstPet?.id : undefined;
+
+  async function logAsMeal() {
+    if (await accept()) navigation.navigate('LogEntry', { scanId, petId });
+  }
+
+  async function ask() {
+    if (await accept())
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Assistant', params: { scanId, petId } },
+        { pop: true },
+      );
+  }
+
+  return (
+    <Row gap="sm" wrap>
+      {scan.saved ? (
+        <Button
+          label="Saved"
+          spokenLabel="Saved, open saved scans"
+          icon={BookmarkCheck}
+          variant="plain"
+          grow
+          onPress={() => navigation.navigate('SavedScans', undefined, { pop: true })}
+        />
+      ) : (
+        <Button
+          label="Save"
+          grow
+          {...gated(() => edit((current) => ({ ...current, saved: true })))}
+        />
+      )}
+      <Button label="Log as meal" variant="secondary" {...gated(logAsMeal)} />
+      <Button label="Ask" spokenLabel="Ask the assistant" variant="secondary" {...gated(ask)} />
+    </Row>
+  );
+}
+
+export function DeleteScan({ scanId }: { scanId: string }) {
+  const navigation = useNavigation();
+  const deleteScan = useDeleteScan();
+
+  async function remove() {
+    if (await deleteScan(scanId)) navigation.goBack();
+  }
+
+  return <Button label="Delete scan" icon={Trash} variant="danger" onPress={remove} />;
+}

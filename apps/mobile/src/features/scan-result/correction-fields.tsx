@@ -1,0 +1,101 @@
+import { ENERGY_UNITS } from '@pfs/core/feeding/energy-units';
+import type { Scan } from '@pfs/core/scans/scan';
+import { StyleSheet, View } from 'react-native';
+import { FIELD_NAMES, NOT_LISTED } from '../../text/scans';
+import { FormChoice, FormNumber, FormText, useFormField } from '../../ui/form/form';
+import { Row } from '../../ui/layout';
+import { RowGroup } from '../../ui/list-row';
+import { ToggleRow } from '../../ui/toggle-row';
+import { PERCENT_FIELDS } from './correction-form';
+
+const SPECIES_OPTIONS = [
+  { value: 'dog', label: 'Dogs' },
+  { value: 'cat', label: 'Cats' },
+  { value: 'both', label: 'Both' },
+];
+const ENERGY_OPTIONS = ENERGY_UNITS.map((unit) => ({ value: unit, label: unit }));
+
+function FormCheckbox({ name, ...words }: { name: string; label: string; detail?: string }) {
+  const { value, readOnly, change } = useFormField<boolean>(name);
+  return (
+    <RowGroup>
+      <ToggleRow as="checkbox" value={value} disabled={readOnly} onChange={change} {...words} />
+    </RowGroup>
+  );
+}
+
+/** `focused` is the field that "Add" was tapped for. */
+export function CorrectionFields({ scan, focused }: { scan: Scan; focused: string | undefined }) {
+  const { doubts, serving } = scan.product;
+  const field = (name: string) => ({ name, autoFocus: name === focused });
+  return (
+    <>
+      <FormText {...field('name')} label="Product name" />
+      <FormText
+        {...field('ingredients')}
+        label="Ingredients"
+        hint="In the pack’s order, one on each line or with commas."
+        multiline
+        autoCorrect={false}
+        style={styles.list}
+      />
+      {doubts.length > 0 && (
+        <FormCheckbox
+          name="wholeList"
+          label="This is the whole list"
+          detail="Tick once you have checked it against the pack, to its end."
+        />
+      )}
+      <FormText
+        name="alsoListed"
+        label="Also on the label"
+        hint="Additives and other recipes. They are checked too."
+        multiline
+        autoCorrect={false}
+      />
+      <FormCheckbox name="taurine" label="The label lists taurine" />
+      <FormChoice name="species" label="Made for" options={SPECIES_OPTIONS} />
+      <Row wrap align="flex-start">
+        {PERCENT_FIELDS.map((name) => (
+          <View key={name} style={styles.percent}>
+            <FormNumber
+              {...field(name)}
+              label={FIELD_NAMES[name]}
+              unit="%"
+              placeholder={NOT_LISTED}
+            />
+          </View>
+        ))}
+      </Row>
+      <FormNumber
+        {...field('kcalPerKg')}
+        name="kcalPerKg.typed"
+        label="Calories"
+        placeholder={NOT_LISTED}
+      />
+      <FormChoice name="kcalPerKg.unit" label="Calories are given in" options={ENERGY_OPTIONS} />
+      {serving && (
+        <FormNumber
+          name="servingKcal"
+          label={`One ${serving.unit}`}
+          unit="kcal"
+          placeholder={NOT_LISTED}
+        />
+      )}
+      <FormText name="brand" label="Brand" />
+      {scan.origin !== 'catalogue' && (
+        <FormText
+          name="barcode"
+          label="Barcode"
+          hint="With it, the next scan of this pack finds the food at once."
+          inputMode="numeric"
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { minHeight: 200 },
+  percent: { flexGrow: 1, flexBasis: 150 },
+});

@@ -1,0 +1,150 @@
+import { worstFinding, type Finding } from '@pfs/core/food/findings';
+import type { PetVerdict } from '@pfs/core/scans/pet-verdicts';
+import { hasIngredients, MAX_PHOTOS_PER_SCAN } from '@pfs/core/scans/scan';
+import { useNavigation } from '@react-navigation/native';
+import Image from 'lucide-react-native/icons/image';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { StyleSheet } from 'react-native';
+import { capitalised } from '../../text/grammar';
+import { Button } from '../../ui/button';
+import { Card, Column, Row } from '../../ui/layout';
+import { Heading, Note, Text } from '../../ui/text';
+import { space, useColors } from '../../ui/theme';
+import type { ShownScan } from './shown-scan';
+import { usePhotographLabel } from './use-photograph-label';
+
+type Flag = Finding & { petName: string };
+
+function flagText(flag: Flag): string {
+  if (flag.code === 'toxic')
+    return `${flag.level === 'avoid' ? 'Toxic to' : 'May harm'} ${flag.petName}`;
+  return flag.code === 'lists'
+    ? `${flag.petName}’s sensitivity`
+    : `May hide ${flag.petName}’s sensitivity`;
+}
+
+interface IngredientRowProps {
+  /** Null for words printed outside the numbered list. */
+  number: number | null;
+  words: string;
+  flags: Flag[];
+}
+
+function IngredientRow({ number, words, flags }: IngredientRowProps) {
+  const colors = useColors();
+  const tint = { avoid: colors.dangerSoft, caution: colors.warningSoft, clear: undefined }[
+    worstFinding(flags)
+  ];
+  const remarks = [...new Set(flags.map(flagText))];
+  return (
+    <Row
+      role="listitem"
+      gap="sm"
+      align="flex-start"
+      style={[styles.row, { backgroundColor: tint }]}
+    >
+      {number !== null && (
+        <Text color="textMuted" style={styles.number}>
+          {number}
+        </Text>
+      )}
+      <Text>
+        <Text variant={tint ? 'bodyStrong' : 'body'}>{capitalised(words)}</Text>
+        {remarks.map((remark) => ` · ${remark}`)}
+      </Text>
+    </Row>
+  );
+}
+
+function AlsoListed({ entries, flags }: { entries: string[]; flags: Flag[] }) {
+  const quotes = [...new Set(flags.map(({ quote }) => quote))];
+  if (entries.length === 0) return null;
+  return (
+    <Column gap="xs">
+      <Heading level={3} variant="secondaryStrong">
+        Also on the label
+      </Heading>
+      {quotes.length > 0 && (
+        <Column role="list" gap="none">
+          {quotes.map((quote) => (
+            <IngredientRow
+              key={quote}
+              number={null}
+              words={quote}
+              flags={flags.filter((flag) => flag.quote === quote)}
+            />
+          ))}
+        </Column>
+      )}
+      <Note>{entries.join(', ')}</Note>
+    </Column>
+  );
+}
+
+function PhotoActions({ scanId, scan }: ShownScan) {
+  const navigation = useNavigation();
+  const photographLabel = usePhotographLabel(scanId);
+  const photoCount = scan.photoIds.length;
+  const takesMore =
+    hasIngredients(scan) && scan.origin !== 'food-photo' && photoCount < MAX_PHOTOS_PER_SCAN;
+  return (
+    <>
+      {photoCount > 0 && (
+        <Button
+          label="Check against photo"
+          icon={Image}
+          variant="secondary"
+          onPress={() => navigation.navigate('ScanCorrection', { scanId })}
+        />
+      )}
+      {takesMore && (
+        <Button
+          label={photoCount > 0 ? 'Add another photo' : 'Add a label photo'}
+          icon={ImagePlus}
+          variant="plain"
+          {...photographLabel}
+        />
+      )}
+    </>
+  );
+}
+
+export function Ingredients({ verdicts, ...shown }: ShownScan & { verdicts: PetVerdict[] }) {
+  const { ingredients, alsoListed } = shown.scan.product;
+  const flags = verdicts.flatMap(({ pet, verdict }) =>
+    verdict.findings.map((finding) => ({ ...finding, petName: pet.name })),
+  );
+  const flagsAt = (position: number | null) => flags.filter((flag) => flag.position === position);
+  return (
+    <Card gap="sm">
+      <Heading>Ingredients</Heading>
+      {ingredients.length === 0 ? (
+        <Note>No ingredient list was found.</Note>
+      ) : (
+        <Column role="list" aria-label="Ingredients" gap="none">
+          {ingredients.map((words, position) => (
+            <IngredientRow
+              key={position}
+              number={position + 1}
+              words={words}
+              flags={flagsAt(position)}
+            />
+          ))}
+        </Column>
+      )}
+      <AlsoListed entries={alsoListed} flags={flagsAt(null)} />
+      <PhotoActions {...shown} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: -space.sm,
+    marginVertical: 1,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: space.sm,
+  },
+  number: { minWidth: 20, flexShrink: 0, textAlign: 'right' },
+});

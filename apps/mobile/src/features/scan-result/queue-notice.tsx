@@ -1,0 +1,52 @@
+import { isProvisional, type QueuedScan } from '@pfs/core/scans/queued-scan';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { useScanQueue } from '../../hooks/use-scan-queue';
+import { queuedText } from '../../text/scans';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { usePhotographLabel } from './use-photograph-label';
+
+export function QueueNotice({
+  queued,
+  addsToRecord,
+}: {
+  queued: QueuedScan;
+  addsToRecord: boolean;
+}) {
+  const queue = useScanQueue();
+  const { gated } = useProGate();
+  const { id, status } = queued;
+  const photographLabel = usePhotographLabel(id);
+  const message = queuedText(queued);
+
+  if (status === 'draft') return <Notice icon={CloudOff} message={message} />;
+  // The server's check usually takes a moment, and a notice that brief would only shake the page.
+  if (status === 'processing' && isProvisional(queued)) return null;
+  if (status === 'processing') {
+    return (
+      <Notice message={message}>
+        <Button label="Cancel" variant="secondary" onPress={() => queue.cancel(id)} />
+      </Notice>
+    );
+  }
+  return (
+    <Notice tone="warning" message={message}>
+      <Row gap="sm" wrap>
+        {!isProvisional(queued) && (
+          <Button label="Photograph the label" grow {...photographLabel} />
+        )}
+        <Button label="Retry" variant="secondary" grow {...gated(() => queue.retry(id))} />
+        {addsToRecord && (
+          <Button
+            label="Discard the new photo"
+            variant="plain"
+            grow
+            onPress={() => queue.discard(id)}
+          />
+        )}
+      </Row>
+    </Notice>
+  );
+}

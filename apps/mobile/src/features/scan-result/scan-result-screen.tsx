@@ -1,0 +1,60 @@
+import { foodName } from '@pfs/core/food/food-name';
+import { isProvisional, photoIdsOf } from '@pfs/core/scans/queued-scan';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { useScanState } from '../../hooks/use-scan-queue';
+import type { ScreenProps } from '../../routes';
+import { queuedName } from '../../text/scans';
+import { IconButton } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { EmptyState, Loaded } from '../../ui/states';
+import { ActionBar, DeleteScan } from './actions';
+import { PhotoViewer } from './photo-viewer';
+import { QueueNotice } from './queue-notice';
+import { Reading } from './reading';
+
+export function ScanResultScreen({ navigation, route }: ScreenProps<'ScanResult'>) {
+  const { scanId } = route.params;
+  const state = useScanState(scanId);
+  const { withPro } = useProGate();
+  const { scan, queued } = state.data ?? {};
+  const untitled = queued ? queuedName(queued) : 'Scan result';
+
+  const correct = () => withPro(() => navigation.navigate('ScanCorrection', { scanId }));
+
+  return (
+    <Screen
+      title={scan ? foodName(scan.product) : untitled}
+      actions={scan && <IconButton label="Correct this scan" icon={Pencil} onPress={correct} />}
+      footer={scan && <ActionBar scanId={scanId} scan={scan} />}
+    >
+      <Loaded query={state}>
+        {({ record }) =>
+          record || queued ? (
+            <>
+              {queued && <QueueNotice queued={queued} addsToRecord={record !== null} />}
+              {scan && (
+                <Reading
+                  scanId={scanId}
+                  scan={scan}
+                  standing={
+                    record && !(queued && isProvisional(queued)) ? record.syncState : 'provisional'
+                  }
+                />
+              )}
+              {!scan && queued && <PhotoViewer photoIds={photoIdsOf(queued)} />}
+              <DeleteScan scanId={scanId} />
+            </>
+          ) : (
+            <EmptyState
+              icon={SearchX}
+              title="This scan has been deleted"
+              action={{ label: 'Open saved scans', onPress: () => navigation.popTo('SavedScans') }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { openPetFoodFactsUrl, type Listing } from '@pfs/core/catalogue/listing';
+import type { Scan } from '@pfs/core/scans/scan';
+import { dayOf } from '@pfs/core/values/days';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { Linking, StyleSheet } from 'react-native';
+import { useFormats } from '../../hooks/use-formats';
+import { FOOD_KINDS } from '../../text/scans';
+import { Icon } from '../../ui/icon';
+import { Note } from '../../ui/text';
+import { radius, size, space } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+const ORIGINS: Record<Scan['origin'], string> = {
+  catalogue: 'From the catalogue',
+  'label-photo': 'Read from your label photo',
+  'label-text': 'Read from typed text',
+  'food-photo': 'From a photo of the food',
+};
+
+const LISTERS: Record<Listing['source'], string> = {
+  'own-household': 'Catalogue entry by your household',
+  'other-household': 'Catalogue entry by another household',
+  'open-pet-food-facts': 'From Open Pet Food Facts',
+};
+
+export function SourceLine({ scan }: { scan: Scan }) {
+  const formats = useFormats();
+  const { product, origin, createdAt, corrected } = scan;
+  const listing = origin === 'catalogue' ? scan.listing : null;
+  const day = listing ? listing.enteredOn : dayOf(createdAt, formats.timeZone);
+  const parts = [
+    product.species && FOOD_KINDS[product.species],
+    listing ? LISTERS[listing.source] : ORIGINS[origin],
+    day ? formats.date(day) : 'Date unknown',
+    corrected.some((field) => field !== 'species') && 'Corrected',
+  ];
+  return <Note>{parts.filter(Boolean).join(' · ')}</Note>;
+}
+
+export function SourceCredit({ scan: { listing, barcode } }: { scan: Scan }) {
+  if (listing?.source !== 'open-pet-food-facts' || barcode === null) return null;
+  const credit = 'Data from Open Pet Food Facts (ODbL)';
+  return (
+    <Touchable
+      role="link"
+      label={credit}
+      onPress={() => void Linking.openURL(openPetFoodFactsUrl(barcode))}
+      style={styles.link}
+    >
+      <Note color="accent">{credit}</Note>
+      <Icon glyph={ExternalLink} color="accent" size={16} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,37 @@
+import { speciesSchema, type Species } from '@pfs/core/pets/pet';
+import { correctScan } from '@pfs/core/scans/corrections';
+import { StyleSheet } from 'react-native';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { SPECIES_NAMES } from '../../text/pets';
+import { FOOD_KINDS } from '../../text/scans';
+import { Button } from '../../ui/button';
+import { Card, Row } from '../../ui/layout';
+import { Heading } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { useScanEdits } from './use-scan-edits';
+
+export function SpeciesQuestion({ scanId }: { scanId: string }) {
+  const { edit } = useScanEdits(scanId);
+  const { gated } = useProGate();
+  const answer = (species: Species) => gated(() => edit((scan) => correctScan(scan, { species })));
+  return (
+    <Card style={styles.card}>
+      <Row gap="sm" wrap spread>
+        <Heading>Dog or cat food?</Heading>
+        <Row gap="sm">
+          {speciesSchema.options.map((species) => (
+            <Button
+              key={species}
+              label={SPECIES_NAMES[species]}
+              spokenLabel={FOOD_KINDS[species]}
+              variant="secondary"
+              {...answer(species)}
+            />
+          ))}
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.sm } });

@@ -1,0 +1,75 @@
+import type { Reason } from '@pfs/core/food/verdict';
+import type { PetVerdict } from '@pfs/core/scans/pet-verdicts';
+import { Fragment } from 'react';
+import { PetAvatar } from '../../hooks/use-photo';
+import { useOutsideTrial } from '../../hooks/use-slip-check';
+import { SCAN_DISCLAIMER } from '../../text/scans';
+import { NOT_IN_TRIAL } from '../../text/trial';
+import { VERDICT_NAMES } from '../../text/verdict-levels';
+import { noteText, reasonText, suitableText, wordReason } from '../../text/verdicts';
+import { Badge } from '../../ui/chip';
+import { Card, Column, Divider, Row } from '../../ui/layout';
+import { Note, Text } from '../../ui/text';
+import { VerdictChip } from '../../ui/verdict-chip';
+import type { ShownScan } from './shown-scan';
+
+function ReasonLine({ reason }: { reason: Reason }) {
+  const { before, bold, after } = wordReason(reason);
+  return (
+    <Text>
+      {before}
+      <Text variant="bodyStrong">{bold}</Text>
+      {after}
+    </Text>
+  );
+}
+
+function PetRow({ pet, verdict, scanId, scan }: PetVerdict & ShownScan) {
+  const outsideTrial = useOutsideTrial(pet.id, { id: scanId, product: scan.product });
+  const { level, reasons, notes } = verdict;
+  // A gap in the data adds nothing to a graver verdict, and Missing data lists it anyway.
+  const deciding = reasons.filter((reason) => reason.level === level);
+  const explanation =
+    level === 'suitable' ? [suitableText(pet.sensitivities)] : deciding.map(reasonText);
+  const remarks = notes.map(noteText);
+  const spoken = [
+    pet.name,
+    VERDICT_NAMES[level],
+    ...explanation,
+    ...remarks,
+    outsideTrial && NOT_IN_TRIAL,
+  ];
+
+  return (
+    <Column accessible role="group" aria-label={spoken.filter(Boolean).join(', ')} gap="xs">
+      <Row gap="sm" wrap spread>
+        <Row>
+          <PetAvatar pet={pet} size={36} />
+          <Text variant="bodyStrong">{pet.name}</Text>
+        </Row>
+        <VerdictChip level={level} />
+      </Row>
+      {level === 'suitable' && <Text>{explanation}</Text>}
+      {deciding.map((reason) => (
+        <ReasonLine key={reasonText(reason)} reason={reason} />
+      ))}
+      {remarks.length > 0 && <Note>{remarks.join(' ')}</Note>}
+      {outsideTrial && <Badge label={NOT_IN_TRIAL} tone="warning" />}
+    </Column>
+  );
+}
+
+export function Verdicts({ verdicts, ...shown }: ShownScan & { verdicts: PetVerdict[] }) {
+  return (
+    <Card>
+      {verdicts.map((petVerdict, index) => (
+        <Fragment key={petVerdict.pet.id}>
+          {index > 0 && <Divider />}
+          <PetRow {...petVerdict} {...shown} />
+        </Fragment>
+      ))}
+      {verdicts.length === 0 && <Text>Add a pet to see a verdict.</Text>}
+      <Note>{SCAN_DISCLAIMER}</Note>
+    </Card>
+  );
+}

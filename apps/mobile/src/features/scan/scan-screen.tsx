@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { usePets } from '../../hooks/use-records';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { EmptyState, Loaded } from '../../ui/states';
+import { Scanner } from './scanner';
+import { useScanRoute } from './use-scan-route';
+
+export function ScanScreen() {
+  const navigation = useNavigation();
+  const route = useScanRoute();
+  const pets = usePets();
+  const { gated } = useProGate();
+
+  const saved = (
+    <Button
+      label="Saved"
+      spokenLabel="Saved scans"
+      icon={Bookmark}
+      variant="plain"
+      onPress={() => navigation.navigate('SavedScans')}
+    />
+  );
+  return (
+    <Screen title="Scan" actions={saved} scrolls={false}>
+      <Loaded query={pets}>
+        {({ length }) =>
+          length > 0 ? (
+            <Scanner key={route.visit} route={route} />
+          ) : (
+            <EmptyState
+              icon={PawPrint}
+              title="Add a pet to scan for"
+              detail="A verdict depends on who will eat the food."
+              action={{ label: 'Add a pet', ...gated(() => navigation.navigate('PetForm')) }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,123 @@
+import { foodName } from '@pfs/core/food/food-name';
+import { isProvisional, type QueuedScan, type ScanMode } from '@pfs/core/scans/queued-scan';
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import PackageSearch from 'lucide-react-native/icons/package-search';
+import { ActivityIndicator } from 'react-native';
+import { useStore } from 'zustand';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { useQueuedScans, useScanQueue, useScanState } from '../../hooks/use-scan-queue';
+import { countOf } from '../../text/grammar';
+import { queuedText } from '../../text/scans';
+import { Button } from '../../ui/button';
+import { Card, Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+
+export function ReadingCard({ queued }: { queued: QueuedScan }) {
+  const queue = useScanQueue();
+  const colors = useColors();
+  const fraction = useStore(queue.progress, (progress) => progress[queued.id]);
+  const awaitsEngine = queued.step === 'read-photos' && fraction === undefined;
+  return (
+    <Card>
+      <Row stacks>
+        {fraction === undefined && <ActivityIndicator aria-hidden color={colors.accent} />}
+        <Column gap="sm" grow>
+          <Text role="status">
+            {awaitsEngine ? 'Loading the label reader…' : queuedText(queued)}
+          </Text>
+          {fraction !== undefined && <ProgressBar label="Reading" fraction={fraction} />}
+        </Column>
+        <Button label="Cancel" variant="secondary" onPress={() => queue.cancel(queued.id)} />
+      </Row>
+    </Card>
+  );
+}
+
+interface FailureCardProps {
+  queued: QueuedScan;
+  onPhotograph: (mode: ScanMode) => void;
+}
+
+export function FailureCard({ queued, onPhotograph }: FailureCardProps) {
+  const queue = useScanQueue();
+  const { gated } = useProGate();
+  const { id, failure, scan, step, mode } = queued;
+
+  if (failure?.code === 'not-found') {
+    return (
+      <Notice
+        tone="accent"
+        icon={PackageSearch}
+        title={queuedText(queued)}
+        message={`Barcode ${scan.barcode} is kept for its label.`}
+      >
+        <Button label="Photograph the label" icon={Camera} onPress={() => onPhotograph('label')} />
+      </Notice>
+    );
+  }
+  return (
+    <Card>
+      <Text role="alert" color={failure?.code === 'cancelled' ? 'text' : 'danger'}>
+        {queuedText(queued)}
+      </Text>
+      <Row gap="sm" wrap>
+        {step === 'read-photos' && (
+          <Button label="Retake" grow onPress={() => onPhotograph(mode)} />
+        )}
+        <Button label="Retry" variant="secondary" grow {...gated(() => queue.retry(id))} />
+        <Button label="Discard" variant="plain" onPress={() => queue.discard(id)} />
+      </Row>
+    </Card>
+  );
+}
+
+/** Says which scan the next photo joins. */
+export function AddingCard({ scanId, onCancel }: { scanId: string; onCancel: () => void }) {
+  const { scan, queued } = useScanState(scanId).data ?? {};
+
+  function subject(): string {
+    if (scan) return `Adding a photo to ${foodName(scan.product)}`;
+    return queued?.scan.barcode
+      ? `Adding the label for barcode ${queued.scan.barcode}`
+      : 'The next photo replaces the last one';
+  }
+
+  return (
+    <Card>
+      <Row stacks spread>
+        <Text role="status" variant="secondary">
+          {subject()}
+        </Text>
+        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+      </Row>
+    </Card>
+  );
+}
+
+export function DraftsCard() {
+  const navigation = useNavigation();
+  const { data: queuedScans = [] } = useQueuedScans();
+  const waiting = queuedScans.filter(({ status }) => status !== 'failed');
+  const [newest] = waiting;
+  if (newest === undefined) return null;
+  return (
+    <Notice
+      icon={CloudOff}
+      title={queuedText(newest)}
+      message={`${countOf(waiting.length, 'scan')} waiting`}
+    >
+      {isProvisional(newest) && (
+        <Button
+          label="See the provisional reading"
+          variant="secondary"
+          onPress={() => navigation.navigate('ScanResult', { scanId: newest.id })}
+        />
+      )}
+    </Notice>
+  );
+}

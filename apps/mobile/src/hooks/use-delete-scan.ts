@@ -1,0 +1,28 @@
+import { useDialog } from '../ui/dialog';
+import { useData } from './use-data';
+import { useScanQueue } from './use-scan-queue';
+import { useWrite } from './use-write';
+
+/** A finished scan goes at once, with Undo. An unfinished one can't come back, so it asks first. */
+export function useDeleteScan(): (scanId: string) => Promise<boolean> {
+  const { records } = useData();
+  const queue = useScanQueue();
+  const dialog = useDialog();
+  const { removeWithUndo } = useWrite();
+
+  const agreesToDelete = () =>
+    dialog.confirm({
+      title: 'Delete this unfinished scan?',
+      message: 'Any photos go with it. This can’t be undone.',
+      confirmLabel: 'Delete',
+      danger: true,
+    });
+
+  return async (scanId) => {
+    const isFinished = async () => (await records.get('scan', scanId)) !== null;
+    if (!(await isFinished()) && !(await agreesToDelete())) return false;
+    await queue.discard(scanId);
+    // It may have finished while the question was open.
+    return (await isFinished()) ? removeWithUndo('scan', scanId, 'Scan deleted') : true;
+  };
+}

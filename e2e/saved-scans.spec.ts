@@ -1,0 +1,74 @@
+import { SAMPLE_PRODUCTS } from '../dev/samples/products';
+import { setPro, signUp } from './support/account';
+import { expect, test } from './support/fixtures';
+import { addPet } from './support/pets';
+import { openScanTab, saveScan } from './support/scans';
+
+const { chickenPate, meatyPouch, salmonKibble, lambKibble } = SAMPLE_PRODUCTS;
+const MISO = { name: 'Miso', species: 'Cat', weight: '4', sensitivities: ['chicken'] };
+
+test('acceptance 05: three of four saved scans are compared, as fed and as dry matter', async ({
+  page,
+}) => {
+  await signUp(page);
+  await addPet(page, MISO);
+  const compared = [chickenPate, meatyPouch, salmonKibble];
+  for (const food of [...compared, lambKibble]) await saveScan(page, food);
+  await page.getByRole('button', { name: 'Saved scans' }).click();
+
+  await page.getByLabel('Search').fill('GRAVY');
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await page.getByLabel('Search').clear();
+  await expect(page.getByRole('button', { name: 'Compare' })).toBeDisabled();
+  for (const { name } of compared) await page.getByRole('checkbox', { name }).click();
+  await expect(page.getByRole('checkbox', { name: lambKibble.name })).toBeDisabled();
+  await expect(page.getByText('Three is the most')).toBeVisible();
+  await page.getByRole('button', { name: 'Compare 3' }).click();
+
+  const cells = (name: string) => page.getByRole('list', { name }).getByRole('listitem');
+  await expect(
+    page.getByRole('group', { name: 'Compared foods' }).getByRole('button'),
+  ).toContainText(compared.map(({ name }) => name));
+  await expect(cells('Verdict for Miso').first()).toHaveText('Avoid');
+  await expect(cells('Flagged ingredients for Miso')).toContainText([
+    'Chicken liver',
+    'animal derivatives',
+    'None listed',
+  ]);
+  await expect(cells('Protein')).toHaveText(['10%', '8.5%', '34%highest']);
+  await page.getByRole('radio', { name: 'Dry matter' }).click();
+  await expect(cells('Protein')).toHaveText(['45.5%', '47.2%highest', '37.4%']);
+});
+
+test('acceptance 07: without Pro, two saved scans compare in five taps and can be deleted', async ({
+  page,
+}) => {
+  const email = await signUp(page);
+  await addPet(page, MISO);
+  await saveScan(page, chickenPate);
+  await saveScan(page, salmonKibble);
+  await setPro(page, email, false);
+  await page.goto('/');
+
+  await openScanTab(page);
+  await expect(page.getByRole('heading', { name: 'New scans need Pro' })).toBeVisible();
+  await page.getByRole('button', { name: 'Saved scans' }).click();
+  await page.getByRole('checkbox', { name: chickenPate.name }).click();
+  await page.getByRole('checkbox', { name: salmonKibble.name }).click();
+  await page.getByRole('button', { name: 'Compare 2' }).click();
+  await expect(page.getByRole('list', { name: 'Calories' }).getByRole('listitem')).toHaveText([
+    '1050',
+    '3800highest',
+  ]);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Delete .*Chicken Dinner/ }).click();
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Compare' })).toBeDisabled();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Type barcode' }).click();
+  await expect(page).toHaveURL(/\/pro$/);
+});

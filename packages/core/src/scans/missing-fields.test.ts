@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+import { BLANK_PRODUCT } from '../food/product';
+import { missingFields } from './missing-fields';
+
+test('a blank product misses its list first, then its calories and analysis', () => {
+  expect(missingFields(BLANK_PRODUCT)).toEqual([
+    'ingredients',
+    'kcalPerKg',
+    'proteinPct',
+    'fatPct',
+    'fibrePct',
+    'moisturePct',
+  ]);
+});
+
+test('a printed zero is not missing', () => {
+  const product = {
+    ...BLANK_PRODUCT,
+    ingredients: ['tuna'],
+    proteinPct: 14,
+    fatPct: 0.5,
+    fibrePct: 0,
+    moisturePct: 84,
+  };
+  expect(missingFields(product)).toEqual(['kcalPerKg']);
+});
