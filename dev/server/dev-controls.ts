@@ -20,9 +20,7 @@ const proChangeSchema = z.object({ email: emailSchema, active: z.boolean().or(z.
 
 function setPro({ db, clock }: Context, userId: string, active: boolean): Promise<void> {
   const now = clock.now();
-  return active
-    ? grantPro(db, { userId, until: now + PRO_LIFE_MS }, now)
-    : endGrantedPro(db, userId, now);
+  return active ? grantPro(db, userId, now + PRO_LIFE_MS) : endGrantedPro(db, userId, now);
 }
 
 async function listAccounts({ db, clock }: Context): Promise<DevAccount[]> {

@@ -7,7 +7,7 @@ import { htmlPage } from './html-page';
 const LIFE_SECONDS = 600;
 const LOGIN_FORM = `
   <p>This stands in for the real provider, on your machine. An address at gmail.com (Google) or
-  icloud.com (Apple) signs in at once. Any other is sent a code first.</p>
+  icloud.com (Apple) signs in at once, except for unverified@. Any other is sent a code first.</p>
   <form method="post">
     <label>Email <input name="email" type="email" required autofocus></label>
     <button name="choice" value="continue">Continue</button>
@@ -44,7 +44,11 @@ function configuration({ url, clientId, callbackUrl }: LocalIssuer): Configurati
     features: { devInteractions: { enabled: false }, revocation: { enabled: true } },
     findAccount: (_context, accountId) => ({
       accountId,
-      claims: () => ({ sub: accountId, email: accountId, email_verified: true }),
+      claims: () => ({
+        sub: accountId,
+        email: accountId,
+        email_verified: !accountId.startsWith('unverified@'),
+      }),
     }),
     interactions: { url: (_context, { uid }) => `${url}/login/${uid}` },
     issueRefreshToken: () => true,

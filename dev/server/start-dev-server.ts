@@ -2,19 +2,23 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { diskMediaStore } from '@pfs/server/adapters/disk-media-store';
 import { smtpMailer } from '@pfs/server/adapters/smtp-mailer';
 import { createServer } from '@pfs/server/create-server';
+import { startUpkeep } from '@pfs/server/features/upkeep/upkeep';
 import type { Context, Ports } from '@pfs/server/http/context';
 import { listen } from '@pfs/server/http/listen';
 import { serveWebApp } from '@pfs/server/http/web-app';
 import { createLog } from '@pfs/server/log';
 import type { Mail } from '@pfs/server/ports/mailer';
+import { NO_MODELS } from '@pfs/server/ports/models';
 import express from 'express';
 import { seedCatalogue } from '../samples/seed-catalogue';
 import { proxyToBundler } from './bundler-proxy';
 import { devControls } from './dev-controls';
 import { localSignIn } from './local-sign-in';
 import { startMailCatcher } from './mail-catcher';
+import { sampleAssistant } from './sample-assistant';
 
 interface DevServerOptions {
   databaseUrl: string;
@@ -66,14 +70,17 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     {
       clock: Date,
       mailer: smtpMailer({ url: mailCatcher.smtpUrl, from: 'codes@example.com' }),
+      mediaStore: diskMediaStore(join(dataDir, 'media')),
       identityProviders: signIn.providers,
       purchaseVerifiers: {},
+      models: { ...NO_MODELS, assistant: sampleAssistant },
       monitor: null,
       ...options.ports,
     },
     createLog('warn'),
   );
   await seedCatalogue(server.context.db);
+  const upkeep = startUpkeep(server.context);
 
   const stopping = new AbortController();
   const webApp =
@@ -88,7 +95,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     context: server.context,
     async close() {
       stopping.abort();
-      await listener.close(0);
+      await Promise.all([listener.close(0), upkeep.stop()]);
       await Promise.all([server.close(), mailCatcher.close()]);
     },
   };

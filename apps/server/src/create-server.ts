@@ -3,10 +3,15 @@ import type { Logger } from 'pino';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { mountAccountRoutes } from './features/account/routes';
+import { mountAssistantRoutes } from './features/assistant/routes';
 import { mountAuthRoutes, mountSocialRoutes } from './features/auth/routes';
+import { mountBillingRoutes } from './features/billing/routes';
 import { mountCatalogueRoutes } from './features/catalogue/routes';
 import { mountHouseholdRoutes } from './features/households/routes';
+import { mountMediaRoutes } from './features/media/routes';
+import { mountLabelRoutes } from './features/labels/routes';
 import { mountMonitoringRoutes } from './features/monitoring/routes';
+import { mountSyncRoutes } from './features/sync/routes';
 import { createApi, type Endpoint } from './http/api';
 import type { Context, Ports } from './http/context';
 import { errorHandler } from './http/error-handler';
@@ -16,11 +21,16 @@ import { serveWebApp } from './http/web-app';
 
 /** Express tries routes in order, so the busiest come first. */
 const FEATURES = [
+  mountSyncRoutes,
   mountCatalogueRoutes,
+  mountMediaRoutes,
   mountAccountRoutes,
   mountAuthRoutes,
   mountSocialRoutes,
   mountHouseholdRoutes,
+  mountBillingRoutes,
+  mountLabelRoutes,
+  mountAssistantRoutes,
   mountMonitoringRoutes,
 ];
 

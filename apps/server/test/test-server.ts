@@ -4,8 +4,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApi } from '@pfs/mobile/src/data/api-client';
 import type { Api, ApiResult } from '@pfs/mobile/src/ports/api';
+import { diskMediaStore } from '../src/adapters/disk-media-store';
 import { createServer, type ServerSettings } from '../src/create-server';
-import { findOrCreateUser, updateUser } from '../src/features/account/users';
+import { findOrCreateUser } from '../src/features/account/users';
 import { startSession } from '../src/features/auth/sessions';
 import { endGrantedPro, grantPro } from '../src/features/billing/entitlements';
 import { foundHousehold } from '../src/features/households/membership';
@@ -13,6 +14,7 @@ import type { Ports } from '../src/http/context';
 import { listen } from '../src/http/listen';
 import { createLog } from '../src/log';
 import type { Mail } from '../src/ports/mailer';
+import { NO_MODELS } from '../src/ports/models';
 import { createScratchDatabase } from './scratch-database';
 
 export interface TestUser {
@@ -64,15 +66,17 @@ export async function startTestServer(
     {
       clock: { now: () => now },
       mailer: { send: (message) => Promise.resolve(void mail.unshift(message)) },
+      mediaStore: diskMediaStore(mediaDir),
       identityProviders: {},
       purchaseVerifiers: {},
+      models: NO_MODELS,
       monitor: null,
       ...ports,
     },
     createLog('debug', { write: (line) => void logLines.push(line) }),
   );
   listener.http.on('request', server.app);
-  const { context, endpoints } = server;
+  const { app, context, endpoints } = server;
   const { db, pool, clock } = context;
 
   /** Each client has an address of its own unless given one, so that limits do not leak between tests. */
@@ -95,13 +99,14 @@ export async function startTestServer(
   }
 
   function setPro({ id }: TestUser, active: boolean): Promise<void> {
-    return active ? grantPro(db, { userId: id }, clock.now()) : endGrantedPro(db, id, clock.now());
+    return active ? grantPro(db, id) : endGrantedPro(db, id, clock.now());
   }
 
   return {
     url,
     databaseUrl: database.url,
     mediaDir,
+    app,
     context,
     endpoints,
     db,
@@ -129,7 +134,6 @@ export async function startTestServer(
       const user = await signUp();
       const membership = { userId: user.id, householdId, joinedAt: clock.now() };
       await db.insertInto('memberships').values(membership).execute();
-      await updateUser(db, user.id, { backupOn: true });
       return { ...user, householdId };
     },
 

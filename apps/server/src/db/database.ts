@@ -2,8 +2,9 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from './tables/accounts';
 import type { CatalogueTables } from './tables/catalogue';
+import type { SyncTables } from './tables/sync';
 
-export type Tables = AccountTables & CatalogueTables;
+export type Tables = AccountTables & SyncTables & CatalogueTables;
 
 /** The database, or one transaction in it. */
 export type Db = Kysely<Tables>;

@@ -1,10 +1,12 @@
 import { Migrator, type Migration } from 'kysely';
 import type { Db } from './database';
 import * as accounts from './migrations/0001-accounts';
+import * as sync from './migrations/0002-sync';
 import * as catalogue from './migrations/0003-catalogue';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
+  '0002-sync': sync,
   '0003-catalogue': catalogue,
 };
 

@@ -5,6 +5,8 @@ import type { Database } from '../db/database';
 import type { Clock } from '../ports/clock';
 import type { IdentityProvider } from '../ports/identity-provider';
 import type { Mailer } from '../ports/mailer';
+import type { MediaStore } from '../ports/media-store';
+import type { Models } from '../ports/models';
 import type { Monitor } from '../ports/monitor';
 import type { PurchaseVerifier } from '../ports/purchase-verifier';
 import type { Keys } from './keys';
@@ -13,8 +15,10 @@ import type { Keys } from './keys';
 export interface Ports {
   clock: Clock;
   mailer: Mailer;
+  mediaStore: MediaStore;
   identityProviders: Partial<Record<SocialProvider, IdentityProvider>>;
   purchaseVerifiers: Partial<Record<Store, PurchaseVerifier>>;
+  models: Models;
   monitor: Monitor | null;
 }
 

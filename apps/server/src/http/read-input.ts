@@ -12,7 +12,7 @@ function bodyRefusal(error: unknown, maxBytes: number): Refused {
     return new Refused('too-large', `The request is too large. The limit is ${limit}.`);
   }
   const cause = type === 'entity.parse.failed' ? 'is not a JSON object' : 'could not be read';
-  return new Refused('invalid', `The request's body ${cause}.`);
+  return new Refused('invalid', `The request’s body ${cause}.`);
 }
 
 function bodyReader(parser: RequestHandler, maxBytes: number) {
@@ -37,7 +37,7 @@ export async function readBytes(
 /** Our own messages are sentences for the user. Zod's have no full stop, and need the field named. */
 function describeIssue({ path, message }: z.core.$ZodIssue): string {
   if (message.endsWith('.')) return message;
-  const field = path.length > 0 ? `The request's "${path.join('.')}"` : 'The request';
+  const field = path.length > 0 ? `The request’s "${path.join('.')}"` : 'The request';
   return `${field} is not valid. ${message}.`.slice(0, MAX_MESSAGE_LENGTH);
 }
 
@@ -57,7 +57,7 @@ export function inputReader<R extends Route>(route: R) {
   return async (request: Request, response: Response): Promise<z.output<R['input']>> => {
     const fields = route.method === 'GET' ? request.query : await readBody(request, response);
     if (Array.isArray(fields))
-      throw new Refused('invalid', "The request's body is not a JSON object.");
+      throw new Refused('invalid', 'The request’s body is not a JSON object.');
     return validate<R['input']>(route.input, { ...(fields ?? {}), ...request.params });
   };
 }

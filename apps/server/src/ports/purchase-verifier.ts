@@ -4,8 +4,12 @@ export interface Subscription {
   reference: string;
   /** The user that the app named to the store when buying, if the store recorded one. */
   buyerId: string | null;
-  /** When access ends, counting any grace period. It is in the past after a refund. */
+  /** False after a refund, and while it is unpaid, paused or expired. */
+  inGoodStanding: boolean;
+  /** The end of the paid period, or of the grace period after it. */
   expiresAt: number;
+  /** Present while the store is waiting to hear that the purchase was honoured. */
+  acknowledge?: () => Promise<void>;
 }
 
 /** Calls reject when the store cannot be asked. */

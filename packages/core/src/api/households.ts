@@ -55,6 +55,6 @@ export const removeMember = {
   method: 'DELETE',
   path: '/api/household/members/:userId',
   access: 'member',
-  input: z.object({ userId: idSchema }),
+  input: z.object({ userId: idSchema.toLowerCase() }),
   output: profileSchema,
 } satisfies Route;

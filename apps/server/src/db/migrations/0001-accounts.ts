@@ -6,7 +6,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       email text not null unique,
       display_name text not null,
-      backup_on boolean,
+      backup_on boolean not null default true,
       created_at bigint not null
     );
 
@@ -60,8 +60,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       name text not null,
       owner_id uuid not null references users,
       invite_code text unique,
-      invite_expires_at bigint,
-      version bigint not null default 0
+      invite_expires_at bigint
     );
     create index on households (owner_id);
 
@@ -84,11 +83,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on entitlements (user_id) include (expires_at);
     create index on entitlements (next_check_at);
 
-    create table jobs (
-      id bigint generated always as identity primary key,
-      task jsonb not null,
-      attempts integer not null default 0,
-      run_at bigint not null
+    create table revocation_jobs (
+      sealed_refresh_token text primary key,
+      provider text not null,
+      run_at bigint not null,
+      expires_at bigint not null
     );
 
     create table rate_limits (
@@ -103,7 +102,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       sessions.expires_at as session_expires_at,
       sessions.user_id,
       memberships.household_id,
-      households.version as household_version,
       (
         select max(expires_at) from entitlements
         where user_id in (sessions.user_id, households.owner_id)

@@ -16,18 +16,12 @@ export interface SocialClaim {
   controlsMailbox: boolean;
 }
 
-/** Work outside the database that must follow a commit, even if the server stops first. */
-export type JobTask =
-  | { kind: 'remove-files'; keys: string[] }
-  | { kind: 'revoke-grant'; provider: SocialProvider; sealedRefreshToken: string };
-
 export interface AccountTables {
   users: {
     id: Generated<string>;
     email: string;
     displayName: string;
-    /** Null until the user, their first Pro or joining a household sets it. */
-    backupOn: boolean | null;
+    backupOn: Generated<boolean>;
     createdAt: number;
   };
   sessions: { id: Generated<string>; userId: string; expiresAt: number };
@@ -62,8 +56,6 @@ export interface AccountTables {
     ownerId: string;
     inviteCode: string | null;
     inviteExpiresAt: number | null;
-    /** The last version given to one of the household's records. */
-    version: Generated<number>;
   };
   memberships: {
     userId: string;
@@ -79,6 +71,12 @@ export interface AccountTables {
     expiresAt: number;
     nextCheckAt: number | null;
   };
-  jobs: { id: Generated<number>; task: JobTask; attempts: Generated<number>; runAt: number };
+  /** Deleted accounts' grants that their provider has yet to revoke. */
+  revocationJobs: {
+    sealedRefreshToken: string;
+    provider: SocialProvider;
+    runAt: number;
+    expiresAt: number;
+  };
   rateLimits: { key: string; points: number; expire: number | null };
 }

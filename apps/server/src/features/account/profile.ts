@@ -5,15 +5,15 @@ import { readHouseholdOf } from '../households/households';
 import { readUser } from './users';
 
 export async function readProfile(context: Context, userId: string): Promise<Profile> {
-  const { db, clock, monitor } = context;
+  const { db, clock, models, monitor } = context;
   const now = clock.now();
   return {
     user: await readUser(db, userId),
     household: await readHouseholdOf(db, userId, now),
     entitlement: await readEntitlement(db, userId, now),
     services: {
-      assistant: false,
-      labelModel: false,
+      assistant: models.assistant !== null,
+      labelModel: models.labelParser !== null,
       monitoring: monitor !== null,
     },
   };

@@ -1,14 +1,38 @@
-import { getProfile, updateAccount } from '@pfs/core/api/account';
+import {
+  deleteAccount,
+  getProfile,
+  requestDeletionCode,
+  updateAccount,
+} from '@pfs/core/api/account';
 import type { Api } from '../../http/api';
+import { clientNetwork } from '../../http/client-network';
 import type { Context } from '../../http/context';
+import { Refused } from '../../http/refusal';
+import { redeemCode, sendCode } from '../auth/emailed-codes';
+import { eraseAccount } from './deletion';
 import { readProfile } from './profile';
-import { updateUser } from './users';
+import { readUser, updateUser } from './users';
 
 export function mountAccountRoutes(api: Api, context: Context): void {
+  const { db } = context;
+
   api.mount(getProfile, ({ caller }) => readProfile(context, caller.userId));
 
   api.mount(updateAccount, async ({ input, caller }) => {
-    await updateUser(context.db, caller.userId, input);
+    await updateUser(db, caller.userId, input);
     return readProfile(context, caller.userId);
+  });
+
+  api.mount(requestDeletionCode, async ({ caller, request }) => {
+    const { email } = await readUser(db, caller.userId);
+    return sendCode(context, { email, purpose: 'deletion', network: clientNetwork(request) });
+  });
+
+  api.mount(deleteAccount, async ({ input, caller }) => {
+    const { email } = await readUser(db, caller.userId);
+    const proven = await redeemCode(context, { ...input, purpose: 'deletion' });
+    if (proven.email !== email) throw new Refused('forbidden', 'That code is for another account.');
+    await eraseAccount(context, caller.userId);
+    return {};
   });
 }

@@ -19,13 +19,12 @@ export async function findOrCreateUser(db: Db, email: string, now: number): Prom
   return id;
 }
 
-export async function readUser(db: Db, userId: string): Promise<Profile['user']> {
-  const user = await db
+export function readUser(db: Db, userId: string): Promise<Profile['user']> {
+  return db
     .selectFrom('users')
     .select(['id', 'email', 'displayName', 'backupOn'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(signedOut);
-  return { ...user, backupOn: user.backupOn ?? false };
 }
 
 export async function updateUser(

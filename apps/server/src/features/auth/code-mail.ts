@@ -26,7 +26,7 @@ export function codeMail(to: string, purpose: CodePurpose, code: string): Mail {
     text: [
       `Enter this code in Pet Food Scanner to ${action}:`,
       code,
-      `It works once, for ${CODE_LIFE_MINUTES} minutes. If you didn't ask for it, ${otherwise}.`,
+      `It works once, for ${CODE_LIFE_MINUTES} minutes. If you didn’t ask for it, ${otherwise}.`,
     ].join('\n\n'),
   };
 }

@@ -58,7 +58,7 @@ export async function sendCode(
     await mailer.send(codeMail(email, purpose, code));
   } catch (cause) {
     await refund(context, CODES_PER_ADDRESS, limitKey(purpose, email));
-    const message = "We couldn't send the email. Check the address, or try again in a moment.";
+    const message = 'We couldn’t send the email. Check the address, or try again in a moment.';
     throw new Refused('unavailable', message, { cause });
   }
   return { requestId: id };
@@ -85,7 +85,7 @@ export async function redeemCode(
 
   await spend(context, MISSES_PER_ADDRESS, limitKey(purpose, email));
   if (digest(keys, requestId, email, code) !== codeDigest) {
-    throw new Refused('invalid', "That code isn't right. Check the newest email and try again.");
+    throw new Refused('invalid', 'That code isn’t right. Check the newest email and try again.');
   }
   await refund(context, MISSES_PER_ADDRESS, limitKey(purpose, email));
 

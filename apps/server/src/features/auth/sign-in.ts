@@ -52,7 +52,7 @@ export async function signInSocially(
 
   const email = linked?.email ?? emailSchema.safeParse(claimedEmail).data;
   if (!email) {
-    throw new Refused('invalid', "That account didn't share an email address. Sign in by email.");
+    throw new Refused('invalid', 'That account didn’t share an email address. Sign in by email.');
   }
 
   const applicant = { email, identityToLink: identity };

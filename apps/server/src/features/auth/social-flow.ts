@@ -24,7 +24,7 @@ type Flow = Tables['socialFlows'];
 const randomToken = () => randomBytes(32).toString('base64url');
 
 function providerUnavailable(cause?: unknown): Refused {
-  const message = "That way of signing in isn't available right now. Use your email address.";
+  const message = 'That way of signing in isn’t available right now. Use your email address.';
   return new Refused('unavailable', message, { cause });
 }
 

@@ -1,10 +1,7 @@
 import type { Entitlement } from '@pfs/core/api/account';
-import type { Selectable } from 'kysely';
-import type { Db, Tables } from '../../db/database';
+import type { Db } from '../../db/database';
 
 const NO_END = Number.MAX_SAFE_INTEGER;
-
-type EntitlementRow = Selectable<Tables['entitlements']>;
 
 /** The user's own Pro while it is active, and otherwise whichever Pro covers them the longest. */
 export async function readEntitlement(db: Db, userId: string, now: number): Promise<Entitlement> {
@@ -29,48 +26,12 @@ export async function readEntitlement(db: Db, userId: string, now: number): Prom
   };
 }
 
-/** A purchase stays with the account that recorded it first. */
-export async function saveEntitlement(
-  db: Db,
-  entitlement: EntitlementRow,
-  now: number,
-): Promise<'saved' | 'held-by-another'> {
-  const { userId, expiresAt, nextCheckAt } = entitlement;
-  return db.transaction().execute(async (transaction) => {
-    const saved = await transaction
-      .insertInto('entitlements')
-      .values(entitlement)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['source', 'reference'])
-          .doUpdateSet({ expiresAt, nextCheckAt })
-          .where('entitlements.userId', '=', userId),
-      )
-      .returning('userId')
-      .executeTakeFirst();
-    if (!saved) return 'held-by-another';
-
-    if (expiresAt > now) await turnBackupOnUnlessChosen(transaction, userId);
-    return 'saved';
-  });
-}
-
-async function turnBackupOnUnlessChosen(db: Db, userId: string): Promise<void> {
+export async function grantPro(db: Db, userId: string, expiresAt = NO_END): Promise<void> {
   await db
-    .updateTable('users')
-    .set({ backupOn: true })
-    .where('id', '=', userId)
-    .where('backupOn', 'is', null)
+    .insertInto('entitlements')
+    .values({ source: 'operator', reference: userId, userId, expiresAt })
+    .onConflict((conflict) => conflict.columns(['source', 'reference']).doUpdateSet({ expiresAt }))
     .execute();
-}
-
-export async function grantPro(
-  db: Db,
-  { userId, until = NO_END }: { userId: string; until?: number },
-  now: number,
-): Promise<void> {
-  const grant = { reference: userId, userId, expiresAt: until, nextCheckAt: null };
-  await saveEntitlement(db, { source: 'operator', ...grant }, now);
 }
 
 /** Ends what `grantPro` gave. Only its store can end a subscription. */

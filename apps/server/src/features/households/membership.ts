@@ -93,7 +93,7 @@ export async function leaveAnyHousehold(transaction: Db, userId: string): Promis
 export function expelMember(db: Db, caller: Member, userId: string): Promise<void> {
   return changeHousehold(db, caller, async (transaction, role) => {
     if (role !== 'owner') {
-      throw new Refused('forbidden', "Only the household's owner can remove a member.");
+      throw new Refused('forbidden', 'Only the household’s owner can remove a member.');
     }
     if (userId === caller.userId) {
       throw new Refused('conflict', 'To remove yourself, leave the household.');

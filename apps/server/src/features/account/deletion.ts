@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import type { Context } from '../../http/context';
+import { queueRevocations } from '../auth/revocations';
+import { leaveAnyHousehold } from '../households/membership';
+import { removeUnusedMedia } from '../media/sweep';
+import { eraseUserContent } from '../sync/erase-user-content';
+import { lockUser } from './users';
+
+export async function eraseAccount(context: Context, userId: string): Promise<void> {
+  const now = context.clock.now();
+  const householdIds = await context.db.transaction().execute(async (transaction) => {
+    const { email } = await lockUser(transaction, userId);
+    const touchedIds = await eraseUserContent(transaction, userId, now);
+    await leaveAnyHousehold(transaction, userId);
+    await queueRevocations(transaction, userId, now);
+    await transaction.deleteFrom('emailedCodes').where('email', '=', email).execute();
+    await transaction
+      .deleteFrom('socialReturns')
+      .where(sql`claim ->> 'email'`, '=', email)
+      .execute();
+    // Sessions, social identities and entitlements go with the user, and catalogue entries forget them.
+    await transaction.deleteFrom('users').where('id', '=', userId).execute();
+    return touchedIds;
+  });
+
+  // The account is gone either way, and upkeep removes any files that this leaves.
+  await removeUnusedMedia(context, householdIds).catch((error: unknown) =>
+    context.log.warn({ err: error }, 'photo removal failed'),
+  );
+}

@@ -1,0 +1,59 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Context } from '../../http/context';
+import { HOUR_MS, MINUTE_MS } from '../../ports/clock';
+import { revokeGrants } from '../auth/revocations';
+import { recheckSubscriptions } from '../billing/subscriptions';
+import { NO_INVITE } from '../households/invites';
+import { removeUnusedMedia } from '../media/sweep';
+
+const EXPIRING_TABLES = [
+  'emailedCodes',
+  'socialFlows',
+  'socialReturns',
+  'sessions',
+  'revocationJobs',
+] as const;
+
+async function removeExpiredRows({ db, clock }: Context): Promise<void> {
+  const now = clock.now();
+  for (const table of EXPIRING_TABLES) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+  }
+  await db.deleteFrom('rateLimits').where('expire', '<=', now).execute();
+  await db.updateTable('households').set(NO_INVITE).where('inviteExpiresAt', '<=', now).execute();
+}
+
+interface Chore {
+  name: string;
+  everyMs: number;
+  run: (context: Context, stopped: AbortSignal) => Promise<void>;
+}
+
+/** Each is safe to repeat, and to run on several servers at once. */
+const CHORES: Chore[] = [
+  { name: 'subscriptions', everyMs: MINUTE_MS, run: recheckSubscriptions },
+  { name: 'revocations', everyMs: MINUTE_MS, run: revokeGrants },
+  { name: 'expired rows', everyMs: 10 * MINUTE_MS, run: removeExpiredRows },
+  { name: 'unused photos', everyMs: HOUR_MS, run: (context) => removeUnusedMedia(context) },
+];
+
+async function repeat({ name, everyMs, run }: Chore, context: Context, stopped: AbortSignal) {
+  while (!stopped.aborted) {
+    await run(context, stopped).catch((error: unknown) =>
+      context.log.error({ chore: name, err: error }, 'upkeep failed'),
+    );
+    await sleep(everyMs, undefined, { signal: stopped }).catch(() => undefined);
+  }
+}
+
+/** Runs every chore now and then on its schedule. `stop` waits for those under way. */
+export function startUpkeep(context: Context): { stop: () => Promise<void> } {
+  const stopping = new AbortController();
+  const running = CHORES.map((chore) => repeat(chore, context, stopping.signal));
+  return {
+    async stop() {
+      stopping.abort();
+      await Promise.all(running);
+    },
+  };
+}

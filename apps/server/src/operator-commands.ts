@@ -1,0 +1,35 @@
+import { openDatabase, type Db } from './db/database';
+import { migrate } from './db/migrate';
+import { endProCommand, grantProCommand } from './features/billing/commands';
+import { entriesCommand, importCommand, withdrawCommand } from './features/catalogue/commands';
+
+interface Command {
+  usage: string;
+  run: (db: Db, args: string[]) => Promise<string>;
+}
+
+const COMMANDS: [words: string[], Command][] = [
+  [['pro', 'grant'], grantProCommand],
+  [['pro', 'end'], endProCommand],
+  [['catalogue-import'], importCommand],
+  [['catalogue-entries'], entriesCommand],
+  [['catalogue-withdraw'], withdrawCommand],
+];
+
+/** Gives what to tell the operator. */
+export async function runCommand(databaseUrl: string, args: string[]): Promise<string> {
+  const found = COMMANDS.find(([words]) => words.every((word, index) => word === args[index]));
+  if (!found) {
+    const usages = COMMANDS.map(([words, { usage }]) => `  ${words.join(' ')} ${usage}`);
+    throw new Error(['Give one of these commands:', ...usages].join('\n'));
+  }
+
+  const [words, command] = found;
+  const { db } = openDatabase(databaseUrl, 2);
+  try {
+    await migrate(db);
+    return await command.run(db, args.slice(words.length));
+  } finally {
+    await db.destroy();
+  }
+}
