@@ -1,3 +1,4 @@
+import type { Symbology } from '@pfs/core/catalogue/barcode';
 import type { TextLine } from '@pfs/core/photo/text-line';
 import type { ComponentType, Ref } from 'react';
 
@@ -8,7 +9,7 @@ export interface Photo {
 
 export interface ScannedCode {
   digits: string;
-  symbology: 'ean-13' | 'ean-8' | 'upc-a' | 'upc-e';
+  symbology: Symbology;
 }
 
 export type CameraAccess = 'granted' | 'denied' | 'no-camera';
@@ -41,10 +42,12 @@ export type PickOutcome =
   { status: 'picked'; photos: Photo[] } | { status: 'cancelled' | 'not-an-image' | 'too-large' };
 
 export interface Gallery {
+  /** A browser's file dialog knows no limit, so there one photo too many can come back. */
   pick: (options: { limit: number; purpose: 'reading' | 'portrait' }) => Promise<PickOutcome>;
 }
 
 export interface BarcodeReader {
+  /** Rejects when the reader must be downloaded and can't be. */
   read: (photo: Photo) => Promise<ScannedCode | null>;
 }
 

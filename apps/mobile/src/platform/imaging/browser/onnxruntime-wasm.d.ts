@@ -1,0 +1,4 @@
+declare module 'onnxruntime-web/ort-wasm-simd-threaded.wasm' {
+  const address: string;
+  export default address;
+}

@@ -1,0 +1,116 @@
+import {
+  mainAxis,
+  pathHeading,
+  pathLength,
+  reversePath,
+  runsAlong,
+} from '@pfs/core/photo/geometry';
+import { sum } from '@pfs/core/photo/statistics';
+import type { TextLine } from '@pfs/core/photo/text-line';
+import type { Reading } from './read-line';
+import { isLong, type Trace } from './trace-lines';
+
+export interface PictureJob {
+  findLines: (angle: number) => Promise<Trace[]>;
+  /** They work side by side, each on one line at a time. */
+  lineReaders: ((trace: Trace) => Promise<Reading>)[];
+  signal: AbortSignal;
+  onProgress: (fraction: number) => void;
+}
+
+/** Lines that point the same way, of which a few have been read to see whether that is forwards. */
+interface Trial {
+  readings: Reading[];
+  unread: Trace[];
+  confidence: number;
+}
+
+const TRIAL_LINES = 3;
+/** Print read upside down or across its lines scores well under this. */
+const SURE_CONFIDENCE = 0.88;
+const NOISE = { maxLetters: 3, maxConfidence: 0.8 };
+const QUARTER_TURN = Math.PI / 2;
+
+function effortOf({ path, thickness }: Trace): number {
+  return pathLength(path) / thickness;
+}
+
+async function readAll(job: PictureJob, traces: Trace[], onRead?: (trace: Trace) => void) {
+  const readings: Reading[] = [];
+  const waiting = traces.entries();
+  await Promise.all(
+    job.lineReaders.map(async (readLine) => {
+      for (const [index, trace] of waiting) {
+        if (job.signal.aborted) return;
+        readings[index] = await readLine(trace);
+        onRead?.(trace);
+      }
+    }),
+  );
+  job.signal.throwIfAborted();
+  return readings;
+}
+
+function pointTowards(trace: Trace, angle: number): Trace {
+  const isBackwards = Math.cos(pathHeading(trace.path) - angle) < 0;
+  return isBackwards ? { ...trace, path: reversePath(trace.path) } : trace;
+}
+
+async function tryDirection(job: PictureJob, traces: Trace[], angle: number): Promise<Trial> {
+  const longestFirst = traces
+    .map((trace) => pointTowards(trace, angle))
+    .sort((first, second) => effortOf(second) - effortOf(first));
+  const readings = await readAll(job, longestFirst.slice(0, TRIAL_LINES));
+  const confidence =
+    sum(readings.map((reading) => reading.confidence)) / Math.max(1, readings.length);
+  if (readings.length) globalThis.log?.('try', (angle * 57.3).toFixed(0), confidence.toFixed(2));
+  return { readings, unread: longestFirst.slice(TRIAL_LINES), confidence };
+}
+
+async function surerOf(first: Trial, trySecond: () => Promise<Trial>): Promise<Trial> {
+  if (first.confidence >= SURE_CONFIDENCE) return first;
+  const second = await trySecond();
+  return second.confidence > first.confidence ? second : first;
+}
+
+async function tryAxis(job: PictureJob, traces: Trace[], axis: number): Promise<Trial> {
+  const forwards = await tryDirection(job, traces, axis);
+  return surerOf(forwards, () => tryDirection(job, traces, axis + Math.PI));
+}
+
+/** Packs also carry print at right angles to the rest, which is tried on its own. */
+async function tryView(job: PictureJob, angle: number): Promise<Trial> {
+  const traces = await job.findLines(angle);
+  const axis = mainAxis(traces.filter(isLong).map(({ path }) => path));
+  const along = traces.filter(({ path }) => runsAlong(path, axis));
+  const across = traces.filter((trace) => isLong(trace) && !runsAlong(trace.path, axis));
+
+  const main = await tryAxis(job, along, axis);
+  const side = await tryAxis(job, across, axis - QUARTER_TURN);
+  return {
+    readings: [...main.readings, ...side.readings],
+    unread: [...main.unread, ...side.unread],
+    confidence: main.confidence,
+  };
+}
+
+/** A long line stays however badly it was read, so that the label reader sees that it is garbled. */
+function isNoise({ text, confidence }: Reading): boolean {
+  return text.length <= NOISE.maxLetters && confidence <= NOISE.maxConfidence;
+}
+
+/** Reads every line of print, whichever way up the picture is. */
+export async function readPicture(job: PictureJob): Promise<TextLine[]> {
+  const { readings, unread } = await surerOf(await tryView(job, 0), () =>
+    tryView(job, QUARTER_TURN),
+  );
+
+  const effort = sum(unread.map(effortOf));
+  let progress = 0.25;
+  job.onProgress(progress);
+  const rest = await readAll(job, unread, (trace) => {
+    progress += (0.75 * effortOf(trace)) / effort;
+    job.onProgress(Math.min(1, progress));
+  });
+  return [...readings, ...rest].filter((reading) => !isNoise(reading));
+}

@@ -1,0 +1,63 @@
+import { linkChains } from './chains';
+import { formRows } from './rows';
+import { drop, levelAt, levelPages, overlap, type Run, textOf } from './runs';
+import { leastBy } from './statistics';
+import type { TextLine } from './text-line';
+
+type Paragraph = [Run, ...Run[]];
+
+/** Distances are in line heights. */
+const LINE_STEP = { least: 0.4, most: 1.9 };
+const MIN_SHARED_WIDTH = 1;
+
+function shareWidth(first: Run, second: Run): boolean {
+  const narrower = Math.min(first.right - first.left, second.right - second.left);
+  return overlap(first, second) > Math.min(narrower / 2, MIN_SHARED_WIDTH * first.height);
+}
+
+function formParagraphs(rows: Run[]): Paragraph[] {
+  return linkChains(rows, (upper, lower) => {
+    if (!shareWidth(upper, lower)) return null;
+    const height = Math.min(upper.height, lower.height);
+    const step = drop(upper, lower) / height;
+    if (step < LINE_STEP.least || step > LINE_STEP.most) return null;
+    // Of two lines under a wide one, the one that starts where it starts goes on from it.
+    return drop(upper, lower) + Math.min(height / 2, Math.abs(upper.left - lower.left) / 10);
+  });
+}
+
+function topOf([first]: Paragraph): number {
+  return levelAt(first, first.left);
+}
+
+/** Whether the first lines at which two paragraphs share some width put `upper` on top. */
+function startsAbove(upper: Paragraph, lower: Paragraph): boolean {
+  const sharesWidth = upper.some((row) => lower.some((other) => shareWidth(row, other)));
+  return sharesWidth && drop(upper[0], lower[0]) > 0;
+}
+
+/** Takes the leftmost paragraph with nothing unread above it, so a column is read to its end. */
+function orderParagraphs(paragraphs: Paragraph[]): Paragraph[] {
+  const above = new Map(
+    paragraphs.map((lower) => [lower, paragraphs.filter((upper) => startsAbove(upper, lower))]),
+  );
+  const unread = new Set(paragraphs);
+  const isReady = (paragraph: Paragraph) =>
+    !above.get(paragraph)?.some((upper) => unread.has(upper));
+  const pickNext = () =>
+    leastBy([...unread].filter(isReady), ([first]) => first.left) ?? leastBy([...unread], topOf);
+
+  const ordered: Paragraph[] = [];
+  for (let next = pickNext(); next; next = pickNext()) {
+    ordered.push(next);
+    unread.delete(next);
+  }
+  return ordered;
+}
+
+/** The lines of each paragraph, as a person would read them. */
+export function inReadingOrder(lines: TextLine[]): string[][] {
+  return levelPages(lines)
+    .flatMap((page) => orderParagraphs(formParagraphs(formRows(page))))
+    .map((paragraph) => paragraph.map(textOf));
+}

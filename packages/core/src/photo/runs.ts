@@ -1,0 +1,92 @@
+import {
+  endOf,
+  mapPath,
+  pathHeading,
+  pathLength,
+  type Point,
+  pointAlong,
+  rotate,
+} from './geometry';
+import { leastBy, sum } from './statistics';
+import type { TextLine } from './text-line';
+
+export interface Word extends Point {
+  text: string;
+}
+
+/** Words side by side, on a page turned so that they read from left to right. */
+export interface Run {
+  /** Each at the place where it starts. */
+  words: Word[];
+  left: number;
+  right: number;
+  height: number;
+  /** The middle of the letters, from left to right. */
+  spine: Point[];
+}
+
+export function textOf({ words }: Run): string {
+  return words.map(({ text }) => text).join(' ');
+}
+
+/** Where the middle of the letters is at `x`, or at the run's nearer end. */
+export function levelAt({ spine, left, right }: Run, x: number): number {
+  const within = Math.max(left, Math.min(right, x));
+  const next = spine.findIndex((point) => point.x >= within);
+  const after = spine[next] ?? spine[spine.length - 1];
+  const before = spine[next - 1];
+  if (!before || !after) return after?.y ?? 0;
+  return before.y + ((after.y - before.y) * (within - before.x)) / (after.x - before.x);
+}
+
+/** The width that two runs share. Negative for the gap between them. */
+export function overlap(first: Run, second: Run): number {
+  return Math.min(first.right, second.right) - Math.max(first.left, second.left);
+}
+
+/** How far `lower` lies under `upper`, measured where they overlap or come closest. */
+export function drop(upper: Run, lower: Run): number {
+  const x = (Math.max(upper.left, lower.left) + Math.min(upper.right, lower.right)) / 2;
+  return levelAt(lower, x) - levelAt(upper, x);
+}
+
+function toRun({ text, path, height, wordStarts }: TextLine, angle: number): Run {
+  const spine = mapPath(path, (point) => rotate(point, -angle));
+  const texts = text.split(' ');
+  const words =
+    wordStarts?.length === texts.length
+      ? texts.map((word, index) => ({ text: word, ...pointAlong(spine, wordStarts[index] ?? 0) }))
+      : [{ text, ...spine[0] }];
+  return { words, left: spine[0].x, right: endOf(spine).x, height, spine };
+}
+
+function meanHeading(lines: TextLine[]): number {
+  return Math.atan2(
+    sum(lines.map(({ path }) => endOf(path).y - path[0].y)),
+    sum(lines.map(({ path }) => endOf(path).x - path[0].x)),
+  );
+}
+
+/** Groups lines by the way they run, the most print first, and turns each group level. */
+export function levelPages(lines: TextLine[]): Run[][] {
+  if (lines.length === 0) return [];
+  const measured = lines.map((line) => ({
+    line,
+    angle: pathHeading(line.path),
+    length: pathLength(line.path),
+  }));
+  const near = (angle: number) =>
+    measured.filter((other) => Math.cos(other.angle - angle) > Math.SQRT1_2);
+  const largest = leastBy(
+    measured,
+    ({ angle }) =>
+      -sum(near(angle).map((other) => other.length * Math.cos(2 * (other.angle - angle)))),
+  );
+
+  const page = new Set(near(largest?.angle ?? 0).map(({ line }) => line));
+  const angle = meanHeading([...page]);
+  return [
+    [...page].map((line) => toRun(line, angle)),
+    ...levelPages(lines.filter((line) => !page.has(line))),
+  ];
+}

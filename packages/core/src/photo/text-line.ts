@@ -1,0 +1,13 @@
+import type { Path } from './geometry';
+
+/** A run of print in a photo, in pixels. It follows a path, since photos tilt and tins curve. */
+export interface TextLine {
+  /** Words with one space between them. */
+  text: string;
+  /** Through the middle of the letters, from the first to the last. */
+  path: Path;
+  /** About the distance from one line of a paragraph to the next. */
+  height: number;
+  /** How far along the path each word starts, where the recogniser tells. */
+  wordStarts?: number[];
+}
