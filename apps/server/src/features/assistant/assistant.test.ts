@@ -1,0 +1,67 @@
+import { askAssistant } from '@pfs/core/api/assistant';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { sampleEnquiry } from '../../../test/sample-enquiry';
+import { ok, startTestServer } from '../../../test/test-server';
+import { NO_MODELS } from '../../ports/models';
+
+const ANSWER = { kind: 'answer', text: 'A teaspoonful.' };
+const EMERGENCY = sampleEnquiry('she chewed a lily');
+
+const answer = vi.fn();
+const server = await startTestServer({ models: { ...NO_MODELS, assistant: { answer } } });
+afterAll(() => server.close());
+beforeEach(() => void answer.mockReset().mockResolvedValue({ ok: true, value: ANSWER }));
+
+test('answers a member whose household owner has Pro', async () => {
+  const { api } = await server.signUpMember(await server.signUpOwner());
+  expect(await ok(api.call(askAssistant, sampleEnquiry()))).toEqual(ANSWER);
+  expect(answer).toHaveBeenCalledWith(sampleEnquiry(), expect.any(AbortSignal));
+});
+
+test('without Pro, gives the emergency reply but no answer', async () => {
+  const { api } = await server.signUpOwner({ pro: false });
+  expect(await ok(api.call(askAssistant, EMERGENCY))).toEqual({ kind: 'emergency' });
+  expect(await api.call(askAssistant, sampleEnquiry())).toMatchObject({ code: 'pro-needed' });
+  expect(answer).not.toHaveBeenCalled();
+});
+
+test('switched off, gives the emergency reply but no answer', async () => {
+  const withoutAssistant = await startTestServer({ models: NO_MODELS });
+  onTestFinished(() => withoutAssistant.close());
+  const { api } = await withoutAssistant.signUpOwner();
+  expect(await ok(api.call(askAssistant, EMERGENCY))).toEqual({ kind: 'emergency' });
+  expect(await api.call(askAssistant, sampleEnquiry())).toMatchObject({ code: 'unavailable' });
+});
+
+test.each([' ', 'a'.repeat(501)])(
+  'refuses an empty or overlong question (%#)',
+  async (question) => {
+    const { api } = await server.signUpOwner();
+    expect(await api.call(askAssistant, sampleEnquiry(question))).toMatchObject({
+      code: 'invalid',
+    });
+  },
+);
+
+test('names the cause of a failure, and logs nothing of the question', async () => {
+  answer.mockResolvedValue({ ok: false, failure: 'timeout' });
+  const { api } = await server.signUpOwner();
+  expect(await api.call(askAssistant, sampleEnquiry())).toMatchObject({
+    code: 'unavailable',
+    message: 'The AI service took too long. Try again.',
+  });
+  expect(server.logLines.join()).toContain('model call failed');
+  expect(server.logLines.join()).not.toMatch(/pumpkin|Duck|teaspoonful/);
+});
+
+test('limits each user’s questions, but never the emergency reply', async () => {
+  const owner = await server.signUpOwner();
+  const member = await server.signUpMember(owner);
+  const results = await Promise.all(
+    Array.from({ length: 62 }, () => owner.api.call(askAssistant, sampleEnquiry())),
+  );
+
+  expect(results.filter(({ code }) => code === 'rate-limited')).toHaveLength(2);
+  expect(await ok(owner.api.call(askAssistant, EMERGENCY))).toEqual({ kind: 'emergency' });
+  expect(await ok(member.api.call(askAssistant, sampleEnquiry()))).toEqual(ANSWER);
+});

@@ -1,0 +1,49 @@
+import { parseLabel, recogniseFoodPhoto } from '@pfs/core/api/labels';
+import { BLANK_PRODUCT } from '@pfs/core/food/product';
+import { readLabel } from '@pfs/core/label/read-label';
+import type { Api } from '../../http/api';
+import type { Context } from '../../http/context';
+import { spend, type RateLimit } from '../../http/rate-limit';
+import { Refused } from '../../http/refusal';
+import { HOUR_MS } from '../../ports/clock';
+import { valueOrRefusal } from '../assistant/model-result';
+import { cleanJpeg } from '../media/clean-jpeg';
+import { fillGaps, hasGaps, withModelIngredients } from './fill-gaps';
+
+// A whole scan has 30 s, and the device has used some of them to read the photo.
+const MODEL_DEADLINE_MS = 12_000;
+
+const MODEL_SCANS: RateLimit = {
+  name: 'model-scans',
+  uses: 120,
+  perMs: HOUR_MS,
+  message: 'You have sent a lot of scans to the AI service.',
+};
+
+export function mountLabelRoutes(api: Api, context: Context): void {
+  const { labelParser, foodRecogniser } = context.models;
+
+  api.mount(parseLabel, async ({ input: { text, fromPhoto, modelConsent }, caller }) => {
+    const reading = readLabel(text, { fromPhoto });
+    if (!labelParser || !modelConsent || !hasGaps(reading, text)) return reading;
+
+    try {
+      await spend(context, MODEL_SCANS, caller.userId);
+      const result = await labelParser.parse(text, AbortSignal.timeout(MODEL_DEADLINE_MS));
+      return fillGaps(reading, valueOrRefusal(context, result), text);
+    } catch (error) {
+      // A list that the reader found stands without the model.
+      if (error instanceof Refused && reading.ingredients.length > 0) return reading;
+      throw error;
+    }
+  });
+
+  api.mount(recogniseFoodPhoto, async ({ input, caller }) => {
+    if (!foodRecogniser) return BLANK_PRODUCT;
+
+    await spend(context, MODEL_SCANS, caller.userId);
+    const jpeg = await cleanJpeg(Buffer.from(input.jpegBase64, 'base64'));
+    const result = await foodRecogniser.nameFoods(jpeg, AbortSignal.timeout(MODEL_DEADLINE_MS));
+    return withModelIngredients(BLANK_PRODUCT, valueOrRefusal(context, result));
+  });
+}

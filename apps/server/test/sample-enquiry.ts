@@ -1,0 +1,16 @@
+import type { Enquiry } from '@pfs/core/api/assistant';
+
+export function sampleEnquiry(question = 'How much pumpkin can she have?'): Enquiry {
+  return {
+    question,
+    earlier: [],
+    pet: {
+      species: 'cat',
+      ageMonths: 30,
+      weightKg: 4.2,
+      sensitivities: ['fish'],
+      recentMeals: [{ hoursAgo: 3, foods: [{ name: 'Duck pâté', grams: 85 }], reaction: null }],
+      scannedFood: null,
+    },
+  };
+}
