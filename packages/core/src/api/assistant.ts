@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { chatSchema, MAX_QUESTION_LENGTH } from '../assistant/chat';
+import { MAX_FOODS_PER_MEAL, mealFoodSchema, mealSchema } from '../feeding/meal';
 import { productSchema } from '../food/product';
 import { petSchema } from '../pets/pet';
 import type { Route } from './route';
@@ -10,8 +11,8 @@ export const ANSWER_DEADLINE_MS = 30_000;
 
 const recentMealSchema = z.object({
   hoursAgo: z.int().min(0),
-  foods: z.array(z.object({ name: z.string().max(500), grams: z.number() })).max(50),
-  reaction: z.string().max(40).nullable(),
+  foods: z.array(mealFoodSchema.pick({ name: true, grams: true })).max(MAX_FOODS_PER_MEAL),
+  reaction: mealSchema.shape.reaction,
 });
 
 /** All that a model learns about the pet: no name, id, photo or note. */
@@ -22,7 +23,6 @@ const petContextSchema = petSchema
     recentMeals: z.array(recentMealSchema).max(MEALS_IN_CONTEXT),
     scannedFood: productSchema.nullable(),
   });
-export type PetContext = z.infer<typeof petContextSchema>;
 
 const enquirySchema = z.object({
   question: z.string().trim().min(1).max(MAX_QUESTION_LENGTH),
