@@ -1,43 +1,107 @@
 import type { Pet, Species } from '../pets/pet';
+import { isPresent, mentionsIn, type Mention } from './mentions';
+import { meaningOfTag } from './sensitivity-tags';
+import { couldHide, FOODS, isWithin, termOf } from './vocabulary/terms';
+import { fold } from './words/fold';
+import { isEnglish, isEnglishWord } from './words/language';
+import { stemOf } from './words/lexicon';
+import { remember } from './words/remember';
+import { PRINTED_WORD, tokenize } from './words/tokens';
 
 export type Eater = Pick<Pet, 'species' | 'sensitivities'>;
 
-interface Place {
-  /** The label's own words. */
-  quote: string;
+type Match = { /** The label's own words. */ quote: string } & (
+  | { code: 'lists'; level: 'avoid'; tag: string; hydrolysed: boolean }
+  | { code: 'may-hide'; level: 'caution'; tag: string }
+  | { code: 'toxic'; level: 'avoid' | 'caution'; toxin: string; species: Species }
+);
+
+export type Finding = Match & {
   /** The index in the numbered list, or null for words printed outside it. */
   position: number | null;
+};
+
+/** In a sentence, a short word one slip from a food is more likely just another word. */
+const SHORTEST_MISSPELT_IN_A_SENTENCE = 6;
+
+function lists(mention: Mention, id: string): boolean {
+  // "Chicken liver" lists liver, but "corn gluten" holds none of what a gluten tag means.
+  if (mention.status === 'sourced') return mention.id === id && !(id in FOODS);
+  return isPresent(mention) && isWithin(mention.id, id);
 }
 
-export type Finding = Place &
-  (
-    | { code: 'lists'; level: 'avoid'; tag: string; hydrolysed: boolean }
-    | { code: 'may-hide'; level: 'caution'; tag: string }
-    | { code: 'toxic'; level: 'avoid' | 'caution'; toxin: string; species: Species }
+function mayHide(mention: Mention, id: string): boolean {
+  if (mention.status !== 'possible') return mention.status === 'vague' && couldHide(mention.id, id);
+  return (
+    isWithin(mention.id, id) || (termOf(mention.id).kind !== 'part' && couldHide(mention.id, id))
   );
+}
+
+/** A text's stems, both as printed and with its slips and compounds resolved. */
+const spellingsOf = remember((text) =>
+  [fold(text).match(PRINTED_WORD) ?? [], tokenize(text).flatMap(({ word }) => word.split(' '))]
+    .filter((words) => words.length > 0)
+    .map((words) => ` ${words.map(stemOf).join(' ')} `),
+);
+
+function printsWord(ingredient: string, word: string): boolean {
+  return spellingsOf(word).some((sought) =>
+    spellingsOf(ingredient).some((text) => text.includes(sought)),
+  );
+}
+
+function matchTag(ingredient: string, mentions: Mention[], tag: string): Match[] {
+  const { ids, words } = meaningOfTag(tag);
+  const listed = mentions.filter((mention) => ids.some((id) => lists(mention, id)));
+  const plainest = listed.find(({ hydrolysed }) => !hydrolysed) ?? listed[0];
+  if (plainest || words.some((word) => printsWord(ingredient, word))) {
+    const { quote = ingredient, hydrolysed = false } = plainest ?? {};
+    return [{ code: 'lists', level: 'avoid', tag, hydrolysed, quote }];
+  }
+  const vague = mentions.find((mention) => ids.some((id) => mayHide(mention, id)));
+  return vague ? [{ code: 'may-hide', level: 'caution', tag, quote: vague.quote }] : [];
+}
+
+function matchToxin(mention: Mention, species: Species): Match[] {
+  const { id: toxin, quote } = mention;
+  const level = termOf(toxin).toxic?.[species];
+  if (!level) return [];
+  return [{ code: 'toxic', level: isPresent(mention) ? level : 'caution', toxin, species, quote }];
+}
+
+function matchAll(text: string, mentions: Mention[], pet: Eater): Match[] {
+  return [
+    ...mentions.flatMap((mention) => matchToxin(mention, pet.species)),
+    ...pet.sensitivities.flatMap((tag) => matchTag(text, mentions, tag)),
+  ];
+}
 
 /** Every ingredient that matters to this pet, on sensitivities and toxins alone. */
 export function findInIngredients(ingredients: readonly string[], pet: Eater): Finding[] {
-  return ingredients.flatMap((quote, position) =>
-    pet.sensitivities
-      .filter((tag) => quote.toLowerCase().includes(tag.toLowerCase()))
-      .map((tag): Finding => ({
-        code: 'lists',
-        level: 'avoid',
-        tag,
-        hydrolysed: false,
-        quote,
-        position,
-      })),
+  return ingredients.flatMap((ingredient, position) =>
+    matchAll(ingredient, mentionsIn(ingredient), pet).map((match) => ({ ...match, position })),
   );
 }
 
 /** Foods named in a sentence that are toxic to this pet or match its sensitivities. */
 export function findInFreeText(text: string, pet: Eater): Finding[] {
-  return findInIngredients(text.split(/\s+/), pet).map((finding) => ({
-    ...finding,
-    position: null,
-  }));
+  const isInEnglish = isEnglish([text]);
+  const mentions = mentionsIn(text)
+    .filter(isPresent)
+    .filter(({ token }) => !isInEnglish || isEnglishWord(token))
+    .filter(
+      ({ token }) =>
+        token.match === 'exact' || token.word.length >= SHORTEST_MISSPELT_IN_A_SENTENCE,
+    )
+    .map((mention) => ({ ...mention, quote: text.slice(mention.token.start, mention.token.end) }));
+  return matchAll(text, mentions, pet)
+    .filter(({ code }) => code !== 'may-hide')
+    .map((match) => ({ ...match, position: null }));
+}
+
+/** The sensitivity or toxin that a finding is about. */
+export function subjectOf(finding: Finding): string {
+  return finding.code === 'toxic' ? finding.toxin : finding.tag;
 }
 
 export function worstFinding(findings: readonly Finding[]): 'avoid' | 'caution' | 'clear' {

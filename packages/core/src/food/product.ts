@@ -2,9 +2,13 @@ import { z } from 'zod';
 
 export const MAX_LABEL_TEXT_LENGTH = 20_000;
 export const MAX_PRODUCT_NAME_LENGTH = 200;
+export const MAX_INGREDIENTS = 500;
+export const MAX_INGREDIENT_LENGTH = 2000;
 
 const percentSchema = z.number().min(0).max(100).nullable();
-export const ingredientListSchema = z.array(z.string().min(1).max(2000)).max(500);
+export const ingredientListSchema = z
+  .array(z.string().min(1).max(MAX_INGREDIENT_LENGTH))
+  .max(MAX_INGREDIENTS);
 
 /** What a pack says. A null is a value that the label doesn't give. */
 export const productSchema = z.object({
@@ -15,6 +19,8 @@ export const productSchema = z.object({
   ingredients: ingredientListSchema,
   /** Additives, other recipes and other languages: not numbered, but checked like the rest. */
   alsoListed: ingredientListSchema,
+  /** Foods that the pack names outside its lists, as in its title, and that no list holds. */
+  namedElsewhere: ingredientListSchema,
   proteinPct: percentSchema,
   fatPct: percentSchema,
   fibrePct: percentSchema,
@@ -31,6 +37,7 @@ export const productSchema = z.object({
   doubts: z.array(z.enum(['cut-off', 'garbled', 'unsupported-language', 'model-only'])).max(4),
 });
 export type Product = z.infer<typeof productSchema>;
+export type Doubt = Product['doubts'][number];
 
 export const BLANK_PRODUCT: Product = {
   name: null,
@@ -38,6 +45,7 @@ export const BLANK_PRODUCT: Product = {
   species: null,
   ingredients: [],
   alsoListed: [],
+  namedElsewhere: [],
   proteinPct: null,
   fatPct: null,
   fibrePct: null,

@@ -1,20 +1,42 @@
 import type { Pet, Species } from '../pets/pet';
 import type { Scan } from '../scans/scan';
+import { daysBetween } from '../values/days';
 import type { Day } from '../values/schemas';
-import { findInIngredients, type Finding } from './findings';
-import type { Product } from './product';
+import { findInIngredients, subjectOf, type Finding } from './findings';
+import { isRecognised, namesTaurine } from './mentions';
+import type { Doubt, Product } from './product';
+import { meaningOfTag } from './sensitivity-tags';
+import { isEnglish } from './words/language';
 
 export type VerdictLevel = 'avoid' | 'unknown' | 'caution' | 'suitable';
 export type Evidence = Pick<Scan, 'product' | 'origin' | 'listing' | 'confirmed'>;
 export type JudgedPet = Pick<Pet, 'species' | 'sensitivities' | 'birthDate'>;
 
-export type Reason =
+/** Something that the evidence doesn't show well enough. */
+export type Gap =
+  | Doubt
+  | 'food-photo'
+  | 'unconfirmed-source'
+  | 'species-unknown'
+  | 'no-taurine'
+  | 'no-energy'
+  | 'no-protein';
+
+export type Reason = (
   | Finding
   | { code: 'wrong-species'; level: 'avoid'; madeFor: Species }
   | { code: 'no-ingredients'; level: 'unknown' }
-  | { code: Product['doubts'][number] | 'no-energy' | 'no-protein'; level: 'caution' };
+  | { code: 'named-elsewhere'; level: 'caution'; food: string; quote: string }
+  | { code: 'untranslated-tag'; level: 'caution'; word: string }
+  | { code: Gap; level: 'caution' }
+) & {
+  /** It comes from a catalogue entry that disagrees with the one shown. */
+  inOtherEntry?: boolean;
+};
 
-export type Note = { code: 'complementary' | 'adult-food-for-young' };
+export type Note =
+  | { code: 'complementary' | 'adult-food-for-young' }
+  | { code: 'word-only'; word: string; alsoChecked: string[] };
 
 export interface Verdict {
   level: VerdictLevel;
@@ -27,13 +49,134 @@ export interface Verdict {
 }
 
 const PRECEDENCE = ['avoid', 'unknown', 'caution'] as const;
+const DAYS_OF_GROWTH = 365;
 
-export function judgeFood({ product }: Evidence, pet: JudgedPet, _today: Day): Verdict {
-  const findings = findInIngredients(product.ingredients, pet);
-  const reasons: Reason[] = [...findings];
-  if (product.ingredients.length === 0) reasons.push({ code: 'no-ingredients', level: 'unknown' });
-  if (product.kcalPerKg === null) reasons.push({ code: 'no-energy', level: 'caution' });
-  if (product.proteinPct === null) reasons.push({ code: 'no-protein', level: 'caution' });
-  const level = PRECEDENCE.find((grade) => reasons.some((reason) => reason.level === grade));
-  return { level: level ?? 'suitable', reasons, findings, notes: [] };
+function findInProduct({ ingredients, alsoListed }: Product, pet: JudgedPet): Finding[] {
+  const unnumbered = findInIngredients(alsoListed, pet).map((finding) => ({
+    ...finding,
+    position: null,
+  }));
+  return [...findInIngredients(ingredients, pet), ...unnumbered];
+}
+
+function wrongSpecies({ species }: Product, pet: JudgedPet): Reason[] {
+  if (species === null || species === 'both' || species === pet.species) return [];
+  return [{ code: 'wrong-species', level: 'avoid', madeFor: species }];
+}
+
+function avoidedInOtherEntries({ listing }: Evidence, pet: JudgedPet): Reason[] {
+  return (listing?.disagreeing ?? [])
+    .flatMap((entry) => [
+      ...findInProduct(entry, pet).map((finding) => ({ ...finding, position: null })),
+      ...wrongSpecies(entry, pet),
+    ])
+    .filter(({ level }) => level === 'avoid')
+    .map((reason) => ({ ...reason, inOtherEntry: true }));
+}
+
+/** Chicken in the title but not in the list suggests a line that the camera missed. */
+function namedElsewhere({ product, confirmed }: Evidence, pet: JudgedPet): Reason[] {
+  if (confirmed) return [];
+  return findInIngredients(product.namedElsewhere, pet)
+    .filter(({ code }) => code !== 'may-hide')
+    .map((finding) => ({
+      code: 'named-elsewhere',
+      level: 'caution',
+      food: subjectOf(finding),
+      quote: finding.quote,
+    }));
+}
+
+function untranslatedTags({ ingredients }: Product, pet: JudgedPet): Reason[] {
+  const words = pet.sensitivities.flatMap((tag) => meaningOfTag(tag).words);
+  if (words.length === 0 || isEnglish(ingredients)) return [];
+  return words.map((word) => ({ code: 'untranslated-tag', level: 'caution', word }));
+}
+
+function restsOnOneOutsider({ listing, confirmed }: Evidence): boolean {
+  return (
+    listing !== null &&
+    !confirmed &&
+    listing.source !== 'own-household' &&
+    listing.agreeingSources < 2
+  );
+}
+
+function lacksTaurine({ taurine, ingredients, alsoListed }: Product): boolean {
+  return !taurine && !ingredients.some(namesTaurine) && !alsoListed.some(namesTaurine);
+}
+
+function gapsIn(evidence: Evidence, pet: JudgedPet): Gap[] {
+  const { product, origin } = evidence;
+  const isCat = pet.species === 'cat';
+  const checks: [Gap, boolean][] = [
+    ['food-photo', origin === 'food-photo'],
+    ['unconfirmed-source', pet.sensitivities.length > 0 && restsOnOneOutsider(evidence)],
+    ['species-unknown', isCat && product.species === null],
+    ['no-taurine', isCat && product.species !== 'dog' && lacksTaurine(product)],
+    ['no-energy', product.kcalPerKg === null],
+    ['no-protein', product.proteinPct === null],
+  ];
+  return [...product.doubts, ...checks.filter(([, applies]) => applies).map(([gap]) => gap)];
+}
+
+function shortcomings(evidence: Evidence, pet: JudgedPet): Reason[] {
+  const { product } = evidence;
+  const asReason = (code: Gap): Reason => ({ code, level: 'caution' });
+  if (!product.ingredients.some(isRecognised)) {
+    const causes = product.doubts.filter((doubt) => doubt === 'unsupported-language');
+    return [{ code: 'no-ingredients', level: 'unknown' }, ...causes.map(asReason)];
+  }
+  return [...untranslatedTags(product, pet), ...gapsIn(evidence, pet).map(asReason)];
+}
+
+function topicOf(reason: Reason): string {
+  if ('position' in reason) return `food ${subjectOf(reason)}`;
+  if (reason.code === 'named-elsewhere') return `food ${reason.food}`;
+  return reason.code === 'untranslated-tag' ? `food ${reason.word}` : reason.code;
+}
+
+/** Plain chicken outranks hydrolysed, whose reason would suggest that a vet might allow it. */
+function rankOf(reason: Reason): number {
+  return (
+    2 * PRECEDENCE.indexOf(reason.level) + Number(reason.code === 'lists' && reason.hydrolysed)
+  );
+}
+
+function gravestOfEachTopic(reasons: Reason[]): Reason[] {
+  const byTopic = new Map<string, Reason>();
+  for (const reason of [...reasons].sort((first, second) => rankOf(first) - rankOf(second))) {
+    if (!byTopic.has(topicOf(reason))) byTopic.set(topicOf(reason), reason);
+  }
+  return [...byTopic.values()];
+}
+
+function notesOn(product: Product, pet: JudgedPet, today: Day): Note[] {
+  const notes = pet.sensitivities
+    .flatMap((tag) => meaningOfTag(tag).words)
+    .map((word): Note => ({ code: 'word-only', word, alsoChecked: meaningOfTag(word).ids }));
+  const isForGrown = product.lifeStage === 'adult' || product.lifeStage === 'senior';
+  if (isForGrown && daysBetween(pet.birthDate, today) < DAYS_OF_GROWTH)
+    notes.push({ code: 'adult-food-for-young' });
+  if (product.completeness === 'complementary') notes.push({ code: 'complementary' });
+  return notes;
+}
+
+/** A food is "suitable" only when no rule finds any reason against it. */
+export function judgeFood(evidence: Evidence, pet: JudgedPet, today: Day): Verdict {
+  const { product } = evidence;
+  const findings = findInProduct(product, pet);
+  const reasons = gravestOfEachTopic([
+    ...findings,
+    ...wrongSpecies(product, pet),
+    ...avoidedInOtherEntries(evidence, pet),
+    ...namedElsewhere(evidence, pet),
+    ...shortcomings(evidence, pet),
+  ]);
+  return {
+    level: reasons[0]?.level ?? 'suitable',
+    reasons,
+    findings,
+    notes: notesOn(product, pet, today),
+  };
 }

@@ -1,0 +1,78 @@
+import { termOf } from './vocabulary/terms';
+import { splitClauses, type Clause } from './words/clauses';
+import { findDenied, findTraces } from './words/denials';
+import { hasNamedSource } from './words/named-sources';
+import { termsOf } from './words/read-word';
+import { remember } from './words/remember';
+import { hasRole, tokenize, type Token } from './words/tokens';
+
+/** A term of the vocabulary as one ingredient uses it. */
+export interface Mention {
+  id: string;
+  /**
+   * - `named`: it is there.
+   * - `vague`: it is there, and its source isn't given.
+   * - `sourced`: it only describes another food, as "meal" does in "chicken meal".
+   * - `possible`: a trace, or a word too garbled to be sure of.
+   */
+  status: 'named' | 'vague' | 'sourced' | 'possible';
+  hydrolysed: boolean;
+  /** The whole ingredient, or of a long one the part around the term. */
+  quote: string;
+  token: Token;
+}
+
+const LONGEST_QUOTE = 70;
+
+function quoteAround(text: string, { tokens }: Clause, token: Token): string {
+  if (text.length <= LONGEST_QUOTE) return text.trim();
+  const clause = text.slice(tokens[0]?.start, tokens.at(-1)?.end);
+  return clause.length <= LONGEST_QUOTE ? clause : text.slice(token.start, token.end);
+}
+
+function statusOf(id: string, clause: Clause, at: number): Mention['status'] {
+  const { mayHide, kind } = termOf(id);
+  if (!mayHide && kind !== 'part') return 'named';
+  return hasNamedSource(id, clause, at) ? 'sourced' : 'vague';
+}
+
+/** Everything that an ingredient names, apart from what it denies ("wheat-free"). */
+export const mentionsIn = remember((text): Mention[] => {
+  const tokens = tokenize(text);
+  const denied = findDenied(tokens);
+  const traces = findTraces(tokens);
+  const affirmed = tokens.map((token): Token => {
+    if (denied.has(token)) return { ...token, senses: [] };
+    return traces.has(token) ? { ...token, match: 'unsure' } : token;
+  });
+
+  return splitClauses(text, affirmed).flatMap((clause) => {
+    const note = clause.details[0]?.tokens ?? [];
+    const hydrolysed = [...clause.tokens, ...note.slice(0, 1)].some((token) =>
+      hasRole(token, 'hydrolysed'),
+    );
+
+    return clause.tokens.flatMap((token, at) =>
+      termsOf(token).flatMap((id): Mention[] => {
+        const status = token.match === 'unsure' ? 'possible' : statusOf(id, clause, at);
+        const mention = { id, status, hydrolysed, quote: quoteAround(text, clause, token), token };
+        const { usually } = termOf(id);
+        return usually && status === 'vague'
+          ? [mention, { ...mention, id: usually, status: 'named' }]
+          : [mention];
+      }),
+    );
+  });
+});
+
+export function isPresent({ status }: Mention): boolean {
+  return status === 'named' || status === 'vague';
+}
+
+export function isRecognised(ingredient: string): boolean {
+  return mentionsIn(ingredient).some(isPresent);
+}
+
+export function namesTaurine(text: string): boolean {
+  return mentionsIn(text).some((mention) => mention.id === 'taurine' && isPresent(mention));
+}

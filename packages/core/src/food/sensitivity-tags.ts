@@ -1,0 +1,105 @@
+import type { Species } from '../pets/pet';
+import { splitNames } from './vocabulary/term';
+import { FOODS, termOf } from './vocabulary/terms';
+import { fold } from './words/fold';
+import { wordsIn } from './words/language';
+import { termsOf } from './words/read-word';
+import { once, remember } from './words/remember';
+import { countSlips } from './words/slips';
+import { hasRole, tokenize, type Token } from './words/tokens';
+
+/** The most often confirmed food allergens first (Mueller and others, 2016). */
+export const COMMON_TAGS: Record<Species, string[]> = {
+  dog: ['beef', 'dairy', 'chicken', 'wheat', 'lamb', 'soy', 'corn', 'egg', 'pork', 'fish'],
+  cat: ['beef', 'fish', 'chicken', 'wheat', 'dairy', 'corn', 'lamb', 'egg'],
+};
+
+export interface TagMeaning {
+  /** The terms that it names, or is a likely misspelling of. */
+  ids: string[];
+  /** Its parts that are outside the vocabulary, which can only be matched as words. */
+  words: string[];
+}
+
+const MAX_COMPLETIONS = 6;
+
+function isAssorted(id: string): boolean {
+  return termOf(id).kind === 'assorted';
+}
+
+/** Ids first, so that "ch" offers chicken before cheddar. */
+const englishNames = once(() => {
+  const ids = Object.keys(FOODS).filter((id) => !isAssorted(id) && termOf(id).en);
+  return [
+    ...new Set([...COMMON_TAGS.dog, ...ids, ...ids.flatMap((id) => splitNames(termOf(id).en))]),
+  ];
+});
+
+function namesWithin(slips: number, typed: string): string[] {
+  return englishNames().filter((name) => countSlips(typed, name.toLowerCase()) <= slips);
+}
+
+/** "Beef/lamb" and "beef and lamb" are two foods. */
+function splitTag(tag: string): string[] {
+  const parts: Token[][] = [[]];
+  for (const token of tokenize(tag)) {
+    const isLink = token.word.length > 1 || !/[a-z]/.test(token.word);
+    if (isLink && (hasRole(token, 'and') || hasRole(token, 'or'))) parts.push([]);
+    else if (/[,;/]/.test(token.gap)) parts.push([token]);
+    else parts.at(-1)?.push(token);
+  }
+  const texts = parts
+    .filter((part) => part.length > 0)
+    .map((part) => tag.slice(part[0]?.start, part.at(-1)?.end));
+  return texts.length > 0 ? texts : [tag.trim()];
+}
+
+/** "Chicken fat" means chicken, and "tuna fish" tuna. "Liver" alone means liver. */
+function idsOf(tokens: Token[]): string[] {
+  const ids = tokens.flatMap(termsOf);
+  const specific = ids.filter((id) => !termOf(id).mayHide && termOf(id).kind !== 'part');
+  const sources = ids.filter((id) => termOf(id).kind !== 'part');
+  const narrowest = [specific, sources].find((choice) => choice.length > 0) ?? ids;
+  return narrowest.filter((id) => !isAssorted(id));
+}
+
+function meaningOfPart(part: string): TagMeaning {
+  const tokens = tokenize(part);
+  const ids = idsOf(tokens.filter(({ match }) => match !== 'unsure'));
+  const isWellSpelt = wordsIn(part).every(({ match }) => match === 'exact');
+  if (ids.length > 0) return { ids, words: isWellSpelt ? [] : [part] };
+
+  const guesses = isWellSpelt ? [] : namesWithin(1, fold(part));
+  return { ids: guesses.flatMap((guess) => idsOf(tokenize(guess))), words: [part] };
+}
+
+/** Reads a sensitivity as the owner typed it: "Eggs", "cow's milk", "beef/lamb", "chiken". */
+export const meaningOfTag = remember((tag): TagMeaning => {
+  const meanings = splitTag(tag).map(meaningOfPart);
+  return {
+    ids: [...new Set(meanings.flatMap(({ ids }) => ids))],
+    words: meanings.flatMap(({ words }) => words),
+  };
+});
+
+export function isKnownTag(tag: string): boolean {
+  return meaningOfTag(tag).words.length === 0;
+}
+
+export function nearestKnownTag(tag: string): string | null {
+  const typed = fold(tag.trim());
+  const allowedSlips = typed.length > 4 ? [1, 2] : [1];
+  return (
+    allowedSlips.flatMap((slips) => namesWithin(slips, typed))[0] ??
+    meaningOfTag(tag).ids[0] ??
+    null
+  );
+}
+
+export function completeTag(typed: string): string[] {
+  const start = fold(typed.trim());
+  if (start === '') return [];
+  return englishNames()
+    .filter((name) => ` ${name.toLowerCase()}`.includes(` ${start}`))
+    .slice(0, MAX_COMPLETIONS);
+}

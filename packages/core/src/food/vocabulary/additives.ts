@@ -1,0 +1,50 @@
+import type { Terms } from './term';
+
+export const ADDITIVES: Terms = {
+  taurine: {
+    en: 'taurine',
+    de: 'Taurin',
+    fr: 'taurine',
+    es: 'taurina',
+    it: 'taurina',
+    nl: 'taurine',
+    any: '3a370',
+  },
+  carrageenan: {
+    en: 'carrageenan, carrageen',
+    de: 'Carrageen',
+    fr: 'carraghénane',
+    es: 'carragenina, carragenano',
+    it: 'carragenina',
+    nl: 'carrageen',
+    any: 'E407',
+  },
+  'guar gum': {
+    en: 'guar',
+    de: 'Guar',
+    fr: 'guar',
+    es: 'guar',
+    it: 'guar',
+    nl: 'guar',
+    any: 'E412',
+  },
+  BHA: { en: 'butylated hydroxyanisole', de: 'Butylhydroxyanisol', any: 'BHA, E320' },
+  BHT: { en: 'butylated hydroxytoluene', de: 'Butylhydroxytoluol', any: 'BHT, E321' },
+  colourings: {
+    en: 'colouring, coloring, colour, color, colourant, dye',
+    de: 'Farbstoff',
+    fr: 'colorant',
+    es: 'colorante',
+    it: 'colorante',
+    nl: 'kleurstof, kleurstoffen',
+  },
+  honey: { en: 'honey', de: 'Honig', fr: 'miel', es: 'miel', it: 'miele', nl: 'honing' },
+  sugar: {
+    en: 'sugar, sucrose, glucose, dextrose, fructose, molasses, syrup, caramel, grape sugar',
+    de: 'Zucker, Traubenzucker, Glukose, Melasse, Sirup, Karamell',
+    fr: 'sucre, sucre de raisin, sirop',
+    es: 'azúcar, azúcar de uva, glucosa, dextrosa, melaza, jarabe',
+    it: "zucchero, zucchero d'uva, glucosio, destrosio, melasso, sciroppo",
+    nl: 'suiker, druivensuiker, siroop, stroop',
+  },
+};

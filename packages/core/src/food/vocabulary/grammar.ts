@@ -1,0 +1,115 @@
+import type { Names } from './term';
+
+/** Words that change what the foods around them mean. */
+export const GRAMMAR = {
+  and: { en: 'and, plus', de: 'und, sowie', fr: 'et', es: 'y', it: 'e, ed', nl: 'en', any: '&, +' },
+  or: { en: 'or, nor', de: 'oder, noch', fr: 'ou, ni', es: 'o, ni', it: 'o, né, oppure' },
+  with: {
+    en: 'with, in',
+    de: 'mit',
+    fr: 'avec, au, aux, dans',
+    es: 'con',
+    it: 'con, nel, nelle',
+    nl: 'met',
+  },
+  of: {
+    en: 'of, from, by, as, the, a, an, to, for, per, at, on, used',
+    de: 'aus, von, vom, der, die, das, den, des, als, für, pro, je, bestehend',
+    fr: 'de, du, des, d, la, le, les, l, à, par, pour, un, une',
+    es: 'de, del, la, las, los, el, al, para, por, como, una',
+    it: 'di, del, della, dei, delle, da, dalla, il, al, per',
+    nl: 'van, uit, het, de, een, als, voor, aan',
+  },
+  /** Denies what follows. */
+  without: {
+    en: 'no, non, without, free from, free of, zero, never, not contain',
+    de: 'ohne, kein, frei von, ohne Zusatz von',
+    fr: 'sans, exempt, pas de',
+    es: 'sin, libre de, no contiene',
+    it: 'senza, privo, non contiene',
+    nl: 'zonder, geen, vrij van',
+  },
+  /** May stand between a denial and its food. */
+  added: {
+    en: 'added, any, artificial',
+    de: 'zugesetzt, künstlich',
+    fr: 'ajout',
+    it: 'aggiunta',
+    nl: 'toegevoegd, toevoeging, kunstmatig',
+  },
+  /** Denies what came before. */
+  free: { en: 'free', de: 'frei', nl: 'vrij' },
+  /** Says that the brackets name only a share. */
+  including: {
+    en: 'including, includes, include, incl, which, min, minimum, least, such',
+    de: 'davon, u.a., inkl, mind, mindestens, darunter',
+    fr: 'dont, compris',
+    es: 'incluido, incluyendo, cual, ellos, mínimo',
+    it: 'cui, incluso',
+    nl: 'waarvan, daarvan, waaronder, o.a., inclusief, minstens, minimaal',
+  },
+  traces: {
+    en: 'may contain, may also contain, traces of, also handles, also processes',
+    de: 'kann Spuren, Spuren von',
+    fr: 'peut contenir, traces de, traces d, traces éventuelles',
+    es: 'puede contener, trazas',
+    it: 'può contenere, tracce',
+    nl: 'kan sporen, sporen van',
+  },
+  hydrolysed: {
+    en: 'hydrolysed, hydrolyzed, hydrolysate, hydrolyzate',
+    de: 'hydrolysiert, Hydrolysat',
+    fr: 'hydrolysé, hydrolysat',
+    es: 'hidrolizado',
+    it: 'idrolizzato',
+    nl: 'gehydrolyseerd, hydrolysaat',
+  },
+  /** After a comma, these still describe the ingredient before it: "lamb, dried". */
+  treated: {
+    en: `dried, dehydrated, ground, fresh, cooked, anhydrous, monohydrate, pentahydrate, hydrate,
+      pure, low ash`,
+    de: `getrocknet, gemahlen, vermahlen, frisch, aufgeschlossen, entzuckert, extrahiert, aschearm,
+      kaltgepresst, wasserfrei, Monohydrat, Pentahydrat`,
+    fr: 'déshydraté, séché, moulu, anhydre',
+    es: 'deshidratado, molido, anhidro',
+    it: 'disidratato, essiccato, anidro',
+    nl: 'gedroogd, gemalen, gedehydreerd, watervrij',
+  },
+  /** Words of sentences, which an ingredient list has no use for. */
+  prose: {
+    en: `is, are, was, were, been, be, has, have, had, will, can, should, must, do, does, not, we,
+      our, you, your, my, he, she, her, his, it, its, they, their, them, this, that, these, those,
+      what, when, where, why, how, if, but, than, then, also, very, every, always, please, try,
+      love, help, give, keep, make, made, need, eat, ate, contains, dog, cat, puppy, kitten, pet,
+      food, recipe, formula, diet, treat, daily, day, health, healthy, delicious, tasty, great,
+      nice, complete, balanced, adult, weight, union, house, home, price, dish, bowl, work, park,
+      loose, worse, sheet, sleep, dream, drape, hope, lamp, limb, limp, fact, fast, taste, cheek,
+      check, choose, whose, once, later, letter, lover, deal, seal, meet, date, code, batch, pack,
+      bag, vet`,
+    de: `ist, sind, wird, werden, hat, kann, sollte, nicht, wir, unser, Sie, Ihr, Ihre, Ihrem,
+      Ihren, dein, ein, eine, einem, einen, einer, eines, diese, auch, bitte, immer, enthält,
+      enthalten, Hund, Katze, täglich, gesund, ausgewogen, Nahrung, machen, nach, bei, zum, zur`,
+    fr: `est, sont, être, peut, doit, pas, nous, notre, vous, votre, vos, ce, cette, qui, que,
+      toujours, contient, chien, chat, aliment, jour, santé, équilibré, recette, voir, poids,
+      boisson, mois, fois, race`,
+    es: `es, está, puede, debe, su, sus, tu, nuestro, este, que, siempre, contiene, perro, gato,
+      alimento, día, salud, receta, peso, plato`,
+    it: `sono, può, deve, suo, tuo, vostro, questo, che, sempre, cani, gatto, alimento, giorno,
+      salute, ricetta, lotto`,
+    nl: `zijn, wordt, worden, heeft, kan, moet, niet, wij, onze, uw, jouw, deze, dit, dat, ook,
+      altijd, bevat, hond, kat, katten, voeding, dag, gezond`,
+  },
+  /** Common label words of languages that the vocabulary doesn't cover. */
+  foreign: {
+    any: `frango, galinha, farinha, milho, peixe, peixes, óleo, óleos, gordura, gorduras, cereais,
+      minerais, subprodutos, animais, vegetais, leite, ovos, composição, skład, składniki, mięso,
+      pochodzenia, zboża, kurczak, kurczaka, minerały, mączka, olej, składu, složení, maso, kuřecí,
+      obiloviny, moučka, ingredienser, sammansättning, sammensætning, kött, kjøtt, kød, kyckling,
+      kylling, biprodukter, mineraler, spannmål, hvete, hvede, koostumus, liha, lihaa, kana, kanaa,
+      viljat, kivennäisaineet, vehnä, compoziție, pui, pește, uleiuri, grăsimi, porumb, grâu,
+      sastav, meso, žitarice, piletina, összetétel, hús, csirke, gabonafélék, içindekiler, tavuk,
+      buğday`,
+  },
+} satisfies Record<string, Names>;
+
+export type Role = keyof typeof GRAMMAR;

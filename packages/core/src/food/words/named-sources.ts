@@ -1,0 +1,76 @@
+import { couldHide, FOODS, isWithin, termOf } from '../vocabulary/terms';
+import type { Clause } from './clauses';
+import { termsOf } from './read-word';
+import { hasRole, type Token } from './tokens';
+
+const REACH = 5;
+const ROUNDING_PCT = 0.5;
+
+/** Liver must come from an animal and flour from a plant, but oil can come from anything. */
+function canBeMadeFrom(partId: string, sourceId: string): boolean {
+  const [origin] = termOf(partId).parents ?? [];
+  if (origin === undefined) return sourceId in FOODS || termOf(sourceId).parents !== undefined;
+  return sourceId !== origin && isWithin(sourceId, origin) && termOf(sourceId).kind !== 'part';
+}
+
+function sureTermsOf(token: Token | undefined): string[] {
+  return token && token.match !== 'unsure' ? termsOf(token) : [];
+}
+
+function isPart(token: Token | undefined): boolean {
+  return sureTermsOf(token).some((id) => termOf(id).kind === 'part');
+}
+
+/** Walks outwards from a part. "And" is crossed only between parts: "beef heart and liver". */
+function leadsToSource(partId: string, outwards: Token[]): boolean {
+  for (const [index, token] of outwards.entries()) {
+    const ids = sureTermsOf(token);
+    if (ids.some((id) => canBeMadeFrom(partId, id))) return true;
+    const isLink = hasRole(token, 'and') || hasRole(token, 'or');
+    if (isLink && !isPart(outwards[index + 1])) return false;
+    if (token.match === 'unknown' || (ids.length > 0 && !isPart(token))) return false;
+  }
+  return false;
+}
+
+function isNamedBeside(id: string, { tokens }: Clause, at: number): boolean {
+  if (termOf(id).kind === 'part') {
+    const before = tokens.slice(Math.max(0, at - REACH), at).reverse();
+    return leadsToSource(id, before) || leadsToSource(id, tokens.slice(at + 1, at + 1 + REACH));
+  }
+  const neighbours = [...sureTermsOf(tokens[at - 1]), ...sureTermsOf(tokens[at + 1])];
+  return id in FOODS && neighbours.some((other) => other !== id && isWithin(other, id));
+}
+
+function isNamedByHead(id: string, { head }: Clause): boolean {
+  if (!head || termOf(id).kind !== 'part' || isWithin(id, 'plants')) return false;
+  const headIds = head.tokens.slice(-REACH).flatMap(sureTermsOf);
+  return headIds.some((source) => isWithin(source, 'animals') && canBeMadeFrom(id, source));
+}
+
+function addsUpTo(sumPct: number, wholePct: number | null): boolean {
+  return wholePct !== null && Math.abs(sumPct - wholePct) <= ROUNDING_PCT;
+}
+
+/** "Animal fat (pork)" names all of it. "Cereals (4% rice)" leaves the rest unnamed. */
+function isNamedInBrackets(id: string, { details, sharePct }: Clause): boolean {
+  const isSource = (other: string) => termOf(other).kind !== 'part' && couldHide(id, other);
+  const naming = details.filter(({ tokens }) => tokens.flatMap(sureTermsOf).some(isSource));
+  if (naming.length === 0) return false;
+
+  const sumPct = naming.reduce((sum, detail) => sum + (detail.sharePct ?? 0), 0);
+  if (addsUpTo(sumPct, 100)) return true;
+  if (details.some(({ tokens }) => tokens.some((token) => hasRole(token, 'including'))))
+    return false;
+  return sumPct === 0 ? termOf(id).kind !== 'category' : addsUpTo(sumPct, sharePct);
+}
+
+/** Whether the label says what the vague term at this place in a clause is made from. */
+export function hasNamedSource(id: string, clause: Clause, at: number): boolean {
+  const reachesBrackets = clause.tokens.length - at <= 2 * REACH;
+  return (
+    isNamedBeside(id, clause, at) ||
+    isNamedByHead(id, clause) ||
+    (reachesBrackets && isNamedInBrackets(id, clause))
+  );
+}

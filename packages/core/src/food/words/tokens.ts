@@ -1,0 +1,124 @@
+import type { Role } from '../vocabulary/grammar';
+import { isBrokenWord } from './broken-words';
+import { fold } from './fold';
+import { lexicon, sensesOf, stemOf, type Phrase } from './lexicon';
+import { readWord, type Reading } from './read-word';
+import { remember } from './remember';
+
+interface Printed {
+  word: string;
+  start: number;
+  end: number;
+  /** The punctuation before it, without spaces. */
+  gap: string;
+}
+
+/** A word, a part of a compound or a name of several words, and where the text prints it. */
+export type Token = Reading & Printed;
+
+/** Letters and digits, with the marks that OCR puts for letters allowed inside. */
+export const PRINTED_WORD = /[\p{L}\p{M}\d]+(?:[|!@$\u00ad\u200b][\p{L}\p{M}]+)*|[&+]/gu;
+const JOINING_GAP = /^[-‐‑–'’`.]?$/;
+const AFTER_A_DOSE = /\d\s*$/;
+const BEFORE_A_DOSE = /^\W*(?:kg|\d{3})/i;
+
+/** "UI" is French for international units, and Dutch for onion. */
+function isUnit(text: string, { word, start, end }: Printed): boolean {
+  if (word !== 'ui') return false;
+  return (
+    AFTER_A_DOSE.test(text.slice(Math.max(0, start - 8), start)) ||
+    BEFORE_A_DOSE.test(text.slice(end, end + 12))
+  );
+}
+
+function printedWords(text: string): Printed[] {
+  let previousEnd = 0;
+  return [...text.matchAll(PRINTED_WORD)].map(({ 0: letters, index: start }) => {
+    const gap = text.slice(previousEnd, start).replace(/\s/g, '');
+    previousEnd = start + letters.length;
+    const printed = { word: fold(letters), start, end: previousEnd, gap };
+    const isDecimalMark = /^\d[.,]\d$/.test(text.slice(Math.max(0, start - 2), start + 1));
+    if (isDecimalMark) return { ...printed, gap: '' };
+    return isUnit(text, printed) ? { ...printed, word: 'iu' } : printed;
+  });
+}
+
+function mendBrokenWords(words: Printed[]): Printed[] {
+  const mended: Printed[] = [];
+  for (const next of words) {
+    const last = mended.at(-1);
+    if (last && /^-?$/.test(next.gap) && isBrokenWord(last.word, next.word, next.gap === '-')) {
+      mended[mended.length - 1] = { ...last, word: last.word + next.word, end: next.end };
+    } else {
+      mended.push(next);
+    }
+  }
+  return mended;
+}
+
+export function hasRole(token: Token | undefined, role: Role): boolean {
+  return token?.senses.some((sense) => sense.role === role) ?? false;
+}
+
+function spellsPhrase(tokens: Token[], from: number, { stems }: Phrase): boolean {
+  return stems.every((stem, offset) => {
+    const token = tokens[from + offset];
+    if (!token || (offset > 0 && !JOINING_GAP.test(token.gap))) return false;
+    if (stemOf(token.word) === stem) return true;
+    return hasRole(token, 'and') && sensesOf(stem).some(({ role }) => role === 'and');
+  });
+}
+
+function joinPhrases(tokens: Token[]): Token[] {
+  let next = 0;
+  return tokens.flatMap((token, index): Token[] => {
+    if (index < next) return [];
+    const candidates = lexicon().phrases.get(stemOf(token.word)) ?? [];
+    const phrases = candidates.filter((phrase) => spellsPhrase(tokens, index, phrase));
+    const length = phrases[0]?.stems.length;
+    if (length === undefined) return [token];
+
+    next = index + length;
+    const parts = tokens.slice(index, next);
+    return [
+      {
+        ...token,
+        word: parts.map(({ word }) => word).join(' '),
+        end: parts.at(-1)?.end ?? token.end,
+        senses: phrases.filter(({ stems }) => stems.length === length).map(({ sense }) => sense),
+        match: parts.every(({ match }) => match === 'exact') ? 'exact' : 'repaired',
+      },
+    ];
+  });
+}
+
+/** Where a word means different things by language, its neighbours choose. Alone, it means all. */
+function settleByNeighbours(token: Token, neighbours: (Token | undefined)[]): Token {
+  const [first, ...others] = token.senses;
+  if (others.every(({ term }) => term === first?.term)) return token;
+  const spoken = neighbours.flatMap((neighbour) =>
+    neighbour?.match === 'exact' ? neighbour.senses : [],
+  );
+  const senses = token.senses.filter(({ language }) =>
+    spoken.some((sense) => sense.language === language),
+  );
+  return senses.length > 0 ? { ...token, senses } : token;
+}
+
+/** Reads a text against the vocabulary. */
+export const tokenize = remember((text): Token[] => {
+  const words = mendBrokenWords(printedWords(text)).flatMap((printed) =>
+    readWord(printed.word).map((reading, index) => ({
+      ...printed,
+      ...reading,
+      gap: index === 0 ? printed.gap : '',
+    })),
+  );
+  return joinPhrases(words).map((token, index, tokens) => {
+    const after = tokens[index + 1];
+    return settleByNeighbours(token, [
+      token.gap === '' ? tokens[index - 1] : undefined,
+      after?.gap === '' ? after : undefined,
+    ]);
+  });
+});

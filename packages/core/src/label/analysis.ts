@@ -1,0 +1,110 @@
+import { findFigures, splitIntoRuns, type Figure } from './nutrient-figures';
+import { textBefore } from './patterns';
+import { NUTRIENTS, type Nutrient } from './wording/nutrients';
+
+export type Analysis = Record<Nutrient, number | null>;
+
+const WIDEST_GAP = 100;
+/** Guaranteed minima and maxima can add up to a little over 100. */
+const MOST_TOTAL_PCT = 108;
+const MOST_POSSIBLE_PCT = {
+  proteinPct: 95,
+  fatPct: 100,
+  fibrePct: 45,
+  moisturePct: 99,
+  ashPct: 60,
+};
+/** Chews and oils go beyond these, but in a photo a lost decimal mark is the likelier cause. */
+const MOST_USUAL_PCT = { proteinPct: 65, fatPct: 40, fibrePct: 18, moisturePct: 95, ashPct: 14 };
+
+/** OCR often reads "%" as "96". */
+function withoutMisreadPercent(printed: string): string {
+  return printed.replace(/^(\d{1,2}(?:[.,]\d{1,2})?)96$/, '$1');
+}
+
+function percentOf(printed: string): number | null {
+  const [, figure = '', unit = ''] =
+    /^([\d.,']+)(.*)$/.exec(withoutMisreadPercent(printed.replace(/ /g, ''))) ?? [];
+  if (/^0\d+$/.test(figure)) return null;
+  const value = Number(figure.replace(/[,']/, '.'));
+  if (unit === 'g/kg') return value / 10;
+  return ['', '%', 'g'].includes(unit) ? value : null;
+}
+
+/** Ingredients such as "water 28%" may stand just before an analysis, and are no part of it. */
+function withoutLeadIn(folded: string, figures: Figure[]): Figure[] {
+  const first = figures.findIndex(({ certainty }) => certainty !== 'ambiguous');
+  if (first === -1) return [];
+  const previous = figures[first - 1];
+  const opensTable =
+    previous?.nutrient &&
+    /(?:^|[:.]\s?|\n)$/.test(textBefore(folded, previous.start)) &&
+    !/[a-z]{4}/.test(folded.slice(previous.end, figures[first]?.start));
+  return figures.slice(opensTable ? first - 1 : first);
+}
+
+function isAnalysis(folded: string, figures: Figure[]): boolean {
+  const [first, second] = figures.filter(({ certainty }) => certainty !== 'ambiguous');
+  if (!first || folded[first.start - 1] === '(') return false;
+  if (second || first.certainty === 'sure') return true;
+  const standsAlone = /(?:^|[:.]\s?|\n)$/.test(textBefore(folded, first.start));
+  return standsAlone || (first.nutrient === 'proteinPct' && figures.length > 1);
+}
+
+function valueOf(nutrient: Nutrient, figures: Figure[], fromPhoto: boolean): number | null {
+  const own = figures.filter((figure) => figure.nutrient === nutrient);
+  const unambiguous = own.filter(({ certainty }) => certainty !== 'ambiguous');
+  for (const { printed } of unambiguous.length > 0 ? unambiguous : own) {
+    const value = percentOf(printed ?? '');
+    if (value === null) continue;
+    const limits = fromPhoto && Number.isInteger(value) ? MOST_USUAL_PCT : MOST_POSSIBLE_PCT;
+    if (value <= limits[nutrient]) return value;
+  }
+  return null;
+}
+
+function totalOf(analysis: Analysis): number {
+  return NUTRIENTS.reduce((total, nutrient) => total + (analysis[nutrient] ?? 0), 0);
+}
+
+function analysisOf(valueFor: (nutrient: Nutrient) => number | null): Analysis {
+  return {
+    proteinPct: valueFor('proteinPct'),
+    fatPct: valueFor('fatPct'),
+    fibrePct: valueFor('fibrePct'),
+    moisturePct: valueFor('moisturePct'),
+    ashPct: valueFor('ashPct'),
+  };
+}
+
+/** When the parts exceed the whole, drops those too large for the dry matter, or failing that all. */
+function withoutImpossible(analysis: Analysis): Analysis {
+  if (totalOf(analysis) <= MOST_TOTAL_PCT) return analysis;
+  const dryShare = 1 - (analysis.moisturePct ?? 0) / 100;
+  const usual = analysisOf((nutrient) => {
+    const value = analysis[nutrient];
+    return nutrient === 'moisturePct' || (value ?? 0) <= MOST_USUAL_PCT[nutrient] * dryShare * 1.2
+      ? value
+      : null;
+  });
+  return totalOf(usual) <= MOST_TOTAL_PCT ? usual : analysisOf(() => null);
+}
+
+/** Reads the first analysis, and tells where each one starts, since many have no heading. */
+export function readAnalysis(
+  folded: string,
+  fromPhoto: boolean,
+): { analysis: Analysis; starts: number[] } {
+  const tables = splitIntoRuns(
+    findFigures(folded),
+    (last, next) => next.start - last.end <= WIDEST_GAP,
+  )
+    .map((figures) => withoutLeadIn(folded, figures))
+    .filter((figures) => isAnalysis(folded, figures));
+  return {
+    analysis: withoutImpossible(
+      analysisOf((nutrient) => valueOf(nutrient, tables.flat(), fromPhoto)),
+    ),
+    starts: tables.flatMap(([first]) => first?.start ?? []),
+  };
+}

@@ -1,0 +1,76 @@
+import { isRecognised } from '../food/mentions';
+import { hasRole, tokenize } from '../food/words/tokens';
+import { anyOf, textAfter, textBefore, wholeWords } from './patterns';
+import { HEADINGS } from './wording/headings';
+
+type HeadingKind = keyof typeof HEADINGS;
+
+export interface Section {
+  /** The `opening` is whatever comes before the first heading. */
+  kind: HeadingKind | 'opening';
+  text: string;
+}
+
+interface Heading {
+  kind: Section['kind'];
+  start: number;
+  end: number;
+}
+
+const PATTERNS = (['ingredients', 'additives', 'analysis', 'other'] as const).map((kind) => ({
+  kind,
+  pattern: wholeWords(anyOf(HEADINGS[kind]), 'g'),
+}));
+const synonym = ` ?/ ?${anyOf(HEADINGS.ingredients)}`;
+const perKg = ' ?(?:/|[a-z]{2,4}) ?kg';
+/** What still belongs to a heading: "Ingredients / composition:", "Additives (per kg):". */
+const TAIL = new RegExp(`^(?:${synonym}|${perKg}| ?\\([^(),]{1,25}\\)){0,3}(?:\\s?[:;.=-])?`);
+
+function isIngredientsHeading(before: string, tail: string, after: string): boolean {
+  if (/[(*] ?$/.test(before) && !before.endsWith('**')) return false;
+  if (tail.endsWith(':')) return true;
+  if (/(?:^|\n)\W{0,3}$/.test(before) && (tail !== '' || after.startsWith('\n'))) return true;
+
+  // Without a colon it may be a word in a sentence: "natural ingredients", "ingredients from…".
+  const previous = /[a-z][ ']$/.test(before) ? tokenize(before).at(-1) : undefined;
+  const isDescribed = previous?.match === 'exact' && !hasRole(previous, 'prose');
+  const firstItem = /^[^,;.:()*]*/.exec(after)?.[0] ?? '';
+  const leadsOn = tokenize(firstItem)[0]?.senses.some(({ role }) => role && role !== 'hydrolysed');
+  return !isDescribed && !leadsOn && isRecognised(firstItem);
+}
+
+function isHeading(kind: HeadingKind, before: string, tail: string, after: string): boolean {
+  if (kind === 'ingredients') return isIngredientsHeading(before, tail, after);
+  if (tail.endsWith(':')) return true;
+  const isDenied = tokenize(/[a-z ]*$/.exec(before)?.[0] ?? '').some((token) =>
+    hasRole(token, 'without'),
+  );
+  return !isDenied && !/^ ?[,)]/.test(after);
+}
+
+function findHeadings(folded: string): Heading[] {
+  return PATTERNS.flatMap(({ kind, pattern }) =>
+    [...folded.matchAll(pattern)].flatMap(({ 0: name, index: start }) => {
+      const tail = TAIL.exec(textAfter(folded, start + name.length))?.[0] ?? '';
+      const end = start + name.length + tail.length;
+      return isHeading(kind, textBefore(folded, start, 30), tail, textAfter(folded, end))
+        ? [{ kind, start, end }]
+        : [];
+    }),
+  );
+}
+
+/** Cuts a label at its headings, and where figures show that an analysis starts without one. */
+export function splitSections(text: string, folded: string, analysisStarts: number[]): Section[] {
+  const headings: Heading[] = [
+    { kind: 'opening', start: 0, end: 0 },
+    ...findHeadings(folded),
+    ...analysisStarts.map((start): Heading => ({ kind: 'analysis', start, end: start })),
+  ];
+  return headings
+    .sort((first, second) => first.start - second.start)
+    .map(({ kind, end }, index) => ({
+      kind,
+      text: text.slice(end, headings[index + 1]?.start).trim(),
+    }));
+}

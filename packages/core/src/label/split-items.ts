@@ -1,0 +1,66 @@
+import { wordsIn } from '../food/words/language';
+import { namesTerm } from '../food/words/read-word';
+import { hasRole, tokenize } from '../food/words/tokens';
+import { maskBrackets, splitOutsideBrackets } from './brackets';
+
+/** A comma between digits is a decimal mark. */
+const COMMA = /(?<!\d),|,(?!\d)/g;
+const SEMICOLON = /;/g;
+const LINE = /\n+/g;
+const ANY_MARK = new RegExp(`${COMMA.source}|[;•·●▪、]| \\| `, 'g');
+const ANY_MARK_OR_LINE = new RegExp(`${ANY_MARK.source}|\\n`, 'g');
+const DASH = / [-/] /g;
+const AFTER_A_SHARE = /(?<=%) (?=\p{L})/gu;
+const BEFORE_A_SHARE = /(?<=[\p{L}_]) (?=\d[\d.,]{0,5} ?%)/gu;
+const LEADING_CLUTTER = /^(?:[\s.:*"'•·+&-]|(?:and|und|et|en|y) |\d{1,2}[.)] (?=\p{L}))+/iu;
+
+function count(masked: string, pattern: RegExp): number {
+  return masked.match(pattern)?.length ?? 0;
+}
+
+function separatorOf(list: string): RegExp {
+  const masked = maskBrackets(list);
+  const commas = count(masked, COMMA);
+  const semicolons = count(masked, SEMICOLON);
+  const marks = count(masked, ANY_MARK);
+
+  if (semicolons >= 3 && semicolons * 2 >= commas) return SEMICOLON;
+  if (marks * 2 < count(masked, LINE) && !masked.includes(',\n')) return ANY_MARK_OR_LINE;
+  if (marks > 0) return ANY_MARK;
+  if (count(masked, DASH) > 1) return DASH;
+  if (count(masked, /%/g) < 2) return ANY_MARK;
+  return /^\d/.test(list) ? BEFORE_A_SHARE : AFTER_A_SHARE;
+}
+
+/** "Dried", "of which 4% duck" and "12%" describe the ingredient before the comma. */
+function describesPrevious(item: string): boolean {
+  const outside = maskBrackets(item);
+  const tokens = tokenize(outside);
+  if (hasRole(tokens[0], 'including')) return true;
+  if (tokenize(item).some(namesTerm) && /\p{L}/u.test(outside)) return false;
+  const words = wordsIn(outside);
+  return (
+    words.length === 0 ||
+    (words.every(({ match }) => match === 'exact') &&
+      tokens.some((token) => hasRole(token, 'treated') || hasRole(token, 'hydrolysed')))
+  );
+}
+
+export function trimItem(item: string): string {
+  const text = item.replace(/\s+/g, ' ').replace(LEADING_CLUTTER, '');
+  let end = text.length;
+  while (end > 0 && ' .,;:-"…'.includes(text.charAt(end - 1))) end -= 1;
+  return text.slice(0, end);
+}
+
+/** Splits a list into its top-level ingredients, by whatever this list uses to separate them. */
+export function splitItems(list: string): string[] {
+  const items: string[] = [];
+  for (const { text } of splitOutsideBrackets(list, separatorOf(list))) {
+    const item = trimItem(text);
+    if (!/[\p{L}\d]/u.test(item)) continue;
+    if (items.length > 0 && describesPrevious(item)) items.push(`${items.pop()}, ${item}`);
+    else items.push(item);
+  }
+  return items;
+}

@@ -1,0 +1,84 @@
+import { MAX_PRODUCT_NAME_LENGTH, type Product } from '../food/product';
+import { speciesSchema, type Species } from '../pets/pet';
+import { anyOf, textBefore, wholeWords } from './patterns';
+import * as words from './wording/statements';
+
+type Statements = Pick<Product, 'species' | 'completeness' | 'lifeStage'>;
+
+const animal = (species: Species) =>
+  wholeWords(
+    `(?!${anyOf(words.NOT_ANIMALS)}(?![a-z\\d]))${anyOf(words.ANIMALS[species])}([\\s-]?${anyOf(words.FOOD)})?`,
+    'g',
+  );
+const ANIMAL = { dog: animal('dog'), cat: animal('cat') };
+const anyAnimal = anyOf(words.ANIMALS.dog, words.ANIMALS.cat);
+const SHARES_THE_FOOD = new RegExp(
+  `^-?\\s?(?:and|und|en|[&/+])\\s?${anyAnimal}[\\s-]?${anyOf(words.FOOD)}`,
+);
+const AFTER_FOR = new RegExp(`(?<![a-z])${anyOf(words.FOR)}\\s[^.:;!?]{0,50}$`);
+const AFTER_NOT = new RegExp(`(?<![a-z])${anyOf(words.NOT_FOR)}\\s(?:[a-z']+\\s){0,4}$`);
+const COMPLEMENTARY = wholeWords(anyOf(words.COMPLEMENTARY));
+const COMPLETE = wholeWords(anyOf(words.COMPLETE));
+const STAGES = (['all', 'senior', 'growth', 'adult'] as const).map((stage) => ({
+  stage,
+  pattern: wholeWords(anyOf(words.LIFE_STAGES[stage]), 'g'),
+}));
+const AFTER_THE_NAME = wholeWords(anyOf(words.AFTER_THE_NAME));
+const UP_TO_THE_NAME = new RegExp(`^[^]*(?:[:\\n]|\\.\\s|${anyOf(words.BEFORE_THE_NAME)})`);
+const NOT_A_NAME = new RegExp(`^\\s?${anyOf(words.NOT_A_NAME)}\\s|%|kcal`);
+
+/** Leaves out warnings such as "not suitable for cats". */
+function affirmed(folded: string, pattern: RegExp): RegExpExecArray[] {
+  return [...folded.matchAll(pattern)].filter(
+    ({ index }) => !AFTER_NOT.test(textBefore(folded, index)),
+  );
+}
+
+/** "For cats" and "cat food" outweigh a passing mention of a dog. */
+function weightOf(species: Species, folded: string): number {
+  const mentions = affirmed(folded, ANIMAL[species]);
+  const isDeclared = mentions.some(({ 0: name, 1: food, index }) => {
+    const end = index + name.length;
+    return (
+      food !== undefined ||
+      AFTER_FOR.test(textBefore(folded, end)) ||
+      SHARES_THE_FOOD.test(folded.slice(end, end + 40))
+    );
+  });
+  return Number(mentions.length > 0) + Number(isDeclared);
+}
+
+function speciesOf(folded: string): Product['species'] {
+  const [dog = 0, cat = 0] = speciesSchema.options.map((species) => weightOf(species, folded));
+  if (dog === cat) return dog === 2 ? 'both' : null;
+  return dog > cat ? 'dog' : 'cat';
+}
+
+function completenessOf(folded: string): Product['completeness'] {
+  if (COMPLEMENTARY.test(folded)) return 'complementary';
+  return COMPLETE.test(folded) ? 'complete' : null;
+}
+
+function lifeStageOf(folded: string): Product['lifeStage'] {
+  const stages = STAGES.filter(({ pattern }) => affirmed(folded, pattern).length > 0).map(
+    ({ stage }) => stage,
+  );
+  return stages.includes('growth') && stages.includes('adult') ? 'all' : (stages[0] ?? null);
+}
+
+export function readStatements(folded: string): Statements {
+  return {
+    species: speciesOf(folded),
+    completeness: completenessOf(folded),
+    lifeStage: lifeStageOf(folded),
+  };
+}
+
+/** The subject of a sentence such as "Meadow Lamb Dinner is formulated to meet…". */
+export function readStatedName(text: string, folded: string): string | null {
+  const end = folded.search(AFTER_THE_NAME);
+  if (end === -1) return null;
+  const subject = textBefore(folded, end, MAX_PRODUCT_NAME_LENGTH).replace(UP_TO_THE_NAME, '');
+  if (subject.length === MAX_PRODUCT_NAME_LENGTH || NOT_A_NAME.test(subject)) return null;
+  return text.slice(end - subject.length, end).trim() || null;
+}

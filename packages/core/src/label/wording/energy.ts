@@ -1,0 +1,51 @@
+import type { Names } from '../../food/vocabulary/term';
+
+export const KILOCALORIES: Names = {
+  en: 'kcal, kcals, cal, calories, calorie content, kilocalories',
+  de: 'Kalorien, Kilokalorien',
+  es: 'calorías, kilocalorías',
+  nl: 'calorieën',
+  // As OCR reads the last letter.
+  any: 'kcai, kca1, keal',
+};
+
+export const PER: Names = {
+  en: 'per, per a, in, a, each',
+  de: 'pro, je',
+  fr: 'par, pour, au, aux',
+  es: 'por, cada',
+};
+
+/** May stand between a unit and its basis: "kcal ME/kg". */
+export const METABOLISABLE: Names = {
+  en: `ME, metabolizable energy, metabolisable energy, of metabolizable energy,
+    of metabolisable energy, calculated`,
+  fr: 'EM',
+};
+
+export const GRAMS_IN: [Names, number][] = [
+  [{ any: 'kg, kilo, kilogram, kilogramme, kilogramm, kilogramo, chilogrammo' }, 1000],
+  [{ any: 'g, gr, gm, gram, grams, gramm, grammes, gramos, grammi' }, 1],
+  [{ en: 'lb, lbs, pound' }, 453.59237],
+  [{ en: 'oz, ounce' }, 28.349523125],
+];
+
+export const SERVINGS = {
+  cup: { en: 'cup', de: 'Tasse, Messbecher', es: 'taza', it: 'tazza' },
+  can: { en: 'can, tin', de: 'Dose', fr: 'boîte', es: 'lata', it: 'lattina', nl: 'blik, blikje' },
+  pouch: {
+    en: 'pouch, sachet',
+    de: 'Beutel',
+    es: 'sobre, bolsita',
+    it: 'busta, bustina',
+    nl: 'zakje',
+  },
+} satisfies Record<string, Names>;
+
+export const OTHER_SERVINGS: Names = {
+  en: `treat, piece, stick, chew, biscuit, bone, serving, tray, tub, tube, pot, patty, nugget,
+    scoop, carton, container, pack, bowl`,
+  de: 'Stück, Schale',
+  fr: 'barquette',
+  nl: 'stuk, kuipje',
+};
