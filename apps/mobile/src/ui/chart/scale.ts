@@ -1,6 +1,6 @@
 import type { Plot } from './plot';
 
-export type Span = [number, number];
+type Span = [number, number];
 
 const ROUND_STEPS = [1, 2, 3, 4, 5, 6, 8, 10, 20];
 
@@ -9,7 +9,7 @@ export function fractionOf(value: number, [from, to]: Span): number {
 }
 
 /** The smallest span around the values whose ends and middle are round numbers. */
-export function roundSpan(values: number[]): Span {
+function roundSpan(values: number[]): Span {
   const [least, most] = [Math.min(...values), Math.max(...values)];
   // A steady weight would otherwise stretch a few grams over the whole height.
   const spread = Math.max(most - least, most / 20) || 2;

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { dayOf, HOUR_MS } from '@pfs/core/values/days';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { sampleMeal, samplePet } from '../../../../packages/core/test/sample-records';
+import { add } from '../../test/edit-records';
+import { openTestData } from '../../test/test-data';
+import { loadDayPage } from './day-pages';
+
+const timeZone = 'Pacific/Auckland';
+
+test('pages hold every meal once, newest first, and never split a day', async () => {
+  const data = await openTestData();
+  const crowdedTimes = fc.array(
+    fc.nat(30).map((slot) => Date.parse('2027-01-01') + slot * 5 * HOUR_MS),
+    { minLength: 40, maxLength: 130, size: 'max' },
+  );
+  await fc.assert(
+    fc.asyncProperty(crowdedTimes, async (times) => {
+      const petId = await add(data, 'pet', samplePet());
+      await data.records.write(
+        times.map((at) => ({
+          action: 'create',
+          type: 'meal',
+          id: randomUUID(),
+          fields: sampleMeal(petId, { at }),
+        })),
+      );
+
+      const pages = [await loadDayPage(data.records, 'meal', { petId, timeZone })];
+      for (const { next } of pages) {
+        if (next !== null)
+          pages.push(await loadDayPage(data.records, 'meal', { petId, timeZone, to: next }));
+      }
+
+      const days = pages.flatMap(({ items }) => [
+        ...new Set(items.map(({ at }) => dayOf(at, timeZone))),
+      ]);
+      expect(pages.flatMap(({ items }) => items)).toEqual(
+        await data.records.list('meal', { petId }),
+      );
+      expect(days).toEqual([...new Set(days)]);
+    }),
+    { numRuns: 8 },
+  );
+});

@@ -1,0 +1,77 @@
+import { foodEntryOf, type MealEntry } from '@pfs/core/feeding/entries';
+import { intakeOf } from '@pfs/core/feeding/intake';
+import { expect, test } from 'vitest';
+import { sampleMeal } from '../../../../../packages/core/test/sample-records';
+import { intakeText } from '../../text/feeding';
+import { createFormats } from '../../text/formats';
+import { mealFormSchema, savedMealEntry } from './meal-entry';
+
+/** In the hour that London repeats when its clocks go back. */
+const NOW = Date.parse('2026-10-25T01:30:42Z');
+const formats = createFormats({ locale: 'en-GB', timeZone: 'Europe/London', unitSystem: 'metric' });
+const meal = sampleMeal('pet', {
+  at: NOW,
+  reaction: { kind: 'itching', severity: 2 },
+  note: 'Ears',
+});
+const opened = savedMealEntry(meal, formats);
+
+function submit(typed: Partial<MealEntry>) {
+  const entry = { ...opened, ...typed };
+  const { data, error } = mealFormSchema(entry.unitSystem, formats.timeZone, () => NOW).safeParse(
+    entry,
+  );
+  return {
+    saved: sampleMeal('pet', data?.meal ?? { foods: [] }),
+    faults: error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`),
+  };
+}
+
+test('a meal that is opened and saved is unchanged', () => {
+  expect(submit({}).saved).toEqual(meal);
+});
+
+test('free text is not counted until it is given its calories', () => {
+  const leftovers = { ...foodEntryOf(null, '80'), name: ' leftovers ' };
+  const kibble = {
+    ...leftovers,
+    amount: '100',
+    energy: { typed: '350', unit: 'kcal/100 g' as const },
+  };
+  const [uncounted, counted] = [
+    submit({ foods: [leftovers] }).saved,
+    submit({ foods: [kibble] }).saved,
+  ];
+  expect(intakeText(intakeOf([counted, uncounted]))).toBe('350 kcal + 1 meal not counted');
+  expect(intakeText(intakeOf([uncounted]))).toBe('1 meal not counted');
+});
+
+test('a draft typed in ounces is still read in ounces', () => {
+  const { saved } = submit({ unitSystem: 'us', foods: [{ ...opened.foods[0]!, amount: '3,5' }] });
+  expect(saved.foods[0]?.grams).toBeCloseTo(99.22);
+});
+
+test('a time rounded up by a few minutes means now', () => {
+  expect(submit({ when: { day: '2026-10-24', time: '18:05', openedAt: NOW } }).saved.at).toBe(
+    Date.parse('2026-10-24T17:05Z'),
+  );
+  const schema = mealFormSchema('metric', 'UTC', () => NOW);
+  expect(schema.parse({ ...opened, when: { ...opened.when, time: '01:35' } }).meal.at).toBe(NOW);
+});
+
+test('each fault is reported at its own field', () => {
+  const food = {
+    ...foodEntryOf(null, '0'),
+    energy: { typed: '380 kcal/cup', unit: 'kcal/kg' as const },
+  };
+  expect(
+    submit({ when: { ...opened.when, time: '22:00' }, foods: [food], note: 'x'.repeat(1001) })
+      .faults,
+  ).toEqual([
+    'when.time: This is in the future',
+    'foods.0.name: Choose a food, or type its name',
+    'foods.0.energy.typed: Cups and cans differ in weight. Use the figure per kg or per 100 g',
+    'foods.0.amount: Must be between 1 and 5000 g',
+    'note: Use at most 1000 characters',
+  ]);
+});

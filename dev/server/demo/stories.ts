@@ -1,0 +1,161 @@
+import type { CareDetail } from '@pfs/core/care/care';
+import type { Meal, MealFood } from '@pfs/core/feeding/meal';
+import { blankPlan, newMainFood } from '@pfs/core/feeding/plan';
+import { copyOfFood } from '@pfs/core/feeding/usual-meal';
+import type { Pet } from '@pfs/core/pets/pet';
+import { DEFAULT_TRIAL_DAYS } from '@pfs/core/trial/records';
+import { addMonths } from '@pfs/core/values/days';
+import { newRecord, type NewRecord, type PastDay } from './timeline';
+
+interface Setting {
+  petId: string;
+  name: string;
+  days: PastDay[];
+  ago: (days: number) => PastDay;
+  scans: Record<'lambKibble' | 'venisonKibble' | 'salmonKibble' | 'meatyPouch', NewRecord<'scan'>>;
+}
+
+const TRIAL_BEGAN_DAYS_AGO = 11;
+const SLIP_DAYS_AGO = 4;
+
+const ADULT = {
+  neutered: true,
+  breeding: 'none',
+  activity: 'normal',
+  bodyScore: 5,
+  mealsPerDay: 2,
+  photoId: null,
+} satisfies Partial<Pet>;
+
+function served({ id, fields }: NewRecord<'scan'>, grams: number): MealFood {
+  return { ...copyOfFood(fields.product, id), grams };
+}
+
+function planned({ id, fields }: NewRecord<'scan'>) {
+  return { scanId: id, product: fields.product, kcalPerKg: null };
+}
+
+function recorder({ petId, ago }: Setting) {
+  const care = (at: number, detail: CareDetail) => newRecord('care', { petId, at, detail });
+  return {
+    care,
+    meal: (at: number, foods: MealFood[], observed?: Partial<Meal>) =>
+      newRecord('meal', { petId, at, foods, reaction: null, note: null, ...observed }),
+    vaccination: (name: string, daysAgo: number, lastsMonths: number) => {
+      const { day, around } = ago(daysAgo);
+      return care(around(12), {
+        kind: 'vaccination',
+        name,
+        givenOn: day,
+        dueOn: addMonths(day, lastsMonths),
+      });
+    },
+  };
+}
+
+/** Weekly, wandering a little, and ending at the pet's present weight. */
+function weighings(setting: Setting, weightKg: number): NewRecord[] {
+  return setting.days
+    .filter(({ daysAgo }) => daysAgo % 7 === 2)
+    .map(({ daysAgo, around }) => {
+      const drift = 0.02 * Math.sin((daysAgo - 2) / 40) + 0.004 * Math.sin(daysAgo - 2);
+      return recorder(setting).care(around(9), {
+        kind: 'weight',
+        weightKg: Number((weightKg * (1 + drift)).toFixed(2)),
+      });
+    });
+}
+
+function dogDay(setting: Setting, { daysAgo, day, around }: PastDay): NewRecord[] {
+  const { meal, care } = recorder(setting);
+  const inTrial = daysAgo <= TRIAL_BEGAN_DAYS_AGO;
+  const bowl = [
+    inTrial ? served(setting.scans.venisonKibble, 153) : served(setting.scans.lambKibble, 151),
+  ];
+  const itched: Partial<Meal> = {
+    reaction: { kind: 'itching', severity: 2 },
+    note: 'Licked his paws all evening.',
+  };
+  const minutes = 30 + ((daysAgo * 3) % 7) * 5;
+  const score = 5 + Math.round((3 * daysAgo) / TRIAL_BEGAN_DAYS_AGO);
+  const cheese = { name: 'Cheese', scanId: null, grams: 15, kcalPerKg: null, ingredients: [] };
+  return [
+    meal(around(7), bowl),
+    care(around(8), { kind: 'walk', minutes, distanceKm: Math.round(minutes * 0.8) / 10 }),
+    // Today's supper is left for the reader to log.
+    ...(daysAgo > 0 ? [meal(around(18), bowl, daysAgo % 9 === 0 ? itched : {})] : []),
+    ...(inTrial && daysAgo > 0
+      ? [newRecord('itchScore', { petId: setting.petId, day, score })]
+      : []),
+    ...(daysAgo === SLIP_DAYS_AGO
+      ? [meal(around(13), [cheese], { note: 'Taken from the table.' })]
+      : []),
+  ];
+}
+
+/** An itchy dog, in the second week of a food trial. */
+export function dogStory(setting: Setting): NewRecord[] {
+  const { petId, name, days, ago, scans } = setting;
+  const { vaccination } = recorder(setting);
+  const trialFood = scans.venisonKibble;
+  const pet: Pet = {
+    ...ADULT,
+    name,
+    species: 'dog',
+    sex: 'male',
+    birthDate: ago(days.length + 1500).day,
+    weightKg: 20,
+    sensitivities: ['chicken'],
+  };
+  return [
+    newRecord('pet', pet, petId),
+    newRecord('plan', { ...blankPlan(petId), mainFood: newMainFood(planned(trialFood)) }, petId),
+    newRecord('trial', {
+      petId,
+      startDay: ago(TRIAL_BEGAN_DAYS_AGO).day,
+      lengthDays: DEFAULT_TRIAL_DAYS,
+      foods: [copyOfFood(trialFood.fields.product, trialFood.id)],
+      endedAt: null,
+    }),
+    vaccination('DHPP', 420, 36),
+    vaccination('Leptospirosis', 55, 12),
+    ...weighings(setting, pet.weightKg),
+    ...days.flatMap((day) => dogDay(setting, day)),
+  ];
+}
+
+/** A cat on pouches and kibble, with a booster coming up. */
+export function catStory(setting: Setting): NewRecord[] {
+  const { petId, name, days, ago, scans } = setting;
+  const { meal, vaccination } = recorder(setting);
+  const [kibble, pouch] = [scans.salmonKibble, scans.meatyPouch];
+  const pet: Pet = {
+    ...ADULT,
+    name,
+    species: 'cat',
+    sex: 'female',
+    birthDate: ago(days.length + 2200).day,
+    weightKg: 4.2,
+    sensitivities: [],
+  };
+  const pouches = { ...planned(pouch), acceptsEstimate: true, servingsPerDay: 2, servingGrams: 85 };
+  const bowl = [served(kibble, 14), served(pouch, 85)];
+  const wasSick: Partial<Meal> = {
+    reaction: { kind: 'vomiting', severity: 1 },
+    note: 'Ate very fast.',
+  };
+  return [
+    newRecord('pet', pet, petId),
+    newRecord(
+      'plan',
+      { ...blankPlan(petId), mainFood: newMainFood(planned(kibble)), fixedFoods: [pouches] },
+      petId,
+    ),
+    vaccination('FVRCP', 353, 12),
+    ...weighings(setting, pet.weightKg),
+    ...days.flatMap(({ daysAgo, around }) => [
+      meal(around(7), bowl, daysAgo % 37 === 3 ? wasSick : {}),
+      ...(daysAgo > 0 ? [meal(around(19), bowl)] : []),
+    ]),
+  ];
+}

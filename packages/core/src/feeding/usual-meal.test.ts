@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { mainFood, resolved, twoPouches } from '../../test/sample-plans';
+import { sampleMeal } from '../../test/sample-records';
+import { mealSchema } from './meal';
+import { startingFoods, suggestServing, usualMeal } from './usual-meal';
+
+const kibble = mainFood({ kcalPerKg: 3500, ingredients: ['Lamb'], alsoListed: ['Taurine'] });
+const lastMeal = sampleMeal('pet');
+const habits = {
+  plan: resolved({ mainFood: kibble }),
+  mealsPerDay: 2,
+  lastMeal,
+  recentFoods: lastMeal.foods,
+};
+
+test('one tap logs each planned food’s share of the day, with its own copy of the label', () => {
+  expect(
+    usualMeal(resolved({ mainFood: kibble, fixedFoods: [twoPouches(850)] }), lastMeal),
+  ).toEqual([
+    { name: 'Kibble', scanId: null, grams: 131, kcalPerKg: 3500, ingredients: ['Lamb', 'Taurine'] },
+    { name: 'Pouch', scanId: null, grams: 85, kcalPerKg: 850, ingredients: [] },
+  ]);
+});
+
+test('without a whole plan it repeats the last meal, if there is one', () => {
+  const unfinished = resolved({ mainFood: mainFood({}), fixedFoods: [twoPouches(850)] });
+  expect(usualMeal(unfinished, lastMeal)).toEqual(lastMeal.foods);
+  expect(usualMeal(resolved({}), lastMeal)).toEqual(lastMeal.foods);
+  expect(usualMeal(unfinished, null)).toBeNull();
+});
+
+test('whatever the plan, the usual meal can be stored', () => {
+  const inputs = fc.record({
+    kcalTarget: fc.integer({ min: 10, max: 20_000 }),
+    kcalPerKg: fc.integer({ min: 10, max: 10_000 }),
+    mealsPerDay: fc.integer({ min: 1, max: 6 }),
+  });
+  fc.assert(
+    fc.property(inputs, ({ kcalTarget, kcalPerKg, mealsPerDay }) => {
+      const foods = usualMeal(
+        resolved({ kcalTarget, mainFood: mainFood({ kcalPerKg }) }, { mealsPerDay }),
+        null,
+      );
+      expect(mealSchema.shape.foods.nullable().safeParse(foods).success).toBe(true);
+    }),
+  );
+});
+
+test('a new entry takes its amount from the last meal only if that was the usual food', () => {
+  const smaller = sampleMeal('pet', {
+    foods: [{ ...lastMeal.foods[0]!, name: 'kibble', grams: 120 }],
+  });
+  expect(startingFoods(habits)).toMatchObject([{ name: 'Kibble', grams: 151 }]);
+  expect(startingFoods({ ...habits, lastMeal: smaller })).toMatchObject([
+    { kcalPerKg: 3500, grams: 120 },
+  ]);
+});
+
+test.each([
+  ['a planned food', { name: 'Kibble' }, true, 151, 3500],
+  ['a food eaten before', { name: 'Salmon kibble' }, true, 30, 3800],
+  ['a new food', { name: 'Stew', kcalPerKg: 1000 }, true, 530, 1000],
+  ['a new food beside another', { name: 'Stew', kcalPerKg: 1000 }, false, null, 1000],
+  ['a treat', { name: 'Chew', kcalPerKg: 3000, completeness: 'complementary' }, true, null, 3000],
+] as const)('the serving suggested for %s', (_name, product, alone, grams, kcalPerKg) => {
+  const serving = suggestServing(mainFood(product), habits, { alone });
+  expect([serving.grams && Math.round(serving.grams), serving.food.product.kcalPerKg]).toEqual([
+    grams,
+    kcalPerKg,
+  ]);
+});

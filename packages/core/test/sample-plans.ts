@@ -1,0 +1,25 @@
+import { blankPlan, newMainFood, type Plan } from '../src/feeding/plan';
+import { resolvePlan } from '../src/feeding/portions';
+import { BLANK_PRODUCT, type Product } from '../src/food/product';
+import type { Pet } from '../src/pets/pet';
+import { samplePet } from './sample-records';
+
+export const DOG = samplePet({ name: 'Biscuit', species: 'dog', sex: 'male', weightKg: 20 });
+
+export function mainFood(product: Partial<Product>, scanId: string | null = null) {
+  return newMainFood({
+    scanId,
+    product: { ...BLANK_PRODUCT, name: 'Kibble', ...product },
+    kcalPerKg: null,
+  });
+}
+
+export function twoPouches(kcalPerKg: number | null) {
+  return { ...mainFood({ name: 'Pouch', kcalPerKg }), servingsPerDay: 2, servingGrams: 85 };
+}
+
+/** For a dog whose estimate is 1059 kcal, fed twice a day. */
+export function resolved(choices: Partial<Plan>, pet: Partial<Pet> = {}) {
+  const plan = { ...blankPlan('pet'), ...choices };
+  return resolvePlan({ plan, pet: { ...DOG, ...pet }, today: '2027-01-07', labels: new Map() });
+}
