@@ -47,7 +47,14 @@ function banImports(files, ...patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/.cache/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/.data/',
+    '**/.cache/',
+    '**/public/ocr/',
+    'test-results/',
+  ]),
   expo,
   {
     files: ['**/*.{ts,tsx}'],

@@ -20,7 +20,7 @@ export type StackRoutes = {
   LogEntry: { petId?: string; kind?: LogKind; recordId?: string; scanId?: string };
   ScanResult: { scanId: string };
   ScanCorrection: { scanId: string; field?: string };
-  TypeLabel: { barcode?: string } | undefined;
+  TypeLabel: { scanId?: string } | undefined;
   CatalogueSearch: undefined;
   SavedScans: undefined;
   /** Comma-separated. */

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { DISCARD_PROMPT } from '../text/prompts';
 import { useDialog } from '../ui/dialog';
 import { usePlatform } from './use-platform';
 
@@ -10,17 +11,10 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   const { lifecycle } = usePlatform();
   const released = useRef(false);
 
-  const mayLeave = () =>
-    dialog.confirm({
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      danger: true,
-    });
-
   usePreventRemove(unsaved, ({ data: { action } }) => {
     if (released.current) navigation.dispatch(action);
-    else void mayLeave().then((leaving) => leaving && navigation.dispatch(action));
+    else
+      void dialog.confirm(DISCARD_PROMPT).then((leaving) => leaving && navigation.dispatch(action));
   });
 
   useEffect(() => (unsaved ? lifecycle.warnBeforeClosing?.() : undefined), [unsaved, lifecycle]);

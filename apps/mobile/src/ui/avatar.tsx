@@ -1,4 +1,6 @@
+import PawPrint from 'lucide-react-native/icons/paw-print';
 import { Image, StyleSheet, Text, View } from 'react-native';
+import { Icon } from './icon';
 import { radius, useColors } from './theme';
 
 interface AvatarProps {
@@ -16,8 +18,8 @@ export function Avatar({ name, uri, size = 44 }: AvatarProps) {
       aria-hidden
       style={[styles.circle, { width: size, height: size, backgroundColor: colors.accentSoft }]}
     >
-      {uri ? (
-        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+      {initial === '' ? (
+        <Icon glyph={PawPrint} color="accent" size={size / 2} />
       ) : (
         <Text
           allowFontScaling={false}
@@ -26,6 +28,7 @@ export function Avatar({ name, uri, size = 44 }: AvatarProps) {
           {initial}
         </Text>
       )}
+      {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { radius, space, useColors, useLargeText, type Space } from './theme';
 
@@ -40,6 +41,18 @@ export function Row({ wrap, spread, stacks, align = 'center', style, ...rest }: 
   );
 }
 
+/** Equal columns, such as a date beside a time. */
+export function Halves({ children }: { children: ReactNode }) {
+  if (useLargeText()) return <Column>{children}</Column>;
+  return (
+    <Row align="flex-start">
+      {Children.map(children, (child) => (
+        <View style={styles.half}>{child}</View>
+      ))}
+    </Row>
+  );
+}
+
 /** `flush` drops the padding, for rows that reach the card's edges. */
 export function Card({ flush, style, ...rest }: StackProps & { flush?: boolean }) {
   const colors = useColors();
@@ -59,6 +72,7 @@ export function Divider() {
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1 },
+  half: { flex: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },

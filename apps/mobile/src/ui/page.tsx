@@ -1,12 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from './layout';
 import { Heading } from './text';
 import { size, space, useColors, useLargeText } from './theme';
 
-export interface PageProps {
+type ScrollProps = Pick<ScrollViewProps, 'children' | 'refreshControl'>;
+
+export interface PageProps extends ScrollProps {
   title: string;
   leading?: ReactNode;
   actions?: ReactNode;
@@ -14,10 +16,9 @@ export interface PageProps {
   footer?: ReactNode;
   /** Off when the content is a list that scrolls by itself; give that list `pageContent`. */
   scrolls?: boolean;
-  children: ReactNode;
 }
 
-export function Page({ title, leading, actions, footer, scrolls = true, children }: PageProps) {
+export function Page({ title, leading, actions, footer, scrolls = true, ...content }: PageProps) {
   const colors = useColors();
   const compactTitle = useLargeText() || leading;
   return (
@@ -34,22 +35,21 @@ export function Page({ title, leading, actions, footer, scrolls = true, children
         </Heading>
         {actions}
       </Row>
-      {scrolls ? <PageScroll>{children}</PageScroll> : <View style={styles.fill}>{children}</View>}
+      {scrolls ? <PageScroll {...content} /> : <View style={styles.fill}>{content.children}</View>}
       {footer && <Footer>{footer}</Footer>}
     </View>
   );
 }
 
-export function PageScroll({ children }: { children: ReactNode }) {
+export function PageScroll(props: ScrollProps) {
   return (
     <ScrollView
       tabIndex={0}
       style={styles.fill}
       contentContainerStyle={pageContent}
       keyboardShouldPersistTaps="handled"
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 

@@ -8,15 +8,25 @@ const REFRESH_EVERY_MS = 5 * MINUTE_MS;
 /** Asks for the profile again on foreground, on reconnect, and now and then while in use. */
 export function keepSessionFresh(
   session: Session,
-  { online, foreground }: Pick<Platform, 'online' | 'foreground'>,
+  { online, foreground, billing }: Pick<Platform, 'online' | 'foreground' | 'billing'>,
 ): Unsubscribe {
-  function refresh() {
-    const asked = online.get() && foreground.get() ? session.refresh() : Promise.resolve();
-    void asked.then(session.recheckPro);
+  async function ask() {
+    const { account } = session.store.getState();
+    if (!account || !online.get() || !foreground.get()) return;
+    // This hands the server a payment that went through while the app was away.
+    if (!account.profile.entitlement.active) await billing.getEntitlement(account.api);
+    await session.refresh();
   }
 
+  const refresh = () => void ask().then(session.recheckPro);
   const timer = setInterval(refresh, REFRESH_EVERY_MS);
-  const subscriptions = [online.subscribe(refresh), foreground.subscribe(refresh)];
+  const subscriptions = [
+    online.subscribe(refresh),
+    foreground.subscribe(refresh),
+    session.store.subscribe(({ account }, before) => {
+      if (account && !before.account && !account.profile.entitlement.active) refresh();
+    }),
+  ];
   return () => {
     clearInterval(timer);
     subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,0 +1,106 @@
+import {
+  COMMON_TAGS,
+  completeTag,
+  isKnownTag,
+  nearestKnownTag,
+} from '@pfs/core/food/sensitivity-tags';
+import type { Species } from '@pfs/core/pets/pet';
+import { withTypedTags } from '@pfs/core/pets/typed-tags';
+import Plus from 'lucide-react-native/icons/plus';
+import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { Field } from '../../ui/form/field';
+import { FormText, useFormField } from '../../ui/form/form';
+import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { typedTagSchema } from './pet-form-values';
+
+const MAX_SUGGESTIONS = 5;
+
+function suggestionsFor(typed: string): string[] {
+  const asTyped = withTypedTags([], typed).join(', ');
+  if (asTyped === '') return [];
+  const known = [
+    ...completeTag(asTyped).slice(0, MAX_SUGGESTIONS),
+    nearestKnownTag(asTyped) ?? asTyped,
+  ];
+  return [...new Set([...known, asTyped])];
+}
+
+export function SensitivitiesField({ species }: { species: Species }) {
+  const { value: tags, change: setTags, error } = useFormField<string[]>('sensitivities');
+  const typed = useFormField<string>('typedTag');
+  const without = (tag: string) => tags.filter((other) => other !== tag);
+
+  function add(text: string) {
+    if (!typedTagSchema.safeParse(text).success) return typed.leave();
+    setTags(withTypedTags(tags, text));
+    typed.change('');
+  }
+
+  return (
+    <Column>
+      <Field label="Known sensitivities" error={error}>
+        <Row wrap gap="sm" role="group" aria-label="Known sensitivities">
+          {[...new Set([...COMMON_TAGS[species], ...tags])].map((tag) => (
+            <Chip
+              key={tag}
+              role="checkbox"
+              label={tag}
+              selected={tags.includes(tag)}
+              onPress={() => setTags(tags.includes(tag) ? without(tag) : [...tags, tag])}
+            />
+          ))}
+        </Row>
+      </Field>
+      {tags
+        .filter((tag) => !isKnownTag(tag))
+        .map((tag) => (
+          <UnknownTag
+            key={tag}
+            tag={tag}
+            onReplace={(known) => setTags(withTypedTags(without(tag), known))}
+          />
+        ))}
+      <FormText
+        name="typedTag"
+        label="Another sensitivity"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => add(typed.value)}
+      />
+      {typed.value !== '' && (
+        <Row wrap gap="sm">
+          {suggestionsFor(typed.value).map((tag) => (
+            <Chip
+              key={tag}
+              icon={Plus}
+              label={tag}
+              spokenLabel={`Add ${tag}`}
+              onPress={() => add(tag)}
+            />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+function UnknownTag({ tag, onReplace }: { tag: string; onReplace: (known: string) => void }) {
+  const nearest = nearestKnownTag(tag);
+  return (
+    <Notice
+      tone="warning"
+      message={`“${tag}” isn’t a food that we know, so labels are checked for that word only.`}
+    >
+      {nearest ? (
+        <Button
+          label={`Use “${nearest}” instead`}
+          variant="plain"
+          onPress={() => onReplace(nearest)}
+        />
+      ) : null}
+    </Notice>
+  );
+}

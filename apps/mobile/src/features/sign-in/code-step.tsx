@@ -1,0 +1,66 @@
+import { requestSignInCode, signInWithCode } from '@pfs/core/api/auth';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useRequest } from '../../hooks/use-request';
+import { useSession } from '../../hooks/use-session';
+import { Button, IconButton } from '../../ui/button';
+import { FailureNotice } from '../../ui/failure-notice';
+import { Form, FormText } from '../../ui/form/form';
+import { useForm } from '../../ui/form/use-form';
+import { Page } from '../../ui/page';
+import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
+
+export interface SentCode {
+  email: string;
+  requestId: string;
+}
+
+interface CodeStepProps {
+  sent: SentCode;
+  onResent: (sent: SentCode) => void;
+  onBack: () => void;
+}
+
+export function CodeStep({ sent: { email, requestId }, onResent, onBack }: CodeStepProps) {
+  const session = useSession();
+  const { track, busy, failure } = useRequest();
+  const form = useForm({
+    initialValues: { code: '' },
+    schema: signInWithCode.input.pick({ code: true }),
+    async onSubmit({ code }) {
+      const signedIn = await track(session.publicApi.call(signInWithCode, { requestId, code }));
+      if (signedIn) session.start(signedIn);
+    },
+  });
+
+  async function resend() {
+    const reply = await track(session.publicApi.call(requestSignInCode, { email }));
+    if (!reply) return;
+    onResent({ email, ...reply });
+    showToast('A new code is on its way');
+  }
+
+  return (
+    <Page
+      title="Check your email"
+      leading={<IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
+    >
+      <Text>
+        We sent a code to <Text variant="bodyStrong">{email}</Text>. It works for 10 minutes.
+      </Text>
+      <Form form={form}>
+        <FormText
+          name="code"
+          label="Code"
+          autoFocus
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          onSubmitEditing={() => void form.submit()}
+        />
+      </Form>
+      <Button label="Sign in" busy={busy} onPress={form.submit} />
+      <FailureNotice failure={failure} onRetry={form.submit} />
+      <Button label="Send a new code" variant="plain" onPress={resend} />
+    </Page>
+  );
+}

@@ -1,0 +1,63 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import type { HouseholdData } from '../data/household-data';
+import { DataContext } from '../hooks/use-data';
+import { keepQueriesLive } from '../hooks/use-live-query';
+import { APP_NAME } from '../text/app';
+import { Page } from '../ui/page';
+import { EmptyState, Loading } from '../ui/states';
+import { LocaleScope } from './locale-scope';
+import { createQueryClient } from './query-client';
+import { useOpenedHousehold } from './use-opened-household';
+
+export function HouseholdScope({
+  householdId,
+  children,
+}: {
+  householdId: string;
+  children: ReactNode;
+}) {
+  const { opened, retry } = useOpenedHousehold(householdId);
+  switch (opened.status) {
+    case 'opening':
+      return <Loading label="Opening your records" />;
+    case 'in-another-tab':
+      return (
+        <Page title={APP_NAME}>
+          <EmptyState
+            icon={AppWindow}
+            title="Open in another tab"
+            detail="Close the other tab and this one will take over."
+          />
+        </Page>
+      );
+    case 'failed':
+      return (
+        <Page title={APP_NAME}>
+          <EmptyState
+            icon={CircleAlert}
+            title="Couldn’t open your records"
+            detail="They haven’t been changed. Check that this device has free space and that the app is up to date."
+            action={{ label: 'Try again', onPress: retry }}
+          />
+        </Page>
+      );
+    case 'open':
+      return <LiveData data={opened.data}>{children}</LiveData>;
+  }
+}
+
+/** Each household gets a cache of its own, so that nothing read for one can show in another. */
+function LiveData({ data, children }: { data: HouseholdData; children: ReactNode }) {
+  const [queryClient] = useState(createQueryClient);
+  useLayoutEffect(() => keepQueriesLive(queryClient, data), [queryClient, data]);
+  return (
+    <DataContext value={data}>
+      <QueryClientProvider client={queryClient}>
+        <LocaleScope>{children}</LocaleScope>
+      </QueryClientProvider>
+    </DataContext>
+  );
+}

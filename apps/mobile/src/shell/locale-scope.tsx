@@ -1,0 +1,50 @@
+import { dayOf, MINUTE_MS } from '@pfs/core/values/days';
+import type { UnitSystem } from '@pfs/core/values/units';
+import { useCallback, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { loadUnitSystem, UNIT_PREFERENCE } from '../data/unit-preference';
+import { FormatsContext, TodayContext } from '../hooks/use-formats';
+import { useLiveQuery } from '../hooks/use-live-query';
+import { usePlatform } from '../hooks/use-platform';
+import { createFormats } from '../text/formats';
+import { Loaded } from '../ui/states';
+
+/** Gives screens the user's units, and the phone's time zone and day as they change. */
+export function LocaleScope({ children }: { children: ReactNode }) {
+  const { locale } = usePlatform();
+  const units = useLiveQuery({
+    key: ['units'],
+    topics: [UNIT_PREFERENCE],
+    load: ({ local }) => loadUnitSystem(local, locale),
+  });
+  return (
+    <Loaded query={units}>
+      {(unitSystem) => <Localised unitSystem={unitSystem}>{children}</Localised>}
+    </Loaded>
+  );
+}
+
+function Localised({ unitSystem, children }: { unitSystem: UnitSystem; children: ReactNode }) {
+  const { locale, clock, foreground } = usePlatform();
+  const onTimePassing = useCallback(
+    (check: () => void) => {
+      const timer = setInterval(check, MINUTE_MS);
+      const unsubscribe = foreground.subscribe(check);
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
+    },
+    [foreground],
+  );
+  const timeZone = useSyncExternalStore(onTimePassing, clock.timeZone);
+  const today = useSyncExternalStore(onTimePassing, () => dayOf(clock.now(), timeZone));
+  const formats = useMemo(
+    () => createFormats({ locale, timeZone, unitSystem }),
+    [locale, timeZone, unitSystem],
+  );
+  return (
+    <FormatsContext value={formats}>
+      <TodayContext value={today}>{children}</TodayContext>
+    </FormatsContext>
+  );
+}

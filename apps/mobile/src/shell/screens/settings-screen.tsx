@@ -1,0 +1,74 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { ModelConsentSection } from '../../features/assistant/model-consent-section';
+import { BackupSection } from '../../features/household/backup-section';
+import { EarlierCopyOffer } from '../../features/household/earlier-copy-offer';
+import { SignOutRow } from '../../features/household/sign-out-row';
+import { SubscriptionSection } from '../../features/paywall/subscription-section';
+import { UnitsSection } from '../../features/settings/units-section';
+import { useProGate } from '../../hooks/use-pro-gate';
+import { useProfile } from '../../hooks/use-session';
+import type { ScreenProps } from '../../routes';
+import { GENERAL_DISCLAIMER } from '../../text/app';
+import { countOf } from '../../text/grammar';
+import { ListRow, RowGroup, Section } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Note } from '../../ui/text';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { household } = useProfile();
+  const { gated } = useProGate();
+  const householdDetail = household
+    ? `${household.name} · ${countOf(household.members.length, 'member')}`
+    : undefined;
+
+  return (
+    <Screen title="Settings">
+      <SubscriptionSection />
+      <RowGroup>
+        <ListRow
+          icon={Users}
+          title="Household"
+          detail={householdDetail}
+          onPress={() => navigation.navigate('Household')}
+        />
+        <ListRow icon={Bell} title="Reminders" onPress={() => navigation.navigate('Reminders')} />
+      </RowGroup>
+      <BackupSection />
+      <EarlierCopyOffer />
+      <UnitsSection />
+      <ModelConsentSection />
+      <Section title="Your data">
+        <RowGroup>
+          <ListRow
+            icon={FileText}
+            title="Export PDF"
+            detail="A report for your vet"
+            {...gated(() => navigation.navigate('VetReport'))}
+          />
+          <ListRow
+            icon={Download}
+            title="Export my data"
+            detail="JSON and CSV"
+            onPress={() => navigation.navigate('DataExport')}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="Account">
+        <RowGroup>
+          <SignOutRow />
+          <ListRow
+            danger
+            icon={Trash}
+            title="Delete account and data"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
+      </Section>
+      <Note>{GENERAL_DISCLAIMER}</Note>
+    </Screen>
+  );
+}
