@@ -1,15 +1,15 @@
 import { copyOfFood } from '../feeding/usual-meal';
 import { findInIngredients, type Finding } from '../food/findings';
-import type { Product } from '../food/product';
+import type { Doubt, Product } from '../food/product';
+import type { Evidence } from '../food/verdict';
 import type { Species } from '../pets/pet';
-import type { Scan } from '../scans/scan';
 import type { TrialFood } from '../trial/records';
 import { knownContents, type Menu } from './menus';
 
 export interface KnownFoods {
   planned: readonly { scanId: string | null; product: Product }[];
   inTrial: readonly TrialFood[];
-  saved: readonly (Pick<Scan, 'product' | 'listing'> & { id: string })[];
+  saved: readonly (Evidence & { id: string })[];
   menus: readonly Menu[];
 }
 
@@ -39,30 +39,33 @@ interface KeptFood {
   isDoubtful: boolean;
 }
 
+/** What a scan's verdict weighs besides its own list: the pack's title, and entries that disagree. */
+function otherEvidence({ product, listing, confirmed }: Evidence): string[] {
+  const rivalLists = (listing?.disagreeing ?? []).map(
+    (rival) => copyOfFood(rival, null).ingredients,
+  );
+  return [confirmed ? [] : product.namedElsewhere, ...rivalLists].flat();
+}
+
 function keptFoods({ planned, inTrial, saved }: KnownFoods): KeptFood[] {
   const kept = new Map<string, KeptFood>();
-  function keep(
-    use: FoodUse,
-    food: TrialFood,
-    doubts: readonly string[] = [],
-    rivals: Product[] = [],
-  ) {
+
+  function keep(use: FoodUse, food: TrialFood, doubts: Doubt[] = [], evidence: string[] = []) {
     const key = food.scanId ?? food.name;
     kept.set(key, {
       food,
       uses: [...new Set(kept.get(key)?.uses).add(use)],
-      contents: [
-        ...knownContents(food),
-        ...rivals.flatMap((rival) => copyOfFood(rival, null).ingredients),
-      ],
+      contents: [...knownContents(food), ...evidence],
       isDoubtful: food.ingredients.length === 0 || doubts.length > 0,
     });
   }
-  for (const { product, scanId } of planned)
+
+  for (const { product, scanId } of planned) {
     keep('planned', copyOfFood(product, scanId), product.doubts);
+  }
   for (const food of inTrial) keep('in-trial', food);
-  for (const { id, product, listing } of saved) {
-    keep('saved', copyOfFood(product, id), product.doubts, listing?.disagreeing);
+  for (const scan of saved) {
+    keep('saved', copyOfFood(scan.product, scan.id), scan.product.doubts, otherEvidence(scan));
   }
   return [...kept.values()];
 }

@@ -1,11 +1,13 @@
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { TrialTimeline } from '@pfs/core/trial/timeline';
 import { useState } from 'react';
+import { trialSummaryText } from '../../text/trial';
 import { Button } from '../../ui/button';
+import { Chart } from '../../ui/chart/chart';
+import { trialPlot } from '../../ui/chart/trial-plot';
 import { Card } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { ItchSheet } from './itch-sheet';
-import { TrialChart } from './trial-chart';
 
 export function ItchCard({ pet, timeline }: { pet: Stored<'pet'>; timeline: TrialTimeline }) {
   const [scoring, setScoring] = useState(false);
@@ -14,7 +16,7 @@ export function ItchCard({ pet, timeline }: { pet: Stored<'pet'>; timeline: Tria
   return (
     <Card>
       <Heading>Itch score</Heading>
-      <TrialChart timeline={timeline} />
+      <Chart plot={trialPlot(timeline)} summary={trialSummaryText(timeline)} />
       <Button
         label={isDue ? 'Score today' : 'Change a score'}
         variant={isDue ? 'primary' : 'secondary'}

@@ -16,7 +16,8 @@ interface Match {
 }
 
 async function findMatches(db: Db, words: string[], householdId: string): Promise<Match[]> {
-  const query = words.map((word) => `${word}:*`).join(' & ');
+  // A single letter, as in "z/d", is a whole word: as a beginning it would match most products.
+  const query = words.map((word) => (word.length > 1 ? `${word}:*` : word)).join(' & ');
   // Materialised, so that the limit can't tempt the planner to scan a table for a rare match.
   const { rows } = await sql<Match>`
     with entries as materialized (

@@ -1,12 +1,16 @@
 import { MAX_ITCH_SCORE } from '@pfs/core/trial/records';
 import type { TrialTimeline } from '@pfs/core/trial/timeline';
-import { trialSummaryText } from '../../text/trial';
-import { Chart } from '../../ui/chart/chart';
-import type { Plot } from '../../ui/chart/plot';
+import type { Plot } from './plot';
 
 const daysOf = (events: { dayNumber: number }[]) => events.map(({ dayNumber }) => dayNumber);
 
-function plotOf({ lastDayNumber, scores, reactions, slips, challenges }: TrialTimeline): Plot {
+export function trialPlot({
+  lastDayNumber,
+  scores,
+  reactions,
+  slips,
+  challenges,
+}: TrialTimeline): Plot {
   const lastX = Math.max(2, lastDayNumber);
   const ticks = new Set([1, Math.floor((1 + lastX) / 2), lastX]);
   const watchedDays = challenges.flatMap(({ dayNumber, lastDayNumber: lastWatched }) =>
@@ -23,8 +27,4 @@ function plotOf({ lastDayNumber, scores, reactions, slips, challenges }: TrialTi
       { label: 'Reaction', shape: 'circle', tone: 'danger', at: daysOf(reactions) },
     ],
   };
-}
-
-export function TrialChart({ timeline }: { timeline: TrialTimeline }) {
-  return <Chart plot={plotOf(timeline)} summary={trialSummaryText(timeline)} />;
 }

@@ -1,0 +1,51 @@
+import type { Reaction } from '../src/feeding/meal';
+import type { Challenge, Trial, TrialFood } from '../src/trial/records';
+
+let count = 0;
+
+function stored<Fields>(fields: Fields, updatedAt = 0) {
+  count += 1;
+  const marks = { id: `id-${count}`, authorId: null, updatedAt, syncState: 'synced' as const };
+  return { ...marks, petId: 'pet', ...fields };
+}
+
+export function typedFood(name: string): TrialFood {
+  return { name, scanId: null, ingredients: [] };
+}
+
+export function scannedFood(name: string, ingredients: string[], scanId = name): TrialFood {
+  return { name, scanId, ingredients };
+}
+
+export const VENISON = scannedFood('Venison kibble', ['Venison', 'Potatoes']);
+
+export function trialWith(fields: Partial<Trial> = {}) {
+  return stored({
+    startDay: '2027-03-01',
+    lengthDays: 56,
+    foods: [VENISON],
+    endedAt: null,
+    ...fields,
+  });
+}
+
+export function challengeWith(startDay: string, name: string, fields: Partial<Challenge> = {}) {
+  return stored({ startDay, food: typedFood(name), stoppedAt: null, kept: false, ...fields });
+}
+
+export function scoreOn(day: string, score: number, updatedAt = 0) {
+  return stored({ day, score }, updatedAt);
+}
+
+export function mealAt(
+  time: string | number,
+  foods: TrialFood[],
+  reaction: Reaction | null = null,
+) {
+  return stored({
+    at: new Date(time).getTime(),
+    foods: foods.map((food) => ({ ...food, grams: 100, kcalPerKg: null })),
+    reaction,
+    note: null,
+  });
+}
