@@ -1,7 +1,7 @@
 import type { Fields, RecordType, Stored } from '@pfs/core/sync/record-types';
 import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
-import type { ApiFailure } from '../ports/api';
+import type { ApiResult } from '../ports/api';
 import type { Unsubscribe } from '../ports/device';
 import type { Photo } from '../ports/imaging';
 
@@ -32,9 +32,23 @@ export interface RecordQuery {
   limit?: number;
 }
 
+export interface Tally<T extends RecordType> {
+  /** Any one of the records that have the value. */
+  record: Stored<T>;
+  count: number;
+  firstAt: number;
+  lastAt: number;
+}
+
 export interface Records {
   get: <T extends RecordType>(type: T, id: string) => Promise<Stored<T> | null>;
   list: <T extends RecordType>(type: T, query?: RecordQuery) => Promise<Stored<T>[]>;
+  /** One entry for each distinct value of a field, without reading every record. */
+  tally: <T extends RecordType>(
+    type: T,
+    field: keyof Fields<T> & string,
+    query?: Omit<RecordQuery, 'limit'>,
+  ) => Promise<Tally<T>[]>;
   /** The one write path: all the changes and their outbox entries commit together, or none do. */
   write: (changes: Change[]) => Promise<WriteOutcome>;
   /** A delete is held back for a few seconds. False once it has become final. */
@@ -87,9 +101,9 @@ export interface Sync {
   run: () => Promise<void>;
   setBackup: (on: boolean) => Promise<void>;
   /** Gets every record and photo that only the server has, even with backup off. Sends nothing. */
-  fetchEverything: () => Promise<ApiFailure | null>;
+  fetchEverything: () => Promise<ApiResult<true>>;
   /** Fetches everything first, and leaves backup off. */
-  deleteCloudCopy: () => Promise<ApiFailure | null>;
+  deleteCloudCopy: () => Promise<ApiResult<true>>;
 }
 
 /** What this device still holds of households that the user has left. It is never sent unasked. */
@@ -97,6 +111,8 @@ export interface EarlierCopies {
   petNames: () => Promise<string[]>;
   carryIn: () => Promise<void>;
   discard: () => Promise<void>;
+  /** Set before joining another household: whether this one's copy goes in when that one opens. */
+  bringAlong: (wanted: boolean) => Promise<void>;
 }
 
 /** What a live query depends on. `photo` is the arrival of one that couldn't be had earlier. */

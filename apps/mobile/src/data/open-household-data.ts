@@ -5,7 +5,7 @@ import { openHouseholdCopy, type HouseholdCopy } from './database/household-copy
 import { createLocalStore } from './database/local-store';
 import type { Announce, HouseholdData } from './household-data';
 import { createPhotos } from './photos/photos';
-import { createEarlierCopies } from './records/earlier-copies';
+import { openEarlierCopies } from './records/earlier-copies';
 import { createRecords } from './records/records';
 import { EVERY_RECORD_TYPE } from './records/topics';
 import { loadBackupSetting } from './sync/backup-setting';
@@ -51,6 +51,14 @@ async function assemble(
   const backup = await loadBackupSetting({ ...options, local });
   const sync = await startSync({ ...options, backup, photos, announce });
   const records = createRecords({ ...options, announce, onOutboxChange: sync.onOutboxChange });
+  const earlierCopies = await openEarlierCopies({
+    copy,
+    local,
+    onChange() {
+      announce(EVERY_RECORD_TYPE);
+      return sync.onOutboxChange();
+    },
+  });
 
   // Tidying can wait for the next time if the disk is full. Reading and syncing must not.
   const settleDeletes = () => records.settleDeletes().catch(() => undefined);
@@ -70,10 +78,7 @@ async function assemble(
     local,
     photos,
     sync: { ...sync, run: () => settleDeletes().then(sync.run) },
-    earlierCopies: createEarlierCopies(copy, () => {
-      announce(EVERY_RECORD_TYPE);
-      return sync.onOutboxChange();
-    }),
+    earlierCopies,
     onChange,
     close() {
       sync.stop();

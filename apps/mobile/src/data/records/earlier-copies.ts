@@ -1,13 +1,17 @@
 import { mergeCells } from '@pfs/core/sync/cells';
 import { keyOf } from '@pfs/core/sync/synced-record';
+import { z } from 'zod';
 import type { HouseholdCopy, Rows } from '../database/household-copy';
-import type { EarlierCopies } from '../household-data';
+import type { EarlierCopies, LocalStore } from '../household-data';
 import { queueEveryPhoto } from '../photos/upload-queue';
 import { listHeldDeletes, makeDeletesFinal } from './deletes';
 import { listRecords } from './read-records';
 import { findRecords, saveRecords, selectRecords, type LocalRecord } from './record-rows';
 
 const BATCH_SIZE = 1000;
+
+const KEY = 'household';
+const broughtAlong = { name: 'brought-along', schema: z.int() };
 
 async function earlierThan({ query, household }: Rows): Promise<Rows[]> {
   const others = await query<{ key: number }>('select key from households where key <> ?', [
@@ -39,35 +43,54 @@ async function carry(from: Rows, to: Rows): Promise<void> {
     await offer(to, batch);
     last = batch.at(-1);
   } while (last);
+  await queueEveryPhoto(to);
 }
 
-async function dropEarlier({ query, household }: Rows): Promise<void> {
-  await query('delete from records where household <> ?', [household]);
-  await query('delete from uploads where household <> ?', [household]);
-  await query('delete from households where key <> ?', [household]);
+async function drop({ query, household }: Rows): Promise<void> {
+  await query('delete from records where household = ?', [household]);
+  await query('delete from uploads where household = ?', [household]);
+  await query('delete from households where key = ?', [household]);
 }
 
-export function createEarlierCopies(
-  copy: HouseholdCopy,
-  onChange: () => Promise<void>,
-): EarlierCopies {
+interface EarlierCopiesOptions {
+  copy: HouseholdCopy;
+  local: LocalStore;
+  onChange: () => Promise<void>;
+}
+
+export async function openEarlierCopies(options: EarlierCopiesOptions): Promise<EarlierCopies> {
+  const { copy, local, onChange } = options;
+
+  async function release({ carried, only }: { carried: boolean; only?: number }): Promise<void> {
+    await copy.transaction(async (rows) => {
+      for (const earlier of await earlierThan(rows)) {
+        if (only !== undefined && earlier.household !== only) continue;
+        if (carried) await carry(earlier, rows);
+        await drop(earlier);
+      }
+    });
+    await onChange();
+  }
+
+  const bringAlong = (wanted: boolean) =>
+    wanted ? local.put(broughtAlong, KEY, copy.household) : local.remove(broughtAlong, KEY);
+
+  const only = await local.get(broughtAlong, KEY);
+  if (only !== null) {
+    // With the disk full the copy stays where it is, and on offer.
+    await release({ carried: true, only })
+      .then(() => bringAlong(false))
+      .catch(() => undefined);
+  }
+
   return {
     async petNames() {
       const copies = await earlierThan(copy);
       const pets = await Promise.all(copies.map((rows) => listRecords(rows, 'pet')));
       return pets.flat().map(({ name }) => name);
     },
-    async carryIn() {
-      await copy.transaction(async (rows) => {
-        for (const earlier of await earlierThan(rows)) await carry(earlier, rows);
-        await queueEveryPhoto(rows);
-        await dropEarlier(rows);
-      });
-      await onChange();
-    },
-    async discard() {
-      await copy.transaction(dropEarlier);
-      await onChange();
-    },
+    carryIn: () => release({ carried: true }),
+    discard: () => release({ carried: false }),
+    bringAlong,
   };
 }

@@ -1,5 +1,5 @@
 import type { RefusedEdit } from '@pfs/core/api/sync';
-import { cellsSchema } from '@pfs/core/sync/cells';
+import type { Cells } from '@pfs/core/sync/cells';
 import { indexOf } from '@pfs/core/sync/record-fields';
 import { latestStamp } from '@pfs/core/sync/stamps';
 import { byKey, type RecordKey, type SyncedRecord } from '@pfs/core/sync/synced-record';
@@ -18,20 +18,22 @@ export function keysParameter(keys: RecordKey[]): string {
   return JSON.stringify(keys.map(({ type, id }) => [type, id]));
 }
 
+export type RecordRow = Omit<LocalRecord, 'cells'> & { cells: string | null };
+
+export const RECORD_COLUMNS = 'type, id, author_id as authorId, state, cells';
+
+export function fromRow({ type, id, authorId, state, cells }: RecordRow): LocalRecord {
+  // Not validated here: whoever reads the fields checks them against the type's schema.
+  return { type, id, authorId, state, cells: cells === null ? null : (JSON.parse(cells) as Cells) };
+}
+
 export async function selectRecords(
   { query, household }: Rows,
   clauses: string,
   parameters: SqlValue[] = [],
 ): Promise<LocalRecord[]> {
-  const rows = await query<Omit<LocalRecord, 'cells'> & { cells: string | null }>(
-    `select type, id, author_id as authorId, state, cells from records
-     where household = ? and ${clauses}`,
-    [household, ...parameters],
-  );
-  return rows.map((row) => ({
-    ...row,
-    cells: row.cells === null ? null : cellsSchema.parse(JSON.parse(row.cells)),
-  }));
+  const statement = `select ${RECORD_COLUMNS} from records where household = ? and ${clauses}`;
+  return (await query<RecordRow>(statement, [household, ...parameters])).map(fromRow);
 }
 
 export async function findRecords(

@@ -173,6 +173,20 @@ describe('listing', () => {
     expect(idsOf(await data.records.list('scan', { barcode }))).toEqual([coded]);
   });
 
+  it('tallies the values of a field, whenever each was written', async () => {
+    let now = 0;
+    const data = await openTestData({ clock: { now: () => ++now } });
+    const petId = randomUUID();
+    for (const [at, note] of ['Early', 'Dry', 'Wet', 'Dry'].entries()) {
+      await add(data, 'meal', sampleMeal(petId, { at, note }));
+    }
+
+    expect(await data.records.tally('meal', 'note', { petId, from: 1 })).toMatchObject([
+      { record: { note: 'Dry' }, count: 2, firstAt: 1, lastAt: 3 },
+      { record: { note: 'Wet' }, count: 1, firstAt: 2, lastAt: 2 },
+    ]);
+  });
+
   it.each([false, true])('pages through equal times (oldest first: %s)', async (oldestFirst) => {
     const data = await openTestData();
     for (const at of [1, 2, 2, 2, 3]) await add(data, 'meal', sampleMeal(randomUUID(), { at }));

@@ -4,7 +4,7 @@ import type { HouseholdCopy } from '../database/household-copy';
 import type { Announce, Records } from '../household-data';
 import { readProgress } from '../sync/progress';
 import { listHeldDeletes, makeDeletesFinal, undoHeldDelete } from './deletes';
-import { getRecord, listRecords } from './read-records';
+import { getRecord, listRecords, tallyRecords } from './read-records';
 import { topicsOf } from './topics';
 import { applyWrite, checkChanges, needsPro, type Write } from './write-records';
 
@@ -54,6 +54,7 @@ export function createRecords(options: RecordsOptions): OwnedRecords {
   return {
     get: (type, id) => getRecord(copy, type, id),
     list: (type, query) => listRecords(copy, type, query),
+    tally: (type, field, query) => tallyRecords(copy, type, field, query),
     async write(changes) {
       const write = checkChanges(changes);
       if (needsPro(write) && !pro.get()) return 'pro-needed';

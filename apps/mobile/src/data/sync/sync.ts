@@ -1,8 +1,9 @@
 import { deleteCloudCopy } from '@pfs/core/api/sync';
 import { createStore } from 'zustand/vanilla';
-import type { ApiFailure } from '../../ports/api';
+import type { ApiFailure, ApiResult } from '../../ports/api';
 import type { Signal } from '../../ports/device';
 import type { PhotoFolder } from '../../ports/storage';
+import { takeTurns } from '../database/take-turns';
 import type { Announce, Sync, SyncStatus } from '../household-data';
 import type { OwnedPhotos } from '../photos/photos';
 import { uploadPhotos } from '../photos/upload-photos';
@@ -12,9 +13,11 @@ import { countUnsent, offerEverythingAgain, resendRefused } from './outbox';
 import { readProgress, saveLastSynced } from './progress';
 import { createScheduler } from './scheduler';
 import type { ServerLink } from './server-link';
-import { takeTurns } from '../database/take-turns';
 
-const STORAGE_FAILURE = 'This device could not save what it synced. Free some space.';
+const STORAGE_FAILURE: ApiFailure = {
+  code: 'unavailable',
+  message: 'This device couldn’t save what it synced. Free some space.',
+};
 
 interface SyncOptions extends ServerLink {
   backup: BackupSetting;
@@ -81,7 +84,7 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
       if (backup.isOn()) failure = (await transfer(signal))?.message ?? null;
       await refreshStatus();
     } catch {
-      failure = STORAGE_FAILURE;
+      failure = STORAGE_FAILURE.message;
     }
     status.setState({ syncing: false, failure: signal.aborted ? null : failure });
     return failure === null;
@@ -100,6 +103,11 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
     return result.ok ? forgetCloudCopy() : result;
   }
 
+  async function onRequest(task: () => Promise<ApiFailure | null>): Promise<ApiResult<true>> {
+    const failure = await inTurn(task).catch(() => STORAGE_FAILURE);
+    return failure ? { ...failure, ok: false } : { ok: true, value: true };
+  }
+
   // The server may have been updated since it rejected them.
   await resendRefused(copy, 'rejected');
   await refreshStatus();
@@ -114,11 +122,11 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
       status.setState({ backupOn: on, failure: null });
       scheduler.afterEdit();
     },
-    fetchEverything: () => inTurn(fetchEverything),
-    deleteCloudCopy: () => inTurn(eraseCloudCopy),
+    fetchEverything: () => onRequest(fetchEverything),
+    deleteCloudCopy: () => onRequest(eraseCloudCopy),
     async onOutboxChange() {
       scheduler.afterEdit();
-      await refreshStatus().catch(() => status.setState({ failure: STORAGE_FAILURE }));
+      await refreshStatus().catch(() => status.setState({ failure: STORAGE_FAILURE.message }));
     },
     stop() {
       scheduler.stop();

@@ -1,0 +1,24 @@
+import type { Household, Profile } from '@pfs/core/api/account';
+import { useRequest } from '../../hooks/use-request';
+import { useProfile, useSession } from '../../hooks/use-session';
+import type { ApiResult } from '../../ports/api';
+
+export function useHousehold(): Household {
+  const { household } = useProfile();
+  if (!household) throw new Error('This screen is only for a member of a household.');
+  return household;
+}
+
+/** Tracks a call that answers with the changed profile. `send` says whether it succeeded. */
+export function useProfileChange() {
+  const session = useSession();
+  const { track, busy, failure } = useRequest();
+
+  async function send(call: Promise<ApiResult<Profile>>): Promise<boolean> {
+    const profile = await track(call);
+    if (profile) session.setProfile(profile);
+    return profile !== null;
+  }
+
+  return { send, busy, failure };
+}
