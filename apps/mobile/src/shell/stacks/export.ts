@@ -1,3 +1,8 @@
+import { DataExportScreen } from '../../features/export/data-export-screen';
+import { VetReportScreen } from '../../features/export/vet-report-screen';
 import type { StackScreens } from './stack-screens';
 
-export const exportScreens: StackScreens = {};
+export const exportScreens: StackScreens = {
+  VetReport: { path: 'export/pdf', component: VetReportScreen },
+  DataExport: { path: 'export/data', component: DataExportScreen },
+};

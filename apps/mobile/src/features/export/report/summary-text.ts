@@ -1,0 +1,179 @@
+import { weightTrend } from '@pfs/core/care/weight-trend';
+import { averageKcal } from '@pfs/core/feeding/intake';
+import type { Portion } from '@pfs/core/feeding/portions';
+import { FLARE_WINDOW_DAYS, type NewFood } from '@pfs/core/history/new-foods';
+import { runsOf } from '@pfs/core/report/runs';
+import type { VetReport } from '@pfs/core/report/vet-report';
+import { addDays, daysBetween } from '@pfs/core/values/days';
+import { fastLossText, nextDoseText, weightTrendText } from '../../../text/care';
+import {
+  amountsText,
+  foodNamesText,
+  kcalPerKgText,
+  kcalText,
+  REACTION_NAMES,
+  reactionText,
+} from '../../../text/feeding';
+import type { Formats } from '../../../text/formats';
+import { capitalised, countOf, listOf } from '../../../text/grammar';
+import { dateAt } from '../../../text/history';
+import { ageText, SPECIES_NAMES } from '../../../text/pets';
+import { TEXT } from '../pdf/styles';
+import type { Paragraph } from '../pdf/text-blocks';
+
+const absent = (text: string): Paragraph[] => [{ text, style: TEXT.muted }];
+
+/** Keeps the summary to a page. The pages after it leave nothing out. */
+function firstFew(items: string[], most: number): string[] {
+  return items.length > most ? [...items.slice(0, most), `${items.length - most} more`] : items;
+}
+
+export function profileText({ pet, today }: VetReport, formats: Formats): Paragraph[] {
+  const who = [
+    SPECIES_NAMES[pet.species],
+    `${pet.sex}, ${pet.neutered ? 'neutered' : 'intact'}`,
+    ...(pet.breeding === 'none' ? [] : [pet.breeding]),
+    `${ageText(pet.birthDate, today)} (born ${formats.date(pet.birthDate)})`,
+  ];
+  const body = [
+    formats.bodyWeight(pet.weightKg),
+    `body condition ${pet.bodyScore} of 9`,
+    `${pet.activity} activity`,
+  ];
+  return [{ text: who.join(' · ') }, { text: body.join(' · ') }];
+}
+
+export function sensitivitiesText({ pet }: VetReport): Paragraph[] {
+  if (pet.sensitivities.length === 0) return absent('None recorded.');
+  return [{ text: capitalised(pet.sensitivities.join(', ')), style: TEXT.alert }];
+}
+
+function portionText({ name, gramsPerDay, kcalPerKg, energySource }: Portion, formats: Formats) {
+  const amount = gramsPerDay === null ? 'amount not set' : `${formats.food(gramsPerDay)} a day`;
+  const energy = kcalPerKg === null ? 'energy unknown' : kcalPerKgText(kcalPerKg);
+  return `${name}: ${amount} (${energy}${energySource === 'estimate' ? ', estimated' : ''})`;
+}
+
+export function currentFoodsText(
+  { pet, plan, journal, today }: VetReport,
+  formats: Formats,
+): Paragraph[] {
+  const lines = [];
+  const lastDay = journal.at(-1);
+  if (plan.portions.length === 0) {
+    const meals = lastDay?.meals.map(
+      ({ foods }) => `${foodNamesText(foods)} ${amountsText(foods, formats)}`,
+    );
+    const latest =
+      lastDay && meals && ` Logged on ${formats.date(lastDay.day)}: ${listOf(firstFew(meals, 4))}.`;
+    lines.push(`No food is planned.${latest ?? ''}`);
+  }
+
+  const source = plan.choices.kcalTarget === null ? 'the app’s estimate' : 'set by the owner';
+  const target =
+    plan.kcalTarget === null
+      ? 'no calorie target'
+      : `target ${kcalText(plan.kcalTarget)} (${source})`;
+  lines.push(`${countOf(pet.mealsPerDay, 'meal')} a day, ${target}.`);
+
+  const average = averageKcal(journal, today);
+  if (average)
+    lines.push(
+      `Logged: ${kcalText(average.kcal)} a day on average, over ${countOf(average.days, 'day')} with known calories.`,
+    );
+
+  return [
+    ...plan.portions.map((portion) => ({
+      text: portionText(portion, formats),
+      style: TEXT.strong,
+    })),
+    ...lines.map((text) => ({ text })),
+  ];
+}
+
+export function weightText({ weighings }: VetReport, formats: Formats): Paragraph[] {
+  const [first] = weighings;
+  if (!first) return absent('No weight logged.');
+  const trend = weightTrend(weighings);
+  if (!trend)
+    return [
+      {
+        text: `One weighing: ${formats.bodyWeight(first.weightKg)} on ${dateAt(first.at, formats)}.`,
+      },
+    ];
+
+  const fastLoss = fastLossText(trend, formats);
+  return [
+    { text: weightTrendText(trend, formats) },
+    ...(fastLoss ? [{ text: fastLoss, style: TEXT.alert }] : []),
+  ];
+}
+
+export function reactionCountText({ reactions, journal }: VetReport): Paragraph[] {
+  if (journal.length === 0) return absent('No meals logged.');
+  const meals = countOf(journal.flatMap((day) => day.meals).length, 'meal');
+  if (reactions.length === 0) return [{ text: `None logged, in ${meals}.` }];
+
+  const counts = Object.entries(REACTION_NAMES).flatMap(([kind, name]) => {
+    const count = reactions.filter((reaction) => reaction.kind === kind).length;
+    return count > 0 ? [`${name.toLowerCase()} ${count}`] : [];
+  });
+  return [{ text: `${reactions.length} in ${meals}: ${counts.join(', ')}.`, style: TEXT.strong }];
+}
+
+function newFoodText({ name, firstAt, previouslyAt }: NewFood, formats: Formats): string {
+  return `${name} (${previouslyAt === null ? 'first logged' : 'back on'} ${dateAt(firstAt, formats)})`;
+}
+
+export function latestReactionsText(
+  { latestReactions, reactions }: VetReport,
+  formats: Formats,
+): Paragraph[] {
+  if (reactions.length === 0) return [];
+  const which =
+    reactions.length > latestReactions.length ? `The latest ${latestReactions.length}` : 'Each';
+  return [
+    ...absent(`${which}, with the foods that were new in the ${FLARE_WINDOW_DAYS} days before:`),
+    ...latestReactions.map((reaction) => {
+      const foods = firstFew(
+        reaction.newFoods.map((food) => newFoodText(food, formats)),
+        2,
+      );
+      return {
+        text: `${formats.date(reaction.day)} · ${reactionText(reaction)}: ${listOf(foods) || 'no new food'}`,
+      };
+    }),
+  ];
+}
+
+export function vaccinationsText({ nextDoses }: VetReport, formats: Formats): Paragraph[] {
+  if (nextDoses.length === 0) return absent('No due dates logged.');
+  const overdue = nextDoses.filter(({ status }) => status === 'overdue');
+  // "Due in 5 days" would be wrong by the time that the page is read.
+  const coming = nextDoses
+    .filter(({ status }) => status !== 'overdue')
+    .map((dose) => ({ ...dose, status: 'later' as const }));
+  return [
+    { text: overdue.map((dose) => nextDoseText(dose, formats)).join(' · '), style: TEXT.alert },
+    { text: coming.map((dose) => nextDoseText(dose, formats)).join(' · ') },
+  ].filter(({ text }) => text !== '');
+}
+
+export function gapsText(
+  { firstDay, lastDay, daysWithNothing, daysWithCareOnly }: VetReport,
+  formats: Formats,
+): Paragraph[] {
+  const spans = runsOf(daysWithNothing.map((day) => daysBetween(firstDay, day))).map(
+    ({ first, last }) =>
+      [...new Set([first, last])]
+        .map((offset) => formats.date(addDays(firstDay, offset)))
+        .join(' to '),
+  );
+  const count = `${daysWithNothing.length} of ${countOf(daysBetween(firstDay, lastDay) + 1, 'day')}`;
+  const dates = spans.length > 0 ? `: ${firstFew(spans.reverse(), 4).join('; ')}` : '';
+  const careOnly =
+    daysWithCareOnly.length > 0
+      ? ` Care but no meal was logged on ${countOf(daysWithCareOnly.length, 'day')}.`
+      : '';
+  return [{ text: `${count}${dates}.${careOnly}` }];
+}

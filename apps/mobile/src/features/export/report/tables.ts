@@ -1,0 +1,111 @@
+import type { MealDay } from '@pfs/core/feeding/intake';
+import type { Meal } from '@pfs/core/feeding/meal';
+import type { VetReport } from '@pfs/core/report/vet-report';
+import { CARE_NAMES, careDetailText } from '../../../text/care';
+import { intakeText, mealKcalText, reactionText } from '../../../text/feeding';
+import type { Formats } from '../../../text/formats';
+import { capitalised } from '../../../text/grammar';
+import { mealCountText, neverLoggedLines } from '../../../text/history';
+import { TEXT } from '../pdf/styles';
+import type { Cell, Table } from '../pdf/table';
+
+const cells = (...texts: string[]): Cell[] => texts.map((text) => ({ text }));
+
+export function foodsTable({ foods }: VetReport, formats: Formats): Table {
+  return {
+    columns: [
+      { title: 'Food and ingredients', widthPct: 42 },
+      { title: 'Eaten', widthPct: 41 },
+      { title: 'On those days', widthPct: 17 },
+    ],
+    groups: foods.map((food) => [
+      [
+        { text: food.name, style: TEXT.strong },
+        ...cells(
+          mealCountText(food, formats),
+          `${formats.food(food.totalGrams / food.days.size)} a day`,
+        ),
+      ],
+      [
+        {
+          text: food.ingredients.join(', ') || 'Ingredients unknown',
+          style: TEXT.muted,
+          fillsRow: true,
+        },
+      ],
+    ]),
+  };
+}
+
+export function sourcesTable({ eaten }: VetReport, formats: Formats): Table {
+  const rows = [
+    ...[...eaten.proteins, ...eaten.grains].map((source) =>
+      cells(capitalised(source.name), mealCountText(source, formats)),
+    ),
+    ...neverLoggedLines(eaten).map(({ names, doubt }) => cells(names, doubt)),
+  ];
+  return {
+    columns: [
+      { title: 'Source', widthPct: 42 },
+      { title: 'Eaten', widthPct: 58 },
+    ],
+    groups: rows.map((row) => [row]),
+  };
+}
+
+function mealRows({ at, foods, reaction, note }: Meal, formats: Formats): Cell[][] {
+  const rows = foods.map((food, index) =>
+    cells(
+      index === 0 ? formats.time(at) : '',
+      food.name,
+      formats.food(food.grams),
+      mealKcalText({ foods: [food] }),
+    ),
+  );
+  if (reaction) rows.push([{ text: '' }, { text: reactionText(reaction), style: TEXT.alert }]);
+  if (note) rows.push([{ text: '' }, { text: note, style: TEXT.muted, fillsRow: true }]);
+  return rows;
+}
+
+function dayRows({ day, meals, intake }: MealDay<Meal>, formats: Formats): Cell[][] {
+  const [first = [], ...rest] = meals.flatMap((meal) => mealRows(meal, formats));
+  return [
+    [
+      { text: formats.date(day), style: TEXT.strong },
+      ...first,
+      { text: intakeText(intake), style: TEXT.strong },
+    ],
+    ...rest.map((row) => [{ text: '' }, ...row]),
+  ];
+}
+
+export function journalTable({ journal }: VetReport, formats: Formats): Table {
+  return {
+    columns: [
+      { title: 'Date', widthPct: 15 },
+      { title: 'Time', widthPct: 11 },
+      { title: 'Food, reaction and note', widthPct: 34 },
+      { title: 'Amount', widthPct: 10 },
+      { title: 'Energy', widthPct: 13 },
+      { title: 'Day’s total', widthPct: 17 },
+    ],
+    groups: journal.map((day) => dayRows(day, formats)),
+  };
+}
+
+export function careTable({ careLog }: VetReport, formats: Formats): Table {
+  return {
+    columns: [
+      { title: 'Date', widthPct: 15 },
+      { title: 'Time', widthPct: 11 },
+      { title: 'Record', widthPct: 16 },
+      { title: 'Details', widthPct: 58 },
+    ],
+    groups: careLog.map(({ day, at, detail }) => {
+      const time = detail.kind === 'vaccination' ? '' : formats.time(at);
+      return [
+        cells(formats.date(day), time, CARE_NAMES[detail.kind], careDetailText(detail, formats)),
+      ];
+    }),
+  };
+}

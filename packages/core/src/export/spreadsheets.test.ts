@@ -1,0 +1,63 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { expect, test } from 'vitest';
+import { sampleMeal } from '../../test/sample-records';
+import { careCsv, mealsCsv } from './spreadsheets';
+
+const OPTIONS = {
+  petName: () => 'Łatka',
+  authorName: () => 'Owner',
+  timeZone: 'America/Los_Angeles',
+  decimalComma: false,
+};
+const at = Date.parse('2027-01-08T02:30Z');
+
+const rowsOf = (csv) => Papa.parse(csv, { header: true, delimiter: ',', newline: '\r\n' }).data;
+const mealRows = (fields) =>
+  rowsOf(mealsCsv([{ id: 'one', ...sampleMeal('pet', { at, ...fields }) }], OPTIONS));
+
+test('a mixed meal has a row for each food, and unknown calories stay blank', () => {
+  const foods = [
+    { name: 'Pâté', grams: 85, kcalPerKg: 850, ingredients: ['duck', 'rice'] },
+    { name: 'Leftovers', grams: 20, kcalPerKg: null, ingredients: [] },
+  ];
+  expect(mealRows({ foods, reaction: { kind: 'itching', severity: 2 } })).toMatchObject([
+    {
+      pet: 'Łatka',
+      date: '2027-01-07',
+      time: '18:30',
+      kcal: '72.25',
+      reaction: 'itching',
+      meal_id: 'one',
+    },
+    { food: 'Leftovers', kcal: '', reaction: '', meal_id: 'one' },
+  ]);
+});
+
+test.each(['=1+1', '+1', '-1', '@A1', '\t=1', ' =1', '=1\n+2'])(
+  'the note %j stays text',
+  (note) => {
+    expect(mealRows({ note })[0].note).toBe(`'${note}`);
+  },
+);
+
+test('any note comes back whole, in its own cell', () => {
+  const text = fc.string({ unit: fc.constantFrom('"', ',', ';', '\n', '\r', 'é', '🤮', ' ') });
+  fc.assert(
+    fc.property(text, (note) => {
+      expect(mealRows({ note })).toMatchObject([{ note, meal_id: 'one' }]);
+    }),
+  );
+});
+
+test('with a decimal comma, cells are split by semicolons', () => {
+  const care = [
+    { at, detail: { kind: 'weight', weightKg: 4.2184 } },
+    { at, detail: { kind: 'vaccination', name: 'Rabies', givenOn: '2027-01-08', dueOn: null } },
+  ];
+  expect(careCsv(care, { ...OPTIONS, decimalComma: true }).split('\r\n')).toEqual([
+    '\ufeffpet;date;time;type;minutes;distance_km;weight_kg;vaccine;due_date;logged_by',
+    'Łatka;2027-01-07;18:30;weight;;;4,218;;;Owner',
+    'Łatka;2027-01-08;;vaccination;;;;Rabies;;Owner',
+  ]);
+});
