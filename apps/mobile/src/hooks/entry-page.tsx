@@ -28,6 +28,8 @@ export function EntryPage<Values extends FormikValues>({
 }: EntryPageProps<Values>) {
   const { isPro, gated } = useProGate();
   const authorName = useAuthorName();
+  // Tapped while locked, a purchase only opens the form for editing.
+  const save = gated(() => isPro && form.submit());
   return (
     <Form form={form} readOnly={!isPro}>
       <PageScroll>
@@ -38,11 +40,7 @@ export function EntryPage<Values extends FormikValues>({
       <Footer>
         <Row gap="sm" align="stretch">
           {record && <Button label="Delete" variant="danger" onPress={onDelete} />}
-          <Button
-            grow
-            label={isPro || form.dirty || !record ? 'Save' : 'Edit'}
-            {...gated(() => isPro && form.submit())}
-          />
+          <Button grow label={isPro || form.dirty || !record ? 'Save' : 'Edit'} {...save} />
         </Row>
       </Footer>
     </Form>

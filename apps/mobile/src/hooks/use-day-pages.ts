@@ -3,6 +3,7 @@ import { loadDayPage } from '../data/day-pages';
 import { useData } from './use-data';
 import { useFormats } from './use-formats';
 import { liveOn } from './use-live-query';
+import { usePullToRefresh } from './use-pull-to-refresh';
 
 /** A pet's meals or care records, newest first, read a page at a time. */
 export function useDayPages<Type extends 'meal' | 'care'>(type: Type, petId: string) {
@@ -17,10 +18,10 @@ export function useDayPages<Type extends 'meal' | 'care'>(type: Type, petId: str
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
 
-  function loadMore() {
+  function onEndReached() {
     // By default this would cancel a re-read that is under way, and leave the list out of date.
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   }
 
-  return { query, loadMore };
+  return { query, paging: { onEndReached, refreshControl: usePullToRefresh() } };
 }

@@ -1,16 +1,18 @@
 import type { Day } from '@pfs/core/values/schemas';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { Column, Row } from './layout';
 import { RowGroup } from './list-row';
 import { pageContent } from './page';
 import { Heading, Note } from './text';
 import { space } from './theme';
 
-interface DayListProps<Group> {
+interface DayListProps<Group> extends Pick<
+  FlatListProps<Group>,
+  'onEndReached' | 'refreshControl'
+> {
   days: Group[];
   renderDay: (group: Group) => ReactElement;
-  onEndReached: () => void;
   header: ReactNode;
   empty: ReactElement;
   footnote?: string;
@@ -19,10 +21,10 @@ interface DayListProps<Group> {
 export function DayList<Group extends { day: Day }>({
   days,
   renderDay,
-  onEndReached,
   header,
   empty,
   footnote,
+  ...paging
 }: DayListProps<Group>) {
   return (
     <FlatList
@@ -32,7 +34,7 @@ export function DayList<Group extends { day: Day }>({
       renderItem={({ item }) => renderDay(item)}
       initialNumToRender={4}
       windowSize={7}
-      onEndReached={onEndReached}
+      {...paging}
       ListHeaderComponent={<Column>{header}</Column>}
       ListEmptyComponent={empty}
       ListFooterComponent={

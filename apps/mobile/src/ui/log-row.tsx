@@ -16,13 +16,22 @@ const SPOKEN_SYNC_STATES = { synced: [], waiting: ['Waiting to sync'], refused: 
 interface LogRowProps {
   title: string;
   detail: string;
+  note?: string | null;
   icon?: Glyph;
   badges?: ComponentProps<typeof Badge>[];
   syncState: Stored<RecordType>['syncState'];
   onPress: () => void;
 }
 
-export function LogRow({ title, detail, icon, badges = [], syncState, onPress }: LogRowProps) {
+export function LogRow({
+  title,
+  detail,
+  note,
+  icon,
+  badges = [],
+  syncState,
+  onPress,
+}: LogRowProps) {
   const marks = [...badges.map(({ label }) => label), ...SPOKEN_SYNC_STATES[syncState]];
   return (
     <Touchable
@@ -35,6 +44,7 @@ export function LogRow({ title, detail, icon, badges = [], syncState, onPress }:
         <Column gap="none">
           <Text>{title}</Text>
           <Note>{detail}</Note>
+          {note ? <Note numberOfLines={2}>“{note}”</Note> : null}
         </Column>
         {marks.length > 0 && (
           <Row gap="xs" wrap>

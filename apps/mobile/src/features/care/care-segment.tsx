@@ -17,12 +17,10 @@ import { CARE_NAMES, careDetailText } from '../../text/care';
 import { Button } from '../../ui/button';
 import { DayGroup, DayList } from '../../ui/day-list';
 import type { Glyph } from '../../ui/icon';
-import { Card } from '../../ui/layout';
 import { LogRow } from '../../ui/log-row';
 import { Footer } from '../../ui/page';
 import { EmptyState, Loaded } from '../../ui/states';
-import { Heading } from '../../ui/text';
-import { DoseBadges } from './vaccination-notice';
+import { NextDoses } from './vaccination-notice';
 import { WeightCard } from './weight-card';
 
 const CARE_ICONS: Record<CareKind, Glyph> = {
@@ -51,12 +49,7 @@ export function CareSegment({ pet }: { pet: Stored<'pet'> }) {
         {({ weighings, doses }) => (
           <CareLog petId={pet.id}>
             <WeightCard weighings={weighings} />
-            {doses.length > 0 && (
-              <Card gap="sm">
-                <Heading>Vaccinations</Heading>
-                <DoseBadges doses={doses} />
-              </Card>
-            )}
+            <NextDoses doses={doses} />
           </CareLog>
         )}
       </Loaded>
@@ -74,7 +67,7 @@ export function CareSegment({ pet }: { pet: Stored<'pet'> }) {
 function CareLog({ petId, children }: { petId: string; children: ReactNode }) {
   const formats = useFormats();
   const today = useToday();
-  const { query, loadMore } = useDayPages('care', petId);
+  const { query, paging } = useDayPages('care', petId);
   return (
     <Loaded query={query}>
       {(log) => (
@@ -89,7 +82,7 @@ function CareLog({ petId, children }: { petId: string; children: ReactNode }) {
               ))}
             </DayGroup>
           )}
-          onEndReached={loadMore}
+          {...paging}
           header={children}
           empty={
             <EmptyState

@@ -5,38 +5,58 @@ import { loadNextDoses } from '../../data/care/care-log';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { nextDoseText } from '../../text/care';
-import { Badge, type Tone } from '../../ui/chip';
+import { Badge } from '../../ui/chip';
 import { Column } from '../../ui/layout';
+import { ListRow, RowGroup, Section } from '../../ui/list-row';
 
-const DOSE_TONES: Record<NextDose['status'], Tone> = {
-  overdue: 'danger',
-  due: 'warning',
-  later: 'neutral',
-};
+const PRESSING = {
+  overdue: { label: 'Overdue', tone: 'danger' },
+  due: { label: 'Due soon', tone: 'warning' },
+} as const;
 
-export function DoseBadges({ doses }: { doses: NextDose[] }) {
+export function NextDoses({ doses }: { doses: NextDose[] }) {
   const formats = useFormats();
+  if (doses.length === 0) return null;
   return (
-    <Column gap="xs">
-      {doses.map((dose) => (
-        <Badge
-          key={dose.name}
-          icon={Syringe}
-          tone={DOSE_TONES[dose.status]}
-          label={nextDoseText(dose, formats)}
-        />
-      ))}
-    </Column>
+    <Section title="Next vaccinations">
+      <RowGroup>
+        {doses.map(({ name, dueOn, status }) => (
+          <ListRow
+            key={name}
+            icon={Syringe}
+            title={name}
+            detail={`Due ${formats.date(dueOn)}`}
+            trailing={
+              status !== 'later' && (
+                <Column>
+                  <Badge {...PRESSING[status]} />
+                </Column>
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
 
 export function VaccinationNotice({ pet }: { pet: Stored<'pet'> }) {
   const today = useToday();
+  const formats = useFormats();
   const { data: doses = [] } = useLiveQuery({
     key: ['next-doses', pet.id, today],
     topics: ['care'],
     load: ({ records }) => loadNextDoses(records, pet.id, today),
   });
-  const pressing = doses.filter(({ status }) => status !== 'later');
-  return pressing.length > 0 ? <DoseBadges doses={pressing} /> : null;
+  return doses.map(
+    (dose) =>
+      dose.status !== 'later' && (
+        <Badge
+          key={dose.name}
+          icon={Syringe}
+          tone={PRESSING[dose.status].tone}
+          label={nextDoseText(dose, formats)}
+        />
+      ),
+  );
 }

@@ -52,21 +52,8 @@ function Summary({ pet, plan, intake, lastMeal, usual }: FeedingToday & { pet: S
   return (
     <Column>
       <CaloriesToday intake={intake} kcalTarget={plan.kcalTarget} />
-      {logged ? (
-        <Row gap="xs">
-          <Icon glyph={Check} color="accent" size={20} />
-          <Text role="status" aria-live="polite" variant="secondaryStrong">
-            Logged {amountsText(logged.foods, formats)}
-          </Text>
-          <View style={styles.undo}>
-            <Button
-              label="Undo"
-              spokenLabel={`Undo ${pet.name}’s meal`}
-              variant="plain"
-              onPress={undo}
-            />
-          </View>
-        </Row>
+      {logged && logged.at >= (lastMeal?.at ?? 0) ? (
+        <JustLogged petName={pet.name} foods={logged.foods} onUndo={undo} />
       ) : (
         <LastFed meal={lastMeal} />
       )}
@@ -88,6 +75,32 @@ function Summary({ pet, plan, intake, lastMeal, usual }: FeedingToday & { pet: S
         />
       </Row>
     </Column>
+  );
+}
+
+interface JustLoggedProps {
+  petName: string;
+  foods: MealFood[];
+  onUndo: () => unknown;
+}
+
+function JustLogged({ petName, foods, onUndo }: JustLoggedProps) {
+  const amounts = amountsText(foods, useFormats());
+  return (
+    <Row gap="xs">
+      <Icon glyph={Check} color="accent" size={20} />
+      <Text role="status" aria-live="polite" variant="secondaryStrong">
+        Logged {amounts}
+      </Text>
+      <View style={styles.undo}>
+        <Button
+          label="Undo"
+          spokenLabel={`Undo ${petName}’s meal`}
+          variant="plain"
+          onPress={onUndo}
+        />
+      </View>
+    </Row>
   );
 }
 

@@ -31,7 +31,7 @@ function MealRow({ meal, doubleFed }: { meal: Stored<'meal'>; doubleFed: boolean
   const navigation = useNavigation();
   const formats = useFormats();
   const authorName = useAuthorName();
-  const { id, petId, at, foods, reaction, authorId, syncState } = meal;
+  const { id, petId, at, foods, reaction, note, authorId, syncState } = meal;
   const warnings = [
     reaction && { icon: TriangleAlert, label: reactionText(reaction) },
     doubleFed ? { icon: Copy, label: 'Fed twice? Two people logged a meal' } : null,
@@ -45,6 +45,7 @@ function MealRow({ meal, doubleFed }: { meal: Stored<'meal'>; doubleFed: boolean
         amountsText(foods, formats),
         mealKcalText(meal),
       ].join(' · ')}
+      note={note}
       badges={warnings.map((warning) => ({ ...warning, tone: 'warning' }))}
       syncState={syncState}
       onPress={() => navigation.navigate('LogEntry', { petId, kind: 'meal', recordId: id })}

@@ -21,7 +21,7 @@ export function JournalSegment({ pet, header }: { pet: Stored<'pet'>; header?: R
   const { timeZone } = useFormats();
   const { gated } = useProGate();
   const week = useWeek(pet);
-  const { query, loadMore } = useDayPages('meal', pet.id);
+  const { query, paging } = useDayPages('meal', pet.id);
   const days = useMemo(() => mealsByDay(query.data ?? [], timeZone), [query.data, timeZone]);
 
   return (
@@ -32,7 +32,7 @@ export function JournalSegment({ pet, header }: { pet: Stored<'pet'>; header?: R
           <DayList
             days={days}
             renderDay={(day) => <JournalDay {...day} />}
-            onEndReached={loadMore}
+            {...paging}
             header={
               <>
                 {week.data && <WeekChart {...week.data} />}

@@ -120,6 +120,12 @@ function OpenMealForm(props: OpenMealFormProps) {
   const { form, remove, endDraft } = useMealForm(props);
   const formats = useFormats();
   const today = useToday();
+  const observations = (
+    <>
+      <ReactionFields />
+      <FormText name="note" label="Note" multiline />
+    </>
+  );
   return (
     <EntryPage form={form} record={meal} onDelete={remove}>
       {draft && (
@@ -134,10 +140,11 @@ function OpenMealForm(props: OpenMealFormProps) {
           />
         </Notice>
       )}
+      {/* A saved meal is most often opened to add a reaction. */}
+      {meal && observations}
       <MealFoods pet={pet} habits={habits} unit={UNITS[form.values.unitSystem].food} />
       <FormWhen name="when" today={today} />
-      <ReactionFields />
-      <FormText name="note" label="Note" multiline />
+      {!meal && observations}
       {children}
     </EntryPage>
   );

@@ -1,7 +1,7 @@
-import type { MealFood } from '@pfs/core/feeding/meal';
+import type { Meal, MealFood } from '@pfs/core/feeding/meal';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { findRecentMeal } from '../../data/feeding/meals';
 import { useData } from '../../hooks/use-data';
 import { useFormats } from '../../hooks/use-formats';
@@ -16,17 +16,19 @@ const DOUBLE_TAP_MS = 500;
 
 export function useOneTapMeal(pet: Stored<'pet'>) {
   const { records } = useData();
-  const { clock, newId, haptics } = usePlatform();
+  const { clock, newId, haptics, foreground } = usePlatform();
   const { write } = useWrite();
   const dialog = useDialog();
   const formats = useFormats();
   const authorName = useAuthorName();
   const confirmFoods = useSlipCheck();
-  const [logged, setLogged] = useState<{ id: string; foods: MealFood[] } | null>(null);
+  const [logged, setLogged] = useState<(Meal & { id: string }) | null>(null);
   const [busy, setBusy] = useState(false);
   // A second tap can land before React has drawn the busy button.
   const tapped = useRef(false);
 
+  // Breakfast's "Logged" must not still be showing when the app is opened at supper.
+  useEffect(() => foreground.subscribe(() => setLogged(null)), [foreground]);
   useFocusEffect(useCallback(() => () => setLogged(null), []));
 
   async function confirmNotJustFed(): Promise<boolean> {
@@ -45,7 +47,7 @@ export function useOneTapMeal(pet: Stored<'pet'>) {
     if (!(await confirmNotJustFed()) || !(await confirmFoods(pet, fields))) return;
     if (!(await write([{ action: 'create', type: 'meal', id, fields }]))) return;
     haptics.success();
-    setLogged({ id, foods });
+    setLogged({ ...fields, id });
   }
 
   async function log(foods: MealFood[]) {

@@ -47,7 +47,10 @@ export function EditForm<Values extends FormikValues, Parsed>({
       {question?.doubt ? (
         <Notice tone="warning" title={DOUBT_PROMPT.title} message={question.doubt} />
       ) : null}
-      <Button label={question?.doubt ? DOUBT_PROMPT.confirmLabel : 'Save'} onPress={form.submit} />
+      <Button
+        label={question?.doubt ? DOUBT_PROMPT.confirmLabel : 'Save'}
+        onPress={onClose && !form.dirty ? onClose : form.submit}
+      />
     </Form>
   );
   if (!onClose) return content;
