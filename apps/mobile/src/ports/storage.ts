@@ -32,6 +32,6 @@ export interface Storage {
     owner: StorageOwner,
     onWaitingForOtherTab: () => void,
   ) => Promise<{ database: Database; photoFolder: PhotoFolder }>;
-  /** Close the database first. */
+  /** Waits until the database that is open has been closed. */
   erase: (owner: StorageOwner) => Promise<void>;
 }

@@ -8,24 +8,11 @@ export async function storeNameOf({ serverUrl, userId }: StorageOwner): Promise<
   return digest.slice(0, 32);
 }
 
-let lastConnectionEnded = Promise.resolve();
-
-/** Waits for the previous connection to close: in a browser two on one file could corrupt it. */
 export async function openSqlite(fileName: string, directory?: string): Promise<Database> {
-  const turn = lastConnectionEnded;
-  let onEnded = () => {};
-  lastConnectionEnded = new Promise((resolve) => (onEnded = resolve));
-  await turn;
-
-  try {
-    const database = await openDatabaseAsync(fileName, { useNewConnection: true }, directory);
-    return {
-      script: (statements) => database.execAsync(statements),
-      query: (statement, parameters) => database.getAllAsync(statement, parameters),
-      close: () => database.closeAsync().finally(onEnded),
-    };
-  } catch (error) {
-    onEnded();
-    throw error;
-  }
+  const database = await openDatabaseAsync(fileName, { useNewConnection: true }, directory);
+  return {
+    script: (statements) => database.execAsync(statements),
+    query: (statement, parameters) => database.getAllAsync(statement, parameters),
+    close: () => database.closeAsync(),
+  };
 }

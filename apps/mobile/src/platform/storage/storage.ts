@@ -1,6 +1,7 @@
 import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
-import type { PhotoFolder, Storage, StorageOwner } from '../../ports/storage';
+import type { PhotoFolder, StorageOwner } from '../../ports/storage';
+import { oneAtATime } from './one-at-a-time';
 import { openSqlite, storeNameOf } from './sqlite';
 
 const EXTENSION = '.jpg';
@@ -45,7 +46,7 @@ function photoFolderIn(directory: Directory): PhotoFolder {
   };
 }
 
-export const storage: Storage = {
+export const storage = oneAtATime({
   async open(owner) {
     const path = await pathOf(owner);
     const photos = directoryAt(`${path}/photos`);
@@ -56,4 +57,4 @@ export const storage: Storage = {
     const directory = directoryAt(await pathOf(owner));
     if (directory.exists) directory.delete();
   },
-};
+});

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import type { Storage } from '../../ports/storage';
 import { browserPhotoFolder, unlessMissing } from './browser-photo-folder';
+import { oneAtATime } from './one-at-a-time';
 import { openSqlite, storeNameOf } from './sqlite';
 
 const LOCK_NAME = 'pet-food-scanner-storage';
@@ -22,7 +22,7 @@ function claimForThisTab(onWaiting?: () => void): Promise<void> {
   return tabLock;
 }
 
-export const storage: Storage = {
+export const storage = oneAtATime({
   async open(owner, onWaitingForOtherTab) {
     await claimForThisTab(onWaitingForOtherTab);
     // Not awaited: Firefox asks the user, who may never answer.
@@ -39,4 +39,4 @@ export const storage: Storage = {
     await deleteDatabaseAsync(`${name}.db`);
     await unlessMissing(root.removeEntry(name, { recursive: true }));
   },
-};
+});

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_BYTES, photoPath } from '@pfs/core/api/sync';
+import { DAY_MS } from '@pfs/core/values/days';
 import { idSchema } from '@pfs/core/values/schemas';
 import type { Request } from 'express';
 import { z } from 'zod';
@@ -7,7 +8,6 @@ import type { Api } from '../../http/api';
 import type { Context } from '../../http/context';
 import { spend, type RateLimit } from '../../http/rate-limit';
 import { readBytes, validate } from '../../http/read-input';
-import { DAY_MS } from '../../ports/clock';
 import { noSuchPhoto, readPhoto, storePhoto, type PhotoKey } from './photos';
 
 const UPLOADS: RateLimit = {

@@ -1,0 +1,82 @@
+import { createInvite, joinHousehold } from '@pfs/core/api/households';
+import { ok } from '@pfs/server/test/test-server';
+import { expect, it } from 'vitest';
+import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
+import { add, edit } from '../../../test/edit-records';
+import { SAMPLE_PHOTO } from '../../../test/sample-photo';
+import { serverForThisFile, sharedHousehold } from '../../../test/shared-household';
+import { openDevice, syncInTurn } from '../../../test/test-device';
+
+const server = await serverForThisFile();
+
+/** The mover has the longer history. Both households have a cat named Miso. */
+async function move({ withPets }) {
+  const { owner: mover, member, first, second, petId } = await sharedHousehold(server);
+  const photoId = await second.photos.keep(SAMPLE_PHOTO);
+  await edit(second, 'pet', petId, { photoId });
+  await add(second, 'meal', sampleMeal(petId));
+  const host = await server.signUpOwner();
+  const hostDevice = await openDevice(server, host);
+  await add(hostDevice, 'pet', samplePet());
+  await syncInTurn(second, hostDevice);
+
+  await ok(first.sync.fetchEverything());
+  await first.earlierCopies.bringAlong(withPets);
+  const { household } = await ok(host.api.call(createInvite, {}));
+  await ok(mover.api.call(joinHousehold, { code: household.invite.code }));
+
+  async function restart() {
+    await first.close();
+    return openDevice(server, { ...mover, householdId: household.id }, { storage: first.storage });
+  }
+  return { host, hostDevice, member, photoId, before: first, restart };
+}
+
+it('brings pets, their history and photos into a new household, merging none by name', async () => {
+  const { hostDevice, member, photoId, restart } = await move({ withPets: true });
+  const device = await restart();
+  await syncInTurn(device, hostDevice);
+
+  expect(await device.records.list('pet')).toHaveLength(2);
+  expect(await hostDevice.records.list('meal')).toMatchObject([{ authorId: member.id }]);
+  expect(await hostDevice.photos.open(photoId)).not.toBeNull();
+  expect(await device.earlierCopies.petNames()).toEqual([]);
+});
+
+it('sends nothing of an earlier household until asked', async () => {
+  const { hostDevice, before, restart } = await move({ withPets: false });
+  await add(before, 'pet', samplePet({ name: 'Tofu' }));
+  await expect(syncInTurn(before)).rejects.toThrow('not in that household');
+  const device = await restart();
+  await syncInTurn(device, hostDevice);
+
+  expect(await device.records.list('pet')).toHaveLength(1);
+  expect(await hostDevice.records.list('pet')).toHaveLength(1);
+  expect((await device.earlierCopies.petNames()).sort()).toEqual(['Miso', 'Tofu']);
+
+  await device.earlierCopies.carryIn();
+  await syncInTurn(device, hostDevice);
+  expect(await hostDevice.records.list('pet')).toHaveLength(3);
+});
+
+it("discards an earlier copy and nothing of the household's own", async () => {
+  const device = await (await move({ withPets: false })).restart();
+  await syncInTurn(device);
+  await device.earlierCopies.discard();
+
+  expect(await device.earlierCopies.petNames()).toEqual([]);
+  expect(await device.records.list('pet')).toHaveLength(1);
+});
+
+it('keeps what it brings into a household without Pro, until Pro returns', async () => {
+  const { host, hostDevice, photoId, restart } = await move({ withPets: true });
+  await server.db.deleteFrom('entitlements').execute();
+  const device = await restart();
+  await syncInTurn(device);
+  expect(await device.records.list('meal')).toMatchObject([{ syncState: 'refused' }]);
+
+  await server.setPro(host, true);
+  await syncInTurn(device, hostDevice);
+  expect(await hostDevice.records.list('meal')).toHaveLength(1);
+  expect(await hostDevice.photos.open(photoId)).not.toBeNull();
+});
