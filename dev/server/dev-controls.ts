@@ -1,4 +1,5 @@
 import { emailSchema } from '@pfs/core/api/account-fields';
+import { DAY_MS } from '@pfs/core/values/days';
 import { readProfile } from '@pfs/server/features/account/profile';
 import { findOrCreateUser } from '@pfs/server/features/account/users';
 import { endGrantedPro, grantPro } from '@pfs/server/features/billing/entitlements';
@@ -6,7 +7,6 @@ import { createApi } from '@pfs/server/http/api';
 import type { Context } from '@pfs/server/http/context';
 import { errorHandler } from '@pfs/server/http/error-handler';
 import { validate } from '@pfs/server/http/read-input';
-import { DAY_MS } from '@pfs/server/ports/clock';
 import type { Mail } from '@pfs/server/ports/mailer';
 import express, { type Router } from 'express';
 import { z } from 'zod';

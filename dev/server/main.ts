@@ -6,6 +6,7 @@ import { configuredModels } from '@pfs/server/settings/services';
 import getPort, { portNumbers } from 'get-port';
 import { z } from 'zod';
 import { startBundler } from './bundler';
+import { DEMO_EMAIL, seedDemo } from './demo/seed-demo';
 import { ensureDevDatabase } from './dev-database';
 import { sampleAssistant } from './sample-assistant';
 import { startDevServer } from './start-dev-server';
@@ -15,6 +16,7 @@ function announce(url: string, phoneBundlerUrl?: string): void {
 Pet Food Scanner is ready. Open ${url}
 
   Sign in with any email address. Its code appears here and at ${url}/dev/mailbox
+  ${DEMO_EMAIL} has Pro, two pets and three months of records.
   Things to scan, and Pro on or off: ${url}/dev`);
   if (phoneBundlerUrl)
     console.log(`  A phone's development build loads the app from ${phoneBundlerUrl}`);
@@ -42,6 +44,7 @@ runProgram(async () => {
     ports: { models },
     onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
   });
+  await seedDemo(server.context);
 
   console.log('Building the app. The first time takes a minute or two.');
   bundler.warmUp().then(

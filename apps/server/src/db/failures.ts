@@ -1,7 +1,7 @@
 import pg from 'pg';
 
-/** Connection trouble, no resources, shutdown, and deadlock. */
-const PASSING_SQL_STATES = /^(08|53|57|40)/;
+/** Connection trouble, deadlock, no resources, not ready, and shutdown. */
+const PASSING_SQL_STATES = /^(08|40|53|55|57)/;
 
 /** pg gives its own connection errors no code. */
 const CONNECTION_TROUBLE = /connect|ECONNRESET|EPIPE|ETIMEDOUT/i;

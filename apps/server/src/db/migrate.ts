@@ -14,5 +14,8 @@ export const MIGRATIONS: Record<string, Migration> = {
 export async function migrate(db: Db, migrations = MIGRATIONS): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw new Error('The database could not be migrated.', { cause: error });
+  if (error)
+    throw new Error('The database at DATABASE_URL could not be reached or migrated.', {
+      cause: error,
+    });
 }

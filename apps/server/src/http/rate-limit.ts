@@ -1,10 +1,10 @@
+import { HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
 import {
   RateLimiterMemory,
   RateLimiterPostgres,
   RateLimiterRes,
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
-import { HOUR_MS, MINUTE_MS } from '../ports/clock';
 import type { Context } from './context';
 import { digest } from './keys';
 import { Refused } from './refusal';

@@ -3,7 +3,7 @@ import compression from 'compression';
 import express, { type Response, type Router } from 'express';
 import helmet from 'helmet';
 
-/** Cross-origin isolation, without which the OCR engine's wasm gets no threads. */
+/** Cross-origin isolation, without which wasm gets no shared memory or threads. */
 export const ISOLATION_HEADERS = {
   'Cross-Origin-Opener-Policy': 'same-origin',
   'Cross-Origin-Embedder-Policy': 'require-corp',
@@ -46,7 +46,7 @@ export function serveWebApp(exportDir: string): Router {
     })
     .use(express.static(exportDir, { setHeaders: setCaching, redirect: false }))
     .get('/{*screen}', (request, response, next) => {
-      if (extname(request.path)) return next();
+      if (extname(request.path) || !request.accepts('html')) return next();
       setCaching(response, 'index.html');
       response.sendFile('index.html', { root: exportDir });
     });

@@ -14,7 +14,7 @@ function bareCode(typed: string): string {
 function oneLineName(missing: string, maxLength: number) {
   return z
     .string(missing)
-    .overwrite((typed) => typed.normalize('NFC').replace(/[\s\p{Cc}\p{Cs}]+/gu, ' '))
+    .overwrite((typed) => typed.normalize('NFC').replace(/[\s\u200b\p{Cc}\p{Cs}]+/gu, ' '))
     .trim()
     .min(1, missing)
     .max(maxLength, `Use at most ${maxLength} characters.`);
@@ -22,7 +22,12 @@ function oneLineName(missing: string, maxLength: number) {
 
 export const emailSchema = z
   .string('Enter your email address.')
-  .overwrite((typed) => typed.normalize('NFKC').replace(/\p{Cf}/gu, ''))
+  .overwrite((typed) =>
+    typed
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .replace(/’/g, "'"),
+  )
   .trim()
   .toLowerCase()
   .min(1, 'Enter your email address.')

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../http/context';
 import { queueRevocations } from '../auth/revocations';
 import { leaveAnyHousehold } from '../households/membership';
-import { removeUnusedMedia } from '../media/sweep';
+import { tidyPhotos } from '../households/tidy-photos';
 import { eraseUserContent } from '../sync/erase-user-content';
 import { lockUser } from './users';
 
@@ -22,9 +22,5 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
     return touchedIds;
   });
-
-  // The account is gone either way, and upkeep removes any files that this leaves.
-  await removeUnusedMedia(context, householdIds).catch((error: unknown) =>
-    context.log.warn({ err: error }, 'photo removal failed'),
-  );
+  await tidyPhotos(context, householdIds);
 }

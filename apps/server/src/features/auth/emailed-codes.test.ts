@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { getProfile } from '@pfs/core/api/account';
 import { requestSignInCode, signInWithCode } from '@pfs/core/api/auth';
+import { DAY_MS, MINUTE_MS } from '@pfs/core/values/days';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { deleteAccountOf, lastCodeFor } from '../../../test/emailed-code';
 import { ok, startTestServer } from '../../../test/test-server';
-import { DAY_MS, MINUTE_MS } from '../../ports/clock';
 
 const server = await startTestServer();
 afterAll(server.close);

@@ -1,11 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { CODE_DIGITS } from '@pfs/core/api/account-fields';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
 import type { SocialIdentity } from '../../db/tables/accounts';
 import type { Context } from '../../http/context';
 import { digest } from '../../http/keys';
 import { refund, spend, type RateLimit } from '../../http/rate-limit';
 import { Refused } from '../../http/refusal';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../ports/clock';
 import { CODE_LIFE_MINUTES, codeMail, type CodePurpose } from './code-mail';
 
 const TRIES_PER_CODE = 5;

@@ -1,6 +1,6 @@
+import { DAY_MS, HOUR_MS } from '@pfs/core/values/days';
 import type { Db } from '../../db/database';
 import type { Context } from '../../http/context';
-import { DAY_MS, HOUR_MS } from '../../ports/clock';
 import { unseal } from './sealing';
 import { identityProvider } from './social-flow';
 

@@ -9,12 +9,12 @@ import {
   startSocialSignIn,
 } from '@pfs/core/api/auth';
 import { DEFAULT_MAX_BODY_BYTES } from '@pfs/core/api/route';
+import { HOUR_MS } from '@pfs/core/values/days';
 import type { Api } from '../../http/api';
 import { clientNetwork } from '../../http/client-network';
 import type { Context } from '../../http/context';
 import { spend, type RateLimit } from '../../http/rate-limit';
 import { readBytes } from '../../http/read-input';
-import { HOUR_MS } from '../../ports/clock';
 import { redeemCode, sendCode } from './emailed-codes';
 import { extendSession } from './sessions';
 import { signIn, signInSocially } from './sign-in';

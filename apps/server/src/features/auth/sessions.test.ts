@@ -1,9 +1,9 @@
 import { getProfile } from '@pfs/core/api/account';
 import { refreshSession, signOut } from '@pfs/core/api/auth';
+import { DAY_MS } from '@pfs/core/values/days';
 import jwt from 'jsonwebtoken';
 import { afterAll, expect, test } from 'vitest';
 import { ok, startTestServer } from '../../../test/test-server';
-import { DAY_MS } from '../../ports/clock';
 
 const server = await startTestServer();
 afterAll(server.close);

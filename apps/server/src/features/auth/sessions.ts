@@ -1,8 +1,8 @@
 import type { SignedIn } from '@pfs/core/api/auth';
+import { DAY_MS } from '@pfs/core/values/days';
 import type { Caller } from '../../http/access';
 import type { Context } from '../../http/context';
 import { signSessionToken } from '../../http/session-token';
-import { DAY_MS } from '../../ports/clock';
 import { readProfile } from '../account/profile';
 
 const SESSION_LIFE_MS = 180 * DAY_MS;

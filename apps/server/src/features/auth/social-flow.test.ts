@@ -4,12 +4,12 @@ import {
   signInWithCode,
   startSocialSignIn,
 } from '@pfs/core/api/auth';
+import { HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
 import { localSignIn } from '@pfs/dev-server/local-sign-in';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { deleteAccountOf, lastCodeFor } from '../../../test/emailed-code';
 import { startMockHttp } from '../../../test/mock-http';
 import { ok, startTestServer } from '../../../test/test-server';
-import { HOUR_MS, MINUTE_MS } from '../../ports/clock';
 import { revokeGrants } from './revocations';
 
 const site = await startMockHttp();

@@ -4,12 +4,12 @@ import {
   SOCIAL_RETURN_MARK,
   type SocialProvider,
 } from '@pfs/core/api/auth';
+import { MINUTE_MS } from '@pfs/core/values/days';
 import type { Tables } from '../../db/database';
 import type { SocialClaim } from '../../db/tables/accounts';
 import type { Context } from '../../http/context';
 import { digest } from '../../http/keys';
 import { Refused } from '../../http/refusal';
-import { MINUTE_MS } from '../../ports/clock';
 import type { IdentityProvider } from '../../ports/identity-provider';
 import { seal } from './sealing';
 

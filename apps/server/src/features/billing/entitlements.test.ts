@@ -1,9 +1,9 @@
 import { getEntitlement, recordPurchase } from '@pfs/core/api/billing';
 import { createInvite, removeMember } from '@pfs/core/api/households';
+import { DAY_MS } from '@pfs/core/values/days';
 import { afterAll, expect, test } from 'vitest';
 import { ok, startTestServer } from '../../../test/test-server';
 import { runCommand } from '../../operator-commands';
-import { DAY_MS } from '../../ports/clock';
 import { grantPro } from './entitlements';
 
 const server = await startTestServer();

@@ -1,8 +1,8 @@
 import { getEntitlement, recordPurchase } from '@pfs/core/api/billing';
+import { HOUR_MS } from '@pfs/core/values/days';
 import type { Api } from '../../http/api';
 import type { Context } from '../../http/context';
 import { spend, type RateLimit } from '../../http/rate-limit';
-import { HOUR_MS } from '../../ports/clock';
 import { readProfile } from '../account/profile';
 import { readEntitlement } from './entitlements';
 import { claimPurchase } from './subscriptions';

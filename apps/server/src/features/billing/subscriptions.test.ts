@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { getEntitlement, recordPurchase } from '@pfs/core/api/billing';
+import { DAY_MS, MINUTE_MS } from '@pfs/core/values/days';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { deleteAccountOf } from '../../../test/emailed-code';
 import { startMockStores } from '../../../test/mock-stores';
 import { ok, startTestServer } from '../../../test/test-server';
-import { DAY_MS, MINUTE_MS } from '../../ports/clock';
 import { recheckSubscriptions } from './subscriptions';
 
 const stores = await startMockStores();

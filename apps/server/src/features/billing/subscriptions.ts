@@ -1,9 +1,9 @@
 import type { Store } from '@pfs/core/api/billing';
+import { DAY_MS, MINUTE_MS } from '@pfs/core/values/days';
 import { idSchema } from '@pfs/core/values/schemas';
 import type { Db } from '../../db/database';
 import type { Context } from '../../http/context';
 import { Refused } from '../../http/refusal';
-import { DAY_MS, MINUTE_MS } from '../../ports/clock';
 import type { PurchaseVerifier, Subscription } from '../../ports/purchase-verifier';
 
 /** A renewal that is heard of before the expiry leaves no gap in Pro. */

@@ -7,9 +7,9 @@ import {
   removeMember,
   renameHousehold,
 } from '@pfs/core/api/households';
+import { DAY_MS, HOUR_MS } from '@pfs/core/values/days';
 import { afterAll, describe, expect, test } from 'vitest';
 import { ok, startTestServer } from '../../../test/test-server';
-import { DAY_MS, HOUR_MS } from '../../ports/clock';
 
 const server = await startTestServer();
 afterAll(server.close);

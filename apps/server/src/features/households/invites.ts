@@ -1,13 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { INVITE_ALPHABET, INVITE_CODE_LENGTH } from '@pfs/core/api/account-fields';
 import { INVITE_LIFE_HOURS } from '@pfs/core/api/households';
+import { DAY_MS, HOUR_MS } from '@pfs/core/values/days';
 import type { Db } from '../../db/database';
 import { isUniqueViolation } from '../../db/failures';
 import type { Member } from '../../http/access';
 import type { Context } from '../../http/context';
 import { refund, spend, type RateLimit } from '../../http/rate-limit';
 import { Refused } from '../../http/refusal';
-import { DAY_MS, HOUR_MS } from '../../ports/clock';
 import { changeHousehold, updateHousehold } from './households';
 
 const MISSES_PER_USER: RateLimit = {

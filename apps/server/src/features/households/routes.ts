@@ -15,6 +15,7 @@ import { readUser } from '../account/users';
 import { changeHousehold, updateHousehold } from './households';
 import { findInvitingHousehold, renewInvite } from './invites';
 import { acceptInvite, expelMember, foundHousehold, leaveAnyHousehold } from './membership';
+import { tidyPhotos } from './tidy-photos';
 
 export function mountHouseholdRoutes(api: Api, context: Context): void {
   const { db, clock } = context;
@@ -38,15 +39,18 @@ export function mountHouseholdRoutes(api: Api, context: Context): void {
     return readProfile(context, caller.userId);
   });
 
-  api.mount(joinHousehold, async ({ input, caller: { userId }, request }) => {
+  api.mount(joinHousehold, async ({ input, caller, request }) => {
+    const { userId, householdId: formerId } = caller;
     const guess = { code: input.code, userId, network: clientNetwork(request) };
     const householdId = await findInvitingHousehold(context, guess);
     await acceptInvite(db, { ...input, userId, householdId }, clock.now());
+    if (formerId) await tidyPhotos(context, [formerId]);
     return readProfile(context, userId);
   });
 
-  api.mount(leaveHousehold, async ({ caller: { userId } }) => {
+  api.mount(leaveHousehold, async ({ caller: { userId, householdId } }) => {
     await db.transaction().execute((transaction) => leaveAnyHousehold(transaction, userId));
+    await tidyPhotos(context, [householdId]);
     return readProfile(context, userId);
   });
 

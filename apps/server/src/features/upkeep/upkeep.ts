@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
 import type { Context } from '../../http/context';
-import { HOUR_MS, MINUTE_MS } from '../../ports/clock';
 import { revokeGrants } from '../auth/revocations';
 import { recheckSubscriptions } from '../billing/subscriptions';
 import { NO_INVITE } from '../households/invites';
