@@ -1,14 +1,10 @@
 import type { Server } from 'node:http';
 import type { Socket } from 'node:net';
-import { ISOLATION_HEADERS } from '@pfs/server/http/web-app';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
 /** Serves Metro's pages and its reload sockets from the API's origin, as in production. */
 export function proxyToBundler(bundlerUrl: string, http: Server, stopped: AbortSignal) {
-  const proxy = createProxyMiddleware({
-    target: bundlerUrl,
-    on: { proxyRes: (reply) => Object.assign(reply.headers, ISOLATION_HEADERS) },
-  });
+  const proxy = createProxyMiddleware({ target: bundlerUrl });
 
   const sockets = new Set<Socket>();
   http.on('upgrade', (request, socket: Socket, head: Buffer) => {

@@ -52,6 +52,12 @@ export async function readCallerRow(
 export const signedOut = () => new Refused('signed-out', 'You are signed out. Sign in again.');
 export const notAMember = () => new Refused('not-a-member', 'You are not in a household.');
 
+/** Never inferred from a missing user, or restoring an old backup would erase people's phones. */
+export async function whySessionEnded(pool: pg.Pool, sessionId: string): Promise<Refused> {
+  const { rowCount } = await pool.query('select from erased_sessions where id = $1', [sessionId]);
+  return rowCount ? new Refused('account-deleted', 'This account has been deleted.') : signedOut();
+}
+
 export function admit<Level extends SignedInAccess>(
   row: CallerRow | undefined,
   access: Level,

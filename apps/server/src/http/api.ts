@@ -5,6 +5,7 @@ import {
   admit,
   readCallerRow,
   signedOut,
+  whySessionEnded,
   type CallerByAccess,
   type CallerRow,
   type SignedInAccess,
@@ -90,14 +91,19 @@ export function createApi(router: IRouter, context: Context, requestsPerMinute: 
     return sessionId;
   }
 
+  async function admitSession(sessionId: string, access: SignedInAccess) {
+    const row = await readCallerRow(pool, sessionId);
+    if (!row) throw await whySessionEnded(pool, sessionId);
+    return admit(row, access, clock.now());
+  }
+
   function callerOf<Level extends Access>(
     request: Request,
     access: Level,
   ): Promise<CallerByAccess[Level]>;
   async function callerOf(request: Request, access: Access) {
     if (access === 'public') return limitFlood(clientNetwork(request)).then(() => null);
-    const row = await readCallerRow(pool, await sessionIdOf(request));
-    return admit(row, access, clock.now());
+    return admitSession(await sessionIdOf(request), access);
   }
 
   return {
@@ -118,11 +124,11 @@ export function createApi(router: IRouter, context: Context, requestsPerMinute: 
         const sessionId = await sessionIdOf(request);
         const input = await readInput(request, response).catch(async (refusal: unknown) => {
           // As on every route, a caller without access learns nothing about their input.
-          admit(await readCallerRow(pool, sessionId), route.access, clock.now());
+          await admitSession(sessionId, route.access);
           throw refusal;
         });
         const row = await read(sessionId, input);
-        if (!row) throw signedOut();
+        if (!row) throw await whySessionEnded(pool, sessionId);
         const caller = admit<(typeof route)['access']>(row, route.access, clock.now());
         sendJson(response, 200, await answer({ input, caller, request, row }));
       });

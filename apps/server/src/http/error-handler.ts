@@ -8,6 +8,7 @@ import { sendJson } from './send-json';
 const STATUSES: Record<Refusal['code'], number> = {
   invalid: 400,
   'signed-out': 401,
+  'account-deleted': 401,
   'pro-needed': 402,
   'not-a-member': 403,
   forbidden: 403,

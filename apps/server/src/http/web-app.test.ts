@@ -22,7 +22,6 @@ test.each(['/', '/pets/7/journal'])('%s loads the app, under its security policy
   expect(Object.fromEntries(response.headers)).toMatchObject({
     'cache-control': 'no-cache',
     'content-security-policy': expect.stringContaining("script-src 'self' 'wasm-unsafe-eval';"),
-    'cross-origin-embedder-policy': 'require-corp',
     'cross-origin-opener-policy': 'same-origin',
     'x-content-type-options': 'nosniff',
   });

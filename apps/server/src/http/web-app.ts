@@ -3,12 +3,6 @@ import compression from 'compression';
 import express, { type Response, type Router } from 'express';
 import helmet from 'helmet';
 
-/** Cross-origin isolation, without which wasm gets no shared memory or threads. */
-export const ISOLATION_HEADERS = {
-  'Cross-Origin-Opener-Policy': 'same-origin',
-  'Cross-Origin-Embedder-Policy': 'require-corp',
-};
-
 const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 const securityHeaders = helmet({
@@ -40,10 +34,7 @@ function setCaching(response: Response, file: string): void {
 export function serveWebApp(exportDir: string): Router {
   return express
     .Router()
-    .use(securityHeaders, compression(), (_request, response, next) => {
-      response.set(ISOLATION_HEADERS);
-      next();
-    })
+    .use(securityHeaders, compression())
     .use(express.static(exportDir, { setHeaders: setCaching, redirect: false }))
     .get('/{*screen}', (request, response, next) => {
       if (extname(request.path) || !request.accepts('html')) return next();

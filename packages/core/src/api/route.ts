@@ -28,6 +28,7 @@ export const refusalSchema = z.object({
     'invalid',
     'too-large',
     'signed-out',
+    'account-deleted',
     'not-a-member',
     'pro-needed',
     'forbidden',

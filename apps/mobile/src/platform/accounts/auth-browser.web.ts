@@ -14,7 +14,7 @@ function takeReturn(): string | null {
 
 let unusedReturn = takeReturn();
 
-/** The whole page goes to the provider, since an isolated page cannot hear from a popup. */
+/** The whole page goes to the provider, since our opener policy cuts a popup off. */
 export const authBrowser: AuthBrowser = {
   async signIn(api, provider) {
     const started = await api.call(startSocialSignIn, { provider, returnTo: 'web' });

@@ -17,6 +17,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on sessions (user_id);
 
+    create table erased_sessions (
+      id uuid primary key,
+      expires_at bigint not null
+    );
+
     create table emailed_codes (
       id uuid primary key,
       email text not null,

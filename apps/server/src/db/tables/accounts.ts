@@ -25,6 +25,8 @@ export interface AccountTables {
     createdAt: number;
   };
   sessions: { id: Generated<string>; userId: string; expiresAt: number };
+  /** The sessions of deleted accounts, whose devices are told to erase their copies. */
+  erasedSessions: { id: string; expiresAt: number };
   emailedCodes: {
     id: string;
     email: string;

@@ -55,7 +55,13 @@ test('a sole member leaves nothing behind but the labels that they shared', asyn
     'Off her food',
   ]);
   expect(await everything()).toContain(barcode);
-  expect((await otherDevice.api.call(getProfile, {})).code).toBe('signed-out');
+  expect((await otherDevice.api.call(getProfile, {})).code).toBe('account-deleted');
+});
+
+test('an account that a restored backup lacks is signed out, not reported as deleted', async () => {
+  const user = await server.signUp();
+  await server.db.deleteFrom('users').where('id', '=', user.id).execute();
+  expect((await user.api.call(getProfile, {})).code).toBe('signed-out');
 });
 
 test('the others keep the pets and their own records, and the longest-standing becomes owner', async () => {

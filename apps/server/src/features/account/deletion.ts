@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../http/context';
 import { queueRevocations } from '../auth/revocations';
+import { markSessionsErased } from '../auth/sessions';
 import { leaveAnyHousehold } from '../households/membership';
 import { tidyPhotos } from '../households/tidy-photos';
 import { eraseUserContent } from '../sync/erase-user-content';
@@ -12,6 +13,7 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
     const { email } = await lockUser(transaction, userId);
     const touchedIds = await eraseUserContent(transaction, userId, now);
     await leaveAnyHousehold(transaction, userId);
+    await markSessionsErased(transaction, userId);
     await queueRevocations(transaction, userId, now);
     await transaction.deleteFrom('emailedCodes').where('email', '=', email).execute();
     await transaction

@@ -1,5 +1,6 @@
 import type { SignedIn } from '@pfs/core/api/auth';
 import { DAY_MS } from '@pfs/core/values/days';
+import type { Db } from '../../db/database';
 import type { Caller } from '../../http/access';
 import type { Context } from '../../http/context';
 import { signSessionToken } from '../../http/session-token';
@@ -33,4 +34,10 @@ export async function extendSession(context: Context, caller: Caller): Promise<S
   const expiresAt = context.clock.now() + SESSION_LIFE_MS;
   await context.db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute();
   return issueToken(context, { id, userId, expiresAt });
+}
+
+export async function markSessionsErased(transaction: Db, userId: string): Promise<void> {
+  const columns = ['id', 'expiresAt'] as const;
+  const sessions = transaction.selectFrom('sessions').select(columns).where('userId', '=', userId);
+  await transaction.insertInto('erasedSessions').columns(columns).expression(sessions).execute();
 }

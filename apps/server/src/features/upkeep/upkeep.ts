@@ -11,6 +11,7 @@ const EXPIRING_TABLES = [
   'socialFlows',
   'socialReturns',
   'sessions',
+  'erasedSessions',
   'revocationJobs',
 ] as const;
 
