@@ -73,6 +73,8 @@ function wordCause(reason: Reason): Wording {
       return sentence('', 'No ingredients', ' were found to check');
     case 'named-elsewhere':
       return sentence('The pack names ', reason.food, ` outside its list: “${reason.quote}”`);
+    case 'unknown-ingredient':
+      return sentence('The app ', 'doesn’t know', ` “${reason.quote}”, so check what it is`);
     case 'untranslated-tag':
       return sentence('The list isn’t in English, so ', reason.word, ' may go by another name');
     default:

@@ -1,6 +1,8 @@
 import type { Pet, Species } from '../pets/pet';
 import { isPresent, mentionsIn, type Mention } from './mentions';
 import { meaningOfTag } from './sensitivity-tags';
+import { EVERYDAY_WORDS } from './vocabulary/plain-words';
+import { allNames } from './vocabulary/term';
 import { couldHide, FOODS, isWithin, termOf } from './vocabulary/terms';
 import { fold } from './words/fold';
 import { isEnglish, isEnglishWord } from './words/language';
@@ -23,6 +25,8 @@ export type Finding = Match & {
 
 /** In a sentence, a short word one slip from a food is more likely just another word. */
 const SHORTEST_MISSPELT_IN_A_SENTENCE = 6;
+
+const EVERYDAY = new Set(allNames(EVERYDAY_WORDS));
 
 function lists(mention: Mention, id: string): boolean {
   // "Chicken liver" lists liver, but "corn gluten" holds none of what a gluten tag means.
@@ -87,7 +91,7 @@ export function findInIngredients(ingredients: readonly string[], pet: Eater): F
 export function findInFreeText(text: string, pet: Eater): Finding[] {
   const isInEnglish = isEnglish([text]);
   const mentions = mentionsIn(text)
-    .filter(isPresent)
+    .filter((mention) => isPresent(mention) && !EVERYDAY.has(mention.token.word))
     .filter(({ token }) => !isInEnglish || isEnglishWord(token))
     .filter(
       ({ token }) =>

@@ -1,6 +1,7 @@
-import { termOf } from './vocabulary/terms';
+import { isFood, termOf } from './vocabulary/terms';
 import { splitClauses, type Clause } from './words/clauses';
 import { findDenied, findTraces } from './words/denials';
+import { wordsIn } from './words/language';
 import { hasNamedSource } from './words/named-sources';
 import { termsOf } from './words/read-word';
 import { remember } from './words/remember';
@@ -69,8 +70,18 @@ export function isPresent({ status }: Mention): boolean {
   return status === 'named' || status === 'vague';
 }
 
+export function foodsIn(text: string): string[] {
+  return mentionsIn(text)
+    .filter((mention) => isPresent(mention) && isFood(mention.id))
+    .map(({ id }) => id);
+}
+
 export function isRecognised(ingredient: string): boolean {
   return mentionsIn(ingredient).some(isPresent);
+}
+
+export function isUnknownFood(ingredient: string): boolean {
+  return !isRecognised(ingredient) && wordsIn(ingredient).some(({ match }) => match !== 'exact');
 }
 
 export function namesTaurine(text: string): boolean {

@@ -3,7 +3,7 @@ import type { Scan } from '../scans/scan';
 import { daysBetween } from '../values/days';
 import type { Day } from '../values/schemas';
 import { findInIngredients, subjectOf, type Finding } from './findings';
-import { isRecognised, namesTaurine } from './mentions';
+import { isRecognised, isUnknownFood, namesTaurine } from './mentions';
 import type { Doubt, Product } from './product';
 import { meaningOfTag } from './sensitivity-tags';
 import { isEnglish } from './words/language';
@@ -27,6 +27,7 @@ export type Reason = (
   | { code: 'wrong-species'; level: 'avoid'; madeFor: Species }
   | { code: 'no-ingredients'; level: 'unknown' }
   | { code: 'named-elsewhere'; level: 'caution'; food: string; quote: string }
+  | { code: 'unknown-ingredient'; level: 'caution'; quote: string }
   | { code: 'untranslated-tag'; level: 'caution'; word: string }
   | { code: Gap; level: 'caution' }
 ) & {
@@ -50,6 +51,7 @@ export interface Verdict {
 
 const PRECEDENCE = ['avoid', 'unknown', 'caution'] as const;
 const DAYS_OF_GROWTH = 365;
+const MAIN_INGREDIENT_COUNT = 10;
 
 function findInProduct({ ingredients, alsoListed }: Product, pet: JudgedPet): Finding[] {
   const unnumbered = findInIngredients(alsoListed, pet).map((finding) => ({
@@ -93,6 +95,15 @@ function untranslatedTags({ ingredients }: Product, pet: JudgedPet): Reason[] {
   return words.map((word) => ({ code: 'untranslated-tag', level: 'caution', word }));
 }
 
+/** A main ingredient that the vocabulary lacks could be another name for a sensitivity. */
+function unknownIngredients({ ingredients, doubts }: Product, pet: JudgedPet): Reason[] {
+  if (pet.sensitivities.length === 0 || doubts.length > 0) return [];
+  return ingredients
+    .slice(0, MAIN_INGREDIENT_COUNT)
+    .filter(isUnknownFood)
+    .map((quote) => ({ code: 'unknown-ingredient', level: 'caution', quote }));
+}
+
 function restsOnOneOutsider({ listing, confirmed }: Evidence): boolean {
   return (
     listing !== null &&
@@ -127,7 +138,11 @@ function shortcomings(evidence: Evidence, pet: JudgedPet): Reason[] {
     const causes = product.doubts.filter((doubt) => doubt === 'unsupported-language');
     return [{ code: 'no-ingredients', level: 'unknown' }, ...causes.map(asReason)];
   }
-  return [...untranslatedTags(product, pet), ...gapsIn(evidence, pet).map(asReason)];
+  return [
+    ...unknownIngredients(product, pet),
+    ...untranslatedTags(product, pet),
+    ...gapsIn(evidence, pet).map(asReason),
+  ];
 }
 
 function topicOf(reason: Reason): string {

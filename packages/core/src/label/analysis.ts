@@ -1,9 +1,10 @@
 import { findFigures, splitIntoRuns, type Figure } from './nutrient-figures';
 import { textBefore } from './patterns';
-import { NUTRIENTS, type Nutrient } from './wording/nutrients';
+import { NUTRIENTS, type Nutrient } from '../food/vocabulary/pack/analysis';
 
 export type Analysis = Record<Nutrient, number | null>;
 
+const CERTAINTIES = ['sure', 'likely', 'ambiguous'];
 const WIDEST_GAP = 100;
 /** Guaranteed minima and maxima can add up to a little over 100. */
 const MOST_TOTAL_PCT = 108;
@@ -53,8 +54,8 @@ function isAnalysis(folded: string, figures: Figure[]): boolean {
 
 function valueOf(nutrient: Nutrient, figures: Figure[], fromPhoto: boolean): number | null {
   const own = figures.filter((figure) => figure.nutrient === nutrient);
-  const unambiguous = own.filter(({ certainty }) => certainty !== 'ambiguous');
-  for (const { printed } of unambiguous.length > 0 ? unambiguous : own) {
+  const surest = CERTAINTIES.map((level) => own.filter(({ certainty }) => certainty === level));
+  for (const { printed } of surest.find(({ length }) => length > 0) ?? []) {
     const value = percentOf(printed ?? '');
     if (value === null) continue;
     const limits = fromPhoto && Number.isInteger(value) ? MOST_USUAL_PCT : MOST_POSSIBLE_PCT;

@@ -6,17 +6,22 @@ import { endsInMidair } from './passages';
 
 /** In typed text an unknown word is mostly a rare herb. In a photo it may be a misread allergen. */
 const MOST_UNKNOWN_SHARE = { typed: 0.25, photo: 0.08 };
-const MOST_UNKNOWN_IN_OWN_LANGUAGE = 0.6;
-const NOT_LATIN = /[^\p{Script=Latin}\P{L}μ]/u;
+const LEAST_FOREIGN_SHARE = 0.2;
+/** Letters that none of the six languages uses. */
+const FOREIGN_LETTER = /(?![a-zàáâäçèéêëìíîïñòóôöùúûüÿßœμªº])\p{L}/iu;
 
 function isUnknown({ match }: Token): boolean {
   return match === 'unknown';
 }
 
-function isForeign(words: Token[]): boolean {
-  const unread = words.filter(({ match }) => match !== 'exact');
-  const foreign = words.filter((token) => hasRole(token, 'foreign') || NOT_LATIN.test(token.word));
-  return foreign.length > 0 && foreign.length + unread.length >= words.length * 0.2;
+function isForeign(items: string[], words: Token[], fromPhoto: boolean): boolean {
+  const foreignWords = words.filter((word) => word.match === 'exact' && hasRole(word, 'foreign'));
+  const hasForeignLetters =
+    items.filter((item) => FOREIGN_LETTER.test(item)).length > Number(fromPhoto);
+  const unread = foreignWords.length + words.filter(({ match }) => match !== 'exact').length;
+  return (
+    (foreignWords.length > 0 || hasForeignLetters) && unread >= words.length * LEAST_FOREIGN_SHARE
+  );
 }
 
 function isUnreadable(item: string): boolean {
@@ -24,18 +29,22 @@ function isUnreadable(item: string): boolean {
   return words.length > 0 && words.every(isUnknown);
 }
 
+function isGarbled(items: string[], words: Token[], fromPhoto: boolean): boolean {
+  if (items.some((item) => item.includes('\ufffd'))) return true;
+  const unknownCount = words.filter(isUnknown).length;
+  if (fromPhoto)
+    return unknownCount > words.length * MOST_UNKNOWN_SHARE.photo || items.some(isUnreadable);
+  return (
+    unknownCount > words.length * MOST_UNKNOWN_SHARE.typed &&
+    (unknownCount > 1 || items.some(isUnreadable))
+  );
+}
+
 /** Whether the vocabulary knows enough of these words for "not listed" to mean anything. */
 export function doubtsAboutWords(items: string[], fromPhoto: boolean): Doubt[] {
   const words = items.flatMap(wordsIn);
-  if (isForeign(words)) return ['unsupported-language'];
-
-  const unknownShare = words.filter(isUnknown).length / words.length;
-  const inexactShare = words.filter(({ match }) => match !== 'exact').length / words.length;
-  const isGarbled =
-    unknownShare > MOST_UNKNOWN_SHARE[fromPhoto ? 'photo' : 'typed'] ||
-    inexactShare > MOST_UNKNOWN_IN_OWN_LANGUAGE ||
-    items.some((item) => item.includes('\ufffd') || (fromPhoto && isUnreadable(item)));
-  return isGarbled ? ['garbled'] : [];
+  if (isForeign(items, words, fromPhoto)) return ['unsupported-language'];
+  return isGarbled(items, words, fromPhoto) ? ['garbled'] : [];
 }
 
 /** A list that stops in mid-phrase, or starts or ends inside brackets, has lost some of itself. */

@@ -6,7 +6,7 @@ import {
   OTHER_SERVINGS,
   PER,
   SERVINGS,
-} from './wording/energy';
+} from '../food/vocabulary/pack/energy';
 
 /** What an amount of energy is for: so many grams, or a serving. */
 type Basis = number | keyof typeof SERVINGS | 'other';
@@ -36,8 +36,9 @@ const PER_SERVING = new RegExp(
 );
 const PER_WEIGHT = new RegExp(`${lead}${per}?\\s?${weight}`);
 const TWIN_FIGURE = new RegExp(`^[\\s/(=,-]{1,3}${number}\\s?${anyUnit}\\)?`);
-const EARLIER_BASIS = new RegExp(`(?:[/(]|\\s${per})\\s?${weight}`, 'g');
-const ENERGY_WORD = /energ|calor|kalor|brennwert|(?<![a-z])(?:me|em)(?![a-z])/;
+const EARLIER_BASIS = new RegExp(`(?:[/(]|(?<![a-z])${per})\\s?${weight}`, 'g');
+const ENERGY_WORD =
+  /energ|calor|kalor|brennwert|(?<![a-z])(?:me|em)(?![a-z])|(?:^|\n)p[a-z]{2,3} 100/;
 const GRAMS = GRAMS_IN.map(([names, grams]) => ({
   pattern: new RegExp(`^${anyOf(names)}$`),
   grams,

@@ -26,11 +26,12 @@ function plausibleKcalPerKg({ proteinPct, fatPct, moisturePct }: Analysis): Rang
   };
 }
 
-/** "3.650" is 3650 kcal or 3.65 MJ: the range decides. */
+/** The range decides whether "3.650" is 3650 or 3.65, and whether "Omega 3 370" holds 3370. */
 function valueWithin(printed: string, factor: number, { min, max }: Range): number[] {
-  const figure = printed.replace(/([.,]) /, '$1');
-  const reading = readTypedNumber(figure, { min: min / factor, max: max / factor });
-  return reading.kind === 'number' ? [reading.value * factor] : [];
+  return [printed.replace(/([.,]) /, '$1'), printed.replace(/^\d{1,2}[.,]? /, '')]
+    .map((figure) => readTypedNumber(figure, { min: min / factor, max: max / factor }))
+    .flatMap((reading) => (reading.kind === 'number' ? [reading.value * factor] : []))
+    .slice(0, 1);
 }
 
 function kcalPerKgOf(figures: EnergyFigure[], analysis: Analysis): number | null {

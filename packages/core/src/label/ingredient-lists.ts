@@ -1,4 +1,4 @@
-import { isPresent, isRecognised, mentionsIn } from '../food/mentions';
+import { foodsIn, isRecognised, mentionsIn, type Mention } from '../food/mentions';
 import { MAX_INGREDIENT_LENGTH, MAX_INGREDIENTS, type Doubt, type Product } from '../food/product';
 import { isFood } from '../food/vocabulary/terms';
 import { fold } from '../food/words/fold';
@@ -15,29 +15,35 @@ type Lists = Pick<Product, 'ingredients' | 'alsoListed' | 'namedElsewhere' | 'do
 type Placed = Passage & { section: Section['kind']; items: string[]; endsLabel: boolean };
 
 const FEWEST_FOODS_IN_A_STRAY_LIST = 2;
+const FEWEST_FOODS_IN_PROSE = 2;
 
-function foodsIn(text: string): string[] {
-  return mentionsIn(text)
-    .filter((mention) => isPresent(mention) && isFood(mention.id))
-    .map(({ id }) => id);
+/** Away from a list, a repair or a word of two letters is more likely noise than food. */
+function isPlainlyFood({ id, status, token }: Mention): boolean {
+  return status === 'named' && token.match === 'exact' && token.word.length > 2 && isFood(id);
 }
 
 function namesFood(item: string): boolean {
   return mentionsIn(item).some(({ id }) => isFood(id));
 }
 
-function countFoods(passage: Placed | undefined): number {
-  return passage?.items.filter(namesFood).length ?? 0;
+function spellsFood(item: string): boolean {
+  return mentionsIn(item).some(isPlainlyFood);
+}
+
+function countFoods(passage: Placed): number {
+  return passage.items.filter((item) => foodsIn(item).length > 0).length;
 }
 
 function placePassages(sections: Section[]): Placed[] {
   return sections.flatMap(({ kind: section, text }, sectionIndex) =>
-    splitPassages(text).map((passage, index, passages) => ({
-      ...passage,
-      section,
-      items: splitItems(passage.text),
-      endsLabel: sectionIndex === sections.length - 1 && index === passages.length - 1,
-    })),
+    splitPassages(text, section !== 'opening' && section !== 'other').map(
+      (passage, index, passages) => ({
+        ...passage,
+        section,
+        items: splitItems(passage.text),
+        endsLabel: sectionIndex === sections.length - 1 && index === passages.length - 1,
+      }),
+    ),
   );
 }
 
@@ -61,7 +67,9 @@ function chooseMain(passages: Placed[]): Placed | undefined {
     full.find(underHeading) ??
     full[0] ??
     passages.find(
-      (passage) => underHeading(passage) && passage.kind === 'prose' && countFoods(passage) > 0,
+      (passage) =>
+        passage.kind === 'prose' &&
+        countFoods(passage) >= (underHeading(passage) ? 1 : FEWEST_FOODS_IN_PROSE),
     )
   );
 }
@@ -83,11 +91,13 @@ function itemsOf(main: Placed, fromPhoto: boolean): string[] {
 }
 
 function furtherItems(passage: Placed): string[] {
-  if (passage.kind === 'traces') return [trimItem(passage.text)];
+  if (passage.kind === 'note') return [trimItem(passage.text)].filter(namesFood);
+  if (passage.kind === 'list' && passage.section === 'analysis')
+    return passage.items.filter(spellsFood);
   if (!isList(passage)) return [];
   if (passage.section === 'additives')
     return passage.items.filter((item) => mentionsIn(item).length > 0);
-  if (passage.section === 'opening' && passage.items.length === 1) return [];
+
   const isWholeRecipe = passage.section === 'ingredients' && passage.items.length > 2;
   return passage.items.filter((item) => namesFood(item) || (isWholeRecipe && isRecognised(item)));
 }
@@ -101,14 +111,7 @@ function foodsNamedOnlyIn(passages: Placed[], listed: string[]): string[] {
   const known = new Set(listed.flatMap(foodsIn));
   return passages.flatMap(({ text }) =>
     mentionsIn(beforeAnyDenial(text))
-      .filter(
-        ({ id, status, token }) =>
-          status === 'named' &&
-          token.match === 'exact' &&
-          token.word.length > 2 &&
-          isFood(id) &&
-          !known.has(id),
-      )
+      .filter((mention) => isPlainlyFood(mention) && !known.has(mention.id))
       .map(({ token }) => trimItem(text.slice(token.start, token.end))),
   );
 }
@@ -143,8 +146,13 @@ export function readLists(sections: Section[], fromPhoto: boolean): Lists {
   const passages = placePassages(sections);
   const main = chooseMain(passages);
   const others = passages.filter((passage) => passage !== main);
+  const isTitle = ({ section, items }: Placed) =>
+    section === 'opening' && items.length <= 2 && main?.section !== 'opening';
   const ingredients = main ? itemsOf(main, fromPhoto) : [];
-  const alsoListed = withoutRepeats(others.flatMap(furtherItems), ingredients);
+  const alsoListed = withoutRepeats(
+    others.filter((passage) => !isTitle(passage)).flatMap(furtherItems),
+    ingredients,
+  );
   const namedElsewhere = withoutRepeats(foodsNamedOnlyIn(others, [...ingredients, ...alsoListed]));
 
   const doubts: Doubt[] = main

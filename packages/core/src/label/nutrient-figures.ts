@@ -8,7 +8,7 @@ import {
   NUTRIENTS,
   OTHER_NUTRIENTS,
   type Nutrient,
-} from './wording/nutrients';
+} from '../food/vocabulary/pack/analysis';
 
 interface Name {
   /** Null for a nutrient that the product doesn't keep. */
@@ -33,17 +33,20 @@ const anyName = anyOf(
   OTHER_NUTRIENTS,
 );
 const NAME = wholeWords(`(${crude}[\\s-]?)?(${anyName}|${omega})([\\s-]?${crude})?`, 'g');
+const IS_A_NAME = new RegExp(`^${anyName}$`);
 const KINDS = NUTRIENTS.map((nutrient) => ({
   nutrient,
   likely: new RegExp(`^${anyOf(NUTRIENT_NAMES[nutrient])}$`),
   ambiguous: new RegExp(`^${anyOf(AMBIGUOUS_NAMES[nutrient])}$`),
 }));
 
-const number = "(?:\\d{1,2}(?:[.,] | [.,])\\d{1,2}(?= ?%)|\\d+(?:[.,']\\d+)?|\\.\\d+)";
+const number = "(?:\\d{1,2}(?:[.,] | [.,])\\d{1,2}(?= ?%)|\\d+(?:[.,']\\d+)?|(?<=[ (])\\.\\d+)";
 const unit = '(?: ?(?:%|(?:[mµμ]?g(?: ?/ ?kg)?|kcal|kj|iu|ui|ie)(?![a-z])))?';
 const filler = `(?:\\([^\\d()]{0,25}\\)|,? ?${bound}(?![a-z])|[\\s:.…*()[\\]%=|<>≤≥~'"-]){0,12}?`;
-const VALUE_AFTER = new RegExp(`^${filler}(${number}${unit})`);
-const VALUE_AFTER_NOISE = new RegExp(`^[ :,;]{1,2}[a-z]{0,4}[ .:)]{0,3}(${number} ?%)(?! ?[a-z])`);
+const VALUE_AFTER = new RegExp(`^(?!\\))${filler}(${number}${unit})`);
+const VALUE_AFTER_NOISE = new RegExp(
+  `^[ :,;]{1,2}(?!${anyName})[a-z]{0,4}[ .:)]{0,3}(${number} ?%)(?! ?[a-z])`,
+);
 const VALUE_BEFORE = new RegExp(`(?<![\\d.,])(${number} ?%) ?(?:${bound}\\.? |de |di |d')?$`);
 const ENDS_THE_NAME = new RegExp(`^ ?(?:$|[^a-z ]|${bound}|${crude}|and |und |en |et )`);
 const ROW_OF_VALUES = new RegExp(`^\\W{0,3}(?:${number} ?%?[\\s,;]{1,2}){2,20}${number} ?%?`);
@@ -54,7 +57,10 @@ const LONGEST_TABLE_HEAD = 240;
 /** "Chicken fat" and "hydrolysed protein" are ingredients. */
 function followsFood(folded: string, start: number): boolean {
   const word = /([a-z]+)[ -]$/.exec(textBefore(folded, start, 24))?.[1] ?? '';
-  return sensesOf(word).some(({ term, role }) => term !== undefined || role === 'hydrolysed');
+  return (
+    !IS_A_NAME.test(word) &&
+    sensesOf(word).some(({ term, role }) => term !== undefined || role === 'hydrolysed')
+  );
 }
 
 function findNames(folded: string): Name[] {

@@ -1,15 +1,16 @@
-import { isRecognised } from '../food/mentions';
+import { foodsIn, isRecognised } from '../food/mentions';
+import type { Role } from '../food/vocabulary/grammar';
 import { wordsIn } from '../food/words/language';
-import { hasRole, tokenize } from '../food/words/tokens';
+import { hasRole, isLink, tokenize } from '../food/words/tokens';
 import { maskBrackets, splitOutsideBrackets } from './brackets';
 import { anyOf } from './patterns';
 import { splitItems } from './split-items';
-import { ABBREVIATIONS } from './wording/headings';
+import { ABBREVIATIONS } from '../food/vocabulary/pack/headings';
 
 /** A run of lines and sentences that belong together. */
 export interface Passage {
-  /** A `claim` says what is absent, and `traces` what may be present. */
-  kind: 'list' | 'prose' | 'claim' | 'traces' | 'noise';
+  /** A `claim` says what is absent, and a `note` adds to the list: "May contain egg". */
+  kind: 'list' | 'prose' | 'claim' | 'note' | 'noise';
   text: string;
   endsWithStop: boolean;
 }
@@ -30,27 +31,30 @@ export const CAPTION = /^[^,;:]{1,60}:(?! ?\d[\d.,]* ?%(?: ?[,;]|$))/;
 /** No pack is this wide, so a line this long was ended on purpose. */
 const LONGEST_WRAPPED_LINE = 160;
 
-function kindOf(text: string, items: string[], recognisedItems: number): Passage['kind'] {
-  const outside = maskBrackets(text);
-  const opening = tokenize(maskBrackets(items[0] ?? ''));
-  const firstTerm = opening.findIndex(({ senses }) => senses.some(({ term }) => term));
-  const lead = firstTerm === -1 ? opening : opening.slice(0, firstTerm);
-  if (lead.some((token) => hasRole(token, 'traces'))) return 'traces';
-  if (lead.some((token) => hasRole(token, 'without'))) return 'claim';
+function kindOf(text: string, items: string[]): Passage['kind'] {
+  const [first = ''] = items;
+  const opening = tokenize(first);
+  const says = (role: Role) =>
+    !isRecognised(first) && opening.some((token) => hasRole(token, role));
+  if (says('without')) return 'claim';
+  if (says('traces') || hasRole(opening[0], 'contains')) return 'note';
 
-  const proseWords = tokenize(outside).filter((token) => hasRole(token, 'prose')).length;
-  if (proseWords * 2 > items.length) return 'prose';
-  return recognisedItems > 0 ? 'list' : 'noise';
+  const proseWords = items
+    .flatMap((item) => tokenize(maskBrackets(item)))
+    .filter((token) => token.match === 'exact' && hasRole(token, 'prose')).length;
+  if (proseWords * 2 > items.length && proseWords * 2 >= items.flatMap(foodsIn).length)
+    return FOOTNOTE.test(text) ? 'note' : 'prose';
+  return items.some(isRecognised) ? 'list' : 'noise';
 }
 
-function splitFragments(section: string): Fragment[] {
+function splitFragments(section: string, opensWithList: boolean): Fragment[] {
   return splitOutsideBrackets(section, FRAGMENT_END)
     .filter(({ text }) => text.trim() !== '')
-    .map(({ text, endedBy }) => {
+    .map(({ text, endedBy }, index) => {
       const items = splitItems(text);
       const recognisedItems = items.filter(isRecognised).length;
       return {
-        kind: kindOf(text, items, recognisedItems),
+        kind: opensWithList && index === 0 && recognisedItems > 0 ? 'list' : kindOf(text, items),
         text: text.trim(),
         recognisedItems,
         endsWithStop: /^[.!?]/.test(endedBy),
@@ -66,7 +70,7 @@ export function endsInMidair(text: string): boolean {
   const last = / \p{L}{2,}$/u.test(tail)
     ? tokenize(tail.slice(tail.lastIndexOf(' ')))[0]
     : undefined;
-  return (['and', 'or', 'with', 'of'] as const).some((role) => hasRole(last, role));
+  return isLink(last);
 }
 
 function isWellKnown(text: string): boolean {
@@ -101,9 +105,10 @@ function continues(passage: Passage, last: Fragment, next: Fragment): boolean {
   return endsInMidair(last.text) || next.recognisedItems < 3;
 }
 
-export function splitPassages(section: string): Passage[] {
+/** Under a heading that promises a list, the first words are one whatever they look like. */
+export function splitPassages(section: string, opensWithList: boolean): Passage[] {
   const passages: Passage[] = [];
-  splitFragments(section).forEach((next, index, fragments) => {
+  splitFragments(section, opensWithList).forEach((next, index, fragments) => {
     const passage = passages.at(-1);
     const last = fragments[index - 1];
     if (!passage || !last || !continues(passage, last, next)) {

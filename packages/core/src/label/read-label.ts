@@ -7,7 +7,7 @@ import { readEnergy } from './energy';
 import { readLists, withinLimits } from './ingredient-lists';
 import { splitSections } from './sections';
 import { splitItems, trimItem } from './split-items';
-import { readStatedName, readStatements } from './statements';
+import { readStatedName, readStatements, readTitle } from './statements';
 import { tidyText } from './tidy-text';
 
 export interface ReadingOptions {
@@ -15,21 +15,11 @@ export interface ReadingOptions {
   fromPhoto?: boolean;
 }
 
-const TITLE = /^\p{L}[^\n:.!?%]{2,79}(?=\n)/u;
-
 function accept(text: string): string {
   if (text.length > MAX_LABEL_TEXT_LENGTH) {
     throw new RangeError(`A label's text can have at most ${MAX_LABEL_TEXT_LENGTH} characters.`);
   }
   return tidyText(text);
-}
-
-/** People who type or paste a label put its name on the first line. A photo can start anywhere. */
-function titleOf(text: string, opening: string, [firstIngredient = '']: string[]): string | null {
-  const title = TITLE.exec(text)?.[0];
-  if (!title || !opening.startsWith(title)) return null;
-  const opensList = firstIngredient.startsWith(title) || title.startsWith(`${firstIngredient},`);
-  return opensList ? null : title;
 }
 
 /** Reads what a pack says. Callers check the length first: past the limit, this throws. */
@@ -40,7 +30,7 @@ export function readLabel(labelText: string, { fromPhoto = false }: ReadingOptio
   const { energy, starts: energyStarts } = readEnergy(folded, analysis);
   const sections = splitSections(text, folded, [...analysisStarts, ...energyStarts]);
   const lists = readLists(sections, fromPhoto);
-  const title = fromPhoto ? null : titleOf(text, sections[0]?.text ?? '', lists.ingredients);
+  const title = fromPhoto ? null : readTitle(sections);
 
   return {
     name: readStatedName(text, folded) ?? title,

@@ -1,7 +1,7 @@
 import { isRecognised } from '../food/mentions';
-import { hasRole, tokenize } from '../food/words/tokens';
+import { hasRole, isLink, tokenize } from '../food/words/tokens';
 import { anyOf, textAfter, textBefore, wholeWords } from './patterns';
-import { HEADINGS } from './wording/headings';
+import { HEADINGS } from '../food/vocabulary/pack/headings';
 
 type HeadingKind = keyof typeof HEADINGS;
 
@@ -35,7 +35,8 @@ function isIngredientsHeading(before: string, tail: string, after: string): bool
   const previous = /[a-z][ ']$/.test(before) ? tokenize(before).at(-1) : undefined;
   const isDescribed = previous?.match === 'exact' && !hasRole(previous, 'prose');
   const firstItem = /^[^,;.:()*]*/.exec(after)?.[0] ?? '';
-  const leadsOn = tokenize(firstItem)[0]?.senses.some(({ role }) => role && role !== 'hydrolysed');
+  const [next] = tokenize(firstItem);
+  const leadsOn = isLink(next) || hasRole(next, 'prose');
   return !isDescribed && !leadsOn && isRecognised(firstItem);
 }
 

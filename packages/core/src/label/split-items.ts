@@ -35,14 +35,25 @@ function separatorOf(list: string): RegExp {
 /** "Dried", "of which 4% duck" and "12%" describe the ingredient before the comma. */
 function describesPrevious(item: string): boolean {
   const outside = maskBrackets(item);
-  const tokens = tokenize(outside);
-  if (hasRole(tokens[0], 'including')) return true;
-  if (tokenize(item).some(namesTerm) && /\p{L}/u.test(outside)) return false;
+  if (
+    hasRole(
+      tokenize(outside).find((token) => !hasRole(token, 'of')),
+      'including',
+    )
+  )
+    return true;
+  if (tokenize(outside).some(namesTerm)) return false;
   const words = wordsIn(outside);
+  const treatments = words.filter(
+    (word) => hasRole(word, 'treated') || hasRole(word, 'hydrolysed'),
+  );
+  return treatments.length * 2 >= words.length && words.every(({ match }) => match === 'exact');
+}
+
+function isFootnote(text: string): boolean {
   return (
-    words.length === 0 ||
-    (words.every(({ match }) => match === 'exact') &&
-      tokens.some((token) => hasRole(token, 'treated') || hasRole(token, 'hydrolysed')))
+    text.trimStart().startsWith('*') &&
+    tokenize(text).every((token) => token.match === 'exact' && !namesTerm(token))
   );
 }
 
@@ -58,7 +69,7 @@ export function splitItems(list: string): string[] {
   const items: string[] = [];
   for (const { text } of splitOutsideBrackets(list, separatorOf(list))) {
     const item = trimItem(text);
-    if (!/[\p{L}\d]/u.test(item)) continue;
+    if (!/[\p{L}\d]/u.test(item) || isFootnote(text)) continue;
     if (items.length > 0 && describesPrevious(item)) items.push(`${items.pop()}, ${item}`);
     else items.push(item);
   }

@@ -1,20 +1,24 @@
 import { MAX_PRODUCT_NAME_LENGTH, type Product } from '../food/product';
+import { foldInPlace } from '../food/words/fold';
 import { speciesSchema, type Species } from '../pets/pet';
-import { anyOf, textBefore, wholeWords } from './patterns';
-import * as words from './wording/statements';
+import { anyOf, textAfter, textBefore, wholeWords } from './patterns';
+import * as words from '../food/vocabulary/pack/statements';
+
+import type { Section } from './sections';
 
 type Statements = Pick<Product, 'species' | 'completeness' | 'lifeStage'>;
 
 const animal = (species: Species) =>
-  wholeWords(
-    `(?!${anyOf(words.NOT_ANIMALS)}(?![a-z\\d]))${anyOf(words.ANIMALS[species])}([\\s-]?${anyOf(words.FOOD)})?`,
-    'g',
-  );
+  wholeWords(`${anyOf(words.ANIMALS[species])}([\\s-]?${anyOf(words.FOOD)})?`, 'g');
 const ANIMAL = { dog: animal('dog'), cat: animal('cat') };
+const NOT_AN_ANIMAL = wholeWords(`${anyOf(words.NOT_ANIMALS)}(?!\\d)`, 'g');
 const anyAnimal = anyOf(words.ANIMALS.dog, words.ANIMALS.cat);
 const SHARES_THE_FOOD = new RegExp(
   `^-?\\s?(?:and|und|en|[&/+])\\s?${anyAnimal}[\\s-]?${anyOf(words.FOOD)}`,
 );
+const [dogs, cats] = [anyOf(words.ANIMALS.dog), anyOf(words.ANIMALS.cat)];
+const BOTH_ANIMALS = new RegExp(`${dogs}[^.!?]{1,30}${cats}|${cats}[^.!?]{1,30}${dogs}`);
+const LONGEST_STATEMENT = 120;
 const AFTER_FOR = new RegExp(`(?<![a-z])${anyOf(words.FOR)}\\s[^.:;!?]{0,50}$`);
 const AFTER_NOT = new RegExp(`(?<![a-z])${anyOf(words.NOT_FOR)}\\s(?:[a-z']+\\s){0,4}$`);
 const COMPLEMENTARY = wholeWords(anyOf(words.COMPLEMENTARY));
@@ -25,6 +29,7 @@ const STAGES = (['all', 'senior', 'growth', 'adult'] as const).map((stage) => ({
 }));
 const AFTER_THE_NAME = wholeWords(anyOf(words.AFTER_THE_NAME));
 const UP_TO_THE_NAME = new RegExp(`^[^]*(?:[:\\n]|\\.\\s|${anyOf(words.BEFORE_THE_NAME)})`);
+const TITLE = /^\p{L}[^\n:.!?%]{3,79}(?=\n|$)/u;
 const NOT_A_NAME = new RegExp(`^\\s?${anyOf(words.NOT_A_NAME)}\\s|%|kcal`);
 
 /** Leaves out warnings such as "not suitable for cats". */
@@ -34,23 +39,22 @@ function affirmed(folded: string, pattern: RegExp): RegExpExecArray[] {
   );
 }
 
-/** "For cats" and "cat food" outweigh a passing mention of a dog. */
-function weightOf(species: Species, folded: string): number {
-  const mentions = affirmed(folded, ANIMAL[species]);
-  const isDeclared = mentions.some(({ 0: name, 1: food, index }) => {
-    const end = index + name.length;
-    return (
-      food !== undefined ||
-      AFTER_FOR.test(textBefore(folded, end)) ||
-      SHARES_THE_FOOD.test(folded.slice(end, end + 40))
-    );
-  });
-  return Number(mentions.length > 0) + Number(isDeclared);
+/** "Complete food for cats" outweighs "cat food", which outweighs a passing mention. */
+function weightOf(folded: string, { 0: name, 1: food, index }: RegExpExecArray): number {
+  const end = index + name.length;
+  const sentence = /[^.!?]*$/.exec(textBefore(folded, end, LONGEST_STATEMENT))?.[0] ?? '';
+  const isDeclared =
+    food !== undefined || AFTER_FOR.test(sentence) || SHARES_THE_FOOD.test(textAfter(folded, end));
+  if (!isDeclared) return 1;
+  return completenessOf(sentence) === null ? 2 : 3;
 }
 
 function speciesOf(folded: string): Product['species'] {
-  const [dog = 0, cat = 0] = speciesSchema.options.map((species) => weightOf(species, folded));
-  if (dog === cat) return dog === 2 ? 'both' : null;
+  const text = folded.replace(NOT_AN_ANIMAL, '');
+  const [dog = 0, cat = 0] = speciesSchema.options.map((species) =>
+    Math.max(0, ...affirmed(text, ANIMAL[species]).map((mention) => weightOf(text, mention))),
+  );
+  if (dog === cat) return dog > 1 && BOTH_ANIMALS.test(text) ? 'both' : null;
   return dog > cat ? 'dog' : 'cat';
 }
 
@@ -81,4 +85,11 @@ export function readStatedName(text: string, folded: string): string | null {
   const subject = textBefore(folded, end, MAX_PRODUCT_NAME_LENGTH).replace(UP_TO_THE_NAME, '');
   if (subject.length === MAX_PRODUCT_NAME_LENGTH || NOT_A_NAME.test(subject)) return null;
   return text.slice(end - subject.length, end).trim() || null;
+}
+
+/** People who type or paste a label put its name on the first line, above the list's heading. */
+export function readTitle([opening, ...sections]: Section[]): string | null {
+  const title = TITLE.exec(opening?.text ?? '')?.[0];
+  if (!title || completenessOf(foldInPlace(title))) return null;
+  return sections.some(({ kind }) => kind === 'ingredients') ? title : null;
 }

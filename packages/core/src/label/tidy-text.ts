@@ -1,13 +1,13 @@
+import { PACK_WORDS } from '../food/vocabulary/pack/pack-words';
 import { allNames } from '../food/vocabulary/term';
+import { isFood } from '../food/vocabulary/terms';
 import { isBrokenWord } from '../food/words/broken-words';
 import { fold } from '../food/words/fold';
-import { isKnownWord } from '../food/words/lexicon';
-import { readWord } from '../food/words/read-word';
+import { isKnownWord, sensesOf } from '../food/words/lexicon';
+import { readAsSpelt } from '../food/words/read-word';
 import { once, remember } from '../food/words/remember';
-import { allowedSlips, countSlips, shapeOf } from '../food/words/slips';
+import { lookAlikesOf, nearestWords } from '../food/words/slips';
 import { PRINTED_WORD } from '../food/words/tokens';
-import { HEADINGS } from './wording/headings';
-import { CRUDE, NUTRIENT_NAMES } from './wording/nutrients';
 
 const ENTITIES: Record<string, string> = {
   amp: '&',
@@ -18,36 +18,27 @@ const ENTITIES: Record<string, string> = {
   '#39': "'",
 };
 const HYPHEN_BREAK = /(?<!\p{L})(\p{L}{2,30}) ?-(\s{1,2})(?=(\p{L}{2,30}))/gu;
-const SHORTEST_KEYWORD = 5;
+const SHORTEST_PACK_WORD = 5;
 
-const keywords = once(() => {
-  const { ingredients, additives, analysis } = HEADINGS;
-  const names = [ingredients, additives, analysis, CRUDE, ...Object.values(NUTRIENT_NAMES)].flatMap(
-    allNames,
-  );
-  const german = Object.values(NUTRIENT_NAMES).flatMap(({ de }) => allNames({ de }));
-  const compounds = [...german, 'Protein'].flatMap((name) => [`roh${name}`, `${name}gehalt`]);
-  const words = [...names, ...compounds].flatMap((name) => fold(name).split(' '));
-  return new Set(words.filter((word) => word.length >= SHORTEST_KEYWORD));
-});
+const packWords = once(
+  () => new Set(PACK_WORDS.flatMap(allNames).flatMap((name) => fold(name).split(' '))),
+);
 
-const keywordMeantBy = remember((word): string | null => {
-  if (word.length < SHORTEST_KEYWORD - 1 || /\d$|^\d\d/.test(word) || keywords().has(word))
-    return null;
-  if (readWord(word).every(({ match }) => match === 'exact')) return null;
-  const shape = shapeOf(word);
-  const isWithin = (slips: number) => (keyword: string) =>
-    Math.abs(keyword.length - word.length) <= 2 &&
-    Math.min(countSlips(word, keyword), countSlips(shape, shapeOf(keyword))) <= slips;
+/** A slip that could as well be a food is left for the matcher to weigh. */
+const packWordMeantBy = remember((word): string | null => {
+  if (/\d$|^\d\d/.test(word) || readAsSpelt(word)) return null;
+  const lookAlikes = lookAlikesOf(word);
+  const candidates = lookAlikes.length > 0 ? lookAlikes : nearestWords(word);
+  if (candidates.flatMap(sensesOf).some(({ term }) => term && isFood(term))) return null;
   return (
-    [...keywords()].find(isWithin(1)) ?? [...keywords()].find(isWithin(allowedSlips(word))) ?? null
+    candidates.find((known) => known.length >= SHORTEST_PACK_WORD && packWords().has(known)) ?? null
   );
 });
 
 /** A hyphen can also stand for a shared word, as in "kip- en rundervet", and then it stays. */
 function mendHyphenBreak(whole: string, head: string, space: string, tail: string): string {
   const [first, second] = [fold(head), fold(tail)];
-  if (keywords().has(first + second) || isBrokenWord(first, second, true)) return head;
+  if (packWords().has(first + second) || isBrokenWord(first, second, true)) return head;
   if (!space.includes('\n') || whole.includes(' -')) return whole;
   if (!isKnownWord(first) && !isKnownWord(second)) return head;
   return second.length > 3 ? `${head}-` : `${head}- `;
@@ -65,10 +56,10 @@ export function tidyText(text: string): string {
     .replace(/[‐‑‒–—−]/g, '-')
     .replace(/[‘’`´]/g, "'")
     .replace(/(?:[^\S\n]|[_\p{Cc}](?<!\n))+/gu, ' ')
-    .replace(/\.(?: ?\.){2,}/g, '…')
+    .replace(/\.(?: ?\.){2,}/g, '… ')
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n')
     .replace(HYPHEN_BREAK, mendHyphenBreak)
-    .replace(PRINTED_WORD, (word) => keywordMeantBy(fold(word)) ?? word)
+    .replace(PRINTED_WORD, (word) => packWordMeantBy(fold(word)) ?? word)
     .trim();
 }

@@ -162,7 +162,7 @@ export const CROPS: Terms = {
   },
   chickpea: {
     parents: ['legumes'],
-    en: 'chickpea, chick pea, garbanzo, garbanzo bean, gram flour, hummus',
+    en: 'chickpea, chick pea, garbanzo, garbanzo bean, gram flour, hummus, chickpea pasta',
     de: 'Kichererbse',
     fr: 'pois chiche',
     es: 'garbanzo',
@@ -171,7 +171,7 @@ export const CROPS: Terms = {
   },
   lentil: {
     parents: ['legumes'],
-    en: 'lentil',
+    en: 'lentil, lentil pasta',
     de: 'Linse',
     fr: 'lentille',
     es: 'lenteja',
@@ -186,7 +186,7 @@ export const CROPS: Terms = {
     fr: 'haricot, fève, féverole',
     es: 'judía, alubia, haba, frijol',
     it: 'fagiolo, fagiolino, fava, favino',
-    nl: 'boon, bonen',
+    nl: 'boon, bonen, sperzieboon, sperziebonen',
   },
   lupin: {
     parents: ['legumes'],

@@ -25,3 +25,27 @@ export const ENDINGS: Record<Language, Endings> = {
 
 /** The only words of two letters that are looked for inside a compound. */
 export const SHORT_COMPOUND_PARTS = ['ei', 'ol', 'ui', 'ox'];
+
+/** Languages that make new words freely, so a food inside an unknown word is still that food. */
+export const COMPOUNDING_LANGUAGES: Language[] = ['de', 'nl'];
+
+/** Short words that still count at the start or end of an unknown one, as in "lionfish". */
+export const TELLING_AT = {
+  start: [
+    'kip',
+    'vis',
+    'rund',
+    'kalf',
+    'lams',
+    'zalm',
+    'eend',
+    'huhn',
+    'rind',
+    'kalb',
+    'lamm',
+    'soja',
+    'beef',
+    'pork',
+  ],
+  end: ['fish', 'huhn', 'lamm', 'kalb', 'zalm'],
+};

@@ -48,6 +48,7 @@ export const GRAMMAR = {
     it: 'cui, incluso',
     nl: 'waarvan, daarvan, waaronder, o.a., inclusief, minstens, minimaal',
   },
+  contains: { en: 'contains', de: 'enthält', fr: 'contient', es: 'contiene', nl: 'bevat' },
   traces: {
     en: 'may contain, may also contain, traces of, also handles, also processes',
     de: 'kann Spuren, Spuren von',
@@ -108,8 +109,12 @@ export const GRAMMAR = {
       kylling, biprodukter, mineraler, spannmål, hvete, hvede, koostumus, liha, lihaa, kana, kanaa,
       viljat, kivennäisaineet, vehnä, compoziție, pui, pește, uleiuri, grăsimi, porumb, grâu,
       sastav, meso, žitarice, piletina, összetétel, hús, csirke, gabonafélék, içindekiler, tavuk,
-      buğday`,
+      buğday, cordeiro, ervilhas, cenoura, salmão, peru, och, og, med, vand, vatten, fisk, ja,
+      oraz, produkty, roślinnego, mineralne, orez, podrijetla`,
   },
 } satisfies Record<string, Names>;
 
 export type Role = keyof typeof GRAMMAR;
+
+/** Words that only ever stand between others. */
+export const LINKS: Role[] = ['and', 'or', 'with', 'of'];

@@ -1,32 +1,31 @@
-import { isKnownWord } from './lexicon';
-import { namesTerm, readWord } from './read-word';
+import { isKnownWord, sensesOf } from './lexicon';
+import { namesTerm, readAsSpelt } from './read-word';
 
 const SHORTEST_BROKEN = 4;
 const LONGEST_BROKEN = 40;
 
-function isWellSpelt(word: string): boolean {
-  return readWord(word).every(({ match }) => match === 'exact');
-}
-
 function namesFood(word: string): boolean {
-  return isWellSpelt(word) && readWord(word).some(namesTerm);
+  return readAsSpelt(word)?.some(namesTerm) ?? false;
 }
 
 /**
  * Whether a line break or a stray space has cut one word in two: "chick- en", "sal mon".
- * A space next to a food is taken at its word, or "horse tail" would become a herb.
+ * A space between a food and a longer word is taken as meant, or "horse tail" would be a herb.
  */
 export function isBrokenWord(first: string, second: string, hasHyphen: boolean): boolean {
   const joined = first + second;
   if (joined.length < SHORTEST_BROKEN || joined.length > LONGEST_BROKEN) return false;
-  if (hasHyphen && isKnownWord(joined)) return true;
-
-  const hasFoodHalf = namesFood(first) || namesFood(second);
-  if (isWellSpelt(first) && isWellSpelt(second)) {
-    return (
-      !hasFoodHalf && isKnownWord(joined) && namesFood(joined) && joined.length > SHORTEST_BROKEN
-    );
+  const halves = [first, second];
+  if (!isKnownWord(joined)) {
+    const isSound = /\d/.test(joined) || halves.every(readAsSpelt) || halves.some(namesFood);
+    return !isSound && readAsSpelt(joined) !== null;
   }
-  if (hasFoodHalf) return isKnownWord(joined) && namesFood(joined);
-  return isKnownWord(joined) || (!/\d/.test(joined) && isWellSpelt(joined));
+  if (hasHyphen)
+    return (
+      !(isKnownWord(second) && sensesOf(first).some(({ role }) => role === 'of')) ||
+      namesFood(joined)
+    );
+  if (!halves.every(readAsSpelt)) return namesFood(joined) || !halves.some(namesFood);
+  const hasScrap = first.length < SHORTEST_BROKEN || !halves.some(namesFood);
+  return hasScrap && joined.length > SHORTEST_BROKEN && namesFood(joined);
 }

@@ -1,4 +1,5 @@
 import { SHORT_COMPOUND_PARTS } from '../vocabulary/endings';
+import { LINKS, type Role } from '../vocabulary/grammar';
 import { sensesOf } from './lexicon';
 
 export interface Piece {
@@ -10,51 +11,63 @@ export interface Piece {
 interface Split {
   cost: number;
   piece: Piece;
-  earlier: Split | null;
+  rest: Split | null;
 }
 
-const LONGEST_PIECE = 24;
 const SHORTEST_PIECE = 3;
 const COST = { piece: 10, unknownRun: 14, unknownLetter: 6 };
+const NEVER_IN_COMPOUNDS: Role[] = ['prose', 'foreign', 'without', 'including'];
 
-/** Small words count only between others, or "carpet" would be a carp and the French "et". */
+/** A link counts only between other words, or "carpet" would be a carp and the French "et". */
 function canStandIn(word: string, isInMiddle: boolean): boolean {
   return sensesOf(word).some(({ role }) => {
-    if (role === 'prose' || role === 'foreign' || role === 'without') return false;
-    if (role && role !== 'free' && role !== 'hydrolysed') return isInMiddle && word.length > 1;
+    if (role && NEVER_IN_COMPOUNDS.includes(role)) return false;
+    if (role && LINKS.includes(role)) return isInMiddle;
     return word.length >= SHORTEST_PIECE || SHORT_COMPOUND_PARTS.includes(word);
   });
 }
 
-function withUnknownLetter(split: Split | null, letter: string): Split {
-  const cost = (split?.cost ?? 0) + COST.unknownLetter;
-  return split?.piece.word === null
-    ? { cost, piece: { letters: split.piece.letters + letter, word: null }, earlier: split.earlier }
-    : { cost: cost + COST.unknownRun, piece: { letters: letter, word: null }, earlier: split };
+function withUnknownLetter(letter: string, rest: Split | null): Split {
+  const cost = (rest?.cost ?? 0) + COST.unknownLetter;
+  return rest?.piece.word === null
+    ? { cost, piece: { letters: letter + rest.piece.letters, word: null }, rest: rest.rest }
+    : { cost: cost + COST.unknownRun, piece: { letters: letter, word: null }, rest };
 }
 
 /**
- * Splits a compound, or words whose spaces were lost, into the fewest known words. The fewest,
- * so that a look-alike stays whole: "Buchweizenmehl" is buckwheat and flour, and holds no wheat.
+ * Makes a function that splits a compound, or words whose spaces were lost, into the fewest known
+ * words. The fewest, so that a look-alike stays whole: "Buchweizenmehl" holds no "Weizen".
  */
-export function splitCompound(text: string, wordOf: (letters: string) => string | null): Piece[] {
-  const best: (Split | null)[] = [null];
-  for (let end = 1; end <= text.length; end += 1) {
-    let cheapest = withUnknownLetter(best[end - 1] ?? null, text.charAt(end - 1));
-    for (let start = Math.max(0, end - LONGEST_PIECE); start < end - 1; start += 1) {
-      const earlier = best[start] ?? null;
-      const cost = (earlier?.cost ?? 0) + COST.piece;
-      if (cost >= cheapest.cost) continue;
-      const letters = text.slice(start, end);
-      const word = wordOf(letters);
-      if (word !== null && canStandIn(word, start > 0 && end < text.length)) {
-        cheapest = { cost, piece: { letters, word }, earlier };
-      }
-    }
-    best.push(cheapest);
+export function createSplitter(
+  spellings: Iterable<string>,
+  wordOf: (spelling: string) => string | null,
+): (text: string) => Piece[] {
+  const longestByOpening = new Map<string, number>();
+  for (const spelling of spellings) {
+    const opening = spelling.slice(0, SHORTEST_PIECE);
+    longestByOpening.set(opening, Math.max(spelling.length, longestByOpening.get(opening) ?? 0));
   }
 
-  const pieces: Piece[] = [];
-  for (let split = best.at(-1); split; split = split.earlier) pieces.push(split.piece);
-  return pieces.reverse();
+  function cheapestFrom(text: string, start: number, best: Map<number, Split>): Split {
+    const longest = longestByOpening.get(text.slice(start, start + SHORTEST_PIECE)) ?? 2;
+    let cheapest = withUnknownLetter(text.charAt(start), best.get(start + 1) ?? null);
+    for (let end = Math.min(text.length, start + longest); end > start + 1; end -= 1) {
+      const rest = best.get(end) ?? null;
+      const cost = (rest?.cost ?? 0) + COST.piece;
+      const word = cost < cheapest.cost ? wordOf(text.slice(start, end)) : null;
+      if (word !== null && canStandIn(word, start > 0 && end < text.length)) {
+        cheapest = { cost, piece: { letters: text.slice(start, end), word }, rest };
+      }
+    }
+    return cheapest;
+  }
+
+  return (text) => {
+    const best = new Map<number, Split>();
+    for (let start = text.length - 1; start >= 0; start -= 1)
+      best.set(start, cheapestFrom(text, start, best));
+    const pieces: Piece[] = [];
+    for (let split = best.get(0) ?? null; split; split = split.rest) pieces.push(split.piece);
+    return pieces;
+  };
 }

@@ -28,7 +28,7 @@ function deniedAfter(following: Token[]): Token[] {
 
   for (const token of following) {
     if (token.gap === ',' && named.length > 0) link = 'loose';
-    else if (token.gap === '/') link = 'binding';
+    else if (token.gap === '/' || (token.gap === ':' && named.length === 0)) link = 'binding';
     else if (!followsClosely(token)) break;
 
     if (namesTerm(token)) {

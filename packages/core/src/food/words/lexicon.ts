@@ -1,5 +1,6 @@
 import { ENDINGS } from '../vocabulary/endings';
 import { GRAMMAR, type Role } from '../vocabulary/grammar';
+import { PACK_WORDS } from '../vocabulary/pack/pack-words';
 import { PLAIN_WORDS } from '../vocabulary/plain-words';
 import { LANGUAGES, splitNames, type Language, type Names } from '../vocabulary/term';
 import { TERMS } from '../vocabulary/terms';
@@ -84,6 +85,12 @@ function isRole(key: string): key is Role {
   return key in GRAMMAR;
 }
 
+function eachWordOf(names: Name[]): [string, Sense][] {
+  return names.flatMap(({ words, sense }) =>
+    words.map((word): [string, Sense] => [word, { language: sense.language }]),
+  );
+}
+
 export const lexicon = once((): Lexicon => {
   const names = [
     ...Object.entries(TERMS).flatMap(([term, termNames]) => namesOf(termNames, { term })),
@@ -91,28 +98,29 @@ export const lexicon = once((): Lexicon => {
       .filter(isRole)
       .flatMap((role) => namesOf(GRAMMAR[role], { role })),
     ...namesOf(PLAIN_WORDS, {}),
-  ].sort((first, second) => second.words.length - first.words.length);
+  ];
+  const longNames = names
+    .filter(({ words }) => words.length > 1)
+    .sort((first, second) => second.words.length - first.words.length);
+  const packNames = PACK_WORDS.flatMap((packWords) => namesOf(packWords, {}));
 
   const words: Lexicon['words'] = new Map();
-  const phrases: Lexicon['phrases'] = new Map();
-  const singles: [string, Sense][] = [];
-  const phraseWords: [string, Sense][] = [];
-  for (const {
-    words: [first = '', ...rest],
-    sense,
-  } of names) {
-    if (rest.length === 0) {
-      singles.push([first, sense]);
-      continue;
-    }
-    append(phrases, stemOf(first), { stems: [first, ...rest].map(stemOf), sense });
-    for (const word of [first, ...rest]) phraseWords.push([word, { language: sense.language }]);
-  }
-  addWords(words, singles);
   addWords(
     words,
-    phraseWords.filter(([word]) => !words.has(word)),
+    names.flatMap(({ words: [word = '', more], sense }): [string, Sense][] =>
+      more ? [] : [[word, sense]],
+    ),
   );
+  addWords(
+    words,
+    eachWordOf([...longNames, ...packNames]).filter(([word]) => !words.has(word)),
+  );
+
+  const phrases: Lexicon['phrases'] = new Map();
+  for (const name of longNames) {
+    const stems = name.words.map(stemOf);
+    append(phrases, stems[0] ?? '', { stems, sense: name.sense });
+  }
   return { words, phrases };
 });
 

@@ -28,7 +28,8 @@ function leadsToSource(partId: string, outwards: Token[]): boolean {
     if (ids.some((id) => canBeMadeFrom(partId, id))) return true;
     const isLink = hasRole(token, 'and') || hasRole(token, 'or');
     if (isLink && !isPart(outwards[index + 1])) return false;
-    if (token.match === 'unknown' || (ids.length > 0 && !isPart(token))) return false;
+    const isOtherWord = token.match === 'unknown' && !/^[a-z]{1,2}$/.test(token.word);
+    if (isOtherWord || (ids.length > 0 && !isPart(token))) return false;
   }
   return false;
 }

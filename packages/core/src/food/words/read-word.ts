@@ -1,7 +1,8 @@
-import { splitCompound, type Piece } from './compounds';
-import { isKnownWord, sensesOf, type Sense } from './lexicon';
-import { remember } from './remember';
-import { nearestWords, shapeOf, wordsOfShape } from './slips';
+import { COMPOUNDING_LANGUAGES, TELLING_AT } from '../vocabulary/endings';
+import { createSplitter, type Piece } from './compounds';
+import { isKnownWord, lexicon, sensesOf, type Sense } from './lexicon';
+import { once, remember } from './remember';
+import { lookAlikesOf, nearestWords, shapeOf, wordsByShape } from './slips';
 
 /** One word of the vocabulary, or a stretch of letters that is none. */
 export interface Reading {
@@ -11,10 +12,19 @@ export interface Reading {
   match: 'exact' | 'repaired' | 'unsure' | 'unknown';
 }
 
-/** Shorter words turn up inside unrelated ones by chance. */
-const SHORTEST_BESIDE_UNKNOWN = 5;
-const SHORTEST_OPENING = 4;
-const LONGEST_MISSPELT = 30;
+/** Words up to this length turn up inside unrelated ones by chance. */
+const LONGEST_BY_CHANCE = 4;
+const SHORTEST_TRUSTED_ANYWHERE = 6;
+
+const spellingSplitter = once(() =>
+  createSplitter(lexicon().words.keys(), (letters) => (isKnownWord(letters) ? letters : null)),
+);
+const shapeSplitter = once(() =>
+  createSplitter(wordsByShape().keys(), (shape) =>
+    shape.length > 3 ? (wordsByShape().get(shape)?.[0] ?? null) : null,
+  ),
+);
+const piecesOf = remember((word) => spellingSplitter()(word));
 
 function exact(word: string): Reading {
   return { word, senses: sensesOf(word), match: 'exact' };
@@ -24,8 +34,14 @@ function unknown(word: string): Reading {
   return { word, senses: [], match: 'unknown' };
 }
 
+function isShort({ word }: Reading): boolean {
+  return word.length <= LONGEST_BY_CHANCE;
+}
+
 export function termsOf({ senses }: Pick<Reading, 'senses'>): string[] {
-  return [...new Set(senses.flatMap(({ term }) => term ?? []))];
+  const ids: string[] = [];
+  for (const { term } of senses) if (term !== undefined && !ids.includes(term)) ids.push(term);
+  return ids;
 }
 
 export function namesTerm(reading: Reading | undefined): boolean {
@@ -33,73 +49,99 @@ export function namesTerm(reading: Reading | undefined): boolean {
 }
 
 /** A guess never denies a food: "beef tree" must not become "beef free". */
-function repairedAs(candidates: string[]): Reading | null {
+function withoutDenial(sense: Sense): Sense {
+  return sense.role === 'free' || sense.role === 'without' ? { language: sense.language } : sense;
+}
+
+function belongsInAList(word: string): boolean {
+  return sensesOf(word).some(({ role }) => role !== 'prose' && role !== 'foreign');
+}
+
+function repairedAs(nearWords: string[]): Reading | null {
+  const candidates = nearWords.some(belongsInAList) ? nearWords.filter(belongsInAList) : nearWords;
   const [word] = candidates;
   if (word === undefined) return null;
-  const senses = candidates
-    .flatMap(sensesOf)
-    .map((sense) =>
-      sense.role && sense.role !== 'hydrolysed' ? { language: sense.language } : sense,
-    );
   const meanings = new Set(candidates.map((candidate) => termsOf(exact(candidate)).join()));
+  const senses = candidates.flatMap(sensesOf).map(withoutDenial);
   return { word, senses, match: meanings.size === 1 ? 'repaired' : 'unsure' };
 }
 
-function byShape(word: string): Reading | null {
-  const letterCount = word.replace(/\d/g, '').length;
-  if (word.length < 3 || letterCount * 2 < word.length) return null;
-  const isTelling = (known: string) => known.length > 3 || letterCount < word.length;
-  return repairedAs(wordsOfShape(shapeOf(word)).filter(isTelling));
+function shareLanguage([first, ...others]: Reading[]): boolean {
+  return (first?.senses ?? []).some(({ language }) =>
+    others.every(({ senses }) =>
+      senses.some(
+        (sense) => [sense.language, language].includes('any') || sense.language === language,
+      ),
+    ),
+  );
 }
 
-function bySpelling(word: string): Reading | null {
-  return word.length > LONGEST_MISSPELT ? null : repairedAs(nearestWords(word));
+/** Short words of different languages spell a longer one only by chance. */
+function asCompound(pieces: Piece[]): Reading[] | null {
+  const readings = pieces.flatMap(({ word }) => (word === null ? [] : [exact(word)]));
+  if (readings.length < pieces.length) return null;
+  return readings.every(isShort) && !shareLanguage(readings) ? null : readings;
 }
 
-function wholly(pieces: Piece[], match: Reading['match']): Reading[] | null {
-  const words = pieces.flatMap(({ word }) => word ?? []);
-  return words.length === pieces.length ? words.map((word) => ({ ...exact(word), match })) : null;
+/** A word, or a compound of words, that needs no repair. */
+export function readAsSpelt(word: string): Reading[] | null {
+  return isKnownWord(word) ? [exact(word)] : asCompound(piecesOf(word));
 }
 
-function byShapeOfParts(word: string): Reading[] | null {
-  const wordOf = (shape: string) => (shape.length > 3 ? (wordsOfShape(shape)[0] ?? null) : null);
-  return wholly(splitCompound(shapeOf(word), wordOf), 'repaired');
+/** The longer a word, the less likely that it is in an unknown one by chance. */
+function besideUnknown(reading: Reading, edge: 'start' | 'end' | null): Reading {
+  const { word, senses, match } = reading;
+  if (match === 'unknown') return reading;
+  if (match !== 'exact') return { ...reading, match: 'unsure' };
+  if (word.length >= SHORTEST_TRUSTED_ANYWHERE) return { ...reading, match: 'repaired' };
+  if (edge === null) return unknown(word);
+
+  const formsCompounds = senses.some(({ language }) => COMPOUNDING_LANGUAGES.includes(language));
+  if (TELLING_AT[edge].includes(word) || (formsCompounds && !isShort(reading)))
+    return { ...reading, match: 'repaired' };
+  const isLikely = !isShort(reading) || (edge === 'start' && word.length === LONGEST_BY_CHANCE);
+  return isLikely ? { ...reading, match: 'unsure' } : unknown(word);
 }
 
-/** Keeps what can be trusted of a word that is only partly known, such as "Hühnerklein". */
-function partly(word: string, pieces: Piece[]): Reading[] {
-  const readings = pieces.map(({ letters, word: known }) => {
-    if (known !== null) return exact(known);
-    return (
-      (letters.length >= SHORTEST_BESIDE_UNKNOWN ? bySpelling(letters) : null) ?? unknown(letters)
-    );
-  });
-  const trusted = readings.map((reading, index): Reading => {
-    const touchesUnknown = [index - 1, index + 1].some((at) => readings[at]?.match === 'unknown');
-    if (!touchesUnknown || reading.word.length >= SHORTEST_BESIDE_UNKNOWN) return reading;
-    const opensWord = index === 0 && reading.word.length >= SHORTEST_OPENING;
-    return opensWord ? { ...reading, match: 'unsure' } : unknown(reading.word);
+function readPiece({ letters, word }: Piece): Reading {
+  if (word !== null) return exact(word);
+  const candidates = nearestWords(letters).filter(
+    ({ length }) => length >= SHORTEST_TRUSTED_ANYWHERE,
+  );
+  return repairedAs(candidates) ?? unknown(letters);
+}
+
+/** Keeps what can be trusted of a word that is only partly known, such as "Hühnerfrikassee". */
+function partly(word: string): Reading[] {
+  const readings = piecesOf(word).map(readPiece);
+  const trusted = readings.map((reading, index) => {
+    const neighbours = [readings[index - 1], readings[index + 1]];
+    if (neighbours.every((other) => !other || (other.match !== 'unknown' && other.word.length > 3)))
+      return reading;
+    if (index === 0) return besideUnknown(reading, 'start');
+    return besideUnknown(reading, index === readings.length - 1 ? 'end' : null);
   });
   return trusted.every(({ match }) => match === 'unknown') ? [unknown(word)] : trusted;
 }
 
 function readLetters(word: string): Reading[] {
-  const pieces = splitCompound(word, (letters) => (isKnownWord(letters) ? letters : null));
-  const compound = wholly(pieces, 'exact');
-  const couldBeChance = pieces.every(({ letters }) => letters.length <= SHORTEST_OPENING);
-  if (compound && !couldBeChance) return compound;
+  const compound = readAsSpelt(word);
+  if (compound && !compound.every(isShort)) return compound;
 
-  const misspelt = bySpelling(word);
-  if (compound && misspelt && namesTerm(misspelt))
-    return [...compound, { ...misspelt, match: 'unsure' }];
-  if (compound) return compound;
-  return misspelt ? [misspelt] : (byShapeOfParts(word) ?? partly(word, pieces));
+  const misspelt = repairedAs(nearestWords(word));
+  if (compound)
+    return misspelt && namesTerm(misspelt)
+      ? [...compound, { ...misspelt, match: 'unsure' }]
+      : compound;
+  if (misspelt) return [misspelt];
+  const misshapen = asCompound(shapeSplitter()(shapeOf(word)));
+  return misshapen?.map((reading) => ({ ...reading, match: 'repaired' })) ?? partly(word);
 }
 
 /** Reads one folded word as itself, as a slip of a known word, or as a compound of several. */
 export const readWord = remember((word): Reading[] => {
   if (isKnownWord(word)) return [exact(word)];
-  const lookAlike = byShape(word);
+  const lookAlike = repairedAs(lookAlikesOf(word));
   if (lookAlike) return [lookAlike];
 
   // An amount often sticks to its word: "4chicken", "nettle80".

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { append, lexicon } from './lexicon';
+import { append, isKnownWord, lexicon } from './lexicon';
 import { once } from './remember';
 
 /** What OCR prints, and the letter that it takes for the same shape. */
@@ -25,32 +25,60 @@ const SAME_SHAPE: Record<string, string> = {
 };
 const CONFUSABLE = /rn|vv|ii|[l1|!03c4@5$689q]/g;
 
+const LIGATURES = ['fi', 'fl'];
+
 const SHORTEST_MISSPELT = 4;
+const LONGEST_MISSPELT = 30;
 const SHORTEST_WITH_TWO_SLIPS = 9;
 
 export function shapeOf(word: string): string {
   return word.replace(CONFUSABLE, (letters) => SAME_SHAPE[letters] ?? letters);
 }
 
-const wordsByShape = once(() => {
+const plainWords = once(() => [...lexicon().words.keys()].filter((word) => !/\d/.test(word)));
+
+export const wordsByShape = once(() => {
   const index = new Map<string, string[]>();
-  for (const word of lexicon().words.keys())
-    if (!/\d/.test(word)) append(index, shapeOf(word), word);
+  for (const word of plainWords()) append(index, shapeOf(word), word);
   return index;
 });
 
-/** Known words that OCR can't tell from this shape: "salrnon" and "sa1mon" look like "salmon". */
-export function wordsOfShape(shape: string): string[] {
-  return wordsByShape().get(shape) ?? [];
+/** Text copied from a PDF loses its "fi" and "fl": "whitesh", "avor". */
+function withLostLigature(word: string): string[] {
+  return [...word]
+    .flatMap((_, at) => LIGATURES.map((ligature) => word.slice(0, at) + ligature + word.slice(at)))
+    .filter(isKnownWord);
+}
+
+/** Known words that a machine can't tell from this one: "salrnon" and "sa1mon" look like "salmon". */
+export function lookAlikesOf(word: string): string[] {
+  const letterCount = word.replace(/\d/g, '').length;
+  if (word.length < 3 || word.length > LONGEST_MISSPELT || letterCount * 2 < word.length) return [];
+  const isTelling = (known: string) => known.length > 3 || letterCount < word.length;
+  const sameShape = wordsByShape().get(shapeOf(word))?.filter(isTelling);
+  return sameShape ?? (word.length >= SHORTEST_MISSPELT ? withLostLigature(word) : []);
+}
+
+/** A bit for each letter that a word holds. One slip changes two bits at most. */
+function letterBits(word: string): number {
+  let bits = 0;
+  for (let at = 0; at < word.length; at += 1) bits |= 1 << (word.charCodeAt(at) % 32);
+  return bits;
+}
+
+function hasAtMostBits(bits: number, most: number): boolean {
+  let left = bits;
+  for (let cleared = 0; cleared < most; cleared += 1) left &= left - 1;
+  return left === 0;
 }
 
 // One slip leaves the first or the last letter standing, so few words need comparing.
 const wordsByEnds = once(() => {
-  const index = new Map<string, string[]>();
-  for (const word of lexicon().words.keys()) {
-    if (/\d/.test(word)) continue;
-    append(index, `${word[0]}${word.length}`, word);
-    append(index, `${word.length}${word.at(-1)}`, word);
+  const index = new Map<string, { known: string; bits: number }[]>();
+  for (const known of plainWords()) {
+    const entry = { known, bits: letterBits(known) };
+    append(index, `${known[0]}${known.length}`, entry);
+    append(index, `${known.length}${known.at(-1)}`, entry);
   }
   return index;
 });
@@ -67,28 +95,31 @@ export function countSlips(word: string, known: string): number {
   return edits === 2 && hasSwappedLetters(word, known) ? 1 : edits;
 }
 
-function candidatesFor(word: string, slips: number): string[] {
-  const index = wordsByEnds();
-  // Almost any short word is one letter from some other, so its start and length must hold.
-  if (word.length === SHORTEST_MISSPELT) return index.get(`${word[0]}${word.length}`) ?? [];
+function keysNear(word: string, slips: number): string[] {
+  // Almost any short word is one letter from some other, so its first letter must hold.
+  if (word.length === SHORTEST_MISSPELT)
+    return [0, 1].map((lost) => `${word[0]}${word.length + lost}`);
+  const lengths = Array.from({ length: 2 * slips + 1 }, (_, index) => word.length - slips + index);
+  return lengths.flatMap((length) => [`${word[0]}${length}`, `${length}${word.at(-1)}`]);
+}
 
-  const candidates: string[] = [];
-  for (let length = word.length - slips; length <= word.length + slips; length += 1) {
-    candidates.push(...(index.get(`${word[0]}${length}`) ?? []));
-    candidates.push(...(index.get(`${length}${word.at(-1)}`) ?? []));
+function wordsWithin(slips: number, word: string): string[] {
+  const ownBits = letterBits(word);
+  const near = new Set<string>();
+  for (const key of keysNear(word, slips)) {
+    for (const { known, bits } of wordsByEnds().get(key) ?? []) {
+      if (hasAtMostBits(bits ^ ownBits, 2 * slips) && countSlips(word, known) <= slips)
+        near.add(known);
+    }
   }
-  return candidates;
+  return [...near];
 }
 
-export function allowedSlips(word: string): number {
-  return word.length >= SHORTEST_WITH_TWO_SLIPS ? 2 : 1;
-}
-
-/** The known words that are the fewest slips away. */
+/** The known words that are the fewest slips away: one, or two in a long word. */
 export function nearestWords(word: string): string[] {
-  if (word.length < SHORTEST_MISSPELT) return [];
-  const allowed = allowedSlips(word);
-  const near = candidatesFor(word, allowed).filter((known) => countSlips(word, known) <= allowed);
-  const nearest = near.filter((known) => countSlips(word, known) === 1);
-  return [...new Set(nearest.length > 0 ? nearest : near)];
+  if (word.length < SHORTEST_MISSPELT || word.length > LONGEST_MISSPELT) return [];
+  const nearest = wordsWithin(1, word);
+  return nearest.length > 0 || word.length < SHORTEST_WITH_TWO_SLIPS
+    ? nearest
+    : wordsWithin(2, word);
 }

@@ -1,4 +1,4 @@
-import type { Role } from '../vocabulary/grammar';
+import { LINKS, type Role } from '../vocabulary/grammar';
 import { isBrokenWord } from './broken-words';
 import { fold } from './fold';
 import { lexicon, sensesOf, stemOf, type Phrase } from './lexicon';
@@ -18,6 +18,8 @@ export type Token = Reading & Printed;
 
 /** Letters and digits, with the marks that OCR puts for letters allowed inside. */
 export const PRINTED_WORD = /[\p{L}\p{M}\d]+(?:[|!@$\u00ad\u200b][\p{L}\p{M}]+)*|[&+]/gu;
+const SPACED_LETTERS = /(?:\p{L}\s+){3,}\p{L}(?![\p{L}\p{M}\d])/u;
+const ANY_WORD = new RegExp(`${SPACED_LETTERS.source}|${PRINTED_WORD.source}`, 'gu');
 const JOINING_GAP = /^[-‐‑–'’`.]?$/;
 const AFTER_A_DOSE = /\d\s*$/;
 const BEFORE_A_DOSE = /^\W*(?:kg|\d{3})/i;
@@ -33,10 +35,10 @@ function isUnit(text: string, { word, start, end }: Printed): boolean {
 
 function printedWords(text: string): Printed[] {
   let previousEnd = 0;
-  return [...text.matchAll(PRINTED_WORD)].map(({ 0: letters, index: start }) => {
+  return [...text.matchAll(ANY_WORD)].map(({ 0: letters, index: start }) => {
     const gap = text.slice(previousEnd, start).replace(/\s/g, '');
     previousEnd = start + letters.length;
-    const printed = { word: fold(letters), start, end: previousEnd, gap };
+    const printed = { word: fold(letters).replace(/\s/g, ''), start, end: previousEnd, gap };
     const isDecimalMark = /^\d[.,]\d$/.test(text.slice(Math.max(0, start - 2), start + 1));
     if (isDecimalMark) return { ...printed, gap: '' };
     return isUnit(text, printed) ? { ...printed, word: 'iu' } : printed;
@@ -58,6 +60,10 @@ function mendBrokenWords(words: Printed[]): Printed[] {
 
 export function hasRole(token: Token | undefined, role: Role): boolean {
   return token?.senses.some((sense) => sense.role === role) ?? false;
+}
+
+export function isLink(token: Token | undefined): boolean {
+  return LINKS.some((role) => hasRole(token, role));
 }
 
 function spellsPhrase(tokens: Token[], from: number, { stems }: Phrase): boolean {
@@ -92,17 +98,25 @@ function joinPhrases(tokens: Token[]): Token[] {
   });
 }
 
-/** Where a word means different things by language, its neighbours choose. Alone, it means all. */
+/**
+ * Where a word means different things by language, its neighbours choose. Alone, it means all.
+ * A repair into another language than theirs is doubted: "filet mignon" holds no French onion.
+ */
 function settleByNeighbours(token: Token, neighbours: (Token | undefined)[]): Token {
-  const [first, ...others] = token.senses;
-  if (others.every(({ term }) => term === first?.term)) return token;
+  const isClear = token.senses.every(({ term }) => term === token.senses[0]?.term);
+  if (isClear && token.match !== 'repaired') return token;
   const spoken = neighbours.flatMap((neighbour) =>
     neighbour?.match === 'exact' ? neighbour.senses : [],
   );
   const senses = token.senses.filter(({ language }) =>
     spoken.some((sense) => sense.language === language),
   );
-  return senses.length > 0 ? { ...token, senses } : token;
+  if (senses.length > 0) return token.match === 'exact' ? { ...token, senses } : token;
+  const isOutOfPlace =
+    token.match === 'repaired' &&
+    spoken.length > 0 &&
+    [...spoken, ...token.senses].every(({ language }) => language !== 'any');
+  return isOutOfPlace ? { ...token, match: 'unsure' } : token;
 }
 
 /** Reads a text against the vocabulary. */

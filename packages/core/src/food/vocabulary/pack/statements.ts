@@ -1,5 +1,5 @@
-import type { Names } from '../../food/vocabulary/term';
-import type { Species } from '../../pets/pet';
+import type { Names } from '../term';
+import type { Species } from '../../../pets/pet';
 
 export const ANIMALS: Record<Species, Names> = {
   dog: {
@@ -24,6 +24,9 @@ export const ANIMALS: Record<Species, Names> = {
 export const NOT_ANIMALS: Names = {
   en: `cat's claw, cats claw, cat grass, cat mint, cat nip, cat fish, dog rose, dog fish, hot dog,
     cat no, kat nr, cat 3, kat 3`,
+  fr: 'herbe aux chats, herbe à chats, menthe aux chats',
+  es: 'uña de gato, hierba para gatos',
+  it: 'erba dei gatti',
 };
 
 /** After an animal, these say whom the pack is for: "cat food", "Hundefutter". */

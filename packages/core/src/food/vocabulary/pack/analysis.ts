@@ -1,4 +1,4 @@
-import type { Names } from '../../food/vocabulary/term';
+import type { Names } from '../term';
 
 export const NUTRIENTS = ['proteinPct', 'fatPct', 'fibrePct', 'moisturePct', 'ashPct'] as const;
 export type Nutrient = (typeof NUTRIENTS)[number];
@@ -6,7 +6,7 @@ export type Nutrient = (typeof NUTRIENTS)[number];
 export const NUTRIENT_NAMES: Record<Nutrient, Names> = {
   proteinPct: {
     en: 'protein, proteins',
-    de: 'Eiweiß, Eiweiss, Proteine',
+    de: 'Eiweiß, Eiweiss, Proteine, Rohprotein, Roheiweiß',
     fr: 'protéine, protéines',
     es: 'proteína, proteínas',
     it: 'proteina, proteine',
@@ -14,7 +14,7 @@ export const NUTRIENT_NAMES: Record<Nutrient, Names> = {
   },
   fatPct: {
     en: 'fat, fats, fat and oil, fats and oils, oil and fat, oil and fats, oils and fat',
-    de: 'Fett, Fette',
+    de: 'Fett, Fette, Rohfett, Fettgehalt',
     fr: 'matières grasses, matière grasse, matière grasses, graisse, graisses, lipides',
     es: 'grasa, grasas, materia grasa, materias grasas, contenido graso, extracto etéreo',
     it: 'grassi, grasso, materia grassa, materie grasse, sostanze grasse, lipidi',
@@ -23,22 +23,22 @@ export const NUTRIENT_NAMES: Record<Nutrient, Names> = {
   fibrePct: {
     // "Crude ber" is what is left of a lost "fi" ligature.
     en: 'fibre, fibres, fiber, fibers, crude ber, crude bre',
-    de: 'Faser, Fasern, Ballaststoffe',
+    de: 'Faser, Fasern, Ballaststoffe, Rohfaser',
     fr: 'fibres alimentaires',
     es: 'fibra, fibras',
     nl: 'celstof, vezel, vezels, vezelstof',
   },
   moisturePct: {
     en: 'moisture, humidity',
-    de: 'Feuchtigkeit, Feuchtigkeits, Feuchte, Feucht, Restfeuchte',
+    de: 'Feuchtigkeit, Feuchtigkeits, Feuchte, Feucht, Restfeuchte, Feuchtegehalt',
     fr: 'humidité',
     es: 'humedad',
     it: 'umidità',
-    nl: 'vocht, vochtigheid',
+    nl: 'vocht, vochtigheid, vochtgehalte',
   },
   ashPct: {
     en: 'ash, ashes, inorganic matter, incinerated residue',
-    de: 'Asche, anorganischer Stoff, anorganische Stoffe',
+    de: 'Asche, anorganischer Stoff, anorganische Stoffe, Rohasche',
     fr: `cendres, cendre, matière inorganique, matières inorganiques, matières minérales,
       matière minérale`,
     es: 'ceniza, cenizas, materia inorgánica',

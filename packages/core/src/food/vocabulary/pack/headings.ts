@@ -1,4 +1,4 @@
-import type { Names } from '../../food/vocabulary/term';
+import type { Names } from '../term';
 
 export const HEADINGS = {
   ingredients: {

@@ -1,0 +1,224 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { findInFreeText, findInIngredients, subjectOf, worstFinding } from './findings';
+import { allNames } from './vocabulary/term';
+import { TERMS } from './vocabulary/terms';
+
+function findingOn(tag, ingredient, species = 'dog') {
+  return worstFinding(
+    findInIngredients([ingredient], { species, sensitivities: tag ? [tag] : [] }),
+  );
+}
+
+function rows(ingredientsByTag) {
+  return Object.entries(ingredientsByTag).flatMap(([tag, ingredients]) =>
+    ingredients.split(/\s+\|\s+/).map((ingredient) => [tag, ingredient]),
+  );
+}
+
+function testAll(kind, finding, ingredientsByTag) {
+  test.each(rows(ingredientsByTag))(`${kind}: %j on %j is ${finding}`, (tag, ingredient) => {
+    expect(findingOn(tag, ingredient)).toBe(finding);
+  });
+}
+
+describe('a sensitivity', () => {
+  testAll('derivatives and members of a group', 'avoid', {
+    dairy: `whey | calcium caseinate | lactose | goat's milk | dried kefir | Quark | lactosérum | kaaspoeder`,
+    fish: `anchovies | cod liver oil | wahoo | lionfish | Seelachsfilet | merluza | sgombro | koolvis | bonito flakes`,
+    beef: `veal | bovine colostrum | bully stick | ox cheek | Ochsenziemer | ternera | kalfsvlees`,
+    pork: `lard | bacon flavour | pig ears | wild boar | pork rinds | Schweineschmalz | lardons`,
+    wheat: `semolina | durum | bulgur | pasta | egg noodles | breadcrumbs | triticale | Hartweizengrieß | grano duro`,
+    gluten: `durum wheat semolina | malt extract | rye | gluten | Gerstenflocken`,
+    corn: `maize gluten | polenta | cornstarch | Zea mays | granoturco | prairie meal`,
+    soy: `edamame | soya lecithin | Sojaschrot | tourteau de soja`,
+    egg: `dried albumen | egg whites | Eiklar | Hühnerei | Trockenei | eipoeder | heel ei | blanc d'œuf | uova`,
+    poultry: `duck | quail | Putenherz | poultry fat`,
+    shellfish: `krill meal | green-lipped mussel | Garnelen`,
+    seafood: `sardines | squid`,
+    'red meat': `venison | lamb`,
+    nuts: `almond butter | peanuts`,
+    liver: `chicken liver`,
+  });
+
+  testAll('compounds', 'avoid', {
+    chicken: `Hühnerklein | Bio-Hähnchenmägen | Freilandhuhn | Huehnerfett | Maishähnchen | kipsnippers | scharrelkip | kip- en rundervet | chickenmeal`,
+    beef: `Weiderind | Rinderkopffleisch | Rindsgulasch | Jungbullenfleisch | runderstrotten | kip- en rundervet`,
+    lamb: `Lammpansen | Salzwiesenlamm | lamsrack`,
+    fish: `Wildlachs | zeevis | visafsnijdsels`,
+    duck: `Entenhälse | Barbarie-Ente | eendenborst`,
+  });
+
+  testAll('slips of OCR and typing', 'avoid', {
+    chicken: `chick-\nen liver | chick en | chic ken meal | CHICKFN | chiken | chlckenmeal | Hiihnerfleisch | pou1et | p0llo | 4%chicken | ｃｈｉｃｋｅｎ | chi\u00adcken | c h i c k e n`,
+    fish: `salrnon rice peas | sal mon | ﬁsh oil | flsh meal | whitesh | tvna`,
+    beef: `b33f | 8eef liver | bœuf | boeuf | BEFF`,
+    lamb: `larnb | 1amb meal | Iamb`,
+    wheat: `vvheat | whcat | wheatflour`,
+    corn: `ground yellow com | c0rn`,
+    soy: `s0y`,
+    dairy: `rnilk | chee5e`,
+  });
+
+  testAll('tags as owners type them', 'avoid', {
+    CHICKEN: 'poulet',
+    'Chicken allergy': 'chicken fat',
+    'no chicken': 'chicken',
+    'chicken fat': 'Huhn',
+    'grain-free': 'barley',
+    'tuna fish': 'thon',
+    'beef, lamb': 'mutton',
+    'beef & lamb': 'lamb',
+    'lactose intolerant': 'cheese',
+    Huhn: 'chicken',
+    maize: 'corn',
+    beaf: 'beef',
+    weat: 'wheat',
+    turky: 'turkey',
+    diary: 'whey',
+    anchovies: 'anchovy meal',
+    tilapia: 'Tilapia fillet',
+    strawberries: 'dried strawberry',
+    'red 40': 'colour (Red 40)',
+    teff: 'organic teff flour',
+    'beef/teff': 'teff',
+  });
+
+  testAll('look-alikes', 'clear', {
+    egg: `eggplant | egg plant | Erbseneiweiß | tarwe-eiwit | Eisen | veggies | Leinsamen | Weizenkleie | aardbei`,
+    wheat: `buckwheat flour | buck wheat | Buchweizenmehl | boekweitmeel | farine de blé noir | rice noodles | chickpea pasta | potato starch | sweet potato`,
+    dairy: `milk thistle | oat milk | shea butter | lactic acid | calcium lactate | Lactobacillus casei | butter beans | Milchsäure | pindakaas | lait de coco | laitue | lattuga | lechuga`,
+    chicken: `chicory | chick peas | chickweed | pollock | repollo | bee pollen | Perlhuhn | Truthahn | dried egg | turkey liver`,
+    beef: `beet pulp | beets | beeswax | Baumrinde | lemon rind | pork rind | kohlensaurer Kalk | Rote Beete`,
+    lamb: `lamb's lettuce | lambsquarters | Schafgarbe | laminaria | clams`,
+    pork: `turkey bacon | jambon de poulet | chamomile | collard greens | graham flour | porcini mushrooms`,
+    fish: `shellfish | crayfish | cuttlefish | Tintenfisch | inktvis | girasole | viscères de porc`,
+    corn: `acorn squash | cornflower | Cornish hen | Vollkornreis | corned beef`,
+    horse: `horsetail | horseradish | horse mackerel | paardenbloem`,
+    goose: `gooseberries | Gänseblümchen`,
+    duck: `duckweed | Enterococcus faecium | Spurenelemente`,
+    apple: `aardappel | Granatapfelkerne | sinaasappel | melassa`,
+    pea: `pears | pearl barley | peaches | pois chiches | Kichererbsen`,
+    gluten: `rice | corn gluten meal`,
+    nuts: `coconut | nutmeg | butternut squash`,
+    tilapia: `sprats`,
+    salmon: `tuna`,
+  });
+
+  testAll('denials', 'clear', {
+    wheat: `brown rice (wheat-free) | oats (free from wheat) | gravy (no corn, wheat or soy) | Reis (weizenfrei) | riz (sans blé) | rijst (tarwevrij) | oats (wheat and soy free)`,
+    gluten: `gluten-free oats | avena senza glutine`,
+    dairy: `non-dairy coating`,
+    chicken: `salmon oil (contains no chicken)`,
+  });
+
+  testAll('what only looks like a denial', 'avoid', {
+    chicken: `free range chicken | cage-free chicken | chicken free range | antibiotic free chicken | chicken without bone | no added hormones chicken | chicken and gluten-free oats | grain-free chicken gravy | kip vrije uitloop`,
+    corn: `non-GMO corn | No. 2 corn`,
+    dairy: `lactose-free milk | fat free milk | non-fat milk | nonfat dry milk`,
+  });
+
+  testAll('vague terms', 'caution', {
+    chicken: `poultry by-product meal | animal fat | liver | meat broth | bone meal | hydrolysed protein | lamb rice natural flavor | Geflügelleber | viandes et sous-produits animaux (dont agneau 4%) | meat & animal derivatives (lamb)`,
+    beef: `tallow | meat meal | meat and bone meal | collagen | green tripe | meat and animal derivatives (25%, of which 40% chicken)`,
+    wheat: `cereals | flour | modified starch | Getreide (4% Reis) | vegetable protein extracts`,
+    soy: `vegetable oil | lecithin | pflanzliche Eiweißextrakte | legumes`,
+    cod: `white fish | fish oil`,
+    peanut: `oats (may contain traces of peanuts)`,
+  });
+
+  testAll('a word too garbled to be sure of', 'caution', { beef: 'beel' });
+
+  testAll('vague terms that the label explains', 'clear', {
+    chicken: `animal fat (pork) | beef heart and liver | foie de porc | lamb (meat, liver) | vegetable broth | natural lamb flavor | poultry fat (duck) | sunflower oil | meat 60% (40% beef, 20% lamb) | meat and animal derivatives (100% lamb)`,
+    salmon: `menhaden fish meal | fish oil (from herring)`,
+    wheat: `whole grain brown rice | grain sorghum | rice bran | Maisstärke`,
+    soy: `sunflower lecithin | vegetable oil (sunflower)`,
+    beef: `fish gelatin | poultry liver | chicken meat`,
+  });
+});
+
+describe('a toxin', () => {
+  test.each(
+    rows({
+      'avoid avoid': `onion powder | spring onions | Röstzwiebeln | uienpoeder | 2% ui | échalotes | puerro | Schnittlauch | cocoa shells | guarana | macadamias | hops`,
+      'caution avoid': `garlic oil | ail en poudre | Knoblauchgranulat | aglio | knoflook | Allium sativum`,
+      'avoid caution': `raisins | grape pomace | currants | Traubentrester | uva passa | krenten | tamarind | xylitol | E-967 | birch sugar`,
+      'clear avoid': `propylene glycol | E490 | 1,2-propanediol | propyleenglycol | propylène glycol`,
+      'clear clear': `black currants | grapefruit | grape seed oil | Traubenkernöl | druivensuiker | xylose | sorbitol | propyl gallate | brewer's yeast | lamb chops | green tea extract | volaille | suiker | fruit | filet mignon flavor | Vitamine A 1200 UI | UI/kg | human grade beef | broth (no onion or garlic) | peanut butter (xylitol-free) | sugar alcohol`,
+    }),
+  )('is %j for a dog and a cat in %j', (findings, ingredient) => {
+    expect(`${findingOn(null, ingredient, 'dog')} ${findingOn(null, ingredient, 'cat')}`).toBe(
+      findings,
+    );
+  });
+});
+
+test('a finding quotes the label, and of a long ingredient only the part that matters', () => {
+  const gravy = 'gravy (water, modified tapioca starch, Hydrolysed Chicken Liver, guar gum, salt)';
+  const findings = findInIngredients(['Rice', 'Chicken Fat', gravy], {
+    species: 'dog',
+    sensitivities: ['chicken'],
+  });
+
+  expect(findings).toMatchObject([
+    { tag: 'chicken', quote: 'Chicken Fat', position: 1, hydrolysed: false },
+    { tag: 'chicken', quote: 'Hydrolysed Chicken Liver', position: 2, hydrolysed: true },
+  ]);
+});
+
+test.each([
+  ['Can she have a few grapes and some cheese?', ['grapes', 'dairy']],
+  ['he stole some choclate', ['chocolate']],
+  ['Darf mein Hund Zwiebeln essen?', ['onion']],
+  ['Is he in pain? What is a better daily amount?', []],
+  ['I am raising a puppy and his breathing is shallow', []],
+  ['She hops when she runs', []],
+  ['How much should my bull terrier eat?', []],
+  ['Is meat good for him?', []],
+])('the sentence %j names %j', (text, subjects) => {
+  const findings = findInFreeText(text, {
+    species: 'dog',
+    sensitivities: ['dairy', 'wheat', 'beef'],
+  });
+  expect(findings.map(subjectOf)).toEqual(subjects);
+});
+
+describe('for any ingredients', () => {
+  const name = fc.constantFrom(...Object.values(TERMS).flatMap(allNames));
+  const word = fc.oneof(
+    name,
+    fc.constantFrom('no', 'free', 'and', '(', ')', ',', '4%'),
+    fc.stringMatching(/^[a-z]{1,9}$/),
+  );
+  const ingredient = fc.array(word, { minLength: 1, maxLength: 5 }).map((words) => words.join(' '));
+  const pet = { species: 'cat', sensitivities: ['chicken', 'beef', 'fish', 'dairy', 'grains'] };
+  const summary = (ingredients) =>
+    findInIngredients(ingredients, pet).map((finding) => [subjectOf(finding), finding.level]);
+
+  test('matching never throws', () => {
+    const text = fc.string({ unit: 'binary' });
+    fc.assert(
+      fc.property(fc.array(text), fc.array(text), (ingredients, sensitivities) => {
+        expect(() =>
+          findInIngredients(ingredients, { species: 'dog', sensitivities }),
+        ).not.toThrow();
+      }),
+    );
+  });
+
+  test('case and spacing change nothing', () => {
+    fc.assert(
+      fc.property(
+        fc.array(ingredient),
+        fc.constantFrom('  ', '\u00a0', '\t', '\n'),
+        (ingredients, space) => {
+          const shouted = ingredients.map((text) =>
+            ` ${text.toUpperCase()} `.replaceAll(' ', space),
+          );
+          expect(summary(shouted)).toEqual(summary(ingredients));
+        },
+      ),
+    );
+  });
+});
