@@ -1,17 +1,13 @@
 import { copyOfFood } from '@pfs/core/feeding/usual-meal';
 import type { Product } from '@pfs/core/food/product';
-import { allowedFoods } from '@pfs/core/trial/diet';
 import type { TrialFood } from '@pfs/core/trial/records';
-import { findSlip } from '../data/trial/trials';
-import { listOf } from '../text/grammar';
-import { NOT_IN_TRIAL } from '../text/trial';
+import { loadAllowedFoods, loadSlipFoods } from '../data/trial/trials';
+import { foodListText, NOT_IN_TRIAL } from '../text/trial';
 import { useDialog } from '../ui/dialog';
 import { useData } from './use-data';
 import { useFormats, useToday } from './use-formats';
 import { useLiveQuery } from './use-live-query';
 import { usePlatform } from './use-platform';
-
-const namesOf = (foods: TrialFood[]) => listOf(foods.map(({ name }) => name));
 
 /** Gives a function to call before logging a meal. It asks only about a slip; true means go on. */
 export function useSlipCheck() {
@@ -23,12 +19,12 @@ export function useSlipCheck() {
     pet: { id: string; name: string },
     { at, foods }: { at: number; foods: readonly TrialFood[] },
   ): Promise<boolean> => {
-    const slip = await findSlip(records, { petId: pet.id, at, foods }, timeZone);
-    if (!slip) return true;
-    const allowed = namesOf(allowedFoods(slip.diet, at, timeZone));
+    const outside = await loadSlipFoods(records, { petId: pet.id, at, foods }, timeZone);
+    if (outside.length === 0) return true;
+    const allowed = foodListText(await loadAllowedFoods(records, pet.id, at, timeZone));
     return dialog.confirm({
       title: NOT_IN_TRIAL,
-      message: `${pet.name}’s food trial allows only ${allowed}, so don’t feed ${namesOf(slip.foods)}. If it has been eaten already, log it: the vet needs to know.`,
+      message: `${pet.name}’s food trial allows only ${allowed}, so don’t feed ${foodListText(outside)}. If it has been eaten already, log it: the vet needs to know.`,
       confirmLabel: 'Log as a slip',
     });
   };
@@ -39,10 +35,10 @@ export function useOutsideTrial(petId: string, scan: { id: string; product: Prod
   const { clock } = usePlatform();
   const { timeZone } = useFormats();
   const foods = [copyOfFood(scan.product, scan.id)];
-  const { data: slip } = useLiveQuery({
+  const { data: outside = [] } = useLiveQuery({
     key: ['outside-trial', petId, foods, useToday(), timeZone],
     topics: ['trial', 'challenge'],
-    load: ({ records }) => findSlip(records, { petId, at: clock.now(), foods }, timeZone),
+    load: ({ records }) => loadSlipFoods(records, { petId, at: clock.now(), foods }, timeZone),
   });
-  return Boolean(slip);
+  return outside.length > 0;
 }

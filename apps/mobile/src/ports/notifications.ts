@@ -5,11 +5,10 @@ export interface LocalNotification {
 }
 
 /** A browser can't notify once its page is closed, so there it is `unavailable`. */
-export type NotificationAccess = 'granted' | 'denied' | 'not-asked' | 'unavailable';
+export type NotificationAccess = 'granted' | 'denied' | 'can-ask' | 'unavailable';
 
 export interface Notifications {
   access: () => Promise<NotificationAccess>;
-  /** Asks the user only if they haven't answered yet. */
   requestAccess: () => Promise<NotificationAccess>;
   openSettings: (() => Promise<void>) | null;
   /** Makes these the only pending notifications. Of overlapping calls, the last one wins. */

@@ -1,5 +1,10 @@
 import { lastEliminationDay, type TrialStage } from '@pfs/core/trial/diet';
-import { CHALLENGE_DAYS, MAX_ITCH_SCORE, type Trial } from '@pfs/core/trial/records';
+import {
+  CHALLENGE_DAYS,
+  MAX_ITCH_SCORE,
+  type Trial,
+  type TrialFood,
+} from '@pfs/core/trial/records';
 import type { ChallengeResult, TrialTimeline } from '@pfs/core/trial/timeline';
 import { dayOf } from '@pfs/core/values/days';
 import type { Formats } from './formats';
@@ -9,6 +14,10 @@ export const NOT_IN_TRIAL = 'Not in the trial';
 
 export const TRIAL_DISCLAIMER =
   'Counts and dates only. They don’t show a cause or give a diagnosis: go through them with your vet.';
+
+export function foodListText(foods: readonly TrialFood[]): string {
+  return listOf(foods.map(({ name }) => name));
+}
 
 export function stageText(stage: TrialStage): string {
   switch (stage.kind) {

@@ -108,6 +108,11 @@ describe('a new sensitivity', () => {
     expect(recheck('chicken', 'dog', { ...nothing, saved: [disputed] }).foods).toHaveLength(1);
   });
 
+  test('says when only the word itself could be looked for', () => {
+    expect(recheck('zorblax', 'dog', nothing).notes).toMatchObject([{ word: 'zorblax' }]);
+    expect(recheck('chicken', 'dog', nothing).notes).toEqual([]);
+  });
+
   test('counts foods without a whole list as unchecked, not as clear', () => {
     const cutOff = saved(VENISON, { product: productOf(VENISON, ['cut-off']) });
     const known = { ...nothing, inTrial: [typedFood('Vet diet')], saved: [cutOff, saved(SALMON)] };

@@ -20,14 +20,20 @@ export function addCounts(first: MealCount | undefined, second: MealCount): Meal
   };
 }
 
-export function menusOf(meals: readonly Pick<Meal, 'at' | 'foods'>[]): Menu[] {
-  const menus = new Map<string, Menu>();
-  for (const { at, foods } of meals) {
-    const key = JSON.stringify(foods, ['name', 'scanId', 'ingredients']);
-    const count = addCounts(menus.get(key), { mealCount: 1, firstAt: at, lastAt: at });
-    menus.set(key, { foods, ...count });
+/** Joins menus that differ only in their amounts. */
+export function mergeMenus(menus: readonly Menu[]): Menu[] {
+  const merged = new Map<string, Menu>();
+  for (const menu of menus) {
+    const key = JSON.stringify(menu.foods, ['name', 'scanId', 'ingredients']);
+    merged.set(key, { foods: menu.foods, ...addCounts(merged.get(key), menu) });
   }
-  return [...menus.values()];
+  return [...merged.values()];
+}
+
+export function menusOf(meals: readonly Pick<Meal, 'at' | 'foods'>[]): Menu[] {
+  return mergeMenus(
+    meals.map(({ at, foods }) => ({ foods, mealCount: 1, firstAt: at, lastAt: at })),
+  );
 }
 
 /** A typed food has no list, but a name such as "boiled chicken" still says what it was. */

@@ -1,7 +1,8 @@
 import { copyOfFood } from '../feeding/usual-meal';
 import { findInIngredients, type Finding } from '../food/findings';
 import type { Doubt, Product } from '../food/product';
-import type { Evidence } from '../food/verdict';
+import { meaningOfTag } from '../food/sensitivity-tags';
+import type { Evidence, Note } from '../food/verdict';
 import type { Species } from '../pets/pet';
 import type { TrialFood } from '../trial/records';
 import { knownContents, type Menu } from './menus';
@@ -30,6 +31,8 @@ export interface Recheck {
   uncheckedCount: number;
   /** The last meal that listed it, and a later one that may have hidden it. */
   lastEaten: { at: number; foodName: string; match: Match }[];
+  /** Set when the tag is outside the vocabulary, and so was looked for only as a word. */
+  notes: Note[];
 }
 
 interface KeptFood {
@@ -97,6 +100,7 @@ export function recheck(tag: string, species: Species, known: KnownFoods): Reche
     .sort((first, second) => second.at - first.at);
   const lastListed = eaten.find(listsIt);
   const laterMayHide = eaten.find(({ at }) => at > (lastListed?.at ?? -1));
+  const { words, ids } = meaningOfTag(tag);
 
   return {
     tag,
@@ -105,5 +109,6 @@ export function recheck(tag: string, species: Species, known: KnownFoods): Reche
       .sort((first, second) => Number(listsIt(second)) - Number(listsIt(first))),
     uncheckedCount: checked.filter(({ match, isDoubtful }) => !match && isDoubtful).length,
     lastEaten: [lastListed, laterMayHide].filter((meal) => meal !== undefined),
+    notes: words.map((word) => ({ code: 'word-only', word, alsoChecked: ids })),
   };
 }

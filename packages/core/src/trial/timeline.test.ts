@@ -60,7 +60,7 @@ test('a challenge counts only what happened while it was watched', () => {
     {
       status: 'watching',
       lastDay: '2027-05-23',
-      scoreBefore: 9,
+      scoreBefore: null,
       highestScore: null,
       reactionCount: 0,
     },

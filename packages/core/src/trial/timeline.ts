@@ -31,7 +31,7 @@ export interface ChallengeResult extends OnDay {
   status: 'watching' | 'watched' | 'stopped';
   lastDay: Day;
   lastDayNumber: number;
-  /** The last itch score before the food came back. */
+  /** The last itch score in the week before the food came back. */
   scoreBefore: number | null;
   highestScore: number | null;
   reactionCount: number;
@@ -76,6 +76,8 @@ function challengeResult(
   const lastDay = wasCutShort ? stopDay : plannedLastDay;
   const progress = isWatchedOn(challenge, today) ? 'watching' : 'watched';
 
+  const weekBefore = addDays(challenge.startDay, -7);
+  const isJustBefore = ({ day }: OnDay) => day >= weekBefore && day < challenge.startDay;
   const isDuring = ({ day }: OnDay) => day >= challenge.startDay && day <= lastDay;
   const scoresDuring = scores.filter(isDuring).map(({ score }) => score);
   return {
@@ -85,7 +87,7 @@ function challengeResult(
     dayNumber: dayNumberOf(trial, challenge.startDay),
     lastDay,
     lastDayNumber: dayNumberOf(trial, lastDay),
-    scoreBefore: scores.findLast(({ day }) => day < challenge.startDay)?.score ?? null,
+    scoreBefore: scores.findLast(isJustBefore)?.score ?? null,
     highestScore: scoresDuring.length > 0 ? Math.max(...scoresDuring) : null,
     reactionCount: reactions.filter(isDuring).length,
   };

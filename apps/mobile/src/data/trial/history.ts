@@ -1,4 +1,4 @@
-import { menusOf, type Menu } from '@pfs/core/history/menus';
+import { mergeMenus, type Menu } from '@pfs/core/history/menus';
 import { flareWindowStart, newFoods, type NewFood } from '@pfs/core/history/new-foods';
 import { recheck, type Recheck } from '@pfs/core/history/recheck';
 import type { Stored } from '@pfs/core/sync/record-types';
@@ -11,7 +11,14 @@ export async function loadMenus(
   records: Records,
   query: { petId: string; from?: number; to?: number },
 ): Promise<Menu[]> {
-  return menusOf(await records.list('meal', query));
+  const tallies = await records.tally('meal', 'foods', query);
+  return mergeMenus(
+    tallies.map(({ record: { foods }, count, ...dates }) => ({
+      foods,
+      mealCount: count,
+      ...dates,
+    })),
+  );
 }
 
 export interface FoodsBeforeReaction {

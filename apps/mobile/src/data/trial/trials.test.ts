@@ -7,7 +7,7 @@ import { openTestData } from '../../../test/test-data';
 import { testSignal } from '../../../test/test-signal';
 import { loadFoodsBeforeReaction } from './history';
 import { scoreChanges } from './scores';
-import { findSlip, loadTrialTimelines, loadTrialToday, trialDeletionChanges } from './trials';
+import { loadSlipFoods, loadTrialTimelines, loadTrialToday, trialDeletionChanges } from './trials';
 
 /** A pet with a rabbit trial that ended in March, and a venison trial since June. */
 async function petWithTwoTrials() {
@@ -33,13 +33,13 @@ async function petWithTwoTrials() {
 test.each([
   ['2027-02-01', ['Venison', 'Egg']],
   ['2027-03-02', ['Venison']],
-  ['2027-04-01', undefined],
+  ['2027-04-01', []],
   ['2027-06-02', ['Rabbit', 'Egg']],
 ])('a meal on %s is checked against the trial of its own time', async (day, outside) => {
   const { records, petId } = await petWithTwoTrials();
   const foods = ['Rabbit', 'Venison', 'Egg'].map(typedFood);
-  const slip = await findSlip(records, { petId, at: Date.parse(day), foods }, 'UTC');
-  expect(slip?.foods.map(({ name }) => name)).toEqual(outside);
+  const slip = await loadSlipFoods(records, { petId, at: Date.parse(day), foods }, 'UTC');
+  expect(slip.map(({ name }) => name)).toEqual(outside);
 });
 
 test.each(['Pacific/Auckland', 'Pacific/Honolulu'])(

@@ -1,5 +1,6 @@
 import type { Stored } from '@pfs/core/sync/record-types';
 import {
+  allowedFoods,
   dietOf,
   foodsOutsideDiet,
   stageOf,
@@ -87,18 +88,31 @@ export async function loadTrialTimelines(
   );
 }
 
-/** Null when the meal keeps to the pet's trial, or no trial covers its time. */
-export async function findSlip(
+async function loadDietAt(records: Records, petId: string, at: number, timeZone: string) {
+  const trials = await records.list('trial', { petId });
+  const trial = trials.find((candidate) => trialCovers(candidate, at, timeZone));
+  return trial ? loadDiet(records, trial, timeZone) : null;
+}
+
+/** Empty when no trial covers that time. */
+export async function loadAllowedFoods(
+  records: Records,
+  petId: string,
+  at: number,
+  timeZone: string,
+): Promise<TrialFood[]> {
+  const diet = await loadDietAt(records, petId, at, timeZone);
+  return diet ? allowedFoods(diet, at, timeZone) : [];
+}
+
+/** The foods that would make a meal a slip, in the trial of its own time. */
+export async function loadSlipFoods(
   records: Records,
   meal: { petId: string; at: number; foods: readonly TrialFood[] },
   timeZone: string,
-): Promise<{ diet: StoredDiet; foods: TrialFood[] } | null> {
-  const trials = await records.list('trial', { petId: meal.petId });
-  const trial = trials.find((candidate) => trialCovers(candidate, meal.at, timeZone));
-  if (!trial) return null;
-  const diet = await loadDiet(records, trial, timeZone);
-  const foods = foodsOutsideDiet(diet, meal, timeZone);
-  return foods.length > 0 ? { diet, foods } : null;
+): Promise<TrialFood[]> {
+  const diet = await loadDietAt(records, meal.petId, meal.at, timeZone);
+  return diet ? foodsOutsideDiet(diet, meal, timeZone) : [];
 }
 
 /** Meals stay, and so does whatever falls on a day that another of the pet's trials covers. */

@@ -45,7 +45,8 @@ function useSettingsEditor(stored: ReminderSettings) {
       setSettings(stored);
       showToast(STORAGE_FAILED);
     });
-    if (access === 'not-asked' && wantsReminders(edited)) await requestAccess();
+    const turnsOneOn = Object.values(edit).includes(true);
+    if (turnsOneOn && access === 'can-ask') await requestAccess();
   }
 
   return { settings, change };

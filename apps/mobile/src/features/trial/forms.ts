@@ -18,7 +18,7 @@ function refuseFoods(context: z.RefinementCtx, message: string): never {
   return z.NEVER;
 }
 
-export function dayField([first, last]: [Day, Day], formats: Formats) {
+function dayField([first, last]: [Day, Day], formats: Formats) {
   return z.iso
     .date('Choose a day')
     .refine(

@@ -6,21 +6,18 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { loadScores, scoreChanges } from '../../data/trial/scores';
 import { useData } from '../../hooks/use-data';
-import { useFormats } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { usePlatform } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useWrite } from '../../hooks/use-write';
 import { Button } from '../../ui/button';
-import { Field } from '../../ui/form/field';
-import { MomentInput } from '../../ui/form/moment-input';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { SyncMark } from '../../ui/sync-mark';
 import { Note, Text } from '../../ui/text';
 import { radius, size } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { dayField } from './forms';
+import { DayStepper } from './day-stepper';
 
 const SCORES = Array.from({ length: MAX_ITCH_SCORE + 1 }, (_, score) => score);
 
@@ -39,7 +36,6 @@ export function ItchSheet({ pet, days, onClose }: ItchSheetProps) {
   const { withPro } = useProGate();
   const [, lastDay] = days;
   const [day, setDay] = useState(lastDay);
-  const error = dayField(days, useFormats()).safeParse(day).error?.issues[0]?.message;
   const { data: scores } = useLiveQuery({
     key: ['itch-scores', pet.id, days],
     topics: ['itchScore'],
@@ -59,17 +55,8 @@ export function ItchSheet({ pet, days, onClose }: ItchSheetProps) {
 
   return (
     <Sheet title={`How itchy was ${pet.name}?`} onClose={onClose}>
-      <Field label="Day" error={error}>
-        <MomentInput
-          mode="date"
-          label="Day"
-          value={day}
-          max={lastDay}
-          error={error}
-          onChange={setDay}
-        />
-      </Field>
-      {!error && <ItchScale value={current?.score} onPick={pick} />}
+      <DayStepper day={day} days={days} onChange={setDay} />
+      <ItchScale value={current?.score} onPick={pick} />
       <Note>0 is no itching. 5 is often, but not while eating or playing. 10 hardly stops.</Note>
       {current && <SyncMark state={current.syncState} />}
       <Row gap="sm" stacks>

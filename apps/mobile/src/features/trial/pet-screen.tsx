@@ -1,13 +1,12 @@
 import type { Stored } from '@pfs/core/sync/record-types';
-import PawPrint from 'lucide-react-native/icons/paw-print';
 import type { ReactNode } from 'react';
 import type { Records, Topic } from '../../data/household-data';
 import { useLiveQuery } from '../../hooks/use-live-query';
+import { WithPet } from '../../hooks/with-pet';
 import { Screen } from '../../ui/screen';
-import { EmptyState, Loaded } from '../../ui/states';
+import { Loaded } from '../../ui/states';
 
 interface PetScreenProps<Data> {
-  petId: string;
   title: string;
   query: {
     key: unknown[];
@@ -17,24 +16,30 @@ interface PetScreenProps<Data> {
   children: (pet: Stored<'pet'>, data: Data) => ReactNode;
 }
 
-/** Stands in for a pet's screen while its records load, if they can't, and if the pet is gone. */
-export function PetScreen<Data>({ petId, title, query, children }: PetScreenProps<Data>) {
+/** Stands in for a pet's screen until the records that it shows have been read. */
+export function PetScreen<Data>({ petId, ...props }: PetScreenProps<Data> & { petId: string }) {
+  return (
+    <WithPet petId={petId}>{(pet) => <WithRecords key={petId} pet={pet} {...props} />}</WithPet>
+  );
+}
+
+function WithRecords<Data>({
+  pet,
+  title,
+  query,
+  children,
+}: PetScreenProps<Data> & { pet: Stored<'pet'> }) {
   const loaded = useLiveQuery({
-    key: [...query.key, petId],
-    topics: [...query.topics, 'pet'],
-    // The key changes at midnight, which must not close an open sheet.
+    key: [...query.key, pet],
+    topics: query.topics,
+    // The key changes at midnight, and when the pet does, which must not close an open form.
     keepPrevious: true,
-    async load({ records }) {
-      const pet = await records.get('pet', petId);
-      return pet && { pet, data: await query.load(records, pet) };
-    },
+    load: ({ records }) => query.load(records, pet),
   });
-  if (loaded.data) return children(loaded.data.pet, loaded.data.data);
+  if (loaded.data !== undefined) return children(pet, loaded.data);
   return (
     <Screen title={title}>
-      <Loaded query={loaded}>
-        {() => <EmptyState icon={PawPrint} title="This pet was deleted" />}
-      </Loaded>
+      <Loaded query={loaded}>{() => null}</Loaded>
     </Screen>
   );
 }

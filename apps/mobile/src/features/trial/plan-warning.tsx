@@ -1,11 +1,11 @@
 import { copyOfFood } from '@pfs/core/feeding/usual-meal';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { loadPlan } from '../../data/feeding/plans';
-import { findSlip } from '../../data/trial/trials';
+import { loadSlipFoods } from '../../data/trial/trials';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { usePlatform } from '../../hooks/use-platform';
-import { listOf } from '../../text/grammar';
+import { foodListText } from '../../text/trial';
 import { Notice } from '../../ui/notice';
 import { ChangePlanButton } from './change-plan-button';
 
@@ -14,18 +14,18 @@ export function PlanWarning({ pet }: { pet: Stored<'pet'> }) {
   const { clock } = usePlatform();
   const { timeZone } = useFormats();
   const today = useToday();
-  const { data: slip } = useLiveQuery({
+  const { data: outside = [] } = useLiveQuery({
     key: ['plan-outside-trial', pet.id, today, timeZone],
     topics: ['trial', 'challenge', 'plan', 'scan'],
     async load({ records }) {
       const { portions } = await loadPlan(records, pet, today);
       const foods = portions.map(({ product, scanId }) => copyOfFood(product, scanId));
-      return findSlip(records, { petId: pet.id, at: clock.now(), foods }, timeZone);
+      return loadSlipFoods(records, { petId: pet.id, at: clock.now(), foods }, timeZone);
     },
   });
-  if (!slip) return null;
+  if (outside.length === 0) return null;
 
-  const names = listOf(slip.foods.map(({ name }) => name));
+  const names = foodListText(outside);
   return (
     <Notice
       tone="warning"

@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../routes';
 import { capitalised, countOf } from '../../text/grammar';
 import { dateAt } from '../../text/history';
 import { TRIAL_DISCLAIMER } from '../../text/trial';
-import { reasonText } from '../../text/verdicts';
+import { noteText, reasonText } from '../../text/verdicts';
 import { Button } from '../../ui/button';
 import { ListRow, RowGroup, Section } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
@@ -59,7 +59,7 @@ export function SensitivityCheckScreen({ route, navigation }: ScreenProps<'Sensi
 
 function TagCheck({ pet, recheck }: { pet: Stored<'pet'>; recheck: Recheck }) {
   const formats = useFormats();
-  const { tag, foods, lastEaten, uncheckedCount } = recheck;
+  const { tag, foods, lastEaten, uncheckedCount, notes } = recheck;
   const planned = foods.find(({ uses }) => uses.includes('planned'));
   return (
     <>
@@ -71,6 +71,7 @@ function TagCheck({ pet, recheck }: { pet: Stored<'pet'>; recheck: Recheck }) {
           ))}
           {foods.length === 0 && <ListRow title="Not listed in any saved or planned food" />}
         </RowGroup>
+        {notes.length > 0 && <Note>{notes.map(noteText).join(' ')}</Note>}
         {uncheckedCount > 0 && (
           <Note>
             {countOf(uncheckedCount, 'food')} couldn’t be checked, for lack of a full ingredient

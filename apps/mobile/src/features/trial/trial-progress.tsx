@@ -3,8 +3,7 @@ import type { TrialStage } from '@pfs/core/trial/diet';
 import { CHALLENGE_DAYS } from '@pfs/core/trial/records';
 import type { TrialTimeline } from '@pfs/core/trial/timeline';
 import { useFormats, useToday } from '../../hooks/use-formats';
-import { listOf } from '../../text/grammar';
-import { stageText, trialDatesText } from '../../text/trial';
+import { foodListText, stageText, trialDatesText } from '../../text/trial';
 import { Card, Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { SyncMark } from '../../ui/sync-mark';
@@ -26,7 +25,7 @@ export function TrialProgress({ pet, timeline }: { pet: Stored<'pet'>; timeline:
       <Heading variant="title">{stageText(stage)}</Heading>
       {fraction !== null && <ProgressBar label="Days so far" fraction={fraction} />}
       <Column gap="xs">
-        <Text>Diet: {listOf(trial.foods.map(({ name }) => name))}</Text>
+        <Text>Diet: {foodListText(trial.foods)}</Text>
         <Note>{trialDatesText(trial, formats)}</Note>
         <SyncMark state={trial.syncState} />
       </Column>

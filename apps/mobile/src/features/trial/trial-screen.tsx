@@ -9,7 +9,7 @@ import { useProGate } from '../../hooks/use-pro-gate';
 import type { ScreenProps } from '../../routes';
 import { reactionText } from '../../text/feeding';
 import { listOf } from '../../text/grammar';
-import { TRIAL_DISCLAIMER, trialDatesText } from '../../text/trial';
+import { foodListText, TRIAL_DISCLAIMER, trialDatesText } from '../../text/trial';
 import { Button } from '../../ui/button';
 import { ListRow, RowGroup, Section } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
@@ -124,7 +124,7 @@ function OtherTrials({
         {trials.map((trial) => (
           <ListRow
             key={trial.id}
-            title={listOf(trial.foods.map(({ name }) => name))}
+            title={foodListText(trial.foods)}
             detail={trialDatesText(trial, formats)}
             onPress={() => onPick(trial.id)}
           />

@@ -81,7 +81,12 @@ function TrialForm({ pet, trials }: { pet: Stored<'pet'>; trials: Stored<'trial'
       </Note>
       <Form form={form}>
         <FoodChoice pet={pet} label="Allowed food" several />
-        <FormMoment name="startDay" label="First day" mode="date" />
+        <FormMoment
+          name="startDay"
+          label="First day"
+          mode="date"
+          hint="Every meal counts from the start of this day."
+        />
         <FormNumber
           name="lengthDays"
           label="Length"

@@ -19,9 +19,13 @@ System.setNotificationHandler({
     }),
 });
 
-function accessOf({ granted, status }: System.NotificationPermissionsStatus): NotificationAccess {
-  if (granted) return 'granted';
-  return status === System.PermissionStatus.UNDETERMINED ? 'not-asked' : 'denied';
+/** Android reports "denied" before it has ever asked, so only `canAskAgain` tells the two apart. */
+function accessOf({
+  status,
+  canAskAgain,
+}: System.NotificationPermissionsStatus): NotificationAccess {
+  if (status === System.PermissionStatus.GRANTED) return 'granted';
+  return canAskAgain ? 'can-ask' : 'denied';
 }
 
 async function createChannel(): Promise<void> {
@@ -34,6 +38,7 @@ async function createChannel(): Promise<void> {
 
 /** Touches only what differs, so that a call cut short can't leave the user with no reminders. */
 async function reconcile(wanted: readonly LocalNotification[]): Promise<void> {
+  await createChannel();
   const missing = new Map(wanted.map((one) => [`${one.at} ${one.title} ${one.body}`, one]));
   for (const { identifier } of await System.getAllScheduledNotificationsAsync()) {
     const stillWanted = missing.delete(identifier);

@@ -1,3 +1,4 @@
+import { KJ_PER_KCAL } from '@pfs/core/feeding/energy-units';
 import { estimateKcalPerKg } from '@pfs/core/feeding/food-energy';
 import type { Product } from '@pfs/core/food/product';
 import { readLabel } from '@pfs/core/label/read-label';
@@ -29,7 +30,6 @@ interface NutrientTable {
 }
 
 const BASIS_GRAMS: Partial<Record<string, number>> = { '100g': 100, '1kg': 1000 };
-const KJ_PER_KCAL = 4.184;
 
 /** Each constituent's pet food key, then its key in the human table, which many entries use. */
 const CONSTITUENTS = {

@@ -32,6 +32,10 @@ test('the parent category of dog and cat food names no species', () => {
   expect(read({ categories_tags: ['en:dog-and-cat-food'] }).product.species).toBeNull();
 });
 
+test('without a category, the name can give the species', () => {
+  expect(read({ product_name: 'Terrine pour chats' }).product.species).toBe('cat');
+});
+
 test('a list in another language is kept to be checked too', () => {
   expect(read({ ingredients_text_de: 'Lamm, Huhn, Reis.' }).product.alsoListed).toContain('Huhn');
 });
@@ -106,6 +110,7 @@ test.each([
   [{ code: '050000463917' }, 'no valid barcode'],
   [{ ingredients_text: ' ' }, 'no ingredient list'],
   [{ ingredients_text: 'qwrtz' }, 'no ingredient recognised'],
+  [{ ingredients_text: 'qwrtz xkcdq lamb vbnmm' }, 'no ingredient recognised'],
   [{ ingredients_text: 'lamb, '.repeat(4000) }, 'ingredient list too long'],
   [{ categories_tags: ['en:bird-food'] }, 'not for dogs or cats'],
 ])('skips a record for the right reason, case %#', (fields, reason) => {

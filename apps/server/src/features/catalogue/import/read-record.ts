@@ -38,6 +38,7 @@ type ExportRecord = z.infer<typeof recordSchema>;
 const INGREDIENT_KEYS = /^ingredients_text(_[a-z]{2})?$/;
 const NAME_KEYS = /^product_name(_[a-z]{2})?$/;
 const OTHER_ANIMAL_TAG = /^en:(bird|rodent|rabbit|fish|horse|reptile)-food$/;
+const SHORTEST_GARBLED_LIST = 3;
 
 function parseRecord(line: string): ExportRecord | undefined {
   try {
@@ -68,12 +69,17 @@ function nameOf(text = ''): string | null {
   return text.replace(/\s+/g, ' ').trim().slice(0, MAX_PRODUCT_NAME_LENGTH) || null;
 }
 
+/** A few garbled words are a contributor's note. "Not found" at least asks for a photo of the label. */
+function isUsable({ ingredients, doubts }: Product): boolean {
+  return ingredients.length >= (doubts.includes('garbled') ? SHORTEST_GARBLED_LIST : 1);
+}
+
 /** Shows the first list that reads cleanly. The others may differ from it, so they are checked too. */
 function readLists(texts: string[]): Product | undefined {
   const readings = texts
     // Contributors mark allergens as `_wheat_`.
     .map((text) => readLabel(text.replaceAll('_', '')))
-    .filter(({ ingredients }) => ingredients.length > 0);
+    .filter(isUsable);
   const shown = readings.find(({ doubts }) => doubts.length === 0) ?? readings[0];
   if (!shown) return undefined;
 
@@ -100,11 +106,12 @@ export function readRecord(line: string): ImportedProduct | SkipReason {
   const label = readLists(texts);
   if (!label) return 'no ingredient recognised';
 
+  const name = nameOf(textsOf(record, NAME_KEYS)[0]);
   const { data: product } = productSchema.safeParse({
     ...label,
-    name: nameOf(textsOf(record, NAME_KEYS)[0]),
+    name,
     brand: nameOf(record.brands.split(',')[0]),
-    species: species ?? label.species,
+    species: species ?? label.species ?? readLabel(name ?? '').species,
   });
   if (!product) return 'ingredient list too long';
   const modifiedSeconds = record.last_modified_t;
