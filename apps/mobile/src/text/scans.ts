@@ -13,6 +13,7 @@ export const SCAN_DISCLAIMER =
 export const NOT_LISTED = 'Not listed';
 
 export const FIELD_NAMES = {
+  name: 'Product name',
   ingredients: 'Ingredients',
   kcalPerKg: 'Calories (kcal/kg)',
   proteinPct: 'Protein',

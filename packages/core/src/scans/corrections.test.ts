@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { BLANK_PRODUCT } from '../food/product';
-import { correctScan, isOwnKnowledge } from './corrections';
+import { confirmScan, correctScan, isOwnKnowledge } from './corrections';
 import { newScan } from './scan';
 
 const product = { ...BLANK_PRODUCT, ingredients: ['lamb', 'rice'], kcalPerKg: 3500 };
@@ -17,6 +17,25 @@ test('a correction is remembered by field, and needs confirming again', () => {
 
 test('saving the form unchanged keeps a confirmation', () => {
   expect(correctScan({ ...copy, confirmed: true }, {}).confirmed).toBe(true);
+});
+
+test('a list typed for a photo of loose food counts as a typed label', () => {
+  const bowl = { ...copy, origin: 'food-photo' as const, product: BLANK_PRODUCT };
+  expect(correctScan(bowl, { ingredients: ['lamb'] }).origin).toBe('label-text');
+});
+
+test('a confirmed copy keeps its credit, and learns of entries that disagree', () => {
+  const imported = {
+    source: 'open-pet-food-facts' as const,
+    enteredOn: null,
+    agreeingSources: 1,
+    disagreeing: [],
+  };
+  const ownEntry = { ...imported, source: 'own-household' as const, disagreeing: [product] };
+  expect(confirmScan({ ...copy, listing: imported }, ownEntry)).toMatchObject({
+    confirmed: true,
+    listing: { source: 'open-pet-food-facts', disagreeing: [product] },
+  });
 });
 
 test.each([

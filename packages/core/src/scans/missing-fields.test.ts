@@ -10,12 +10,14 @@ test('a blank product misses its list first, then its calories and analysis', ()
     'fatPct',
     'fibrePct',
     'moisturePct',
+    'name',
   ]);
 });
 
 test('a printed zero is not missing', () => {
   const product = {
     ...BLANK_PRODUCT,
+    name: 'Flakes',
     ingredients: ['tuna'],
     proteinPct: 14,
     fatPct: 0.5,

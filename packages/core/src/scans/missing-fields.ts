@@ -8,6 +8,7 @@ const NEEDED_FIELDS = [
   'fatPct',
   'fibrePct',
   'moisturePct',
+  'name',
 ] as const;
 
 export type NeededField = (typeof NEEDED_FIELDS)[number];

@@ -17,6 +17,7 @@ function fillGaps(product: Product, other: Product): Product {
     ingredients: other.ingredients,
     doubts: other.doubts,
     alsoListed: [...new Set([...other.alsoListed, ...product.alsoListed])],
+    namedElsewhere: [...new Set([...other.namedElsewhere, ...product.namedElsewhere])],
     taurine: other.taurine || product.taurine,
   };
 }

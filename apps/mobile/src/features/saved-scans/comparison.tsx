@@ -8,7 +8,7 @@ import {
   type ComparedRow,
 } from '@pfs/core/scans/compare';
 import { chosenPets } from '@pfs/core/scans/pet-verdicts';
-import { hasIngredients, type Scan } from '@pfs/core/scans/scan';
+import type { Scan } from '@pfs/core/scans/scan';
 import { useState } from 'react';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { usePets } from '../../hooks/use-records';
@@ -16,6 +16,8 @@ import type { Formats } from '../../text/formats';
 import { capitalised } from '../../text/grammar';
 import { FIELD_NAMES, NOT_LISTED } from '../../text/scans';
 import { VERDICT_NAMES } from '../../text/verdict-levels';
+import { reasonText } from '../../text/verdicts';
+import { Column } from '../../ui/layout';
 import { Segmented, type Option } from '../../ui/segmented';
 import { Note, Text } from '../../ui/text';
 import { VerdictChip } from '../../ui/verdict-chip';
@@ -28,50 +30,63 @@ const BASES: Option<Basis>[] = [
 const GAPS = { 'not-listed': NOT_LISTED, 'needs-moisture': 'Moisture not listed' };
 
 const noteCell = (spoken: string): Cell => ({ spoken, content: <Note>{spoken}</Note> });
+const vary = (values: string[]) => new Set(values).size > 1;
 const namesOf = (scans: Scan[]) => scans.map(({ product }) => foodName(product));
 
-function verdictCell({ level }: Verdict): Cell {
-  return { spoken: VERDICT_NAMES[level], content: <VerdictChip level={level} narrow /> };
+/** A reason that quotes an ingredient is left to the row of flagged ingredients. */
+function verdictCell({ level, reasons: [reason] }: Verdict): Cell {
+  const why = reason && !('position' in reason && !reason.inOtherEntry) ? reasonText(reason) : null;
+  return {
+    spoken: why ? `${VERDICT_NAMES[level]}, ${why}` : VERDICT_NAMES[level],
+    content: (
+      <Column gap="xs">
+        <VerdictChip level={level} narrow />
+        {why ? (
+          <Text variant="caption" color="textMuted">
+            {why}
+          </Text>
+        ) : null}
+      </Column>
+    ),
+  };
 }
 
-function flaggedCell(scan: Scan, { findings }: Verdict): Cell {
-  const quotes = [...new Set(findings.map(({ quote }) => capitalised(quote)))];
-  if (quotes.length === 0)
-    return noteCell(hasIngredients(scan) ? 'None listed' : 'No ingredient list');
-  return {
-    spoken: quotes.join(', '),
-    content: <Text variant="secondaryStrong">{quotes.join(', ')}</Text>,
-  };
+function flaggedCell({ reasons, findings }: Verdict): Cell {
+  const hasNoList = reasons.some(({ code }) => code === 'no-ingredients');
+  const quotes = [...new Set(findings.map(({ quote }) => capitalised(quote)))].join(', ');
+  if (quotes === '') return noteCell(hasNoList ? 'No ingredient list' : 'None listed');
+  return { spoken: quotes, content: <Text variant="secondary">{quotes}</Text> };
 }
 
 export function PetRows({ scans }: { scans: Scan[] }) {
   const today = useToday();
-  const pets = chosenPets(
-    scans.flatMap(({ petIds }) => petIds),
-    usePets().data ?? [],
+  const petIds = scans.flatMap((scan) => scan.petIds);
+  const judged = chosenPets(petIds, usePets().data ?? []).map((pet) => {
+    const verdicts = scans.map((scan) => judgeFood(scan, pet, today));
+    return { pet, verdicts, flagged: verdicts.map(flaggedCell) };
+  });
+  return (
+    <>
+      {judged.map(({ pet, verdicts }) => (
+        <CompareRow
+          key={pet.id}
+          label={`Verdict for ${pet.name}`}
+          foodNames={namesOf(scans)}
+          cells={verdicts.map(verdictCell)}
+          differs={vary(verdicts.map(({ level }) => level))}
+        />
+      ))}
+      {judged.map(({ pet, flagged }) => (
+        <CompareRow
+          key={pet.id}
+          label={`Flagged ingredients for ${pet.name}`}
+          foodNames={namesOf(scans)}
+          cells={flagged}
+          differs={vary(flagged.map(({ spoken }) => spoken))}
+        />
+      ))}
+    </>
   );
-  const judged = pets.map((pet) => ({
-    pet,
-    columns: scans.map((scan) => ({ scan, verdict: judgeFood(scan, pet, today) })),
-  }));
-  const rows = [
-    ...judged.map(({ pet, columns }) => ({
-      label: `Verdict for ${pet.name}`,
-      cells: columns.map(({ verdict }) => verdictCell(verdict)),
-    })),
-    ...judged.map(({ pet, columns }) => ({
-      label: `Flagged ingredients for ${pet.name}`,
-      cells: columns.map(({ scan, verdict }) => flaggedCell(scan, verdict)),
-    })),
-  ];
-  return rows.map((row, index) => (
-    <CompareRow
-      key={index}
-      {...row}
-      foodNames={namesOf(scans)}
-      differs={new Set(row.cells.map(({ spoken }) => spoken)).size > 1}
-    />
-  ));
 }
 
 function amountCell(amount: Amount, { nutrient, highest }: ComparedRow, formats: Formats): Cell {

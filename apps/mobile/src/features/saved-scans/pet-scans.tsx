@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { FlatList } from 'react-native';
 import { useProGate } from '../../hooks/use-pro-gate';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useQueuedScans } from '../../hooks/use-scan-queue';
 import { Button } from '../../ui/button';
 import { Footer, pageContent } from '../../ui/page';
@@ -13,6 +14,7 @@ import { useLatestScans } from './use-scans';
 export function PetScans({ pet }: { pet: Stored<'pet'> }) {
   const navigation = useNavigation();
   const { gated } = useProGate();
+  const refreshControl = usePullToRefresh();
   const { query, showMore } = useLatestScans({ petId: pet.id });
   const unfinished =
     useQueuedScans().data?.filter(({ scan }) => scan.petIds.includes(pet.id)) ?? [];
@@ -29,6 +31,7 @@ export function PetScans({ pet }: { pet: Stored<'pet'> }) {
             keyExtractor={(item) => ('status' in item ? `queued ${item.id}` : item.id)}
             contentContainerStyle={pageContent}
             onEndReached={showMore}
+            refreshControl={refreshControl}
             ListEmptyComponent={
               <EmptyState icon={ScanBarcode} title={`No foods checked for ${pet.name} yet`} />
             }

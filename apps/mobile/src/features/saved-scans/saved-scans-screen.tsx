@@ -7,6 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useProGate } from '../../hooks/use-pro-gate';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { usePets } from '../../hooks/use-records';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
@@ -67,6 +68,7 @@ function CompareBar({ count, onCompare }: { count: number; onCompare: () => void
 
 export function SavedScansScreen({ navigation }: ScreenProps<'SavedScans'>) {
   const { gated } = useProGate();
+  const refreshControl = usePullToRefresh();
   const { data: pets = [] } = usePets();
   const { data: saved = [] } = useSavedScans();
   const [search, setSearch] = useState('');
@@ -118,6 +120,7 @@ export function SavedScansScreen({ navigation }: ScreenProps<'SavedScans'>) {
             keyboardShouldPersistTaps="handled"
             stickySectionHeadersEnabled={false}
             onEndReached={showMore}
+            refreshControl={refreshControl}
             ListEmptyComponent={nothingToShow}
             renderSectionHeader={({ section }) => <Heading>{section.key}</Heading>}
             renderItem={({ item }) =>

@@ -6,7 +6,7 @@ import { dayOf } from '@pfs/core/values/days';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDeleteScan } from '../../hooks/use-delete-scan';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { FOOD_KINDS, queuedName, queuedText, STATUS_NAMES } from '../../text/scans';
@@ -16,7 +16,7 @@ import { Badge } from '../../ui/chip';
 import { Card, Column, Row } from '../../ui/layout';
 import { SyncMark } from '../../ui/sync-mark';
 import { Note, Text } from '../../ui/text';
-import { space } from '../../ui/theme';
+import { size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { VerdictChip } from '../../ui/verdict-chip';
 
@@ -41,18 +41,20 @@ function RowFrame({ scanId, name, detail, summary, checkbox, children }: RowFram
         onPress={() => navigation.navigate('ScanResult', { scanId })}
         style={[styles.body, !checkbox && styles.bodyAlone]}
       >
-        <Column gap="none">
+        <Column gap="none" style={styles.besideDelete}>
           <Text variant="bodyStrong">{name}</Text>
           <Note>{detail}</Note>
         </Column>
         {children}
       </Touchable>
-      <IconButton
-        label={`Delete ${name}`}
-        icon={Trash}
-        color="textMuted"
-        onPress={() => deleteScan(scanId)}
-      />
+      <View style={styles.delete}>
+        <IconButton
+          label={`Delete ${name}`}
+          icon={Trash}
+          color="textMuted"
+          onPress={() => deleteScan(scanId)}
+        />
+      </View>
     </Card>
   );
 }
@@ -108,7 +110,15 @@ export function QueuedRow({ queued }: { queued: QueuedScan }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start' },
-  body: { flex: 1, gap: space.sm, paddingVertical: space.md, outlineOffset: -2 },
+  body: {
+    flex: 1,
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingRight: space.sm,
+    outlineOffset: -2,
+  },
   bodyAlone: { paddingLeft: space.lg },
+  besideDelete: { marginRight: size.target },
+  delete: { position: 'absolute', top: 0, right: 0 },
   verdict: { maxWidth: '100%' },
 });

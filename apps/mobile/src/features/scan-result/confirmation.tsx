@@ -1,10 +1,12 @@
 import { confirmProduct } from '@pfs/core/api/catalogue';
+import { confirmScan } from '@pfs/core/scans/corrections';
 import { hasIngredients } from '@pfs/core/scans/scan';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useRequest } from '../../hooks/use-request';
 import { useApi } from '../../hooks/use-session';
 import { Button } from '../../ui/button';
+import { FailureNotice } from '../../ui/failure-notice';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Heading, Note } from '../../ui/text';
@@ -22,7 +24,7 @@ export function Confirmation({ scanId, scan }: ShownScan) {
   const confirm = async () => {
     const answer = await track(api.call(confirmProduct, { barcode, product }));
     // The owner vouched for the fields on the screen, whatever has arrived since.
-    if (answer) await edit((current) => ({ ...current, product, confirmed: true }));
+    if (answer) await edit((current) => confirmScan({ ...current, product }, answer.listing));
   };
 
   if (scan.confirmed) {
@@ -40,7 +42,7 @@ export function Confirmation({ scanId, scan }: ShownScan) {
         Confirming shares the label’s fields for barcode {barcode} with everyone, and nothing else:
         no photo, pet or account details.
       </Note>
-      {failure && <Notice tone="danger" message={failure.message} />}
+      <FailureNotice failure={failure} />
       <Button label="Matches the pack" variant="secondary" busy={busy} {...gated(confirm)} />
     </Card>
   );

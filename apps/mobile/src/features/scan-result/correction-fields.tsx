@@ -26,20 +26,20 @@ function FormCheckbox({ name, ...words }: { name: string; label: string; detail?
 
 /** `focused` is the field that "Add" was tapped for. */
 export function CorrectionFields({ scan, focused }: { scan: Scan; focused: string | undefined }) {
-  const { doubts, serving } = scan.product;
+  const { doubts, namedElsewhere, serving } = scan.product;
   const field = (name: string) => ({ name, autoFocus: name === focused });
   return (
     <>
-      <FormText {...field('name')} label="Product name" />
+      <FormText {...field('name')} label={FIELD_NAMES.name} />
       <FormText
         {...field('ingredients')}
-        label="Ingredients"
+        label={FIELD_NAMES.ingredients}
         hint="In the pack’s order, one on each line or with commas."
         multiline
         autoCorrect={false}
         style={styles.list}
       />
-      {doubts.length > 0 && (
+      {(doubts.length > 0 || namedElsewhere.length > 0) && (
         <FormCheckbox
           name="wholeList"
           label="This is the whole list"

@@ -81,7 +81,8 @@ function listChanges(
   { ingredients, wholeList }: Correction,
 ): Partial<Product> {
   const list = readCorrectedIngredients(ingredients);
-  return { ...list, doubts: wholeList ? list.doubts : [...new Set([...doubts, ...list.doubts])] };
+  if (wholeList) return { ...list, namedElsewhere: [] };
+  return { ...list, doubts: [...new Set([...doubts, ...list.doubts])] };
 }
 
 interface FinishedForm {

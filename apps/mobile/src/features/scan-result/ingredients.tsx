@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import Image from 'lucide-react-native/icons/image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { StyleSheet } from 'react-native';
-import { capitalised } from '../../text/grammar';
+import { capitalised, listOf } from '../../text/grammar';
 import { Button } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
 import { Heading, Note, Text } from '../../ui/text';
@@ -15,12 +15,30 @@ import { usePhotographLabel } from './use-photograph-label';
 
 type Flag = Finding & { petName: string };
 
-function flagText(flag: Flag): string {
-  if (flag.code === 'toxic')
-    return `${flag.level === 'avoid' ? 'Toxic to' : 'May harm'} ${flag.petName}`;
-  return flag.code === 'lists'
-    ? `${flag.petName}’s sensitivity`
-    : `May hide ${flag.petName}’s sensitivity`;
+const REMARKS = {
+  lists: (names: string) => `${names}’s sensitivity`,
+  'may-hide': (names: string) => `May hide ${names}’s sensitivity`,
+  toxic: (names: string) => `Toxic to ${names}`,
+  'may-harm': (names: string) => `May harm ${names}`,
+};
+
+/** Outside the numbered list most findings only repeat it in another language. */
+function flagsOf({ pet, verdict: { findings, reasons } }: PetVerdict): Flag[] {
+  return findings
+    .filter((finding) => finding.position !== null || reasons.includes(finding))
+    .map((finding) => ({ ...finding, petName: pet.name }));
+}
+
+function kindOf({ code, level }: Flag): keyof typeof REMARKS {
+  return code === 'toxic' && level === 'caution' ? 'may-harm' : code;
+}
+
+/** One remark for each kind of flag, naming every pet that it concerns. */
+function remarksOn(flags: Flag[]): string[] {
+  return [...new Set(flags.map(kindOf))].map((kind) => {
+    const names = flags.filter((flag) => kindOf(flag) === kind).map(({ petName }) => petName);
+    return REMARKS[kind](listOf([...new Set(names)]));
+  });
 }
 
 interface IngredientRowProps {
@@ -35,7 +53,7 @@ function IngredientRow({ number, words, flags }: IngredientRowProps) {
   const tint = { avoid: colors.dangerSoft, caution: colors.warningSoft, clear: undefined }[
     worstFinding(flags)
   ];
-  const remarks = [...new Set(flags.map(flagText))];
+
   return (
     <Row
       role="listitem"
@@ -50,7 +68,7 @@ function IngredientRow({ number, words, flags }: IngredientRowProps) {
       )}
       <Text>
         <Text variant={tint ? 'bodyStrong' : 'body'}>{capitalised(words)}</Text>
-        {remarks.map((remark) => ` · ${remark}`)}
+        {remarksOn(flags).map((remark) => ` · ${remark}`)}
       </Text>
     </Row>
   );
@@ -111,9 +129,7 @@ function PhotoActions({ scanId, scan }: ShownScan) {
 
 export function Ingredients({ verdicts, ...shown }: ShownScan & { verdicts: PetVerdict[] }) {
   const { ingredients, alsoListed } = shown.scan.product;
-  const flags = verdicts.flatMap(({ pet, verdict }) =>
-    verdict.findings.map((finding) => ({ ...finding, petName: pet.name })),
-  );
+  const flags = verdicts.flatMap(flagsOf);
   const flagsAt = (position: number | null) => flags.filter((flag) => flag.position === position);
   return (
     <Card gap="sm">

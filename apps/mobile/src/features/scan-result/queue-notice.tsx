@@ -23,7 +23,8 @@ export function QueueNotice({
 
   if (status === 'draft') return <Notice icon={CloudOff} message={message} />;
   // The server's check usually takes a moment, and a notice that brief would only shake the page.
-  if (status === 'processing' && isProvisional(queued)) return null;
+  const isAlmostDone = isProvisional(queued) || (addsToRecord && queued.step !== 'read-photos');
+  if (status === 'processing' && isAlmostDone) return null;
   if (status === 'processing') {
     return (
       <Notice message={message}>

@@ -2,13 +2,16 @@ import { openPetFoodFactsUrl, type Listing } from '@pfs/core/catalogue/listing';
 import type { Scan } from '@pfs/core/scans/scan';
 import { dayOf } from '@pfs/core/values/days';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Linking, StyleSheet } from 'react-native';
+import { Image, Linking, StyleSheet } from 'react-native';
 import { useFormats } from '../../hooks/use-formats';
+import { usePhotoUri } from '../../hooks/use-photo';
 import { FOOD_KINDS } from '../../text/scans';
 import { Icon } from '../../ui/icon';
 import { Note } from '../../ui/text';
 import { radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 const ORIGINS: Record<Scan['origin'], string> = {
   catalogue: 'From the catalogue',
@@ -25,16 +28,24 @@ const LISTERS: Record<Listing['source'], string> = {
 
 export function SourceLine({ scan }: { scan: Scan }) {
   const formats = useFormats();
+  const photoUri = usePhotoUri(scan.photoIds[0] ?? null);
   const { product, origin, createdAt, corrected } = scan;
   const listing = origin === 'catalogue' ? scan.listing : null;
   const day = listing ? listing.enteredOn : dayOf(createdAt, formats.timeZone);
   const parts = [
     product.species && FOOD_KINDS[product.species],
     listing ? LISTERS[listing.source] : ORIGINS[origin],
-    day ? formats.date(day) : 'Date unknown',
+    day ? formats.date(day).replaceAll(' ', NO_BREAK_SPACE) : 'Date unknown',
     corrected.some((field) => field !== 'species') && 'Corrected',
   ];
-  return <Note>{parts.filter(Boolean).join(' · ')}</Note>;
+  return (
+    <Row grow>
+      {photoUri ? (
+        <Image alt="The scanned photo" source={{ uri: photoUri }} style={styles.thumbnail} />
+      ) : null}
+      <Note>{parts.filter(Boolean).join(`${NO_BREAK_SPACE}· `)}</Note>
+    </Row>
+  );
 }
 
 export function SourceCredit({ scan: { listing, barcode } }: { scan: Scan }) {
@@ -54,6 +65,7 @@ export function SourceCredit({ scan: { listing, barcode } }: { scan: Scan }) {
 }
 
 const styles = StyleSheet.create({
+  thumbnail: { width: 40, height: 40, borderRadius: space.sm },
   link: {
     minHeight: size.target,
     flexDirection: 'row',

@@ -24,14 +24,24 @@ function ReasonLine({ reason }: { reason: Reason }) {
   );
 }
 
+/** The rest go in smaller print, so that one pet's reasons don't push the next pet off the screen. */
+function isMainReason(reason: Reason, rank: number): boolean {
+  return rank === 0 || reason.level === 'avoid' || 'position' in reason;
+}
+
+function asSentence(reason: Reason): string {
+  return reasonText(reason).replace(/\.?$/, '.');
+}
+
 function PetRow({ pet, verdict, scanId, scan }: PetVerdict & ShownScan) {
   const outsideTrial = useOutsideTrial(pet.id, { id: scanId, product: scan.product });
   const { level, reasons, notes } = verdict;
-  // A gap in the data adds nothing to a graver verdict, and Missing data lists it anyway.
-  const deciding = reasons.filter((reason) => reason.level === level);
+  const main = reasons.filter(isMainReason);
+  // A gap in the data adds nothing to an Avoid.
+  const lesser = level === 'avoid' ? [] : reasons.filter((reason) => !main.includes(reason));
   const explanation =
-    level === 'suitable' ? [suitableText(pet.sensitivities)] : deciding.map(reasonText);
-  const remarks = notes.map(noteText);
+    level === 'suitable' ? [suitableText(pet.sensitivities)] : main.map(reasonText);
+  const remarks = [...lesser.map(asSentence), ...notes.map(noteText)];
   const spoken = [
     pet.name,
     VERDICT_NAMES[level],
@@ -50,7 +60,7 @@ function PetRow({ pet, verdict, scanId, scan }: PetVerdict & ShownScan) {
         <VerdictChip level={level} />
       </Row>
       {level === 'suitable' && <Text>{explanation}</Text>}
-      {deciding.map((reason) => (
+      {main.map((reason) => (
         <ReasonLine key={reasonText(reason)} reason={reason} />
       ))}
       {remarks.length > 0 && <Note>{remarks.join(' ')}</Note>}

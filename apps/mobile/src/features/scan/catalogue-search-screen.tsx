@@ -27,7 +27,8 @@ function useAfterPause(text: string): string {
 }
 
 function detailOf({ brand, species, barcode }: SearchResult): string {
-  return [brand, species && FOOD_KINDS[species], barcode].filter(Boolean).join(' · ');
+  const kind = [brand, species && FOOD_KINDS[species]].filter(Boolean).join(' · ');
+  return `${kind}\nBarcode ${barcode}`.trim();
 }
 
 interface ResultsProps {

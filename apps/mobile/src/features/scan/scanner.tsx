@@ -1,11 +1,13 @@
 import type { QueuedScan } from '@pfs/core/scans/queued-scan';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useOnline, usePlatform } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
 import type { ViewfinderHandle } from '../../ports/imaging';
 import { Notice } from '../../ui/notice';
-import { Footer, PageScroll } from '../../ui/page';
+import { Footer, pageContent } from '../../ui/page';
+import { space } from '../../ui/theme';
 import { BarcodeSheet } from './barcode-sheet';
 import { CameraView } from './camera-view';
 import { NoCamera, ScanningLocked } from './no-camera';
@@ -74,7 +76,7 @@ export function Scanner({ route }: { route: ScanRoute }) {
 
   return (
     <>
-      <PageScroll>
+      <ScrollView contentContainerStyle={[pageContent, styles.content]}>
         <PetToggles openedFor={route.petId} />
         <Stage photoId={photoBeingRead}>
           {!isPro && <ScanningLocked onUnlock={() => navigation.navigate('Paywall')} />}
@@ -94,7 +96,7 @@ export function Scanner({ route }: { route: ScanRoute }) {
         {problem ? <Notice tone="danger" message={problem} /> : null}
         <Status latest={latest} route={route} />
         {mode === 'food' && latest === null && <Notice message={LOOSE_FOOD_NOTE} />}
-      </PageScroll>
+      </ScrollView>
       <Footer>
         <ScanControls
           mode={mode}
@@ -111,3 +113,5 @@ export function Scanner({ route }: { route: ScanRoute }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: space.md } });
