@@ -4,8 +4,11 @@ import { Notice } from '../../ui/notice';
 
 function factText(finding: Finding, { name }: Pet): string {
   switch (finding.code) {
-    case 'toxic':
-      return `${finding.level === 'avoid' ? 'Toxic to' : 'May harm'} ${finding.species}s: ${finding.toxin}.`;
+    case 'toxic': {
+      const { level, species, toxin, quote } = finding;
+      const asTyped = quote.toLowerCase() === toxin ? '' : ` (“${quote}”)`;
+      return `${level === 'avoid' ? 'Toxic to' : 'May harm'} ${species}s: ${toxin}${asTyped}.`;
+    }
     case 'lists':
       return `“${finding.quote}” matches ${name}’s sensitivity to ${finding.tag}.`;
     case 'may-hide':
@@ -21,10 +24,6 @@ export function FoodFacts({ question, pet }: { question: string; pet: Pet | unde
 
   const facts = new Set(findings.map((finding) => factText(finding, pet)));
   return (
-    <Notice
-      tone="warning"
-      title={[...facts].join('\n')}
-      message="From the app’s own food list, not the assistant."
-    />
+    <Notice tone="warning" title={[...facts].join('\n')} message="From the app’s own food list." />
   );
 }

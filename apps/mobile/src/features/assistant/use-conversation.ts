@@ -1,4 +1,4 @@
-import { ANSWER_DEADLINE_MS, askAssistant } from '@pfs/core/api/assistant';
+import { ANSWER_DEADLINE_MS, askAssistant, type Enquiry } from '@pfs/core/api/assistant';
 import { isEmergency } from '@pfs/core/assistant/emergency/guard';
 import type { Product } from '@pfs/core/food/product';
 import type { Stored } from '@pfs/core/sync/record-types';
@@ -35,8 +35,11 @@ export function useConversation(pet: Stored<'pet'> | undefined, scannedFood: Pro
   const [turn, setTurn] = useState<Turn | null>(null);
   const asking = useRef(false);
 
-  async function fetchAnswer(question: Question, waiting: Turn): Promise<Turn | null> {
-    const enquiry = await loadEnquiry(records, question, clock);
+  async function fetchAnswer(
+    question: Question,
+    enquiry: Enquiry,
+    waiting: Turn,
+  ): Promise<Turn | null> {
     const result = await api.call(askAssistant, enquiry, { timeoutMs: TIMEOUT_MS });
     if (!result.ok) return { ...waiting, status: 'failed', cause: result.message };
     if (result.value.kind === 'emergency') return { ...waiting, status: 'emergency' };
@@ -48,10 +51,11 @@ export function useConversation(pet: Stored<'pet'> | undefined, scannedFood: Pro
   async function ask(question: Question) {
     if (!(await hasModelConsent(local, 'assistant')) && !(await consent.ask())) return;
 
+    const enquiry = await loadEnquiry(records, question, clock);
     const waiting: Turn = { text: question.text, petId: question.pet.id, status: 'waiting' };
     setTurn(waiting);
     setDraft('');
-    const outcome = await fetchAnswer(question, waiting);
+    const outcome = await fetchAnswer(question, enquiry, waiting);
     // An emergency that was sent meanwhile stays on the screen.
     setTurn((shown) => (shown === waiting ? outcome : shown));
     if (outcome?.status === 'failed') setDraft((typed) => `${question.text} ${typed}`.trim());

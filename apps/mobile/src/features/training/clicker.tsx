@@ -7,7 +7,7 @@ import { Text } from '../../ui/text';
 import { radius } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-const DIAMETER = 216;
+const DIAMETER = 200;
 
 /** React Native Web otherwise waits 50 ms before it reports a touch. */
 const NO_PRESS_DELAY = { delayPressIn: 0 };

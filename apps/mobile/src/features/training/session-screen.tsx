@@ -12,6 +12,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
 import { Note, Text } from '../../ui/text';
+import { useLargeText } from '../../ui/theme';
 import { Clicker } from './clicker';
 import { Counters } from './counters';
 import { SKILLS } from './skills';
@@ -39,6 +40,7 @@ export function SessionScreen({ route, navigation }: ScreenProps<'TrainingSessio
 
 function Session({ skill, pet }: { skill: Skill; pet: Stored<'pet'> | null }) {
   const navigation = useNavigation();
+  const largeText = useLargeText();
   const { practice, record, saving, save } = usePractice(skill, pet?.id ?? null);
   const { name, steps } = SKILLS[skill];
   const title = pet ? `${name} with ${pet.name}` : name;
@@ -63,8 +65,15 @@ function Session({ skill, pet }: { skill: Skill; pet: Stored<'pet'> | null }) {
     );
   }
 
+  const controls = (
+    <>
+      <Counters practice={practice} record={record} />
+      <Clicker onClick={() => record('click')} />
+    </>
+  );
+
   return (
-    <Screen title={title}>
+    <Screen title={title} footer={largeText ? undefined : controls}>
       <Row spread wrap>
         <Column gap="none">
           <Text role="timer" variant="figure">
@@ -80,8 +89,7 @@ function Session({ skill, pet }: { skill: Skill; pet: Stored<'pet'> | null }) {
         />
       </Row>
       <StepCard steps={steps} species={pet?.species} />
-      <Counters practice={practice} record={record} />
-      <Clicker onClick={() => record('click')} />
+      {largeText && controls}
     </Screen>
   );
 }

@@ -1,12 +1,10 @@
 import type { Species } from '@pfs/core/pets/pet';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
 import { Heading, Note, Text } from '../../ui/text';
-import { space } from '../../ui/theme';
 import { stepText, type Step } from './skills';
 
 export function StepCard({ steps, species }: { steps: Step[]; species: Species | undefined }) {
@@ -15,24 +13,27 @@ export function StepCard({ steps, species }: { steps: Step[]; species: Species |
   if (!step) return null;
 
   return (
-    <Card gap="none" style={styles.card}>
+    <Card style={styles.card}>
+      <ProgressBar label="Steps" fraction={(index + 1) / steps.length} />
       <Column gap="xs" grow aria-live="polite">
-        <Heading>{step.title}</Heading>
+        <Heading variant="heading">{step.title}</Heading>
         <Text>{stepText(step, species)}</Text>
       </Column>
-      <Row spread>
-        <IconButton
-          label="Back a step"
-          icon={ChevronLeft}
+      <Row spread wrap>
+        <Button
+          label="Back"
+          spokenLabel="Back a step"
+          variant="secondary"
           disabled={index === 0}
           onPress={() => setIndex(index - 1)}
         />
         <Note>
           Step {index + 1} of {steps.length}
         </Note>
-        <IconButton
-          label="Next step"
-          icon={ChevronRight}
+        <Button
+          label="Next"
+          spokenLabel="Next step"
+          variant="secondary"
           disabled={index === steps.length - 1}
           onPress={() => setIndex(index + 1)}
         />
@@ -41,5 +42,5 @@ export function StepCard({ steps, species }: { steps: Step[]; species: Species |
   );
 }
 
-// The card takes the spare height, so that a longer step doesn't move the clicker.
-const styles = StyleSheet.create({ card: { flexGrow: 1, paddingBottom: space.xs } });
+// The card takes the spare height, so that a longer step doesn't move its buttons.
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -16,6 +16,7 @@ import { ListRow, RowGroup } from '../../ui/list-row';
 import { PetPicker } from '../../ui/pet-picker';
 import { Screen } from '../../ui/screen';
 import { Loaded } from '../../ui/states';
+import { Note } from '../../ui/text';
 import { History } from './history';
 import { SKILLS } from './skills';
 
@@ -48,6 +49,9 @@ export function TrainingScreen() {
                 <SkillRow key={skill} skill={skill} petId={petId} sessions={sessions} />
               ))}
             </RowGroup>
+            <Note>
+              Treats are part of the day’s food. In a food trial, reward with the trial’s own food.
+            </Note>
             <History sessions={sessions} pets={pets} />
           </>
         )}

@@ -1,10 +1,10 @@
 import { ANSWER_DEADLINE_MS, askAssistant } from '@pfs/core/api/assistant';
 import { isEmergency } from '@pfs/core/assistant/emergency/guard';
+import { HOUR_MS } from '@pfs/core/values/days';
 import type { Api } from '../../http/api';
 import type { Context } from '../../http/context';
 import { spend, type RateLimit } from '../../http/rate-limit';
 import { Refused } from '../../http/refusal';
-import { HOUR_MS } from '../../ports/clock';
 import { valueOrRefusal } from './model-result';
 
 const QUESTIONS: RateLimit = {

@@ -1,11 +1,11 @@
 import { parseLabel, recogniseFoodPhoto } from '@pfs/core/api/labels';
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
 import { readLabel } from '@pfs/core/label/read-label';
+import { HOUR_MS } from '@pfs/core/values/days';
 import type { Api } from '../../http/api';
 import type { Context } from '../../http/context';
 import { spend, type RateLimit } from '../../http/rate-limit';
 import { Refused } from '../../http/refusal';
-import { HOUR_MS } from '../../ports/clock';
 import { valueOrRefusal } from '../assistant/model-result';
 import { cleanJpeg } from '../media/clean-jpeg';
 import { fillGaps, hasGaps, withModelIngredients } from './fill-gaps';

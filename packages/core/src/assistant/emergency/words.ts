@@ -45,8 +45,10 @@ export function wordsOf(question: string, respell: (typed: string) => string): W
 }
 
 export function mentionsOf(phrases: Terms, words: Word[]): Mention[] {
+  const used = new Set(words.map(({ text }) => text));
+  const possible = phrases.filter(([first]) => first?.some((choice) => used.has(choice)));
   return words.flatMap(({ clause, sentence }, start) =>
-    phrases
+    possible
       .filter((phrase) =>
         phrase.every((choices, offset) => {
           const word = words[start + offset];

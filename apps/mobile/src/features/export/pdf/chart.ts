@@ -88,7 +88,7 @@ export function drawChart(paper: Paper, plot: Plot, frame: Frame): void {
 
   paper.reserve(markers.length * LANE_HEIGHT + plotHeight + 3 * GAP + TEXT.small.lineHeight);
   paper.y -= GAP / 2;
-  for (const lane of markers) drawLane(canvas, lane);
+  for (const lane of markers.filter(({ at }) => at.length > 0)) drawLane(canvas, lane);
   if (plot.line) drawLine(canvas, plot, frame);
 
   for (const tick of xTicks) {

@@ -1,4 +1,15 @@
-import { degrees, drawText, PageSizes, PDFDocument, PDFName, type PDFPage } from '@cantoo/pdf-lib';
+import {
+  beginText,
+  endText,
+  moveText,
+  PageSizes,
+  PDFDocument,
+  PDFName,
+  setFillingColor,
+  setFontAndSize,
+  showText,
+  type PDFPage,
+} from '@cantoo/pdf-lib';
 import fontkit from '@pdf-lib/fontkit';
 import type { FontFiles } from '../../../ports/documents';
 import { RULE_INK, type TextStyle } from './styles';
@@ -8,7 +19,6 @@ import { wrap } from './wrap';
 const MARGIN = 42;
 export const FOOTER_TOP = 66;
 const FOOTER_GAP = 6;
-const UPRIGHT = { rotate: degrees(0), xSkew: degrees(0), ySkew: degrees(0) };
 
 export interface Column {
   x: number;
@@ -70,8 +80,14 @@ export async function createPaper(files: FontFiles, size: 'A4' | 'Letter'): Prom
         .flatMap((paragraph) => wrap(paragraph, width, (part) => paper.widthOf(part, style))),
     widthOf: (line, style) => typefaces[style.weight].widthOf(line) * style.size,
     print(line, { weight, size: points, color }, x, top = paper.y) {
-      const options = { font: weight, size: points, color, x, y: top - points, ...UPRIGHT };
-      paper.page.pushOperators(...drawText(typefaces[weight].encode(line), options));
+      paper.page.pushOperators(
+        beginText(),
+        setFillingColor(color),
+        setFontAndSize(weight, points),
+        moveText(Math.round(x), Math.round(top - points)),
+        showText(typefaces[weight].encode(line)),
+        endText(),
+      );
     },
     rule() {
       const { page, x, y, width } = paper;

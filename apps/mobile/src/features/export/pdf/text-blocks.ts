@@ -9,6 +9,18 @@ export interface Paragraph {
   style?: TextStyle;
 }
 
+export function indented({ x, width }: Column, indent: number): Column {
+  return { x: x + indent, width: width - indent };
+}
+
+export function heightOf(paper: Paper, paragraphs: Paragraph[], width: number): number {
+  return paragraphs.reduce(
+    (height, { text, style = TEXT.body }) =>
+      height + paper.linesOf(text, style, width).length * style.lineHeight,
+    0,
+  );
+}
+
 export function printParagraphs(
   paper: Paper,
   paragraphs: Paragraph[],

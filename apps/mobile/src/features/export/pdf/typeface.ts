@@ -25,8 +25,12 @@ export async function embedTypeface(
   file: Uint8Array,
   onMissing: (character: string) => void,
 ): Promise<Typeface> {
-  // This fontkit's subsetter doesn't work with this pdf-lib.
-  const font = await document.embedFont(file, { subset: false });
+  const font = await document.embedFont(file, {
+    // This fontkit's subsetter doesn't work with this pdf-lib.
+    subset: false,
+    // The font would split ị into glyphs that can't be searched for or copied.
+    features: { ccmp: false },
+  });
   const codes = new Set(font.getCharacterSet());
   const glyphs = new Map<string, { hex: string; width: number }>();
 

@@ -60,6 +60,6 @@ export function foodsAndReactionsPlot(report: VetReport, formats: Formats): Plot
   return {
     xRange: [0, lastOffset],
     xTicks: [...ticks].map((x) => ({ x, label: formats.date(addDays(firstDay, x)) })),
-    markers: markers.filter(({ at }) => at.length > 0),
+    markers,
   };
 }

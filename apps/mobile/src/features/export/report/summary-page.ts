@@ -4,17 +4,18 @@ import { trialSummaryText } from '../../../text/trial';
 import { drawChart } from '../pdf/chart';
 import type { Paper } from '../pdf/paper';
 import { TEXT } from '../pdf/styles';
-import { GAP, printParagraphs, type Paragraph } from '../pdf/text-blocks';
+import { GAP, heightOf, indented, printParagraphs, type Paragraph } from '../pdf/text-blocks';
 import { foodsAndReactionsPlot, weightPlot } from './plots';
 import * as summary from './summary-text';
 import { trialHeadline } from './trial-section';
 
-const LABEL_WIDTH = 112;
+const LABEL_WIDTH = 96;
+const FOOD_NAME_WIDTH = 156;
 const WEIGHT_PLOT_HEIGHT = 40;
 
 export function printSummary(paper: Paper, report: VetReport, formats: Formats): void {
   const { pet, firstDay, lastDay, today } = report;
-  const content = { x: paper.x + LABEL_WIDTH, width: paper.width - LABEL_WIDTH };
+  const content = indented(paper, LABEL_WIDTH);
 
   function section(label: string, paragraphs: Paragraph[]) {
     paper.y -= GAP;
@@ -48,9 +49,18 @@ export function printSummary(paper: Paper, report: VetReport, formats: Formats):
   if (weights) drawChart(paper, weights, { ...content, plotHeight: WEIGHT_PLOT_HEIGHT, formatY });
 
   section('Reactions', summary.reactionCountText(report));
-  if (report.journal.length > 0) drawChart(paper, foodsAndReactionsPlot(report, formats), content);
-  printParagraphs(paper, summary.latestReactionsText(report, formats), content);
+  if (report.journal.length > 0) {
+    drawChart(paper, foodsAndReactionsPlot(report, formats), indented(paper, FOOD_NAME_WIDTH));
+  }
 
-  section('Vaccinations due', summary.vaccinationsText(report, formats));
-  section('Nothing logged', summary.gapsText(report, formats));
+  // Reactions take the room that the last two sections leave. The journal has them all.
+  const vaccinations = summary.vaccinationsText(report, formats);
+  const gaps = summary.gapsText(report, formats);
+  for (const reaction of summary.latestReactionsText(report, formats)) {
+    const height = heightOf(paper, [...reaction, ...vaccinations, ...gaps], content.width);
+    if (!paper.hasRoomFor(height + 4 * GAP)) break;
+    printParagraphs(paper, reaction, content);
+  }
+  section('Vaccinations due', vaccinations);
+  section('Nothing logged', gaps);
 }

@@ -126,24 +126,22 @@ function newFoodText({ name, firstAt, previouslyAt }: NewFood, formats: Formats)
 }
 
 export function latestReactionsText(
-  { latestReactions, reactions }: VetReport,
+  { latestReactions }: VetReport,
   formats: Formats,
-): Paragraph[] {
-  if (reactions.length === 0) return [];
-  const which =
-    reactions.length > latestReactions.length ? `The latest ${latestReactions.length}` : 'Each';
-  return [
-    ...absent(`${which}, with the foods that were new in the ${FLARE_WINDOW_DAYS} days before:`),
-    ...latestReactions.map((reaction) => {
-      const foods = firstFew(
-        reaction.newFoods.map((food) => newFoodText(food, formats)),
-        2,
-      );
-      return {
-        text: `${formats.date(reaction.day)} · ${reactionText(reaction)}: ${listOf(foods) || 'no new food'}`,
-      };
-    }),
-  ];
+): Paragraph[][] {
+  return latestReactions.map((reaction) => {
+    const foods = firstFew(
+      reaction.newFoods.map((food) => newFoodText(food, formats)),
+      2,
+    );
+    return [
+      { text: `${formats.date(reaction.day)}: ${reactionText(reaction)}` },
+      {
+        text: `New in the ${FLARE_WINDOW_DAYS} days before: ${listOf(foods) || 'nothing'}`,
+        style: TEXT.small,
+      },
+    ];
+  });
 }
 
 export function vaccinationsText({ nextDoses }: VetReport, formats: Formats): Paragraph[] {

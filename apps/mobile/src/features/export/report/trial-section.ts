@@ -8,7 +8,7 @@ import { drawChart } from '../pdf/chart';
 import type { Paper } from '../pdf/paper';
 import { TEXT } from '../pdf/styles';
 import { printTable, type Table } from '../pdf/table';
-import { GAP, printHeading, printParagraphs, type Paragraph } from '../pdf/text-blocks';
+import { GAP, indented, printHeading, printParagraphs, type Paragraph } from '../pdf/text-blocks';
 
 const LABEL_WIDTH = 88;
 const PLOT_HEIGHT = 90;
@@ -54,8 +54,7 @@ export function printTrial(paper: Paper, timeline: TrialTimeline, formats: Forma
     { text: trialSummaryText(timeline) },
   ]);
   drawChart(paper, trialPlot(timeline), {
-    x: paper.x + LABEL_WIDTH,
-    width: paper.width - LABEL_WIDTH,
+    ...indented(paper, LABEL_WIDTH),
     plotHeight: PLOT_HEIGHT,
     formatY: (score) => `Itch ${score}`,
   });
