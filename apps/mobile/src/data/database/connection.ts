@@ -1,5 +1,4 @@
 import type { Database } from '../../ports/storage';
-import { takeTurns } from './take-turns';
 
 export type Query = Database['query'];
 
@@ -26,12 +25,33 @@ export async function inTransaction<Result>(
   }
 }
 
-/** Runs one thing at a time, so that no statement lands inside another caller's transaction. */
+function settled(...work: Promise<unknown>[]): Promise<void> {
+  return Promise.allSettled(work).then(() => undefined);
+}
+
+/** Reads overlap one another. A write runs alone, so nothing lands inside another's transaction. */
 export function connect(database: Database): Connection {
-  const inTurn = takeTurns();
+  let writesDone = Promise.resolve();
+  let allDone = Promise.resolve();
+
+  function reading<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = writesDone.then(work);
+    allDone = settled(allDone, result);
+    return result;
+  }
+
+  function writing<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = allDone.then(work);
+    writesDone = allDone = settled(result);
+    return result;
+  }
+
   return {
-    query: (statement, parameters) => inTurn(() => database.query(statement, parameters)),
-    transaction: (work) => inTurn(() => inTransaction(database, work)),
-    close: () => inTurn(database.close),
+    query(statement, parameters) {
+      const inTurn = statement.startsWith('select') ? reading : writing;
+      return inTurn(() => database.query(statement, parameters));
+    },
+    transaction: (work) => writing(() => inTransaction(database, work)),
+    close: () => writing(database.close),
   };
 }

@@ -15,9 +15,12 @@ export interface HouseholdCopy extends Rows {
   close: Connection['close'];
 }
 
-/** `secure_delete` overwrites deleted content, which would otherwise linger in free pages. */
 const SETTINGS = `
+  -- Deleted content would otherwise linger in free pages and in the journal.
   pragma secure_delete = on;
+  pragma journal_size_limit = 0;
+  -- This is the only connection, so SQLite need not look at the file again for each statement.
+  pragma locking_mode = exclusive;
   pragma temp_store = memory;
   pragma cache_size = -32000;
 `;

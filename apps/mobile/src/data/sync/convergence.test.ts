@@ -167,6 +167,8 @@ async function endsInAgreement(script) {
     const [records, ...others] = await Promise.all(devices().map(recordsOn));
     expect(others).toEqual([records, records, records]);
     world.expected.check(records);
+    const isFromTheFuture = ({ updatedAt }) => updatedAt > server.clock.now() + 1000;
+    expect(records.filter(isFromTheFuture)).toEqual([]);
   } finally {
     await Promise.all(devices().map(({ close }) => close()));
   }

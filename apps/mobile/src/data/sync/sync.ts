@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiFailure, ApiResult } from '../../ports/api';
 import type { Signal } from '../../ports/device';
 import type { PhotoFolder } from '../../ports/storage';
-import { takeTurns } from '../database/take-turns';
 import type { Announce, Sync, SyncStatus } from '../household-data';
 import type { OwnedPhotos } from '../photos/photos';
 import { uploadPhotos } from '../photos/upload-photos';
@@ -13,6 +12,7 @@ import { countUnsent, offerEverythingAgain, resendRefused } from './outbox';
 import { readProgress, saveLastSynced } from './progress';
 import { createScheduler } from './scheduler';
 import type { ServerLink } from './server-link';
+import { takeTurns } from './take-turns';
 
 const STORAGE_FAILURE: ApiFailure = {
   code: 'unavailable',
@@ -49,8 +49,8 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
   let requests = new AbortController();
 
   async function refreshStatus(): Promise<void> {
-    const { lastSyncedAt } = await readProgress(copy);
-    status.setState({ ...(await countUnsent(copy)), lastSyncedAt, backupOn: backup.isOn() });
+    const [counts, { lastSyncedAt }] = await Promise.all([countUnsent(copy), readProgress(copy)]);
+    status.setState({ ...counts, lastSyncedAt, backupOn: backup.isOn() });
   }
 
   function cancelRequests(): void {
