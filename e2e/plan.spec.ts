@@ -101,7 +101,7 @@ test('mixed plan: two pouches leave 24 g of kibble, and one tap logs both as one
   await button(page, 'Salmon Kibble').click();
   await fillSheet(page, {});
 
-  await button(page, 'Add another food').click();
+  await button(page, 'Add food').click();
   await page.getByRole('textbox', { name: 'Food' }).fill('Tuna pouch');
   await page.getByRole('radio', { name: 'kcal/100 g' }).click();
   await fillSheet(page, { 'One pouch': '85', 'How many a day': '2', Calories: '85' });

@@ -42,6 +42,11 @@ export function typedFood(name: string): ChosenFood {
   return { scanId: null, product: { ...BLANK_PRODUCT, name } };
 }
 
-export function chosenFoodOf({ name, scanId, kcalPerKg, ingredients }: MealFood): ChosenFood {
+export function chosenFoodOf({
+  name,
+  scanId,
+  kcalPerKg,
+  ingredients,
+}: Omit<MealFood, 'grams'>): ChosenFood {
   return { scanId, product: { ...BLANK_PRODUCT, name, kcalPerKg, ingredients } };
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { mainFood, resolved, twoPouches } from '../../test/sample-plans';
 import { sampleMeal } from '../../test/sample-records';
 import { mealSchema } from './meal';
-import { startingFoods, suggestServing, usualMeal } from './usual-meal';
+import { familiarFoods, startingFoods, suggestServing, usualMeal } from './usual-meal';
 
 const kibble = mainFood({ kcalPerKg: 3500, ingredients: ['Lamb'], alsoListed: ['Taurine'] });
 const lastMeal = sampleMeal('pet');
@@ -68,5 +68,19 @@ test.each([
   expect([serving.grams && Math.round(serving.grams), serving.food.product.kcalPerKg]).toEqual([
     grams,
     kcalPerKg,
+  ]);
+});
+
+test('a trial’s foods are offered once each, with the calories last logged', () => {
+  const trialFoods = ['salmon kibble', 'Boiled horse'].map((name) => ({
+    name,
+    scanId: null,
+    ingredients: [],
+  }));
+  expect(
+    familiarFoods(habits, trialFoods).map(({ product }) => [product.name, product.kcalPerKg]),
+  ).toEqual([
+    ['Boiled horse', null],
+    ['Salmon kibble', 3800],
   ]);
 });

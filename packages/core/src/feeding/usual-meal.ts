@@ -1,6 +1,6 @@
 import { foodName } from '../food/food-name';
 import type { Product } from '../food/product';
-import type { ChosenFood } from './entries';
+import { chosenFoodOf, type ChosenFood } from './entries';
 import { MEAL_GRAMS, type Meal, type MealFood } from './meal';
 import type { ResolvedPlan } from './portions';
 
@@ -66,6 +66,17 @@ export function distinctFoods(meals: Meal[]): MealFood[] {
   return foods.filter(
     (food, index) => foods.findIndex((other) => isSameFood(other, food)) === index,
   );
+}
+
+/** A trial's foods come first until they have been logged: retyped differently, one would be a slip. */
+export function familiarFoods(
+  { recentFoods }: FeedingHabits,
+  trialFoods: Omit<FoodCopy, 'kcalPerKg'>[],
+): ChosenFood[] {
+  const notYetEaten = trialFoods
+    .filter((food) => !recentFoods.some((eaten) => isSameFood(eaten, food)))
+    .map((food) => ({ ...food, kcalPerKg: null }));
+  return [...notYetEaten, ...recentFoods].map(chosenFoodOf);
 }
 
 function wholeMealGrams(

@@ -10,7 +10,7 @@ export function foodName({ name, brand, ingredients }: Product): string {
   const printedName = name ?? brand;
   if (printedName) return printedName;
 
-  const firstWords = /^[^([:\d]+/.exec(ingredients[0] ?? '')?.[0].trim();
+  const firstWords = /\p{L}[^([:\d]*/u.exec(ingredients[0] ?? '')?.[0].trim();
   return firstWords && firstWords.length <= MAX_STAND_IN_NAME_LENGTH
     ? `Food with ${firstWords.toLowerCase()}`
     : 'Unnamed food';

@@ -7,7 +7,8 @@ import { useLiveQuery } from '../../hooks/use-live-query';
 import { nextDoseText } from '../../text/care';
 import { Badge } from '../../ui/chip';
 import { Column } from '../../ui/layout';
-import { ListRow, RowGroup, Section } from '../../ui/list-row';
+import { listRow, RowGroup, Section } from '../../ui/list-row';
+import { Note, Text } from '../../ui/text';
 
 const PRESSING = {
   overdue: { label: 'Overdue', tone: 'danger' },
@@ -21,19 +22,17 @@ export function NextDoses({ doses }: { doses: NextDose[] }) {
     <Section title="Next vaccinations">
       <RowGroup>
         {doses.map(({ name, dueOn, status }) => (
-          <ListRow
-            key={name}
-            icon={Syringe}
-            title={name}
-            detail={`Due ${formats.date(dueOn)}`}
-            trailing={
-              status !== 'later' && (
-                <Column>
-                  <Badge {...PRESSING[status]} />
-                </Column>
-              )
-            }
-          />
+          <Row key={name} spread wrap style={listRow}>
+            <Column gap="none" grow>
+              <Text>{name}</Text>
+              <Note>Due {formats.date(dueOn)}</Note>
+            </Column>
+            {status !== 'later' && (
+              <Column>
+                <Badge {...PRESSING[status]} />
+              </Column>
+            )}
+          </Row>
         ))}
       </RowGroup>
     </Section>

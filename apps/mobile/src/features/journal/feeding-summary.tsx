@@ -87,11 +87,13 @@ interface JustLoggedProps {
 function JustLogged({ petName, foods, onUndo }: JustLoggedProps) {
   const amounts = amountsText(foods, useFormats());
   return (
-    <Row gap="xs">
-      <Icon glyph={Check} color="accent" size={20} />
-      <Text role="status" aria-live="polite" variant="secondaryStrong">
-        Logged {amounts}
-      </Text>
+    <Row stacks>
+      <Row gap="xs" grow>
+        <Icon glyph={Check} color="accent" size={20} />
+        <Text role="status" aria-live="polite" variant="secondaryStrong">
+          Logged {amounts}
+        </Text>
+      </Row>
       <View style={styles.undo}>
         <Button
           label="Undo"
@@ -137,5 +139,5 @@ function LastSynced() {
 
 const styles = StyleSheet.create({
   // Takes no more height than the line it replaces, so the buttons stay under the thumb.
-  undo: { marginLeft: 'auto', marginVertical: -space.md },
+  undo: { marginVertical: -space.md },
 });

@@ -1,10 +1,4 @@
-import {
-  chosenFoodOf,
-  foodEntryOf,
-  typedFood,
-  type ChosenFood,
-  type FoodEntry,
-} from '@pfs/core/feeding/entries';
+import { foodEntryOf, typedFood, type ChosenFood, type FoodEntry } from '@pfs/core/feeding/entries';
 import { MAX_FOODS_PER_MEAL } from '@pfs/core/feeding/meal';
 import { suggestServing, type FeedingHabits } from '@pfs/core/feeding/usual-meal';
 import type { Pet } from '@pfs/core/pets/pet';
@@ -22,6 +16,7 @@ import { Card, Row } from '../../ui/layout';
 interface MealFoodsProps {
   pet: Pet;
   habits: FeedingHabits;
+  familiar: ChosenFood[];
   unit: Unit;
 }
 
@@ -56,7 +51,7 @@ interface FoodCardProps extends MealFoodsProps {
   onRemove: (() => void) | null;
 }
 
-function FoodCard({ name, pet, habits, unit, onRemove }: FoodCardProps) {
+function FoodCard({ name, pet, habits, familiar, unit, onRemove }: FoodCardProps) {
   const formats = useFormats();
   const { value: entry, readOnly } = useFormField<FoodEntry>(name);
   const [editsEnergy, setEditsEnergy] = useState(entry.energy.typed !== '');
@@ -72,12 +67,7 @@ function FoodCard({ name, pet, habits, unit, onRemove }: FoodCardProps) {
 
   return (
     <Card>
-      <FormFood
-        name={name}
-        species={pet.species}
-        familiar={habits.recentFoods.map(chosenFoodOf)}
-        entryFor={entryFor}
-      />
+      <FormFood name={name} species={pet.species} familiar={familiar} entryFor={entryFor} />
       <AvoidNotice food={food} pet={pet} />
       <FormNumber name={`${name}.amount`} label="Amount" unit={unit.symbol} />
       {showsEnergy && (

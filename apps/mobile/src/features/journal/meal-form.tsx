@@ -1,11 +1,12 @@
 import type { ChosenFood } from '@pfs/core/feeding/entries';
-import type { FeedingHabits } from '@pfs/core/feeding/usual-meal';
+import { familiarFoods, type FeedingHabits } from '@pfs/core/feeding/usual-meal';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { UNITS } from '@pfs/core/values/units';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { loadMealDrafts, type MealDraft } from '../../data/feeding/meal-drafts';
 import { loadFeedingHabits } from '../../data/feeding/meals';
+import { loadAllowedFoods } from '../../data/trial/trials';
 import { EntryPage } from '../../hooks/entry-page';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
@@ -43,11 +44,14 @@ export function MealForm(props: MealFormProps) {
     const drafts = meal ? [] : await loadMealDrafts(data, pet.id, clock.now());
     const draft = drafts.find((other) => other.scanId === scanId) ?? null;
     const scan = scanId === null ? null : await data.records.get('scan', scanId);
+    const habits = await loadFeedingHabits(data.records, pet, today);
+    const trialFoods = await loadAllowedFoods(data.records, pet.id, clock.now(), clock.timeZone());
     return {
       mealId: meal?.id ?? draft?.mealId ?? newId(),
       draft,
       scanned: scan && { scanId: scan.id, product: scan.product },
-      habits: await loadFeedingHabits(data.records, pet, today),
+      habits,
+      familiar: familiarFoods(habits, trialFoods),
     };
   });
   return (
@@ -69,6 +73,7 @@ interface OpenMealFormProps extends MealFormProps {
   draft: MealDraft | null;
   scanned: ChosenFood | null;
   habits: FeedingHabits;
+  familiar: ChosenFood[];
   onDiscarded: () => void;
 }
 
@@ -116,7 +121,7 @@ function useMealForm({ pet, meal, mealId, scanId, draft, scanned, habits }: Open
 }
 
 function OpenMealForm(props: OpenMealFormProps) {
-  const { pet, meal, draft, habits, onDiscarded, children } = props;
+  const { pet, meal, draft, habits, familiar, onDiscarded, children } = props;
   const { form, remove, endDraft } = useMealForm(props);
   const formats = useFormats();
   const today = useToday();
@@ -142,7 +147,12 @@ function OpenMealForm(props: OpenMealFormProps) {
       )}
       {/* A saved meal is most often opened to add a reaction. */}
       {meal && observations}
-      <MealFoods pet={pet} habits={habits} unit={UNITS[form.values.unitSystem].food} />
+      <MealFoods
+        pet={pet}
+        habits={habits}
+        familiar={familiar}
+        unit={UNITS[form.values.unitSystem].food}
+      />
       <FormWhen name="when" today={today} />
       {!meal && observations}
       {children}

@@ -81,7 +81,7 @@ function AddFood({ plan, edit }: SectionProps) {
     return <Note centered>A plan holds up to {MAX_FIXED_FOODS + 1} foods.</Note>;
   return (
     <Button
-      label="Add another food"
+      label="Add food"
       icon={Plus}
       variant="secondary"
       {...gated(() => edit({ part: 'fixed', index }))}

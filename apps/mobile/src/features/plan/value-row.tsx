@@ -9,7 +9,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { listRow } from '../../ui/list-row';
 import { Note, Text } from '../../ui/text';
-import { space } from '../../ui/theme';
+import { space, useLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 export interface Override {
@@ -29,6 +29,7 @@ interface ValueRowProps {
 export function ValueRow({ label, value, detail, override, onEdit }: ValueRowProps) {
   const { gated } = useProGate();
   const { locked, onPress } = gated(onEdit);
+  const largeText = useLargeText();
   const shown = value ?? 'Not set';
   return (
     <>
@@ -37,12 +38,12 @@ export function ValueRow({ label, value, detail, override, onEdit }: ValueRowPro
         onPress={onPress}
         style={listRow}
       >
-        <Row gap="sm" grow spread wrap>
+        <Row gap="sm" grow spread wrap stacks>
           <Row gap="sm" wrap style={styles.value}>
             <Text>{label}</Text>
             {override && <Badge label="edited" icon={Pencil} tone="accent" />}
           </Row>
-          <Column gap="none" align="flex-end" style={styles.value}>
+          <Column gap="none" align={largeText ? 'flex-start' : 'flex-end'} style={styles.value}>
             <Text variant={value ? 'bodyStrong' : 'body'} color={value ? 'text' : 'textMuted'}>
               {shown}
             </Text>

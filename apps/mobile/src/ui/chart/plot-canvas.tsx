@@ -1,8 +1,10 @@
 import { DashPathEffect } from '@shopify/react-native-skia';
-import { Bar, CartesianChart, Line, Scatter, type PointsArray, type Scale } from 'victory-native';
+import { Bar, CartesianChart, Line, Scatter, type PointsArray } from 'victory-native';
 import { useColors } from '../theme';
 import type { ChartPoint, PlotCanvasProps } from './plot';
 import { fractionOf } from './scale';
+
+type Scale = (fraction: number) => number;
 
 const BAR = { share: 0.62, maxWidth: 32, corner: 4 };
 const MOST_DOTS = 40;

@@ -1,0 +1,13 @@
+import { expect, test } from 'vitest';
+import { foodName } from './food-name';
+import { BLANK_PRODUCT, type Product } from './product';
+
+test.each<[Partial<Product>, string]>([
+  [{ brand: 'Sample Kitchen', name: 'Lamb & Rice' }, 'Sample Kitchen Lamb & Rice'],
+  [{ brand: 'Sample Kitchen', name: 'SAMPLE KITCHEN Lamb' }, 'SAMPLE KITCHEN Lamb'],
+  [{ ingredients: ['Fresh Lamb (26%)', 'Rice'] }, 'Food with fresh lamb'],
+  [{ ingredients: ['35 % Rind (Lunge, Herz)'] }, 'Food with rind'],
+  [{}, 'Unnamed food'],
+])('%j is called "%s"', (product, name) => {
+  expect(foodName({ ...BLANK_PRODUCT, ...product })).toBe(name);
+});
