@@ -1,12 +1,20 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
+const LOCAL_POSTGRES = 'postgres://postgres@127.0.0.1:5432/postgres';
+const EXAMPLE = 'such as postgres://USER:PASSWORD@127.0.0.1:5432/postgres';
+
 /** The PostgreSQL server that tests and `npm run dev` make their own databases on. */
-export const POSTGRES_URL =
-  process.env.DATABASE_URL || 'postgres://postgres@127.0.0.1:5432/postgres';
+export function postgresUrl(): URL {
+  const address = process.env.DATABASE_URL || LOCAL_POSTGRES;
+  if (!address.startsWith('postgres') || !URL.canParse(address)) {
+    throw new Error(`DATABASE_URL must be an address ${EXAMPLE}.`);
+  }
+  return new URL(address);
+}
 
 export function databaseUrlFor(name: string): string {
-  const url = new URL(POSTGRES_URL);
+  const url = postgresUrl();
   url.pathname = name;
   return url.href;
 }
@@ -20,8 +28,7 @@ export async function administer(statement: string, values?: unknown[]): Promise
   await client.connect().catch((cause: Error & { code?: string }) => {
     throw new Error(
       `Couldn't connect to PostgreSQL at ${client.host}:${client.port} as "${client.user}" ` +
-        `(${cause.message || cause.code}). Start it, or set DATABASE_URL to its address, ` +
-        'such as postgres://USER:PASSWORD@127.0.0.1:5432/postgres.',
+        `(${cause.message || cause.code}). Start it, or set DATABASE_URL to its address, ${EXAMPLE}.`,
     );
   });
   try {

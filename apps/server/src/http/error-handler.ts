@@ -20,9 +20,16 @@ const STATUSES: Record<Refusal['code'], number> = {
   unavailable: 503,
 };
 
+/** Express marks what it finds wrong with a request, such as a bad escape or range. */
+function isClientFault(error: unknown): boolean {
+  return (
+    error instanceof Error && 'status' in error && Math.trunc(Number(error.status) / 100) === 4
+  );
+}
+
 function toRefusal(error: unknown): Refused {
   if (error instanceof Refused) return error;
-  if (error instanceof URIError) return new Refused('invalid', 'The address is malformed.');
+  if (isClientFault(error)) return new Refused('invalid', 'The address or a header is malformed.');
   return isOutage(error)
     ? new Refused('unavailable', 'The server cannot reach its database. Try again in a moment.')
     : new Refused('server-error', 'Something went wrong on our side. Try again in a moment.');

@@ -43,6 +43,11 @@ test.each(['/missing.js', '/api/missing'])('%s is not answered with the app', as
   expect((await get(path)).status).toBe(404);
 });
 
+test('a range past the end of a file is the client’s fault', async () => {
+  const response = await fetch(`${server.url}/${WASM}`, { headers: { Range: 'bytes=999999-' } });
+  expect(response.status).toBe(400);
+});
+
 test('the dev controls are not served', async () => {
   expect((await fetch(`${server.url}/dev/pro`, { method: 'POST' })).status).toBe(404);
   const headers = { Accept: 'application/json' };
