@@ -3,7 +3,7 @@ import { splitClauses, type Clause } from './words/clauses';
 import { findDenied, findTraces } from './words/denials';
 import { wordsIn } from './words/language';
 import { hasNamedSource } from './words/named-sources';
-import { termsOf } from './words/read-word';
+import { termsOf } from './words/reading';
 import { remember } from './words/remember';
 import { hasRole, tokenize, type Token } from './words/tokens';
 

@@ -3,7 +3,7 @@ import { splitNames } from './vocabulary/term';
 import { FOODS, termOf } from './vocabulary/terms';
 import { fold } from './words/fold';
 import { wordsIn } from './words/language';
-import { termsOf } from './words/read-word';
+import { termsOf } from './words/reading';
 import { once, remember } from './words/remember';
 import { countSlips } from './words/slips';
 import { hasRole, tokenize, type Token } from './words/tokens';

@@ -7,7 +7,7 @@ import { hasRole, tokenize } from '../food/words/tokens';
 import { maskBrackets } from './brackets';
 import { doubtsAboutWords, looksCutOff } from './doubts';
 import { CAPTION, splitPassages, type Passage } from './passages';
-import { repairSpelling, splitRunOn } from './repair-items';
+import { respell, splitRunOn } from './repair-items';
 import type { Section } from './sections';
 import { splitItems, trimItem } from './split-items';
 
@@ -87,7 +87,7 @@ function itemsOf(main: Placed, fromPhoto: boolean): string[] {
   const items = splitItems(withoutCaption(main.text));
   if (!fromPhoto) return items.length === 1 ? items.flatMap(splitRunOn) : items;
   const isInEnglish = isEnglish(items);
-  return items.map((item) => repairSpelling(item, isInEnglish)).flatMap(splitRunOn);
+  return items.map((item) => respell(item, isInEnglish)).flatMap(splitRunOn);
 }
 
 function furtherItems(passage: Placed): string[] {

@@ -1,7 +1,8 @@
 import { FOODS, isWithin, termOf } from '../food/vocabulary/terms';
 import { fold } from '../food/words/fold';
 import { isEnglishWord } from '../food/words/language';
-import { namesTerm, readWord, termsOf } from '../food/words/read-word';
+import { readWord } from '../food/words/read-word';
+import { namesTerm, termsOf } from '../food/words/reading';
 import { PRINTED_WORD, tokenize, type Token } from '../food/words/tokens';
 import { maskBrackets } from './brackets';
 
@@ -28,7 +29,7 @@ function repairWord(printed: string, isInEnglish: boolean): string {
 }
 
 /** Respells what OCR surely misread or ran together: "Ch1cken", "BrownRice". */
-export function repairSpelling(item: string, isInEnglish: boolean): string {
+export function respell(item: string, isInEnglish: boolean): string {
   return item.replace(PRINTED_WORD, (printed) => repairWord(printed, isInEnglish));
 }
 

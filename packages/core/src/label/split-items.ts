@@ -1,5 +1,5 @@
 import { wordsIn } from '../food/words/language';
-import { namesTerm } from '../food/words/read-word';
+import { namesTerm } from '../food/words/reading';
 import { hasRole, tokenize } from '../food/words/tokens';
 import { maskBrackets, splitOutsideBrackets } from './brackets';
 

@@ -1,5 +1,6 @@
 import { isKnownWord, sensesOf } from './lexicon';
-import { namesTerm, readAsSpelt } from './read-word';
+import { readAsSpelt } from './read-word';
+import { namesTerm } from './reading';
 
 const SHORTEST_BROKEN = 4;
 const LONGEST_BROKEN = 40;

@@ -1,5 +1,5 @@
 import { FOODS, termOf } from '../vocabulary/terms';
-import { namesTerm, termsOf } from './read-word';
+import { namesTerm, termsOf } from './reading';
 import { hasRole, type Token } from './tokens';
 
 /** A denial reaches no further than this, however long the text. */

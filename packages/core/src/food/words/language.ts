@@ -1,4 +1,4 @@
-import type { Reading } from './read-word';
+import type { Reading } from './reading';
 import { tokenize, type Token } from './tokens';
 
 /** Numbers, units and codes say nothing about how well a text was read, or its language. */

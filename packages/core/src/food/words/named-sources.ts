@@ -1,6 +1,6 @@
 import { couldHide, FOODS, isWithin, termOf } from '../vocabulary/terms';
 import type { Clause } from './clauses';
-import { termsOf } from './read-word';
+import { termsOf } from './reading';
 import { hasRole, type Token } from './tokens';
 
 const REACH = 5;

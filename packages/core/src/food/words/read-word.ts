@@ -1,16 +1,10 @@
 import { COMPOUNDING_LANGUAGES, TELLING_AT } from '../vocabulary/endings';
 import { createSplitter, type Piece } from './compounds';
-import { isKnownWord, lexicon, sensesOf, type Sense } from './lexicon';
+import { isKnownWord, lexicon } from './lexicon';
+import { exact, namesTerm, unknown, type Reading } from './reading';
 import { once, remember } from './remember';
-import { lookAlikesOf, nearestWords, shapeOf, wordsByShape } from './slips';
-
-/** One word of the vocabulary, or a stretch of letters that is none. */
-export interface Reading {
-  word: string;
-  senses: Sense[];
-  /** `unsure` when the letters could as well be something else: "beel" is beef or beet. */
-  match: 'exact' | 'repaired' | 'unsure' | 'unknown';
-}
+import { repairShape, repairSpelling } from './repairs';
+import { shapeOf, wordsByShape } from './slips';
 
 /** Words up to this length turn up inside unrelated ones by chance. */
 const LONGEST_BY_CHANCE = 4;
@@ -26,44 +20,8 @@ const shapeSplitter = once(() =>
 );
 const piecesOf = remember((word) => spellingSplitter()(word));
 
-function exact(word: string): Reading {
-  return { word, senses: sensesOf(word), match: 'exact' };
-}
-
-function unknown(word: string): Reading {
-  return { word, senses: [], match: 'unknown' };
-}
-
 function isShort({ word }: Reading): boolean {
   return word.length <= LONGEST_BY_CHANCE;
-}
-
-export function termsOf({ senses }: Pick<Reading, 'senses'>): string[] {
-  const ids: string[] = [];
-  for (const { term } of senses) if (term !== undefined && !ids.includes(term)) ids.push(term);
-  return ids;
-}
-
-export function namesTerm(reading: Reading | undefined): boolean {
-  return reading?.senses.some(({ term }) => term !== undefined) ?? false;
-}
-
-/** A guess never denies a food: "beef tree" must not become "beef free". */
-function withoutDenial(sense: Sense): Sense {
-  return sense.role === 'free' || sense.role === 'without' ? { language: sense.language } : sense;
-}
-
-function belongsInAList(word: string): boolean {
-  return sensesOf(word).some(({ role }) => role !== 'prose' && role !== 'foreign');
-}
-
-function repairedAs(nearWords: string[]): Reading | null {
-  const candidates = nearWords.some(belongsInAList) ? nearWords.filter(belongsInAList) : nearWords;
-  const [word] = candidates;
-  if (word === undefined) return null;
-  const meanings = new Set(candidates.map((candidate) => termsOf(exact(candidate)).join()));
-  const senses = candidates.flatMap(sensesOf).map(withoutDenial);
-  return { word, senses, match: meanings.size === 1 ? 'repaired' : 'unsure' };
 }
 
 function shareLanguage([first, ...others]: Reading[]): boolean {
@@ -105,10 +63,11 @@ function besideUnknown(reading: Reading, edge: 'start' | 'end' | null): Reading 
 
 function readPiece({ letters, word }: Piece): Reading {
   if (word !== null) return exact(word);
-  const candidates = nearestWords(letters).filter(
-    ({ length }) => length >= SHORTEST_TRUSTED_ANYWHERE,
-  );
-  return repairedAs(candidates) ?? unknown(letters);
+  return (letters.length > LONGEST_BY_CHANCE ? repairSpelling(letters) : null) ?? unknown(letters);
+}
+
+function vouchesFor(neighbour: Reading | undefined): boolean {
+  return !neighbour || (neighbour.match === 'exact' && neighbour.word.length >= LONGEST_BY_CHANCE);
 }
 
 /** Keeps what can be trusted of a word that is only partly known, such as "Hühnerfrikassee". */
@@ -116,8 +75,7 @@ function partly(word: string): Reading[] {
   const readings = piecesOf(word).map(readPiece);
   const trusted = readings.map((reading, index) => {
     const neighbours = [readings[index - 1], readings[index + 1]];
-    if (neighbours.every((other) => !other || (other.match !== 'unknown' && other.word.length > 3)))
-      return reading;
+    if (neighbours.every(vouchesFor)) return reading;
     if (index === 0) return besideUnknown(reading, 'start');
     return besideUnknown(reading, index === readings.length - 1 ? 'end' : null);
   });
@@ -128,7 +86,7 @@ function readLetters(word: string): Reading[] {
   const compound = readAsSpelt(word);
   if (compound && !compound.every(isShort)) return compound;
 
-  const misspelt = repairedAs(nearestWords(word));
+  const misspelt = repairSpelling(word);
   if (compound)
     return misspelt && namesTerm(misspelt)
       ? [...compound, { ...misspelt, match: 'unsure' }]
@@ -141,7 +99,7 @@ function readLetters(word: string): Reading[] {
 /** Reads one folded word as itself, as a slip of a known word, or as a compound of several. */
 export const readWord = remember((word): Reading[] => {
   if (isKnownWord(word)) return [exact(word)];
-  const lookAlike = repairedAs(lookAlikesOf(word));
+  const lookAlike = repairShape(word);
   if (lookAlike) return [lookAlike];
 
   // An amount often sticks to its word: "4chicken", "nettle80".

@@ -29,7 +29,7 @@ const LIGATURES = ['fi', 'fl'];
 
 const SHORTEST_MISSPELT = 4;
 const LONGEST_MISSPELT = 30;
-const SHORTEST_WITH_TWO_SLIPS = 9;
+const SHORTEST_WITH_TWO_SLIPS = 10;
 
 export function shapeOf(word: string): string {
   return word.replace(CONFUSABLE, (letters) => SAME_SHAPE[letters] ?? letters);

@@ -2,7 +2,8 @@ import { LINKS, type Role } from '../vocabulary/grammar';
 import { isBrokenWord } from './broken-words';
 import { fold } from './fold';
 import { lexicon, sensesOf, stemOf, type Phrase } from './lexicon';
-import { readWord, type Reading } from './read-word';
+import { readWord } from './read-word';
+import { type Reading } from './reading';
 import { remember } from './remember';
 
 interface Printed {
