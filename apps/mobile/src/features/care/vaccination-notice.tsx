@@ -6,7 +6,7 @@ import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { nextDoseText } from '../../text/care';
 import { Badge } from '../../ui/chip';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { listRow, RowGroup, Section } from '../../ui/list-row';
 import { Note, Text } from '../../ui/text';
 
