@@ -1,97 +1,122 @@
+import type { Point } from './geometry';
 import { levelAt, type Run, type Word } from './runs';
-import { leastBy } from './statistics';
+import { leastBy, sum } from './statistics';
 
 /** Distances are in line heights. */
 const ALIGNED_WITHIN = 0.35;
-const GUTTER_WIDTH = 1;
+const NARROW_GUTTER = 1.2;
 const NEXT_ROW = { nearest: 0.5, furthest: 3 };
-/** About one row in four starts a word at any given place, so a short alignment may be chance. */
-const MIN_ROWS = { allApart: 3, unbounded: 6, anywhere: 8 };
-const MIN_ROWS_APART = 2;
 
-/** What one row has at a column's left edge: the start of a word, or only the end of a run. */
-interface Mark {
-  x: number;
-  y: number;
+/** One row in four starts a word at any given place, so it takes many rows to cut through a run. */
+const MIN_ROWS_TO_CUT = 6;
+const MIN_NARROW_GAPS_TO_CUT = 2;
+const MIN_RUNS_IN_COLUMN = 3;
+
+/** What one row has at the left edge of a column. */
+interface Mark extends Point {
+  /** Null where the column has no print in this row. */
   word: Word | null;
-  /** The recogniser itself broke the line here. */
-  isApart: boolean;
+  /** The run that ends just short of the edge, or that reads across it. */
+  neighbour: Run | null;
+  /** The edge passes through a space within a run. */
+  cutsRun: boolean;
 }
 
-function markAt(run: Run, x: number): Mark | 'crossed' {
+function markRow(row: Run[], x: number): Mark | 'crossed' | null {
+  const run = leastBy(row, ({ left }) => -left);
+  if (!run) return null;
   const y = levelAt(run, x);
+  const slack = ALIGNED_WITHIN * run.height;
   const word = leastBy(run.words, (candidate) => Math.abs(candidate.x - x));
-  if (word && Math.abs(word.x - x) <= ALIGNED_WITHIN * run.height) {
-    return { x: (x + word.x) / 2, y, word, isApart: word === run.words[0] };
+  const isAligned = word !== null && Math.abs(word.x - x) <= slack;
+
+  if (isAligned && word === run.words[0]) {
+    return {
+      x: word.x,
+      y,
+      word,
+      neighbour: row.find((other) => other !== run) ?? null,
+      cutsRun: false,
+    };
   }
-  return run.right <= x + ALIGNED_WITHIN * run.height
-    ? { x, y, word: null, isApart: true }
-    : 'crossed';
+  if (run.right <= x + slack) return { x, y, word: null, neighbour: run, cutsRun: false };
+  return isAligned ? { x: (x + word.x) / 2, y, word, neighbour: run, cutsRun: true } : 'crossed';
 }
 
-function nextMark(
-  runs: Run[],
-  from: Mark,
-  height: number,
-  direction: 1 | -1,
-): Mark | 'crossed' | null {
-  const rowsAway = (run: Run) => (direction * (levelAt(run, from.x) - from.y)) / height;
-  const reached = runs.filter(
-    (run) =>
-      run.left <= from.x + ALIGNED_WITHIN * run.height &&
-      run.right >= from.x - GUTTER_WIDTH * height &&
-      rowsAway(run) > NEXT_ROW.nearest &&
-      rowsAway(run) < NEXT_ROW.furthest,
-  );
+function nextRow(runs: Run[], { x, y }: Point, height: number, direction: 1 | -1): Run[] {
+  const rowsAway = (run: Run) => (direction * (levelAt(run, x) - y)) / height;
+  const reached = runs
+    .filter(
+      (run) =>
+        run.left <= x + ALIGNED_WITHIN * run.height && run.right >= x - NARROW_GUTTER * height,
+    )
+    .filter((run) => rowsAway(run) > NEXT_ROW.nearest && rowsAway(run) < NEXT_ROW.furthest);
   const nearest = Math.min(...reached.map(rowsAway));
-  const row = reached.filter((run) => rowsAway(run) < nearest + NEXT_ROW.nearest);
-  const rightmost = leastBy(row, ({ left }) => -left);
-  return rightmost && markAt(rightmost, from.x);
+  return reached.filter((run) => rowsAway(run) < nearest + NEXT_ROW.nearest);
 }
 
 /** Follows an edge up or down, row by row, until the print ends or a word crosses it. */
-function followEdge(runs: Run[], start: Mark, height: number, direction: 1 | -1) {
+function followEdge(runs: Run[], start: Point, height: number, direction: 1 | -1) {
+  const markAfter = (from: Point) => markRow(nextRow(runs, from, height, direction), from.x);
   const marks: Mark[] = [];
-  let mark = nextMark(runs, start, height, direction);
+  let mark = markAfter(start);
   while (mark !== null && mark !== 'crossed') {
     marks.push(mark);
-    mark = nextMark(runs, mark, height, direction);
+    mark = markAfter(mark);
   }
-  return { marks, isCrossed: mark === 'crossed' };
+  const isCrossed = mark === 'crossed';
+  // Before it was stopped, the edge may have strayed by chance into a wider paragraph.
+  while (isCrossed && marks[marks.length - 1]?.cutsRun) marks.pop();
+  return { marks, isCrossed };
 }
 
-function edgeThrough(runs: Run[], start: Mark, height: number): Word[] {
+/** The marks of the column edge that passes through `start`. None if there is no such edge. */
+function edgeThrough(runs: Run[], start: Mark, height: number): Mark[] {
   const above = followEdge(runs, start, height, -1);
   const below = followEdge(runs, start, height, 1);
   const marks = [...above.marks, start, ...below.marks];
-  const apart = marks.filter(({ isApart }) => isApart);
-  const wordsOf = (some: Mark[]) => some.flatMap(({ word }) => word ?? []);
+  const gaps = marks.filter(({ cutsRun }) => !cutsRun);
 
-  const isUnbounded = !above.isCrossed && !below.isCrossed;
-  const enoughRows = isUnbounded ? MIN_ROWS.unbounded : MIN_ROWS.anywhere;
-  if (marks.length >= enoughRows && apart.length >= MIN_ROWS_APART) return wordsOf(marks);
+  if (marks.length >= MIN_ROWS_TO_CUT) {
+    const narrowGaps = gaps.filter(({ neighbour }) => neighbour !== null);
+    return narrowGaps.length >= MIN_NARROW_GAPS_TO_CUT ? marks : gaps;
+  }
+  // A short gap with whole lines above and below it is glare, or loose spacing in a paragraph.
+  if (above.isCrossed && below.isCrossed) return [];
+  return gaps.filter(({ word }) => word !== null).length >= MIN_RUNS_IN_COLUMN ? gaps : [];
+}
 
-  // A gap with whole lines above and below it is glare or loose spacing within one paragraph.
-  const isEnclosed = above.isCrossed && below.isCrossed;
-  return !isEnclosed && wordsOf(apart).length >= MIN_ROWS.allApart ? wordsOf(apart) : [];
+function edgesBeside(run: Run, runs: Run[]): Mark[][] {
+  const { left, right, height, words } = run;
+  const seeds: Mark[] = [
+    { x: left, y: levelAt(run, left), word: words[0] ?? null, neighbour: null, cutsRun: false },
+    {
+      x: right + ALIGNED_WITHIN * height,
+      y: levelAt(run, right),
+      word: null,
+      neighbour: run,
+      cutsRun: false,
+    },
+  ];
+  return seeds.map((seed) => edgeThrough(runs, seed, height));
 }
 
 /** The words that stand at the left edge of a column. */
 export function findColumnStarts(runs: Run[]): Set<Word> {
+  const strength = (edge: Mark[]) => sum(edge.map(({ cutsRun }) => (cutsRun ? 1 : 2)));
+  const edges = runs.flatMap((run) => edgesBeside(run, runs));
+  edges.sort((first, second) => strength(second) - strength(first));
+
+  // One gutter is found many times, a little to either side. The strongest finding holds.
+  const gutters = new Map<Run, number[]>();
   const starts = new Set<Word>();
-  for (const run of runs) {
-    const [word] = run.words;
-    const seeds: Mark[] = [
-      {
-        x: run.right + ALIGNED_WITHIN * run.height,
-        y: levelAt(run, run.right),
-        word: null,
-        isApart: true,
-      },
-    ];
-    if (word && !starts.has(word)) seeds.push({ x: word.x, y: word.y, word, isApart: true });
-    for (const start of seeds.flatMap((seed) => edgeThrough(runs, seed, run.height)))
-      starts.add(start);
+  for (const { x, word, neighbour, cutsRun } of edges.flat()) {
+    const known = (neighbour && gutters.get(neighbour)) ?? [];
+    const isKnown = known.some(
+      (other) => Math.abs(other - x) < 2 * NARROW_GUTTER * (neighbour?.height ?? 0),
+    );
+    if (neighbour && !isKnown) gutters.set(neighbour, [...known, x]);
+    if (word && !(cutsRun && isKnown)) starts.add(word);
   }
   return starts;
 }

@@ -1,30 +1,29 @@
 import type { Planes } from './sampling';
 
-interface Guess {
+/** The likeliest character at one step along a strip. */
+export interface Letter {
   character: string;
-  confidence: number;
-}
-
-export interface Letter extends Guess {
-  /** How far along the strip it stands, from 0 to 1. */
-  position: number;
-  startsWord: boolean;
+  likelihood: number;
+  /** Its share of all that the step could be, blanks and spaces aside. */
+  clarity: number;
+  spaceLikelihood: number;
+  station: number;
 }
 
 /** Each character that a label in Latin script can hold, with the model's classes for it. */
 export type Alphabet = Map<string, number[]>;
 
 const BLANK_CLASS = 0;
-const LABEL_CHARACTER = /^[!-~À-ɏ°±®·•–—’μ≤≥€£]$/u;
+const LABEL_CHARACTER = /^[\p{Script=Latin}\d!%&'()*+,\-./:;<=>@[\]°®·•–—’μ≤≥]$/u;
 /** The model often chooses the punctuation of Chinese print. Normalising covers the rest of it. */
-const LOOK_ALIKES: Record<string, string> = {
-  '、': ',',
-  '。': '.',
-  '【': '[',
-  '】': ']',
-  '〔': '(',
-  '〕': ')',
-};
+const LOOK_ALIKES: Record<string, string> = { '、': ',', '。': '.', '【': '[', '】': ']' };
+
+/**
+ * In close-set Latin print the model leans far towards "blank", so the usual rule, that the
+ * likeliest class wins, drops letters, brackets and spaces. Where nothing is printed it gives
+ * well under these.
+ */
+const MIN_LIKELIHOOD = { letter: 0.02, besideLikelier: 0.08, space: 0.03 };
 
 /** The dictionary has one character a line, for the classes between the blank and the space. */
 export function latinAlphabet(dictionary: string): Alphabet {
@@ -37,35 +36,55 @@ export function latinAlphabet(dictionary: string): Alphabet {
   return alphabet;
 }
 
-function likeliest(row: Float32Array, alphabet: Alphabet): Guess {
-  let best = { character: '', confidence: 0 };
+function likeliest(row: Float32Array, alphabet: Alphabet, station: number): Letter {
+  let best = { character: '', likelihood: 0 };
   for (const [character, classes] of alphabet) {
-    const confidence = classes.reduce((total, index) => total + (row[index] ?? 0), 0);
-    if (confidence > best.confidence) best = { character, confidence };
+    const likelihood = classes.reduce((total, index) => total + (row[index] ?? 0), 0);
+    if (likelihood > best.likelihood) best = { character, likelihood };
   }
-  return best;
+  const spaceLikelihood = row.at(-1) ?? 0;
+  const printed = Math.max(best.likelihood, 1 - (row[BLANK_CLASS] ?? 0) - spaceLikelihood);
+  return { ...best, clarity: best.likelihood / printed, spaceLikelihood, station };
 }
 
-/** Greedy CTC decoding of one row of class likelihoods for each step along a strip. */
-export function decodeLetters({ data, width, height }: Planes, alphabet: Alphabet): Letter[] {
-  const g = globalThis;
-  const letters: Letter[] = [];
-  let previous: string | null = null;
-  let spaceLikelihood = 1;
-  for (let step = 0; step < height; step++) {
-    const row = data.subarray(step * width, (step + 1) * width);
-    const space = row.at(-1) ?? 0;
-    const guess = likeliest(row, alphabet);
-    const doubt = /[,;()[\]]/.test(guess.character) ? (g.PUNCT ?? 0.15) : (g.BLANKW ?? 0.6);
-    const isLetter = guess.confidence > ((row[BLANK_CLASS] ?? 0) + space) * doubt;
+function isPrinted(letter: Letter, neighbours: (Letter | undefined)[]): boolean {
+  if (letter.spaceLikelihood > 2 * letter.likelihood) return false;
+  const mayBeEcho =
+    /[\w.]/.test(letter.character) &&
+    neighbours.some(
+      (other) =>
+        other && other.character !== letter.character && other.likelihood > letter.likelihood,
+    );
+  return letter.likelihood >= (mayBeEcho ? MIN_LIKELIHOOD.besideLikelier : MIN_LIKELIHOOD.letter);
+}
 
-    if (!isLetter) spaceLikelihood += space;
-    else if (guess.character !== previous) {
-      const startsWord = spaceLikelihood >= (g.SPACE ?? 0.1);
-      letters.push({ ...guess, position: (step + 0.5) / height, startsWord });
+/** CTC decoding. Each row holds the classes' likelihoods at one step along a strip. */
+export function decodeWords(
+  { data, width, height }: Planes,
+  alphabet: Alphabet,
+  stations: number[],
+): Letter[][] {
+  const steps = Array.from({ length: height }, (_, step) => {
+    const station = stations[Math.floor(((step + 0.5) / height) * stations.length)] ?? 0;
+    return likeliest(data.subarray(step * width, (step + 1) * width), alphabet, station);
+  });
+
+  let word: Letter[] = [];
+  const words = [word];
+  let previous: Letter | null = null;
+  let spaceLikelihood = 0;
+  for (const [step, letter] of steps.entries()) {
+    if (!isPrinted(letter, [steps[step - 1], steps[step + 1]])) {
+      spaceLikelihood += letter.spaceLikelihood;
+      previous = null;
+    } else if (letter.character === previous?.character) {
+      previous.likelihood = Math.max(previous.likelihood, letter.likelihood);
+    } else {
+      if (spaceLikelihood >= MIN_LIKELIHOOD.space) words.push((word = []));
+      word.push(letter);
       spaceLikelihood = 0;
+      previous = letter;
     }
-    previous = isLetter ? guess.character : null;
   }
-  return letters;
+  return words.filter((letters) => letters.length > 0);
 }

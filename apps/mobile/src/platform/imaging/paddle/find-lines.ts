@@ -89,6 +89,5 @@ export async function findLines(sampler: Sampler, detect: Model, angle: number):
   const glance = wholeView(sampler, angle);
   const traces = await traceView(sampler, detect, glance);
   const closer = closerView(glance, traces);
-  globalThis.log?.(angle.toFixed(1), closer && (closer.angle * 57.3).toFixed(0));
   return closer ? traceView(sampler, detect, closer) : traces;
 }

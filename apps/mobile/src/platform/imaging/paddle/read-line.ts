@@ -1,9 +1,10 @@
 import { pathLength, slicePath } from '@pfs/core/photo/geometry';
-import { mean } from '@pfs/core/photo/statistics';
+import { mean, sum } from '@pfs/core/photo/statistics';
 import type { TextLine } from '@pfs/core/photo/text-line';
-import { type Alphabet, decodeLetters } from './decode';
+import { type Alphabet, decodeWords, type Letter } from './decode';
+import { fitToInk, stretchToStrokes } from './fit-strip';
 import type { Model, Sampler } from './sampling';
-import { type Band, cutStrip } from './strip';
+import { type Band, straighten } from './strip';
 import type { Trace } from './trace-lines';
 
 export interface Recogniser {
@@ -12,41 +13,66 @@ export interface Recogniser {
 }
 
 export interface Reading extends TextLine {
-  /** The mean likelihood of its letters. It tells print from noise, but not a slip from a word. */
-  confidence: number;
+  /** From 0 to 1. It tells print from noise, but not a slip from a word. */
+  clarity: number;
 }
 
-const g = globalThis;
-const HALF_LETTER_IN_HEIGHTS = 0.2;
+/** In thicknesses of the trace. */
+const SIZES = { band: 4.4, lineHeight: 2.7, margin: 1.7, foreignMargin: 0.9, halfLetter: 0.5 };
+/** Faint but clear letters were squeezed too far, since bold or blurred strokes run together. */
+const SECOND_TRY = { maxLikelihood: 0.7, minClarity: 0.75, minLetters: 8, roominess: 1.35 };
 
-function bandAround({ path, thickness }: Trace): Band {
-  const height = thickness * (g.PAD ?? 2.6);
-  const margin = thickness * (g.END ?? 1.5);
-  return { path: slicePath(path, -margin, pathLength(path) + margin, height), height };
+function likelihoodsOf(words: Letter[][]): number[] {
+  return words.flat().map(({ likelihood }) => likelihood);
+}
+
+function clarityOf(words: Letter[][]): number {
+  return mean(words.flat().map(({ clarity }) => clarity));
+}
+
+async function readBand(sampler: Sampler, { model, alphabet }: Recogniser, band: Band) {
+  const stretchAt = stretchToStrokes(sampler, band);
+  const readWith = async (roominess: number) => {
+    const strip = straighten(sampler, band, (station) => roominess * stretchAt(station));
+    return decodeWords(await model(strip), alphabet, strip.stations);
+  };
+
+  const tight = await readWith(1);
+  const isCramped =
+    tight.flat().length >= SECOND_TRY.minLetters &&
+    mean(likelihoodsOf(tight)) <= SECOND_TRY.maxLikelihood &&
+    clarityOf(tight) >= SECOND_TRY.minClarity;
+  if (!isCramped) return tight;
+
+  const roomy = await readWith(SECOND_TRY.roominess);
+  return sum(likelihoodsOf(roomy)) > sum(likelihoodsOf(tight)) ? roomy : tight;
 }
 
 export async function readLine(
   sampler: Sampler,
-  { model, alphabet }: Recogniser,
-  trace: Trace,
+  recogniser: Recogniser,
+  { path: core, thickness }: Trace,
 ): Promise<Reading> {
-  const band = bandAround(trace);
-  const letters = decodeLetters(await model(cutStrip(sampler, band)), alphabet);
+  const height = SIZES.lineHeight * thickness;
+  const margin = SIZES.margin * thickness;
+  const path = slicePath(core, -margin, pathLength(core) + margin, height);
+  const band = fitToInk(sampler, { path, height: SIZES.band * thickness });
 
-  const length = pathLength(band.path);
-  const halfLetter = band.height * HALF_LETTER_IN_HEIGHTS;
-  const first = (letters[0]?.position ?? 0) * length;
-  const last = (letters.at(-1)?.position ?? 1) * length;
+  // The margin is wide enough for a final comma, and so also for a letter of the next column.
+  const foreign = SIZES.foreignMargin * thickness;
+  const isOwn = ({ character, station }: Letter) =>
+    /[,;)]/.test(character) || (station > foreign && station < pathLength(path) - foreign);
+  const words = (await readBand(sampler, recogniser, band)).filter((word) => word.some(isOwn));
+
+  const starts = words.map((word) => word[0]?.station ?? 0);
+  const [start = 0] = starts;
+  const end = words.flat().at(-1)?.station ?? 0;
+  const halfLetter = SIZES.halfLetter * thickness;
   return {
-    text: letters
-      .map(({ character, startsWord }) => (startsWord ? ` ${character}` : character))
-      .join('')
-      .trim(),
-    path: slicePath(band.path, first - halfLetter, last + halfLetter, 2 * band.height),
-    height: band.height,
-    wordStarts: letters
-      .filter(({ startsWord }) => startsWord)
-      .map(({ position }) => position * length - first),
-    confidence: mean(letters.map(({ confidence }) => confidence)),
+    text: words.map((word) => word.map(({ character }) => character).join('')).join(' '),
+    path: slicePath(path, start - halfLetter, end + halfLetter, 2 * height),
+    height,
+    wordStarts: starts.map((station) => station - start),
+    clarity: clarityOf(words),
   };
 }

@@ -22,13 +22,13 @@ export interface PictureJob {
 interface Trial {
   readings: Reading[];
   unread: Trace[];
-  confidence: number;
+  clarity: number;
 }
 
 const TRIAL_LINES = 3;
 /** Print read upside down or across its lines scores well under this. */
-const SURE_CONFIDENCE = 0.88;
-const NOISE = { maxLetters: 3, maxConfidence: 0.8 };
+const SURE_CLARITY = 0.8;
+const NOISE = { maxLetters: 3, maxClarity: 0.8 };
 const QUARTER_TURN = Math.PI / 2;
 
 function effortOf({ path, thickness }: Trace): number {
@@ -61,16 +61,14 @@ async function tryDirection(job: PictureJob, traces: Trace[], angle: number): Pr
     .map((trace) => pointTowards(trace, angle))
     .sort((first, second) => effortOf(second) - effortOf(first));
   const readings = await readAll(job, longestFirst.slice(0, TRIAL_LINES));
-  const confidence =
-    sum(readings.map((reading) => reading.confidence)) / Math.max(1, readings.length);
-  if (readings.length) globalThis.log?.('try', (angle * 57.3).toFixed(0), confidence.toFixed(2));
-  return { readings, unread: longestFirst.slice(TRIAL_LINES), confidence };
+  const clarity = sum(readings.map((reading) => reading.clarity)) / Math.max(1, readings.length);
+  return { readings, unread: longestFirst.slice(TRIAL_LINES), clarity };
 }
 
 async function surerOf(first: Trial, trySecond: () => Promise<Trial>): Promise<Trial> {
-  if (first.confidence >= SURE_CONFIDENCE) return first;
+  if (first.clarity >= SURE_CLARITY) return first;
   const second = await trySecond();
-  return second.confidence > first.confidence ? second : first;
+  return second.clarity > first.clarity ? second : first;
 }
 
 async function tryAxis(job: PictureJob, traces: Trace[], axis: number): Promise<Trial> {
@@ -90,13 +88,13 @@ async function tryView(job: PictureJob, angle: number): Promise<Trial> {
   return {
     readings: [...main.readings, ...side.readings],
     unread: [...main.unread, ...side.unread],
-    confidence: main.confidence,
+    clarity: main.clarity,
   };
 }
 
 /** A long line stays however badly it was read, so that the label reader sees that it is garbled. */
-function isNoise({ text, confidence }: Reading): boolean {
-  return text.length <= NOISE.maxLetters && confidence <= NOISE.maxConfidence;
+function isNoise({ text, clarity }: Reading): boolean {
+  return text.length <= NOISE.maxLetters && clarity <= NOISE.maxClarity;
 }
 
 /** Reads every line of print, whichever way up the picture is. */

@@ -1,4 +1,5 @@
 import type { Point } from '@pfs/core/photo/geometry';
+import { median } from '@pfs/core/photo/statistics';
 import type { Size } from '../photo-sizes';
 import { CHANNELS, type Picture } from '../picture';
 
@@ -42,52 +43,65 @@ function blend(from = 0, to = 0, share: number): number {
   return from + (to - from) * share;
 }
 
-/** Bilinear. Outside the picture, the nearest edge's colour goes on. */
-function sampleColumns(
-  picture: Picture,
-  shrink: number,
-  columns: Column[],
-  height: number,
-): Planes {
-  const { data } = picture;
-  const width = columns.length;
-  const planes = new Float32Array(COLOURS * width * height);
-  for (let row = 0; row < height; row++) {
-    columns.forEach(({ top, step }, column) => {
-      const x = clamp((top.x + step.x * (row + 0.5)) / shrink - 0.5, picture.width - 1);
-      const y = clamp((top.y + step.y * (row + 0.5)) / shrink - 0.5, picture.height - 1);
-      const left = Math.floor(x);
-      const upper = Math.floor(y);
-      for (let colour = 0; colour < COLOURS; colour++) {
-        const above = (upper * picture.width + left) * CHANNELS + colour;
-        const below = above + picture.width * CHANNELS;
-        const value = blend(
-          blend(data[above], data[above + CHANNELS], x - left),
-          blend(data[below], data[below + CHANNELS], x - left),
-          y - upper,
-        );
-        planes[((COLOURS - 1 - colour) * height + row) * width + column] = value / 127.5 - 1;
-      }
-    });
-  }
-  return { data: planes, width, height };
+/** The usual colour of the picture's rim. */
+function groundColour({ data, width, height }: Picture): number[] {
+  const rim = [
+    ...Array.from({ length: width }, (_, x) => [x, (height - 1) * width + x]),
+    ...Array.from({ length: height }, (_, y) => [y * width, (y + 1) * width - 1]),
+  ].flat();
+  return Array.from({ length: COLOURS }, (_, colour) =>
+    median(rim.map((pixel) => data[pixel * CHANNELS + colour] ?? 0)),
+  );
 }
 
-function clamp(value: number, highest: number): number {
-  return Math.max(0, Math.min(highest, value));
+/** Bilinear, and null outside the picture. */
+function valueAt({ data, width, height }: Picture, x: number, y: number, colour: number) {
+  if (x < 0 || y < 0 || x > width || y > height) return null;
+  const column = Math.max(0, Math.min(width - 1, x - 0.5));
+  const row = Math.max(0, Math.min(height - 1, y - 0.5));
+  const left = Math.floor(column);
+  const upper = Math.floor(row);
+  const above = (upper * width + left) * CHANNELS + colour;
+  const below = above + width * CHANNELS;
+  return blend(
+    blend(data[above], data[above + CHANNELS], column - left),
+    blend(data[below], data[below + CHANNELS], column - left),
+    row - upper,
+  );
 }
 
-/** Sparse samples come from a halved copy, or they would step over thin strokes. */
 export function createSampler(picture: Picture): Sampler {
+  // Repeating the rim's pixels instead would lengthen letters that touch it, and turn "f" into "t".
+  const ground = groundColour(picture);
   const halvings: Picture[] = [];
-  const sample: Sampler['sample'] = (columns, height, pixelsPerSample) => {
+
+  /** Sparse samples come from a halved copy, or they would step over thin strokes. */
+  function sourceFor(pixelsPerSample: number) {
     let source = picture;
     let level = 0;
     while (pixelsPerSample >= 2 ** (level + 1) && Math.min(source.width, source.height) > 1) {
       source = halvings[level] ??= halve(source);
       level++;
     }
-    return sampleColumns(source, 2 ** level, columns, height);
-  };
+    return { source, shrink: 2 ** level };
+  }
+
+  function sample(columns: Column[], height: number, pixelsPerSample: number): Planes {
+    const { source, shrink } = sourceFor(pixelsPerSample);
+    const width = columns.length;
+    const data = new Float32Array(COLOURS * width * height);
+    for (let row = 0; row < height; row++) {
+      columns.forEach(({ top, step }, column) => {
+        const x = (top.x + step.x * (row + 0.5)) / shrink;
+        const y = (top.y + step.y * (row + 0.5)) / shrink;
+        for (let colour = 0; colour < COLOURS; colour++) {
+          const value = valueAt(source, x, y, colour) ?? ground[colour] ?? 0;
+          data[((COLOURS - 1 - colour) * height + row) * width + column] = value / 127.5 - 1;
+        }
+      });
+    }
+    return { data, width, height };
+  }
+
   return { width: picture.width, height: picture.height, sample };
 }

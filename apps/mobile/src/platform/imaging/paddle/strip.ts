@@ -15,64 +15,73 @@ export interface Band {
   height: number;
 }
 
-const g = globalThis;
-const STRIP_HEIGHT_PX = 48;
+/** A straightened band: dark print on a light ground, alike in its three planes. */
+export interface Strip extends Planes {
+  /** How far along the band each column was taken. */
+  stations: number[];
+}
+
+export const STRIP_HEIGHT_PX = 48;
+export const MIDDLE_ROWS = [19, 22, 25, 28];
+const RIM_ROWS = [2, 4, 43, 45];
 /** The recogniser gives one answer for each step along a strip. */
 const STEP_PX = 8;
-const MAX_STRIP_WIDTH_PX = 4800;
-const MIDDLE_ROWS = [19, 22, 25, 28];
+const CONTRAST = 0.8;
 
-function straighten({ sample }: Sampler, { path, height }: Band, wantedWidth: number): Planes {
-  const width = Math.min(MAX_STRIP_WIDTH_PX, Math.ceil(wantedWidth / STEP_PX) * STEP_PX);
+export function rowOf({ data, width, height }: Planes, row: number, plane = 0): number[] {
+  const start = (plane * height + row) * width;
+  return Array.from(data.subarray(start, start + width));
+}
+
+/** Weighs each colour by how well it tells ink from ground, so white on orange reads as well. */
+function darkenInk(planes: Planes): void {
+  const { data, width, height } = planes;
+  const size = width * height;
+  const levelOf = (rows: number[], plane: number) =>
+    mean(rows.map((row) => mean(rowOf(planes, row, plane))));
+  const [blue = 0, green = 0, red = 0] = [0, 1, 2].map(
+    (plane) => levelOf(RIM_ROWS, plane) - levelOf(MIDDLE_ROWS, plane),
+  );
+  const grey = data
+    .subarray(0, size)
+    .map(
+      (value, pixel) =>
+        blue * value + green * (data[size + pixel] ?? 0) + red * (data[2 * size + pixel] ?? 0),
+    );
+
+  const someSorted = grey.filter((_, pixel) => pixel % 7 === 0).sort();
+  const [dark = 0, light = 0] = [0.01, 0.99].map(
+    (share) => someSorted[Math.floor(share * someSorted.length)],
+  );
+  const spread = grey.map((value) => {
+    const level = (2 * (value - dark)) / (light - dark || 1) - 1;
+    return Math.max(-1, Math.min(1, level * CONTRAST));
+  });
+  for (const plane of [0, 1, 2]) data.set(spread, plane * size);
+}
+
+export function straighten(
+  { sample }: Sampler,
+  { path, height }: Band,
+  stretchAt: (station: number) => number,
+): Strip {
   const length = pathLength(path);
-  const columns = Array.from({ length: width }, (_, column) => {
-    const along = ((column + 0.5) / width) * length;
-    const forward = heading(pointAlong(path, along - height), pointAlong(path, along + height));
+  const stations: number[] = [];
+  for (let station = 0; station <= length;) {
+    const columnWidth = height / STRIP_HEIGHT_PX / stretchAt(station);
+    for (let column = 0; column < STEP_PX; column++) stations.push(station + column * columnWidth);
+    station += STEP_PX * columnWidth;
+  }
+
+  const columns = stations.map((station) => {
+    const forward = heading(pointAlong(path, station - height), pointAlong(path, station + height));
     const down = forward + Math.PI / 2;
     return {
-      top: advance(pointAlong(path, along), down, -height / 2),
+      top: advance(pointAlong(path, station), down, -height / 2),
       step: rotate({ x: height / STRIP_HEIGHT_PX, y: 0 }, down),
     };
   });
-  return sample(columns, STRIP_HEIGHT_PX, length / width);
-}
-
-/** Counts swings from light to dark and back that stand out from the row's noise. */
-function countStrokes(row: number[]): number {
-  const average = mean(row);
-  const minSwing = 0.6 * mean(row.map((value) => Math.abs(value - average)));
-  let turns = 0;
-  let direction = 1;
-  let extreme = row[0] ?? 0;
-  for (const value of row) {
-    const gain = (value - extreme) * direction;
-    if (gain < -minSwing) {
-      direction = -direction;
-      turns++;
-    }
-    if (gain > 0 || gain < -minSwing) extreme = value;
-  }
-  return turns / 2;
-}
-
-function strokesAcross({ data, width, height }: Planes): number {
-  const brightness = (pixel: number) =>
-    (data[pixel] ?? 0) +
-    (data[pixel + width * height] ?? 0) +
-    (data[pixel + 2 * width * height] ?? 0);
-  const rowAt = (row: number) =>
-    Array.from({ length: width }, (_, column) => brightness(row * width + column));
-  return mean(MIDDLE_ROWS.map((row) => countStrokes(rowAt(row))));
-}
-
-/**
- * Straightens a band into the recogniser's input. Its time grows with the strip's width, so each
- * stroke gets the room that it needs and no more: wide type is squeezed, condensed type stretched.
- */
-export function cutStrip(sampler: Sampler, band: Band): Planes {
-  const trueWidth = (pathLength(band.path) / band.height) * STRIP_HEIGHT_PX;
-  const widest = straighten(sampler, band, trueWidth * (g.MAXS ?? 1.6));
-  const needed = (g.strokes = strokesAcross(widest)) * (g.PPS ?? 13) + 32;
-  if (g.FIXED || needed >= widest.width) return widest;
-  return straighten(sampler, band, Math.max(needed, trueWidth * (g.MINS ?? 0.65)));
+  const planes = sample(columns, STRIP_HEIGHT_PX, length / stations.length);
+  darkenInk(planes);
+  return { ...planes, stations };
 }

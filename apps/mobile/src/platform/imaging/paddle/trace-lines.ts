@@ -20,6 +20,7 @@ const MIN_MEAN_LIKELIHOOD = 0.55;
 const MIN_REGION_PIXELS = 12;
 /** The axis of a stubbier region, such as a lone digit's, says nothing of its direction. */
 const MIN_ELONGATION = 3;
+const SMOOTHING_IN_THICKNESSES = 4;
 
 function findRegions({ data, width }: Planes): Point[][] {
   const unvisited = data.slice();
@@ -82,7 +83,7 @@ function traceRegion(region: Point[]): Trace {
   const centres = slices.flatMap((slice, offset) =>
     slice.length > 0 ? { x: box.x + offset, y: mean(slice) } : [],
   );
-  const reach = (globalThis.REACH ?? 4) * thickness;
+  const reach = SMOOTHING_IN_THICKNESSES * thickness;
   const legs = Math.max(1, Math.round((2 * box.width) / reach));
   const pointAt = (leg: number) => {
     const x = box.x - 0.5 + ((box.width + 1) * leg) / legs;
