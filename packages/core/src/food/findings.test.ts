@@ -50,7 +50,7 @@ describe('a sensitivity', () => {
   });
 
   testAll('slips of OCR and typing', 'avoid', {
-    chicken: `chick-\nen liver | chick en | chic ken meal | CHICKFN | chiken | chlckenmeal | Hiihnerfleisch | pou1et | p0llo | 4%chicken | ｃｈｉｃｋｅｎ | chi\u00adcken | c h i c k e n`,
+    chicken: `chick-\nen liver | chick en | chic ken meal | CHICKFN | chiken | chlckenmeal | Hiihnerfleisch | Huanerbrustfilet | chikenmeal | kipqenlever | pou1et | p0llo | 4%chicken | ｃｈｉｃｋｅｎ | chi\u00adcken | c h i c k e n`,
     fish: `salrnon rice peas | sal mon | ﬁsh oil | flsh meal | whitesh | tvna`,
     beef: `b33f | 8eef liver | bœuf | boeuf | BEFF`,
     lamb: `larnb | 1amb meal | Iamb`,

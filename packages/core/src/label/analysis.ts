@@ -102,10 +102,12 @@ export function readAnalysis(
   )
     .map((figures) => withoutLeadIn(folded, figures))
     .filter((figures) => isAnalysis(folded, figures));
+  // In a photo, one bare number beside one name is too little to go on.
+  const figures = tables
+    .filter((table) => !fromPhoto || table.length > 1 || table[0]?.printed?.includes('%'))
+    .flat();
   return {
-    analysis: withoutImpossible(
-      analysisOf((nutrient) => valueOf(nutrient, tables.flat(), fromPhoto)),
-    ),
+    analysis: withoutImpossible(analysisOf((nutrient) => valueOf(nutrient, figures, fromPhoto))),
     starts: tables.flatMap(([first]) => first?.start ?? []),
   };
 }

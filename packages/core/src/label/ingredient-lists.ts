@@ -91,15 +91,12 @@ function itemsOf(main: Placed, fromPhoto: boolean): string[] {
 }
 
 function furtherItems(passage: Placed): string[] {
-  if (passage.kind === 'note') return [trimItem(passage.text)].filter(namesFood);
-  if (passage.kind === 'list' && passage.section === 'analysis')
-    return passage.items.filter(spellsFood);
+  const { kind, section, items, text } = passage;
+  if (kind === 'note') return [trimItem(text)].filter(namesFood);
+  if (kind === 'list' && section === 'analysis') return items.filter(spellsFood);
   if (!isList(passage)) return [];
-  if (passage.section === 'additives')
-    return passage.items.filter((item) => mentionsIn(item).length > 0);
-
-  const isWholeRecipe = passage.section === 'ingredients' && passage.items.length > 2;
-  return passage.items.filter((item) => namesFood(item) || (isWholeRecipe && isRecognised(item)));
+  const isWholeList = section === 'additives' || (section !== 'other' && items.length > 2);
+  return isWholeList ? items : items.filter(namesFood);
 }
 
 /** What follows "no" or "without" in a sentence is a claim, however long its list runs. */

@@ -33,7 +33,7 @@ export function readLabel(labelText: string, { fromPhoto = false }: ReadingOptio
   const title = fromPhoto ? null : readTitle(sections);
 
   return {
-    name: readStatedName(text, folded) ?? title,
+    name: readStatedName(text, folded, fromPhoto) ?? title,
     brand: null,
     ...readStatements(folded),
     ...lists,

@@ -9,7 +9,9 @@ import { maskBrackets } from './brackets';
 function inCaseOf(printed: string, word: string): string {
   const capitals = printed.match(/\p{Lu}/gu)?.length ?? 0;
   if (capitals * 2 > printed.length) return word.toUpperCase();
-  return /^\p{Lu}/u.test(printed) ? word.charAt(0).toUpperCase() + word.slice(1) : word;
+  const hasCapital =
+    /^[\p{Lu}\d]/u.test(printed) || (printed.startsWith('l') && word.startsWith('i'));
+  return hasCapital ? word.charAt(0).toUpperCase() + word.slice(1) : word;
 }
 
 function repairWord(printed: string, isInEnglish: boolean): string {

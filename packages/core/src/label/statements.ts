@@ -28,8 +28,9 @@ const STAGES = (['all', 'senior', 'growth', 'adult'] as const).map((stage) => ({
   pattern: wholeWords(anyOf(words.LIFE_STAGES[stage]), 'g'),
 }));
 const AFTER_THE_NAME = wholeWords(anyOf(words.AFTER_THE_NAME));
-const UP_TO_THE_NAME = new RegExp(`^[^]*(?:[:\\n]|\\.\\s|${anyOf(words.BEFORE_THE_NAME)})`);
+const UP_TO_THE_NAME = new RegExp(`^[^]*(?::|\\n\\n|\\.\\s|${anyOf(words.BEFORE_THE_NAME)})`);
 const TITLE = /^\p{L}[^\n:.!?%]{3,79}(?=\n|$)/u;
+const MISREAD_TRADEMARK = /(?<=[a-z])[Tt]M\b/g;
 const NOT_A_NAME = new RegExp(`^\\s?${anyOf(words.NOT_A_NAME)}\\s|%|kcal`);
 
 /** Leaves out warnings such as "not suitable for cats". */
@@ -79,12 +80,14 @@ export function readStatements(folded: string): Statements {
 }
 
 /** The subject of a sentence such as "Meadow Lamb Dinner is formulated to meet…". */
-export function readStatedName(text: string, folded: string): string | null {
+export function readStatedName(text: string, folded: string, isWrapped: boolean): string | null {
   const end = folded.search(AFTER_THE_NAME);
   if (end === -1) return null;
-  const subject = textBefore(folded, end, MAX_PRODUCT_NAME_LENGTH).replace(UP_TO_THE_NAME, '');
+  const sentence = textBefore(folded, end, MAX_PRODUCT_NAME_LENGTH).replace(UP_TO_THE_NAME, '');
+  const subject = isWrapped ? sentence : sentence.slice(sentence.trimEnd().lastIndexOf('\n') + 1);
   if (subject.length === MAX_PRODUCT_NAME_LENGTH || NOT_A_NAME.test(subject)) return null;
-  return text.slice(end - subject.length, end).trim() || null;
+  const name = text.slice(end - subject.length, end).replace(MISREAD_TRADEMARK, '');
+  return name.replace(/\s+/g, ' ').trim() || null;
 }
 
 /** People who type or paste a label put its name on the first line, above the list's heading. */

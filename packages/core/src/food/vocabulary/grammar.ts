@@ -91,7 +91,7 @@ export const GRAMMAR = {
       insert, kitchen, toffee, coffin, hives, lives, spent, solve, launch, purchase, warehouse,
       tune, thin, deck, dock, ring, race, ride, rise, ripe, port, perk, coin, cord, cork, fist,
       mile, mink, lame, peak, oath, eats, whew, teal, veil, trust, beat, meant, melt, dogs, cats,
-      pets, main, last, late, means, under, enter, risk, possible`,
+      pets, main, last, late, means, under, enter, risk, possible, trademark, registered, company`,
     de: `ist, sind, wird, werden, hat, kann, sollte, nicht, wir, unser, Sie, Ihr, Ihre, Ihrem,
       Ihren, dein, ein, eine, einem, einen, einer, eines, diese, auch, bitte, immer, enthält,
       enthalten, Hund, Katze, täglich, gesund, ausgewogen, Nahrung, machen, nach, bei, zum, zur,
@@ -106,6 +106,7 @@ export const GRAMMAR = {
     nl: `zijn, wordt, worden, heeft, kan, moet, niet, wij, onze, uw, jouw, deze, dit, dat, ook,
       altijd, bevat, hond, kat, katten, voeding, dag, gezond, lijst, eerst, eind, rond, maken,
       merk, dieren, veel, laat`,
+    any: 'Ltd, GmbH, LLC',
   },
   /** Common label words of languages that the vocabulary doesn't cover. */
   foreign: {

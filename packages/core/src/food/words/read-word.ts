@@ -1,14 +1,10 @@
-import { COMPOUNDING_LANGUAGES, TELLING_AT } from '../vocabulary/endings';
 import { createSplitter, type Piece } from './compounds';
 import { isKnownWord, lexicon } from './lexicon';
+import { isShort, readPartlyKnown } from './partly-known';
 import { exact, namesTerm, unknown, type Reading } from './reading';
 import { once, remember } from './remember';
 import { repairShape, repairSpelling } from './repairs';
 import { shapeOf, wordsByShape } from './slips';
-
-/** Words up to this length turn up inside unrelated ones by chance. */
-const LONGEST_BY_CHANCE = 4;
-const SHORTEST_TRUSTED_ANYWHERE = 6;
 
 const spellingSplitter = once(() =>
   createSplitter(lexicon().words.keys(), (letters) => (isKnownWord(letters) ? letters : null)),
@@ -19,10 +15,6 @@ const shapeSplitter = once(() =>
   ),
 );
 const piecesOf = remember((word) => spellingSplitter()(word));
-
-function isShort({ word }: Reading): boolean {
-  return word.length <= LONGEST_BY_CHANCE;
-}
 
 function shareLanguage([first, ...others]: Reading[]): boolean {
   return (first?.senses ?? []).some(({ language }) =>
@@ -46,42 +38,6 @@ export function readAsSpelt(word: string): Reading[] | null {
   return isKnownWord(word) ? [exact(word)] : asCompound(piecesOf(word));
 }
 
-/** The longer a word, the less likely that it is in an unknown one by chance. */
-function besideUnknown(reading: Reading, edge: 'start' | 'end' | null): Reading {
-  const { word, senses, match } = reading;
-  if (match === 'unknown') return reading;
-  if (match !== 'exact') return { ...reading, match: 'unsure' };
-  if (word.length >= SHORTEST_TRUSTED_ANYWHERE) return { ...reading, match: 'repaired' };
-  if (edge === null) return unknown(word);
-
-  const formsCompounds = senses.some(({ language }) => COMPOUNDING_LANGUAGES.includes(language));
-  if (TELLING_AT[edge].includes(word) || (formsCompounds && !isShort(reading)))
-    return { ...reading, match: 'repaired' };
-  const isLikely = !isShort(reading) || (edge === 'start' && word.length === LONGEST_BY_CHANCE);
-  return isLikely ? { ...reading, match: 'unsure' } : unknown(word);
-}
-
-function readPiece({ letters, word }: Piece): Reading {
-  if (word !== null) return exact(word);
-  return (letters.length > LONGEST_BY_CHANCE ? repairSpelling(letters) : null) ?? unknown(letters);
-}
-
-function vouchesFor(neighbour: Reading | undefined): boolean {
-  return !neighbour || (neighbour.match === 'exact' && neighbour.word.length >= LONGEST_BY_CHANCE);
-}
-
-/** Keeps what can be trusted of a word that is only partly known, such as "Hühnerfrikassee". */
-function partly(word: string): Reading[] {
-  const readings = piecesOf(word).map(readPiece);
-  const trusted = readings.map((reading, index) => {
-    const neighbours = [readings[index - 1], readings[index + 1]];
-    if (neighbours.every(vouchesFor)) return reading;
-    if (index === 0) return besideUnknown(reading, 'start');
-    return besideUnknown(reading, index === readings.length - 1 ? 'end' : null);
-  });
-  return trusted.every(({ match }) => match === 'unknown') ? [unknown(word)] : trusted;
-}
-
 function readLetters(word: string): Reading[] {
   const compound = readAsSpelt(word);
   if (compound && !compound.every(isShort)) return compound;
@@ -93,7 +49,10 @@ function readLetters(word: string): Reading[] {
       : compound;
   if (misspelt) return [misspelt];
   const misshapen = asCompound(shapeSplitter()(shapeOf(word)));
-  return misshapen?.map((reading) => ({ ...reading, match: 'repaired' })) ?? partly(word);
+  return (
+    misshapen?.map((reading) => ({ ...reading, match: 'repaired' })) ??
+    readPartlyKnown(word, piecesOf(word))
+  );
 }
 
 /** Reads one folded word as itself, as a slip of a known word, or as a compound of several. */
