@@ -4,7 +4,7 @@ import type { Records } from './household-data';
 
 const PAGE_SIZE = 40;
 
-export interface DayPage<Item> {
+interface DayPage<Item> {
   /** Newest first. */
   items: Item[];
   /** Where the next, older page ends. Null on the last page. */

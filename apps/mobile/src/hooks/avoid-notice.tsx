@@ -2,19 +2,32 @@ import type { ChosenFood } from '@pfs/core/feeding/entries';
 import { reasonsToAvoid } from '@pfs/core/feeding/reasons-to-avoid';
 import { foodName } from '@pfs/core/food/food-name';
 import type { Pet } from '@pfs/core/pets/pet';
+import OctagonX from 'lucide-react-native/icons/octagon-x';
 import { reasonText } from '../text/verdicts';
+import { Badge } from '../ui/chip';
 import { Notice } from '../ui/notice';
 import { useToday } from './use-formats';
 import { useRecord } from './use-records';
 
-export function AvoidNotice({ food, pet }: { food: ChosenFood; pet: Pet }) {
+interface AvoidNoticeProps {
+  food: ChosenFood;
+  pet: Pet;
+  /** Leaves out the reasons. */
+  brief?: boolean;
+}
+
+export function AvoidNotice({ food, pet, brief }: AvoidNoticeProps) {
   const { data: scan = null } = useRecord('scan', food.scanId ?? undefined);
   const reasons = reasonsToAvoid(food.product, scan, pet, useToday());
   if (reasons.length === 0) return null;
+
+  const title = `Avoid for ${pet.name}: ${foodName(food.product)}`;
+  if (brief) return <Badge tone="danger" icon={OctagonX} label={title} />;
   return (
     <Notice
       tone="danger"
-      title={`Avoid for ${pet.name}: ${foodName(food.product)}`}
+      icon={OctagonX}
+      title={title}
       message={reasons.map((reason) => reasonText(reason)).join('\n')}
     />
   );

@@ -2,8 +2,9 @@ import type { ChosenFood, FoodEntry } from '@pfs/core/feeding/entries';
 import { foodName } from '@pfs/core/food/food-name';
 import { MAX_PRODUCT_NAME_LENGTH } from '@pfs/core/food/product';
 import type { Species } from '@pfs/core/pets/pet';
-import History from 'lucide-react-native/icons/rotate-ccw';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState } from 'react';
 import { kcalPerKgText } from '../text/feeding';
 import { SPECIES_NAMES } from '../text/pets';
 import { Button } from '../ui/button';
@@ -56,6 +57,8 @@ function foodDetail({ product: { species, kcalPerKg } }: ChosenFood): string {
 
 function FoodSearch({ name, species, familiar = [], entryFor }: FoodChoiceProps) {
   const { value, readOnly, change } = useFormField<FoodEntry>(name);
+  const [openedName] = useState(value.name);
+  const isSearching = !readOnly && (value.name === '' || value.name !== openedName);
   const suggestions = useSuggestions(value.name, species, familiar);
   const hint =
     suggestions.length > MOST_SUGGESTIONS ? 'Type a name, or search your saved scans' : undefined;
@@ -67,12 +70,12 @@ function FoodSearch({ name, species, familiar = [], entryFor }: FoodChoiceProps)
         hint={hint}
         maxLength={MAX_PRODUCT_NAME_LENGTH}
       />
-      {!readOnly && suggestions.length > 0 && (
+      {isSearching && suggestions.length > 0 && (
         <RowGroup>
           {suggestions.slice(0, MOST_SUGGESTIONS).map((food) => (
             <ListRow
               key={food.scanId ?? food.product.name}
-              icon={food.scanId === null ? History : ScanLine}
+              icon={food.scanId === null ? RotateCcw : ScanLine}
               title={foodName(food.product)}
               detail={foodDetail(food)}
               onPress={() => change(entryFor(food))}

@@ -12,7 +12,7 @@ export function weightLogChange(petId: string, weightKg: number, at: number, id:
 }
 
 /** A care record that appears (`before` is null), changes, or goes (`after` is null). */
-export interface CareEdit {
+interface CareEdit {
   id: string;
   petId: string;
   before: Care | null;

@@ -1,4 +1,6 @@
 import { doubleFedIds } from '@pfs/core/feeding/intake';
+import { BLANK_PRODUCT } from '@pfs/core/food/product';
+import { newScan } from '@pfs/core/scans/scan';
 import { MINUTE_MS } from '@pfs/core/values/days';
 import { expect, test } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
@@ -42,4 +44,17 @@ test('when two members each log breakfast, both are kept and flagged', async () 
   ];
   await syncInTurn(first, second);
   expect(doubleFedIds(await second.records.list('meal', { petId }))).toEqual(new Set(ids));
+});
+
+test('repeating a meal takes its scan as since corrected', async () => {
+  const { records, pet } = await fedOnce();
+  const product = { ...BLANK_PRODUCT, name: 'Kibble', kcalPerKg: 3800, ingredients: ['Salmon'] };
+  const scanId = await add({ records }, 'scan', newScan({ createdAt: 0, petIds: [], product }));
+  const misread = { name: 'Kibble', scanId, grams: 30, kcalPerKg: 380, ingredients: ['Salt'] };
+  await add({ records }, 'meal', sampleMeal(pet.id, { at: at + 1, foods: [misread] }));
+
+  expect(await loadFeedingToday(records, pet, '2027-01-08', 'UTC')).toMatchObject({
+    lastMeal: { foods: [misread] },
+    usual: [{ grams: 30, kcalPerKg: 3800, ingredients: ['Salmon'] }],
+  });
 });

@@ -6,9 +6,14 @@ import {
   type Intake,
   type MealDay,
 } from '@pfs/core/feeding/intake';
-import type { MealFood } from '@pfs/core/feeding/meal';
+import type { Meal, MealFood } from '@pfs/core/feeding/meal';
 import type { ResolvedPlan } from '@pfs/core/feeding/portions';
-import { distinctFoods, usualMeal, type FeedingHabits } from '@pfs/core/feeding/usual-meal';
+import {
+  copyOfFood,
+  distinctFoods,
+  usualMeal,
+  type FeedingHabits,
+} from '@pfs/core/feeding/usual-meal';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Records } from '../household-data';
@@ -19,6 +24,20 @@ export interface FeedingToday {
   intake: Intake;
   lastMeal: Stored<'meal'> | null;
   usual: MealFood[] | null;
+}
+
+/** A meal's own copies are history. Repeating them would carry a misread label on for ever. */
+async function withCurrentLabels(records: Records, meal: Meal | null): Promise<Meal | null> {
+  if (meal === null) return null;
+  const foods = meal.foods.map(async (food) => {
+    const scan = food.scanId === null ? null : await records.get('scan', food.scanId);
+    if (scan === null) return food;
+    return {
+      ...food,
+      ...copyOfFood(scan.product, scan.id, scan.product.kcalPerKg ?? food.kcalPerKg),
+    };
+  });
+  return { ...meal, foods: await Promise.all(foods) };
 }
 
 export async function loadFeedingToday(
@@ -32,7 +51,8 @@ export async function loadFeedingToday(
     records.list('meal', { petId: pet.id, ...spanOfDays(today, today, timeZone) }),
     records.list('meal', { petId: pet.id, limit: 1 }),
   ]);
-  return { plan, intake: intakeOf(meals), lastMeal, usual: usualMeal(plan, lastMeal) };
+  const usual = usualMeal(plan, await withCurrentLabels(records, lastMeal));
+  return { plan, intake: intakeOf(meals), lastMeal, usual };
 }
 
 export async function loadMealDays(
@@ -71,6 +91,6 @@ export async function loadFeedingHabits(
     plan,
     mealsPerDay: pet.mealsPerDay,
     recentFoods: distinctFoods(meals),
-    lastMeal: meals[0] ?? null,
+    lastMeal: await withCurrentLabels(records, meals[0] ?? null),
   };
 }

@@ -1,3 +1,4 @@
+import { chosenFoodOf } from '@pfs/core/feeding/entries';
 import type { MealFood } from '@pfs/core/feeding/meal';
 import { areSameFoods } from '@pfs/core/feeding/usual-meal';
 import type { Stored } from '@pfs/core/sync/record-types';
@@ -6,6 +7,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { loadFeedingToday, type FeedingToday } from '../../data/feeding/meals';
+import { AvoidNotice } from '../../hooks/avoid-notice';
 import { useData } from '../../hooks/use-data';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
@@ -59,6 +61,9 @@ function Summary({ pet, plan, intake, lastMeal, usual }: FeedingToday & { pet: S
       )}
       {lastMeal?.syncState === 'refused' && <SyncMark state="refused" />}
       <LastSynced />
+      {usual?.map((food, index) => (
+        <AvoidNotice key={index} brief food={chosenFoodOf(food)} pet={pet} />
+      ))}
       <Row gap="sm" stacks align="stretch">
         <Button
           grow

@@ -13,12 +13,14 @@ import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { useOpeningQuery } from '../../hooks/use-opening-query';
 import { usePlatform } from '../../hooks/use-platform';
 import { useWrite } from '../../hooks/use-write';
+import { foodNamesText } from '../../text/feeding';
 import { Button } from '../../ui/button';
 import { FormText } from '../../ui/form/form';
 import { FormWhen } from '../../ui/form/form-when';
 import { useForm } from '../../ui/form/use-form';
 import { Notice } from '../../ui/notice';
 import { Loaded } from '../../ui/states';
+import { Note } from '../../ui/text';
 import { momentText } from './journal-text';
 import { mealFormSchema, newMealEntry, savedMealEntry } from './meal-entry';
 import { MealFoods } from './meal-foods';
@@ -144,6 +146,11 @@ function OpenMealForm(props: OpenMealFormProps) {
             onPress={() => endDraft().then(onDiscarded)}
           />
         </Notice>
+      )}
+      {meal && (
+        <Note numberOfLines={2}>
+          {foodNamesText(meal.foods)} · {momentText(meal.at, today, formats)}
+        </Note>
       )}
       {/* A saved meal is most often opened to add a reaction. */}
       {meal && observations}

@@ -2,7 +2,7 @@ import type { FormikValues } from 'formik';
 import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 import { DISCARD_PROMPT, DOUBT_PROMPT } from '../../text/prompts';
-import { Button } from '../../ui/button';
+import { Button, type ButtonProps } from '../../ui/button';
 import { Form } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
 import { Notice } from '../../ui/notice';
@@ -20,6 +20,14 @@ interface EditFormProps<Values, Parsed> {
   children: ReactNode;
 }
 
+interface Question {
+  /** The values that it is about. Typing withdraws the question. */
+  about: unknown;
+  title?: string;
+  message: string;
+  confirm: ButtonProps;
+}
+
 /** Asks its questions in place, since iOS can't show the app's dialog over a sheet. */
 export function EditForm<Values extends FormikValues, Parsed>({
   title,
@@ -29,45 +37,39 @@ export function EditForm<Values extends FormikValues, Parsed>({
   children,
   ...options
 }: EditFormProps<Values, Parsed>) {
-  const [asked, setAsked] = useState<{ about: Values; doubt: string | null } | null>(null);
+  const [question, setQuestion] = useState<Question | null>(null);
   const form = useForm({
     ...options,
     async onSubmit(parsed, { values }) {
-      const doubt = doubtOf(parsed);
-      const isConfirmed = asked?.about === values && asked.doubt !== null;
-      if (doubt !== null && !isConfirmed) setAsked({ about: values, doubt });
-      else if (await onSave(parsed)) onClose?.();
+      const save = async () => (await onSave(parsed)) && onClose?.();
+      const message = doubtOf(parsed);
+      const confirm = { label: DOUBT_PROMPT.confirmLabel, onPress: save };
+      if (message === null) await save();
+      else setQuestion({ about: values, title: DOUBT_PROMPT.title, message, confirm });
     },
   });
-  const question = asked?.about === form.values ? asked : null;
 
   const content = (
     <Form form={form}>
       {children}
-      {question?.doubt ? (
-        <Notice tone="warning" title={DOUBT_PROMPT.title} message={question.doubt} />
-      ) : null}
-      <Button
-        label={question?.doubt ? DOUBT_PROMPT.confirmLabel : 'Save'}
-        onPress={onClose && !form.dirty ? onClose : form.submit}
-      />
+      {question?.about === form.values && (
+        <Notice tone="warning" title={question.title} message={question.message}>
+          <Button variant="plain" {...question.confirm} />
+        </Notice>
+      )}
+      {/* Saving an untouched estimate would mark it as edited. */}
+      <Button label="Save" onPress={onClose && !form.dirty ? onClose : form.submit} />
     </Form>
   );
   if (!onClose) return content;
 
+  const confirm = { label: DISCARD_PROMPT.confirmLabel, onPress: onClose };
+  const askToDiscard = () =>
+    setQuestion({ about: form.values, message: DISCARD_PROMPT.title, confirm });
   return (
-    <Sheet
-      title={title}
-      onClose={form.dirty ? () => setAsked({ about: form.values, doubt: null }) : onClose}
-    >
+    <Sheet title={title} onClose={form.dirty ? askToDiscard : onClose}>
       {content}
-      {question?.doubt === null ? (
-        <Notice tone="warning" message={DISCARD_PROMPT.title}>
-          <Button label={DISCARD_PROMPT.confirmLabel} variant="danger" onPress={onClose} />
-        </Notice>
-      ) : (
-        <Button label="Cancel" variant="plain" onPress={onClose} />
-      )}
+      <Button label="Cancel" variant="plain" onPress={onClose} />
     </Sheet>
   );
 }

@@ -72,7 +72,7 @@ export function EnergyEditor({ pet, plan, save, onClose }: EditorProps) {
       onSave={({ energy }) => save({ mainFood: { ...mainFood, kcalPerKg: energy } })}
       onClose={onClose}
     >
-      <FormEnergy name="energy" hint="The pack may call it metabolisable energy, or ME" />
+      <FormEnergy name="energy" hint="Often printed as metabolisable energy" />
     </EditForm>
   );
 }

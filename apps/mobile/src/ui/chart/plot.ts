@@ -3,7 +3,7 @@ export interface ChartPoint {
   y: number;
 }
 
-export type ChartTone = 'accent' | 'warning' | 'danger' | 'textMuted';
+type ChartTone = 'accent' | 'warning' | 'danger' | 'textMuted';
 
 /** Events drawn along the top of the plot, and named in the legend. */
 export interface ChartMarkers {
