@@ -1,15 +1,22 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_FLAGS, chromiumPath, PHONE } from './e2e/support/chromium';
 
+const BUILD_TIMEOUT_MS = 900_000;
+
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/support/build-web-app.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '100%',
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    { name: 'dev-export', testMatch: 'dev-export.setup.ts', timeout: BUILD_TIMEOUT_MS },
+    { name: 'release', testMatch: 'release.setup.ts', timeout: BUILD_TIMEOUT_MS },
+    { name: 'app', testIgnore: 'production.spec.ts', dependencies: ['dev-export'] },
+    { name: 'released-app', testMatch: 'production.spec.ts', dependencies: ['release'] },
+  ],
   use: {
     ...PHONE,
     actionTimeout: 20_000,

@@ -14,7 +14,38 @@ function findChromium(): string {
 
 export const chromiumPath = process.env.CHROMIUM_PATH ?? findChromium();
 
-export const CHROMIUM_FLAGS = ['--disable-gpu', '--disable-quic'];
+/**
+ * The first four draw browser parts that cost over a second of CPU in each test. This list replaces
+ * Playwright's own, so it also names the features that call outside hosts or upset automation.
+ */
+const UNUSED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'InitialWebUI',
+  'MediaRouter',
+  'DialMediaRouteProvider',
+  'GlobalMediaControls',
+  'OptimizationHints',
+  'AutofillServerCommunication',
+  'Translate',
+  'LensOverlay',
+  'HttpsUpgrades',
+  'PaintHolding',
+  'HttpsFirstBalancedModeAutoEnable',
+  'NetworkTimeServiceQuerying',
+  'AimEnabled',
+  'PreconnectToSearch',
+  'DestroyProfileOnBrowserClose',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+];
+
+export const CHROMIUM_FLAGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  `--disable-features=${UNUSED_FEATURES.join(',')}`,
+];
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

@@ -10,7 +10,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { webApp } from './build-web-app';
+import { webApp } from './builds';
 
 export { expect };
 

@@ -1,18 +1,7 @@
-import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { useData } from './use-data';
-import { useSession } from './use-session';
+import { useRefresh } from './use-refresh';
 
-/** A list's `refreshControl`. It spins for the user's own pull, not for automatic syncs. */
+/** A list's `refreshControl`. */
 export function usePullToRefresh() {
-  const { sync } = useData();
-  const session = useSession();
-  const [refreshing, setRefreshing] = useState(false);
-
-  function refresh() {
-    setRefreshing(true);
-    void Promise.allSettled([sync.run(), session.refresh()]).then(() => setRefreshing(false));
-  }
-
-  return <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
+  return <RefreshControl {...useRefresh()} />;
 }

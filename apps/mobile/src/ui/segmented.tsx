@@ -18,6 +18,15 @@ interface SegmentedProps<Value> {
   disabled?: boolean;
 }
 
+const LOOKS = {
+  tab: { group: 'tablist', fills: { chosen: 'surface', other: 'inset' }, border: 'inset' },
+  radio: {
+    group: 'radiogroup',
+    fills: { chosen: 'accentSoft', other: 'surface' },
+    border: 'outline',
+  },
+} as const;
+
 export function Segmented<Value>({
   label,
   options,
@@ -27,11 +36,12 @@ export function Segmented<Value>({
   disabled,
 }: SegmentedProps<Value>) {
   const colors = useColors();
+  const { group, fills, border } = LOOKS[as];
   return (
     <View
-      role={as === 'tab' ? 'tablist' : 'radiogroup'}
+      role={group}
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.inset }]}
+      style={[styles.track, as === 'tab' ? { backgroundColor: colors.inset } : styles.apart]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -43,9 +53,13 @@ export function Segmented<Value>({
             {...(as === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            fill={chosen ? 'surface' : undefined}
+            fill={chosen ? fills.chosen : fills.other}
             pressedFill="divider"
-            style={[styles.segment, chosen && { borderColor: colors.accent }]}
+            style={[
+              styles.segment,
+              chosen && styles.chosen,
+              { borderColor: colors[chosen ? 'accent' : border] },
+            ]}
           >
             <Text variant="secondaryStrong" color={chosen ? 'accent' : 'textMuted'} centered>
               {option.label}
@@ -67,7 +81,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: space.sm,
     borderRadius: radius.control,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
+    borderWidth: 1,
   },
+  chosen: { borderWidth: 2, padding: space.sm - 1 },
+  apart: { gap: space.sm },
 });

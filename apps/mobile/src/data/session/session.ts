@@ -30,7 +30,8 @@ export function createSession({
   fetch,
   clock,
   sessionVault,
-}: Pick<Platform, 'serverUrl' | 'fetch' | 'clock' | 'sessionVault'>) {
+  storage,
+}: Pick<Platform, 'serverUrl' | 'fetch' | 'clock' | 'sessionVault' | 'storage'>) {
   const store = createStore<SessionState>(() => ({ account: null, isPro: false, expired: false }));
   const current = () => store.getState().account;
 
@@ -54,11 +55,19 @@ export function createSession({
     await sessionVault.clear();
   }
 
+  /** The account was deleted on another device. */
+  async function eraseDeletedAccount() {
+    const userId = current()?.profile.user.id;
+    await end({ expired: false });
+    if (userId) await storage.erase({ serverUrl, userId });
+  }
+
   function apiFor(token: string): Api {
     const isCurrent = () => current()?.api === api;
     function onRefusal({ code }: Refusal) {
       if (!isCurrent()) return;
       if (code === 'signed-out') void end({ expired: true });
+      if (code === 'account-deleted') void eraseDeletedAccount();
       if (code === 'pro-needed' || code === 'not-a-member') void refresh();
     }
     const api = createApi({

@@ -31,7 +31,7 @@ export function FirstHouseholdScreen() {
   const { user } = useProfile();
   const { track, busy, failure } = useRequest();
   const form = useForm({
-    initialValues: { way: 'create', name: '', code: '', displayName: user.displayName },
+    initialValues: { way: 'create', name: 'Home', code: '', displayName: user.displayName },
     schema,
     async onSubmit(chosen) {
       const profile = await track(
@@ -78,13 +78,7 @@ export function FirstHouseholdScreen() {
             onSubmitEditing={submit}
           />
         ) : (
-          <FormText
-            key="name"
-            name="name"
-            label="Household name"
-            placeholder="Home"
-            onSubmitEditing={submit}
-          />
+          <FormText key="name" name="name" label="Household name" onSubmitEditing={submit} />
         )}
         <FormText
           name="displayName"

@@ -47,6 +47,7 @@ export function PetsScreen() {
     <Screen title="Pets" actions={actions} refreshControl={refreshControl}>
       <EarlierCopyOffer canPostpone />
       <Loaded query={pets}>{(all) => (all.length === 0 ? noPets : <PetList pets={all} />)}</Loaded>
+      <SyncStatusLine />
     </Screen>
   );
 }
@@ -62,7 +63,6 @@ function PetList({ pets }: { pets: Stored<'pet'>[] }) {
           <TrialStatus pet={pet} />
         </PetCard>
       ))}
-      <SyncStatusLine />
     </>
   );
 }

@@ -5,7 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { ModelConsentSection } from '../../features/assistant/model-consent-section';
 import { BackupSection } from '../../features/household/backup-section';
-import { EarlierCopyOffer } from '../../features/household/earlier-copy-offer';
 import { SignOutRow } from '../../features/household/sign-out-row';
 import { SubscriptionSection } from '../../features/paywall/subscription-section';
 import { UnitsSection } from '../../features/settings/units-section';
@@ -38,7 +37,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ListRow icon={Bell} title="Reminders" onPress={() => navigation.navigate('Reminders')} />
       </RowGroup>
       <BackupSection />
-      <EarlierCopyOffer />
       <UnitsSection />
       <ModelConsentSection />
       <Section title="Your data">

@@ -1,0 +1,2 @@
+// Metro gives phones an empty module for a stylesheet.
+module.exports = {};
