@@ -1,54 +1,78 @@
 import type { Point } from './geometry';
 import { levelAt, type Run, type Word } from './runs';
-import { leastBy, sum } from './statistics';
+import { leastBy, median, sum } from './statistics';
 
 /** Distances are in line heights. */
-const ALIGNED_WITHIN = 0.35;
+const ALIGNED_WITHIN = 0.4;
 const NARROW_GUTTER = 1.2;
 const NEXT_ROW = { nearest: 0.5, furthest: 3 };
 
-/** One row in four starts a word at any given place, so it takes many rows to cut through a run. */
-const MIN_ROWS_TO_CUT = 6;
-const MIN_NARROW_GAPS_TO_CUT = 2;
+/**
+ * How strongly the space before a word speaks for a gutter. A wrong cut takes words out of their
+ * list, so it needs four plain gaps in line, or as many as sixteen ordinary spaces.
+ */
+const EVIDENCE = { ordinarySpace: 0.5, wideSpace: 1, plainGap: 2, toCut: 8 };
 const MIN_RUNS_IN_COLUMN = 3;
 
-/** What one row has at the left edge of a column. */
-interface Mark extends Point {
-  /** Null where the column has no print in this row. */
-  word: Word | null;
-  /** The run that ends just short of the edge, or that reads across it. */
-  neighbour: Run | null;
-  /** The edge passes through a space within a run. */
-  cutsRun: boolean;
+interface Page {
+  runs: Run[];
+  evidenceOf: (word: Word) => number;
 }
 
-function markRow(row: Run[], x: number): Mark | 'crossed' | null {
+/** What one row has at the left edge of a column. `word` is null where the column is empty. */
+interface Mark extends Point {
+  word: Word | null;
+}
+
+/** Measured in the letters before them, which shrink with them round a tin. */
+function spacesIn({ words }: Run): number[] {
+  return words.flatMap((word, index) => {
+    const before = words.slice(Math.max(0, index - 2), index);
+    const [first, last] = [before[0], before[before.length - 1]];
+    if (!first || !last) return [];
+    const letterCount = before.map(({ text }) => text).join(' ').length;
+    return ((word.left - last.right) * letterCount) / Math.max(1, last.right - first.left);
+  });
+}
+
+function weighSpaces(runs: Run[]): Page['evidenceOf'] {
+  const usualOnPage = Math.max(0.5, median(runs.flatMap(spacesIn)));
+  const evidence = new Map<Word | undefined, number>();
+  for (const run of runs) {
+    const spaces = spacesIn(run);
+    // In a justified line every space may be wide.
+    const usual = Math.max(usualOnPage, spaces.length > 2 ? median(spaces) : 0);
+    spaces.forEach((space, index) => {
+      const weight = EVIDENCE.ordinarySpace + space / usual - 1;
+      evidence.set(run.words[index + 1], Math.min(EVIDENCE.plainGap, weight));
+    });
+  }
+  return (word) => evidence.get(word) ?? EVIDENCE.plainGap;
+}
+
+function markRow(
+  row: Run[],
+  x: number,
+  height: number,
+  { evidenceOf }: Page,
+): Mark | 'crossed' | null {
   const run = leastBy(row, ({ left }) => -left);
   if (!run) return null;
   const y = levelAt(run, x);
-  const slack = ALIGNED_WITHIN * run.height;
-  const word = leastBy(run.words, (candidate) => Math.abs(candidate.x - x));
-  const isAligned = word !== null && Math.abs(word.x - x) <= slack;
+  const slack = ALIGNED_WITHIN * height;
+  const aligned = run.words.filter(({ left }) => Math.abs(left - x) <= slack);
+  const word = leastBy(aligned, (other) => Math.abs(other.left - x) / slack - evidenceOf(other));
 
-  if (isAligned && word === run.words[0]) {
-    return {
-      x: word.x,
-      y,
-      word,
-      neighbour: row.find((other) => other !== run) ?? null,
-      cutsRun: false,
-    };
-  }
-  if (run.right <= x + slack) return { x, y, word: null, neighbour: run, cutsRun: false };
-  return isAligned ? { x: (x + word.x) / 2, y, word, neighbour: run, cutsRun: true } : 'crossed';
+  if (word && evidenceOf(word) >= EVIDENCE.wideSpace) return { x: (x + word.left) / 2, y, word };
+  if (run.right <= x + slack) return { x, y, word: null };
+  return word ? { x, y, word } : 'crossed';
 }
 
 function nextRow(runs: Run[], { x, y }: Point, height: number, direction: 1 | -1): Run[] {
   const rowsAway = (run: Run) => (direction * (levelAt(run, x) - y)) / height;
   const reached = runs
     .filter(
-      (run) =>
-        run.left <= x + ALIGNED_WITHIN * run.height && run.right >= x - NARROW_GUTTER * height,
+      (run) => run.left <= x + ALIGNED_WITHIN * height && run.right >= x - NARROW_GUTTER * height,
     )
     .filter((run) => rowsAway(run) > NEXT_ROW.nearest && rowsAway(run) < NEXT_ROW.furthest);
   const nearest = Math.min(...reached.map(rowsAway));
@@ -56,67 +80,48 @@ function nextRow(runs: Run[], { x, y }: Point, height: number, direction: 1 | -1
 }
 
 /** Follows an edge up or down, row by row, until the print ends or a word crosses it. */
-function followEdge(runs: Run[], start: Point, height: number, direction: 1 | -1) {
-  const markAfter = (from: Point) => markRow(nextRow(runs, from, height, direction), from.x);
-  const marks: Mark[] = [];
+function followEdge(page: Page, start: Point, height: number, direction: 1 | -1) {
+  const markAfter = (from: Point) =>
+    markRow(nextRow(page.runs, from, height, direction), from.x, height, page);
+  const words: Word[] = [];
+  let sureCount = 0;
   let mark = markAfter(start);
   while (mark !== null && mark !== 'crossed') {
-    marks.push(mark);
+    if (mark.word) words.push(mark.word);
+    if (mark.word && page.evidenceOf(mark.word) >= EVIDENCE.wideSpace) sureCount = words.length;
     mark = markAfter(mark);
   }
-  const isCrossed = mark === 'crossed';
   // Before it was stopped, the edge may have strayed by chance into a wider paragraph.
-  while (isCrossed && marks[marks.length - 1]?.cutsRun) marks.pop();
-  return { marks, isCrossed };
+  const isCrossed = mark === 'crossed';
+  return { words: isCrossed ? words.slice(0, sureCount) : words, isCrossed };
 }
 
-/** The marks of the column edge that passes through `start`. None if there is no such edge. */
-function edgeThrough(runs: Run[], start: Mark, height: number): Mark[] {
-  const above = followEdge(runs, start, height, -1);
-  const below = followEdge(runs, start, height, 1);
-  const marks = [...above.marks, start, ...below.marks];
-  const gaps = marks.filter(({ cutsRun }) => !cutsRun);
+function columnThrough(page: Page, run: Run, word: Word): Word[] {
+  const start = { x: word.left, y: levelAt(run, word.left) };
+  const above = followEdge(page, start, run.height, -1);
+  const below = followEdge(page, start, run.height, 1);
+  const words = [...above.words, word, ...below.words];
+  const afterGaps = words.filter((other) => page.evidenceOf(other) === EVIDENCE.plainGap);
 
-  if (marks.length >= MIN_ROWS_TO_CUT) {
-    const narrowGaps = gaps.filter(({ neighbour }) => neighbour !== null);
-    return narrowGaps.length >= MIN_NARROW_GAPS_TO_CUT ? marks : gaps;
+  // With whole lines above and below it, a short gap is glare or loose spacing in one paragraph.
+  const isEnclosed = above.isCrossed && below.isCrossed;
+  const needed = EVIDENCE.toCut + (isEnclosed ? EVIDENCE.plainGap : 0);
+  if (sum(words.map(page.evidenceOf)) < needed) {
+    return !isEnclosed && afterGaps.length >= MIN_RUNS_IN_COLUMN ? afterGaps : [];
   }
-  // A short gap with whole lines above and below it is glare, or loose spacing in a paragraph.
-  if (above.isCrossed && below.isCrossed) return [];
-  return gaps.filter(({ word }) => word !== null).length >= MIN_RUNS_IN_COLUMN ? gaps : [];
-}
-
-function edgesBeside(run: Run, runs: Run[]): Mark[][] {
-  const { left, right, height, words } = run;
-  const seeds: Mark[] = [
-    { x: left, y: levelAt(run, left), word: words[0] ?? null, neighbour: null, cutsRun: false },
-    {
-      x: right + ALIGNED_WITHIN * height,
-      y: levelAt(run, right),
-      word: null,
-      neighbour: run,
-      cutsRun: false,
-    },
-  ];
-  return seeds.map((seed) => edgeThrough(runs, seed, height));
+  // Where every other row has a plain gap, one or two that lack it are headings across the gutter.
+  return words.length - afterGaps.length <= 2 ? afterGaps : words;
 }
 
 /** The words that stand at the left edge of a column. */
 export function findColumnStarts(runs: Run[]): Set<Word> {
-  const strength = (edge: Mark[]) => sum(edge.map(({ cutsRun }) => (cutsRun ? 1 : 2)));
-  const edges = runs.flatMap((run) => edgesBeside(run, runs));
-  edges.sort((first, second) => strength(second) - strength(first));
-
-  // One gutter is found many times, a little to either side. The strongest finding holds.
-  const gutters = new Map<Run, number[]>();
+  const page = { runs, evidenceOf: weighSpaces(runs) };
   const starts = new Set<Word>();
-  for (const { x, word, neighbour, cutsRun } of edges.flat()) {
-    const known = (neighbour && gutters.get(neighbour)) ?? [];
-    const isKnown = known.some(
-      (other) => Math.abs(other - x) < 2 * NARROW_GUTTER * (neighbour?.height ?? 0),
-    );
-    if (neighbour && !isKnown) gutters.set(neighbour, [...known, x]);
-    if (word && !(cutsRun && isKnown)) starts.add(word);
+  for (const run of runs) {
+    for (const word of run.words) {
+      if (starts.has(word) || page.evidenceOf(word) < EVIDENCE.wideSpace) continue;
+      for (const start of columnThrough(page, run, word)) starts.add(start);
+    }
   }
   return starts;
 }
@@ -124,10 +129,10 @@ export function findColumnStarts(runs: Run[]): Set<Word> {
 /** Recognisers read straight across a narrow gutter, such as the one at the side of a tin. */
 export function splitAtColumns(run: Run, columnStarts: Set<Word>): Run[] {
   const cut = run.words.findIndex((word, index) => index > 0 && columnStarts.has(word));
-  const word = run.words[cut];
-  if (!word) return [run];
+  const [before, after] = [run.words[cut - 1], run.words[cut]];
+  if (!before || !after) return [run];
   return [
-    { ...run, words: run.words.slice(0, cut), right: word.x - ALIGNED_WITHIN * run.height },
-    ...splitAtColumns({ ...run, words: run.words.slice(cut), left: word.x }, columnStarts),
+    { ...run, words: run.words.slice(0, cut), right: before.right },
+    ...splitAtColumns({ ...run, words: run.words.slice(cut), left: after.left }, columnStarts),
   ];
 }

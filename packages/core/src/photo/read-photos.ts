@@ -1,5 +1,5 @@
 import { mentionsIn } from '../food/mentions';
-import { MAX_LABEL_TEXT_LENGTH, type Product } from '../food/product';
+import { MAX_INGREDIENTS, MAX_LABEL_TEXT_LENGTH, type Product } from '../food/product';
 import { readLabel } from '../label/read-label';
 import { mergeParagraphs } from './merge-paragraphs';
 import { inReadingOrder } from './reading-order';
@@ -50,5 +50,5 @@ export function readPhotoTexts(texts: string[]): Product {
     if (missing.length > 0) alsoListed.push(item);
     for (const meaning of missing) covered.add(meaning);
   }
-  return { ...product, alsoListed };
+  return { ...product, alsoListed: alsoListed.slice(0, MAX_INGREDIENTS) };
 }

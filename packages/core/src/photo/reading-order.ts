@@ -1,13 +1,14 @@
 import { linkChains } from './chains';
 import { formRows } from './rows';
 import { drop, levelAt, levelPages, overlap, type Run, textOf } from './runs';
-import { leastBy } from './statistics';
+import { leastBy, median } from './statistics';
 import type { TextLine } from './text-line';
 
 type Paragraph = [Run, ...Run[]];
 
 /** Distances are in line heights. */
 const LINE_STEP = { least: 0.4, most: 1.9 };
+const MAX_TIMES_USUAL_STEP = 1.7;
 const MIN_SHARED_WIDTH = 1;
 
 function shareWidth(first: Run, second: Run): boolean {
@@ -55,9 +56,18 @@ function orderParagraphs(paragraphs: Paragraph[]): Paragraph[] {
   return ordered;
 }
 
+/** A step of twice the usual may be a line that glare hid, which the label reader should see. */
+function breakAtGaps(rows: Run[]): Run[][] {
+  const steps = rows.map((row, index) => drop(rows[index - 1] ?? row, row));
+  const widest = MAX_TIMES_USUAL_STEP * median(steps.slice(1));
+  const starts = [0, ...[...steps.keys()].filter((index) => (steps[index] ?? 0) > widest)];
+  return starts.map((start, index) => rows.slice(start, starts[index + 1]));
+}
+
 /** The lines of each paragraph, as a person would read them. */
 export function inReadingOrder(lines: TextLine[]): string[][] {
   return levelPages(lines)
     .flatMap((page) => orderParagraphs(formParagraphs(formRows(page))))
+    .flatMap(breakAtGaps)
     .map((paragraph) => paragraph.map(textOf));
 }

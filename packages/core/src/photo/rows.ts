@@ -4,10 +4,14 @@ import { drop, levelAt, overlap, type Run, textOf, type Word } from './runs';
 import { leastBy, median } from './statistics';
 
 /** Distances are in line heights. */
-const SAME_ROW_WITHIN = 0.5;
+const SAME_ROW_WITHIN = 0.4;
 const MAX_OVERLAP = 1.5;
 const WORD_GAP = 1.5;
-const NEIGHBOURS_WITHIN = 1.7;
+const NEXT_ROW_WITHIN = 1.7;
+const GLARE_ROWS = 5;
+
+const MAX_WORDS_IN_NAME = 5;
+const MAX_SLOPE = 0.2;
 const MAX_HEIGHT_RATIO = 1.8;
 
 const UNIT_WORDS =
@@ -19,12 +23,12 @@ function isFigure(run: Run): boolean {
   return /[\dA-Za-z]/.test(text) && !/[A-Za-z]{2}/.test(text.replace(UNIT_WORDS, ''));
 }
 
-function neighboursOf(run: Run, runs: Run[]): Run[] {
+function neighboursOf(run: Run, runs: Run[], withinRows: number): Run[] {
   return runs.filter(
     (other) =>
       other !== run &&
       overlap(run, other) > 0 &&
-      Math.abs(drop(run, other)) < NEIGHBOURS_WITHIN * run.height,
+      Math.abs(drop(run, other)) < withinRows * run.height,
   );
 }
 
@@ -40,17 +44,52 @@ function fallBetween(left: Run, right: Run, runs: Run[]): number {
   return ((levelAt(guide, right.left) - levelAt(guide, left.right)) * gap) / spanned(guide);
 }
 
+function liesBetween(run: Run, left: Run, right: Run): boolean {
+  const middle = (run.left + run.right) / 2;
+  if (middle <= left.right || middle >= right.left) return false;
+  const share = (middle - left.right) / (right.left - left.right);
+  const level = levelAt(left, middle) + share * drop(left, right);
+  return Math.abs(levelAt(run, middle) - level) < SAME_ROW_WITHIN * run.height;
+}
+
+/** Null unless `right` could be the next run in the row of `left`. */
+function misalignment(left: Run, right: Run, runs: Run[]): number | null {
+  const height = (left.height + right.height) / 2;
+  const gap = right.left - left.right;
+  if (right.left <= left.left || right.right <= left.right || gap < -MAX_OVERLAP * height)
+    return null;
+  if (Math.abs(drop(left, right)) > height + gap * MAX_SLOPE) return null;
+  if (runs.some((run) => liesBetween(run, left, right))) return null;
+  const offset = Math.abs(drop(left, right) - fallBetween(left, right, runs));
+  return offset < SAME_ROW_WITHIN * Math.min(left.height, right.height) ? offset : null;
+}
+
+/** A figure goes with the run to its left if it is one of a column of them, or that run is a name. */
+function isTableRow(left: Run, right: Run, runs: Run[]): boolean {
+  if (!isFigure(right)) return false;
+  const neighbours = neighboursOf(right, runs, NEXT_ROW_WITHIN);
+  if (neighbours.some(isFigure)) return true;
+  if (isFigure(left)) return neighbours.length === 0;
+  return left.words.length <= MAX_WORDS_IN_NAME && !textOf(left).includes(', ');
+}
+
+/** Whether whole lines pass over the gap between two runs, as in a paragraph that glare crosses. */
+function isWithinParagraph(left: Run, right: Run, runs: Run[]): boolean {
+  const rowsAway = neighboursOf(right, runs, GLARE_ROWS)
+    .filter((other) => other !== left && overlap(other, left) > 0)
+    .map((other) => drop(right, other) / right.height);
+  const isEnclosed = rowsAway.some((rows) => rows < 0) && rowsAway.some((rows) => rows > 0);
+  return isEnclosed || rowsAway.some((rows) => Math.abs(rows) < NEXT_ROW_WITHIN);
+}
+
 function belongTogether(left: Run, right: Run, runs: Run[], columnStarts: Set<Word>): boolean {
-  const neighbours = neighboursOf(right, runs);
-  const startsColumn = right.words.some((word) => columnStarts.has(word));
-  if (isFigure(right) && (!startsColumn || neighbours.length === 0 || neighbours.some(isFigure)))
-    return true;
-  if (startsColumn) return false;
+  if (isTableRow(left, right, runs)) return true;
+  const isBullet = !/\w/.test(textOf(left));
+  if (!isBullet && right.words.some((word) => columnStarts.has(word))) return false;
 
   const [low, high] = [Math.min(left.height, right.height), Math.max(left.height, right.height)];
   if (high > MAX_HEIGHT_RATIO * low) return false;
-  const isWithinParagraph = neighbours.some((other) => other !== left && overlap(other, left) > 0);
-  return isWithinParagraph || -overlap(left, right) < WORD_GAP * high;
+  return -overlap(left, right) < WORD_GAP * high || isWithinParagraph(left, right, runs);
 }
 
 function joinRuns(parts: [Run, ...Run[]]): Run {
@@ -74,15 +113,7 @@ export function formRows(page: Run[]): Run[] {
   const columnStarts = findColumnStarts(page);
   const runs = page.flatMap((run) => splitAtColumns(run, columnStarts));
 
-  const sideBySide = linkChains(runs, (left, right) => {
-    const height = (left.height + right.height) / 2;
-    const gap = right.left - left.right;
-    if (right.left <= left.left || right.right <= left.right || gap < -MAX_OVERLAP * height)
-      return null;
-    if (Math.abs(drop(left, right)) > height + gap / 3) return null;
-    const offset = Math.abs(drop(left, right) - fallBetween(left, right, runs));
-    return offset < SAME_ROW_WITHIN * height ? gap + 4 * offset : null;
-  });
+  const sideBySide = linkChains(runs, (left, right) => misalignment(left, right, runs));
 
   return sideBySide.flatMap(([first, ...rest]) => {
     let row: [Run, ...Run[]] = [first];

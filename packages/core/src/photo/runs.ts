@@ -10,13 +10,14 @@ import {
 import { leastBy, sum } from './statistics';
 import type { TextLine } from './text-line';
 
-export interface Word extends Point {
+export interface Word {
   text: string;
+  left: number;
+  right: number;
 }
 
 /** Words side by side, on a page turned so that they read from left to right. */
 export interface Run {
-  /** Each at the place where it starts. */
   words: Word[];
   left: number;
   right: number;
@@ -50,14 +51,19 @@ export function drop(upper: Run, lower: Run): number {
   return levelAt(lower, x) - levelAt(upper, x);
 }
 
-function toRun({ text, path, height, wordStarts }: TextLine, angle: number): Run {
+function toRun({ text, path, height, wordSpans }: TextLine, angle: number): Run {
   const spine = mapPath(path, (point) => rotate(point, -angle));
+  const [left, right] = [spine[0].x, endOf(spine).x];
   const texts = text.split(' ');
   const words =
-    wordStarts?.length === texts.length
-      ? texts.map((word, index) => ({ text: word, ...pointAlong(spine, wordStarts[index] ?? 0) }))
-      : [{ text, ...spine[0] }];
-  return { words, left: spine[0].x, right: endOf(spine).x, height, spine };
+    wordSpans?.length === texts.length
+      ? wordSpans.map(({ start, end }, index) => ({
+          text: texts[index] ?? '',
+          left: pointAlong(spine, start).x,
+          right: pointAlong(spine, end).x,
+        }))
+      : [{ text, left, right }];
+  return { words, left, right, height, spine };
 }
 
 function meanHeading(lines: TextLine[]): number {

@@ -8,6 +8,6 @@ export interface TextLine {
   path: Path;
   /** About the distance from one line of a paragraph to the next. */
   height: number;
-  /** How far along the path each word starts, where the recogniser tells. */
-  wordStarts?: number[];
+  /** How far along the path each word starts and ends, where the recogniser tells. */
+  wordSpans?: { start: number; end: number }[];
 }

@@ -1,12 +1,4 @@
-import {
-  advance,
-  type Box,
-  distance,
-  heading,
-  type Path,
-  pathLength,
-  type Point,
-} from './geometry';
+import { advance, type Box, heading, type Path, pathLength, type Point } from './geometry';
 import { median } from './statistics';
 import type { TextLine } from './text-line';
 
@@ -41,31 +33,23 @@ export interface BoxedWord {
 }
 
 function lineThrough(words: BoxedWord[], angle: number): TextLine[] {
-  const placed = words.map(({ text, boundingBox }) => {
-    const { length, height } = wordInside(boundingBox, angle, text.length);
-    const centre = centreOf(boundingBox);
-    return {
-      height,
-      centre,
-      start: advance(centre, angle, -length / 2),
-      end: advance(centre, angle, length / 2),
-    };
-  });
+  const placed = words.map(({ text, boundingBox }) => ({
+    centre: centreOf(boundingBox),
+    ...wordInside(boundingBox, angle, text.length),
+  }));
   const [first, last] = [placed[0], placed[placed.length - 1]];
   if (!first || !last) return [];
 
-  const centres = placed.map(({ centre }) => centre);
-  const pathTo = (wordCount: number): Path => [first.start, ...centres.slice(0, wordCount)];
-  return [
-    {
-      text: words.map(({ text }) => text).join(' '),
-      path: [...pathTo(words.length), last.end],
-      height: median(placed.map(({ height }) => height)) * LINE_SPACING,
-      wordStarts: placed.map(
-        ({ start, centre }, index) => pathLength(pathTo(index + 1)) - distance(start, centre),
-      ),
-    },
-  ];
+  const path: Path = [advance(first.centre, angle, -first.length / 2)];
+  const wordSpans = placed.map(({ centre, length }) => {
+    path.push(centre);
+    return { start: pathLength(path) - length / 2, end: pathLength(path) + length / 2 };
+  });
+  path.push(advance(last.centre, angle, last.length / 2));
+
+  const text = words.map((word) => word.text).join(' ');
+  const height = median(placed.map((word) => word.height)) * LINE_SPACING;
+  return [{ text, path, height, wordSpans }];
 }
 
 /**

@@ -23,7 +23,7 @@ const LOOK_ALIKES: Record<string, string> = { '、': ',', '。': '.', '【': '['
  * likeliest class wins, drops letters, brackets and spaces. Where nothing is printed it gives
  * well under these.
  */
-const MIN_LIKELIHOOD = { letter: 0.02, besideLikelier: 0.08, space: 0.03 };
+const MIN_LIKELIHOOD = { letter: 0.02, suspect: 0.09, space: 0.03 };
 
 /** The dictionary has one character a line, for the classes between the blank and the space. */
 export function latinAlphabet(dictionary: string): Alphabet {
@@ -55,7 +55,9 @@ function isPrinted(letter: Letter, neighbours: (Letter | undefined)[]): boolean 
       (other) =>
         other && other.character !== letter.character && other.likelihood > letter.likelihood,
     );
-  return letter.likelihood >= (mayBeEcho ? MIN_LIKELIHOOD.besideLikelier : MIN_LIKELIHOOD.letter);
+  // Part of a "%" or of a frame can pass for a faint digit, which would change an amount.
+  const isSuspect = mayBeEcho || /\d/.test(letter.character);
+  return letter.likelihood >= (isSuspect ? MIN_LIKELIHOOD.suspect : MIN_LIKELIHOOD.letter);
 }
 
 /** CTC decoding. Each row holds the classes' likelihoods at one step along a strip. */

@@ -18,7 +18,7 @@ export interface Reading extends TextLine {
 }
 
 /** In thicknesses of the trace. */
-const SIZES = { band: 4.4, lineHeight: 2.7, margin: 1.7, foreignMargin: 0.9, halfLetter: 0.5 };
+const SIZES = { band: 4.4, lineHeight: 2.7, before: 1.4, after: 1.7, ownMargin: 0.8 };
 /** Faint but clear letters were squeezed too far, since bold or blurred strokes run together. */
 const SECOND_TRY = { maxLikelihood: 0.7, minClarity: 0.75, minLetters: 8, roominess: 1.35 };
 
@@ -48,31 +48,37 @@ async function readBand(sampler: Sampler, { model, alphabet }: Recogniser, band:
   return sum(likelihoodsOf(roomy)) > sum(likelihoodsOf(tight)) ? roomy : tight;
 }
 
+/** A letter's station is its middle, so a word reaches half a letter further each way. */
+function spanOf(word: Letter[], thickness: number) {
+  const [first, last] = [word[0]?.station ?? 0, word.at(-1)?.station ?? 0];
+  const letterWidth = word.length > 1 ? (last - first) / (word.length - 1) : 0.8 * thickness;
+  return { start: first - letterWidth / 2, end: last + letterWidth / 2 };
+}
+
 export async function readLine(
   sampler: Sampler,
   recogniser: Recogniser,
   { path: core, thickness }: Trace,
 ): Promise<Reading> {
   const height = SIZES.lineHeight * thickness;
-  const margin = SIZES.margin * thickness;
-  const path = slicePath(core, -margin, pathLength(core) + margin, height);
+  const before = SIZES.before * thickness;
+  const path = slicePath(core, -before, pathLength(core) + SIZES.after * thickness, height);
   const band = fitToInk(sampler, { path, height: SIZES.band * thickness });
 
-  // The margin is wide enough for a final comma, and so also for a letter of the next column.
-  const foreign = SIZES.foreignMargin * thickness;
+  // The margins have room for a final comma, and so also for a letter of the next column.
+  const ownReach = pathLength(core) / 2 + SIZES.ownMargin * thickness;
+  const middle = before + pathLength(core) / 2;
   const isOwn = ({ character, station }: Letter) =>
-    /[,;)]/.test(character) || (station > foreign && station < pathLength(path) - foreign);
+    /[,;]/.test(character) || Math.abs(station - middle) < ownReach;
   const words = (await readBand(sampler, recogniser, band)).filter((word) => word.some(isOwn));
 
-  const starts = words.map((word) => word[0]?.station ?? 0);
-  const [start = 0] = starts;
-  const end = words.flat().at(-1)?.station ?? 0;
-  const halfLetter = SIZES.halfLetter * thickness;
+  const spans = words.map((word) => spanOf(word, thickness));
+  const origin = spans[0]?.start ?? 0;
   return {
     text: words.map((word) => word.map(({ character }) => character).join('')).join(' '),
-    path: slicePath(path, start - halfLetter, end + halfLetter, 2 * height),
+    path: slicePath(path, origin, spans.at(-1)?.end ?? origin, 2 * height),
     height,
-    wordStarts: starts.map((station) => station - start),
+    wordSpans: spans.map(({ start, end }) => ({ start: start - origin, end: end - origin })),
     clarity: clarityOf(words),
   };
 }

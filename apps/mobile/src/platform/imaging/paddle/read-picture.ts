@@ -5,7 +5,7 @@ import {
   reversePath,
   runsAlong,
 } from '@pfs/core/photo/geometry';
-import { sum } from '@pfs/core/photo/statistics';
+import { mean, sum } from '@pfs/core/photo/statistics';
 import type { TextLine } from '@pfs/core/photo/text-line';
 import type { Reading } from './read-line';
 import { isLong, type Trace } from './trace-lines';
@@ -26,6 +26,9 @@ interface Trial {
 }
 
 const TRIAL_LINES = 3;
+/** The back of a sack has about 150. Beyond this, the shortest go unread. */
+const MAX_LINES = 400;
+const PROGRESS_AFTER_TRIAL = 0.25;
 /** Print read upside down or across its lines scores well under this. */
 const SURE_CLARITY = 0.8;
 const NOISE = { maxLetters: 3, maxClarity: 0.8 };
@@ -61,8 +64,8 @@ async function tryDirection(job: PictureJob, traces: Trace[], angle: number): Pr
     .map((trace) => pointTowards(trace, angle))
     .sort((first, second) => effortOf(second) - effortOf(first));
   const readings = await readAll(job, longestFirst.slice(0, TRIAL_LINES));
-  const clarity = sum(readings.map((reading) => reading.clarity)) / Math.max(1, readings.length);
-  return { readings, unread: longestFirst.slice(TRIAL_LINES), clarity };
+  const clarity = mean(readings.map((reading) => reading.clarity));
+  return { readings, unread: longestFirst.slice(TRIAL_LINES, MAX_LINES), clarity };
 }
 
 async function surerOf(first: Trial, trySecond: () => Promise<Trial>): Promise<Trial> {
@@ -104,10 +107,10 @@ export async function readPicture(job: PictureJob): Promise<TextLine[]> {
   );
 
   const effort = sum(unread.map(effortOf));
-  let progress = 0.25;
+  let progress = PROGRESS_AFTER_TRIAL;
   job.onProgress(progress);
   const rest = await readAll(job, unread, (trace) => {
-    progress += (0.75 * effortOf(trace)) / effort;
+    progress += ((1 - PROGRESS_AFTER_TRIAL) * effortOf(trace)) / effort;
     job.onProgress(Math.min(1, progress));
   });
   return [...readings, ...rest].filter((reading) => !isNoise(reading));

@@ -1,12 +1,16 @@
+import { linkChains } from '@pfs/core/photo/chains';
 import {
   boxAround,
+  distance,
+  endOf,
+  runsAlong,
   mapPath,
   type Path,
   pathLength,
   type Point,
   rotate,
 } from '@pfs/core/photo/geometry';
-import { mean, median, sum } from '@pfs/core/photo/statistics';
+import { leastBy, mean, median, sum } from '@pfs/core/photo/statistics';
 import type { Planes } from './sampling';
 
 /** The core of a line of print, which the detector marks thinner and shorter than its letters. */
@@ -20,6 +24,7 @@ const MIN_MEAN_LIKELIHOOD = 0.55;
 const MIN_REGION_PIXELS = 12;
 /** The axis of a stubbier region, such as a lone digit's, says nothing of its direction. */
 const MIN_ELONGATION = 3;
+const MAX_BREAK_IN_THICKNESSES = 1.5;
 const SMOOTHING_IN_THICKNESSES = 4;
 
 function findRegions({ data, width }: Planes): Point[][] {
@@ -93,9 +98,26 @@ function traceRegion(region: Point[]): Trace {
   return { path: mapPath(path, (point) => rotate(point, axis)), thickness };
 }
 
+/** The detector sometimes breaks a line within a word, and each part would be read past the break. */
+function mendBreaks(traces: Trace[]): Trace[] {
+  const chains = linkChains(traces, (left, right) => {
+    const thickness = Math.max(left.thickness, right.thickness);
+    const [end, start] = [endOf(left.path), right.path[0]];
+    const gap = distance(end, start);
+    const goesOn =
+      runsAlong(left.path, 0) && runsAlong(right.path, 0) && endOf(right.path).x > end.x;
+    const isInLine = Math.abs(start.y - end.y) < thickness / 2;
+    return goesOn && isInLine && gap < MAX_BREAK_IN_THICKNESSES * thickness ? gap : null;
+  });
+  return chains.map(([first, ...rest]) => ({
+    path: [...first.path, ...rest.flatMap(({ path }) => path.slice(1))],
+    thickness: (leastBy([first, ...rest], ({ path }) => -pathLength(path)) ?? first).thickness,
+  }));
+}
+
 /** Follows each line in the detector's map of how likely each pixel is to be print. */
 export function traceLines(likelihoods: Planes): Trace[] {
-  return findRegions(likelihoods).map(traceRegion);
+  return mendBreaks(findRegions(likelihoods).map(traceRegion));
 }
 
 /** Whether the trace is long enough to be words, and so to tell which way the print runs. */

@@ -1,0 +1,55 @@
+import { expect, test } from 'vitest';
+import { BLACK, drawPicture, WHITE } from '../../../../test/drawn-picture';
+import { fitToInk, stretchToStrokes } from './fit-strip';
+import { createSampler } from './sampling';
+import { rowOf, straighten } from './strip';
+
+const BAND = {
+  path: [
+    { x: 0, y: 48 },
+    { x: 400, y: 48 },
+  ],
+  height: 48,
+};
+
+function strokes({ pitch = 12, top = 34, bottom = 62, ink = BLACK, ground = WHITE }) {
+  return createSampler(
+    drawPicture(400, 96, (x, y) => (y >= top && y < bottom && x % pitch < 3 ? ink : ground)),
+  );
+}
+
+test('white on orange gives the same strip as black on white', () => {
+  const stripOf = (colours) => straighten(strokes(colours), BAND, () => 1);
+  const plain = rowOf(stripOf({}), 24);
+  expect(plain[1]).toBeLessThan(plain[8]);
+  expect(rowOf(stripOf({ ink: WHITE, ground: [255, 130, 0] }), 24)).toEqual(
+    plain.map((value) => expect.closeTo(value)),
+  );
+});
+
+test('a band is fitted round its ink, with more room below for commas', () => {
+  const { path, height } = fitToInk(strokes({ top: 30, bottom: 70 }), { ...BAND, height: 90 });
+  const above = 30 - (path[0].y - height / 2);
+  const below = path[0].y + height / 2 - 70;
+  expect(above).toBeGreaterThan(2);
+  expect(below).toBeGreaterThan(above);
+  expect(height).toBeLessThan(60);
+});
+
+test('wide type is squeezed and condensed type stretched, to the same room for a stroke', () => {
+  const stretchOf = (pitch) => stretchToStrokes(strokes({ pitch }), BAND)(200);
+  expect(stretchOf(18)).toBeLessThan(1);
+  expect(stretchOf(9) / stretchOf(18)).toBeCloseTo(2, 1);
+});
+
+test('letters that touch the edge of the picture are not drawn out beyond it', () => {
+  const atTop = {
+    path: [
+      { x: 0, y: 14 },
+      { x: 400, y: 14 },
+    ],
+    height: 48,
+  };
+  const strip = straighten(strokes({ top: 0, bottom: 28 }), atTop, () => 1);
+  expect(new Set(rowOf(strip, 5)).size).toBe(1);
+});

@@ -1,0 +1,23 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { fitWithin } from './photo-sizes';
+import { sharpen } from './picture';
+
+test('sharpening steepens an edge and leaves flat ground alone', () => {
+  const greys = [100, 100, 100, 150, 150, 150];
+  const data = new Uint8ClampedArray(greys.flatMap((grey) => [grey, grey, grey, 255]));
+  sharpen({ data, width: 6, height: 1 }, 1);
+  expect([...data.filter((_, index) => index % 4 === 0)]).toEqual([100, 100, 60, 190, 150, 150]);
+});
+
+test('a photo is shrunk to its long side, and never enlarged or made empty', () => {
+  expect(fitWithin({ width: 3024, height: 4032 }, 2560)).toEqual({ width: 1920, height: 2560 });
+  const side = fc.integer({ min: 1, max: 20_000 });
+  fc.assert(
+    fc.property(side, side, (width, height) => {
+      const fitted = fitWithin({ width, height }, 800);
+      expect(Math.max(fitted.width, fitted.height)).toBe(Math.min(800, Math.max(width, height)));
+      expect(Math.min(fitted.width, fitted.height)).toBeGreaterThan(0);
+    }),
+  );
+});
