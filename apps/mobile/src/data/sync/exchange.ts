@@ -29,8 +29,7 @@ async function applyReply(rows: Rows, request: SyncRequest, reply: SyncReply, no
   if (reply.status === 'restored') await offerEverythingAgain(rows);
 }
 
-/** Goes on until neither side has more to give, or the cloud copy proves to be deleted. */
-export async function exchangeRecords(
+async function exchangePages(
   { copy, api, clock, householdId }: ServerLink,
   { push, signal, announce }: ExchangeOptions,
 ): Promise<ApiResult<SyncReply>> {
@@ -57,4 +56,22 @@ export async function exchangeRecords(
     }
     last = { request, reply };
   }
+}
+
+/** Goes on until neither side has more to give, or the cloud copy proves to be deleted. */
+export function exchangeRecords(
+  link: ServerLink,
+  options: ExchangeOptions,
+): Promise<ApiResult<SyncReply>> {
+  // Screens that read again after every page would take longer than the pages. Pets show at once.
+  const changed = new Set<string>();
+  function flush(): void {
+    options.announce([...changed]);
+    changed.clear();
+  }
+  function announce(topicNames: string[]): void {
+    topicNames.forEach((name) => changed.add(name));
+    if (changed.has('pet')) flush();
+  }
+  return exchangePages(link, { ...options, announce }).finally(flush);
 }

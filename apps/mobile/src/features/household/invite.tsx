@@ -52,7 +52,7 @@ export function Invite() {
         </Note>
       )}
       <Button
-        label={invite ? 'Replace with a new code' : 'Create invite code'}
+        label={invite ? 'Replace code' : 'Create invite code'}
         variant={invite ? 'plain' : 'primary'}
         busy={busy}
         {...gated(makeCode)}

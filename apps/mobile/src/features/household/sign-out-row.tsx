@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { SyncStatus } from '../../data/household-data';
 import { useData } from '../../hooks/use-data';
 import { useProfile, useSession } from '../../hooks/use-session';
+import { listOf } from '../../text/grammar';
 import { useDialog } from '../../ui/dialog';
 import { ListRow } from '../../ui/list-row';
 import { countOfChanges } from './household-text';
@@ -11,11 +12,16 @@ import { useEraseDevice } from './use-erase-device';
 /** A request that hangs must not keep someone signed in. */
 const LAST_SYNC_WAIT_MS = 5000;
 
-function costOfErasing({ waiting, refused, rejected }: SyncStatus): string {
+function costOfErasing({ waiting, refused, rejected }: SyncStatus, earlierPets: string[]): string {
   const unsent = waiting + refused + rejected;
-  const deviceOnly = 'drafts, queued scans and training history';
+  const deviceOnly = listOf([
+    'drafts',
+    'queued scans',
+    'training history',
+    ...earlierPets.map((name) => `the records of ${name} from your earlier household`),
+  ]);
   return unsent === 0
-    ? `Your records are backed up. Erasing loses only ${deviceOnly}.`
+    ? `This household’s records are backed up. Erasing loses ${deviceOnly}.`
     : `Erasing loses ${countOfChanges(unsent)} not yet backed up, along with ${deviceOnly}. Records that you keep are here when you sign in again.`;
 }
 
@@ -23,7 +29,7 @@ export function SignOutRow() {
   const session = useSession();
   const dialog = useDialog();
   const { user } = useProfile();
-  const { sync } = useData();
+  const { sync, earlierCopies } = useData();
   const eraseDevice = useEraseDevice();
   const [syncing, setSyncing] = useState(false);
 
@@ -38,7 +44,7 @@ export function SignOutRow() {
 
     const choice = await dialog.choose({
       title: 'Keep your records on this device?',
-      message: costOfErasing(sync.status.getState()),
+      message: costOfErasing(sync.status.getState(), await earlierCopies.petNames()),
       choices: [
         { value: 'keep', label: 'Keep and sign out' },
         { value: 'erase', label: 'Erase and sign out', variant: 'danger' },

@@ -30,7 +30,10 @@ export const storage = oneAtATime({
     const name = await storeNameOf(owner);
     const root = await navigator.storage.getDirectory();
     const photos = await root.getDirectoryHandle(name, { create: true });
-    return { database: await openSqlite(`${name}.db`), photoFolder: browserPhotoFolder(photos) };
+    const database = await openSqlite(`${name}.db`);
+    // A browser's cost is in the number of file calls more than in their size.
+    await database.script('pragma page_size = 32768');
+    return { database, photoFolder: browserPhotoFolder(photos) };
   },
   async erase(owner) {
     await claimForThisTab();
