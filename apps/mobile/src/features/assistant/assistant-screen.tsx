@@ -1,14 +1,15 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import Siren from 'lucide-react-native/icons/siren';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePets, useRecord } from '../../hooks/use-records';
 import type { TabRoutes } from '../../routes';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { PetPicker } from '../../ui/pet-picker';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Loaded } from '../../ui/states';
-import { space } from '../../ui/theme';
+import { space, useLargeText } from '../../ui/theme';
 import { Composer } from './composer';
 import { EmergencyReply } from './emergency-reply';
 import { ScanInQuestion } from './scan-in-question';
@@ -54,10 +55,16 @@ export function AssistantScreen({
 }
 
 function EmergencyButton() {
+  const largeText = useLargeText();
   const [open, setOpen] = useState(false);
+  const button = { label: 'Emergency?', onPress: () => setOpen(true) };
   return (
     <View style={styles.action}>
-      <Button label="Emergency?" variant="danger" onPress={() => setOpen(true)} />
+      {largeText ? (
+        <IconButton icon={Siren} color="danger" fill="dangerSoft" {...button} />
+      ) : (
+        <Button variant="danger" {...button} />
+      )}
       {open && (
         <Sheet title="In an emergency" onClose={() => setOpen(false)}>
           <EmergencyReply />

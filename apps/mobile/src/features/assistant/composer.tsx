@@ -45,7 +45,7 @@ export function Composer({ draft, onChange, onSend }: ComposerProps) {
         <TextInput
           aria-label="Your question"
           aria-disabled={!online}
-          placeholder="Ask about food or feeding"
+          placeholder="Ask about feeding"
           placeholderTextColor={colors.textMuted}
           value={draft}
           onChangeText={onChange}

@@ -1,4 +1,3 @@
-import type { Pet } from '@pfs/core/pets/pet';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { memo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';

@@ -27,6 +27,14 @@ const EMERGENCIES = {
   heat: ['i think he has heat stroke', 'left him in the car and now he’s panting and drooling'],
   'no food for days': ['she hasn’t eaten since Monday', 'stopped eating three days ago'],
   'a stalled labour': ['she has been in labour since last night'],
+  'an event beside a worry, a denial or the past': [
+    'worried cause he ate chocolate',
+    'I couldn’t stop him eating the grapes',
+    'what are the signs of poisoning she chewed a lily',
+    'first ever seizure',
+    'he came back in bleeding',
+    'swallowed a sock a week ago and is off his food',
+  ],
   'two symptoms': ['he is lethargic and vomiting, which food is gentle?'],
   typos: [
     'dog ate choclate',

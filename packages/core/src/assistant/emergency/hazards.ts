@@ -104,7 +104,8 @@ export const CONTAINED = `
 export const ORDINARY_FOOD = `
   breakfast, lunch, dinner, supper, meal, food, kibble, biscuit, pouch, portion, treat, chicken,
   beef, lamb, turkey, tuna, salmon, fish, ham, egg, cheese, yogurt, yoghurt, rice, carrot, apple,
-  banana, blueberry, strawberry, pumpkin, grass, well, fine, normally, fast, quickly, slowly`;
+  banana, blueberry, strawberry, pumpkin, pea, bean, potato, cucumber, melon, bread, pasta,
+  sausage, meat, ice, grass, well, fine, normally, fast, quickly, slowly`;
 
 export const FEEDING = `${ORDINARY_FOOD}, feed, feeding, fed, eat, eating, diet, calorie, weight,
   snack, chew, bowl, brand, ingredient, label, bag, tin, supplement, nutrition, protein, allergy,

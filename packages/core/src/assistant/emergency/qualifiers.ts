@@ -26,11 +26,11 @@ export const HARMLESS = terms(`
   i/we ate/had/got/took/drank/finished/grabbed, i/we was/were eating/drinking, i/we picked up,
   me a heart attack, dying for/to, i/we just/already/have had/ate/finished/took,
   bone broth/meal/powder, added vitamin d, vitamin d added, im/am choking/dying/bleeding,
-  vet gave/prescribed, stuck with/for, food coma, fitting into/in, choking down,
-  because of bloat, shaped like a mushroom/snake/battery, coffee machine/maker,
-  chemical in kibble/food, is dehydrated food, up hairball/furball, is bloat more/common/a,
-  air dried, bloat surgery/risk/prevention/prone, for bloat, bloody hell/expensive/annoying,
-  in heat, on heat, white fish/rice/meat/coat/fur/patch/chest, blue buffalo/heeler, russian blue,
+  vet gave/prescribed, stuck with/for, food coma, fitting into/in, choking down, because of bloat,
+  shaped like a mushroom/snake/battery, coffee machine/maker, chemical in kibble/food,
+  is dehydrated food, up hairball/furball, is bloat more/common/a, air dried,
+  bloat surgery/risk/prevention/prone, for bloat, bloody hell/expensive/annoying,
+  white fish/rice/meat/coat/fur/patch/chest, blue buffalo/heeler, russian blue,
   hard kibble/food/biscuit/treat/time/chew, weak spot`);
 
 export const DENIAL = terms('no, not, never, without, zero, nor, free of/from');
@@ -43,28 +43,30 @@ export const FILLER = terms(`
 /** What follows in the clause is a worry or a topic, not an event. */
 export const SUPPOSITION = terms(`
   prevent, preventing, prevention, avoid, avoiding, reduce, reducing, risk, chance of, prone to,
-  cause, trigger, lead to, linked to/with, link between, protect, against, in case, ever,
+  cause, trigger, lead to, linked to/with, link between, protect, in case, he/she/dog/cat ever,
   likely to, hypothetically, would happen, history of, read/heard that/about, afraid/scared of,
   worry/worried about, the/early/warning/what sign/symptom, what is/are, what does,
   look/watch out for, how would i, how do/can/to know/tell/spot, how do/can i/you know/tell/spot,
   first aid kit, true that, made of/from, can/does/could kibble/food/rawhide/treat/bone/chew,
-  keep away, stop him/her/them, so he/she/they not/wont/cant,
+  keep away, i/to/will stop him/her/them, so he/she/they not/wont/cant,
   can/could/will/would/do a dog/cat/puppy/kitten,
   can/could/will/would/do dog/cat/puppy/kitten/they,
   can/could/will/would he/she/it get/give/make/eat/have,
   can/could/should my dog/cat/puppy/kitten eat/drink, if a dog/cat/puppy/kitten,
   should/can i give, recovered/recovering/recovery from, survived, treated for, diagnosed with,
-  help with, can diet, to stop gulping`);
+  food/diet help, can diet, to stop gulping`);
 
 /** Ends a supposition: "what is wrong he is gasping". */
 export const REPORT = terms(`
-  he/she/dog/cat/puppy/kitten is/has/keeps/just/started, just, i think, wrong, happening,
-  my dog/cat/puppy/kitten`);
+  he/she/dog/cat/puppy/kitten is/has/was/keeps/just/started/cant,
+  he/she/dog/cat/puppy/kitten ate/swallowed/drank/chewed/licked/had/got/fell/collapsed, just,
+  i think, wrong, happening, my dog/cat/puppy/kitten`);
 
+/** Not weeks: rat poison or a swallowed sock can take that long to show. */
 export const LONG_AGO = terms(`
-  year/month/week ago/back, a while ago/back, long ago, last year/month/spring/summer/autumn/fall,
+  year/month ago/back, a while ago/back, long ago, last year/month/spring/summer/autumn/fall,
   last winter/christmas/easter, as a puppy/pup/kitten, when he/she was a/younger/little/young,
-  in the past, used to, back in, previously, once had/ate`);
+  in the past, used to, previously, once had/ate`);
 
 /** Brings an old event back to the present. */
 export const ONCE_MORE = terms(`

@@ -1,5 +1,5 @@
 import { inOrder, near, says, unless } from './sign';
-import { STOOL, SWOLLEN, UNWELL, URINATE, VERY_UNWELL, VOMITING } from './symptoms';
+import { STOOL, UNWELL, URINATE, VERY_UNWELL, VOMITING } from './symptoms';
 
 const BODY = 'neck, side, chest, belly, stomach, head, face, throat, leg, paw, pad, lip, skin, ear';
 

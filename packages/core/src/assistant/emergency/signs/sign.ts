@@ -20,8 +20,11 @@ function signWithin(reach: Reach) {
   });
 }
 
+/** The parts may be anywhere in the question. */
 export const says = signWithin('anywhere');
+/** The parts are a few words apart in one sentence, in any order. */
 export const near = signWithin('nearby');
+/** Each part closely follows the one before it, in one clause. */
 export const inOrder = signWithin('straight-after');
 
 export function unless(exceptions: string, sign: Sign): Sign {
