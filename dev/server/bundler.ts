@@ -19,8 +19,8 @@ const OFFLINE_AND_UNATTENDED = {
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
-/** Expo announces its own address, where the app has no API to talk to. */
-const MISLEADING_LINE = /^$|Waiting on|Skipping|Starting project|Networking has been|Logs for your/;
+/** Expo's start-up chatter, which includes its own address, where the app has no API to talk to. */
+const CHATTER = /^$|Waiting on|Skipping|Starting project|Logs for your|\[expo-iap\]/;
 
 export interface Bundler {
   url: string;
@@ -46,12 +46,14 @@ export async function startBundler(phoneServerUrl?: string): Promise<Bundler> {
   const expo = spawn(process.execPath, [EXPO_CLI, 'start', '--web', reach, '--port', `${port}`], {
     cwd: join(import.meta.dirname, '../mobile'),
     env: { ...process.env, ...OFFLINE_AND_UNATTENDED, EXPO_PUBLIC_SERVER_URL: phoneServerUrl },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
   process.once('exit', () => expo.kill());
-  createInterface(expo.stdout).on('line', (line) => {
-    if (!MISLEADING_LINE.test(line)) console.log(line);
-  });
+  for (const stream of [expo.stdout, expo.stderr]) {
+    createInterface(stream).on('line', (line) => {
+      if (!CHATTER.test(line)) console.log(line);
+    });
+  }
   const exited = once(expo, 'exit');
 
   return {

@@ -30,8 +30,9 @@ runProgram(async () => {
   });
   const models = configuredModels(process.env, { ...NO_MODELS, assistant: sampleAssistant });
   const databaseUrl = await ensureDevDatabase();
-  // A browser keeps its records by port, so the same one is preferred every time.
-  const port = PORT ?? (await getPort({ port: portNumbers(3000, 3020) }));
+  // A browser keeps its records by port, so the same one is preferred every time. It is not
+  // production's, whose service worker would go on serving the old build in its place.
+  const port = PORT ?? (await getPort({ port: portNumbers(4000, 4020) }));
 
   const bundler = await startBundler(host && `http://${host}:${port}`);
   const stopRequest = untilAskedToStop();

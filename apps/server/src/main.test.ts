@@ -1,31 +1,20 @@
-import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startMailCatcher } from '@pfs/dev-server/mail-catcher';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createScratchDatabase } from '../test/scratch-database';
+import { startServerProcess } from '../test/server-process';
 
 const PATIENCE_MS = 50_000;
 
-function startMain(env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', join(import.meta.dirname, 'main.ts')], {
-    env,
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  const main = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
-  for (const stream of [child.stdout, child.stderr])
-    stream.on('data', (text) => (main.output += text));
-  return main;
-}
+const startMain = (settings) =>
+  startServerProcess(['--import', 'tsx', join(import.meta.dirname, 'main.ts')], settings);
 
 test('it refuses to start without its settings', async () => {
-  const main = startMain({});
-  expect(await main.exitCode).toBe(1);
-  expect(main.output).toMatch(
-    /DATABASE_URL is not set.*\nSECRET is not set.*\nSMTP_URL is not set/,
+  await expect(startMain({})).rejects.toThrow(
+    /exited with 1:.*DATABASE_URL is not set.*SECRET is not set.*SMTP_URL is not set/s,
   );
 });
 
@@ -34,7 +23,7 @@ test('it outlives its mail server, and finishes a sign-in that is under way when
   onTestFinished(database.drop);
   let mail = await startMailCatcher();
   onTestFinished(() => mail.close());
-  const main = startMain({
+  const main = await startMain({
     DATABASE_URL: database.url,
     SECRET: randomBytes(32).toString('base64'),
     SMTP_URL: mail.smtpUrl,
@@ -43,11 +32,9 @@ test('it outlives its mail server, and finishes a sign-in that is under way when
     PORT: '0',
     LOG_LEVEL: 'debug',
   });
-  const [, port] = await vi.waitUntil(() => /"port":(\d+)/.exec(main.output), PATIENCE_MS);
+  onTestFinished(() => main.stop());
   const post = async (path, body) =>
-    (
-      await fetch(`http://127.0.0.1:${port}${path}`, { method: 'POST', body: JSON.stringify(body) })
-    ).json();
+    (await fetch(main.url + path, { method: 'POST', body: JSON.stringify(body) })).json();
   const askForCode = () => post('/api/auth/codes', { email: 'owner@example.com' });
 
   await mail.close();
@@ -64,11 +51,11 @@ test('it outlives its mail server, and finishes a sign-in that is under way when
   });
   const unusedCode = () => blocker.query('select from emailed_codes where id = $1', [requestId]);
   await vi.waitUntil(async () => (await unusedCode()).rowCount === 0, PATIENCE_MS);
-  main.child.kill('SIGTERM');
-  await vi.waitUntil(() => main.output.includes('stopping'), PATIENCE_MS);
+  const exitCode = main.stop('SIGTERM');
+  await vi.waitUntil(() => main.output.join().includes('stopping'), PATIENCE_MS);
   await blocker.end();
 
   expect((await signIn).profile.user.email).toBe('owner@example.com');
-  expect(await main.exitCode).toBe(0);
-  expect(main.output).not.toMatch(/owner@|eyJ/);
+  expect(await exitCode).toBe(0);
+  expect(main.output.join()).not.toMatch(/owner@|eyJ/);
 });
