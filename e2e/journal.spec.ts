@@ -101,6 +101,10 @@ test('a draft is kept on leaving and while typing, then saves as one meal', asyn
   await signInWith(page, server, dogWithPlan());
   await openPet(page, 'Biscuit');
   await button(page, 'Add meal').click();
+  await field(page, 'Amount').fill('15');
+  await tapOnly(button(page, 'Back'), button(page, 'Resume draft'), button(page, 'Discard draft'));
+  await expect(field(page, 'Amount')).toHaveValue('151');
+
   await fillMeal(page, { food: 'Leftovers', amount: '80' });
   await button(page, 'Back').click();
 

@@ -64,8 +64,9 @@ test('acceptance 03: 3500 kcal/kg gives 303 g a day and 151 g a meal, and anothe
   await page.getByRole('textbox', { name: 'Calories' }).fill('380');
   await button(page, 'Save').click();
   await expect(page.getByText('Is it the figure per cup')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Calories' }).fill('3,500');
-  await button(page, 'Save').click();
+  await button(page, 'Yes, save it').click();
+  await button(page, 'Calories, 380 kcal/kg').click();
+  await fillSheet(page, { Calories: '3,500' });
   await expect(portions(page)).toContainText('151 g per meal');
   await expect(portions(page)).toContainText('2 meals · 303 g a day');
 
@@ -82,6 +83,8 @@ test('acceptance 03: 3500 kcal/kg gives 303 g a day and 151 g a meal, and anothe
   await expect(button(page, 'Calories, 1111 kcal/kg, estimated')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText(/Avoid for Biscuit.*chicken/is);
   await expect(page.getByText('Not a complete food')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(petCard(page, 'Biscuit')).toContainText('Avoid for Biscuit: Chicken Topper');
 });
 
 test('mixed plan: two pouches leave 24 g of kibble, and one tap logs both as one meal', async ({

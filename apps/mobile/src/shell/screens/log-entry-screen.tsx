@@ -3,7 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CareForm, type CareFormHandle } from '../../features/care/care-form';
 import { MealForm } from '../../features/journal/meal-form';
 import { FoodsBeforeReaction } from '../../features/trial/foods-before-reaction';
@@ -131,23 +131,15 @@ function NewEntry({ pet, pets, kind, scanId, navigation }: NewEntryProps) {
       }
       scrolls={false}
     >
-      {/* One line at any text size, which leaves the form room above the keyboard. */}
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-        contentContainerStyle={styles.kinds}
-      >
-        <Column grow>
-          <Segmented
-            as="tab"
-            label="What to log"
-            options={KINDS}
-            value={kind}
-            onChange={(chosen) => void switchTo({ petId: pet.id, kind: chosen })}
-          />
-        </Column>
-      </ScrollView>
+      <Column style={styles.kinds}>
+        <Segmented
+          as="tab"
+          label="What to log"
+          options={KINDS}
+          value={kind}
+          onChange={(chosen) => void switchTo({ petId: pet.id, kind: chosen })}
+        />
+      </Column>
       {kind === 'meal' ? (
         <MealForm key={`${pet.id} ${scanId}`} pet={pet} meal={null} scanId={scanId} />
       ) : (
@@ -182,6 +174,5 @@ function SavedEntry({ pet, kind, recordId }: EntryProps & { recordId: string }) 
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  kinds: { flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  kinds: { paddingHorizontal: space.lg, paddingBottom: space.xs },
 });
