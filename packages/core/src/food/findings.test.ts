@@ -52,7 +52,7 @@ describe('a sensitivity', () => {
   testAll('slips of OCR and typing', 'avoid', {
     chicken: `chick-\nen liver | chick en | chic ken meal | CHICKFN | chiken | chlckenmeal | Hiihnerfleisch | Huanerbrustfilet | chikenmeal | kipqenlever | pou1et | p0llo | 4%chicken | ｃｈｉｃｋｅｎ | chi\u00adcken | c h i c k e n`,
     fish: `salrnon rice peas | sal mon | ﬁsh oil | flsh meal | whitesh | tvna`,
-    beef: `b33f | 8eef liver | bœuf | boeuf | BEFF`,
+    beef: `b33f | 8eef liver | bœuf | boeuf | BEFF | bceuf | Beet Broth`,
     lamb: `larnb | 1amb meal | Iamb`,
     wheat: `vvheat | whcat | wheatflour`,
     corn: `ground yellow com | c0rn`,
@@ -88,7 +88,7 @@ describe('a sensitivity', () => {
     egg: `eggplant | egg plant | Erbseneiweiß | tarwe-eiwit | Eisen | veggies | Leinsamen | Weizenkleie | aardbei`,
     wheat: `buckwheat flour | buck wheat | Buchweizenmehl | boekweitmeel | farine de blé noir | rice noodles | chickpea pasta | potato starch | sweet potato`,
     dairy: `milk thistle | oat milk | shea butter | lactic acid | calcium lactate | Lactobacillus casei | butter beans | Milchsäure | pindakaas | lait de coco | laitue | lattuga | lechuga`,
-    chicken: `chicory | chick peas | chickweed | pollock | repollo | bee pollen | Perlhuhn | Truthahn | dried egg | turkey liver`,
+    chicken: `chicory | chick peas | chickweed | pollock | repollo | bee pollen | Perlhuhn | Truthahn | dried egg | turkey liver | methylsulfonylmethaan | geroosterd | Kamillenblüten | beef & bone meal`,
     beef: `beet pulp | beets | beeswax | Baumrinde | lemon rind | pork rind | kohlensaurer Kalk | Rote Beete`,
     lamb: `lamb's lettuce | lambsquarters | Schafgarbe | laminaria | clams`,
     pork: `turkey bacon | jambon de poulet | chamomile | collard greens | graham flour | porcini mushrooms`,
@@ -124,6 +124,7 @@ describe('a sensitivity', () => {
     wheat: `cereals | flour | modified starch | Getreide (4% Reis) | vegetable protein extracts`,
     soy: `vegetable oil | lecithin | pflanzliche Eiweißextrakte | legumes`,
     cod: `white fish | fish oil`,
+    tilapia: `fish meal`,
     peanut: `oats (may contain traces of peanuts)`,
   });
 

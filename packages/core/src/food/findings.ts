@@ -55,14 +55,16 @@ function printsWord(ingredient: string, word: string): boolean {
 }
 
 function matchTag(ingredient: string, mentions: Mention[], tag: string): Match[] {
-  const { ids, words } = meaningOfTag(tag);
+  const { ids, assortedIds, words } = meaningOfTag(tag);
   const listed = mentions.filter((mention) => ids.some((id) => lists(mention, id)));
   const plainest = listed.find(({ hydrolysed }) => !hydrolysed) ?? listed[0];
   if (plainest || words.some((word) => printsWord(ingredient, word))) {
     const { quote = ingredient, hydrolysed = false } = plainest ?? {};
     return [{ code: 'lists', level: 'avoid', tag, hydrolysed, quote }];
   }
-  const vague = mentions.find((mention) => ids.some((id) => mayHide(mention, id)));
+  const vague = mentions.find((mention) =>
+    [...ids, ...assortedIds].some((id) => mayHide(mention, id)),
+  );
   return vague ? [{ code: 'may-hide', level: 'caution', tag, quote: vague.quote }] : [];
 }
 

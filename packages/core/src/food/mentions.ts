@@ -3,7 +3,7 @@ import { splitClauses, type Clause } from './words/clauses';
 import { findDenied, findTraces } from './words/denials';
 import { wordsIn } from './words/language';
 import { hasNamedSource } from './words/named-sources';
-import { termsOf } from './words/reading';
+import { namesTerm, termsOf } from './words/reading';
 import { remember } from './words/remember';
 import { hasRole, tokenize, type Token } from './words/tokens';
 
@@ -80,9 +80,12 @@ export function isRecognised(ingredient: string): boolean {
   return mentionsIn(ingredient).some(isPresent);
 }
 
-export function isUnknownFood(ingredient: string): boolean {
-  return !isRecognised(ingredient) && wordsIn(ingredient).some(({ match }) => match !== 'exact');
-}
+/** Words that name nothing known and deny nothing: a rare food, or "Salon" for "Salmon". */
+export const isUnknownFood = remember((ingredient): boolean => {
+  const isSure = (token: Token) =>
+    token.match !== 'unsure' && (namesTerm(token) || hasRole(token, 'without'));
+  return wordsIn(ingredient).length > 0 && !tokenize(ingredient).some(isSure);
+});
 
 export function namesTaurine(text: string): boolean {
   return mentionsIn(text).some((mention) => mention.id === 'taurine' && isPresent(mention));

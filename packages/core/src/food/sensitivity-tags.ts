@@ -1,6 +1,7 @@
 import type { Species } from '../pets/pet';
 import { splitNames } from './vocabulary/term';
-import { FOODS, termOf } from './vocabulary/terms';
+import { FOODS, isWithin, termOf } from './vocabulary/terms';
+import { VAGUE_TERMS } from './vocabulary/vague-terms';
 import { fold } from './words/fold';
 import { wordsIn } from './words/language';
 import { termsOf } from './words/reading';
@@ -17,6 +18,8 @@ export const COMMON_TAGS: Record<Species, string[]> = {
 export interface TagMeaning {
   /** The terms that it names, or is a likely misspelling of. */
   ids: string[];
+  /** The entries that its rarer foods share with others, by which a vague term can hide them. */
+  assortedIds: string[];
   /** Its parts that are outside the vocabulary, which can only be matched as words. */
   words: string[];
 }
@@ -55,22 +58,29 @@ function splitTag(tag: string): string[] {
 }
 
 /** "Chicken fat" means chicken, and "tuna fish" tuna. "Liver" alone means liver. */
-function idsOf(tokens: Token[]): string[] {
-  const ids = tokens.flatMap(termsOf);
-  const specific = ids.filter((id) => !termOf(id).mayHide && termOf(id).kind !== 'part');
-  const sources = ids.filter((id) => termOf(id).kind !== 'part');
-  const narrowest = [specific, sources].find((choice) => choice.length > 0) ?? ids;
-  return narrowest.filter((id) => !isAssorted(id));
+function termsMeantBy(tokens: Token[]): string[] {
+  const ids = tokens.filter(({ match }) => match !== 'unsure').flatMap(termsOf);
+  const foods = ids.filter((id) => !(id in VAGUE_TERMS));
+  const isNarrowed = (id: string) => foods.some((other) => other !== id && isWithin(other, id));
+  return foods.length > 0 ? foods.filter((id) => !isNarrowed(id)) : ids;
 }
 
 function meaningOfPart(part: string): TagMeaning {
-  const tokens = tokenize(part);
-  const ids = idsOf(tokens.filter(({ match }) => match !== 'unsure'));
-  const isWellSpelt = wordsIn(part).every(({ match }) => match === 'exact');
-  if (ids.length > 0) return { ids, words: isWellSpelt ? [] : [part] };
-
-  const guesses = isWellSpelt ? [] : namesWithin(1, fold(part));
-  return { ids: guesses.flatMap((guess) => idsOf(tokenize(guess))), words: [part] };
+  const terms = termsMeantBy(tokenize(part));
+  const assortedIds = terms.filter(isAssorted);
+  const ids = terms.filter((id) => !isAssorted(id));
+  const doubtful = wordsIn(part).filter(
+    (word) => word.match !== 'exact' || termsOf(word).some(isAssorted),
+  );
+  if (ids.length > 0) {
+    return { ids, assortedIds, words: doubtful.map(({ start, end }) => part.slice(start, end)) };
+  }
+  const guesses = assortedIds.length > 0 ? [] : namesWithin(1, fold(part));
+  return {
+    ids: guesses.flatMap((guess) => termsMeantBy(tokenize(guess))),
+    assortedIds,
+    words: [part],
+  };
 }
 
 /** Reads a sensitivity as the owner typed it: "Eggs", "cow's milk", "beef/lamb", "chiken". */
@@ -78,7 +88,8 @@ export const meaningOfTag = remember((tag): TagMeaning => {
   const meanings = splitTag(tag).map(meaningOfPart);
   return {
     ids: [...new Set(meanings.flatMap(({ ids }) => ids))],
-    words: meanings.flatMap(({ words }) => words),
+    assortedIds: meanings.flatMap(({ assortedIds }) => assortedIds),
+    words: [...new Set(meanings.flatMap(({ words }) => words))],
   };
 });
 

@@ -37,6 +37,7 @@ export type Reason = (
 
 export type Note =
   | { code: 'complementary' | 'adult-food-for-young' }
+  | { code: 'unknown-minor-ingredients'; quotes: string[] }
   | { code: 'word-only'; word: string; alsoChecked: string[] };
 
 export interface Verdict {
@@ -170,6 +171,10 @@ function notesOn(product: Product, pet: JudgedPet, today: Day): Note[] {
   const notes = pet.sensitivities
     .flatMap((tag) => meaningOfTag(tag).words)
     .map((word): Note => ({ code: 'word-only', word, alsoChecked: meaningOfTag(word).ids }));
+  const quotes = product.ingredients.slice(MAIN_INGREDIENT_COUNT).filter(isUnknownFood);
+  if (quotes.length > 0 && product.doubts.length === 0) {
+    notes.push({ code: 'unknown-minor-ingredients', quotes });
+  }
   const isForGrown = product.lifeStage === 'adult' || product.lifeStage === 'senior';
   if (isForGrown && daysBetween(pet.birthDate, today) < DAYS_OF_GROWTH)
     notes.push({ code: 'adult-food-for-young' });

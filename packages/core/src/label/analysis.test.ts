@@ -17,7 +17,7 @@ test.each([
   'Protein Fat Fibre Calcium Moisture Ash 26.5% 14% 3% 1% 10% 7%',
   'Protein\n26.5%\nFat\n14%\nFibre\n3%\nMoisture\n10%\nAsh\n7%',
   'Protein 265 g/kg, fat 140 g/kg, fibre 30 g/kg, moisture 100 g/kg, ash 70 g/kg',
-  'Crude Protien 26.5%, Crude Fat 14%, Crude ber 3%, Moisure 10%, Ash 7,096',
+  'Crude Protien 26.5%, Crude Fat 14%, Crude ber 3%, Moi ture 10%, Ash 7,096',
   'Lamb, chicken fat 5%, pea protein 4%, oils and fats 2%, water 1%. Protein 26.5%, omega-3 fats 1%, fat 14%, fibre 3%, moisture 10%, ash 7%',
   '26,5 % Rohprotein, 14 % Rohöle und -fette, 3 % Rohfaser, 10 % Feuchtegehalt, 7 % Rohasche',
   'Protéine : 26,5 % - Teneur en matières grasses : 14 % - Cellulose brute : 3 % - Humidité : 10 % - Cendres brutes : 7 %',

@@ -1,10 +1,12 @@
-import { findFigures, splitIntoRuns, type Figure } from './nutrient-figures';
+import { NUTRIENT_FIELDS, type Nutrient } from '../food/vocabulary/pack/analysis';
+import { findFigures, type Figure } from './nutrient-figures';
 import { textBefore } from './patterns';
-import { NUTRIENTS, type Nutrient } from '../food/vocabulary/pack/analysis';
+import { splitIntoRuns } from './runs';
 
 export type Analysis = Record<Nutrient, number | null>;
 
 const CERTAINTIES = ['sure', 'likely', 'ambiguous'];
+const AT_A_BREAK = /(?:^|[:.]\s?|\n)$/;
 const WIDEST_GAP = 100;
 /** Guaranteed minima and maxima can add up to a little over 100. */
 const MOST_TOTAL_PCT = 108;
@@ -39,7 +41,7 @@ function withoutLeadIn(folded: string, figures: Figure[]): Figure[] {
   const previous = figures[first - 1];
   const opensTable =
     previous?.nutrient &&
-    /(?:^|[:.]\s?|\n)$/.test(textBefore(folded, previous.start)) &&
+    AT_A_BREAK.test(textBefore(folded, previous.start)) &&
     !/[a-z]{4}/.test(folded.slice(previous.end, figures[first]?.start));
   return figures.slice(opensTable ? first - 1 : first);
 }
@@ -48,7 +50,7 @@ function isAnalysis(folded: string, figures: Figure[]): boolean {
   const [first, second] = figures.filter(({ certainty }) => certainty !== 'ambiguous');
   if (!first || folded[first.start - 1] === '(') return false;
   if (second || first.certainty === 'sure') return true;
-  const standsAlone = /(?:^|[:.]\s?|\n)$/.test(textBefore(folded, first.start));
+  const standsAlone = AT_A_BREAK.test(textBefore(folded, first.start));
   return standsAlone || (first.nutrient === 'proteinPct' && figures.length > 1);
 }
 
@@ -65,7 +67,7 @@ function valueOf(nutrient: Nutrient, figures: Figure[], fromPhoto: boolean): num
 }
 
 function totalOf(analysis: Analysis): number {
-  return NUTRIENTS.reduce((total, nutrient) => total + (analysis[nutrient] ?? 0), 0);
+  return NUTRIENT_FIELDS.reduce((total, nutrient) => total + (analysis[nutrient] ?? 0), 0);
 }
 
 function analysisOf(valueFor: (nutrient: Nutrient) => number | null): Analysis {

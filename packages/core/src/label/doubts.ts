@@ -1,5 +1,8 @@
+import { isUnknownFood } from '../food/mentions';
 import type { Doubt } from '../food/product';
+import { OFTEN_MISREAD } from '../food/vocabulary/often-printed';
 import { wordsIn } from '../food/words/language';
+import { isPart } from '../food/words/reading';
 import { hasRole, type Token } from '../food/words/tokens';
 import { maskBrackets } from './brackets';
 import { endsInMidair } from './passages';
@@ -24,19 +27,27 @@ function isForeign(items: string[], words: Token[], fromPhoto: boolean): boolean
   );
 }
 
-function isUnreadable(item: string): boolean {
-  const words = wordsIn(item);
-  return words.length > 0 && words.every(isUnknown);
+/** "Beet" and "beet meal" are likely beef, misread. "Beet pulp" is not. */
+function mayBeMisread(item: string): boolean {
+  const others = wordsIn(item).filter(({ word }) => !OFTEN_MISREAD.includes(word));
+  return (
+    others.length < wordsIn(item).length &&
+    others.every((word) => isPart(word) || hasRole(word, 'treated'))
+  );
 }
 
 function isGarbled(items: string[], words: Token[], fromPhoto: boolean): boolean {
   if (items.some((item) => item.includes('\ufffd'))) return true;
   const unknownCount = words.filter(isUnknown).length;
   if (fromPhoto)
-    return unknownCount > words.length * MOST_UNKNOWN_SHARE.photo || items.some(isUnreadable);
+    return (
+      unknownCount > words.length * MOST_UNKNOWN_SHARE.photo ||
+      items.some(isUnknownFood) ||
+      items.some(mayBeMisread)
+    );
   return (
     unknownCount > words.length * MOST_UNKNOWN_SHARE.typed &&
-    (unknownCount > 1 || items.some(isUnreadable))
+    (unknownCount > 1 || items.some(isUnknownFood))
   );
 }
 

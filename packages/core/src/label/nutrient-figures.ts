@@ -1,108 +1,58 @@
-import { sensesOf } from '../food/words/lexicon';
-import { anyOf, textAfter, textBefore, wholeWords } from './patterns';
-import {
-  AMBIGUOUS_NAMES,
-  BOUNDS,
-  CRUDE,
-  NUTRIENT_NAMES,
-  NUTRIENTS,
-  OTHER_NUTRIENTS,
-  type Nutrient,
-} from '../food/vocabulary/pack/analysis';
-
-interface Name {
-  /** Null for a nutrient that the product doesn't keep. */
-  nutrient: Nutrient | null;
-  /** "Crude fat" is surely a nutrient, "fat" likely, and "oils and fats" as often an ingredient. */
-  certainty: 'sure' | 'likely' | 'ambiguous';
-  start: number;
-  end: number;
-}
+import { GRAMMAR } from '../food/vocabulary/grammar';
+import { BOUNDS } from '../food/vocabulary/pack/analysis';
+import { anyNutrient, findNutrientNames, type NutrientName } from './nutrient-names';
+import { anyOf, exactly, textAfter, textBefore } from './patterns';
+import { splitIntoRuns } from './runs';
 
 /** A nutrient's name with its value as printed, unit included. */
-export type Figure = Name & { printed: string | null };
+export type Figure = NutrientName & { printed: string | null };
 
-type Neighbours = Name & { before: string | null; after: string | null };
+type Neighbours = NutrientName & { before: string | null; after: string | null };
 
-const crude = anyOf(CRUDE);
-const bound = anyOf(BOUNDS);
-const omega = 'omega[\\s-]{0,2}[369](?:\\s(?:fats|oils))?';
-const anyName = anyOf(
-  ...Object.values(NUTRIENT_NAMES),
-  ...Object.values(AMBIGUOUS_NAMES),
-  OTHER_NUTRIENTS,
+const plainNumber = "\\d+(?:[.,']\\d+)?";
+const numberWithStraySpace = '\\d{1,2}(?:[.,] | [.,])\\d{1,2}(?= ?%)';
+const bareFraction = '(?<=[ (])\\.\\d+';
+const number = `(?:${numberWithStraySpace}|${plainNumber}|${bareFraction})`;
+const percentage = `${number} ?%`;
+const unit = '(?:%|(?:[mμ]?g(?: ?/ ?kg)?|kcal|kj|iu|ui|ie)(?![a-z]))';
+const bound = `${anyOf(BOUNDS)}(?![a-z])`;
+const aside = '\\([^\\d()]{0,25}\\)';
+const filler = `(?:${aside}|,? ?${bound}|[\\s:.*()[\\]%=|<>≤≥~'"-]){0,12}?`;
+
+const VALUE_AFTER = new RegExp(`^(?!\\))${filler}(${number}(?: ?${unit})?)`);
+/** OCR mixes in a scrap of the next column: "Protein chlo 10%". */
+const VALUE_AFTER_A_SCRAP = new RegExp(
+  `^[ :,;]{1,2}(?!${anyNutrient})[a-z]{0,4}[\\s.:)]{0,3}(${percentage})(?! ?[a-z])`,
 );
-const NAME = wholeWords(`(${crude}[\\s-]?)?(${anyName}|${omega})([\\s-]?${crude})?`, 'g');
-const IS_A_NAME = new RegExp(`^${anyName}$`);
-const KINDS = NUTRIENTS.map((nutrient) => ({
-  nutrient,
-  likely: new RegExp(`^${anyOf(NUTRIENT_NAMES[nutrient])}$`),
-  ambiguous: new RegExp(`^${anyOf(AMBIGUOUS_NAMES[nutrient])}$`),
-}));
-
-const number = "(?:\\d{1,2}(?:[.,] | [.,])\\d{1,2}(?= ?%)|\\d+(?:[.,']\\d+)?|(?<=[ (])\\.\\d+)";
-const unit = '(?: ?(?:%|(?:[mµμ]?g(?: ?/ ?kg)?|kcal|kj|iu|ui|ie)(?![a-z])))?';
-const filler = `(?:\\([^\\d()]{0,25}\\)|,? ?${bound}(?![a-z])|[\\s:.…*()[\\]%=|<>≤≥~'"-]){0,12}?`;
-const VALUE_AFTER = new RegExp(`^(?!\\))${filler}(${number}${unit})`);
-const VALUE_AFTER_NOISE = new RegExp(
-  `^[ :,;]{1,2}(?!${anyName})[a-z]{0,4}[ .:)]{0,3}(${number} ?%)(?! ?[a-z])`,
+const VALUE_BEFORE = new RegExp(
+  `(?<![\\d.,])(${percentage}) ?(?:${bound}\\.? |${anyOf(GRAMMAR.of)}[ '])?$`,
 );
-const VALUE_BEFORE = new RegExp(`(?<![\\d.,])(${number} ?%) ?(?:${bound}\\.? |de |di |d')?$`);
-const ENDS_THE_NAME = new RegExp(`^ ?(?:$|[^a-z ]|${bound}|${crude}|and |und |en |et )`);
-const ROW_OF_VALUES = new RegExp(`^\\W{0,3}(?:${number} ?%?[\\s,;]{1,2}){2,20}${number} ?%?`);
-const VALUE = new RegExp(`${number} ?%?`, 'g');
-const ONLY_FILLER = new RegExp(`^${filler},? ?$`);
+/** After "5% protein", another word such as "hydrolysate" shows an ingredient. */
+const ANOTHER_WORD = new RegExp(`^ (?!${bound}|${anyOf(GRAMMAR.and)} |${anyNutrient})[a-z]`);
+const ROW_OF_VALUES = new RegExp(
+  `(?<![\\d.,])${percentage}(?:[\\s,;]{1,2}${number}(?: ?%)?){2,20}`,
+);
+const VALUE = new RegExp(`${number}(?: ?%)?`, 'g');
+const ONLY_FILLER = exactly(`${filler},? ?`);
 const LONGEST_TABLE_HEAD = 240;
 
-/** "Chicken fat" and "hydrolysed protein" are ingredients. */
-function followsFood(folded: string, start: number): boolean {
-  const word = /([a-z]+)[ -]$/.exec(textBefore(folded, start, 24))?.[1] ?? '';
-  return (
-    !IS_A_NAME.test(word) &&
-    sensesOf(word).some(({ term, role }) => term !== undefined || role === 'hydrolysed')
-  );
-}
-
-function findNames(folded: string): Name[] {
-  return [...folded.matchAll(NAME)].flatMap(
-    ({ 0: whole, 1: prefix, 2: name = '', 3: suffix, index: start }): Name[] => {
-      const kind = KINDS.find(({ likely, ambiguous }) => likely.test(name) || ambiguous.test(name));
-      const place = { nutrient: kind?.nutrient ?? null, start, end: start + whole.length };
-      if (kind && (prefix ?? suffix)) return [{ ...place, certainty: 'sure' }];
-      const isLikely = kind?.likely.test(name) ?? false;
-      if (isLikely && kind?.nutrient === 'moisturePct') return [{ ...place, certainty: 'likely' }];
-      if (kind && followsFood(folded, start)) return [];
-      return [{ ...place, certainty: isLikely ? 'likely' : 'ambiguous' }];
-    },
-  );
-}
-
-function withNeighbours(folded: string, name: Name): Neighbours {
+function withNeighbours(folded: string, name: NutrientName): Neighbours {
   const following = textAfter(folded, name.end);
-  const before = ENDS_THE_NAME.test(following)
-    ? VALUE_BEFORE.exec(textBefore(folded, name.start, 24))
-    : null;
-  const after = VALUE_AFTER.exec(following) ?? (before ? null : VALUE_AFTER_NOISE.exec(following));
+  const before = ANOTHER_WORD.test(following)
+    ? null
+    : VALUE_BEFORE.exec(textBefore(folded, name.start));
+  const after =
+    VALUE_AFTER.exec(following) ?? (before ? null : VALUE_AFTER_A_SCRAP.exec(following));
   return { ...name, before: before?.[1] ?? null, after: after?.[1] ?? null };
 }
 
-export function splitIntoRuns<Item>(
-  items: Item[],
-  continues: (last: Item, next: Item) => boolean,
-): Item[][] {
-  const runs: Item[][] = [];
-  for (const item of items) {
-    const run = runs.at(-1);
-    const last = run?.at(-1);
-    if (run && last !== undefined && continues(last, item)) run.push(item);
-    else runs.push([item]);
-  }
-  return runs;
+function shareAValue(last: Neighbours, next: Neighbours): boolean {
+  return last.after !== null && last.after === next.before;
 }
 
 /** In "26% protein 12% fat" a value touches two names, and the ends of the run tell whose it is. */
 function assignValues(run: Neighbours[]): Figure[] {
-  const valuesLead = run[0]?.before != null && !run.at(-1)?.after?.includes('%');
+  const valuesLead = run[0]?.before && !run.at(-1)?.after?.includes('%');
   return run.map(({ before, after, ...name }) => ({
     ...name,
     printed: valuesLead ? before : after,
@@ -111,26 +61,25 @@ function assignValues(run: Neighbours[]): Figure[] {
 
 /** A table read by columns gives all its names and then all its values. */
 function fillFromRow(folded: string, heads: Figure[]): Figure[] {
+  const [first] = heads;
   const last = heads.at(-1);
-  if (!last || heads.length < 3) return heads;
-  const rest = textAfter(folded, last.end, LONGEST_TABLE_HEAD);
-  const firstValue = rest.search(/\d[\d.,]* ?%/);
-  const values = ROW_OF_VALUES.exec(rest.slice(Math.max(0, firstValue)))?.[0].match(VALUE) ?? [];
-  if (values.length < heads.length) return values.length > 0 ? [] : heads;
+  if (!first || !last || heads.length < 3) return heads;
+  const values = ROW_OF_VALUES.exec(textAfter(folded, last.end, LONGEST_TABLE_HEAD))?.[0].match(
+    VALUE,
+  );
+  if (!values) return heads;
+
+  const startsAtTheTop = first.nutrient === 'proteinPct' || first.nutrient === 'moisturePct';
+  if (!startsAtTheTop || values.length < heads.length) return [];
   return heads.map((head, index) => ({ ...head, printed: values[index] ?? null }));
 }
 
 export function findFigures(folded: string): Figure[] {
-  const names = findNames(folded).map((name) => withNeighbours(folded, name));
-  const figures = splitIntoRuns(
-    names,
-    (last, next) => last.after !== null && last.after === next.before,
-  ).flatMap(assignValues);
-  const isNextHead = (last: Figure, next: Figure) =>
-    last.printed === null &&
-    next.start - last.end < 20 &&
-    ONLY_FILLER.test(folded.slice(last.end, next.start));
-  return splitIntoRuns(figures, isNextHead)
+  const names = findNutrientNames(folded).map((name) => withNeighbours(folded, name));
+  const figures = splitIntoRuns(names, shareAValue).flatMap(assignValues);
+  const areTableHeads = (last: Figure, next: Figure) =>
+    last.printed === null && ONLY_FILLER.test(folded.slice(last.end, next.start));
+  return splitIntoRuns(figures, areTableHeads)
     .flatMap((heads) => fillFromRow(folded, heads))
     .filter(({ printed }) => printed !== null);
 }

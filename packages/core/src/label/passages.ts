@@ -1,11 +1,11 @@
 import { foodsIn, isRecognised } from '../food/mentions';
 import type { Role } from '../food/vocabulary/grammar';
+import { ABBREVIATIONS } from '../food/vocabulary/pack/headings';
 import { wordsIn } from '../food/words/language';
 import { hasRole, isLink, tokenize } from '../food/words/tokens';
 import { maskBrackets, splitOutsideBrackets } from './brackets';
 import { anyOf } from './patterns';
 import { splitItems } from './split-items';
-import { ABBREVIATIONS } from '../food/vocabulary/pack/headings';
 
 /** A run of lines and sentences that belong together. */
 export interface Passage {
@@ -36,7 +36,11 @@ function kindOf(text: string, items: string[]): Passage['kind'] {
   const opening = tokenize(first);
   const says = (role: Role) =>
     !isRecognised(first) && opening.some((token) => hasRole(token, role));
-  if (says('without')) return 'claim';
+  if (
+    says('without') ||
+    (hasRole(tokenize(items.at(-1) ?? '').at(-1), 'free') && !text.endsWith(')'))
+  )
+    return 'claim';
   if (says('traces') || hasRole(opening[0], 'contains')) return 'note';
 
   const proseWords = items
@@ -58,7 +62,8 @@ function splitFragments(section: string, opensWithList: boolean): Fragment[] {
         text: text.trim(),
         recognisedItems,
         endsWithStop: /^[.!?]/.test(endedBy),
-        endsParagraph: endedBy.includes('\n\n') || text.length > LONGEST_WRAPPED_LINE,
+        endsParagraph:
+          endedBy.includes('\n\n') || text.length - text.lastIndexOf('\n') > LONGEST_WRAPPED_LINE,
       };
     });
 }
@@ -90,7 +95,7 @@ function continuesList(last: Fragment, next: Fragment): boolean {
     return (
       next.kind === 'list' &&
       isWellKnown(next.text) &&
-      (isFullOfFood || wordsIn(next.text).length <= 3)
+      (isFullOfFood || !last.endsWithStop || wordsIn(next.text).length <= 3)
     );
   if (next.kind === 'noise') return wordsIn(next.text).length > 0 || /^[\d(]/.test(next.text);
   return next.kind === 'list' || (next.kind === 'prose' && isFullOfFood);
@@ -105,6 +110,12 @@ function continues(passage: Passage, last: Fragment, next: Fragment): boolean {
   return endsInMidair(last.text) || next.recognisedItems < 3;
 }
 
+/** A full stop inside a list is a misread comma, or this label's way of writing one. */
+function jointAfter({ text, endsWithStop }: Fragment): string {
+  if (endsWithStop) return ', ';
+  return endsInMidair(text) && !text.endsWith(',') ? ' ' : '\n';
+}
+
 /** Under a heading that promises a list, the first words are one whatever they look like. */
 export function splitPassages(section: string, opensWithList: boolean): Passage[] {
   const passages: Passage[] = [];
@@ -115,8 +126,7 @@ export function splitPassages(section: string, opensWithList: boolean): Passage[
       passages.push({ kind: next.kind, text: next.text, endsWithStop: next.endsWithStop });
       return;
     }
-    // A full stop inside a list is a misread comma, or this label's way of writing one.
-    passage.text += (last.endsWithStop ? ', ' : '\n') + next.text;
+    passage.text += jointAfter(last) + next.text;
     passage.endsWithStop = next.endsWithStop;
     if (passage.kind === 'noise') passage.kind = next.kind;
   });

@@ -4,7 +4,7 @@ import { foldInPlace } from '../food/words/fold';
 function patternOf(name: string): string {
   return foldInPlace(name)
     .split(/[ '-]/)
-    .map((word) => (word === 'and' ? '(?:and|[&+/])' : word))
+    .map((word) => (word === 'and' ? '(?:and|[&+/])' : word.replace(/[.+]/g, '\\$&')))
     .join("[\\s'-]{0,3}");
 }
 
@@ -12,6 +12,10 @@ function patternOf(name: string): string {
 export function anyOf(...lists: Names[]): string {
   const names = lists.flatMap(allNames).sort((first, second) => second.length - first.length);
   return names.length > 0 ? `(?:${[...new Set(names.map(patternOf))].join('|')})` : '(?!)';
+}
+
+export function exactly(source: string): RegExp {
+  return new RegExp(`^${source}$`);
 }
 
 /** Unlike `\b`, this lets a digit touch the word, as in "protein26%". */

@@ -1,10 +1,24 @@
+import { isRecognised, mentionsIn } from '../food/mentions';
+import { GRAMMAR } from '../food/vocabulary/grammar';
+import { NUTRIENTS } from '../food/vocabulary/nutrients';
+import { MINOR_INGREDIENTS } from '../food/vocabulary/pack/headings';
 import { FOODS, isWithin, termOf } from '../food/vocabulary/terms';
 import { fold } from '../food/words/fold';
-import { isEnglishWord } from '../food/words/language';
+import { isEnglish, isEnglishWord } from '../food/words/language';
 import { readWord } from '../food/words/read-word';
 import { namesTerm, termsOf } from '../food/words/reading';
-import { PRINTED_WORD, tokenize, type Token } from '../food/words/tokens';
+import { isLink, PRINTED_WORD, tokenize, type Token } from '../food/words/tokens';
 import { maskBrackets } from './brackets';
+import { anyOf, textAfter, textBefore } from './patterns';
+
+const { before, after } = MINOR_INGREDIENTS;
+const MINOR_LEAD_IN = new RegExp(
+  `^${anyOf(before)}? ?[\\d.]+ ?% ${anyOf(after)}\\b(?<=less.*)[: ]+`,
+  'i',
+);
+const AFTER_BRACKETS = new RegExp(`(?<=_) (?:${anyOf(GRAMMAR.and)} )?(?=[a-z]{3})`, 'gi');
+const ENDS_WITH_AMOUNT = /\d[^()[\]]{0,8}[)\]]$/;
+const CLASS_AND_NAME = /^([^:([]{3,30}): ?(\p{L}{4}.*)$/u;
 
 function inCaseOf(printed: string, word: string): string {
   const capitals = printed.match(/\p{Lu}/gu)?.length ?? 0;
@@ -31,7 +45,7 @@ function repairWord(printed: string, isInEnglish: boolean): string {
 }
 
 /** Respells what OCR surely misread or ran together: "Ch1cken", "BrownRice". */
-export function respell(item: string, isInEnglish: boolean): string {
+function respell(item: string, isInEnglish: boolean): string {
   return item.replace(PRINTED_WORD, (printed) => repairWord(printed, isInEnglish));
 }
 
@@ -59,9 +73,47 @@ function startsAnother(previous: Token | undefined, token: Token): boolean {
 }
 
 /** Splits where a comma was lost between two foods: "salmon oil rice". */
-export function splitRunOn(item: string): string[] {
+function splitRunOn(item: string): string[] {
   const starts = tokenize(maskBrackets(item))
     .filter((token, index, tokens) => startsAnother(tokens[index - 1], token))
     .map(({ start }) => start);
   return [0, ...starts].map((start, index) => item.slice(start, starts[index]).trim());
+}
+
+/** A share or a code in brackets ends an ingredient, even if its comma was lost: "oats (4%) salt". */
+function splitAfterAmounts(item: string): string[] {
+  const cuts = [...maskBrackets(item).matchAll(AFTER_BRACKETS)].filter(({ 0: joint, index }) => {
+    const rest = textAfter(item, index + joint.length);
+    return (
+      ENDS_WITH_AMOUNT.test(textBefore(item, index)) &&
+      !isLink(tokenize(rest)[0]) &&
+      (isRecognised(rest) || /[([]/.test(rest))
+    );
+  });
+  const starts = [0, ...cuts.map(({ 0: joint, index }) => index + joint.length)];
+  return starts.map((start, at) => item.slice(start, cuts[at]?.index));
+}
+
+/** What comes before a colon is an additive's class, or what is left of a heading. */
+function withoutClass(item: string): string {
+  const [caption = '', name = ''] = CLASS_AND_NAME.exec(item)?.slice(1) ?? [];
+  return name !== '' && mentionsIn(caption).every(({ id }) => id in NUTRIENTS) ? name : item;
+}
+
+/** The edge of a printed frame reads as a bracket that never closes. */
+function withoutFrameLines(item: string): string {
+  const strays = maskBrackets(item);
+  return item.replace(/\[/g, (bracket, index: number) =>
+    strays[index] === bracket ? '' : bracket,
+  );
+}
+
+export function repairItems(printed: string[], fromPhoto: boolean): string[] {
+  const items = printed.map((item) => item.replace(MINOR_LEAD_IN, ''));
+  if (!fromPhoto) return items.length === 1 ? items.flatMap(splitRunOn) : items;
+  const isInEnglish = isEnglish(items);
+  return items
+    .map((item) => respell(withoutClass(withoutFrameLines(item)), isInEnglish))
+    .flatMap(splitAfterAmounts)
+    .flatMap(splitRunOn);
 }

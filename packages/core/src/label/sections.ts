@@ -1,7 +1,7 @@
 import { isRecognised } from '../food/mentions';
+import { HEADINGS } from '../food/vocabulary/pack/headings';
 import { hasRole, isLink, tokenize } from '../food/words/tokens';
 import { anyOf, textAfter, textBefore, wholeWords } from './patterns';
-import { HEADINGS } from '../food/vocabulary/pack/headings';
 
 type HeadingKind = keyof typeof HEADINGS;
 

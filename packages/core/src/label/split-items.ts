@@ -9,7 +9,7 @@ const SEMICOLON = /;/g;
 const LINE = /\n+/g;
 const ANY_MARK = new RegExp(`${COMMA.source}|[;•·●▪、]| \\| `, 'g');
 const ANY_MARK_OR_LINE = new RegExp(`${ANY_MARK.source}|\\n`, 'g');
-const DASH = / [-/] /g;
+const DASH = /(?<=\S) [-/]\s/g;
 const AFTER_A_SHARE = /(?<=%) (?=\p{L})/gu;
 const BEFORE_A_SHARE = /(?<=[\p{L}_]) (?=\d[\d.,]{0,5} ?%)/gu;
 const LEADING_CLUTTER = /^(?:[\s.:*"'•·+&-]|(?:and|und|et|en|y) |\d{1,2}[.)] (?=\p{L}))+/iu;
@@ -25,9 +25,10 @@ function separatorOf(list: string): RegExp {
   const marks = count(masked, ANY_MARK);
 
   if (semicolons >= 3 && semicolons * 2 >= commas) return SEMICOLON;
+  if (count(masked, DASH) > Math.max(marks + 1, count(masked, LINE) + 1)) return DASH;
   if (marks * 2 < count(masked, LINE) && !masked.includes(',\n')) return ANY_MARK_OR_LINE;
   if (marks > 0) return ANY_MARK;
-  if (count(masked, DASH) > 1) return DASH;
+
   if (count(masked, /%/g) < 2) return ANY_MARK;
   return /^\d/.test(list) ? BEFORE_A_SHARE : AFTER_A_SHARE;
 }
@@ -50,6 +51,16 @@ function describesPrevious(item: string): boolean {
   return treatments.length * 2 >= words.length && words.every(({ match }) => match === 'exact');
 }
 
+/** As at the start of "Boneless, skinless turkey". */
+function isOnlyAnAdjective(item: string): boolean {
+  const [word, more] = tokenize(item);
+  return (
+    !more &&
+    word?.match === 'exact' &&
+    word.senses.every(({ term, role }) => !term && role !== 'prose' && role !== 'foreign')
+  );
+}
+
 function isFootnote(text: string): boolean {
   return (
     text.trimStart().startsWith('*') &&
@@ -70,7 +81,9 @@ export function splitItems(list: string): string[] {
   for (const { text } of splitOutsideBrackets(list, separatorOf(list))) {
     const item = trimItem(text);
     if (!/[\p{L}\d]/u.test(item) || isFootnote(text)) continue;
-    if (items.length > 0 && describesPrevious(item)) items.push(`${items.pop()}, ${item}`);
+    const joinsPrevious =
+      describesPrevious(item) || (items.length === 1 && items.every(isOnlyAnAdjective));
+    if (items.length > 0 && joinsPrevious) items.push(`${items.pop()}, ${item}`);
     else items.push(item);
   }
   return items;

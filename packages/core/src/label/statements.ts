@@ -1,9 +1,8 @@
 import { MAX_PRODUCT_NAME_LENGTH, type Product } from '../food/product';
+import * as words from '../food/vocabulary/pack/statements';
 import { foldInPlace } from '../food/words/fold';
 import { speciesSchema, type Species } from '../pets/pet';
 import { anyOf, textAfter, textBefore, wholeWords } from './patterns';
-import * as words from '../food/vocabulary/pack/statements';
-
 import type { Section } from './sections';
 
 type Statements = Pick<Product, 'species' | 'completeness' | 'lifeStage'>;

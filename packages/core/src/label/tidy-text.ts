@@ -18,6 +18,7 @@ const ENTITIES: Record<string, string> = {
   '#39': "'",
 };
 const HYPHEN_BREAK = /(?<!\p{L})(\p{L}{2,30}) ?-(\s{1,2})(?=(\p{L}{2,30}))/gu;
+const TWO_WORDS_AND_A_VALUE = /(?<!\p{L})(\p{L}{2,10}) (\p{L}{2,10})(?=:? [\d.,]{1,5} ?%)/gu;
 const SHORTEST_PACK_WORD = 5;
 
 const packWords = once(
@@ -44,6 +45,13 @@ function mendHyphenBreak(whole: string, head: string, space: string, tail: strin
   return second.length > 3 ? `${head}-` : `${head}- `;
 }
 
+/** Glare takes a letter out of a nutrient's name and leaves a gap: "Moi ture 78%". */
+function mendSplitName(whole: string, head: string, tail: string): string {
+  const joined = fold(head + tail);
+  if (isKnownWord(fold(head)) && isKnownWord(fold(tail))) return whole;
+  return packWords().has(joined) ? joined : (packWordMeantBy(joined) ?? whole);
+}
+
 /** Removes what web pages, line breaks and OCR add, and mends slips in headings and nutrients. */
 export function tidyText(text: string): string {
   return text
@@ -60,6 +68,7 @@ export function tidyText(text: string): string {
     .replace(/ ?\n ?/g, '\n')
     .replace(/\n{3,}/g, '\n\n')
     .replace(HYPHEN_BREAK, mendHyphenBreak)
+    .replace(TWO_WORDS_AND_A_VALUE, mendSplitName)
     .replace(PRINTED_WORD, (word) => packWordMeantBy(fold(word)) ?? word)
     .trim();
 }

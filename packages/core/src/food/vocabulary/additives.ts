@@ -20,7 +20,7 @@ export const ADDITIVES: Terms = {
     any: 'E407',
   },
   'guar gum': {
-    en: 'guar',
+    en: 'guar, guar bean',
     de: 'Guar',
     fr: 'guar',
     es: 'guar',
@@ -37,6 +37,11 @@ export const ADDITIVES: Terms = {
     es: 'colorante',
     it: 'colorante',
     nl: 'kleurstof, kleurstoffen',
+  },
+  dyes: {
+    parents: ['colourings'],
+    kind: 'assorted',
+    en: 'Red 3, Red 40, Yellow 5, Yellow 6, Blue 1, Blue 2, tartrazine',
   },
   honey: { en: 'honey', de: 'Honig', fr: 'miel', es: 'miel', it: 'miele', nl: 'honing' },
   sugar: {

@@ -288,7 +288,7 @@ export const CROPS: Terms = {
     fr: 'levure',
     es: 'levadura',
     it: 'lievito',
-    nl: 'gist',
+    nl: 'gist, voedingsgist',
     any: 'Saccharomyces',
   },
 };

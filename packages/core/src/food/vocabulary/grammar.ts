@@ -68,7 +68,7 @@ export const GRAMMAR = {
   /** After a comma, these still describe the ingredient before it: "lamb, dried". */
   treated: {
     en: `dried, dehydrated, ground, fresh, cooked, anhydrous, monohydrate, pentahydrate, hydrate,
-      pure, low ash`,
+      pure, low ash, deboned, raw`,
     de: `getrocknet, gemahlen, vermahlen, frisch, aufgeschlossen, entzuckert, extrahiert, aschearm,
       kaltgepresst, wasserfrei, Monohydrat, Pentahydrat`,
     fr: 'déshydraté, séché, moulu, anhydre',
@@ -91,7 +91,8 @@ export const GRAMMAR = {
       insert, kitchen, toffee, coffin, hives, lives, spent, solve, launch, purchase, warehouse,
       tune, thin, deck, dock, ring, race, ride, rise, ripe, port, perk, coin, cord, cork, fist,
       mile, mink, lame, peak, oath, eats, whew, teal, veil, trust, beat, meant, melt, dogs, cats,
-      pets, main, last, late, means, under, enter, risk, possible, trademark, registered, company`,
+      pets, main, last, late, means, under, enter, risk, possible, trademark, registered, company,
+      allergy, allergic, intolerance, intolerant, sensitive, sensitivity`,
     de: `ist, sind, wird, werden, hat, kann, sollte, nicht, wir, unser, Sie, Ihr, Ihre, Ihrem,
       Ihren, dein, ein, eine, einem, einen, einer, eines, diese, auch, bitte, immer, enthält,
       enthalten, Hund, Katze, täglich, gesund, ausgewogen, Nahrung, machen, nach, bei, zum, zur,

@@ -26,7 +26,7 @@ export const MEATS: Terms = {
   poultry: {
     parents: ['meat'],
     mayHide: ['poultry'],
-    en: 'poultry, fowl, bird, avian, white meat',
+    en: 'poultry, fowl, bird, avian',
     de: 'Geflügel',
     fr: 'volaille, aviaire',
     es: 'ave, ave de corral, aviar',
@@ -130,7 +130,7 @@ export const MEATS: Terms = {
     en: `beef, veal, ox, oxen, oxtail, bovine, cattle, cow, calf, calves, bull, bully, bullock,
       steer, angus, wagyu, sirloin, porterhouse, prime rib, brisket, beefhide, cowhide`,
     de: 'Rind, Rinder, Kalb, Kälber, Ochse, Kuh, Bulle, Angus',
-    fr: 'bœuf, veau, bovin, bovine, vache, taureau, génisse, bceuf, charolais',
+    fr: 'bœuf, veau, bovin, bovine, vache, taureau, génisse, charolais',
     es: 'buey, ternera, ternero, vacuno, vacuna, res, vaca, bovino, bovina, novillo',
     it: 'manzo, vitello, vitella, vitellone, bovino, bovina, bue, mucca',
     nl: 'rund, runder, runderen, kalf, kalver, koe, koeien, ossen, bullepees, stier',
@@ -251,7 +251,7 @@ export const MEATS: Terms = {
   egg: {
     en: 'egg, yolk, eggshell, albumen, ovalbumin, ovomucoid, lysozyme, omelette, mayonnaise',
     de: 'Ei, Eier, Eiern, Vollei, Eigelb, Eiklar, Dotter',
-    fr: 'œuf, ovoproduit, ceuf',
+    fr: 'œuf, ovoproduit',
     es: 'huevo, yema, ovoproducto',
     it: 'uovo, uova, tuorlo, albume, ovoprodotto',
     nl: 'ei, eier, eieren, eigeel, dooier, heelei',
@@ -270,6 +270,6 @@ export const MEATS: Terms = {
     it: `latte, latte vaccino, latticini, lattiero, caseari, formaggio, formaggi, panna, burro,
       lattosio, parmigiano, pecorino, colostro, caseina, caseinato`,
     nl: `melk, koemelk, zuivel, kaas, wei, kwark, boter, karnemelk, slagroom, caseïnaat, biest,
-      caseïne, yoghurt, lactose`,
+      caseïne, yoghurt, lactose, weicultuur`,
   },
 };

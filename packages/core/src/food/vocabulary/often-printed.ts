@@ -1,4 +1,4 @@
-import type { Names } from './term';
+import type { Names, Terms } from './term';
 
 /**
  * The commonest short words of ingredient lists. Almost any short word is one letter from some
@@ -21,4 +21,17 @@ export const OFTEN_PRINTED: Names = {
   it: 'anatra, latte, maiale, manzo, pesce, riso, tonno, uova',
   nl: `eend, eieren, erwten, gerst, konijn, melk, rijst, rund, runder, tarwe, tonijn, varken,
     vlees, zalm`,
+};
+
+/** Harmless foods that OCR prints in place of an allergen. */
+export const OFTEN_MISREAD = ['beet'];
+
+/** Misreadings that no rule would find, by the term meant. OCR has no "œ", and beet has no liver. */
+export const MISREAD_NAMES: Terms = {
+  beef: {
+    en: `beet broth, beet fat, beet liver, beet heart, beet lung, beet kidney, beet tallow,
+      beet tripe`,
+    fr: 'bceuf, beuf',
+  },
+  egg: { fr: 'ceuf, euf' },
 };

@@ -52,7 +52,7 @@ export const SEAFOOD: Terms = {
   },
   tuna: {
     parents: ['fish'],
-    en: 'tuna, skipjack, bonito, bonita, albacore, yellowfin, tongol, ahi',
+    en: 'tuna, skipjack, bonito, bonita, albacore, yellowfin, tongol, ahi, bigeye',
     de: 'Thunfisch, Tunfisch',
     fr: 'thon, bonite',
     es: 'atún, bonito del norte',

@@ -1,5 +1,5 @@
-import { FOODS, termOf } from '../vocabulary/terms';
-import { namesTerm, termsOf } from './reading';
+import { FOODS } from '../vocabulary/terms';
+import { isPart, namesTerm, termsOf } from './reading';
 import { hasRole, type Token } from './tokens';
 
 /** A denial reaches no further than this, however long the text. */
@@ -7,10 +7,6 @@ const REACH = 16;
 
 function followsClosely(token: Token | undefined): boolean {
   return token !== undefined && /^[-‐‑–'’]?$/.test(token.gap);
-}
-
-function isPart(token: Token): boolean {
-  return termsOf(token).some((id) => termOf(id).kind === 'part');
 }
 
 function isFood(token: Token | undefined): boolean {
@@ -53,7 +49,9 @@ function deniedAfter(following: Token[]): Token[] {
 function deniedBefore(tokens: Token[], at: number): Token[] {
   const [first, link, last, free, next] = [-3, -2, -1, 0, 1].map((offset) => tokens[at + offset]);
   if (!last || !followsClosely(free) || free?.match !== 'exact') return [];
-  if (followsClosely(next)) return next?.match === 'unknown' ? [] : [last];
+  const mayStartAnotherName =
+    free.gap === '' && free.start !== last.start && next?.match === 'unknown';
+  if (followsClosely(next)) return mayStartAnotherName ? [] : [last];
   return first && hasRole(link, 'and') ? [first, last] : [last];
 }
 

@@ -1,5 +1,6 @@
 import { ENDINGS } from '../vocabulary/endings';
 import { GRAMMAR, type Role } from '../vocabulary/grammar';
+import { MISREAD_NAMES } from '../vocabulary/often-printed';
 import { PACK_WORDS } from '../vocabulary/pack/pack-words';
 import { PLAIN_WORDS } from '../vocabulary/plain-words';
 import { LANGUAGES, splitNames, type Language, type Names } from '../vocabulary/term';
@@ -93,7 +94,9 @@ function eachWordOf(names: Name[]): [string, Sense][] {
 
 export const lexicon = once((): Lexicon => {
   const names = [
-    ...Object.entries(TERMS).flatMap(([term, termNames]) => namesOf(termNames, { term })),
+    ...[TERMS, MISREAD_NAMES]
+      .flatMap((terms) => Object.entries(terms))
+      .flatMap(([term, termNames]) => namesOf(termNames, { term })),
     ...Object.keys(GRAMMAR)
       .filter(isRole)
       .flatMap((role) => namesOf(GRAMMAR[role], { role })),

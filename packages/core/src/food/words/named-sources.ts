@@ -1,6 +1,6 @@
 import { couldHide, FOODS, isWithin, termOf } from '../vocabulary/terms';
 import type { Clause } from './clauses';
-import { termsOf } from './reading';
+import { isPart, termsOf } from './reading';
 import { hasRole, type Token } from './tokens';
 
 const REACH = 5;
@@ -17,18 +17,15 @@ function sureTermsOf(token: Token | undefined): string[] {
   return token && token.match !== 'unsure' ? termsOf(token) : [];
 }
 
-function isPart(token: Token | undefined): boolean {
-  return sureTermsOf(token).some((id) => termOf(id).kind === 'part');
-}
-
 /** Walks outwards from a part. "And" is crossed only between parts: "beef heart and liver". */
-function leadsToSource(partId: string, outwards: Token[]): boolean {
+function leadsToSource(partId: string, part: Token | undefined, outwards: Token[]): boolean {
   for (const [index, token] of outwards.entries()) {
     const ids = sureTermsOf(token);
     if (ids.some((id) => canBeMadeFrom(partId, id))) return true;
     const isLink = hasRole(token, 'and') || hasRole(token, 'or');
     if (isLink && !isPart(outwards[index + 1])) return false;
-    const isOtherWord = token.match === 'unknown' && !/^[a-z]{1,2}$/.test(token.word);
+    const isOtherWord =
+      token.match === 'unknown' && token.start !== part?.start && !/^[a-z]{1,2}$/.test(token.word);
     if (isOtherWord || (ids.length > 0 && !isPart(token))) return false;
   }
   return false;
@@ -37,7 +34,8 @@ function leadsToSource(partId: string, outwards: Token[]): boolean {
 function isNamedBeside(id: string, { tokens }: Clause, at: number): boolean {
   if (termOf(id).kind === 'part') {
     const before = tokens.slice(Math.max(0, at - REACH), at).reverse();
-    return leadsToSource(id, before) || leadsToSource(id, tokens.slice(at + 1, at + 1 + REACH));
+    const after = tokens.slice(at + 1, at + 1 + REACH);
+    return [before, after].some((outwards) => leadsToSource(id, tokens[at], outwards));
   }
   const neighbours = [...sureTermsOf(tokens[at - 1]), ...sureTermsOf(tokens[at + 1])];
   return id in FOODS && neighbours.some((other) => other !== id && isWithin(other, id));

@@ -1,7 +1,7 @@
 import { COMPOUNDING_LANGUAGES, TELLING_AT } from '../vocabulary/endings';
 import type { Piece } from './compounds';
 import { exact, unknown, type Reading } from './reading';
-import { repairSpelling } from './repairs';
+import { isOftenPrinted, repairSpelling } from './repairs';
 
 /** Words up to this length turn up inside unrelated ones by chance. */
 const LONGEST_BY_CHANCE = 4;
@@ -16,7 +16,9 @@ function besideUnknown(reading: Reading, edge: 'start' | 'end' | null): Reading 
   const { word, senses, match } = reading;
   if (match === 'unknown') return reading;
   if (match !== 'exact') return { ...reading, match: 'unsure' };
-  if (word.length >= SHORTEST_TRUSTED_ANYWHERE) return { ...reading, match: 'repaired' };
+  if (word.length >= SHORTEST_TRUSTED_ANYWHERE) {
+    return { ...reading, match: edge || isOftenPrinted(word) ? 'repaired' : 'unsure' };
+  }
   if (edge === null) return unknown(word);
 
   const formsCompounds = senses.some(({ language }) => COMPOUNDING_LANGUAGES.includes(language));

@@ -1,3 +1,4 @@
+import { termOf } from '../vocabulary/terms';
 import { sensesOf, type Sense } from './lexicon';
 
 /** One word of the vocabulary, or a stretch of letters that is none. */
@@ -24,4 +25,8 @@ export function termsOf({ senses }: Pick<Reading, 'senses'>): string[] {
 
 export function namesTerm(reading: Reading | undefined): boolean {
   return reading?.senses.some(({ term }) => term !== undefined) ?? false;
+}
+
+export function isPart(reading: Reading | undefined): boolean {
+  return reading?.senses.some(({ term }) => term && termOf(term).kind === 'part') ?? false;
 }

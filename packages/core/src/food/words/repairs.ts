@@ -9,6 +9,10 @@ const OFTEN = new Set(allNames(OFTEN_PRINTED).map(fold));
 const SHORTEST_GUESSED = 5;
 const SHORTEST_TRUSTED = 7;
 
+export function isOftenPrinted(word: string): boolean {
+  return OFTEN.has(word);
+}
+
 /** A guess never denies a food: "beef tree" must not become "beef free". */
 function withoutDenial(sense: Sense): Sense {
   return sense.role === 'free' || sense.role === 'without' ? { language: sense.language } : sense;
@@ -33,10 +37,13 @@ export function repairShape(word: string): Reading | null {
 
 export function repairSpelling(word: string): Reading | null {
   const candidates = nearestWords(word);
-  const likely = candidates.filter((candidate) => OFTEN.has(candidate));
-  if (likely.length > 0) return repairedAs(likely);
+  const likely = candidates.filter(isOftenPrinted);
+  const trusted = likely.filter(
+    (candidate) => word.length >= SHORTEST_GUESSED || candidate[0] === word[0],
+  );
+  if (trusted.length > 0) return repairedAs(trusted);
 
-  const guess = word.length < SHORTEST_GUESSED ? null : repairedAs(candidates);
+  const guess = repairedAs(word.length < SHORTEST_GUESSED ? likely : candidates);
   return guess && word.length < SHORTEST_TRUSTED && namesTerm(guess)
     ? { ...guess, match: 'unsure' }
     : guess;

@@ -22,6 +22,7 @@ const SAME_SHAPE: Record<string, string> = {
   8: 'b',
   9: 'g',
   q: 'g',
+  f: 't',
 };
 const CONFUSABLE = /rn|vv|ii|[l1|!03c4@5$689q]/g;
 
@@ -56,7 +57,11 @@ export function lookAlikesOf(word: string): string[] {
   if (word.length < 3 || word.length > LONGEST_MISSPELT || letterCount * 2 < word.length) return [];
   const isTelling = (known: string) => known.length > 3 || letterCount < word.length;
   const sameShape = wordsByShape().get(shapeOf(word))?.filter(isTelling);
-  return sameShape ?? (word.length >= SHORTEST_MISSPELT ? withLostLigature(word) : []);
+  const fewestSlips = Math.min(...(sameShape ?? []).map((known) => countSlips(word, known)));
+  return (
+    sameShape?.filter((known) => countSlips(word, known) === fewestSlips) ??
+    (word.length >= SHORTEST_MISSPELT ? withLostLigature(word) : [])
+  );
 }
 
 /** A bit for each letter that a word holds. One slip changes two bits at most. */
@@ -96,9 +101,6 @@ export function countSlips(word: string, known: string): number {
 }
 
 function keysNear(word: string, slips: number): string[] {
-  // Almost any short word is one letter from some other, so its first letter must hold.
-  if (word.length === SHORTEST_MISSPELT)
-    return [0, 1].map((lost) => `${word[0]}${word.length + lost}`);
   const lengths = Array.from({ length: 2 * slips + 1 }, (_, index) => word.length - slips + index);
   return lengths.flatMap((length) => [`${word[0]}${length}`, `${length}${word.at(-1)}`]);
 }

@@ -1,7 +1,13 @@
 import type { Names } from '../term';
 
-export const NUTRIENTS = ['proteinPct', 'fatPct', 'fibrePct', 'moisturePct', 'ashPct'] as const;
-export type Nutrient = (typeof NUTRIENTS)[number];
+export const NUTRIENT_FIELDS = [
+  'proteinPct',
+  'fatPct',
+  'fibrePct',
+  'moisturePct',
+  'ashPct',
+] as const;
+export type Nutrient = (typeof NUTRIENT_FIELDS)[number];
 
 export const NUTRIENT_NAMES: Record<Nutrient, Names> = {
   proteinPct: {
@@ -66,11 +72,13 @@ export const AMBIGUOUS_NAMES: Record<Nutrient, Names> = {
 /** Their values aren't kept, but must not be taken for a neighbour's. */
 export const OTHER_NUTRIENTS: Names = {
   en: `calcium, phosphorus, sodium, potassium, magnesium, taurine, starch, carbohydrate,
-    carbohydrates, NFE, saturated fat, linoleic acid`,
+    carbohydrates, NFE, saturated fat, linoleic acid, omega 3 fats, omega 6 fats, omega 3 oils,
+    omega 6 oils, trans fat`,
   de: 'Kalzium, Phosphor, Natrium, Kalium, Taurin, Stärke, Kohlenhydrate',
   fr: 'phosphore, amidon, glucides',
   es: 'calcio, fósforo, sodio, magnesio, taurina',
   nl: 'fosfor, zetmeel, koolhydraten',
+  any: 'omega 3, omega 6, omega 9',
 };
 
 /** Beside a name, these show that it is a nutrient and no ingredient. */

@@ -9,8 +9,11 @@ export const KILOCALORIES: Names = {
   any: 'kcai, kca1, keal',
 };
 
+/** The first letters of the words for energy. */
+export const ENERGY: Names = { en: 'energ, calor', de: 'Kalor, Brennwert' };
+
 export const PER: Names = {
-  en: 'per, per a, in, a, each',
+  en: 'per, per a, each',
   de: 'pro, je',
   fr: 'par, pour, au, aux',
   es: 'por, cada',

@@ -61,3 +61,12 @@ export const ABBREVIATIONS: Names = {
   fr: 'env',
   any: 'sp, spp, ssp, var',
 };
+
+/** Around a percentage, these open the minor ingredients: "contains 2% or less of". */
+export const MINOR_INGREDIENTS = {
+  before: { en: 'contains, contains less than, less than' },
+  after: {
+    en: `of, or less of, of the following, or less of the following,
+      or less of each of the following`,
+  },
+} satisfies Record<string, Names>;

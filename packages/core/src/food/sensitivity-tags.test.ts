@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import {
+  COMMON_TAGS,
+  completeTag,
+  isKnownTag,
+  meaningOfTag,
+  nearestKnownTag,
+} from './sensitivity-tags';
+
+test.each([
+  ...COMMON_TAGS.dog,
+  ...COMMON_TAGS.cat,
+  'Eggs',
+  "cow's milk",
+  'Huhn',
+  'beef/lamb',
+  'chicken allergy',
+  'lactose intolerant',
+])('%j is known', (tag) => {
+  expect(isKnownTag(tag)).toBe(true);
+});
+
+test.each([
+  ['chiken', 'chicken'],
+  ['Diary', 'dairy'],
+  ['samon', 'salmon'],
+  ['beaf', 'beef'],
+  ['dust mites', null],
+  ['???', null],
+])('%j is unknown, and the nearest known tag is %j', (tag, nearest) => {
+  expect(isKnownTag(tag)).toBe(false);
+  expect(nearestKnownTag(tag)).toBe(nearest);
+});
+
+test.each([
+  ['chicken fish', ['chicken', 'fish']],
+  ['poultry beef grains', ['poultry', 'beef', 'grains']],
+  ['wheat gluten', ['wheat']],
+  ['dairy gluten', ['dairy', 'gluten']],
+  ['tuna fish', ['tuna']],
+  ['chicken liver', ['chicken']],
+  ['fish oil', ['fish']],
+  ['sweet potato', ['sweet potato']],
+])('the tag %j means %j', (tag, ids) => {
+  expect(meaningOfTag(tag).ids).toEqual(ids);
+});
+
+test.each([
+  ['beef teff', ['teff']],
+  ['beef tilapia', ['tilapia']],
+  ['dust mites', ['dust mites']],
+])('of the tag %j, %j is matched as a word', (tag, words) => {
+  expect(meaningOfTag(tag).words).toEqual(words);
+});
+
+test('completions start a word of the name, the commonest allergens first', () => {
+  expect(completeTag(' Ch')[0]).toBe('chicken');
+  expect(completeTag('pota')).toEqual(['potato', 'sweet potato']);
+  expect(completeTag('beet')).toEqual(['beet', 'beetroot', 'sugar beet']);
+  expect(completeTag('')).toEqual([]);
+});
