@@ -2,11 +2,10 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { renderBarcode, renderLabel } from '../dev/samples/pictures';
 import { SAMPLE_PRODUCTS } from '../dev/samples/products';
-import { signUp } from './support/account';
 import { FAKE_CAMERA, holdUpToCamera, removeCameraVideo } from './support/fake-camera';
 import { expect, test } from './support/fixtures';
-import { addPet } from './support/pets';
-import { OCR, openScanTab, verdictOf } from './support/scans';
+import { signInWith } from './support/household-seed';
+import { biscuit, OCR, openScanTab, verdictOf } from './support/scans';
 
 const { chickenKibble, turkeyStew } = SAMPLE_PRODUCTS;
 
@@ -30,16 +29,16 @@ async function watchCamera(page: Page) {
 
 test('live barcode: a known pack gives its verdict in one tap, and the camera stops', async ({
   page,
+  server,
   context,
 }) => {
   await context.grantPermissions(['camera']);
   await holdUpToCamera(await renderBarcode(chickenKibble.barcode));
-  await signUp(page);
-  await addPet(page, { sensitivities: ['chicken'] });
+  await signInWith(page, server, [biscuit('chicken')]);
   const runningStreams = await watchCamera(page);
 
   await openScanTab(page);
-  await expect(verdictOf(page, 'Biscuit')).toContainText('Avoid');
+  await expect(verdictOf(page, 'Biscuit')).toContainText('Avoid', OCR);
   await expect(page.getByRole('heading', { name: chickenKibble.name })).toBeVisible();
   await expect.poll(runningStreams).toBe(0);
 
@@ -51,6 +50,7 @@ test('live barcode: a known pack gives its verdict in one tap, and the camera st
 
 test('an unknown barcode reaches a verdict in three taps, and so does a label offline', async ({
   page,
+  server,
   context,
 }) => {
   await context.grantPermissions(['camera']);
@@ -60,8 +60,7 @@ test('an unknown barcode reaches a verdict in three taps, and so does a label of
       .png()
       .toBuffer(),
   );
-  await signUp(page);
-  await addPet(page, { sensitivities: ['turkey'] });
+  await signInWith(page, server, [biscuit('turkey')]);
   const shutter = page.getByRole('button', { name: 'Take photo' });
 
   await openScanTab(page);
@@ -85,10 +84,10 @@ test('an unknown barcode reaches a verdict in three taps, and so does a label of
 
 test('acceptance 09: a denied camera is explained, and the gallery is offered', async ({
   page,
+  server,
 }) => {
   await holdUpToCamera(await renderBarcode(chickenKibble.barcode));
-  await signUp(page);
-  await addPet(page);
+  await signInWith(page, server, [biscuit()]);
   await openScanTab(page);
 
   await expect(page.getByRole('heading', { name: 'Camera access is off' })).toBeVisible();

@@ -1,24 +1,29 @@
-import { SAMPLE_PRODUCTS } from '../dev/samples/products';
-import { setPro, signUp } from './support/account';
+import { productOf, SAMPLE_PRODUCTS, type SampleProduct } from '../dev/samples/products';
+import { setPro } from './support/account';
 import { expect, test } from './support/fixtures';
-import { addPet } from './support/pets';
-import { openScanTab, saveScan } from './support/scans';
+import { savedScan, signInWith } from './support/household-seed';
+import { miso, openScanTab } from './support/scans';
 
 const { chickenPate, meatyPouch, salmonKibble, lambKibble } = SAMPLE_PRODUCTS;
-const MISO = { name: 'Miso', species: 'Cat', weight: '4', sensitivities: ['chicken'] };
+const saved = (...foods: SampleProduct[]) => foods.map((food) => savedScan(productOf(food)));
 
 test('acceptance 05: three of four saved scans are compared, as fed and as dry matter', async ({
   page,
+  server,
 }) => {
-  await signUp(page);
-  await addPet(page, MISO);
   const compared = [chickenPate, meatyPouch, salmonKibble];
-  for (const food of [...compared, lambKibble]) await saveScan(page, food);
-  await page.getByRole('button', { name: 'Saved scans' }).click();
+  await signInWith(page, server, [miso('chicken'), ...saved(...compared)]);
+  await openScanTab(page);
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('searchbox', { name: 'Name or brand' }).fill('kitchen LAM');
+  await page.getByRole('button', { name: lambKibble.name }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: 'Saved, open saved scans' }).click();
+  await expect(page.getByRole('checkbox')).toHaveCount(4);
 
-  await page.getByLabel('Search').fill('GRAVY');
+  await page.getByRole('searchbox').fill('GRAVY');
   await expect(page.getByRole('checkbox')).toHaveCount(1);
-  await page.getByLabel('Search').clear();
+  await page.getByRole('searchbox').clear();
   await expect(page.getByRole('button', { name: 'Compare' })).toBeDisabled();
   for (const { name } of compared) await page.getByRole('checkbox', { name }).click();
   await expect(page.getByRole('checkbox', { name: lambKibble.name })).toBeDisabled();
@@ -42,11 +47,9 @@ test('acceptance 05: three of four saved scans are compared, as fed and as dry m
 
 test('acceptance 07: without Pro, two saved scans compare in five taps and can be deleted', async ({
   page,
+  server,
 }) => {
-  const email = await signUp(page);
-  await addPet(page, MISO);
-  await saveScan(page, chickenPate);
-  await saveScan(page, salmonKibble);
+  const email = await signInWith(page, server, [miso(), ...saved(chickenPate, salmonKibble)]);
   await setPro(page, email, false);
   await page.goto('/');
 

@@ -1,10 +1,14 @@
+import { newRecord } from '@pfs/dev-server/demo/timeline';
 import sharp from 'sharp';
 import { renderBarcode, renderLabel } from '../dev/samples/pictures';
 import { SAMPLE_PRODUCTS } from '../dev/samples/products';
-import { signUp } from './support/account';
+import { DOG } from '../packages/core/test/sample-plans';
 import { expect, test } from './support/fixtures';
-import { addPet, addSensitivity, openPet } from './support/pets';
+import { signInWith } from './support/household-seed';
+import { addSensitivity, openPet } from './support/pets';
 import {
+  biscuit,
+  miso,
   OCR,
   openScanTab,
   pickFromGallery,
@@ -16,16 +20,12 @@ import {
 const { chickenKibble, chickenPate, lambKibble, turkeyStew } = SAMPLE_PRODUCTS;
 const DRAFT = "Saved as a draft. It will run when you're back online";
 
-test.beforeEach(async ({ page }) => {
-  await signUp(page);
-});
-
 test('acceptance 04: chicken is Avoid for the pet that reacts to it, as the pets are now', async ({
   page,
+  server,
 }) => {
   await page.setViewportSize({ width: 375, height: 667 });
-  await addPet(page, { name: 'Alfie' });
-  await addPet(page, { sensitivities: ['chicken'] });
+  await signInWith(page, server, [newRecord('pet', { ...DOG, name: 'Alfie' }), biscuit('chicken')]);
   await openScanTab(page);
   await typeBarcode(page, chickenKibble.barcode);
 
@@ -51,8 +51,9 @@ test('acceptance 04: chicken is Avoid for the pet that reacts to it, as the pets
 
 test('label photo: a gallery picture is read in any mode, and corrected beside the photo', async ({
   page,
+  server,
 }) => {
-  await addPet(page, { name: 'Miso', species: 'Cat', weight: '4', sensitivities: ['chicken'] });
+  await signInWith(page, server, [miso('chicken')]);
   await openScanTab(page);
   const [list, analysis] = chickenPate.label.split(/(?=Guaranteed)|Calorie/);
   await pickFromGallery(page, await renderLabel(list!));
@@ -83,9 +84,10 @@ test('label photo: a gallery picture is read in any mode, and corrected beside t
 
 test('acceptance 08: offline drafts wait for the OCR engine, show provisional verdicts and survive a restart', async ({
   page,
+  server,
   context,
 }) => {
-  await addPet(page, { sensitivities: ['chicken'] });
+  await signInWith(page, server, [biscuit('chicken')]);
   await context.setOffline(true);
   await openScanTab(page);
   await pickFromGallery(page, await renderLabel(lambKibble.label));
@@ -116,9 +118,10 @@ test('acceptance 08: offline drafts wait for the OCR engine, show provisional ve
 
 test('a confirmed label is found again by another form of its barcode', async ({
   page,
+  server,
   context,
 }) => {
-  await addPet(page);
+  await signInWith(page, server, [biscuit()]);
   await openScanTab(page);
   await typeBarcode(page, '0 42100 00526 4');
   await expect(page.getByText("We don't have this one yet")).toBeVisible();
@@ -140,8 +143,11 @@ test('a confirmed label is found again by another form of its barcode', async ({
   await expect(page.getByText('980 kcal/kg')).toBeVisible();
 });
 
-test('bad input gets a message that names the cause, and nothing is lost', async ({ page }) => {
-  await addPet(page);
+test('bad input gets a message that names the cause, and nothing is lost', async ({
+  page,
+  server,
+}) => {
+  await signInWith(page, server, [biscuit()]);
   await openScanTab(page);
   const alert = page.getByRole('alert');
 

@@ -1,7 +1,13 @@
+import { newRecord } from '@pfs/dev-server/demo/timeline';
 import { expect, type Page } from '@playwright/test';
+import { DOG } from '../../packages/core/test/sample-plans';
+import { samplePet } from '../../packages/core/test/sample-records';
 
 /** Loading the OCR engine and reading a photo, on a busy machine. */
 export const OCR = { timeout: 60_000 };
+
+export const biscuit = (...sensitivities: string[]) => newRecord('pet', { ...DOG, sensitivities });
+export const miso = (...sensitivities: string[]) => newRecord('pet', samplePet({ sensitivities }));
 
 /** A pet's row on Scan Result. Its name is the pet, the verdict and the reasons. */
 export function verdictOf(page: Page, petName: string) {

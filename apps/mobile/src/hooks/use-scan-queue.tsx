@@ -25,12 +25,11 @@ export function ScanQueueProvider({ children }: { children: ReactNode }) {
   return <ScanQueueContext value={queue}>{children}</ScanQueueContext>;
 }
 
-export function useScanState(id: string | undefined) {
+export function useScanState(id: string) {
   return useLiveQuery({
     key: ['scan-state', id],
     topics: ['scan', QUEUED_SCANS],
-    load: async (data) =>
-      id === undefined ? { queued: null, record: null, scan: null } : loadScan(data, id),
+    load: (data) => loadScan(data, id),
   });
 }
 

@@ -154,6 +154,20 @@ describe('without the server', () => {
     },
   );
 
+  test('reconnecting while a photo is being added does not lose it', async () => {
+    const scanner = await openScanner({ online: false });
+    const id = await scanner.scan(labelPhoto);
+    const { keep } = scanner.data.photos;
+    scanner.data.photos.keep = async (photo) => {
+      scanner.call.mockImplementationOnce(hang);
+      scanner.online.set(true);
+      await scanner.stateOf(id);
+      return keep(photo);
+    };
+    await scanner.scan({ mode: 'label', photos: [photoShowing({ text: ANALYSIS })] }, id);
+    expect((await scanner.stateOf(id)).scan?.product.proteinPct).toBe(25);
+  });
+
   test('a draft waits for the OCR engine through a restart', async () => {
     const storage = memoryStorage();
     const before = await openScanner({ storage, online: false });

@@ -1,5 +1,5 @@
 import { isOwnKnowledge } from '@pfs/core/scans/corrections';
-import { isProvisional, photoIdsOf } from '@pfs/core/scans/queued-scan';
+import { isProvisional, photoIdsOf, type QueuedScan } from '@pfs/core/scans/queued-scan';
 import { newScan } from '@pfs/core/scans/scan';
 import type { Unsubscribe } from '../../ports/device';
 import type { WriteOutcome } from '../household-data';
@@ -42,20 +42,9 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
     return { status: 'known', id: own.id };
   }
 
-  async function enqueue({
-    input,
-    petIds,
-    scanId: id = newId(),
-  }: ScanRequest): Promise<AddOutcome> {
-    const known = 'barcode' in input && (await reopenOwnScan(input.barcode, petIds));
-    if (known) return known;
-
-    await runner.halt(id);
+  async function storeEntry(id: string, { input, petIds }: ScanRequest): Promise<AddOutcome> {
     const { queued, scan: reading } = await loadScan(data, id);
-    const scan = reading ?? {
-      ...(queued?.scan ?? newScan({ createdAt: clock.now(), petIds })),
-      petIds,
-    };
+    const scan = reading ?? newScan({ createdAt: clock.now(), ...queued?.scan, petIds });
     const isRetake = queued?.status === 'failed' && 'photos' in input;
     const unreadPhotoIds = isRetake ? [] : (queued?.unreadPhotoIds ?? []);
     const entry = await createEntry(data.photos, { id, scan, unreadPhotoIds }, input);
@@ -63,16 +52,23 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
 
     await runner.store(entry);
     if (isRetake) await discardPhotos(queued.unreadPhotoIds);
-    void runner.run(id);
     return { status: 'queued', id };
   }
 
-  /** A scan that a restart left "processing" is a draft again. A running one just goes on. */
+  async function enqueue(request: ScanRequest): Promise<AddOutcome> {
+    const { input, petIds, scanId: id = newId() } = request;
+    const known = 'barcode' in input && (await reopenOwnScan(input.barcode, petIds));
+    if (known) return known;
+
+    const outcome = await runner.interrupt(id, () => storeEntry(id, request));
+    void runner.run(id);
+    return outcome;
+  }
+
+  /** A scan that a restart left "processing" runs like any draft. */
   async function runDrafts(): Promise<void> {
     const scans = await data.local.list(QUEUED_SCANS).catch(() => []);
-    for (const { id, status } of scans) {
-      if (status !== 'failed') void runner.run(id);
-    }
+    for (const { id } of scans) void runner.run(id);
   }
 
   function start(): Unsubscribe {
@@ -87,25 +83,25 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
     };
   }
 
-  /** Keeps the photos, so that the scan can be retried. */
-  async function cancel(id: string): Promise<void> {
-    await runner.halt(id);
-    const queued = await data.local.get(QUEUED_SCANS, id);
-    if (queued) await runner.store({ ...queued, status: 'failed', failure: { code: 'cancelled' } });
+  function restate(id: string, state: Pick<QueuedScan, 'status' | 'failure'>): Promise<void> {
+    return runner.interrupt(id, async () => {
+      const queued = await data.local.get(QUEUED_SCANS, id);
+      if (queued) await runner.store({ ...queued, ...state });
+    });
   }
 
   /** Makes a provisional reading final without the server, so that it can be saved or corrected. */
   async function accept(id: string): Promise<WriteOutcome> {
     const shown = await data.local.get(QUEUED_SCANS, id);
     if (shown === null || !isProvisional(shown)) return 'saved';
-    await runner.halt(id);
-    const queued = await data.local.get(QUEUED_SCANS, id);
-    return queued ? runner.finish(queued, queued.scan) : 'saved';
+    return runner.interrupt(id, async () => {
+      const queued = await data.local.get(QUEUED_SCANS, id);
+      return queued ? runner.finish(queued, queued.scan) : 'saved';
+    });
   }
 
   /** Drops what is queued. A finished scan that it was adding to stays as it was. */
   async function discard(id: string): Promise<void> {
-    await runner.halt(id);
     const { queued, record } = await loadScan(data, id);
     if (queued === null) return;
     await data.local.remove(QUEUED_SCANS, id);
@@ -119,10 +115,11 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
     start,
     add: (request: ScanRequest) =>
       enqueue(request).catch((): AddOutcome => ({ status: 'storage-failed' })),
-    retry: runner.run,
-    cancel,
-    accept,
-    discard,
+    retry: (id: string) =>
+      restate(id, { status: 'draft', failure: null }).then(() => runner.run(id)),
+    cancel: (id: string) => restate(id, { status: 'failed', failure: { code: 'cancelled' } }),
+    accept: (id: string) => accept(id).catch((): WriteOutcome => 'storage-failed'),
+    discard: (id: string) => runner.interrupt(id, () => discard(id)),
     onReading(listener: ScanEvents['onReading']): Unsubscribe {
       listeners.add(listener);
       return () => listeners.delete(listener);

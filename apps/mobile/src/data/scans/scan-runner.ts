@@ -10,6 +10,7 @@ import { createStore } from 'zustand/vanilla';
 import type { WriteOutcome } from '../household-data';
 import { createPhotoReader } from './read-photos';
 import { findByBarcode, QUEUED_SCANS, writeScan } from './scan-records';
+import { createScanTurns } from './scan-turns';
 import { createServerSteps } from './server-steps';
 import { failed, type ScanServices, type Step, type StepOutcome } from './step';
 
@@ -17,11 +18,6 @@ export interface ScanEvents {
   /** The scan has verdicts to show, provisional or final. */
   onReading: (id: string) => void;
   onDone: (mode: ScanMode) => void;
-}
-
-interface Run {
-  controller: AbortController;
-  ended: Promise<unknown>;
 }
 
 function whenAborted(signal: AbortSignal): Promise<null> {
@@ -49,7 +45,7 @@ function createSteps(services: ScanServices): Record<ScanStep, Step> {
 export function createScanRunner(services: ScanServices, events: ScanEvents) {
   const { local, records } = services.data;
   const steps = createSteps(services);
-  const runs = new Map<string, Run>();
+  const turns = createScanTurns();
   /** How much of each scan's photos has been read. Absent until the OCR engine is ready. */
   const progress = createStore<Partial<Record<string, number>>>(() => ({}));
 
@@ -91,41 +87,39 @@ export function createScanRunner(services: ScanServices, events: ScanEvents) {
     return null;
   }
 
+  async function takeStep(queued: QueuedScan, signal: AbortSignal): Promise<QueuedScan | null> {
+    const onProgress = (fraction: number) => progress.setState({ [queued.id]: fraction });
+    const step = steps[queued.step](queued, { signal, onProgress }).catch(() =>
+      failed('unreadable'),
+    );
+    const outcome = await Promise.race([whenAborted(signal), step]);
+    return outcome && apply(queued, outcome);
+  }
+
   async function takeSteps(id: string, signal: AbortSignal): Promise<void> {
-    const aborted = whenAborted(signal);
-    const onProgress = (fraction: number) => progress.setState({ [id]: fraction });
     const waiting = await local.get(QUEUED_SCANS, id);
-    let queued = waiting && (await store({ ...waiting, status: 'processing', failure: null }));
+    if (waiting === null || waiting.status === 'failed') return;
+
+    let queued: QueuedScan | null = await store({ ...waiting, status: 'processing' });
     while (queued && !signal.aborted) {
-      const step = steps[queued.step](queued, { signal, onProgress });
-      const outcome = await Promise.race([aborted, step.catch(() => failed('unreadable'))]);
-      queued = outcome && (await apply(queued, outcome));
+      queued = await takeStep(queued, signal);
     }
   }
 
+  /** If even this can't be stored, the scan stays as it last was, and the queue runs it again. */
+  async function markUnstored(id: string): Promise<void> {
+    const queued = await local.get(QUEUED_SCANS, id);
+    if (queued) await store({ ...queued, status: 'failed', failure: { code: 'storage-failed' } });
+  }
+
+  /** Does nothing to a scan that has failed, or that is being worked on already. */
   function run(id: string): Promise<unknown> {
-    const running = runs.get(id);
-    if (running) return running.ended;
-    const controller = new AbortController();
-    // If storage fails, the scan stays as it was last stored, and the queue runs it again.
-    const ended = Promise.allSettled([takeSteps(id, controller.signal)]).then(() => {
-      runs.delete(id);
-      progress.setState({ [id]: undefined });
-    });
-    runs.set(id, { controller, ended });
-    return ended;
+    return turns.unlessBusy(id, (signal) =>
+      takeSteps(id, signal)
+        .catch(() => markUnstored(id))
+        .finally(() => progress.setState({ [id]: undefined })),
+    );
   }
 
-  /** Once this resolves, the runner writes nothing more for the scan. */
-  async function halt(id: string): Promise<void> {
-    const running = runs.get(id);
-    running?.controller.abort();
-    await running?.ended;
-  }
-
-  function haltAll(): void {
-    runs.forEach(({ controller }) => controller.abort());
-  }
-
-  return { progress, store, finish, run, halt, haltAll };
+  return { progress, store, finish, run, interrupt: turns.interrupt, haltAll: turns.abortAll };
 }

@@ -16,7 +16,7 @@ import { pageContent } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
 import { Heading, Note } from '../../ui/text';
-import { size, space } from '../../ui/theme';
+import { BAR_TEXT_GROWTH, size, space } from '../../ui/theme';
 import { CheckMark } from '../../ui/toggle-row';
 import { Touchable } from '../../ui/touchable';
 import { QueuedRow, ScanRow } from './scan-row';
@@ -52,7 +52,7 @@ function CompareBar({ count, onCompare }: { count: number; onCompare: () => void
   const enough = count >= COMPARED_SCANS.min;
   return (
     <>
-      <Note role="status" centered>
+      <Note role="status" centered maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
         {count < COMPARED_SCANS.max
           ? 'Tick two or three foods to compare.'
           : 'Three is the most. Untick one to choose another.'}

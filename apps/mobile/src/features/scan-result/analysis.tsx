@@ -1,4 +1,5 @@
 import type { Product } from '@pfs/core/food/product';
+import { NUTRIENT_FIELDS } from '@pfs/core/food/vocabulary/pack/analysis';
 import { missingFields } from '@pfs/core/scans/missing-fields';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { Button } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { PERCENT_FIELDS } from './correction-form';
 import type { ShownScan } from './shown-scan';
 
 export function MissingData({ scanId, scan }: ShownScan) {
@@ -55,7 +55,7 @@ export function Analysis({ product }: { product: Product }) {
     <Card>
       <Heading>Guaranteed analysis</Heading>
       <Column role="list" aria-label="Guaranteed analysis" gap="sm">
-        {PERCENT_FIELDS.map((field) => (
+        {NUTRIENT_FIELDS.map((field) => (
           <Figure key={field} name={FIELD_NAMES[field]} value={product[field]} unit="%" />
         ))}
         <Figure name="Calories" value={kcalPerKg} unit=" kcal/kg" />

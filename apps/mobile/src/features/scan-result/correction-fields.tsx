@@ -1,4 +1,5 @@
 import { ENERGY_UNITS } from '@pfs/core/feeding/energy-units';
+import { NUTRIENT_FIELDS } from '@pfs/core/food/vocabulary/pack/analysis';
 import type { Scan } from '@pfs/core/scans/scan';
 import { StyleSheet, View } from 'react-native';
 import { FIELD_NAMES, NOT_LISTED } from '../../text/scans';
@@ -6,7 +7,6 @@ import { FormChoice, FormNumber, FormText, useFormField } from '../../ui/form/fo
 import { Row } from '../../ui/layout';
 import { RowGroup } from '../../ui/list-row';
 import { ToggleRow } from '../../ui/toggle-row';
-import { PERCENT_FIELDS } from './correction-form';
 
 const SPECIES_OPTIONS = [
   { value: 'dog', label: 'Dogs' },
@@ -56,7 +56,7 @@ export function CorrectionFields({ scan, focused }: { scan: Scan; focused: strin
       <FormCheckbox name="taurine" label="The label lists taurine" />
       <FormChoice name="species" label="Made for" options={SPECIES_OPTIONS} />
       <Row wrap align="flex-start">
-        {PERCENT_FIELDS.map((name) => (
+        {NUTRIENT_FIELDS.map((name) => (
           <View key={name} style={styles.percent}>
             <FormNumber
               {...field(name)}

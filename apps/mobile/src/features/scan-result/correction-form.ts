@@ -5,6 +5,7 @@ import {
   productSchema,
   type Product,
 } from '@pfs/core/food/product';
+import { NUTRIENT_FIELDS } from '@pfs/core/food/vocabulary/pack/analysis';
 import { readCorrectedIngredients } from '@pfs/core/label/read-label';
 import { correctScan } from '@pfs/core/scans/corrections';
 import type { Scan } from '@pfs/core/scans/scan';
@@ -13,13 +14,6 @@ import { energyField } from '../../text/food-field';
 import type { Formats } from '../../text/formats';
 import { fixedUnit, optionalNumberField } from '../../text/number-field';
 
-export const PERCENT_FIELDS = [
-  'proteinPct',
-  'fatPct',
-  'fibrePct',
-  'moisturePct',
-  'ashPct',
-] as const;
 const PERCENT = fixedUnit('%', 2);
 const KCAL = fixedUnit('kcal');
 
@@ -96,7 +90,7 @@ export function applyCorrection(scan: Scan, { opened, typed, correction }: Finis
   const changed = (...fields: (keyof TypedCorrection)[]) =>
     fields.some((field) => JSON.stringify(typed[field]) !== JSON.stringify(opened[field]));
   const plainFields = (
-    ['name', 'brand', 'species', 'taurine', 'kcalPerKg', ...PERCENT_FIELDS] as const
+    ['name', 'brand', 'species', 'taurine', 'kcalPerKg', ...NUTRIENT_FIELDS] as const
   ).filter((field) => changed(field));
   const { serving } = scan.product;
   const { servingKcal, alsoListed, barcode } = correction;

@@ -14,7 +14,7 @@ import { useKeptCentre } from './use-kept-centre';
 const MAX_ZOOM = 4;
 const ON_PHOTO = { color: 'onScrim', fill: 'scrim' } as const;
 
-function PannedPhoto({ uri, alt, zoom }: { uri: string; alt: string; zoom: number }) {
+function PannedPhoto({ uri, name, zoom }: { uri: string; name: string; zoom: number }) {
   const [paneWidth, setPaneWidth] = useState(0);
   const down = useKeptCentre('y');
   const across = useKeptCentre('x');
@@ -33,7 +33,8 @@ function PannedPhoto({ uri, alt, zoom }: { uri: string; alt: string; zoom: numbe
         <ScrollView tabIndex={0} horizontal {...across}>
           {pixels && (
             <Image
-              alt={alt}
+              accessible
+              aria-label={name}
               source={{ uri }}
               style={{ width, height: (width * pixels.height) / pixels.width }}
             />
@@ -62,7 +63,7 @@ export function PhotoViewer({ photoIds }: { photoIds: string[] }) {
   return (
     <View style={[styles.pane, { backgroundColor: colors.inset }]}>
       {uri ? (
-        <PannedPhoto key={uri} uri={uri} alt={name} zoom={zoom} />
+        <PannedPhoto key={uri} uri={uri} name={name} zoom={zoom} />
       ) : (
         <Note centered>This photo isn’t on this device yet.</Note>
       )}

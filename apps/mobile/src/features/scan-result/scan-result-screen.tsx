@@ -9,6 +9,7 @@ import { queuedName } from '../../text/scans';
 import { IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
+import { useLargeText } from '../../ui/theme';
 import { ActionBar, DeleteScan } from './actions';
 import { PhotoViewer } from './photo-viewer';
 import { QueueNotice } from './queue-notice';
@@ -21,13 +22,17 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<'ScanResult'
   const { scan, queued } = state.data ?? {};
   const untitled = queued ? queuedName(queued) : 'Scan result';
 
+  // With large text the buttons stack, and fixed they would cover half the screen.
+  const actionsScroll = useLargeText();
+  const actionBar = scan && <ActionBar scanId={scanId} scan={scan} />;
+
   const correct = () => withPro(() => navigation.navigate('ScanCorrection', { scanId }));
 
   return (
     <Screen
       title={scan ? foodName(scan.product) : untitled}
       actions={scan && <IconButton label="Correct this scan" icon={Pencil} onPress={correct} />}
-      footer={scan && <ActionBar scanId={scanId} scan={scan} />}
+      footer={!actionsScroll && actionBar}
     >
       <Loaded query={state}>
         {({ record }) =>
@@ -44,6 +49,7 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<'ScanResult'
                 />
               )}
               {!scan && queued && <PhotoViewer photoIds={photoIdsOf(queued)} />}
+              {actionsScroll && actionBar}
               <DeleteScan scanId={scanId} />
             </>
           ) : (

@@ -7,6 +7,7 @@ import { useFormats } from '../../hooks/use-formats';
 import { usePhotoUri } from '../../hooks/use-photo';
 import { FOOD_KINDS } from '../../text/scans';
 import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { Note } from '../../ui/text';
 import { radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -41,7 +42,12 @@ export function SourceLine({ scan }: { scan: Scan }) {
   return (
     <Row grow>
       {photoUri ? (
-        <Image alt="The scanned photo" source={{ uri: photoUri }} style={styles.thumbnail} />
+        <Image
+          accessible
+          aria-label="The scanned photo"
+          source={{ uri: photoUri }}
+          style={styles.thumbnail}
+        />
       ) : null}
       <Note>{parts.filter(Boolean).join(`${NO_BREAK_SPACE}· `)}</Note>
     </Row>

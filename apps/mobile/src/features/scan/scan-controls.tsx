@@ -11,7 +11,7 @@ import { Icon, type Glyph } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Segmented, type Option } from '../../ui/segmented';
 import { Text } from '../../ui/text';
-import { radius, space, useColors } from '../../ui/theme';
+import { BAR_TEXT_GROWTH, radius, space, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 const MODES: Option<ScanMode>[] = [
@@ -26,7 +26,7 @@ function Tool({ label, icon, onPress }: { label: string; icon: Glyph; onPress: (
   return (
     <Touchable label={label} onPress={() => withPro(onPress)} style={styles.tool}>
       <Icon glyph={isPro ? icon : Lock} color="accent" />
-      <Text variant="caption" color="accent" centered>
+      <Text variant="caption" color="accent" centered maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
         {label}
       </Text>
     </Touchable>

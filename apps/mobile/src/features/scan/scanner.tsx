@@ -50,7 +50,7 @@ function useWarmOcr(enabled: boolean) {
 
 export function Scanner({ route }: { route: ScanRoute }) {
   const navigation = useNavigation();
-  const { isPro } = useProGate();
+  const { isPro, withPro } = useProGate();
   const camera = useCamera(isPro, route.mode);
   const { latest, targetId, problem, setProblem, start, pickPhotos, changeMode } =
     useScanner(route);
@@ -79,7 +79,7 @@ export function Scanner({ route }: { route: ScanRoute }) {
       <ScrollView contentContainerStyle={[pageContent, styles.content]}>
         <PetToggles openedFor={route.petId} />
         <Stage photoId={photoBeingRead}>
-          {!isPro && <ScanningLocked onUnlock={() => navigation.navigate('Paywall')} />}
+          {!isPro && <ScanningLocked onUnlock={() => withPro(camera.askAgain)} />}
           {hasCamera && (
             <CameraView
               ref={viewfinder}

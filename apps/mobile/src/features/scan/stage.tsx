@@ -12,7 +12,8 @@ export function Stage({ photoId, children }: { photoId: string | null; children:
       <View style={uri ? styles.hidden : styles.content}>{children}</View>
       {uri ? (
         <Image
-          alt="The photo being read"
+          accessible
+          aria-label="The photo being read"
           source={{ uri }}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}

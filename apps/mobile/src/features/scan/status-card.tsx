@@ -107,7 +107,7 @@ export function DraftsCard() {
   if (newest === undefined) return null;
   return (
     <Notice
-      icon={CloudOff}
+      icon={newest.status === 'draft' ? CloudOff : undefined}
       title={queuedText(newest)}
       message={`${countOf(waiting.length, 'scan')} waiting`}
     >

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ScanInput } from '../../data/scans/queue-entry';
 import { usePlatform } from '../../hooks/use-platform';
-import { useScanQueue, useScanState } from '../../hooks/use-scan-queue';
+import { useQueuedScans, useScanQueue } from '../../hooks/use-scan-queue';
 import { showToast } from '../../ui/toast';
 import { useAddScan } from './use-add-scan';
 import type { ScanRoute } from './use-scan-route';
@@ -30,7 +30,7 @@ export function useScanner(route: ScanRoute) {
   const [problem, setProblem] = useState<string | null>(null);
   // A reading can arrive before the render that follows `setLatestId`.
   const awaitedId = useRef<string>(null);
-  const latest = useScanState(latestId).data?.queued ?? null;
+  const latest = useQueuedScans().data?.find(({ id }) => id === latestId) ?? null;
   const targetId = route.scanId ?? (latest && asksForLabel(latest) ? latest.id : undefined);
 
   const openResult = (scanId: string) => navigation.navigate('ScanResult', { scanId });
