@@ -2,7 +2,7 @@ import { getProfile } from '@pfs/core/api/account';
 import { ok } from '@pfs/server/test/test-server';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
-import { sampleMeal } from '../../../../../packages/core/test/sample-records';
+import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
 import { add, edit, remove } from '../../../test/edit-records';
 import { SAMPLE_PHOTO } from '../../../test/sample-photo';
 import { serverForThisFile, sharedHousehold } from '../../../test/shared-household';
@@ -94,4 +94,18 @@ it('deletes the cloud copy without loss, and no other device puts it back unaske
     [{ id: petId }],
     expect.any(Buffer),
   ]);
+});
+
+it('backs up again when turned on after the cloud copy was deleted elsewhere', async () => {
+  const owner = await server.signUpOwner();
+  const [phone, tablet] = [await openDevice(server, owner), await openDevice(server, owner)];
+  await add(tablet, 'pet', samplePet());
+  await syncInTurn(tablet);
+  await tablet.sync.setBackup(false);
+  await ok(phone.sync.deleteCloudCopy());
+
+  await tablet.sync.setBackup(true);
+  const newDevice = await openDevice(server, owner);
+  await syncInTurn(tablet, newDevice);
+  expect(await newDevice.records.list('pet')).toHaveLength(1);
 });

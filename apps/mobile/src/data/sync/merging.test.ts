@@ -1,5 +1,5 @@
 import { blankPlan } from '@pfs/core/feeding/plan';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { sampleMeal } from '../../../../../packages/core/test/sample-records';
 import { add, edit, remove } from '../../../test/edit-records';
 import { serverForThisFile, sharedHousehold } from '../../../test/shared-household';
@@ -99,4 +99,16 @@ it('carries any text unchanged, even a NUL and half an emoji', async () => {
   await syncInTurn(first, second);
 
   expect(await second.records.get('meal', mealId)).toMatchObject({ ...meal, authorId: owner.id });
+});
+
+it('keeps a birth date on its way from Auckland to Los Angeles', async () => {
+  const { first, second, petId } = await sharedHousehold(server);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  vi.stubEnv('TZ', 'Pacific/Auckland');
+  await edit(first, 'pet', petId, { birthDate: '2021-01-01' });
+  await syncInTurn(first);
+  vi.stubEnv('TZ', 'America/Los_Angeles');
+  await syncInTurn(second);
+
+  expect(await second.records.get('pet', petId)).toMatchObject({ birthDate: '2021-01-01' });
 });

@@ -47,6 +47,7 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
   }));
   const inTurn = takeTurns();
   let requests = new AbortController();
+  let wasJustTurnedOn = false;
 
   async function refreshStatus(): Promise<void> {
     const [counts, { lastSyncedAt }] = await Promise.all([countUnsent(copy), readProgress(copy)]);
@@ -69,7 +70,12 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
   async function transfer(signal: AbortSignal): Promise<ApiFailure | null> {
     const result = await exchangeRecords(options, { push: true, signal, announce });
     if (!result.ok) return result;
-    if (result.value.status !== 'page') return forgetCloudCopy();
+    if (result.value.status !== 'page') {
+      if (!wasJustTurnedOn) return forgetCloudCopy();
+      await copy.transaction(offerEverythingAgain);
+      return transfer(signal);
+    }
+    wasJustTurnedOn = false;
     await saveLastSynced(copy, clock.now());
     await photos.retryMissed();
     return result.value.pro ? uploadPhotos(options, photoFolder, signal) : null;
@@ -117,6 +123,7 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
     status,
     run: scheduler.now,
     async setBackup(on) {
+      wasJustTurnedOn = on;
       if (!on) cancelRequests();
       await backup.set(on);
       status.setState({ backupOn: on, failure: null });
