@@ -3,7 +3,7 @@ import { levelAt, type Run, type Word } from './runs';
 import { leastBy, median, sum } from './statistics';
 
 /** Distances are in line heights. */
-const ALIGNED_WITHIN = 0.4;
+const ALIGNED_WITHIN = 0.5;
 const NARROW_GUTTER = 1.2;
 const NEXT_ROW = { nearest: 0.5, furthest: 3 };
 

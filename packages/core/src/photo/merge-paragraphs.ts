@@ -12,23 +12,25 @@ interface Pairing extends Stitch {
 /** Fewer may be a phrase that two parts of a label both use, such as "Vitamin E Supplement". */
 const MIN_SHARED_LETTERS = 20;
 
+function bestOf(...pairings: (Pairing | null | undefined)[]): Pairing | null {
+  return leastBy(pairings, (pairing) => -(pairing?.totalShared ?? -1)) ?? null;
+}
+
+/** Pairs lines in their order so that the most letters are shared, as a diff does. */
 function bestPairing(first: string[], second: string[]): Pairing | null {
-  const pairings: Pairing[] = [];
-  const bestOf = (some: Pairing[]) => leastBy(some, ({ totalShared }) => -totalShared);
+  let bestAbove: (Pairing | null)[] = [];
   first.forEach((firstLine, firstIndex) => {
-    second.forEach((secondLine, secondIndex) => {
+    let best: Pairing | null = null;
+    bestAbove = second.map((secondLine, secondIndex) => {
       const stitch = stitchLines(firstLine, secondLine);
-      if (!stitch) return;
-      const previous = bestOf(
-        pairings.filter(
-          (above) => above.firstIndex < firstIndex && above.secondIndex < secondIndex,
-        ),
-      );
-      const totalShared = (previous?.totalShared ?? 0) + stitch.sharedLetters;
-      pairings.push({ ...stitch, firstIndex, secondIndex, previous, totalShared });
+      const previous = bestAbove[secondIndex - 1] ?? null;
+      const totalShared = (previous?.totalShared ?? 0) + (stitch?.sharedLetters ?? 0);
+      const paired = stitch && { ...stitch, firstIndex, secondIndex, previous, totalShared };
+      best = bestOf(paired, best, bestAbove[secondIndex]);
+      return best;
     });
   });
-  return bestOf(pairings);
+  return bestAbove[second.length - 1] ?? null;
 }
 
 /** Rows whose halves share too little to be stitched keep both halves, the left one first. */

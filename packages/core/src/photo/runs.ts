@@ -33,11 +33,14 @@ export function textOf({ words }: Run): string {
 /** Where the middle of the letters is at `x`, or at the run's nearer end. */
 export function levelAt({ spine, left, right }: Run, x: number): number {
   const within = Math.max(left, Math.min(right, x));
-  const next = spine.findIndex((point) => point.x >= within);
-  const after = spine[next] ?? spine[spine.length - 1];
+  // The points are about evenly spaced, so a search from this guess takes a step or two.
+  let next = Math.floor(((within - left) / (right - left || 1)) * (spine.length - 1));
+  while ((spine[next - 1]?.x ?? -Infinity) >= within) next--;
+  while (next < spine.length - 1 && (spine[next]?.x ?? 0) < within) next++;
+  const after = spine[next];
   const before = spine[next - 1];
   if (!before || !after) return after?.y ?? 0;
-  return before.y + ((after.y - before.y) * (within - before.x)) / (after.x - before.x);
+  return before.y + ((after.y - before.y) * (within - before.x)) / (after.x - before.x || 1);
 }
 
 /** The width that two runs share. Negative for the gap between them. */

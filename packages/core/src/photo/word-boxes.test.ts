@@ -29,12 +29,10 @@ test("a phone's upright word boxes give the same text at any angle", () => {
 
 test("words that were all given their line's box keep their order", () => {
   const words = LIST.map((line, row) =>
-    line
-      .split(' ')
-      .map((text) => ({
-        text,
-        boundingBox: { x: 0, y: 24 * row, width: 10 * line.length, height: 20 },
-      })),
+    line.split(' ').map((text) => ({
+      text,
+      boundingBox: { x: 0, y: 24 * row, width: 10 * line.length, height: 20 },
+    })),
   );
   expect(textOfPhoto(linesFromWords(words))).toBe(LIST.join('\n'));
 });

@@ -4,7 +4,7 @@ export function unlessAborted<Result>(
   work: () => Promise<Result>,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const abort = () => reject(new Error('The reading was cancelled'));
+    const abort = () => reject(new Error('The work was aborted'));
     if (signal.aborted) return abort();
     signal.addEventListener('abort', abort);
     void work()

@@ -1,6 +1,7 @@
 import type { Photo, ScannedCode } from '../../../ports/imaging';
 import { fitWithin, LONG_SIDE_PX, type Size } from '../photo-sizes';
 import { createRepeatCheck } from '../repeated-reads';
+import { unlessAborted } from '../unless-aborted';
 import { photoOf, pixelsOf } from './canvas';
 
 const BARCODE_FRAME_PX = 1280;
@@ -11,21 +12,14 @@ function frameSize(video: HTMLVideoElement, longSidePx: number): Size {
   return fitWithin({ width: video.videoWidth, height: video.videoHeight }, longSidePx);
 }
 
-function hasFrame(video: HTMLVideoElement): boolean {
-  return video.readyState >= video.HAVE_CURRENT_DATA;
-}
-
-function pause(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, PAUSE_BETWEEN_FRAMES_MS));
-}
-
-/** Waits for the first frame, since the shutter can be tapped while the camera opens. */
+/** Takes the next frame, since the shutter can be tapped before the camera has shown one. */
 export async function captureFrame(video: HTMLVideoElement | null): Promise<Photo> {
-  for (let waitedMs = 0; waitedMs < MAX_OPENING_MS; waitedMs += PAUSE_BETWEEN_FRAMES_MS) {
-    if (video && hasFrame(video)) return photoOf(video, frameSize(video, LONG_SIDE_PX.reading));
-    await pause();
-  }
-  throw new Error('The camera is not running');
+  if (!video) throw new Error('The viewfinder is not on screen');
+  await unlessAborted(
+    AbortSignal.timeout(MAX_OPENING_MS),
+    () => new Promise((resolve) => video.requestVideoFrameCallback(resolve)),
+  );
+  return photoOf(video, frameSize(video, LONG_SIDE_PX.reading));
 }
 
 /** Runs until `signal` aborts. Rejects when the reader can't be downloaded. */
@@ -37,10 +31,10 @@ export async function watchForBarcodes(
   const { readCode } = await import('./zxing');
   const isRepeat = createRepeatCheck();
   while (!signal.aborted) {
-    if (hasFrame(video)) {
+    if (video.readyState >= video.HAVE_CURRENT_DATA) {
       const code = await readCode(pixelsOf(video, frameSize(video, BARCODE_FRAME_PX)));
       if (code && isRepeat(code) && !signal.aborted) onBarcode(code);
     }
-    await pause();
+    await new Promise((resolve) => setTimeout(resolve, PAUSE_BETWEEN_FRAMES_MS));
   }
 }

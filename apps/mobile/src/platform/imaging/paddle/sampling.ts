@@ -39,6 +39,10 @@ function halve({ data, width, height }: Picture): Picture {
   return { ...half, data: halved };
 }
 
+function toLevel(value: number): number {
+  return value / 127.5 - 1;
+}
+
 function blend(from = 0, to = 0, share: number): number {
   return from + (to - from) * share;
 }
@@ -54,25 +58,39 @@ function groundColour({ data, width, height }: Picture): number[] {
   );
 }
 
-/** Bilinear, and null outside the picture. */
-function valueAt({ data, width, height }: Picture, x: number, y: number, colour: number) {
-  if (x < 0 || y < 0 || x > width || y > height) return null;
-  const column = Math.max(0, Math.min(width - 1, x - 0.5));
-  const row = Math.max(0, Math.min(height - 1, y - 0.5));
-  const left = Math.floor(column);
-  const upper = Math.floor(row);
-  const above = (upper * width + left) * CHANNELS + colour;
-  const below = above + width * CHANNELS;
-  return blend(
-    blend(data[above], data[above + CHANNELS], column - left),
-    blend(data[below], data[below + CHANNELS], column - left),
-    row - upper,
-  );
+/** Bilinear. Leaves the samples that fall outside the picture as they are. */
+function sampleInto(
+  planes: Planes,
+  { data, width, height }: Picture,
+  shrink: number,
+  columns: Column[],
+): void {
+  const planeSize = planes.width * planes.height;
+  for (const [column, { top, step }] of columns.entries()) {
+    for (let row = 0; row < planes.height; row++) {
+      const x = (top.x + step.x * (row + 0.5)) / shrink - 0.5;
+      const y = (top.y + step.y * (row + 0.5)) / shrink - 0.5;
+      if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) continue;
+      const left = Math.floor(x);
+      const upper = Math.floor(y);
+      for (let colour = 0; colour < COLOURS; colour++) {
+        const above = (upper * width + left) * CHANNELS + colour;
+        const below = above + width * CHANNELS;
+        const value = blend(
+          blend(data[above], data[above + CHANNELS], x - left),
+          blend(data[below], data[below + CHANNELS], x - left),
+          y - upper,
+        );
+        planes.data[(COLOURS - 1 - colour) * planeSize + row * planes.width + column] =
+          toLevel(value);
+      }
+    }
+  }
 }
 
 export function createSampler(picture: Picture): Sampler {
   // Repeating the rim's pixels instead would lengthen letters that touch it, and turn "f" into "t".
-  const ground = groundColour(picture);
+  const ground = groundColour(picture).map(toLevel).reverse();
   const halvings: Picture[] = [];
 
   /** Sparse samples come from a halved copy, or they would step over thin strokes. */
@@ -89,18 +107,10 @@ export function createSampler(picture: Picture): Sampler {
   function sample(columns: Column[], height: number, pixelsPerSample: number): Planes {
     const { source, shrink } = sourceFor(pixelsPerSample);
     const width = columns.length;
-    const data = new Float32Array(COLOURS * width * height);
-    for (let row = 0; row < height; row++) {
-      columns.forEach(({ top, step }, column) => {
-        const x = (top.x + step.x * (row + 0.5)) / shrink;
-        const y = (top.y + step.y * (row + 0.5)) / shrink;
-        for (let colour = 0; colour < COLOURS; colour++) {
-          const value = valueAt(source, x, y, colour) ?? ground[colour] ?? 0;
-          data[((COLOURS - 1 - colour) * height + row) * width + column] = value / 127.5 - 1;
-        }
-      });
-    }
-    return { data, width, height };
+    const planes = { data: new Float32Array(COLOURS * width * height), width, height };
+    ground.forEach((level, plane) => planes.data.fill(level, plane * width * height));
+    sampleInto(planes, source, shrink, columns);
+    return planes;
   }
 
   return { width: picture.width, height: picture.height, sample };

@@ -42,22 +42,26 @@ function darkenInk(planes: Planes): void {
   const [blue = 0, green = 0, red = 0] = [0, 1, 2].map(
     (plane) => levelOf(RIM_ROWS, plane) - levelOf(MIDDLE_ROWS, plane),
   );
-  const grey = data
-    .subarray(0, size)
-    .map(
-      (value, pixel) =>
-        blue * value + green * (data[size + pixel] ?? 0) + red * (data[2 * size + pixel] ?? 0),
-    );
+  const grey = data.subarray(0, size);
+  for (let pixel = 0; pixel < size; pixel++) {
+    grey[pixel] =
+      blue * (data[pixel] ?? 0) +
+      green * (data[size + pixel] ?? 0) +
+      red * (data[2 * size + pixel] ?? 0);
+  }
 
-  const someSorted = grey.filter((_, pixel) => pixel % 7 === 0).sort();
+  const levels = new Float32Array(
+    [...MIDDLE_ROWS, ...RIM_ROWS].flatMap((row) => rowOf(planes, row)),
+  ).sort();
   const [dark = 0, light = 0] = [0.01, 0.99].map(
-    (share) => someSorted[Math.floor(share * someSorted.length)],
+    (share) => levels[Math.floor(share * levels.length)],
   );
-  const spread = grey.map((value) => {
-    const level = (2 * (value - dark)) / (light - dark || 1) - 1;
-    return Math.max(-1, Math.min(1, level * CONTRAST));
-  });
-  for (const plane of [0, 1, 2]) data.set(spread, plane * size);
+  const gain = (2 * CONTRAST) / (light - dark || 1);
+  for (let pixel = 0; pixel < size; pixel++) {
+    grey[pixel] = Math.max(-1, Math.min(1, gain * ((grey[pixel] ?? 0) - (dark + light) / 2)));
+  }
+  data.set(grey, size);
+  data.set(grey, 2 * size);
 }
 
 export function straighten(
