@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { Page } from '../ui/page';
-import { EmptyState } from '../ui/states';
+import { Interruption } from './interruption';
 
 interface CrashBoundaryProps {
   onCrash: (error: unknown) => void;
@@ -22,14 +21,12 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
   override render() {
     if (!this.state.crashed) return this.props.children;
     return (
-      <Page title="Sorry">
-        <EmptyState
-          icon={CircleAlert}
-          title="Something went wrong"
-          detail="Your saved records are still on this device."
-          action={{ label: 'Try again', onPress: () => this.setState({ crashed: false }) }}
-        />
-      </Page>
+      <Interruption
+        icon={CircleAlert}
+        title="Something went wrong"
+        detail="Your saved records are still on this device."
+        action={{ label: 'Try again', onPress: () => this.setState({ crashed: false }) }}
+      />
     );
   }
 }

@@ -5,9 +5,8 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 import type { HouseholdData } from '../data/household-data';
 import { DataContext } from '../hooks/use-data';
 import { keepQueriesLive } from '../hooks/use-live-query';
-import { APP_NAME } from '../text/app';
-import { Page } from '../ui/page';
-import { EmptyState, Loading } from '../ui/states';
+import { Loading } from '../ui/states';
+import { Interruption } from './interruption';
 import { LocaleScope } from './locale-scope';
 import { createQueryClient } from './query-client';
 import { useOpenedHousehold } from './use-opened-household';
@@ -25,24 +24,20 @@ export function HouseholdScope({
       return <Loading label="Opening your records" />;
     case 'in-another-tab':
       return (
-        <Page title={APP_NAME}>
-          <EmptyState
-            icon={AppWindow}
-            title="Open in another tab"
-            detail="Close the other tab and this one will take over."
-          />
-        </Page>
+        <Interruption
+          icon={AppWindow}
+          title="Open in another tab"
+          detail="Close the other tab and this one will take over."
+        />
       );
     case 'failed':
       return (
-        <Page title={APP_NAME}>
-          <EmptyState
-            icon={CircleAlert}
-            title="Couldn’t open your records"
-            detail="They haven’t been changed. Check that this device has free space and that the app is up to date."
-            action={{ label: 'Try again', onPress: retry }}
-          />
-        </Page>
+        <Interruption
+          icon={CircleAlert}
+          title="Couldn’t open your records"
+          detail="They haven’t been changed. Check that this device has free space and that the app is up to date."
+          action={{ label: 'Try again', onPress: retry }}
+        />
       );
     case 'open':
       return <LiveData data={opened.data}>{children}</LiveData>;

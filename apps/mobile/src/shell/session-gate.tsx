@@ -1,13 +1,12 @@
+import type { Profile } from '@pfs/core/api/account';
 import { useQuery } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useStore } from 'zustand';
-import { ReminderScheduler } from '../features/reminders/reminder-scheduler';
 import { FirstHouseholdScreen } from '../features/sign-in/first-household-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
-import { ScanQueueProvider } from '../hooks/use-scan-queue';
 import { AccountContext, useSession } from '../hooks/use-session';
 import { Loading } from '../ui/states';
-import { HouseholdScope } from './household-scope';
-import { Navigation } from './navigation';
+import { Interruption } from './interruption';
 
 /** Leads from sign-in, through choosing a household, to the app. */
 export function SessionGate() {
@@ -21,20 +20,35 @@ export function SessionGate() {
   });
 
   if (!account) return isPending ? <Loading /> : <SignInScreen />;
-
-  const { user, household } = account.profile;
   return (
     <AccountContext value={account}>
-      {household ? (
-        <HouseholdScope key={`${user.id} ${household.id}`} householdId={household.id}>
-          <ReminderScheduler />
-          <ScanQueueProvider>
-            <Navigation />
-          </ScanQueueProvider>
-        </HouseholdScope>
-      ) : (
-        <FirstHouseholdScreen />
-      )}
+      <SignedIn {...account.profile} />
     </AccountContext>
+  );
+}
+
+function SignedIn({ user, household }: Profile) {
+  // A first visit needs only sign-in, so a browser fetches the rest of the app here.
+  const {
+    data: app,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['household-app'],
+    queryFn: () => import('./household-app'),
+    staleTime: Infinity,
+  });
+
+  if (!household) return <FirstHouseholdScreen />;
+  if (app)
+    return <app.HouseholdApp key={`${user.id} ${household.id}`} householdId={household.id} />;
+  if (!isError) return <Loading />;
+  return (
+    <Interruption
+      icon={WifiOff}
+      title="Couldn’t load the app"
+      detail="Check your connection."
+      action={{ label: 'Try again', onPress: refetch }}
+    />
   );
 }

@@ -10,7 +10,7 @@ import { TrainingScreen } from '../features/training/training-screen';
 import type { TabRoutes } from '../routes';
 import { Icon, type Glyph } from '../ui/icon';
 import { Text } from '../ui/text';
-import { radius, size, space, useColors } from '../ui/theme';
+import { BAR_TEXT_GROWTH, radius, size, space, useColors } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 import { PetsScreen } from './screens/pets-screen';
 
@@ -67,7 +67,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <View style={[styles.pill, selected && { backgroundColor: colors.accentSoft }]}>
                 <Icon glyph={glyph} color={ink} />
               </View>
-              <Text variant="caption" color={ink} maxFontSizeMultiplier={1.3}>
+              <Text variant="caption" color={ink} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
                 {name}
               </Text>
             </Touchable>

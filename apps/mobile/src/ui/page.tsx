@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from './layout';
 import { Heading } from './text';
-import { size, space, useColors, useLargeText } from './theme';
+import { BAR_TEXT_GROWTH, size, space, useColors, useLargeText } from './theme';
 
 type ScrollProps = Pick<ScrollViewProps, 'children' | 'refreshControl'>;
 
@@ -29,6 +29,7 @@ export function Page({ title, leading, actions, footer, scrolls = true, ...conte
           level={1}
           variant={compactTitle ? 'heading' : 'largeTitle'}
           numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
           style={styles.fill}
         >
           {title}

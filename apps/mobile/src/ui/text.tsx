@@ -1,5 +1,6 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from './palette';
+import { TEXT_ZOOM } from './text-zoom';
 import { typography, useColors } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -8,13 +9,21 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
+/** Phones apply `maxFontSizeMultiplier` themselves. In a browser it caps our own zoom. */
+function fontOf(variant: keyof typeof typography, maxZoom?: number | null) {
+  const font = typography[variant];
+  if (!maxZoom || TEXT_ZOOM <= maxZoom) return font;
+  const shrink = maxZoom / TEXT_ZOOM;
+  return { ...font, fontSize: font.fontSize * shrink, lineHeight: font.lineHeight * shrink };
+}
+
 export function Text({ variant = 'body', color = 'text', centered, style, ...rest }: TextProps) {
   const colors = useColors();
   return (
     <NativeText
       style={[
         styles.text,
-        typography[variant],
+        fontOf(variant, rest.maxFontSizeMultiplier),
         { color: colors[color] },
         centered && styles.centered,
         style,

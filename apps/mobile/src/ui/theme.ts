@@ -25,6 +25,9 @@ export const typography = {
   caption: font(13, 18, '500'),
 };
 
+/** Text in a bar that never scrolls grows only this much, to leave room for the content. */
+export const BAR_TEXT_GROWTH = 1.4;
+
 export const ColorsContext = createContext<Colors>(PALETTES.light);
 
 export function useColors(): Colors {
