@@ -57,7 +57,7 @@ export function EarlierCopyOffer({ canPostpone = false }: { canPostpone?: boolea
 
   return (
     <Card>
-      <Heading>Pets from your earlier household</Heading>
+      <Heading>From your earlier household</Heading>
       <Note>
         This device still has the records of {offer.pets}. Bringing them in shares them with
         everyone in {household.name}.

@@ -8,10 +8,10 @@ function lockUnused(transaction: Db, householdIds?: string[]): Promise<PhotoKey[
   const unused = transaction
     .selectFrom('media')
     .select(['householdId', 'id'])
-    .where(({ eb, not, or, ref }) =>
-      or([
-        eb('uploaderId', 'is', null),
-        not(isNamedByRecord(ref('media.householdId'), ref('media.id'))),
+    .where((where) =>
+      where.or([
+        where('uploaderId', 'is', null),
+        where.not(isNamedByRecord(where.ref('media.householdId'), where.ref('media.id'))),
       ]),
     )
     .limit(BATCH_SIZE)
@@ -36,7 +36,7 @@ export async function removeUnusedMedia(
         await mediaStore.remove(mediaKeyOf(photo));
         await transaction
           .deleteFrom('media')
-          .where(({ and }) => and(photo))
+          .where((where) => where.and(photo))
           .execute();
       }
       return photos.length === BATCH_SIZE;
