@@ -48,11 +48,9 @@ function scoresText({ scores }: TrialTimeline): string {
 }
 
 export function trialSummaryText(timeline: TrialTimeline): string {
-  const counts = [
-    countOf(timeline.slips.length, 'slip'),
-    countOf(timeline.reactions.length, 'reaction'),
-    `${countOf(timeline.challenges.length, 'food')} brought back`,
-  ];
+  const { slips, reactions, challenges } = timeline;
+  const counts = [countOf(slips.length, 'slip'), countOf(reactions.length, 'reaction')];
+  if (challenges.length > 0) counts.push(`${countOf(challenges.length, 'food')} brought back`);
   return `${scoresText(timeline)} ${listOf(counts)}.`;
 }
 

@@ -50,8 +50,8 @@ function visibleOptions(saved: Option[], chosen: TrialFood[], typed: string) {
   const offered = matching.slice(0, MAX_OFFERED);
   const savedFoods = saved.map(({ food }) => food);
   const options: Option[] = [
-    ...saved.filter((option) => offered.includes(option) || isAmong(chosen, option.food)),
     ...chosen.filter((food) => !isAmong(savedFoods, food)).map((food) => ({ food })),
+    ...saved.filter((option) => offered.includes(option) || isAmong(chosen, option.food)),
   ];
   return { options, hiddenCount: matching.filter((option) => !options.includes(option)).length };
 }

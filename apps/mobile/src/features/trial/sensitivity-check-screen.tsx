@@ -64,7 +64,7 @@ function TagCheck({ pet, recheck }: { pet: Stored<'pet'>; recheck: Recheck }) {
   return (
     <>
       {planned && <PlanNotice pet={pet} planned={planned} />}
-      <Section title={`Foods with ${tag}`}>
+      <Section title={`${capitalised(tag)} in saved and planned foods`}>
         <RowGroup>
           {foods.map((matched) => (
             <FoodRow key={matched.food.scanId ?? matched.food.name} {...matched} />

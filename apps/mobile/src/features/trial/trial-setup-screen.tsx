@@ -79,6 +79,9 @@ function TrialForm({ pet, trials }: { pet: Stored<'pet'>; trials: Stored<'trial'
         {pet.name} eats only these foods for the whole trial. Everyone in the household is told
         before they log anything else.
       </Note>
+      {edited && (
+        <Notice message="A change applies to past meals too. For a new diet, end this trial and start another." />
+      )}
       <Form form={form}>
         <FoodChoice pet={pet} label="Allowed food" several />
         <FormMoment

@@ -4,6 +4,7 @@ import { judgeFood } from '@pfs/core/food/verdict';
 import { DAY_MS, dayOf } from '@pfs/core/values/days';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { ok, startTestServer } from '../../../test/test-server';
+import { eraseAccount } from '../account/deletion';
 import { entriesCommand, withdrawCommand } from './commands';
 import { importCatalogue } from './import/import-catalogue';
 
@@ -132,6 +133,15 @@ test('a resent confirmation adds nothing, whatever characters it holds', async (
   await ok(confirm(first, odd));
   expect(await entries()).toHaveLength(1);
   expect((await lookUp(reader)).product).toEqual(odd);
+});
+
+test('a deleted account’s entry stays to be checked, with no link to them', async () => {
+  const leaver = await server.signUpOwner();
+  await confirm(leaver, WITH_CHICKEN);
+  await eraseAccount(server.context, leaver.id);
+
+  expect(await entries()).toMatchObject([{ userId: null, householdId: null }]);
+  expect(await verdictForReader()).toBe('avoid');
 });
 
 test('an operator can withdraw an entry, and its author cannot send it again', async () => {

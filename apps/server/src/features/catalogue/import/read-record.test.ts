@@ -8,7 +8,7 @@ const read = (fields) => readRecord(JSON.stringify({ ...RECORD, ...fields }));
 test('reads the name, brand, species, list and date', () => {
   const record = {
     product_name: '',
-    product_name_fr: ' Croquettes\nagneau ',
+    product_name_fr: ' Croquettes\n&quot;agneau&quot;\u0000',
     brands: 'Meunier, Groupe Meunier',
     categories_tags: ['en:dog-and-cat-food', 'en:cat-food'],
     ingredients_text: 'Agneau (26,5 %), _blé_, sel.',
@@ -19,7 +19,7 @@ test('reads the name, brand, species, list and date', () => {
     barcode: '0050000463916',
     enteredOn: '2020-09-13',
     product: {
-      name: 'Croquettes agneau',
+      name: 'Croquettes "agneau"',
       brand: 'Meunier',
       species: 'cat',
       ingredients: ['Agneau (26,5 %)', 'blé', 'sel'],

@@ -48,13 +48,23 @@ function parseRecord(line: string): ExportRecord | undefined {
   }
 }
 
+/** The source escapes these three characters, and its contributors mark allergens as `_wheat_`. */
+function plainText(text: string): string {
+  return text
+    .replaceAll('&quot;', '"')
+    .replaceAll('&lt;', '<')
+    .replaceAll('&gt;', '>')
+    .replaceAll('_', '')
+    .trim();
+}
+
 /** One field's distinct texts, with the product's main language first. */
 function textsOf(record: ExportRecord, keys: RegExp): string[] {
   const texts = Object.keys(record)
     .filter((key) => keys.test(key))
     .sort()
     .map((key) => record[key])
-    .flatMap((value) => (typeof value === 'string' && value.trim()) || []);
+    .flatMap((value) => (typeof value === 'string' && plainText(value)) || []);
   return [...new Set(texts)];
 }
 
@@ -66,7 +76,12 @@ function speciesOf({ categories_tags: tags }: ExportRecord): Product['species'] 
 }
 
 function nameOf(text = ''): string | null {
-  return text.replace(/\s+/g, ' ').trim().slice(0, MAX_PRODUCT_NAME_LENGTH) || null;
+  return (
+    text
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim()
+      .slice(0, MAX_PRODUCT_NAME_LENGTH) || null
+  );
 }
 
 /** A few garbled words are a contributor's note. "Not found" at least asks for a photo of the label. */
@@ -76,10 +91,7 @@ function isUsable({ ingredients, doubts }: Product): boolean {
 
 /** Shows the first list that reads cleanly. The others may differ from it, so they are checked too. */
 function readLists(texts: string[]): Product | undefined {
-  const readings = texts
-    // Contributors mark allergens as `_wheat_`.
-    .map((text) => readLabel(text.replaceAll('_', '')))
-    .filter(isUsable);
+  const readings = texts.map((text) => readLabel(text)).filter(isUsable);
   const shown = readings.find(({ doubts }) => doubts.length === 0) ?? readings[0];
   if (!shown) return undefined;
 
