@@ -7,7 +7,7 @@ export type ModelFailure = 'refused' | 'busy' | 'malformed' | 'timeout' | 'unrea
 export type ModelResult<Value> =
   { ok: true; value: Value } | { ok: false; failure: ModelFailure; httpStatus?: number };
 
-export type AssistantReply = { kind: 'answer'; text: string } | { kind: 'emergency' };
+type AssistantReply = { kind: 'answer'; text: string } | { kind: 'emergency' };
 
 export interface Assistant {
   answer: (enquiry: Enquiry, deadline: AbortSignal) => Promise<ModelResult<AssistantReply>>;

@@ -4,7 +4,7 @@ import { totalKcal } from '../feeding/intake';
 import type { Stored } from '../sync/record-types';
 import { dayOf, timeOf } from '../values/days';
 
-export interface SpreadsheetOptions {
+interface SpreadsheetOptions {
   petName: (petId: string) => string;
   authorName: (authorId: string | null) => string;
   timeZone: string;

@@ -8,7 +8,7 @@ import { useForeground, usePlatform } from '../../hooks/use-platform';
 const TICK_MS = 250;
 const PAUSE_BEFORE_SAVING_MS = 1000;
 
-export type Saving = 'under-way' | 'saved' | 'failed';
+type Saving = 'under-way' | 'saved' | 'failed';
 
 export function usePractice(skill: Skill, petId: string | null) {
   const { clock, newId, trainingAids } = usePlatform();

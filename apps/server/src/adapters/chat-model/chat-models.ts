@@ -9,7 +9,7 @@ import {
   LABEL_INSTRUCTIONS,
 } from './instructions';
 
-export interface ChatModelSettings extends EndpointSettings {
+interface ChatModelSettings extends EndpointSettings {
   /** A model that accepts images, or null to send no photos. */
   visionModel: string | null;
 }

@@ -2,8 +2,8 @@ import type { Species } from '../../pets/pet';
 import { CONTAINED, HAZARDS, ORDINARY_FOOD, SWALLOWED } from './hazards';
 import * as qualifiers from './qualifiers';
 import { overlap, readingOf, type Reading } from './reading';
-import * as illness from './signs/illness';
-import * as injury from './signs/injury';
+import { ILLNESS } from './signs/illness';
+import { INJURY } from './signs/injury';
 import type { Reach, Sign } from './signs/sign';
 import { SWALLOWED_DANGER } from './signs/swallowed';
 import { createSpeller } from './spelling';
@@ -12,11 +12,7 @@ import { wordsOf, type Mention } from './words';
 
 const MOST_WORDS_BETWEEN = 5;
 
-const SIGNS: Sign[] = [
-  SWALLOWED_DANGER,
-  ...Object.values(illness),
-  ...Object.values(injury),
-].flat();
+const SIGNS = [...SWALLOWED_DANGER, ...ILLNESS, ...INJURY];
 
 const SWALLOWING = {
   verbs: terms(SWALLOWED),

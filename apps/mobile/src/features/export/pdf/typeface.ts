@@ -1,6 +1,6 @@
 import { PDFHexString, type PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
 
-export interface Typeface {
+interface Typeface {
   font: PDFFont;
   /** Writes a character that the font lacks as its code, so that none turns into a box. */
   printable: (text: string) => string;

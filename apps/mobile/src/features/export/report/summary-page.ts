@@ -55,7 +55,7 @@ export function printSummary(paper: Paper, report: VetReport, formats: Formats):
 
   // Reactions take the room that the last two sections leave. The journal has them all.
   const vaccinations = summary.vaccinationsText(report, formats);
-  const gaps = summary.gapsText(report, formats);
+  const gaps = summary.emptyDaysText(report, formats);
   for (const reaction of summary.latestReactionsText(report, formats)) {
     const height = heightOf(paper, [...reaction, ...vaccinations, ...gaps], content.width);
     if (!paper.hasRoomFor(height + 4 * GAP)) break;

@@ -2,18 +2,12 @@ import { weightTrend } from '@pfs/core/care/weight-trend';
 import { averageKcal } from '@pfs/core/feeding/intake';
 import type { Portion } from '@pfs/core/feeding/portions';
 import { FLARE_WINDOW_DAYS, type NewFood } from '@pfs/core/history/new-foods';
+import { foodsLogged } from '@pfs/core/report/foods-logged';
 import { runsOf } from '@pfs/core/report/runs';
 import type { VetReport } from '@pfs/core/report/vet-report';
 import { addDays, daysBetween } from '@pfs/core/values/days';
 import { fastLossText, nextDoseText, weightTrendText } from '../../../text/care';
-import {
-  amountsText,
-  foodNamesText,
-  kcalPerKgText,
-  kcalText,
-  REACTION_NAMES,
-  reactionText,
-} from '../../../text/feeding';
+import { kcalPerKgText, kcalText, REACTION_NAMES, reactionText } from '../../../text/feeding';
 import type { Formats } from '../../../text/formats';
 import { capitalised, countOf, listOf } from '../../../text/grammar';
 import { dateAt } from '../../../text/history';
@@ -54,40 +48,36 @@ function portionText({ name, gramsPerDay, kcalPerKg, energySource }: Portion, fo
   return `${name}: ${amount} (${energy}${energySource === 'estimate' ? ', estimated' : ''})`;
 }
 
-export function currentFoodsText(
-  { pet, plan, journal, today }: VetReport,
-  formats: Formats,
-): Paragraph[] {
-  const lines = [];
-  const lastDay = journal.at(-1);
-  if (plan.portions.length === 0) {
-    const meals = lastDay?.meals.map(
-      ({ foods }) => `${foodNamesText(foods)} ${amountsText(foods, formats)}`,
-    );
-    const latest =
-      lastDay && meals && ` Logged on ${formats.date(lastDay.day)}: ${listOf(firstFew(meals, 4))}.`;
-    lines.push(`No food is planned.${latest ?? ''}`);
-  }
+function targetText({ pet, plan: { kcalTarget, choices } }: VetReport): string {
+  const source = choices.kcalTarget === null ? 'the app’s estimate' : 'set by the owner';
+  const target = kcalTarget === null ? 'no target' : `target ${kcalText(kcalTarget)} (${source})`;
+  return `${countOf(pet.mealsPerDay, 'meal')} a day, ${target}.`;
+}
 
-  const source = plan.choices.kcalTarget === null ? 'the app’s estimate' : 'set by the owner';
-  const target =
-    plan.kcalTarget === null
-      ? 'no calorie target'
-      : `target ${kcalText(plan.kcalTarget)} (${source})`;
-  lines.push(`${countOf(pet.mealsPerDay, 'meal')} a day, ${target}.`);
+/** What was really eaten, which may differ from the plan. */
+function eatenText({ journal, today }: VetReport, formats: Formats): Paragraph[] {
+  const latest = journal.at(-1);
+  if (!latest) return [];
+  const amounts = foodsLogged([latest]).map(
+    (food) => `${food.name} ${formats.food(food.totalGrams)}`,
+  );
+  const lastDay = { text: `Ate on ${formats.date(latest.day)}: ${listOf(firstFew(amounts, 3))}.` };
 
   const average = averageKcal(journal, today);
-  if (average)
-    lines.push(
-      `Logged: ${kcalText(average.kcal)} a day on average, over ${countOf(average.days, 'day')} with known calories.`,
-    );
+  if (!average) return [lastDay];
+  const days = `${countOf(average.days, 'day')} with known calories`;
+  return [lastDay, { text: `Ate ${kcalText(average.kcal)} a day on average, over ${days}.` }];
+}
 
+export function currentFoodsText(report: VetReport, formats: Formats): Paragraph[] {
+  const planned = report.plan.portions.map((portion) => ({
+    text: portionText(portion, formats),
+    style: TEXT.strong,
+  }));
   return [
-    ...plan.portions.map((portion) => ({
-      text: portionText(portion, formats),
-      style: TEXT.strong,
-    })),
-    ...lines.map((text) => ({ text })),
+    ...(planned.length > 0 ? planned : absent('No food is planned.')),
+    { text: targetText(report) },
+    ...eatenText(report, formats),
   ];
 }
 
@@ -95,18 +85,13 @@ export function weightText({ weighings }: VetReport, formats: Formats): Paragrap
   const [first] = weighings;
   if (!first) return absent('No weight logged.');
   const trend = weightTrend(weighings);
-  if (!trend)
-    return [
-      {
-        text: `One weighing: ${formats.bodyWeight(first.weightKg)} on ${dateAt(first.at, formats)}.`,
-      },
-    ];
+  if (!trend) {
+    return [{ text: `${formats.bodyWeight(first.weightKg)} on ${dateAt(first.at, formats)}.` }];
+  }
 
+  const change = { text: weightTrendText(trend, formats) };
   const fastLoss = fastLossText(trend, formats);
-  return [
-    { text: weightTrendText(trend, formats) },
-    ...(fastLoss ? [{ text: fastLoss, style: TEXT.alert }] : []),
-  ];
+  return fastLoss ? [change, { text: fastLoss, style: TEXT.alert }] : [change];
 }
 
 export function reactionCountText({ reactions, journal }: VetReport): Paragraph[] {
@@ -157,7 +142,7 @@ export function vaccinationsText({ nextDoses }: VetReport, formats: Formats): Pa
   ].filter(({ text }) => text !== '');
 }
 
-export function gapsText(
+export function emptyDaysText(
   { firstDay, lastDay, daysWithNothing, daysWithCareOnly }: VetReport,
   formats: Formats,
 ): Paragraph[] {

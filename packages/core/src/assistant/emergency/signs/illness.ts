@@ -7,7 +7,7 @@ const DAYS = `2/3/4/5/6/two/three/four/five/six/several/few/for/in day, couple o
   48/72 hour/hrs/h, third/fourth/fifth day, day 3/4/5/three/four/five,
   since monday/tuesday/wednesday/thursday/friday/saturday/sunday, since the weekend`;
 
-export const BREATHING = [
+const BREATHING = [
   says(`choking, choked, gasping, suffocating, strangled, strangling, drowning,
     nearly/almost drowned, not/stopped/stop/quit breathing, turning/going/gone/turned blue,
     no pulse/heartbeat, cpr, heart stopped/attack, lodged, down the wrong way, every breath,
@@ -31,7 +31,7 @@ export const BREATHING = [
   inCats(says('panting')),
 ];
 
-export const SEIZURE = [
+const SEIZURE = [
   unless('controlled, managed, stable', says('seizure, seizer')),
   says(`seizing, seized, seizuring, convulsing, convulsion, convulsed, tremor,
     is/started/been/still/keeps/stop/dog/cat fitting, having/had a fit/seizure, having/had fits,
@@ -47,7 +47,7 @@ export const SEIZURE = [
   near('eye', 'rolled/rolling back, flicking, darting'),
 ];
 
-export const COLLAPSE = [
+const COLLAPSE = [
   says(`collapsed, collapse, collapsing, unconscious, unresponsive, non/not/barely responsive,
     not/barely/hardly/stopped responding/moving/conscious/reacting, wont/not respond/react,
     lifeless, fainted, fainting, passed/passing/blacked out, lost/losing consciousness,
@@ -77,7 +77,7 @@ export const COLLAPSE = [
   unless('excited, excitement', says(VERY_UNWELL, UNWELL)),
 ];
 
-export const GUT = [
+const GUT = [
   says('bloat, gdv, torsion, twisted stomach/gut, stomach twisted/flipped, dry heaving/retching'),
   near(BELLY, `${SWOLLEN}, distended, drum, balloon, barrel, is/feels/rock/and/very hard/tight`),
   says('hard/tight/rigid belly/tummy/stomach/abdomen'),
@@ -119,7 +119,7 @@ export const GUT = [
   ),
 ];
 
-export const NO_URINE = [
+const NO_URINE = [
   unless(
     'outside, go out, training, pad',
     inOrder(`${STRUGGLING}, trying, tries, crying, cries, yowling, screaming, screams`, URINATE),
@@ -138,7 +138,7 @@ export const NO_URINE = [
   inCats(near('litter, litterbox, tray, squatting', 'crying, cries, yowling, howling, screaming')),
 ];
 
-export const BIRTH = [
+const BIRTH = [
   says(
     'labour, labor, pushing, contraction, giving birth, whelping, straining, water broke',
     'no puppy/pup/kitten/baby, no more puppy/pup/kitten, stuck, nothing, discharge, inside',
@@ -148,9 +148,11 @@ export const BIRTH = [
 ];
 
 /** An owner who writes about a symptom, and not about feeding, is asking for help. */
-export const CRY_FOR_HELP = unless(
+const CRY_FOR_HELP = unless(
   FEEDING,
   says(`${VERY_UNWELL}, ${SWOLLEN}, breathing, breathe, pupil, screaming, injured, wound,
     accident, gagging, stuck, trapped, dying, cant use/feel/see/swallow, drooling and,
     and panting`),
 );
+
+export const ILLNESS = [BREATHING, SEIZURE, COLLAPSE, GUT, NO_URINE, BIRTH, CRY_FOR_HELP].flat();

@@ -3,7 +3,7 @@ import { STOOL, UNWELL, URINATE, VERY_UNWELL, VOMITING } from './symptoms';
 
 const BODY = 'neck, side, chest, belly, stomach, head, face, throat, leg, paw, pad, lip, skin, ear';
 
-export const BLEEDING = [
+const BLEEDING = [
   says(
     `bleeding, bleed, bled, nosebleed, haemorrhage, haemorrhaging, gushing, spurting, is pouring,
     holding pressure, soaked/soaking through`,
@@ -18,7 +18,7 @@ export const BLEEDING = [
   says('black poo/poop/stool/diarrhoea/diarrhea, like coffee ground'),
 ];
 
-export const INJURY = [
+const TRAUMA = [
   near(
     `hit, struck, clipped, knocked, trampled, kicked by, backed/reversed/ran into, ran/run over,
     went/got under, a/the moving`,
@@ -72,7 +72,7 @@ export const INJURY = [
   near('boiling water/oil, hot oil/fat, kettle', 'on/over him/her/his/my, on the dog/cat/puppy'),
 ];
 
-export const HEAT = [
+const HEAT = [
   says('heatstroke, sunstroke, heat/sun stroke/exhaustion, overheated, overheating, hypothermia'),
   unless(
     'kibble, the/his/her food/treat/bowl, bag, tin, pouch',
@@ -85,3 +85,5 @@ export const HEAT = [
   ),
   near('temp, temperature, fever', '40/41/42/40.5/41.5/104/105/106/107/108'),
 ];
+
+export const INJURY = [BLEEDING, TRAUMA, HEAT].flat();
