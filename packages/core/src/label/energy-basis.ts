@@ -15,7 +15,7 @@ const per = `(?:[/|]|${anyOf(PER)}(?![a-z]))`;
 const weightUnit = anyOf(...GRAMS_IN.map(([names]) => names));
 const weight = `(\\d{1,4}(?:[.,]\\d{1,3})?)?[\\s-]?(${weightUnit})(?![a-z])`;
 /** As in "per standard 8 oz. (227 g) cup". */
-const servingSize = `(?:${weight}\\.?\\s?|\\([^)]{1,10}\\)\\s?|[a-z]{4,10}\\s){0,3}`;
+const servingSize = `(?:${weight}\\.?\\s?|\\([^)]{1,10}\\)\\s?|[a-z]{4,10}\\s|\\d ?fl\\.? ?){0,3}`;
 const serving = `(${anyOf(...Object.values(SERVINGS), OTHER_SERVINGS)})s?(?![a-z])`;
 const qualifier = `(?:[\\s(*]{0,2}${anyOf(METABOLISABLE)}\\)?){0,2}[\\s(.*]{0,2}`;
 

@@ -3,7 +3,7 @@ import { MAX_INGREDIENT_LENGTH, MAX_INGREDIENTS, type Doubt, type Product } from
 import { maskBrackets } from './brackets';
 import { doubtsAboutWords, looksCutOff } from './doubts';
 import { findFurtherFoods } from './further-foods';
-import { chooseMainList, placePassages, type PlacedPassage } from './main-list';
+import { chooseMainList, hasHeading, placePassages, type PlacedPassage } from './main-list';
 import { CAPTION } from './passages';
 import { repairItems } from './repair-items';
 import type { Section } from './sections';
@@ -40,14 +40,17 @@ function withoutCaption(list: string): string {
 }
 
 function isCutOff(main: PlacedPassage, fromPhoto: boolean): boolean {
-  const { text, items, section, followedBy, endsWithStop } = main;
+  const { text, items, followedBy, endsWithStop } = main;
   if (items.flatMap(foodsIn).length === 0) return true;
   if (!fromPhoto) {
     // Typed, a comma before the next heading is only untidy.
     return looksCutOff(followedBy === null ? text : trimItem(text), endsWithStop);
   }
-  const showsItsEnd = endsWithStop || CLOSES_A_LIST.includes(followedBy);
-  return section !== 'ingredients' || !showsItsEnd || looksCutOff(text, endsWithStop);
+  // More ingredients after a full stop suggest that it was a comma.
+  const showsItsEnd = (endsWithStop && followedBy !== 'list') || CLOSES_A_LIST.includes(followedBy);
+  // The photo's reader leaves an empty line where glare seems to have taken one.
+  const lacksALine = text.includes('\n\n');
+  return !hasHeading(main) || lacksALine || !showsItsEnd || looksCutOff(text, endsWithStop);
 }
 
 function doubtsAbout(main: PlacedPassage, ingredients: string[], fromPhoto: boolean): Doubt[] {

@@ -1,4 +1,4 @@
-import { foodsIn } from '../food/mentions';
+import { foodsIn, isRecognised } from '../food/mentions';
 import { isEnglish } from '../food/words/language';
 import { doubtsAboutWords } from './doubts';
 import { splitPassages, type Passage } from './passages';
@@ -8,8 +8,9 @@ import { splitItems } from './split-items';
 export interface PlacedPassage extends Passage {
   items: string[];
   section: Section['kind'];
-  /** What comes right after it: another section, more text in this one, or nothing. */
-  followedBy: Section['kind'] | 'text' | null;
+  opensSection: boolean;
+  /** The kind of passage or section that comes right after it, if any. */
+  followedBy: Passage['kind'] | Section['kind'] | null;
 }
 
 /** Where no list is expected, it takes this many foods to make one. */
@@ -19,11 +20,12 @@ export function placePassages(sections: Section[]): PlacedPassage[] {
   return sections.flatMap(({ kind: section, text }, sectionIndex) => {
     const passages = splitPassages(text, section !== 'opening' && section !== 'other');
     const nextSection = sections[sectionIndex + 1]?.kind ?? null;
-    return passages.map((passage): PlacedPassage => ({
+    return passages.map((passage, index): PlacedPassage => ({
       ...passage,
       items: splitItems(passage.text),
       section,
-      followedBy: passage === passages.at(-1) ? nextSection : 'text',
+      opensSection: index === 0,
+      followedBy: passages[index + 1]?.kind ?? nextSection,
     }));
   });
 }
@@ -38,8 +40,8 @@ export function isList(passage: PlacedPassage): boolean {
   return isExpected || countFoods(passage) >= FEWEST_FOODS;
 }
 
-function hasHeading({ section }: PlacedPassage): boolean {
-  return section === 'ingredients';
+export function hasHeading({ section, opensSection }: PlacedPassage): boolean {
+  return section === 'ingredients' && opensSection;
 }
 
 function isListMixedWithProse(passage: PlacedPassage): boolean {
@@ -61,16 +63,18 @@ export function chooseMainList(
   passages: PlacedPassage[],
   fromPhoto: boolean,
 ): PlacedPassage | undefined {
-  const lists = passages.filter((passage) => isList(passage) && passage.section !== 'additives');
+  const lists = passages.filter(
+    (passage) =>
+      isList(passage) && passage.section !== 'additives' && passage.items.some(isRecognised),
+  );
   const readable = prefer(
     lists,
     ({ items }) => !doubtsAboutWords(items, fromPhoto).includes('unsupported-language'),
   );
   const mostFoods = Math.max(...readable.map(countFoods));
   const fullEnough = readable.filter((list) => countFoods(list) * 2 >= mostFoods);
-  const [first] = prefer(
-    prefer(fullEnough, hasHeading),
-    ({ items }) => fromPhoto && isEnglish(items),
-  );
+  const inPlace = prefer(fullEnough, ({ section }) => section === 'ingredients');
+  const headed = prefer(inPlace, hasHeading);
+  const [first] = fromPhoto ? prefer(headed, ({ items }) => isEnglish(items)) : headed;
   return first ?? passages.find(isListMixedWithProse);
 }

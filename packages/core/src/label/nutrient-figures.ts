@@ -17,7 +17,8 @@ const percentage = `${number} ?%`;
 const unit = '(?:%|(?:[mμ]?g(?: ?/ ?kg)?|kcal|kj|iu|ui|ie)(?![a-z]))';
 const bound = `${anyOf(BOUNDS)}(?![a-z])`;
 const aside = '\\([^\\d()]{0,25}\\)';
-const filler = `(?:${aside}|,? ?${bound}|[\\s:.*()[\\]%=|<>≤≥~'"-]){0,12}?`;
+const translation = '/[a-z ]{3,25}';
+const filler = `(?:${aside}|${translation}|,? ?${bound}|[\\s:.*()[\\]%=|<>≤≥~'"-]){0,12}?`;
 
 const VALUE_AFTER = new RegExp(`^(?!\\))${filler}(${number}(?: ?${unit})?)`);
 /** OCR mixes in a scrap of the next column: "Protein chlo 10%". */

@@ -19,6 +19,7 @@ export interface Passage {
 interface Fragment extends Passage {
   recognisedItems: number;
   endsParagraph: boolean;
+  precedesEmptyLine: boolean;
 }
 
 const fullStop = `(?<!(?:^|[^\\p{L}\\d'])(?:${anyOf(ABBREVIATIONS)}|\\p{L})|(?:^|\\n)\\d{1,2})\\.(?![\\d,;]| ?[,;])`;
@@ -57,13 +58,20 @@ function splitFragments(section: string, opensWithList: boolean): Fragment[] {
     .map(({ text, endedBy }, index) => {
       const items = splitItems(text);
       const recognisedItems = items.filter(isRecognised).length;
+      const precedesEmptyLine = endedBy.includes('\n\n');
+      const kind = kindOf(text, items);
+      const isPromised =
+        opensWithList &&
+        index === 0 &&
+        (recognisedItems > 0 || (kind === 'noise' && wordsIn(text).length > 0));
       return {
-        kind: opensWithList && index === 0 && recognisedItems > 0 ? 'list' : kindOf(text, items),
+        kind: isPromised ? 'list' : kind,
         text: text.trim(),
         recognisedItems,
         endsWithStop: /^[.!?]/.test(endedBy),
+        precedesEmptyLine,
         endsParagraph:
-          endedBy.includes('\n\n') || text.length - text.lastIndexOf('\n') > LONGEST_WRAPPED_LINE,
+          precedesEmptyLine || text.length - text.lastIndexOf('\n') > LONGEST_WRAPPED_LINE,
       };
     });
 }
@@ -105,7 +113,10 @@ function continues(passage: Passage, last: Fragment, next: Fragment): boolean {
   if (passage.kind === 'list') return continuesList(last, next);
   if (last.endsWithStop || last.endsParagraph) return false;
   if (passage.kind === 'noise')
-    return next.kind === 'list' && (endsInMidair(last.text) || isWellKnown(last.text));
+    return (
+      next.kind === 'list' &&
+      (endsInMidair(last.text) || isWellKnown(last.text) || !next.text.includes(','))
+    );
   if (passage.kind === 'prose') return next.kind === 'prose';
   return endsInMidair(last.text) || next.recognisedItems < 3;
 }
@@ -126,7 +137,7 @@ export function splitPassages(section: string, opensWithList: boolean): Passage[
       passages.push({ kind: next.kind, text: next.text, endsWithStop: next.endsWithStop });
       return;
     }
-    passage.text += jointAfter(last) + next.text;
+    passage.text += jointAfter(last) + (last.precedesEmptyLine ? '\n\n' : '') + next.text;
     passage.endsWithStop = next.endsWithStop;
     if (passage.kind === 'noise') passage.kind = next.kind;
   });

@@ -47,7 +47,8 @@ export const PLAIN_WORDS: Names = {
     mignon, morsel, northern, oleoresin, only, peat, rib, rotisserie, scrambled, seasonal, sensory,
     shoulder, small, snow, soda, southern, species, steel, sulfonyl, sulphonyl, synthetic, thereof,
     thermally, type, corned, viscosity, visible, visit, bleached, unbleached, granulated, instant,
-    edible, aged, sweetened, salted, evaporated, reconstituted, identical, scandinavian, & bone`,
+    edible, aged, sweetened, salted, evaporated, reconstituted, identical, scandinavian, & bone,
+    wheatless, meatless, eggless, bok`,
   de: `Anteil, Art, Arten, aufgeschlossen, ausgewählt, Bier, Blatt, Blätter, Blüte, braun, Bruch,
     Brust, dehydriert, entspricht, entzuckert, Erde, Erzeugnis, Erzeugnisse, extrahiert, Extrakt,
     fein, Flocke, Freiland, frei laufend, freilaufend, frisch, Futter, ganz, gedünstet, gekocht,
@@ -61,7 +62,7 @@ export const PLAIN_WORDS: Names = {
     wasserfrei, Weide, weiß, Wurzel, Zell, Zunge, biologisch, entspelzt, gefrier, Gehalt,
     Geschmack, Gewebe, gewolft, klein, Komponente, Krokette, Raspel, Rippe, Rippchen, Schenkel,
     Schwanz, Flügel, Kehlkopf, Streifen, Würfel, Vollwert, Blüten, Schicht, geröstet, und Knochen,
-    jung`,
+    jung, Rinden`,
   fr: `agriculture, ajout, ajouté, aminé, anhydre, arête, artificiel, artificielle, bière,
     biologique, blanc, blanche, bouchée, brasserie, brun, brut, complet, composant, concentré,
     conservé, coquille, cosse, croquette, cru, cuisson, cuit, dérivé, déshydraté, doux, douce,
@@ -105,7 +106,7 @@ export const PLAIN_WORDS: Names = {
     licheniformis, longa, longibrachiatum, longum, niger, nodosum, officinalis, oryzae, ovata,
     plantarum, platensis, purpurea, reesei, reuteri, sativa, schidigera, spp, subtilis,
     thermophilus, vera, vesiculosus, vulgare, vulgaris, CFU, GMO, max, maximum, mcg, kcal, MSC,
-    bio, brevis, filet, helveticus, mini, multi, rac, snack, viscum`,
+    bio, brevis, filet, helveticus, mini, multi, rac, snack, viscum, Salmonella`,
 };
 
 /** Foods on a label, but in an owner's question nearly always something else. */

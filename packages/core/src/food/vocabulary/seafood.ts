@@ -14,7 +14,7 @@ export const SEAFOOD: Terms = {
   fish: {
     parents: ['seafood'],
     mayHide: ['fish'],
-    en: 'fish, fishmeal, oceanfish, roe, caviar, surimi',
+    en: 'fish, fishmeal, oceanfish, roe, caviar, surimi, isinglass',
     de: 'Fisch, Rogen',
     fr: 'poisson',
     es: 'pescado, pez, peces',
@@ -173,6 +173,11 @@ export const SEAFOOD: Terms = {
     nl: `sprot, sprotjes, spiering, meerval, karper, baars, snoek, brasem, paling, haai, steur,
       zeewolf, zeeduivel, voorn, lodde, poon`,
     any: 'Sebastes',
+  },
+  'other seafood': {
+    parents: ['seafood'],
+    kind: 'assorted',
+    en: 'jellyfish, starfish, sea cucumber, sea urchin',
   },
   shellfish: {
     parents: ['seafood'],

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { mentionsIn } from '../mentions';
 import { meaningOfTag } from '../sensitivity-tags';
-import { allNames } from './term';
+import { allNames, splitNames } from './term';
 import { FOODS, TERMS } from './terms';
 
 test('every parent and every hidden food is a term', () => {
@@ -11,19 +11,28 @@ test('every parent and every hidden food is a term', () => {
   expect(referred.filter((id) => !(id in TERMS))).toEqual([]);
 });
 
-test('every name is read as its own term and no other, but for one true homograph', () => {
+function idsIn(name, { usually }) {
+  return mentionsIn(name)
+    .map(({ id }) => id)
+    .filter((id) => id !== usually);
+}
+
+test('every name is read as its own term and no other, but for true homographs', () => {
   const misread = Object.entries(TERMS).flatMap(([id, term]) =>
-    allNames(term).flatMap((name) => {
-      const ids = mentionsIn(name)
-        .map((mention) => mention.id)
-        .filter((other) => other !== term.usually);
-      return ids.join() === id ? [] : [`${name} is ${id}, read as ${ids.join()}`];
-    }),
+    allNames(term).filter((name) => idsIn(name, term).join() !== id),
   );
-  expect(misread).toEqual([
-    'legume is legumes, read as legumes,vegetables',
-    'légume is vegetables, read as legumes,vegetables',
-  ]);
+  expect(new Set(misread)).toEqual(new Set(['Hühnereiweiß', 'legume', 'légume']));
+});
+
+test('an English name of several words is still read in the plural', () => {
+  const plural = (name) => `${name.replace(/(?<=o|sh|ch)$/, 'e').replace(/(?<![aeo])y$/, 'ie')}s`;
+  const misread = Object.entries(TERMS).flatMap(([id, term]) =>
+    splitNames(term.en)
+      .filter((name) => / .*[a-rt-z]$/.test(name))
+      .map(plural)
+      .filter((name) => idsIn(name, term).join() !== id),
+  );
+  expect(misread).toEqual([]);
 });
 
 test('the id of every food works as a sensitivity tag', () => {

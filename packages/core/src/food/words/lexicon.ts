@@ -33,7 +33,7 @@ interface Name {
 }
 
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
-const ANY_ENDING = /(?:ies|y|e[mnrs]?|[aio]s?|[sx])$/;
+const ANY_ENDING = /(?:[io]es|y|e[mnr]?s?|[aio]s?|[sx])$/;
 const SHORTEST_STEM = 3;
 
 /** Crude, but enough to tell that "pommes de terre" and "pomme de terre" are one name. */

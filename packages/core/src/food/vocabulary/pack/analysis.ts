@@ -59,7 +59,7 @@ export const AMBIGUOUS_NAMES: Record<Nutrient, Names> = {
   fatPct: {
     en: 'oil, oils, oils and fats',
     de: 'Öle und Fette, Öle und Rohfette',
-    fr: 'huiles et graisses, huiles et matières grasses',
+    fr: 'gras, huiles et graisses, huiles et matières grasses',
     es: 'aceites y grasas',
     it: 'oli e grassi, olii e grassi',
     nl: 'oliën en vetten, vetten en oliën',
@@ -75,10 +75,11 @@ export const OTHER_NUTRIENTS: Names = {
     carbohydrates, NFE, saturated fat, linoleic acid, omega 3 fats, omega 6 fats, omega 3 oils,
     omega 6 oils, trans fat`,
   de: 'Kalzium, Phosphor, Natrium, Kalium, Taurin, Stärke, Kohlenhydrate',
-  fr: 'phosphore, amidon, glucides',
+  fr: 'phosphore, amidon, glucides, acides gras',
   es: 'calcio, fósforo, sodio, magnesio, taurina',
   nl: 'fosfor, zetmeel, koolhydraten',
   any: 'omega 3, omega 6, omega 9',
+  it: 'acidi grassi',
 };
 
 /** Beside a name, these show that it is a nutrient and no ingredient. */

@@ -1,7 +1,7 @@
 import type { Names } from '../term';
 
 export const KILOCALORIES: Names = {
-  en: 'kcal, kcals, cal, calories, calorie content, kilocalories',
+  en: 'kcal, kcals, cal, calories, calorie content, kilocalories, k/cal',
   de: 'Kalorien, Kilokalorien',
   es: 'calorías, kilocalorías',
   nl: 'calorieën',
@@ -17,6 +17,7 @@ export const PER: Names = {
   de: 'pro, je',
   fr: 'par, pour, au, aux',
   es: 'por, cada',
+  it: 'x',
 };
 
 /** May stand between a unit and its basis: "kcal ME/kg". */
