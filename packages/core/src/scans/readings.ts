@@ -26,9 +26,11 @@ function allListed({ ingredients, alsoListed }: Product): string[] {
   return [...ingredients, ...alsoListed];
 }
 
-/** A list from the pack in hand replaces the catalogue's, unless it may be incomplete. */
+/** A list from the pack in hand replaces a copied one, unless it may be incomplete. */
 function withReading(scan: Scan, reading: Product, origin: Scan['origin']): Scan {
-  const isWeakerList = scan.origin === 'catalogue' && reading.doubts.length > 0;
+  const isCopy =
+    scan.origin === 'catalogue' || (scan.origin !== 'food-photo' && scan.labelTexts.length === 0);
+  const isWeakerList = isCopy && reading.doubts.length > 0;
   const keepsList = hasIngredients(scan) && (reading.ingredients.length === 0 || isWeakerList);
   const product = fillGaps(keepsList ? { ...reading, ingredients: [] } : reading, scan.product);
   return { ...scan, ...(!keepsList && { origin, listing: null }), product, confirmed: false };
@@ -52,6 +54,16 @@ export function addPhotoTexts(scan: Scan, texts: readonly string[]): Scan {
   const unseen = allListed(reading).filter((ingredient) => !seen.has(ingredient));
   const alsoListed = [...product.alsoListed, ...unseen];
   return { ...read, labelTexts, product: { ...product, alsoListed } };
+}
+
+/** Takes what is known of the scan's barcode. Any part of a list beside it is still checked. */
+export function addKnownFood(
+  scan: Scan,
+  known: Pick<Scan, 'origin' | 'product'> & Partial<Scan>,
+): Scan {
+  const copy = { ...scan, ...known };
+  const showsList = readPhotoTexts(scan.labelTexts).ingredients.length > 0;
+  return showsList ? addPhotoTexts({ ...copy, labelTexts: [] }, scan.labelTexts) : copy;
 }
 
 /** The server only fills gaps in the device's reading, so it can never lift an Avoid. */

@@ -27,7 +27,11 @@ function outcomeOf(before: Scan, contents: PhotoContent[], mode: ScanMode): Step
   const seenBarcode = contents.find(({ barcode }) => barcode !== null)?.barcode;
   const scan = { ...addPhotoTexts(before, texts), barcode: seenBarcode ?? before.barcode };
 
-  if (seenBarcode && !hasIngredients(scan)) return { status: 'next', step: 'recall-barcode', scan };
+  // A picture of a barcode often catches the edge of the list, and a scrap shouldn't beat the catalogue.
+  const isScrap = mode === 'barcode' && !hasIngredients(before) && scan.product.doubts.length > 0;
+  if (seenBarcode && (isScrap || !hasIngredients(scan))) {
+    return { status: 'next', step: 'recall-barcode', scan };
+  }
   if (mode === 'food' && !hasIngredients(scan)) {
     return { status: 'next', step: 'recognise-food', scan: { ...scan, origin: 'food-photo' } };
   }

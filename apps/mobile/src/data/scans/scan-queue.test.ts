@@ -250,6 +250,27 @@ describe('a barcode', () => {
     });
   });
 
+  test('beside a scrap of the list gives the catalogue’s list, and the scrap is still checked', async () => {
+    const scanner = await openScanner();
+    const scanWith = async (digits: string) => {
+      const photos = [
+        photoShowing({ digits, text: 'Ingredients: lamb, rice, chicken fat, peas (dried,' }),
+      ];
+      return (await scanner.stateOf(await scanner.scan({ mode: 'barcode', photos }))).record;
+    };
+    expect(await scanWith(CATALOGUE_BARCODE)).toMatchObject({
+      origin: 'catalogue',
+      product: {
+        ingredients: ['lamb', 'rice'],
+        alsoListed: expect.arrayContaining(['chicken fat']),
+      },
+    });
+    expect(await scanWith('12345670')).toMatchObject({
+      origin: 'label-photo',
+      product: { doubts: ['cut-off'] },
+    });
+  });
+
   test('that is not found is kept for the label', async () => {
     const scanner = await openScanner();
     const id = await scanner.scan({ barcode: '12345670' });

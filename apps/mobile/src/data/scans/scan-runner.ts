@@ -5,6 +5,7 @@ import {
   type ScanMode,
   type ScanStep,
 } from '@pfs/core/scans/queued-scan';
+import { addKnownFood } from '@pfs/core/scans/readings';
 import type { Scan } from '@pfs/core/scans/scan';
 import { createStore } from 'zustand/vanilla';
 import type { WriteOutcome } from '../household-data';
@@ -32,7 +33,7 @@ function createSteps(services: ScanServices): Record<ScanStep, Step> {
       if (earlier === null) return { status: 'next', step: 'look-up', scan };
 
       const { origin, product, listing, corrected, confirmed } = earlier;
-      const copy = { ...scan, origin, product, listing, corrected, confirmed };
+      const copy = addKnownFood(scan, { origin, product, listing, corrected, confirmed });
       return isOwnKnowledge(earlier)
         ? { status: 'done', scan: copy }
         : { status: 'next', step: 'look-up', scan: copy };

@@ -2,7 +2,8 @@ import { lookUpProduct } from '@pfs/core/api/catalogue';
 import { parseLabel, recogniseFoodPhoto } from '@pfs/core/api/labels';
 import type { Route, RouteInput, RouteOutput } from '@pfs/core/api/route';
 import { mergePhotoTexts } from '@pfs/core/photo/read-photos';
-import { addServerReading } from '@pfs/core/scans/readings';
+import { addKnownFood, addServerReading } from '@pfs/core/scans/readings';
+import { hasIngredients } from '@pfs/core/scans/scan';
 import { fromByteArray } from 'base64-js';
 import { hasModelConsent } from '../model-consent';
 import { failed, SCAN_TIMEOUT_MS, type ScanServices, type Step, type StepOutcome } from './step';
@@ -24,7 +25,12 @@ export function createServerSteps({ api, data, online }: ScanServices) {
 
   const lookUp: Step = ({ mode, scan }, { signal }) =>
     ask(lookUpProduct, { barcode: scan.barcode ?? '' }, signal, ({ found }) => {
-      if (found) return { status: 'done', scan: { ...scan, ...found, origin: 'catalogue' } };
+      if (found) {
+        return { status: 'done', scan: addKnownFood(scan, { ...found, origin: 'catalogue' }) };
+      }
+      if (scan.origin === 'label-photo' && hasIngredients(scan)) {
+        return { status: 'next', step: 'parse-label', scan };
+      }
       if (mode !== 'food') return failed('not-found');
       return { status: 'next', step: 'recognise-food', scan: { ...scan, origin: 'food-photo' } };
     });

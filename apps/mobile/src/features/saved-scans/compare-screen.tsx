@@ -29,8 +29,13 @@ function PinnedNames({ scans }: { scans: Stored<'scan'>[] }) {
             onPress={() => navigation.navigate('ScanResult', { scanId: id })}
             style={styles.name}
           >
+            {product.brand ? (
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {product.brand}
+              </Text>
+            ) : null}
             <Text variant="secondaryStrong" color="accent" numberOfLines={4}>
-              {foodName(product)}
+              {foodName({ ...product, brand: null })}
             </Text>
           </Touchable>
         ))}

@@ -1,7 +1,7 @@
 import type { QueuedScan } from '@pfs/core/scans/queued-scan';
 import { scanMatcher } from '@pfs/core/scans/search';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useQueuedScans } from '../../hooks/use-scan-queue';
 import { useLatestScans, useSavedScans } from './use-scans';
 
@@ -14,7 +14,9 @@ interface ScanSection {
 export function useScanSections(search: string) {
   const queued = useQueuedScans();
   const saved = useSavedScans();
-  const { query: latest, showMore } = useLatestScans({ unpaged: search !== '' });
+  // A further page might hold only saved scans and add no row, so the list's end loads them all.
+  const [reachedEnd, setReachedEnd] = useState(false);
+  const { query: latest } = useLatestScans({ unpaged: reachedEnd || search !== '' });
   const parts = [queued, saved, latest];
 
   const sections = useMemo(() => {
@@ -38,6 +40,6 @@ export function useScanSections(search: string) {
       refetch: () => Promise.all(parts.map(({ refetch }) => refetch())),
     },
     isEmpty: parts.every(({ data = [] }) => data.length === 0),
-    showMore,
+    showMore: () => setReachedEnd(true),
   };
 }

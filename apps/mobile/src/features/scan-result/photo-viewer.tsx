@@ -29,8 +29,8 @@ function PannedPhoto({ uri, name, zoom }: { uri: string; name: string; zoom: num
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => setPaneWidth(nativeEvent.layout.width)}
     >
-      <ScrollView tabIndex={0} nestedScrollEnabled {...down}>
-        <ScrollView tabIndex={0} horizontal {...across}>
+      <ScrollView tabIndex={0} nestedScrollEnabled contentContainerStyle={styles.centred} {...down}>
+        <ScrollView tabIndex={0} horizontal style={styles.strip} {...across}>
           {pixels && (
             <Image
               accessible
@@ -103,5 +103,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.card,
   },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  strip: { flexGrow: 0 },
   controls: { position: 'absolute', right: space.sm, bottom: space.sm },
 });

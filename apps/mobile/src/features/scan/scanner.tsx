@@ -55,6 +55,7 @@ export function Scanner({ route }: { route: ScanRoute }) {
   const { latest, targetId, problem, setProblem, start, pickPhotos, changeMode } =
     useScanner(route);
   const viewfinder = useRef<ViewfinderHandle>(null);
+  const page = useRef<ScrollView>(null);
   const [typingBarcode, setTypingBarcode] = useState(false);
   useWarmOcr(isPro);
 
@@ -69,6 +70,11 @@ export function Scanner({ route }: { route: ScanRoute }) {
     else setProblem('The camera didn’t take the photo. Try again.');
   }
 
+  /** On a small screen the status card appears below the fold. */
+  function revealStatus() {
+    if (problem ?? latest ?? route.scanId) page.current?.scrollToEnd({ animated: false });
+  }
+
   function typeInstead() {
     if (mode === 'barcode') setTypingBarcode(true);
     else navigation.navigate('TypeLabel', { scanId: targetId });
@@ -76,7 +82,11 @@ export function Scanner({ route }: { route: ScanRoute }) {
 
   return (
     <>
-      <ScrollView contentContainerStyle={[pageContent, styles.content]}>
+      <ScrollView
+        ref={page}
+        contentContainerStyle={[pageContent, styles.content]}
+        onContentSizeChange={revealStatus}
+      >
         <PetToggles openedFor={route.petId} />
         <Stage photoId={photoBeingRead}>
           {!isPro && <ScanningLocked onUnlock={() => withPro(camera.askAgain)} />}
