@@ -4,6 +4,7 @@ import { leastBy, median, sum } from './statistics';
 
 /** Distances are in line heights. */
 const ALIGNED_WITHIN = 0.5;
+const STRAIGHT_WITHIN = 0.25;
 const NARROW_GUTTER = 1.2;
 const NEXT_ROW = { nearest: 0.5, furthest: 3 };
 
@@ -91,26 +92,35 @@ function followEdge(page: Page, start: Point, height: number, direction: 1 | -1)
     if (mark.word && page.evidenceOf(mark.word) >= EVIDENCE.wideSpace) sureCount = words.length;
     mark = markAfter(mark);
   }
-  // Before it was stopped, the edge may have strayed by chance into a wider paragraph.
-  const isCrossed = mark === 'crossed';
-  return { words: isCrossed ? words.slice(0, sureCount) : words, isCrossed };
+  return {
+    // Before it was stopped, the edge may have strayed by chance into a wider paragraph.
+    words: mark === 'crossed' ? words.slice(0, sureCount) : words,
+    endsAtWholeLine: mark === 'crossed' || sureCount < words.length,
+  };
+}
+
+/** A column's edge is straight, where a streak of glare wanders from word to word. */
+function evidenceInLine(words: Word[], height: number, { evidenceOf }: Page): number {
+  const isInLine = (word: Word, index: number) =>
+    Math.abs(word.left - (words[index - 1] ?? word).left) <= STRAIGHT_WITHIN * height;
+  return sum(words.filter(isInLine).map(evidenceOf));
 }
 
 function columnThrough(page: Page, run: Run, word: Word): Word[] {
   const start = { x: word.left, y: levelAt(run, word.left) };
   const above = followEdge(page, start, run.height, -1);
   const below = followEdge(page, start, run.height, 1);
-  const words = [...above.words, word, ...below.words];
+  const words = [...above.words.reverse(), word, ...below.words];
   const afterGaps = words.filter((other) => page.evidenceOf(other) === EVIDENCE.plainGap);
 
   // With whole lines above and below it, a short gap is glare or loose spacing in one paragraph.
-  const isEnclosed = above.isCrossed && below.isCrossed;
+  const isEnclosed = above.endsAtWholeLine && below.endsAtWholeLine;
   const needed = EVIDENCE.toCut + (isEnclosed ? EVIDENCE.plainGap : 0);
-  if (sum(words.map(page.evidenceOf)) < needed) {
+  if (evidenceInLine(words, run.height, page) < needed) {
     return !isEnclosed && afterGaps.length >= MIN_RUNS_IN_COLUMN ? afterGaps : [];
   }
-  // Where every other row has a plain gap, one or two that lack it are headings across the gutter.
-  return words.length - afterGaps.length <= 2 ? afterGaps : words;
+  // Where every inner row has a plain gap, an outer one without it runs across both columns.
+  return words.slice(1, -1).every((inner) => afterGaps.includes(inner)) ? afterGaps : words;
 }
 
 /** The words that stand at the left edge of a column. */

@@ -70,6 +70,17 @@ describe('rows', () => {
     ]);
   });
 
+  test('a long streak of glare is no gutter, since it wanders', () => {
+    const rows = [1, 2, 3, 4, 5, 6];
+    const halves = rows.flatMap((row) => [
+      setLine('dried carrots,', 0, row),
+      setLine('beef liver,', 150 + 9 * (row % 2), row),
+    ]);
+    expect(inReadingOrder([setLine(LIST[0], 0, 0), ...halves, setLine(LIST[4], 0, 7)])).toEqual([
+      [LIST[0], ...rows.map(() => 'dried carrots, beef liver,'), LIST[4]],
+    ]);
+  });
+
   test('a table beside the list keeps each figure with its name', () => {
     const names = setColumn(['Crude protein', 'Fat', 'Crude fibre', 'Moisture'], 360);
     const figures = setColumn(['26.0% min', '14 %', '3,5% max', '10%'], 700);

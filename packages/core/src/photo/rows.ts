@@ -8,7 +8,7 @@ const SAME_ROW_WITHIN = 0.4;
 const MAX_OVERLAP = 1.5;
 const WORD_GAP = 1.5;
 const NEXT_ROW_WITHIN = 1.7;
-const GLARE_ROWS = 5;
+const GLARE_ROWS = 8;
 
 const MAX_WORDS_IN_NAME = 5;
 const MAX_SLOPE = 0.2;
@@ -118,11 +118,9 @@ export function formRows(page: Run[]): Run[] {
   return sideBySide.flatMap(([first, ...rest]) => {
     let row: [Run, ...Run[]] = [first];
     const rows = [row];
-    let previous = first;
     for (const run of rest) {
-      if (belongTogether(previous, run, runs, columnStarts)) row.push(run);
+      if (belongTogether(joinRuns(row), run, runs, columnStarts)) row.push(run);
       else rows.push((row = [run]));
-      previous = run;
     }
     return rows.map(joinRuns);
   });

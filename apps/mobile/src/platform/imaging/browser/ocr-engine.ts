@@ -3,6 +3,7 @@ import type { Ocr } from '../../../ports/imaging';
 import { readPicture } from '../paddle/read-picture';
 import { fitWithin, LONG_SIDE_PX } from '../photo-sizes';
 import { decodePicture, pixelsOf } from './canvas';
+import { download } from './download';
 import type { OcrFiles } from './ocr-worker';
 import { startOcrWorker } from './ocr-worker-client';
 
@@ -10,12 +11,6 @@ export type OcrEngine = Pick<Ocr, 'read'>;
 
 /** Each worker holds its own copy of the recogniser, so more would crowd a phone's memory. */
 const MAX_WORKERS = 3;
-
-async function download(address: string): Promise<Blob> {
-  const response = await fetch(address);
-  if (!response.ok) throw new Error(`${address} answered ${response.status}`);
-  return response.blob();
-}
 
 /** copy-ocr-files.mjs fills /ocr. */
 async function downloadFiles(): Promise<OcrFiles> {
@@ -45,6 +40,7 @@ export async function startOcrEngine({ onStopped }: { onStopped: () => void }): 
   }
 
   const read: Ocr['read'] = async ({ uri }, options) => {
+    options.signal.throwIfAborted();
     const bitmap = await decodePicture(uri);
     const picture = pixelsOf(bitmap, fitWithin(bitmap, LONG_SIDE_PX.reading));
     bitmap.close();
