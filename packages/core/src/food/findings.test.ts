@@ -24,15 +24,19 @@ function testAll(kind, finding, ingredientsByTag) {
 
 describe('a sensitivity', () => {
   testAll('derivatives and members of a group', 'avoid', {
-    dairy: `whey | calcium caseinate | lactose | goat's milk | dried kefir | Quark | lactosérum | kaaspoeder`,
-    fish: `anchovies | cod liver oil | wahoo | lionfish | Seelachsfilet | merluza | sgombro | koolvis | bonito flakes`,
+    dairy: `whey | calcium caseinate | lactose | goat's milk | dried kefir | Quark | lactosérum |
+      kaaspoeder`,
+    fish: `anchovies | cod liver oil | wahoo | lionfish | Seelachsfilet | merluza | sgombro |
+      koolvis | bonito flakes`,
     beef: `veal | bovine colostrum | bully stick | ox cheek | Ochsenziemer | ternera | kalfsvlees`,
     pork: `lard | bacon flavour | pig ears | wild boar | pork rinds | Schweineschmalz | lardons`,
-    wheat: `semolina | durum | bulgur | pasta | egg noodles | breadcrumbs | triticale | Hartweizengrieß | grano duro`,
+    wheat: `semolina | durum | bulgur | pasta | egg noodles | breadcrumbs | triticale |
+      Hartweizengrieß | grano duro`,
     gluten: `durum wheat semolina | malt extract | rye | gluten | Gerstenflocken`,
     corn: `maize gluten | polenta | cornstarch | Zea mays | granoturco | prairie meal`,
     soy: `edamame | soya lecithin | Sojaschrot | tourteau de soja`,
-    egg: `dried albumen | egg whites | Eiklar | Hühnerei | Trockenei | eipoeder | heel ei | blanc d'œuf | uova`,
+    egg: `dried albumen | egg whites | Eiklar | Hühnerei | Trockenei | eipoeder | heel ei |
+      blanc d'œuf | uova`,
     poultry: `duck | quail | Putenherz | poultry fat`,
     shellfish: `krill meal | green-lipped mussel | Garnelen`,
     seafood: `sardines | squid`,
@@ -42,15 +46,19 @@ describe('a sensitivity', () => {
   });
 
   testAll('compounds', 'avoid', {
-    chicken: `Hühnerklein | Bio-Hähnchenmägen | Freilandhuhn | Huehnerfett | Maishähnchen | kipsnippers | scharrelkip | kip- en rundervet | chickenmeal`,
-    beef: `Weiderind | Rinderkopffleisch | Rindsgulasch | Jungbullenfleisch | runderstrotten | kip- en rundervet`,
+    chicken: `Hühnerklein | Bio-Hähnchenmägen | Freilandhuhn | Huehnerfett | Maishähnchen |
+      kipsnippers | scharrelkip | kip- en rundervet | chickenmeal`,
+    beef: `Weiderind | Rinderkopffleisch | Rindsgulasch | Jungbullenfleisch | runderstrotten |
+      kip- en rundervet`,
     lamb: `Lammpansen | Salzwiesenlamm | lamsrack`,
     fish: `Wildlachs | zeevis | visafsnijdsels`,
     duck: `Entenhälse | Barbarie-Ente | eendenborst`,
   });
 
   testAll('slips of OCR and typing', 'avoid', {
-    chicken: `chick-\nen liver | chick en | chic ken meal | CHICKFN | chiken | chlckenmeal | Hiihnerfleisch | Huanerbrustfilet | chikenmeal | kipqenlever | pou1et | p0llo | 4%chicken | ｃｈｉｃｋｅｎ | chi\u00adcken | c h i c k e n`,
+    chicken: `chick-\nen liver | chick en | chic ken meal | CHICKFN | chiken | chlckenmeal |
+      Hiihnerfleisch | Huanerbrustfilet | chikenmeal | kipqenlever | pou1et | p0llo | 4%chicken |
+      ｃｈｉｃｋｅｎ | chi\u00adcken | c h i c k e n`,
     fish: `salrnon rice peas | sal mon | ﬁsh oil | flsh meal | whitesh | tvna`,
     beef: `b33f | 8eef liver | bœuf | boeuf | BEFF | bceuf | Beet Broth`,
     lamb: `larnb | 1amb meal | Iamb`,
@@ -85,13 +93,21 @@ describe('a sensitivity', () => {
   });
 
   testAll('look-alikes', 'clear', {
-    egg: `eggplant | egg plant | Erbseneiweiß | tarwe-eiwit | Eisen | veggies | Leinsamen | Weizenkleie | aardbei`,
-    wheat: `buckwheat flour | buck wheat | Buchweizenmehl | boekweitmeel | farine de blé noir | rice noodles | chickpea pasta | potato starch | sweet potato`,
-    dairy: `milk thistle | oat milk | shea butter | lactic acid | calcium lactate | Lactobacillus casei | butter beans | Milchsäure | pindakaas | lait de coco | laitue | lattuga | lechuga`,
-    chicken: `chicory | chick peas | chickweed | pollock | repollo | bee pollen | Perlhuhn | Truthahn | dried egg | turkey liver | methylsulfonylmethaan | geroosterd | Kamillenblüten | beef & bone meal`,
-    beef: `beet pulp | beets | beeswax | Baumrinde | lemon rind | pork rind | kohlensaurer Kalk | Rote Beete`,
+    egg: `eggplant | egg plant | Erbseneiweiß | tarwe-eiwit | Eisen | veggies | Leinsamen |
+      Weizenkleie | aardbei`,
+    wheat: `buckwheat flour | buck wheat | Buchweizenmehl | boekweitmeel | farine de blé noir |
+      rice noodles | chickpea pasta | potato starch | sweet potato`,
+    dairy: `milk thistle | oat milk | shea butter | lactic acid | calcium lactate |
+      Lactobacillus casei | butter beans | Milchsäure | pindakaas | lait de coco | laitue |
+      lattuga | lechuga`,
+    chicken: `chicory | chick peas | chickweed | pollock | repollo | bee pollen | Perlhuhn |
+      Truthahn | dried egg | turkey liver | methylsulfonylmethaan | geroosterd | Kamillenblüten |
+      beef & bone meal`,
+    beef: `beet pulp | beets | beeswax | Baumrinde | lemon rind | pork rind | kohlensaurer Kalk |
+      Rote Beete`,
     lamb: `lamb's lettuce | lambsquarters | Schafgarbe | laminaria | clams`,
-    pork: `turkey bacon | jambon de poulet | chamomile | collard greens | graham flour | porcini mushrooms`,
+    pork: `turkey bacon | jambon de poulet | chamomile | collard greens | graham flour |
+      porcini mushrooms`,
     fish: `shellfish | crayfish | cuttlefish | Tintenfisch | inktvis | girasole | viscères de porc`,
     corn: `acorn squash | cornflower | Cornish hen | Vollkornreis | corned beef`,
     horse: `horsetail | horseradish | horse mackerel | paardenbloem`,
@@ -106,22 +122,29 @@ describe('a sensitivity', () => {
   });
 
   testAll('denials', 'clear', {
-    wheat: `brown rice (wheat-free) | oats (free from wheat) | gravy (no corn, wheat or soy) | Reis (weizenfrei) | riz (sans blé) | rijst (tarwevrij) | oats (wheat and soy free)`,
+    wheat: `brown rice (wheat-free) | oats (free from wheat) | gravy (no corn, wheat or soy) |
+      Reis (weizenfrei) | riz (sans blé) | rijst (tarwevrij) | oats (wheat and soy free)`,
     gluten: `gluten-free oats | avena senza glutine`,
     dairy: `non-dairy coating`,
     chicken: `salmon oil (contains no chicken)`,
   });
 
   testAll('what only looks like a denial', 'avoid', {
-    chicken: `free range chicken | cage-free chicken | chicken free range | antibiotic free chicken | chicken without bone | no added hormones chicken | chicken and gluten-free oats | grain-free chicken gravy | kip vrije uitloop`,
+    chicken: `free range chicken | cage-free chicken | chicken free range |
+      antibiotic free chicken | chicken without bone | no added hormones chicken |
+      chicken and gluten-free oats | grain-free chicken gravy | kip vrije uitloop`,
     corn: `non-GMO corn | No. 2 corn`,
     dairy: `lactose-free milk | fat free milk | non-fat milk | nonfat dry milk`,
   });
 
   testAll('vague terms', 'caution', {
-    chicken: `poultry by-product meal | animal fat | liver | meat broth | bone meal | hydrolysed protein | lamb rice natural flavor | Geflügelleber | viandes et sous-produits animaux (dont agneau 4%) | meat & animal derivatives (lamb)`,
-    beef: `tallow | meat meal | meat and bone meal | collagen | green tripe | meat and animal derivatives (25%, of which 40% chicken)`,
-    wheat: `cereals | flour | modified starch | Getreide (4% Reis) | vegetable protein extracts`,
+    chicken: `poultry by-product meal | fat (preserved with rosemary) | animal fat | liver |
+      meat broth | bone meal | hydrolysed protein | lamb rice natural flavor | Geflügelleber |
+      viandes et sous-produits animaux (dont agneau 4%) | meat & animal derivatives (lamb)`,
+    beef: `tallow | meat meal | meat and bone meal | collagen | green tripe |
+      meat and animal derivatives (25%, of which 40% chicken)`,
+    wheat: `cereals | bakery products | vegetable* protein | flour | modified starch |
+      Getreide (4% Reis) | vegetable protein extracts`,
     soy: `vegetable oil | lecithin | pflanzliche Eiweißextrakte | legumes`,
     cod: `white fish | fish oil`,
     tilapia: `fish meal`,
@@ -131,7 +154,10 @@ describe('a sensitivity', () => {
   testAll('a word too garbled to be sure of', 'caution', { beef: 'beel' });
 
   testAll('vague terms that the label explains', 'clear', {
-    chicken: `animal fat (pork) | beef heart and liver | foie de porc | lamb (meat, liver) | vegetable broth | natural lamb flavor | poultry fat (duck) | sunflower oil | meat 60% (40% beef, 20% lamb) | meat and animal derivatives (100% lamb)`,
+    chicken: `animal fat (pork) | natural flavor (yeast) | iron chelate of protein hydrolysates |
+      beef heart and liver | foie de porc | lamb (meat, liver) | vegetable broth |
+      natural lamb flavor | poultry fat (duck) | sunflower oil | meat 60% (40% beef, 20% lamb) |
+      meat and animal derivatives (100% lamb)`,
     salmon: `menhaden fish meal | fish oil (from herring)`,
     wheat: `whole grain brown rice | grain sorghum | rice bran | Maisstärke`,
     soy: `sunflower lecithin | vegetable oil (sunflower)`,
@@ -142,11 +168,19 @@ describe('a sensitivity', () => {
 describe('a toxin', () => {
   test.each(
     rows({
-      'avoid avoid': `onion powder | spring onions | Röstzwiebeln | uienpoeder | 2% ui | échalotes | puerro | Schnittlauch | cocoa shells | guarana | macadamias | hops`,
-      'caution avoid': `garlic oil | ail en poudre | Knoblauchgranulat | aglio | knoflook | Allium sativum`,
-      'avoid caution': `raisins | grape pomace | currants | Traubentrester | uva passa | krenten | tamarind | xylitol | E-967 | birch sugar`,
-      'clear avoid': `propylene glycol | E490 | 1,2-propanediol | propyleenglycol | propylène glycol`,
-      'clear clear': `black currants | grapefruit | grape seed oil | Traubenkernöl | druivensuiker | xylose | sorbitol | propyl gallate | brewer's yeast | lamb chops | green tea extract | volaille | suiker | fruit | filet mignon flavor | Vitamine A 1200 UI | UI/kg | human grade beef | broth (no onion or garlic) | peanut butter (xylitol-free) | sugar alcohol`,
+      'avoid avoid': `onion powder | spring onions | Röstzwiebeln | uienpoeder | 2% ui | échalotes |
+        puerro | Schnittlauch | cocoa shells | guarana | macadamias | hops`,
+      'caution avoid': `garlic oil | ail en poudre | Knoblauchgranulat | aglio | knoflook |
+        Allium sativum`,
+      'avoid caution': `raisins | grape pomace | currants | Traubentrester | uva passa | krenten |
+        tamarind | xylitol | E-967 | birch sugar`,
+      'clear avoid': `propylene glycol | E490 | 1,2-propanediol | propyleenglycol |
+        propylène glycol`,
+      'clear clear': `black currants | grapefruit | grape seed oil | Traubenkernöl | druivensuiker |
+        xylose | sorbitol | propyl gallate | brewer's yeast | lamb chops | green tea extract |
+        volaille | suiker | fruit | filet mignon flavor | Vitamine A 1200 UI | UI/kg |
+        human grade beef | broth (no onion or garlic) | peanut butter (xylitol-free) |
+        sugar alcohol`,
     }),
   )('is %j for a dog and a cat in %j', (findings, ingredient) => {
     expect(`${findingOn(null, ingredient, 'dog')} ${findingOn(null, ingredient, 'cat')}`).toBe(

@@ -1,5 +1,6 @@
 import { isUnknownFood } from '../food/mentions';
 import type { Doubt } from '../food/product';
+import { KNOWN_LETTERS } from '../food/vocabulary/grammar';
 import { OFTEN_MISREAD } from '../food/vocabulary/often-printed';
 import { wordsIn } from '../food/words/language';
 import { isPart } from '../food/words/reading';
@@ -10,8 +11,7 @@ import { endsInMidair } from './passages';
 /** In typed text an unknown word is mostly a rare herb. In a photo it may be a misread allergen. */
 const MOST_UNKNOWN_SHARE = { typed: 0.25, photo: 0.08 };
 const LEAST_FOREIGN_SHARE = 0.2;
-/** Letters that none of the six languages uses. */
-const FOREIGN_LETTER = /(?![a-zàáâäçèéêëìíîïñòóôöùúûüÿßœμªº])\p{L}/iu;
+const FOREIGN_LETTER = new RegExp(`(?![${KNOWN_LETTERS}])\\p{L}`, 'iu');
 
 function isUnknown({ match }: Token): boolean {
   return match === 'unknown';

@@ -19,7 +19,9 @@ const UNIT = new RegExp(`(?<![a-z])${anyUnit}(?=kg|me|[^a-z]|$)`, 'g');
 const NUMBER_BEFORE = new RegExp(
   `(?<!\\d[.,]?)(${number})[\\s(]{0,2}(?:${anyOf(METABOLISABLE)}\\s)?$`,
 );
-const NUMBER_AFTER = new RegExp(`^[\\s:=.)]{1,4}(${number})(?![.,]?\\d|\\s?%)`);
+const NUMBER_AFTER = new RegExp(
+  `^(?: ${anyOf(METABOLISABLE)})?[\\s:=.)]{1,4}(${number})(?![.,]?\\d|\\s?%)`,
+);
 const SAME_IN_ANOTHER_UNIT = new RegExp(`^[\\s/(=,-]{1,3}${number}\\s?${anyUnit}\\)?|^\\)`);
 const PER_SOMETHING_ELSE = new RegExp(`^\\s?(?:/\\s?|${anyOf(PER)}\\s)[a-z]`);
 

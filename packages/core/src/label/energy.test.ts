@@ -9,6 +9,7 @@ test.each([
   ['380 kcal/cup, 3650 kcal ME/kg', 3650],
   ['Calories: 3650 per kg (103 per oz)', 3650],
   ['ME (kcal/kg) 3650 ME (kcal/cup) 380', 3650],
+  ['kcal/kg ME: 3650', 3650],
   ['3.65 kcal/g', 3650],
   ['1656 kcal/lb', 3650.9],
   ['85 kcal/100 g', 850],

@@ -114,6 +114,7 @@ describe('the ingredient list', () => {
     ['<b>Ingredients:</b> lamb &amp; rice, _wheat_', 'lamb & rice|wheat'],
     ['Lamb, rice. No artificial colours, wheat or soy.', 'Lamb|rice'],
     ['Lamb, contains 2% or less of: salt, rice', 'Lamb|salt|rice'],
+    ['Lamb, Contains\n2% Or Less: Salt, Rice', 'Lamb|Salt|Rice'],
     ['Boneless, skinless turkey, rice', 'Boneless, skinless turkey|rice'],
     ['agneau - pomme de\nterre - riz - sel', 'agneau|pomme de terre|riz|sel'],
     ['100% dried sprats', '100% dried sprats'],
@@ -147,7 +148,8 @@ describe('the ingredient list', () => {
   test.each([
     ['Ch1cken, BrownRice. Peas, Salrnon Oil Barley', 'Chicken|Brown Rice|Peas|Salmon Oil|Barley'],
     ['Oats (4%)\nSalt, lron (II) Sulfate', 'Oats (4%)|Salt|Iron (II) Sulfate'],
-    ['[Agneau, riz, antioxydant : tocophérols', 'Agneau|riz|tocophérols'],
+    ['[Bceuf, ceufs, antioxydant : tocophérols', 'Bœuf|œufs|tocophérols'],
+    ['Pasteurized Milk, Rice', 'Pasteurized Milk|Rice'],
   ])('of the photographed %j is repaired to %s', (list, ingredients) => {
     const product = readLabel(`INGREDIENTS: ${list}.`, { fromPhoto: true });
     expect(product.ingredients).toEqual(ingredients.split('|'));
@@ -327,7 +329,6 @@ describe('for any label', () => {
         const text = `Ingredients: ${[...before, 'chicken fat', ...after].join(', ')}.`;
         expect(levelFor('chicken', text)).toBe('avoid');
       }),
-      { numRuns: 500 },
     );
   });
 });

@@ -1,22 +1,19 @@
 import { isRecognised, mentionsIn } from '../food/mentions';
 import { GRAMMAR } from '../food/vocabulary/grammar';
 import { NUTRIENTS } from '../food/vocabulary/nutrients';
-import { MINOR_INGREDIENTS } from '../food/vocabulary/pack/headings';
 import { FOODS, isWithin, termOf } from '../food/vocabulary/terms';
 import { fold } from '../food/words/fold';
 import { isEnglish, isEnglishWord } from '../food/words/language';
 import { readWord } from '../food/words/read-word';
-import { namesTerm, termsOf } from '../food/words/reading';
+import { namesTerm, termsOf, type Reading } from '../food/words/reading';
+import { isOftenPrinted } from '../food/words/repairs';
+import { shapeOf } from '../food/words/slips';
 import { isLink, PRINTED_WORD, tokenize, type Token } from '../food/words/tokens';
 import { maskBrackets } from './brackets';
 import { anyOf, textAfter, textBefore } from './patterns';
 
-const { before, after } = MINOR_INGREDIENTS;
-const MINOR_LEAD_IN = new RegExp(
-  `^${anyOf(before)}? ?[\\d.]+ ?% ${anyOf(after)}\\b(?<=less.*)[: ]+`,
-  'i',
-);
 const AFTER_BRACKETS = new RegExp(`(?<=_) (?:${anyOf(GRAMMAR.and)} )?(?=[a-z]{3})`, 'gi');
+const MISREAD_LIGATURE = /(?<=\b[bc]?)ce(?=ufs?\b|urs?\b)/gi;
 const ENDS_WITH_AMOUNT = /\d[^()[\]]{0,8}[)\]]$/;
 const CLASS_AND_NAME = /^([^:([]{3,30}): ?(\p{L}{4}.*)$/u;
 
@@ -28,9 +25,19 @@ function inCaseOf(printed: string, word: string): string {
   return hasCapital ? word.charAt(0).toUpperCase() + word.slice(1) : word;
 }
 
+/** An unknown word near a plain one is often just spelt another way, as "pasteurized" is. */
+function isSurelyMeant(reading: Reading, printed: string): boolean {
+  if (reading.match !== 'repaired') return reading.match === 'exact';
+  return (
+    namesTerm(reading) ||
+    isOftenPrinted(reading.word) ||
+    shapeOf(fold(printed)).includes(shapeOf(reading.word))
+  );
+}
+
 function repairWord(printed: string, isInEnglish: boolean): string {
   const readings = readWord(fold(printed));
-  const isSure = readings.every(({ match }) => match === 'exact' || match === 'repaired');
+  const isSure = readings.every((reading) => isSurelyMeant(reading, printed));
   const isAsPrinted = readings.length === 1 && readings[0]?.match === 'exact';
   // The lexicon holds words without their accents, so only English ones can be written back.
   if (
@@ -46,7 +53,9 @@ function repairWord(printed: string, isInEnglish: boolean): string {
 
 /** Respells what OCR surely misread or ran together: "Ch1cken", "BrownRice". */
 function respell(item: string, isInEnglish: boolean): string {
-  return item.replace(PRINTED_WORD, (printed) => repairWord(printed, isInEnglish));
+  return item
+    .replace(MISREAD_LIGATURE, (letters) => inCaseOf(letters, 'œ'))
+    .replace(PRINTED_WORD, (printed) => repairWord(printed, isInEnglish));
 }
 
 /** Foods that only ever open a name. "Milk" doesn't, as in "goat milk", nor "syrup" or "grass". */
@@ -108,8 +117,7 @@ function withoutFrameLines(item: string): string {
   );
 }
 
-export function repairItems(printed: string[], fromPhoto: boolean): string[] {
-  const items = printed.map((item) => item.replace(MINOR_LEAD_IN, ''));
+export function repairItems(items: string[], fromPhoto: boolean): string[] {
   if (!fromPhoto) return items.length === 1 ? items.flatMap(splitRunOn) : items;
   const isInEnglish = isEnglish(items);
   return items

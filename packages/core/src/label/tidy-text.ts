@@ -1,3 +1,4 @@
+import { MINOR_INGREDIENTS } from '../food/vocabulary/pack/headings';
 import { PACK_WORDS } from '../food/vocabulary/pack/pack-words';
 import { allNames } from '../food/vocabulary/term';
 import { isFood } from '../food/vocabulary/terms';
@@ -8,6 +9,7 @@ import { readAsSpelt } from '../food/words/read-word';
 import { once, remember } from '../food/words/remember';
 import { lookAlikesOf, nearestWords } from '../food/words/slips';
 import { PRINTED_WORD } from '../food/words/tokens';
+import { anyOf } from './patterns';
 
 const ENTITIES: Record<string, string> = {
   amp: '&',
@@ -17,6 +19,15 @@ const ENTITIES: Record<string, string> = {
   nbsp: ' ',
   '#39': "'",
 };
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const INVISIBLE = /\u00ad\n?|[\u200b-\u200f\ufeff]/g;
+const { contains, lessThan, orLess, of } = MINOR_INGREDIENTS;
+const share = '[\\d.]{1,4}\\s?%';
+const smallShare = `(?:${anyOf(lessThan)}\\s${share}|${share}\\s?${anyOf(orLess)})`;
+const MINOR_LEAD_IN = new RegExp(
+  `(?:${anyOf(contains)}\\s)?${smallShare}(?:\\s${anyOf(of)}\\b:?|:) ?`,
+  'gi',
+);
 const HYPHEN_BREAK = /(?<!\p{L})(\p{L}{2,30}) ?-(\s{1,2})(?=(\p{L}{2,30}))/gu;
 const TWO_WORDS_AND_A_VALUE = /(?<!\p{L})(\p{L}{2,10}) (\p{L}{2,10})(?=:? [\d.,]{1,5} ?%)/gu;
 const SHORTEST_PACK_WORD = 5;
@@ -52,22 +63,32 @@ function mendSplitName(whole: string, head: string, tail: string): string {
   return packWords().has(joined) ? joined : (packWordMeantBy(joined) ?? whole);
 }
 
+function withoutMarkup(text: string): string {
+  return text
+    .replace(/&(amp|lt|gt|quot|nbsp|#39);/g, (entity, name: string) => ENTITIES[name] ?? entity)
+    .replace(/<br ?\/?>|<\/(?:p|li)>/g, '\n')
+    .replace(/<\/?[a-z]{1,6}>/g, '')
+    .replace(/\b(?:https?:\/\/|www\.)[^\s,;)]+|[_®™©]/gi, ' ');
+}
+
+function withPlainCharacters(text: string): string {
+  return text
+    .replace(/[‘’`´]/g, "'")
+    .normalize('NFKC')
+    .replace(LINE_BREAK, '\n')
+    .replace(INVISIBLE, '')
+    .replace(/[‐‑‒–—−]/g, '-')
+    .replace(/\.(?: ?\.){2,}/g, '… ')
+    .replace(/(?:(?!\n)[\s\p{Cc}])+/gu, ' ')
+    .replace(/ ?\n ?/g, '\n')
+    .replace(/\n{3,}/g, '\n\n');
+}
+
 /** Removes what web pages, line breaks and OCR add, and mends slips in headings and nutrients. */
 export function tidyText(text: string): string {
-  return text
-    .replace(/[®™©]/g, ' ')
-    .normalize('NFKC')
-    .replace(/&(amp|lt|gt|quot|nbsp|#39);/g, (entity, name: string) => ENTITIES[name] ?? entity)
-    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]|<br ?\/?>/g, '\n')
-    .replace(/\u00ad\n?|[\u200b-\u200f\ufeff]|<\/?[a-z]{1,6}>/g, '')
-    .replace(/\b(?:https?:\/\/|www\.)[^\s,;)]+/gi, ' ')
-    .replace(/[‐‑‒–—−]/g, '-')
-    .replace(/[‘’`´]/g, "'")
-    .replace(/(?:[^\S\n]|[_\p{Cc}](?<!\n))+/gu, ' ')
-    .replace(/\.(?: ?\.){2,}/g, '… ')
-    .replace(/ ?\n ?/g, '\n')
-    .replace(/\n{3,}/g, '\n\n')
+  return withPlainCharacters(withoutMarkup(text))
     .replace(HYPHEN_BREAK, mendHyphenBreak)
+    .replace(MINOR_LEAD_IN, '')
     .replace(TWO_WORDS_AND_A_VALUE, mendSplitName)
     .replace(PRINTED_WORD, (word) => packWordMeantBy(fold(word)) ?? word)
     .trim();

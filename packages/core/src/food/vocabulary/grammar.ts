@@ -127,3 +127,6 @@ export type Role = keyof typeof GRAMMAR;
 
 /** Words that only ever stand between others. */
 export const LINKS: Role[] = ['and', 'or', 'with', 'of'];
+
+/** Any other letter points to a language that the vocabulary doesn't cover. */
+export const KNOWN_LETTERS = 'a-zàáâäçèéêëìíîïñòóôöùúûüÿßœμªº';

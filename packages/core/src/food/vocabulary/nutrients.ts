@@ -37,7 +37,7 @@ export const NUTRIENTS: Terms = {
       lactate, metabisulfite, mononitrate, monostearate, nitrate, nitrite, oxide, palmitate,
       pantothenate, phosphate, polyphosphate, propionate, proteinate, pyrophosphate, selenate,
       selenite, sorbate, stearate, sulfate, sulphate, tartrate, tripolyphosphate, sugar alcohol,
-      cetyl alcohol, polyvinyl alcohol, wine vinegar`,
+      cetyl alcohol, polyvinyl alcohol, wine vinegar, chelate of protein hydrolysates`,
     de: `Säure, Milchsäure, Fettsäure, Acetat, Butyrat, Carbonat, Karbonat, Chelat, Chlorid,
       Citrat, Jodat, Jodid, Laktat, Oxid, Pantothenat, Phosphat, Selenit, Sorbat, Sulfat,
       Buttersäure`,
@@ -47,7 +47,7 @@ export const NUTRIENTS: Terms = {
     it: 'acido, acidi grassi, chelato, iodato, ioduro, ossido, solfato, fumarato, amminoacidi',
     nl: `zuur, zuren, melkzuur, vetzuur, vetzuren, acetaat, butyraat, carbonaat, chelaat, citraat,
       jodaat, jodide, fosfaat, nitraat, palmitaat, propionaat, seleniet, sorbaat, sulfaat,
-      hexametafosfaat, pyrofosfaat, boterzuur, fulvinezuur`,
+      hexametafosfaat, pyrofosfaat, boterzuur, fulvinezuur, chelaat van eiwit hydrolysaat`,
   },
   'other additives': {
     kind: 'assorted',

@@ -1,4 +1,4 @@
-import { couldHide, FOODS, isWithin, termOf } from '../vocabulary/terms';
+import { couldHide, FOODS, isFood, isWithin, termOf } from '../vocabulary/terms';
 import type { Clause } from './clauses';
 import { isPart, termsOf } from './reading';
 import { hasRole, type Token } from './tokens';
@@ -51,10 +51,17 @@ function addsUpTo(sumPct: number, wholePct: number | null): boolean {
   return wholePct !== null && Math.abs(sumPct - wholePct) <= ROUNDING_PCT;
 }
 
+/** "Flavour (yeast)" names a source that one wouldn't expect. "Fat (with rosemary)" names none. */
+function namesSourceOf(id: string, { tokens }: Clause): boolean {
+  const isUsual = (other: string) => termOf(other).kind !== 'part' && couldHide(id, other);
+  const standsAlone = tokens.filter((token) => !hasRole(token, 'of')).length === 1;
+  const isPossible = (other: string) => standsAlone && isFood(other) && canBeMadeFrom(id, other);
+  return tokens.flatMap(sureTermsOf).some((other) => isUsual(other) || isPossible(other));
+}
+
 /** "Animal fat (pork)" names all of it. "Cereals (4% rice)" leaves the rest unnamed. */
 function isNamedInBrackets(id: string, { details, sharePct }: Clause): boolean {
-  const isSource = (other: string) => termOf(other).kind !== 'part' && couldHide(id, other);
-  const naming = details.filter(({ tokens }) => tokens.flatMap(sureTermsOf).some(isSource));
+  const naming = details.filter((detail) => namesSourceOf(id, detail));
   if (naming.length === 0) return false;
 
   const sumPct = naming.reduce((sum, detail) => sum + (detail.sharePct ?? 0), 0);

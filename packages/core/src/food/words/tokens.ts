@@ -21,7 +21,8 @@ export type Token = Reading & Printed;
 export const PRINTED_WORD = /[\p{L}\p{M}\d]+(?:[|!@$\u00ad\u200b][\p{L}\p{M}]+)*|[&+]/gu;
 const SPACED_LETTERS = /(?:\p{L}\s+){3,}\p{L}(?![\p{L}\p{M}\d])/u;
 const ANY_WORD = new RegExp(`${SPACED_LETTERS.source}|${PRINTED_WORD.source}`, 'gu');
-const JOINING_GAP = /^[-‐‑–'’`.]?$/;
+/** A name runs on across a hyphen, an apostrophe or a footnote's mark. */
+const JOINING_GAP = /^[*†°^“”"]{0,3}[-‐‑–'’`.]?$/;
 const AFTER_A_DOSE = /\d\s*$/;
 const BEFORE_A_DOSE = /^\W*(?:kg|\d{3})/i;
 

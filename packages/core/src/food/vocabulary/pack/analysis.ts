@@ -43,7 +43,7 @@ export const NUTRIENT_NAMES: Record<Nutrient, Names> = {
     nl: 'vocht, vochtigheid, vochtgehalte',
   },
   ashPct: {
-    en: 'ash, ashes, inorganic matter, incinerated residue',
+    en: 'ash, ashes, inorganic matter, incinerated residue, inorganic',
     de: 'Asche, anorganischer Stoff, anorganische Stoffe, Rohasche',
     fr: `cendres, cendre, matière inorganique, matières inorganiques, matières minérales,
       matière minérale`,

@@ -64,9 +64,8 @@ export const ABBREVIATIONS: Names = {
 
 /** Around a percentage, these open the minor ingredients: "contains 2% or less of". */
 export const MINOR_INGREDIENTS = {
-  before: { en: 'contains, contains less than, less than' },
-  after: {
-    en: `of, or less of, of the following, or less of the following,
-      or less of each of the following`,
-  },
+  contains: { en: 'contains' },
+  lessThan: { en: 'less than' },
+  orLess: { en: 'or less' },
+  of: { en: 'of, of the following, of each of the following' },
 } satisfies Record<string, Names>;
