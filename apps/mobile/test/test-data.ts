@@ -6,10 +6,10 @@ import { memoryStorage } from './memory-storage';
 import { testSignal } from './test-signal';
 
 export const TEST_USER_ID = '00000000-0000-4000-8000-000000000001';
-export const TEST_HOUSEHOLD_ID = '00000000-0000-4000-8000-000000000002';
+const TEST_HOUSEHOLD_ID = '00000000-0000-4000-8000-000000000002';
 
 const unreachable = async () => ({ ok: false, code: 'unreachable', message: 'Offline.' }) as const;
-export const offlineApi: Api = { call: unreachable, putJpeg: unreachable, getBytes: unreachable };
+const offlineApi: Api = { call: unreachable, putJpeg: unreachable, getBytes: unreachable };
 
 /**
  * The real data layer on real SQLite: offline, with Pro, and closed when the test ends. To restart

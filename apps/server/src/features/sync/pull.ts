@@ -3,7 +3,7 @@ import type { Member } from '../../http/access';
 import { fromRow, RECORD_COLUMNS, type RecordRow } from './record-rows';
 import type { Run } from './statements';
 
-export const PAGE_RECORDS = 1000;
+const PAGE_RECORDS = 1000;
 const PAGE_BYTES = 2_000_000;
 
 export interface Pulled {
