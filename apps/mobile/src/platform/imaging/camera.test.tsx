@@ -1,11 +1,11 @@
 import { act, render } from '@testing-library/react-native';
-import { Camera as CameraView, VisionCamera } from 'react-native-vision-camera';
+import { Camera as CameraView, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
 import { camera } from './camera';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   VisionCamera: {},
-  useCameraDevice: () => ({ hasTorch: true }),
+  useCameraDevice: jest.fn(),
   usePhotoOutput: () => 'photos',
 }));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
@@ -16,30 +16,59 @@ jest.mock('./upright-jpeg', () => ({}));
 const viewProps = () => CameraView.mock.lastCall[0];
 const usualProps = { active: true, torchOn: true, onReady: jest.fn(), onError: jest.fn() };
 
+function deviceWith(lenses, zoomLensSwitchFactors) {
+  const physicalDevices = lenses.map((type) => ({ type }));
+  return { hasTorch: true, physicalDevices, zoomLensSwitchFactors };
+}
+
+beforeEach(() => useCameraDevice.mockReturnValue(deviceWith([], [])));
+
 test.each([
-  ['not-determined', {}, 'granted'],
+  ['authorized', {}, 'granted'],
   ['denied', {}, 'denied'],
   ['restricted', {}, 'denied'],
   ['authorized', undefined, 'no-camera'],
 ])('permission %s with back camera %p is %s', async (status, device, access) => {
-  Object.assign(VisionCamera, {
-    cameraPermissionStatus: status,
-    requestCameraPermission: async () => (VisionCamera.cameraPermissionStatus = 'authorized'),
-    createDeviceFactory: async () => ({ getDefaultCamera: () => device }),
-  });
+  VisionCamera.cameraPermissionStatus = status;
+  VisionCamera.createDeviceFactory = async () => ({ getDefaultCamera: () => device });
   expect(await camera.requestAccess()).toBe(access);
 });
 
-test('the torch is switched only while the camera runs', () => {
-  const { rerender } = render(<camera.Viewfinder {...usualProps} />);
-  expect(viewProps().torchMode).toBeUndefined();
+test('a refusal that leaves the status undetermined brings no second prompt', async () => {
+  VisionCamera.cameraPermissionStatus = 'not-determined';
+  VisionCamera.requestCameraPermission = jest.fn(async () => false);
+  VisionCamera.createDeviceFactory = async () => ({ getDefaultCamera: () => ({}) });
 
-  act(() => viewProps().onStarted());
-  expect(viewProps().torchMode).toBe('on');
+  await Promise.all([camera.requestAccess(), camera.requestAccess()]);
+  expect(await camera.requestAccess()).toBe('denied');
+  expect(VisionCamera.requestCameraPermission).toHaveBeenCalledTimes(1);
+
+  VisionCamera.cameraPermissionStatus = 'authorized';
+  expect(await camera.requestAccess()).toBe('granted');
+});
+
+test('the torch is switched only while the camera runs, and its refusal stops nothing', async () => {
+  const setTorchMode = jest.fn(() => Promise.reject(new Error('Overtaken')));
+  const { rerender } = render(<camera.Viewfinder {...usualProps} />);
+  viewProps().ref.current = { controller: { setTorchMode } };
+
+  await act(async () => viewProps().onStarted());
   expect(usualProps.onReady).toHaveBeenCalledWith({ hasTorch: true });
 
-  rerender(<camera.Viewfinder {...usualProps} active={false} />);
-  expect(viewProps()).toMatchObject({ isActive: false, torchMode: undefined });
+  rerender(<camera.Viewfinder {...usualProps} active={false} torchOn={false} />);
+  expect(viewProps().isActive).toBe(false);
+  expect(setTorchMode.mock.calls).toEqual([['on']]);
+  expect(usualProps.onError).not.toHaveBeenCalled();
+});
+
+test.each([
+  [['ultra-wide-angle', 'wide-angle'], [2], 2],
+  [['wide-angle', 'telephoto'], [2], undefined],
+  [['ultra-wide-angle', 'wide-angle'], [], undefined],
+])('lenses %j that switch at %j open on the main one, at zoom %s', (lenses, switches, zoom) => {
+  useCameraDevice.mockReturnValue(deviceWith(lenses, switches));
+  render(<camera.Viewfinder {...usualProps} />);
+  expect(viewProps()).toMatchObject({ zoom, enableNativeZoomGesture: zoom === undefined });
 });
 
 test('a barcode is reported on its second read', () => {

@@ -1,14 +1,18 @@
-import { useImperativeHandle, useMemo, useState } from 'react';
+import { File } from 'expo-file-system';
+import { type RefObject, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
+  type CameraDevice,
+  type CameraPhotoOutput,
+  type CameraRef,
   type DeviceFilter,
   useCameraDevice,
   usePhotoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
-import type { Camera, CameraAccess, ViewfinderProps } from '../../ports/imaging';
+import type { Camera, CameraAccess, Photo, ViewfinderProps } from '../../ports/imaging';
 import { LONG_SIDE_PX } from './photo-sizes';
 import { firstProductCode, SYMBOLOGIES } from './product-codes';
 import { createRepeatCheck } from './repeated-reads';
@@ -17,8 +21,30 @@ import { toUprightJpeg } from './upright-jpeg';
 /** A large phone's main lens can't focus on a tin held close; given both, it switches lens. */
 const CLOSE_FOCUS: DeviceFilter = { physicalDevices: ['wide-angle', 'ultra-wide-angle'] };
 
+const ignore = () => undefined;
+
+/** An iPhone opens such a pair at its widest, where print is half the size. Android doesn't. */
+function mainLensZoom({ physicalDevices, zoomLensSwitchFactors }: CameraDevice) {
+  const hasUltraWide = physicalDevices.some(({ type }) => type === 'ultra-wide-angle');
+  return hasUltraWide ? zoomLensSwitchFactors[0] : undefined;
+}
+
+/** Android turns down a torch request that another overtakes, and the camera is none the worse. */
+function useTorch(view: RefObject<CameraRef | null>, usable: boolean, on: boolean) {
+  useEffect(() => {
+    if (usable) view.current?.controller?.setTorchMode(on ? 'on' : 'off').catch(ignore);
+  }, [view, usable, on]);
+}
+
+async function takePhoto(output: CameraPhotoOutput): Promise<Photo> {
+  const { filePath } = await output.capturePhotoToFile({ flashMode: 'off' }, {});
+  const original = new File(`file://${filePath}`);
+  return toUprightJpeg(original.uri, LONG_SIDE_PX.reading).finally(() => original.delete());
+}
+
 function Viewfinder({ ref, active, torchOn, onReady, onError, onBarcode }: ViewfinderProps) {
   const device = useCameraDevice('back', CLOSE_FOCUS);
+  const view = useRef<CameraRef>(null);
   const [running, setRunning] = useState(false);
   const [isRepeat] = useState(createRepeatCheck);
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
@@ -28,33 +54,27 @@ function Viewfinder({ ref, active, torchOn, onReady, onError, onBarcode }: Viewf
       const code = firstProductCode(barcodes);
       if (code && isRepeat(code)) onBarcode?.(code);
     },
-    onError,
+    // This is about one frame, and the next is on its way.
+    onError: ignore,
   });
-  const scanning = onBarcode !== undefined;
-  const outputs = useMemo(
-    () => (scanning ? [photoOutput, barcodeOutput] : [photoOutput]),
-    [scanning, photoOutput, barcodeOutput],
-  );
 
-  useImperativeHandle(ref, () => ({
-    async takePhoto() {
-      const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: 'off' }, {});
-      return toUprightJpeg(`file://${filePath}`, LONG_SIDE_PX.reading);
-    },
-  }));
+  useTorch(view, active && running && device?.hasTorch === true, torchOn);
+  useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(photoOutput) }));
 
   if (!device) return null;
-  const torchMode = torchOn ? 'on' : 'off';
+  const zoom = mainLensZoom(device);
   return (
     <CameraView
+      ref={view}
       style={StyleSheet.absoluteFill}
       device={device}
-      outputs={outputs}
+      // Always both, since a change of outputs restarts the camera and puts the torch out.
+      outputs={[photoOutput, barcodeOutput]}
       isActive={active}
-      // Android refuses even "off" from a camera that is closed or has no torch.
-      torchMode={active && running && device.hasTorch ? torchMode : undefined}
+      zoom={zoom}
+      // VisionCamera throws if it is given a zoom and this gesture together.
+      enableNativeZoomGesture={zoom === undefined}
       enableNativeTapToFocusGesture
-      enableNativeZoomGesture
       onStarted={() => {
         setRunning(true);
         onReady({ hasTorch: device.hasTorch });
@@ -65,10 +85,17 @@ function Viewfinder({ ref, active, torchOn, onReady, onError, onBarcode }: Viewf
   );
 }
 
+/**
+ * Android still says "not-determined" after a first refusal, and closing its prompt counts as a
+ * return to the app. Asking again then would spend the second and last prompt at once.
+ */
+let prompt: Promise<boolean> | undefined;
+
 async function requestAccess(): Promise<CameraAccess> {
   if (VisionCamera.cameraPermissionStatus === 'not-determined') {
-    await VisionCamera.requestCameraPermission();
+    prompt ??= VisionCamera.requestCameraPermission().catch(() => false);
   }
+  await prompt;
   if (VisionCamera.cameraPermissionStatus !== 'authorized') return 'denied';
   const devices = await VisionCamera.createDeviceFactory();
   return devices.getDefaultCamera('back') ? 'granted' : 'no-camera';
