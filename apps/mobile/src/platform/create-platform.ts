@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { getCalendars, getLocales } from 'expo-localization';
 import type { Platform } from '../ports/platform';
 import { authBrowser } from './accounts/auth-browser';
 import { billing } from './accounts/billing';
 import { haptics } from './device/haptics';
 import { lifecycle } from './device/lifecycle';
+import { deviceLocale, deviceTimeZone } from './device/region';
 import { serverUrl } from './device/server-url';
 import { sessionVault } from './device/session-vault';
 import { foreground, watchConnection } from './device/signals';
@@ -21,8 +21,8 @@ export function createPlatform(): Platform {
   return {
     serverUrl: serverUrl(),
     fetch: (url, request) => fetch(url, request),
-    locale: getLocales()[0].languageTag,
-    clock: { now: () => Date.now(), timeZone: () => getCalendars()[0].timeZone ?? 'UTC' },
+    locale: deviceLocale(),
+    clock: { now: () => Date.now(), timeZone: deviceTimeZone },
     newId: randomUUID,
     online: watchConnection(),
     foreground,

@@ -14,6 +14,11 @@ export function watchConnection(): Signal {
     listeners.forEach((listener) => listener());
   });
 
+  // iOS sends no word of a change that happened while the app was in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
+  });
+
   return {
     get: () => connected,
     subscribe(listener) {
