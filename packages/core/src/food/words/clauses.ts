@@ -11,7 +11,7 @@ export interface Clause {
   sharePct: number | null;
 }
 
-export const CLAUSE_BREAK = /[,;:.!?•()[\]{}]/;
+const CLAUSE_BREAK = /[,;:.!?•()[\]{}]/;
 const SHARE = /(?<!\d)(\d{1,3}(?:[.,]\d{1,4})?)\s*%/;
 
 export function isOpeningBracket(character: string): boolean {
