@@ -56,8 +56,8 @@ function liesBetween(run: Run, left: Run, right: Run): boolean {
 function misalignment(left: Run, right: Run, runs: Run[]): number | null {
   const height = (left.height + right.height) / 2;
   const gap = right.left - left.right;
-  if (right.left <= left.left || right.right <= left.right || gap < -MAX_OVERLAP * height)
-    return null;
+  const goesOn = right.left > left.left && right.right > left.right;
+  if (!goesOn || gap < -MAX_OVERLAP * height) return null;
   if (Math.abs(drop(left, right)) > height + gap * MAX_SLOPE) return null;
   if (runs.some((run) => liesBetween(run, left, right))) return null;
   const offset = Math.abs(drop(left, right) - fallBetween(left, right, runs));

@@ -27,7 +27,7 @@ function directionOf(boxes: Box[]): number | null {
   return first && last && first !== last ? heading(centreOf(first), centreOf(last)) : null;
 }
 
-export interface BoxedWord {
+interface BoxedWord {
   text: string;
   boundingBox: Box;
 }

@@ -20,7 +20,7 @@ export interface Reading extends TextLine {
 /** In thicknesses of the trace. */
 const SIZES = { band: 4.4, lineHeight: 2.7, before: 1.4, after: 1.7, ownMargin: 0.8 };
 /** Faint but clear letters were squeezed too far, since bold or blurred strokes run together. */
-const SECOND_TRY = { maxLikelihood: 0.7, minClarity: 0.75, minLetters: 8, roominess: 1.35 };
+const SECOND_TRY = { maxLikelihood: 0.55, minClarity: 0.75, minLetters: 8, roominess: 1.35 };
 
 function likelihoodsOf(words: Letter[][]): number[] {
   return words.flat().map(({ likelihood }) => likelihood);

@@ -10,7 +10,7 @@ import type { TextLine } from '@pfs/core/photo/text-line';
 import type { Reading } from './read-line';
 import { isLong, type Trace } from './trace-lines';
 
-export interface PictureJob {
+interface PictureJob {
   findLines: (angle: number) => Promise<Trace[]>;
   /** They work side by side, each on one line at a time. */
   lineReaders: ((trace: Trace) => Promise<Reading>)[];
@@ -28,6 +28,8 @@ interface Trial {
 const TRIAL_LINES = 3;
 /** The back of a sack has about 150. Beyond this, the shortest go unread. */
 const MAX_LINES = 400;
+/** A trace much taller than it is long is a scrap of a picture, or of print that runs upwards. */
+const MIN_EFFORT = 0.6;
 const PROGRESS_AFTER_TRIAL = 0.25;
 /** Print read upside down or across its lines scores well under this. */
 const SURE_CLARITY = 0.8;
@@ -81,7 +83,7 @@ async function tryAxis(job: PictureJob, traces: Trace[], axis: number): Promise<
 
 /** Packs also carry print at right angles to the rest, which is tried on its own. */
 async function tryView(job: PictureJob, angle: number): Promise<Trial> {
-  const traces = await job.findLines(angle);
+  const traces = (await job.findLines(angle)).filter((trace) => effortOf(trace) >= MIN_EFFORT);
   const axis = mainAxis(traces.filter(isLong).map(({ path }) => path));
   const along = traces.filter(({ path }) => runsAlong(path, axis));
   const across = traces.filter((trace) => isLong(trace) && !runsAlong(trace.path, axis));
