@@ -24,10 +24,16 @@ test('one tap logs each planned food’s share of the day, with its own copy of 
 });
 
 test('without a whole plan it repeats the last meal, if there is one', () => {
-  const unfinished = resolved({ mainFood: mainFood({}), fixedFoods: [twoPouches(850)] });
+  const unfinished = resolved({ mainFood: mainFood({ name: 'Salmon kibble' }) });
   expect(usualMeal(unfinished, lastMeal)).toEqual(lastMeal.foods);
   expect(usualMeal(resolved({}), lastMeal)).toEqual(lastMeal.foods);
   expect(usualMeal(unfinished, null)).toBeNull();
+});
+
+test('a food that the plan has replaced is not repeated, nor is part of the new meal logged', () => {
+  const mainOnly = { mainFood: mainFood({ name: 'Vet diet' }) };
+  expect(usualMeal(resolved(mainOnly), lastMeal)).toBeNull();
+  expect(usualMeal(resolved({ ...mainOnly, fixedFoods: [twoPouches(850)] }), lastMeal)).toBeNull();
 });
 
 test('whatever the plan, the usual meal can be stored', () => {

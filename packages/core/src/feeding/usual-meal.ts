@@ -38,9 +38,12 @@ function plannedMeal({ portions }: ResolvedPlan): MealFood[] | null {
   return foods.length > 0 ? foods : null;
 }
 
-/** What one tap logs: the plan's portions, or else the last meal again. */
+/** What one tap logs: the plan's portions, or else the last meal again, unless the plan has other foods. */
 export function usualMeal(plan: ResolvedPlan, lastMeal: Meal | null): MealFood[] | null {
-  return plannedMeal(plan) ?? lastMeal?.foods ?? null;
+  const isRepeatable =
+    lastMeal !== null &&
+    (plan.portions.length === 0 || areSameFoods(plan.portions, lastMeal.foods));
+  return plannedMeal(plan) ?? (isRepeatable ? lastMeal.foods : null);
 }
 
 export interface FeedingHabits {

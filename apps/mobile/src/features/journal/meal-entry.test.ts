@@ -1,10 +1,11 @@
 import { foodEntryOf, type MealEntry } from '@pfs/core/feeding/entries';
 import { intakeOf } from '@pfs/core/feeding/intake';
 import { expect, test } from 'vitest';
+import { mainFood, resolved, twoPouches } from '../../../../../packages/core/test/sample-plans';
 import { sampleMeal } from '../../../../../packages/core/test/sample-records';
 import { intakeText } from '../../text/feeding';
 import { createFormats } from '../../text/formats';
-import { mealFormSchema, savedMealEntry } from './meal-entry';
+import { mealFormSchema, newMealEntry, savedMealEntry } from './meal-entry';
 
 /** In the hour that London repeats when its clocks go back. */
 const NOW = Date.parse('2026-10-25T01:30:42Z');
@@ -29,6 +30,18 @@ function submit(typed: Partial<MealEntry>) {
 
 test('a meal that is opened and saved is unchanged', () => {
   expect(submit({}).saved).toEqual(meal);
+});
+
+test('a new meal opens with the planned foods, even when one has no amount yet', () => {
+  const plan = resolved({
+    mainFood: mainFood({ name: 'Vet diet' }),
+    fixedFoods: [twoPouches(850)],
+  });
+  const habits = { plan, mealsPerDay: 2, lastMeal: meal, recentFoods: meal.foods };
+  expect(newMealEntry(habits, null, NOW, formats).foods).toMatchObject([
+    { name: 'Vet diet', amount: '' },
+    { name: 'Pouch', amount: '85' },
+  ]);
 });
 
 test('free text is not counted until it is given its calories', () => {

@@ -36,9 +36,13 @@ export function newMealEntry(
     const { food, grams } = suggestServing(scanned, habits, { alone: true });
     return blankEntry(now, [servedEntry(food, grams, formats)], formats);
   }
-  const foods = startingFoods(habits).map((food) =>
+  const usual = startingFoods(habits).map((food) =>
     servedEntry(chosenFoodOf(food), food.grams, formats),
   );
+  const planned = habits.plan.portions.map(({ scanId, product, kcalPerKg, gramsPerMeal }) =>
+    servedEntry({ scanId, product: { ...product, kcalPerKg } }, gramsPerMeal, formats),
+  );
+  const foods = usual.length > 0 ? usual : planned;
   return blankEntry(now, foods.length > 0 ? foods : [foodEntryOf(null)], formats);
 }
 
