@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { samplePet } from '../../test/sample-records';
 import type { Pet } from '../pets/pet';
-import { estimateCalories } from './calories';
+import { estimateCalories, needsGrowthFood } from './calories';
 
 const kcalFor = (pet: Partial<Pet>) =>
   estimateCalories(samplePet(pet), '2027-01-07')?.kcalPerDay ?? null;
@@ -36,6 +36,14 @@ test.each<[string, Partial<Pet>, number | null]>([
   ['a dog neutered since she was marked nursing', { ...dog, breeding: 'nursing' }, 1059],
 ])('daily calories for %s', (_name, pet, kcal) => {
   expect(kcalFor(pet)).toBe(kcal);
+});
+
+test.each<[Partial<Pet>, boolean]>([
+  [{ birthDate: '2026-01-08' }, true],
+  [{ birthDate: '2026-01-07' }, false],
+  [{ neutered: false, breeding: 'pregnant' }, true],
+])('a pet with %j needs food for growth: %s', (pet, needsIt) => {
+  expect(needsGrowthFood(samplePet(pet), '2027-01-07')).toBe(needsIt);
 });
 
 test('a heavier pet is never given less', () => {

@@ -33,6 +33,10 @@ export function isBreeding(pet: Pet): boolean {
   return pet.breeding !== 'none' && pet.sex === 'female' && !pet.neutered;
 }
 
+export function needsGrowthFood(pet: Pet, today: Day): boolean {
+  return isBreeding(pet) || wholeMonthsBetween(pet.birthDate, today) < ADULT_FROM_MONTHS;
+}
+
 function growthFactors({ species }: Pet, ageMonths: number): Factors {
   const puppyStage = ageMonths < FASTEST_GROWTH_MONTHS ? 'young-puppy' : 'puppy';
   const stage = species === 'cat' ? 'kitten' : puppyStage;

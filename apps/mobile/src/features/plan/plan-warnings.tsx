@@ -1,11 +1,15 @@
-import { isBreeding } from '@pfs/core/feeding/calories';
+import { isBreeding, needsGrowthFood } from '@pfs/core/feeding/calories';
 import { kcalOffTarget } from '@pfs/core/feeding/portions';
 import { AvoidNotice } from '../../hooks/avoid-notice';
+import { useToday } from '../../hooks/use-formats';
 import { kcalText } from '../../text/feeding';
 import { Notice } from '../../ui/notice';
 import type { PlanProps } from './plan-props';
 
 export function PlanWarnings({ pet, plan }: PlanProps) {
+  const today = useToday();
+  const lifeStage = plan.main?.product.lifeStage;
+  const isForAdults = lifeStage === 'adult' || lifeStage === 'senior';
   const gapKcal = kcalOffTarget(plan);
   const hasOwnFigure = plan.kcalTarget !== null || Boolean(plan.choices.mainFood?.amount);
   return (
@@ -18,6 +22,13 @@ export function PlanWarnings({ pet, plan }: PlanProps) {
           tone="warning"
           title="Not a complete food"
           message={`${plan.main.name} is labelled complementary, so it can’t be the whole diet.`}
+        />
+      )}
+      {plan.main && isForAdults && needsGrowthFood(pet, today) && (
+        <Notice
+          tone="warning"
+          title="Not a food for growth"
+          message={`${plan.main.name} is labelled for adults. A growing, pregnant or nursing pet needs a food made for growth or for all life stages.`}
         />
       )}
       {isBreeding(pet) && hasOwnFigure && (
