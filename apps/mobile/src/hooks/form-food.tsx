@@ -60,14 +60,12 @@ function FoodSearch({ name, species, familiar = [], entryFor }: FoodChoiceProps)
   const [openedName] = useState(value.name);
   const isSearching = !readOnly && (value.name === '' || value.name !== openedName);
   const suggestions = useSuggestions(value.name, species, familiar);
-  const hint =
-    suggestions.length > MOST_SUGGESTIONS ? 'Type a name, or search your saved scans' : undefined;
   return (
     <Column gap="sm">
       <FormText
         name={`${name}.name`}
         label="Food"
-        hint={hint}
+        hint={isSearching ? 'Type any name, or pick a scan that you have saved' : undefined}
         maxLength={MAX_PRODUCT_NAME_LENGTH}
       />
       {isSearching && suggestions.length > 0 && (

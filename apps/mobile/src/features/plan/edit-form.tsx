@@ -1,6 +1,7 @@
 import type { FormikValues } from 'formik';
 import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
+import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { DISCARD_PROMPT, DOUBT_PROMPT } from '../../text/prompts';
 import { Button, type ButtonProps } from '../../ui/button';
 import { Form } from '../../ui/form/form';
@@ -48,6 +49,7 @@ export function EditForm<Values extends FormikValues, Parsed>({
       else setQuestion({ about: values, title: DOUBT_PROMPT.title, message, confirm });
     },
   });
+  useLeaveGuard(form.dirty);
 
   const content = (
     <Form form={form}>
