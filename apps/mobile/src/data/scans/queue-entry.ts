@@ -16,19 +16,19 @@ export async function createEntry(
   soFar: SoFar,
   input: ScanInput,
 ): Promise<QueuedScan | 'too-many-photos'> {
-  const draft = { ...soFar, status: 'draft' as const, failure: null };
+  const started = { ...soFar, status: 'processing' as const, failure: null };
   if ('barcode' in input) {
     const scan = { ...soFar.scan, barcode: input.barcode };
-    return { ...draft, mode: 'barcode', step: 'recall-barcode', scan };
+    return { ...started, mode: 'barcode', step: 'recall-barcode', scan };
   }
   if ('text' in input) {
     const scan = addTypedLabel({ ...soFar.scan, photoIds: photoIdsOf(soFar) }, input.text);
-    return { ...draft, mode: 'label', step: 'parse-label', scan, unreadPhotoIds: [] };
+    return { ...started, mode: 'label', step: 'parse-label', scan, unreadPhotoIds: [] };
   }
 
   if (photoIdsOf(soFar).length + input.photos.length > MAX_PHOTOS_PER_SCAN)
     return 'too-many-photos';
   const keptIds = await Promise.all(input.photos.map((photo) => photos.keep(photo)));
   const unreadPhotoIds = [...soFar.unreadPhotoIds, ...keptIds];
-  return { ...draft, mode: input.mode, step: 'read-photos', unreadPhotoIds };
+  return { ...started, mode: input.mode, step: 'read-photos', unreadPhotoIds };
 }

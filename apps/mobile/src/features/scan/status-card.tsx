@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PackageSearch from 'lucide-react-native/icons/package-search';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -12,6 +13,7 @@ import { countOf } from '../../text/grammar';
 import { queuedText } from '../../text/scans';
 import { Button } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
+import { ListRow, RowGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
@@ -99,12 +101,27 @@ export function AddingCard({ scanId, onCancel }: { scanId: string; onCancel: () 
   );
 }
 
+/** A scan can fail while its owner is on another screen, waiting for a verdict that never comes. */
+function EarlierFailures({ count }: { count: number }) {
+  const navigation = useNavigation();
+  if (count === 0) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon={TriangleAlert}
+        title={`${countOf(count, 'scan')} didn’t finish`}
+        onPress={() => navigation.navigate('SavedScans')}
+      />
+    </RowGroup>
+  );
+}
+
 export function DraftsCard() {
   const navigation = useNavigation();
   const { data: queuedScans = [] } = useQueuedScans();
   const waiting = queuedScans.filter(({ status }) => status !== 'failed');
   const [newest] = waiting;
-  if (newest === undefined) return null;
+  if (newest === undefined) return <EarlierFailures count={queuedScans.length} />;
   return (
     <Notice
       icon={newest.status === 'draft' ? CloudOff : undefined}
