@@ -7,7 +7,7 @@ import { createGunzip } from 'node:zlib';
 async function download(url: string): Promise<Readable> {
   const response = await fetch(url, { headers: { 'User-Agent': 'PetFoodScanner/1.0' } });
   if (!response.ok || !response.body) throw new Error(`the server answered ${response.status}`);
-  return Readable.fromWeb(response.body);
+  return Readable.from(response.body, { objectMode: false });
 }
 
 /** The lines of a file or URL, unzipped if its name ends in `.gz`. */
