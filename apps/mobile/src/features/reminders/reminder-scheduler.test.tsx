@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
+import { answerDialog } from '../../../test/answer-dialog';
 import { renderPhoneApp } from '../../../test/render-phone-app';
 
 const BREAKFAST = Date.parse('2027-01-08T08:00Z');
@@ -42,6 +43,6 @@ test('a phone asks at opt-in, drops the reminder of a logged meal, and clears al
 
   await press('Settings');
   await press(/^Sign out/);
-  await press('Keep and sign out');
+  await answerDialog('Keep and sign out');
   await waitFor(() => expect(pending).toEqual([]));
 });
