@@ -6,6 +6,7 @@ import { GatedActionContext, type GatedAction } from '../hooks/use-pro-gate';
 import { APP_NAME } from '../text/app';
 import { PALETTES, type Colors } from '../ui/palette';
 import { useColors } from '../ui/theme';
+import { screenLayout } from './screen-layout';
 import { LINKING, SCREENS } from './screen-map';
 import { Tabs } from './tabs';
 
@@ -40,7 +41,7 @@ export function Navigation() {
         theme={themeOf(colors)}
         documentTitle={{ formatter: pageTitle }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {SCREENS.map(([name, { component }]) => (
             // `StackScreens` has already matched each component to its route.
