@@ -24,9 +24,9 @@ export function AppFrame({ children }: { children: ReactNode }) {
           <SafeAreaView edges={['top', 'left', 'right']} style={styles.column}>
             <OfflineStrip />
             <DialogProvider>{children}</DialogProvider>
+            <ToastHost />
           </SafeAreaView>
         </KeyboardAvoidingView>
-        <ToastHost />
       </SafeAreaProvider>
     </ColorsContext>
   );

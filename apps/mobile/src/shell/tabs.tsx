@@ -12,6 +12,8 @@ import { Icon, type Glyph } from '../ui/icon';
 import { Text } from '../ui/text';
 import { BAR_TEXT_GROWTH, radius, size, space, useColors } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { useKeyboardOpen } from '../ui/use-keyboard-open';
+import { screenLayout } from './screen-layout';
 import { PetsScreen } from './screens/pets-screen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -35,6 +37,7 @@ export function Tabs() {
     <Tab.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Pets" component={PetsScreen} />
@@ -48,6 +51,8 @@ export function Tabs() {
 /** The stock bar has a fixed height, which clips large text. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
+  if (useKeyboardOpen()) return null;
+
   const paint = { backgroundColor: colors.surface, borderColor: colors.divider };
   return (
     <View role="navigation" style={[styles.bar, paint, { paddingBottom: insets.bottom }]}>

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { Alert, Platform, type AlertButton } from 'react-native';
 import { Button, type ButtonVariant } from './button';
 import { Column } from './layout';
 import { createRequiredContext } from './required-context';
@@ -26,6 +27,7 @@ interface Dialog {
 
 interface Question extends Prompt {
   choices: Choice[];
+  cancelLabel: string;
   answer: (choice: Choice | null) => void;
 }
 
@@ -33,8 +35,10 @@ const [DialogContext, useDialog] = createRequiredContext<Dialog>('Dialog');
 export { useDialog };
 
 function createDialog(ask: (question: Question) => void): Dialog {
-  const choose: Dialog['choose'] = async (prompt) => {
-    const picked = await new Promise<Choice | null>((answer) => ask({ ...prompt, answer }));
+  const choose: Dialog['choose'] = async ({ cancelLabel = 'Cancel', ...prompt }) => {
+    const picked = await new Promise<Choice | null>((answer) =>
+      ask({ ...prompt, cancelLabel, answer }),
+    );
     return prompt.choices.find((choice) => choice === picked)?.value ?? null;
   };
   return {
@@ -49,12 +53,24 @@ function createDialog(ask: (question: Question) => void): Dialog {
   };
 }
 
+/** iOS won't open a sheet while another is open or still closing. Its alert has a window of its own. */
+function askWithAlert({ title, message, choices, cancelLabel, answer }: Question): void {
+  Alert.alert(title, message, [
+    ...choices.map((choice): AlertButton => ({
+      text: choice.label,
+      style: choice.variant === 'danger' ? 'destructive' : 'default',
+      onPress: () => answer(choice),
+    })),
+    { text: cancelLabel, style: 'cancel', onPress: () => answer(null) },
+  ]);
+}
+
 export function DialogProvider({ children }: { children: ReactNode }) {
   const [questions, setQuestions] = useState<Question[]>([]);
-  const dialog = useMemo(
-    () => createDialog((asked) => setQuestions((open) => [...open, asked])),
-    [],
-  );
+  const dialog = useMemo(() => {
+    const askWithSheet = (asked: Question) => setQuestions((open) => [...open, asked]);
+    return createDialog(Platform.OS === 'ios' ? askWithAlert : askWithSheet);
+  }, []);
   const [question] = questions;
 
   function close(choice: Choice | null) {
@@ -77,11 +93,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
                 onPress={() => close(choice)}
               />
             ))}
-            <Button
-              label={question.cancelLabel ?? 'Cancel'}
-              variant="plain"
-              onPress={() => close(null)}
-            />
+            <Button label={question.cancelLabel} variant="plain" onPress={() => close(null)} />
           </Column>
         </Sheet>
       )}

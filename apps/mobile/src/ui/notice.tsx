@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { announce } from './announce';
 import { TONES, type Tone } from './chip';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
@@ -34,6 +35,11 @@ export function Notice({
 }: NoticeProps) {
   const colors = useColors();
   const { ink, fill } = TONES[tone];
+
+  useEffect(() => {
+    if (tone === 'danger') announce(title ? `${title}. ${message}` : message);
+  }, [tone, title, message]);
+
   return (
     <Column
       gap="sm"

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { Column, Row } from './layout';
+import { ScrollArea } from './scroll/scroll-area';
 import { Heading } from './text';
 import { BAR_TEXT_GROWTH, size, space, useColors, useLargeText } from './theme';
+import { useBottomInset } from './use-bottom-inset';
 
 type ScrollProps = Pick<ScrollViewProps, 'children' | 'refreshControl'>;
 
@@ -30,7 +31,7 @@ export function Page({ title, leading, actions, footer, scrolls = true, ...conte
           variant={compactTitle ? 'heading' : 'largeTitle'}
           numberOfLines={2}
           maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-          style={styles.fill}
+          style={[styles.fill, !actions && styles.titleWithoutActions]}
         >
           {title}
         </Heading>
@@ -42,12 +43,19 @@ export function Page({ title, leading, actions, footer, scrolls = true, ...conte
   );
 }
 
+/** On a tab, the tab bar keeps the page clear of the home bar. */
+function usePageInset(): number {
+  const inset = useBottomInset();
+  return use(BottomTabBarHeightContext) === undefined ? inset : 0;
+}
+
 export function PageScroll(props: ScrollProps) {
+  const paddingBottom = pageContent.paddingBottom + usePageInset();
   return (
-    <ScrollView
+    <ScrollArea
       tabIndex={0}
       style={styles.fill}
-      contentContainerStyle={pageContent}
+      contentContainerStyle={[pageContent, { paddingBottom }]}
       keyboardShouldPersistTaps="handled"
       {...props}
     />
@@ -56,10 +64,8 @@ export function PageScroll(props: ScrollProps) {
 
 export function Footer({ children }: { children: ReactNode }) {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
-  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paint = { backgroundColor: colors.surface, borderColor: colors.divider };
-  const paddingBottom = space.md + (aboveTabBar ? 0 : insets.bottom);
+  const paddingBottom = space.md + usePageInset();
   return (
     <Column gap="sm" style={[styles.footer, paint, { paddingBottom }]}>
       {children}
@@ -71,6 +77,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: size.row, paddingHorizontal: space.xs, paddingTop: space.sm },
   headerWithoutLeading: { paddingLeft: space.lg, paddingTop: space.lg },
+  titleWithoutActions: { paddingRight: space.md },
   content: {
     flexGrow: 1,
     gap: space.md,

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollArea } from './scroll/scroll-area';
 import { Heading } from './text';
 import { radius, size, space, useColors } from './theme';
+import { SheetToast } from './toast';
+import { useBottomInset } from './use-bottom-inset';
 
 interface SheetProps {
   title: string;
@@ -13,7 +16,8 @@ interface SheetProps {
 /** Open while it is mounted. A tap outside, Escape and Android's back button close it. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const paddingTop = useSafeAreaInsets().top;
+  const paddingBottom = space.lg + useBottomInset();
   return (
     <Modal
       transparent
@@ -25,21 +29,27 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop }]}
       >
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <ScrollView
+        <SheetToast />
+        <ScrollArea
+          alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           style={[styles.sheet, { backgroundColor: colors.surface }]}
-          contentContainerStyle={[styles.content, { paddingBottom: space.lg + insets.bottom }]}
+          contentContainerStyle={[styles.content, { paddingBottom }]}
         >
-          <Heading variant="heading">{title}</Heading>
+          {/* Takes a browser's focus, so that a second Enter can't press the first button. */}
+          <View tabIndex={-1}>
+            <Heading variant="heading">{title}</Heading>
+          </View>
           {children}
-        </ScrollView>
+        </ScrollArea>
       </KeyboardAvoidingView>
     </Modal>
   );

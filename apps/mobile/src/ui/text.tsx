@@ -1,4 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { isLive, LiveText } from './live-text';
 import type { ColorName } from './palette';
 import { TEXT_ZOOM } from './text-zoom';
 import { typography, useColors } from './theme';
@@ -19,8 +20,9 @@ function fontOf(variant: keyof typeof typography, maxZoom?: number | null) {
 
 export function Text({ variant = 'body', color = 'text', centered, style, ...rest }: TextProps) {
   const colors = useColors();
+  const Words = isLive(rest) ? LiveText : NativeText;
   return (
-    <NativeText
+    <Words
       style={[
         styles.text,
         fontOf(variant, rest.maxFontSizeMultiplier),

@@ -1,36 +1,39 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
+import { announce } from './announce';
 import { Text } from './text';
 import { radius, size, space, useColors } from './theme';
 import { Touchable } from './touchable';
+import { useBottomInset } from './use-bottom-inset';
 
-interface ToastAction {
-  label: string;
-  onPress: () => unknown;
+interface ToastContent {
+  message: string;
+  action?: { label: string; onPress: () => unknown };
 }
 
 const VISIBLE_MS = 5000;
 /** Clears a fixed bar or the tabs. */
-const BOTTOM_OFFSET = 88;
+const BOTTOM_OFFSET = 80;
 
-export function showToast(message: string, action?: ToastAction): void {
-  Toast.show({ type: 'notice', text1: message, props: { action } });
-  AccessibilityInfo.announceForAccessibility(message);
+/** A sheet covers the toast's usual place, so it shows the toasts that come while it is open. */
+const useSheetToast = create<ToastContent | null>(() => null);
+let openSheets = 0;
+
+export function showToast(message: string, action?: ToastContent['action']): void {
+  const content = { message, action };
+  useSheetToast.setState(openSheets > 0 ? content : null);
+  Toast.show({ type: 'notice', props: content, onHide: () => useSheetToast.setState(null) });
+  announce(message);
 }
 
-function ToastCard({
-  text1,
-  props: { action },
-  hide,
-  isVisible,
-}: ToastConfigParams<{ action?: ToastAction }>) {
+function ToastCard({ message, action }: ToastContent) {
   const colors = useColors();
-  if (!isVisible) return null;
   return (
     <View role="status" style={[styles.toast, { backgroundColor: colors.toastBg }]}>
       <Text variant="secondary" color="toastText" style={styles.message}>
-        {text1}
+        {message}
       </Text>
       {action && (
         <Touchable
@@ -38,7 +41,7 @@ function ToastCard({
           pressedFill="outline"
           style={styles.action}
           onPress={() => {
-            hide();
+            Toast.hide();
             action.onPress();
           }}
         >
@@ -51,17 +54,35 @@ function ToastCard({
   );
 }
 
-const CONFIG = { notice: (params: Parameters<typeof ToastCard>[0]) => <ToastCard {...params} /> };
+export function SheetToast() {
+  const content = useSheetToast();
+  useEffect(() => {
+    openSheets += 1;
+    return () => {
+      openSheets -= 1;
+      useSheetToast.setState(null);
+    };
+  }, []);
+  return content && <ToastCard {...content} />;
+}
 
+function PageToast({ props, isVisible }: ToastConfigParams<ToastContent>) {
+  const inSheet = useSheetToast() !== null;
+  return isVisible && !inSheet && <ToastCard {...props} />;
+}
+
+const CONFIG = { notice: (params: ToastConfigParams<ToastContent>) => <PageToast {...params} /> };
+
+/** Its parent must make room for the keyboard: the library does that only on iOS. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
   return (
     <Toast
       config={CONFIG}
       type="notice"
       position="bottom"
+      avoidKeyboard={false}
       visibilityTime={VISIBLE_MS}
-      bottomOffset={BOTTOM_OFFSET + insets.bottom}
+      bottomOffset={BOTTOM_OFFSET + useBottomInset()}
     />
   );
 }
@@ -70,6 +91,7 @@ const styles = StyleSheet.create({
   toast: {
     width: '92%',
     maxWidth: size.column,
+    marginBottom: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.control,

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -42,7 +43,8 @@ export function Touchable({
 
   return (
     <Pressable
-      role={role}
+      // VoiceOver has no word for a tab, and wouldn't say that it can be pressed.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       onPress={() => onPress()}
       style={({ pressed }) => [

@@ -2,19 +2,14 @@ import { poisonLinesFor, type PoisonLine } from '@pfs/core/assistant/poison-line
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import Siren from 'lucide-react-native/icons/siren';
-import { Linking } from 'react-native';
 import { usePlatform } from '../../hooks/use-platform';
 import { Column } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { openLink } from '../../ui/open-link';
 import { Note } from '../../ui/text';
-import { showToast } from '../../ui/toast';
 
 const NEARBY_VETS = 'https://www.google.com/maps/search/?api=1&query=emergency+vet';
-
-function open(url: string, otherwise: string) {
-  Linking.openURL(url).catch(() => showToast(otherwise));
-}
 
 function PoisonLineRow({ name, number, charges }: PoisonLine) {
   return (
@@ -22,7 +17,7 @@ function PoisonLineRow({ name, number, charges }: PoisonLine) {
       icon={Phone}
       title={`Call ${number}`}
       detail={charges ? `${name} · charges a fee` : name}
-      onPress={() => open(`tel:${number.replace(/\D/g, '')}`, `Dial ${number} on a phone`)}
+      onPress={() => openLink(`tel:${number.replace(/\D/g, '')}`, `Dial ${number} on a phone`)}
     />
   );
 }
@@ -42,7 +37,7 @@ export function EmergencyReply() {
         <ListRow
           icon={MapPin}
           title="Find an emergency vet nearby"
-          onPress={() => open(NEARBY_VETS, 'Couldn’t open the map')}
+          onPress={() => openLink(NEARBY_VETS, 'Couldn’t open the map')}
         />
         {poisonLinesFor(locale).map((line) => (
           <PoisonLineRow key={line.number} {...line} />

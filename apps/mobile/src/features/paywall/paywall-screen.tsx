@@ -11,6 +11,7 @@ import { useProfile, useSession } from '../../hooks/use-session';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
+import { LegalLinks } from '../../ui/legal-links';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -74,6 +75,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
         The owner’s Pro covers a household of up to six. Without Pro you can still view, compare,
         export and delete your records, and use training.
       </Note>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { Entitlement } from '@pfs/core/api/account';
 import { dayOf } from '@pfs/core/values/days';
 import { useNavigation } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Star from 'lucide-react-native/icons/star';
 import { useFormats } from '../../hooks/use-formats';
@@ -9,6 +10,7 @@ import { useProfile } from '../../hooks/use-session';
 import type { Formats } from '../../text/formats';
 import { FailureNotice } from '../../ui/failure-notice';
 import { ListRow, RowGroup } from '../../ui/list-row';
+import { openLink } from '../../ui/open-link';
 import { useBilling } from './use-billing';
 
 const SOURCES: Record<Entitlement['source'], string> = {
@@ -17,6 +19,11 @@ const SOURCES: Record<Entitlement['source'], string> = {
   'play-store': 'Through Google Play',
   operator: 'Granted to your account',
   'household-owner': 'Through your household’s owner',
+};
+
+const STORE_PAGES: Partial<Record<Entitlement['source'], string>> = {
+  'app-store': 'https://apps.apple.com/account/subscriptions',
+  'play-store': 'https://play.google.com/store/account/subscriptions',
 };
 
 function termsOf({ source, expiresAt }: Entitlement, formats: Formats): string {
@@ -30,6 +37,7 @@ export function SubscriptionSection() {
   const { entitlement } = useProfile();
   const { isPro } = useProGate();
   const { restore, busy, failure } = useBilling();
+  const storePage = STORE_PAGES[entitlement.source];
   return (
     <>
       <RowGroup>
@@ -43,6 +51,9 @@ export function SubscriptionSection() {
             onPress={() => navigation.navigate('Paywall')}
           />
         )}
+        {storePage ? (
+          <ListRow icon={CreditCard} title="Manage or cancel" onPress={() => openLink(storePage)} />
+        ) : null}
         <ListRow
           icon={RotateCcw}
           title="Restore purchase"

@@ -2,12 +2,13 @@ import { openPetFoodFactsUrl, type Listing } from '@pfs/core/catalogue/listing';
 import type { Scan } from '@pfs/core/scans/scan';
 import { dayOf } from '@pfs/core/values/days';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Image, Linking, StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { useFormats } from '../../hooks/use-formats';
 import { usePhotoUri } from '../../hooks/use-photo';
 import { FOOD_KINDS } from '../../text/scans';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
+import { openLink } from '../../ui/open-link';
 import { Note } from '../../ui/text';
 import { radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -61,7 +62,7 @@ export function SourceCredit({ scan: { listing, barcode } }: { scan: Scan }) {
     <Touchable
       role="link"
       label={credit}
-      onPress={() => void Linking.openURL(openPetFoodFactsUrl(barcode))}
+      onPress={() => openLink(openPetFoodFactsUrl(barcode))}
       style={styles.link}
     >
       <Note color="accent">{credit}</Note>

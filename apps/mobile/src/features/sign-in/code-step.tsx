@@ -1,5 +1,7 @@
 import { requestSignInCode, signInWithCode } from '@pfs/core/api/auth';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { useRequest } from '../../hooks/use-request';
 import { useSession } from '../../hooks/use-session';
 import { Button, IconButton } from '../../ui/button';
@@ -21,6 +23,18 @@ interface CodeStepProps {
   onBack: () => void;
 }
 
+/** Sign-in is outside the navigator, where Android's back button would close the app. */
+function useAndroidBack(onBack: () => void) {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}
+
 export function CodeStep({ sent: { email, requestId }, onResent, onBack }: CodeStepProps) {
   const session = useSession();
   const { track, busy, failure } = useRequest();
@@ -32,6 +46,7 @@ export function CodeStep({ sent: { email, requestId }, onResent, onBack }: CodeS
       if (signedIn) session.start(signedIn);
     },
   });
+  useAndroidBack(onBack);
 
   async function resend() {
     const reply = await track(session.publicApi.call(requestSignInCode, { email }));

@@ -13,6 +13,7 @@ import { Form, FormText } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
 import { Icon } from '../../ui/icon';
 import { Card, Column, Row } from '../../ui/layout';
+import { LegalLinks } from '../../ui/legal-links';
 import { Notice } from '../../ui/notice';
 import { Page } from '../../ui/page';
 import { Note, Text } from '../../ui/text';
@@ -65,6 +66,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
       <SocialSignIn onCodeSent={onSent} />
       <Column grow />
       <Note>{GENERAL_DISCLAIMER}</Note>
+      <LegalLinks />
     </Page>
   );
 }

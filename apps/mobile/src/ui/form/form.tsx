@@ -1,7 +1,8 @@
 import { FormikProvider, useField, type FormikValues } from 'formik';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createRequiredContext } from '../required-context';
+import { RevealContext } from '../scroll/reveal';
 import { Segmented, type Option } from '../segmented';
 import { Field } from './field';
 import { MomentInput } from './moment-input';
@@ -38,13 +39,26 @@ export function Form<Values extends FormikValues>({
 export function useFormField<Value>(name: string) {
   const { controls, readOnly } = useScope();
   const [{ value }, { error, touched }, { setValue, setTouched }] = useField<Value>(name);
+  const reveal = use(RevealContext);
+
+  // On a phone only a text field can take the focus, so the others must be scrolled to.
+  function register(control: Focusable | null) {
+    if (!control) return void controls.set(name, null);
+    controls.set(name, {
+      focus() {
+        control.focus();
+        reveal(control);
+      },
+    });
+  }
+
   return {
     value,
     readOnly,
     error: touched ? error : undefined,
     change: (next: Value) => void setValue(next),
     leave: () => void setTouched(true),
-    register: (control: Focusable | null) => void controls.set(name, control),
+    register,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
+import type { Revealable } from '../scroll/reveal';
 
-export interface Focusable {
+export interface Focusable extends Revealable {
   focus: () => void;
 }
 

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { DateTime } from 'luxon';
-import { useImperativeHandle, useState } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, type View } from 'react-native';
 import { Button } from '../button';
 import { Sheet } from '../sheet';
 import { Text } from '../text';
@@ -34,6 +34,7 @@ export function MomentInput({
   disabled,
 }: MomentInputProps) {
   const box = useInputBox({ error, disabled });
+  const button = useRef<View>(null);
   const [wheelValue, setWheelValue] = useState<Date | null>(null);
   const { shown, prompt, stored } = MODES[mode];
   const maximumDate = max ? DateTime.fromISO(max).endOf('day').toJSDate() : undefined;
@@ -58,13 +59,18 @@ export function MomentInput({
     }
   }
 
-  useImperativeHandle(ref, () => ({ focus: open }));
+  useImperativeHandle(ref, () => ({
+    focus: () => Keyboard.dismiss(),
+    measureLayout: (...request) => button.current?.measureLayout(...request),
+  }));
 
   const text = value ? DateTime.fromISO(value).toLocaleString(shown) : prompt;
   return (
     <>
       <Touchable
+        ref={button}
         label={`${label}, ${text}`}
+        accessibilityHint={error}
         disabled={disabled}
         onPress={open}
         style={[box, styles.box]}

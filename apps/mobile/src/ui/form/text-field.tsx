@@ -1,6 +1,7 @@
-import type { Ref } from 'react';
+import { use, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Row } from '../layout';
+import { RevealContext } from '../scroll/reveal';
 import { Text } from '../text';
 import { radius, space, typography, useColors } from '../theme';
 import { Field, useInputBox, type FieldProps } from './field';
@@ -13,6 +14,10 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 export function TextField({ label, hint, error, unit, style, ...input }: TextFieldProps) {
   const colors = useColors();
   const box = useInputBox({ error, disabled: input.readOnly });
+  const reveal = use(RevealContext);
+  // The input runs on under its unit, so that the whole box takes a tap and the focus ring.
+  const [unitWidth, setUnitWidth] = useState(0);
+  const underUnit = unit ? { marginRight: -unitWidth, paddingRight: unitWidth } : null;
   return (
     <Field label={label} hint={hint} error={error}>
       <Row gap="none" style={box}>
@@ -21,11 +26,28 @@ export function TextField({ label, hint, error, unit, style, ...input }: TextFie
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
-          style={[styles.input, input.multiline && styles.multiline, { color: colors.text }, style]}
+          // An iPhone's number pad has no key that closes it, unless one is named.
+          enterKeyHint={input.inputMode === 'decimal' ? 'done' : undefined}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            underUnit,
+            { color: colors.text },
+            style,
+          ]}
           {...input}
+          onFocus={(event) => {
+            reveal(event.target);
+            input.onFocus?.(event);
+          }}
         />
         {unit ? (
-          <Text aria-hidden color="textMuted" style={styles.unit}>
+          <Text
+            aria-hidden
+            color="textMuted"
+            style={styles.unit}
+            onLayout={({ nativeEvent }) => setUnitWidth(nativeEvent.layout.width)}
+          >
             {unit}
           </Text>
         ) : null}
@@ -43,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     fontSize: typography.body.fontSize,
   },
-  multiline: { minHeight: 96, verticalAlign: 'top' },
-  unit: { flexShrink: 0, paddingHorizontal: space.md },
+  // A phone's field grows with its text, and would carry the caret under the keyboard.
+  multiline: { minHeight: 96, maxHeight: 240, verticalAlign: 'top' },
+  unit: { flexShrink: 0, paddingHorizontal: space.md, pointerEvents: 'none' },
 });
