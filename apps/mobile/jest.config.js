@@ -6,6 +6,8 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   'lucide-react-native',
   'standard-navigation',
+  'p-limit',
+  'yocto-queue',
 ];
 
 function project(phone) {

@@ -3,6 +3,7 @@ import { textOfPhoto } from '@pfs/core/photo/read-photos';
 import type { ScanMode } from '@pfs/core/scans/queued-scan';
 import { addPhotoTexts } from '@pfs/core/scans/readings';
 import { hasIngredients, type Scan } from '@pfs/core/scans/scan';
+import pLimit from 'p-limit';
 import type { Photo } from '../../ports/imaging';
 import {
   failed,
@@ -79,13 +80,11 @@ export function createPhotoReader({ data, ocr, barcodeReader, online }: ScanServ
     return outcomeOf({ ...before, photoIds }, contents, mode);
   };
 
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   return async (queued, controls) => {
     if (!(await ocr.prepare())) return online.get() ? failed('no-engine') : { status: 'draft' };
     // Scans take turns, or several drafts would use up each other's time.
-    const turn = lastTurn.then(() => readAll(queued, controls));
-    lastTurn = Promise.allSettled([turn]);
-    return turn;
+    return inTurn(() => readAll(queued, controls));
   };
 }

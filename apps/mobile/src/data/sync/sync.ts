@@ -1,4 +1,5 @@
 import { deleteCloudCopy } from '@pfs/core/api/sync';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { ApiFailure, ApiResult } from '../../ports/api';
 import type { Signal } from '../../ports/device';
@@ -12,7 +13,6 @@ import { countUnsent, offerEverythingAgain, resendRefused } from './outbox';
 import { readProgress, saveLastSynced } from './progress';
 import { createScheduler } from './scheduler';
 import type { ServerLink } from './server-link';
-import { takeTurns } from './take-turns';
 
 const STORAGE_FAILURE: ApiFailure = {
   code: 'unavailable',
@@ -45,7 +45,7 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
     rejected: 0,
     failure: null,
   }));
-  const inTurn = takeTurns();
+  const inTurn = pLimit(1);
   let requests = new AbortController();
   let wasJustTurnedOn = false;
 

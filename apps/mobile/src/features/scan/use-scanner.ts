@@ -5,15 +5,10 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ScanInput } from '../../data/scans/queue-entry';
 import { usePlatform } from '../../hooks/use-platform';
 import { useQueuedScans, useScanQueue } from '../../hooks/use-scan-queue';
+import { PICK_PROBLEMS } from '../../text/photos';
 import { showToast } from '../../ui/toast';
 import { useAddScan } from './use-add-scan';
 import type { ScanRoute } from './use-scan-route';
-
-const PICK_PROBLEMS = {
-  cancelled: null,
-  'not-an-image': 'That file isn’t an image that can be opened. Choose a JPEG or PNG photo.',
-  'too-large': 'That image is too large. Choose a smaller photo.',
-};
 
 /** While one of these failures is on the screen, the next label is its answer. */
 function asksForLabel({ failure }: QueuedScan): boolean {
