@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { mainFood, resolved, twoPouches } from '../../test/sample-plans';
 import { sampleMeal } from '../../test/sample-records';
+import { toShown, toStored, UNITS } from '../values/units';
 import { mealSchema } from './meal';
-import { familiarFoods, startingFoods, suggestServing, usualMeal } from './usual-meal';
+import { familiarFoods, startingFoods, suggestServing, usualMeal, weighedOut } from './usual-meal';
 
 const kibble = mainFood({ kcalPerKg: 3500, ingredients: ['Lamb'], alsoListed: ['Taurine'] });
 const lastMeal = sampleMeal('pet');
@@ -15,12 +16,20 @@ const habits = {
 };
 
 test('one tap logs each planned food’s share of the day, with its own copy of the label', () => {
-  expect(
-    usualMeal(resolved({ mainFood: kibble, fixedFoods: [twoPouches(850)] }), lastMeal),
-  ).toEqual([
+  const plan = resolved({ mainFood: kibble, fixedFoods: [twoPouches(850)] });
+  expect(weighedOut(usualMeal(plan, lastMeal)!, UNITS.metric.food)).toEqual([
     { name: 'Kibble', scanId: null, grams: 131, kcalPerKg: 3500, ingredients: ['Lamb', 'Taurine'] },
     { name: 'Pouch', scanId: null, grams: 85, kcalPerKg: 850, ingredients: [] },
   ]);
+});
+
+test('one tap logs the ounces that the plan shows', () => {
+  const ounce = UNITS.us.food;
+  const plan = resolved({
+    mainFood: { ...kibble, amount: { per: 'meal', grams: toStored(1, ounce) } },
+  });
+  const logged = weighedOut(usualMeal(plan, null)!, ounce);
+  expect(logged.map(({ grams }) => toShown(grams, ounce))).toEqual([1]);
 });
 
 test('without a whole plan it repeats the last meal, if there is one', () => {
@@ -41,14 +50,17 @@ test('whatever the plan, the usual meal can be stored', () => {
     kcalTarget: fc.integer({ min: 10, max: 20_000 }),
     kcalPerKg: fc.integer({ min: 10, max: 10_000 }),
     mealsPerDay: fc.integer({ min: 1, max: 6 }),
+    unit: fc.constantFrom(UNITS.metric.food, UNITS.us.food),
   });
   fc.assert(
-    fc.property(inputs, ({ kcalTarget, kcalPerKg, mealsPerDay }) => {
+    fc.property(inputs, ({ kcalTarget, kcalPerKg, mealsPerDay, unit }) => {
       const foods = usualMeal(
         resolved({ kcalTarget, mainFood: mainFood({ kcalPerKg }) }, { mealsPerDay }),
         null,
       );
-      expect(mealSchema.shape.foods.nullable().safeParse(foods).success).toBe(true);
+      expect(
+        mealSchema.shape.foods.nullable().safeParse(foods && weighedOut(foods, unit)).success,
+      ).toBe(true);
     }),
   );
 });
@@ -57,7 +69,7 @@ test('a new entry takes its amount from the last meal only if that was the usual
   const smaller = sampleMeal('pet', {
     foods: [{ ...lastMeal.foods[0]!, name: 'kibble', grams: 120 }],
   });
-  expect(startingFoods(habits)).toMatchObject([{ name: 'Kibble', grams: 151 }]);
+  expect(startingFoods(habits)).toMatchObject([{ name: 'Kibble', grams: expect.closeTo(151.29) }]);
   expect(startingFoods({ ...habits, lastMeal: smaller })).toMatchObject([
     { kcalPerKg: 3500, grams: 120 },
   ]);

@@ -1,5 +1,6 @@
 import { foodName } from '../food/food-name';
 import type { Product } from '../food/product';
+import { toShown, toStored, type Unit } from '../values/units';
 import { chosenFoodOf, type ChosenFood } from './entries';
 import { MEAL_GRAMS, type Meal, type MealFood } from './meal';
 import type { ResolvedPlan } from './portions';
@@ -30,9 +31,8 @@ export function areSameFoods(first: NamedFood[], second: NamedFood[]): boolean {
 /** Null unless every amount is known: part of a meal must not be logged as the whole. */
 function plannedMeal({ portions }: ResolvedPlan): MealFood[] | null {
   const foods: MealFood[] = [];
-  for (const { product, scanId, kcalPerKg, gramsPerMeal } of portions) {
-    if (gramsPerMeal === null || gramsPerMeal > MEAL_GRAMS.max) return null;
-    const grams = Math.round(gramsPerMeal);
+  for (const { product, scanId, kcalPerKg, gramsPerMeal: grams } of portions) {
+    if (grams === null || grams > MEAL_GRAMS.max) return null;
     if (grams >= MEAL_GRAMS.min) foods.push({ ...copyOfFood(product, scanId, kcalPerKg), grams });
   }
   return foods.length > 0 ? foods : null;
@@ -44,6 +44,14 @@ export function usualMeal(plan: ResolvedPlan, lastMeal: Meal | null): MealFood[]
     lastMeal !== null &&
     (plan.portions.length === 0 || areSameFoods(plan.portions, lastMeal.foods));
   return plannedMeal(plan) ?? (isRepeatable ? lastMeal.foods : null);
+}
+
+/** Rounds as the owner's unit is shown: whole grams would turn a planned 1 oz into 0.99 oz. */
+export function weighedOut(foods: MealFood[], unit: Unit): MealFood[] {
+  return foods.map((food) => ({
+    ...food,
+    grams: Math.min(MEAL_GRAMS.max, toStored(toShown(food.grams, unit), unit)),
+  }));
 }
 
 export interface FeedingHabits {

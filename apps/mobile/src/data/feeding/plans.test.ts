@@ -56,7 +56,7 @@ test('a corrected, then deleted, scan changes the plan and never the meals alrea
   );
 
   const expected = {
-    usual: [{ grams: 132, kcalPerKg: 4000, ingredients: ['Lamb', 'Chicken fat'] }],
+    usual: [{ grams: 132.375, kcalPerKg: 4000, ingredients: ['Lamb', 'Chicken fat'] }],
     intake: { kcal: 350 },
     lastMeal: { foods: [{ ingredients: ['Lamb'] }] },
   };

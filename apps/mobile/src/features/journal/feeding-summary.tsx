@@ -1,6 +1,6 @@
 import { chosenFoodOf } from '@pfs/core/feeding/entries';
 import type { MealFood } from '@pfs/core/feeding/meal';
-import { areSameFoods } from '@pfs/core/feeding/usual-meal';
+import { areSameFoods, weighedOut } from '@pfs/core/feeding/usual-meal';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
@@ -49,7 +49,8 @@ function Summary({ pet, plan, intake, lastMeal, usual }: FeedingToday & { pet: S
     const isChange = lastMeal !== null && !areSameFoods(foods, lastMeal.foods);
     return `Log ${amountsText(foods, formats)}${isChange ? ` ${foodNamesText(foods)}` : ''}`;
   }
-  const label = usual ? logLabel(usual) : 'Add meal';
+  const served = usual && weighedOut(usual, formats.units.food);
+  const label = served ? logLabel(served) : 'Add meal';
 
   return (
     <Column>
@@ -70,7 +71,7 @@ function Summary({ pet, plan, intake, lastMeal, usual }: FeedingToday & { pet: S
           label={label}
           spokenLabel={`${label} for ${pet.name}`}
           busy={busy}
-          {...(usual ? gated(() => log(usual)) : openEntry)}
+          {...(served ? gated(() => log(served)) : openEntry)}
         />
         <Button
           label="Other…"
