@@ -5,7 +5,9 @@ import { Chip } from '../../ui/chip';
 import { Field } from '../../ui/form/field';
 import { FormChoice, useFormField } from '../../ui/form/form';
 import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 
+const SEVERE = 3;
 const KINDS = [null, ...reactionSchema.shape.kind.options];
 const SEVERITIES = [...reactionSchema.shape.severity.values].map((value) => ({
   value,
@@ -14,6 +16,7 @@ const SEVERITIES = [...reactionSchema.shape.severity.values].map((value) => ({
 
 export function ReactionFields() {
   const { value: chosen, readOnly, change } = useFormField<Reaction['kind'] | null>('reaction');
+  const { value: severity } = useFormField<Reaction['severity']>('severity');
   return (
     <>
       <Field label="Reaction">
@@ -36,6 +39,12 @@ export function ReactionFields() {
           label="Severity"
           options={SEVERITIES}
           hint={JOURNAL_DISCLAIMER}
+        />
+      )}
+      {chosen && severity === SEVERE && (
+        <Notice
+          tone="warning"
+          message="A severe reaction needs a vet. If it is happening now, call yours or an emergency vet."
         />
       )}
     </>
