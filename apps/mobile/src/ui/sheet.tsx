@@ -6,6 +6,7 @@ import { Heading } from './text';
 import { radius, size, space, useColors } from './theme';
 import { SheetToast } from './toast';
 import { useBottomInset } from './use-bottom-inset';
+import { useFocusReturn } from './use-focus-return';
 
 interface SheetProps {
   title: string;
@@ -18,6 +19,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const colors = useColors();
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = space.lg + useBottomInset();
+  useFocusReturn();
+
   return (
     <Modal
       transparent
