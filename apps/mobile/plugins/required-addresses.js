@@ -5,7 +5,8 @@ const REQUIRED_BY_PROFILE = {
 
 /** Stops a build that couldn't reach its server, or that the stores would turn down. */
 module.exports = (config) => {
-  const { EAS_BUILD_PROFILE: profile, ...settings } = process.env;
+  const settings = process.env;
+  const profile = settings.EAS_BUILD_PROFILE;
   const required = REQUIRED_BY_PROFILE[profile] ?? [];
   const wrong = required.filter((name) => !settings[name]?.startsWith('https://'));
   if (wrong.length > 0) {

@@ -5,6 +5,8 @@ import { Linking } from 'react-native';
 import { createApi } from '../src/data/api-client';
 import { openHouseholdData } from '../src/data/open-household-data';
 import { createApp } from '../src/shell/create-app';
+// The app loads this later, when compiling it would use up a test's time to wait.
+import '../src/shell/household-app';
 import { memoryStorage } from './memory-storage';
 import { memoryVault, sampleProfile } from './sample-session';
 import { testSignal } from './test-signal';

@@ -1,4 +1,5 @@
 import * as System from 'expo-notifications';
+import pLimit from 'p-limit';
 import { Linking, Platform } from 'react-native';
 import type {
   LocalNotification,
@@ -53,7 +54,7 @@ async function reconcile(wanted: readonly LocalNotification[]): Promise<void> {
   }
 }
 
-let lastReplacement = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 export const notifications: Notifications = {
   access: async () => accessOf(await System.getPermissionsAsync()),
@@ -63,9 +64,5 @@ export const notifications: Notifications = {
     return accessOf(await System.requestPermissionsAsync());
   },
   openSettings: () => Linking.openSettings(),
-  replaceAll: (wanted) => {
-    const replace = () => reconcile(wanted);
-    lastReplacement = lastReplacement.then(replace, replace);
-    return lastReplacement;
-  },
+  replaceAll: (wanted) => oneAtATime(() => reconcile(wanted)),
 };
