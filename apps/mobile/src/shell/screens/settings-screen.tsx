@@ -13,6 +13,7 @@ import { useProfile } from '../../hooks/use-session';
 import type { ScreenProps } from '../../routes';
 import { GENERAL_DISCLAIMER } from '../../text/app';
 import { countOf } from '../../text/grammar';
+import { LegalLinks } from '../../ui/legal-links';
 import { ListRow, RowGroup, Section } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Note } from '../../ui/text';
@@ -67,6 +68,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </RowGroup>
       </Section>
       <Note>{GENERAL_DISCLAIMER}</Note>
+      <LegalLinks />
     </Screen>
   );
 }
