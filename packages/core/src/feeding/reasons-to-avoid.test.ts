@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { DOG } from '../../test/sample-plans';
 import { BLANK_PRODUCT, type Product } from '../food/product';
 import { newScan } from '../scans/scan';
-import { reasonsToAvoid } from './reasons-to-avoid';
+import { reasonsToAvoid, reasonsToSuspect } from './reasons-to-avoid';
 
 const pet = { ...DOG, sensitivities: ['chicken'] };
 
@@ -23,4 +23,12 @@ test.each<[string, Partial<Product>, Partial<Product> | null, string[]]>([
     scanned && newScan({ createdAt: 0, petIds: [], product: { ...BLANK_PRODUCT, ...scanned } });
   const reasons = reasonsToAvoid({ ...BLANK_PRODUCT, ...copy }, scan, pet, '2027-01-07');
   expect(reasons.map(({ code }) => code)).toEqual(codes);
+});
+
+test('a vague term is suspect only for a pet whose sensitivity it may hide', () => {
+  const product = { ...BLANK_PRODUCT, ingredients: ['Meat and animal derivatives', 'Rice'] };
+  expect(reasonsToSuspect(product, pet, '2027-01-07')).toMatchObject([
+    { code: 'may-hide', quote: 'Meat and animal derivatives' },
+  ]);
+  expect(reasonsToSuspect(product, DOG, '2027-01-07')).toEqual([]);
 });

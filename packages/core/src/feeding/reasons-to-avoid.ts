@@ -3,6 +3,16 @@ import type { Product } from '../food/product';
 import { judgeFood, type Evidence, type JudgedPet, type Reason } from '../food/verdict';
 import type { Day } from '../values/schemas';
 
+function asEvidence(product: Product): Evidence {
+  return { product, origin: 'label-text', listing: null, confirmed: false };
+}
+
+/** The vague terms on a label that may hide something this pet must avoid. */
+export function reasonsToSuspect(product: Product, pet: JudgedPet, today: Day): Reason[] {
+  const { reasons } = judgeFood(asEvidence(product), pet, today);
+  return reasons.filter(({ code }) => code === 'may-hide');
+}
+
 /** Judges a food by its scan, or its own copy once that is deleted, or failing a list its name. */
 export function reasonsToAvoid(
   copy: Product,
@@ -10,7 +20,7 @@ export function reasonsToAvoid(
   pet: JudgedPet,
   today: Day,
 ): Reason[] {
-  const evidence = scan ?? { product: copy, origin: 'label-text', listing: null, confirmed: false };
+  const evidence = scan ?? asEvidence(copy);
   const { reasons } = judgeFood(evidence, pet, today);
   const isAvoid = ({ level }: Reason) => level === 'avoid';
   if (reasons.some(isAvoid) || evidence.product.ingredients.length > 0)

@@ -1,10 +1,25 @@
 import { isBreeding, needsGrowthFood } from '@pfs/core/feeding/calories';
-import { kcalOffTarget } from '@pfs/core/feeding/portions';
+import { kcalOffTarget, type Portion } from '@pfs/core/feeding/portions';
+import { reasonsToSuspect } from '@pfs/core/feeding/reasons-to-avoid';
+import type { Pet } from '@pfs/core/pets/pet';
 import { AvoidNotice } from '../../hooks/avoid-notice';
 import { useToday } from '../../hooks/use-formats';
 import { kcalText } from '../../text/feeding';
+import { reasonText } from '../../text/verdicts';
 import { Notice } from '../../ui/notice';
 import type { PlanProps } from './plan-props';
+
+function VagueTermsNotice({ food, pet }: { food: Portion; pet: Pet }) {
+  const reasons = reasonsToSuspect(food.product, pet, useToday());
+  if (reasons.length === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={`Vague ingredients in ${food.name}`}
+      message={reasons.map((reason) => reasonText(reason)).join('\n')}
+    />
+  );
+}
 
 export function PlanWarnings({ pet, plan }: PlanProps) {
   const today = useToday();
@@ -16,6 +31,9 @@ export function PlanWarnings({ pet, plan }: PlanProps) {
     <>
       {plan.portions.map((portion, index) => (
         <AvoidNotice key={index} food={portion} pet={pet} />
+      ))}
+      {plan.portions.map((portion, index) => (
+        <VagueTermsNotice key={index} food={portion} pet={pet} />
       ))}
       {plan.main?.product.completeness === 'complementary' && (
         <Notice
