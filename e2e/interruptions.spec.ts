@@ -95,12 +95,13 @@ test('a double click stays on its screen, and the browser’s Back respects shee
 
   await page.getByRole('tab', { name: 'Plan' }).click();
   await press(page, 'Choose food');
-  const food = page.getByRole('textbox', { name: 'Food' });
+  const food = page.getByRole('dialog').getByRole('textbox', { name: 'Food' });
   await food.fill('Vet diet');
   await page.goBack();
   await press(page, 'Keep editing');
   await expect(food).toHaveValue('Vet diet');
-  await press(page, 'Cancel');
+  await food.press('Escape');
+  await press(page, 'Discard');
 
   await press(page, 'Delete Biscuit');
   await expect(page.getByRole('dialog')).toBeVisible();

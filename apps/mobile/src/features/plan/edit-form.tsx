@@ -1,12 +1,12 @@
 import type { FormikValues } from 'formik';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { DISCARD_PROMPT, DOUBT_PROMPT } from '../../text/prompts';
-import { Button, type ButtonProps } from '../../ui/button';
+import { Button } from '../../ui/button';
+import { useDialog } from '../../ui/dialog';
 import { Form } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
-import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 
 interface EditFormProps<Values, Parsed> {
@@ -21,15 +21,6 @@ interface EditFormProps<Values, Parsed> {
   children: ReactNode;
 }
 
-interface Question {
-  /** The values that it is about. Typing withdraws the question. */
-  about: unknown;
-  title?: string;
-  message: string;
-  confirm: ButtonProps;
-}
-
-/** Asks its questions in place, since iOS can't show the app's dialog over a sheet. */
 export function EditForm<Values extends FormikValues, Parsed>({
   title,
   doubtOf,
@@ -38,15 +29,13 @@ export function EditForm<Values extends FormikValues, Parsed>({
   children,
   ...options
 }: EditFormProps<Values, Parsed>) {
-  const [question, setQuestion] = useState<Question | null>(null);
+  const dialog = useDialog();
   const form = useForm({
     ...options,
-    async onSubmit(parsed, { values }) {
-      const save = async () => (await onSave(parsed)) && onClose?.();
+    async onSubmit(parsed) {
       const message = doubtOf(parsed);
-      const confirm = { label: DOUBT_PROMPT.confirmLabel, onPress: save };
-      if (message === null) await save();
-      else setQuestion({ about: values, title: DOUBT_PROMPT.title, message, confirm });
+      if (message !== null && !(await dialog.confirm({ ...DOUBT_PROMPT, message }))) return;
+      if (await onSave(parsed)) onClose?.();
     },
   });
   useLeaveGuard(form.dirty);
@@ -54,22 +43,17 @@ export function EditForm<Values extends FormikValues, Parsed>({
   const content = (
     <Form form={form}>
       {children}
-      {question?.about === form.values && (
-        <Notice tone="warning" title={question.title} message={question.message}>
-          <Button variant="plain" {...question.confirm} />
-        </Notice>
-      )}
       {/* Saving an untouched estimate would mark it as edited. */}
       <Button label="Save" onPress={onClose && !form.dirty ? onClose : form.submit} />
     </Form>
   );
   if (!onClose) return content;
 
-  const confirm = { label: DISCARD_PROMPT.confirmLabel, onPress: onClose };
-  const askToDiscard = () =>
-    setQuestion({ about: form.values, message: DISCARD_PROMPT.title, confirm });
+  const dismiss = async () => {
+    if (!form.dirty || (await dialog.confirm(DISCARD_PROMPT))) onClose();
+  };
   return (
-    <Sheet title={title} onClose={form.dirty ? askToDiscard : onClose}>
+    <Sheet title={title} onClose={() => void dismiss()}>
       {content}
       <Button label="Cancel" variant="plain" onPress={onClose} />
     </Sheet>
