@@ -1,14 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { DISCARD_PROMPT } from '../text/prompts';
 import { useDialog } from '../ui/dialog';
-import { usePlatform } from './use-platform';
+import { useCloseWarning } from './use-close-warning';
 
 /** Asks before unsaved typing is lost. Call the function that it gives before leaving after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const dialog = useDialog();
-  const { lifecycle } = usePlatform();
   const released = useRef(false);
 
   usePreventRemove(unsaved, ({ data: { action } }) => {
@@ -17,7 +16,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
       void dialog.confirm(DISCARD_PROMPT).then((leaving) => leaving && navigation.dispatch(action));
   });
 
-  useEffect(() => (unsaved ? lifecycle.warnBeforeClosing?.() : undefined), [unsaved, lifecycle]);
+  useCloseWarning(unsaved);
 
   return () => {
     released.current = true;

@@ -6,6 +6,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { exchangeChanges, loadEnquiry, type Question } from '../../data/chat';
 import { hasModelConsent } from '../../data/model-consent';
+import { useCloseWarning } from '../../hooks/use-close-warning';
 import { useData } from '../../hooks/use-data';
 import { useModelConsent } from '../../hooks/use-model-consent';
 import { usePlatform } from '../../hooks/use-platform';
@@ -34,6 +35,7 @@ export function useConversation(pet: Stored<'pet'> | undefined, scannedFood: Pro
   const [draft, setDraft] = useState('');
   const [turn, setTurn] = useState<Turn | null>(null);
   const asking = useRef(false);
+  useCloseWarning(draft.trim() !== '' || turn?.status === 'waiting');
 
   async function fetchAnswer(
     question: Question,

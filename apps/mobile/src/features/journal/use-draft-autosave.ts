@@ -1,6 +1,7 @@
 import type { MealEntry } from '@pfs/core/feeding/entries';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { discardMealDraft, saveMealDraft, type MealDraft } from '../../data/feeding/meal-drafts';
+import { useCloseWarning } from '../../hooks/use-close-warning';
 import { useData } from '../../hooks/use-data';
 import { usePlatform } from '../../hooks/use-platform';
 import { STORAGE_FAILED } from '../../text/saving';
@@ -17,7 +18,7 @@ export function useDraftAutosave(
   entry: MealEntry | null,
 ) {
   const { local } = useData();
-  const { clock, foreground, lifecycle } = usePlatform();
+  const { clock, foreground } = usePlatform();
   const [kept, setKept] = useState(entry);
   const ended = useRef(false);
   const isBehind = entry !== kept;
@@ -43,7 +44,7 @@ export function useDraftAutosave(
     };
   }, [foreground]);
 
-  useEffect(() => (isBehind ? lifecycle.warnBeforeClosing?.() : undefined), [isBehind, lifecycle]);
+  useCloseWarning(isBehind);
 
   return function endDraft(): Promise<void> {
     ended.current = true;
