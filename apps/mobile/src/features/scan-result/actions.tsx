@@ -12,7 +12,7 @@ import { useScanEdits } from './use-scan-edits';
 
 export function ActionBar({ scanId, scan }: ShownScan) {
   const navigation = useNavigation();
-  const { gated } = useProGate();
+  const { isPro, gated } = useProGate();
   const { accept, edit } = useScanEdits(scanId);
   const [firstPet, ...otherPets] = chosenPets(scan.petIds, usePets().data ?? []);
   const petId = otherPets.length === 0 ? firstPet?.id : undefined;
@@ -49,7 +49,14 @@ export function ActionBar({ scanId, scan }: ShownScan) {
         />
       )}
       <Button label="Log as meal" variant="secondary" {...gated(logAsMeal)} />
-      <Button label="Ask" spokenLabel="Ask the assistant" variant="secondary" {...gated(ask)} />
+      {/* The locks widen the buttons, and push this one onto a line of its own. */}
+      <Button
+        label="Ask"
+        spokenLabel="Ask the assistant"
+        variant="secondary"
+        grow={!isPro}
+        {...gated(ask)}
+      />
     </Row>
   );
 }
