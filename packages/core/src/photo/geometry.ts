@@ -13,7 +13,7 @@ export interface Box extends Point {
 }
 
 export function distance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
 /** Angles are in radians, clockwise from "to the right", since y points down. */

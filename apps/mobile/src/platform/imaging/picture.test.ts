@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fitWithin } from './photo-sizes';
-import { sharpen } from './picture';
+import { isBlank, sharpen } from './picture';
+
+test('only a picture of one colour is blank', () => {
+  const pictureOf = (values) => ({ data: new Uint8ClampedArray(values), width: 2, height: 1 });
+  expect(isBlank(pictureOf([0, 0, 0, 255, 0, 0, 0, 255]))).toBe(true);
+  expect(isBlank(pictureOf([0, 0, 0, 255, 0, 1, 0, 255]))).toBe(false);
+});
 
 test('sharpening steepens an edge and leaves flat ground alone', () => {
   const greys = [100, 100, 100, 150, 150, 150];

@@ -9,6 +9,10 @@ export interface Picture extends Size {
 
 const SHARPENING = 0.8;
 
+export function isBlank({ data }: Picture): boolean {
+  return data.every((value, index) => value === data[index % CHANNELS]);
+}
+
 /** Turns the picture grey in place, and undoes some of a blur about `radiusPx` wide. */
 export function sharpen({ data, width }: Picture, radiusPx: number): void {
   const grey = new Uint8ClampedArray(data.length / CHANNELS).map((_, pixel) => {

@@ -1,4 +1,5 @@
 import wasmAddress from 'onnxruntime-web/ort-wasm-simd-threaded.wasm';
+import pLimit from 'p-limit';
 import type { Ocr } from '../../../ports/imaging';
 import { readPicture } from '../paddle/read-picture';
 import { fitWithin, LONG_SIDE_PX } from '../photo-sizes';
@@ -60,12 +61,6 @@ export async function startOcrEngine({ onStopped }: { onStopped: () => void }): 
   };
 
   // The workers hold one picture at a time.
-  let queue: Promise<unknown> = Promise.resolve();
-  return {
-    read(photo, options) {
-      const reading = queue.then(() => read(photo, options));
-      queue = reading.catch(() => undefined);
-      return reading;
-    },
-  };
+  const inTurn = pLimit(1);
+  return { read: (photo, options) => inTurn(() => read(photo, options)) };
 }

@@ -5,6 +5,7 @@ import { unlessAborted } from '../unless-aborted';
 import { photoOf, pixelsOf } from './canvas';
 
 const BARCODE_FRAME_PX = 1280;
+const THUMBNAIL_PX = 64;
 const PAUSE_BETWEEN_FRAMES_MS = 80;
 const MAX_OPENING_MS = 10_000;
 
@@ -12,13 +13,17 @@ function frameSize(video: HTMLVideoElement, longSidePx: number): Size {
   return fitWithin({ width: video.videoWidth, height: video.videoHeight }, longSidePx);
 }
 
-/** Takes the next frame, since the shutter can be tapped before the camera has shown one. */
+function hasFrame(video: HTMLVideoElement): boolean {
+  return video.readyState >= video.HAVE_CURRENT_DATA;
+}
+
+/** Waits for a picture: the shutter can be tapped while a starting camera shows none, or black. */
 export async function captureFrame(video: HTMLVideoElement | null): Promise<Photo> {
   if (!video) throw new Error('The viewfinder is not on screen');
-  await unlessAborted(
-    AbortSignal.timeout(MAX_OPENING_MS),
-    () => new Promise((resolve) => video.requestVideoFrameCallback(resolve)),
-  );
+  const deadline = AbortSignal.timeout(MAX_OPENING_MS);
+  const nextFrame = () => new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  do await unlessAborted(deadline, nextFrame);
+  while (!hasFrame(video) || isBlank(pixelsOf(video, frameSize(video, THUMBNAIL_PX))));
   return photoOf(video, frameSize(video, LONG_SIDE_PX.reading));
 }
 
@@ -31,7 +36,7 @@ export async function watchForBarcodes(
   const { readCode } = await import('./zxing');
   const isRepeat = createRepeatCheck();
   while (!signal.aborted) {
-    if (video.readyState >= video.HAVE_CURRENT_DATA) {
+    if (hasFrame(video)) {
       const code = await readCode(pixelsOf(video, frameSize(video, BARCODE_FRAME_PX)));
       if (code && isRepeat(code) && !signal.aborted) onBarcode(code);
     }

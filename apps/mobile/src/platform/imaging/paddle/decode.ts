@@ -38,7 +38,8 @@ export function latinAlphabet(dictionary: string): Alphabet {
 
 function likeliest(row: Float32Array, alphabet: Alphabet, station: number): Letter {
   let best = { character: '', likelihood: 0 };
-  for (const [character, classes] of alphabet) {
+  const isBlank = (row[BLANK_CLASS] ?? 0) > 1 - MIN_LIKELIHOOD.letter;
+  for (const [character, classes] of isBlank ? [] : alphabet) {
     const likelihood = classes.reduce((total, index) => total + (row[index] ?? 0), 0);
     if (likelihood > best.likelihood) best = { character, likelihood };
   }

@@ -30,7 +30,9 @@ const CONTRAST = 0.8;
 
 export function rowOf({ data, width, height }: Planes, row: number, plane = 0): number[] {
   const start = (plane * height + row) * width;
-  return Array.from(data.subarray(start, start + width));
+  const values: number[] = [];
+  for (let column = 0; column < width; column++) values.push(data[start + column] ?? 0);
+  return values;
 }
 
 /** Weighs each colour by how well it tells ink from ground, so white on orange reads as well. */
