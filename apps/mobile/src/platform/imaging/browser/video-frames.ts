@@ -1,5 +1,6 @@
 import type { Photo, ScannedCode } from '../../../ports/imaging';
 import { fitWithin, LONG_SIDE_PX, type Size } from '../photo-sizes';
+import { isBlank } from '../picture';
 import { createRepeatCheck } from '../repeated-reads';
 import { unlessAborted } from '../unless-aborted';
 import { photoOf, pixelsOf } from './canvas';
