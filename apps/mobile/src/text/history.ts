@@ -21,8 +21,14 @@ export function newFoodText(food: NewFood, formats: Formats): string {
   return mealCountText(food, formats) + before;
 }
 
-export function gapsText({ unknownMealCount, vagueMealCount }: EatenSources): string {
-  return `${countOf(unknownMealCount, 'meal')} had unknown ingredients, and ${countOf(vagueMealCount, 'meal')} had vague ones.`;
+export function gapsText({
+  unknownMealCount,
+  vagueMealCount,
+}: Pick<EatenSources, 'unknownMealCount' | 'vagueMealCount'>): string {
+  const gaps = Object.entries({ unknown: unknownMealCount, vague: vagueMealCount })
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => `${countOf(count, 'meal')} had ${kind} ingredients.`);
+  return gaps.join(' ') || 'No meal had unknown or vague ingredients.';
 }
 
 /** Proteins that as many meals may have hidden share a line. The least doubtful come first. */
