@@ -100,8 +100,6 @@ export function noteText(note: Note): string {
       return 'A complementary food: it isn’t enough as the whole diet.';
     case 'adult-food-for-young':
       return 'Made for adults. A pet under a year old needs food for growth.';
-    case 'unknown-minor-ingredients':
-      return `Not known to the app, so not checked: ${listOf(note.quotes.map((quote) => `“${quote}”`))}.`;
     case 'word-only':
       return note.alsoChecked.length > 0
         ? `“${note.word}” isn’t a food the app knows, so it was checked as that word and as ${listOf(note.alsoChecked)}.`

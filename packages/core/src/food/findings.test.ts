@@ -55,6 +55,21 @@ describe('a sensitivity', () => {
     duck: `Entenhälse | Barbarie-Ente | eendenborst`,
   });
 
+  testAll('rarer names and loanwords', 'avoid', {
+    fish: `shaved katsuobushi | niboshi | Clupea harengus | filet de roussette | scorfano`,
+    dairy: `Grana Padano | comté râpé | chhurpi | Almkäse | boerenkaas`,
+    beef: `Färsenfleisch | scottona | paddywack`,
+    pork: `mortadella | Schwarten`,
+  });
+
+  testAll('a food that is a plain word in another language', 'avoid', {
+    beef: `Rind 40 % | 5% Rind in Gelee | Premium Rind | rund 3% | rund filet | rund min. 4%`,
+  });
+
+  testAll('a food that looks like a part of a longer name', 'avoid', {
+    dairy: `haver en boter | filling (coconut. milk)`,
+  });
+
   testAll('slips of OCR and typing', 'avoid', {
     chicken: `chick-\nen liver | chick en | chic ken meal | CHICKFN | chiken | chlckenmeal |
       Hiihnerfleisch | Huanerbrustfilet | chikenmeal | kipqenlever | pou1et | p0llo | 4%chicken |
@@ -105,7 +120,7 @@ describe('a sensitivity', () => {
       beef & bone meal`,
     beef: `beet pulp | beets | beeswax | Baumrinde | lemon rind | pork rind | kohlensaurer Kalk |
       Rote Beete`,
-    lamb: `lamb's lettuce | lambsquarters | Schafgarbe | laminaria | clams`,
+    lamb: `lamb's lettuce | lambsquarters | Schafgarbe | laminaria | clams | la maldigestion`,
     pork: `turkey bacon | jambon de poulet | chamomile | collard greens | graham flour |
       porcini mushrooms`,
     fish: `shellfish | crayfish | cuttlefish | Tintenfisch | inktvis | girasole | viscères de porc`,
@@ -132,7 +147,8 @@ describe('a sensitivity', () => {
   testAll('what only looks like a denial', 'avoid', {
     chicken: `free range chicken | cage-free chicken | chicken free range |
       antibiotic free chicken | chicken without bone | no added hormones chicken |
-      chicken and gluten-free oats | grain-free chicken gravy | kip vrije uitloop`,
+      chicken and gluten-free oats | grain-free chicken gravy | kip vrije uitloop |
+      chicken free to roam | pavo sin hueso o pollo | lamb without wheat and chicken liver 4%`,
     corn: `non-GMO corn | No. 2 corn`,
     dairy: `lactose-free milk | fat free milk | non-fat milk | nonfat dry milk`,
   });
@@ -140,11 +156,13 @@ describe('a sensitivity', () => {
   testAll('vague terms', 'caution', {
     chicken: `poultry by-product meal | fat (preserved with rosemary) | animal fat | liver |
       meat broth | bone meal | hydrolysed protein | lamb rice natural flavor | Geflügelleber |
-      viandes et sous-produits animaux (dont agneau 4%) | meat & animal derivatives (lamb)`,
+      viandes et sous-produits animaux (dont agneau 4%) | meat & animal derivatives (lamb) |
+      animal fat (mainly pork) | Fleisch (z.B. Rind) | meat (lamb, pork, etc.) |
+      lamb and other meats | lamb flavoured meat chunks`,
     beef: `tallow | meat meal | meat and bone meal | collagen | green tripe |
       meat and animal derivatives (25%, of which 40% chicken)`,
     wheat: `cereals | bakery products | vegetable* protein | flour | modified starch |
-      Getreide (4% Reis) | vegetable protein extracts`,
+      Getreide (4% Reis) | vegetable protein extracts | soy sauce`,
     soy: `vegetable oil | lecithin | pflanzliche Eiweißextrakte | legumes`,
     cod: `white fish | fish oil`,
     tilapia: `fish meal`,
@@ -157,7 +175,9 @@ describe('a sensitivity', () => {
     chicken: `animal fat (pork) | natural flavor (yeast) | iron chelate of protein hydrolysates |
       beef heart and liver | foie de porc | lamb (meat, liver) | vegetable broth |
       natural lamb flavor | poultry fat (duck) | sunflower oil | meat 60% (40% beef, 20% lamb) |
-      meat and animal derivatives (100% lamb)`,
+      meat and animal derivatives (100% lamb) | Lammherz, -leber | flavour enhancer`,
+    fish: `animal fat | mineral oil`,
+    pork: `wild-caught haddock`,
     salmon: `menhaden fish meal | fish oil (from herring)`,
     wheat: `whole grain brown rice | grain sorghum | rice bran | Maisstärke`,
     soy: `sunflower lecithin | vegetable oil (sunflower)`,
@@ -171,7 +191,7 @@ describe('a toxin', () => {
       'avoid avoid': `onion powder | spring onions | Röstzwiebeln | uienpoeder | 2% ui | échalotes |
         puerro | Schnittlauch | cocoa shells | guarana | macadamias | hops`,
       'caution avoid': `garlic oil | ail en poudre | Knoblauchgranulat | aglio | knoflook |
-        Allium sativum`,
+        Allium sativum | ail 2% | ail bio`,
       'avoid caution': `raisins | grape pomace | currants | Traubentrester | uva passa | krenten |
         tamarind | xylitol | E-967 | birch sugar`,
       'clear avoid': `propylene glycol | E490 | 1,2-propanediol | propyleenglycol |
@@ -180,7 +200,7 @@ describe('a toxin', () => {
         xylose | sorbitol | propyl gallate | brewer's yeast | lamb chops | green tea extract |
         volaille | suiker | fruit | filet mignon flavor | Vitamine A 1200 UI | UI/kg |
         human grade beef | broth (no onion or garlic) | peanut butter (xylitol-free) |
-        sugar alcohol`,
+        sugar alcohol | Whiskas`,
     }),
   )('is %j for a dog and a cat in %j', (findings, ingredient) => {
     expect(`${findingOn(null, ingredient, 'dog')} ${findingOn(null, ingredient, 'cat')}`).toBe(

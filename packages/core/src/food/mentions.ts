@@ -3,9 +3,10 @@ import { splitClauses, type Clause } from './words/clauses';
 import { findDenied, findTraces } from './words/denials';
 import { wordsIn } from './words/language';
 import { hasNamedSource } from './words/named-sources';
-import { namesTerm, termsOf } from './words/reading';
+import { isPart, namesTerm, termsOf } from './words/reading';
 import { remember } from './words/remember';
-import { hasRole, tokenize, type Token } from './words/tokens';
+import { splitIntoRuns } from './words/runs';
+import { hasRole, isLink, tokenize, type Token } from './words/tokens';
 
 /** A term of the vocabulary as one ingredient uses it. */
 export interface Mention {
@@ -43,8 +44,8 @@ export const mentionsIn = remember((text): Mention[] => {
   const denied = findDenied(tokens);
   const traces = findTraces(tokens);
   const affirmed = tokens.map((token): Token => {
-    if (denied.has(token)) return { ...token, senses: [] };
-    return traces.has(token) ? { ...token, match: 'unsure' } : token;
+    if (traces.has(token)) return { ...token, match: 'unsure' };
+    return denied.has(token) ? { ...token, senses: [] } : token;
   });
 
   return splitClauses(text, affirmed).flatMap((clause) => {
@@ -85,6 +86,18 @@ export const isUnknownFood = remember((ingredient): boolean => {
   const isSure = (token: Token) =>
     token.match !== 'unsure' && (namesTerm(token) || hasRole(token, 'without'));
   return wordsIn(ingredient).length > 0 && !tokenize(ingredient).some(isSure);
+});
+
+/** As above, or an unknown food beside known ones: "capybara liver", "meats (lamb, capybara)". */
+export const holdsUnknownFood = remember((ingredient): boolean => {
+  const names = splitClauses(ingredient, tokenize(ingredient)).flatMap(({ tokens }) =>
+    splitIntoRuns(tokens, (_, next) => !isLink(next) || hasRole(next, 'of')),
+  );
+  const isStrange = ({ match, word }: Token) => match === 'unknown' && /^\p{L}{4,}$/u.test(word);
+  const explains = (token: Token) => namesTerm(token) && !isPart(token);
+  return (
+    isUnknownFood(ingredient) || names.some((name) => name.some(isStrange) && !name.some(explains))
+  );
 });
 
 export function namesTaurine(text: string): boolean {

@@ -136,10 +136,21 @@ test('notes leave the level as it is', () => {
   ]);
 });
 
-test('an unknown ingredient far down the list is only noted', () => {
-  const ingredients = [...Array(10).fill('Rice'), 'Taurine', 'Astragalus'];
-  expect(judge({ product: { ingredients } })).toMatchObject({
-    level: 'suitable',
-    notes: [{ code: 'unknown-minor-ingredients', quotes: ['Astragalus'] }],
-  });
+test.each([
+  'Capybara liver',
+  'Capybara in jelly',
+  'Capybara (a source of omega 3)',
+  'Lamb and capybara 60%',
+  'Meats (lamb, capybara)',
+])('known words do not vouch for the unknown food in %j', (ingredient) => {
+  const product = { ingredients: [ingredient, 'Rice', 'Taurine'] };
+  expect(summary({ product, pet: { sensitivities: ['fish'] } })).toBe('caution unknown-ingredient');
+});
+
+test.each([
+  ['Capybara', 'caution unknown-ingredient'],
+  ['Wellbeing blend (sage, mint)', 'suitable'],
+])('far down the list, %j gives "%s"', (ingredient, expected) => {
+  const ingredients = [...Array(10).fill('Rice'), 'Taurine', ingredient];
+  expect(summary({ product: { ingredients } })).toBe(expected);
 });

@@ -3,7 +3,7 @@ import type { Scan } from '../scans/scan';
 import { daysBetween } from '../values/days';
 import type { Day } from '../values/schemas';
 import { findInIngredients, subjectOf, type Finding } from './findings';
-import { isRecognised, isUnknownFood, namesTaurine } from './mentions';
+import { holdsUnknownFood, isRecognised, isUnknownFood, namesTaurine } from './mentions';
 import type { Doubt, Product } from './product';
 import { meaningOfTag } from './sensitivity-tags';
 import { isEnglish } from './words/language';
@@ -37,7 +37,6 @@ export type Reason = (
 
 export type Note =
   | { code: 'complementary' | 'adult-food-for-young' }
-  | { code: 'unknown-minor-ingredients'; quotes: string[] }
   | { code: 'word-only'; word: string; alsoChecked: string[] };
 
 export interface Verdict {
@@ -96,12 +95,13 @@ function untranslatedTags({ ingredients }: Product, pet: JudgedPet): Reason[] {
   return words.map((word) => ({ code: 'untranslated-tag', level: 'caution', word }));
 }
 
-/** A main ingredient that the vocabulary lacks could be another name for a sensitivity. */
+/** An ingredient that the vocabulary lacks could be another name for a sensitivity. */
 function unknownIngredients({ ingredients, doubts }: Product, pet: JudgedPet): Reason[] {
   if (pet.sensitivities.length === 0 || doubts.length > 0) return [];
   return ingredients
-    .slice(0, MAIN_INGREDIENT_COUNT)
-    .filter(isUnknownFood)
+    .filter((item, index) =>
+      (index < MAIN_INGREDIENT_COUNT ? holdsUnknownFood : isUnknownFood)(item),
+    )
     .map((quote) => ({ code: 'unknown-ingredient', level: 'caution', quote }));
 }
 
@@ -171,10 +171,6 @@ function notesOn(product: Product, pet: JudgedPet, today: Day): Note[] {
   const notes = pet.sensitivities
     .flatMap((tag) => meaningOfTag(tag).words)
     .map((word): Note => ({ code: 'word-only', word, alsoChecked: meaningOfTag(word).ids }));
-  const quotes = product.ingredients.slice(MAIN_INGREDIENT_COUNT).filter(isUnknownFood);
-  if (quotes.length > 0 && product.doubts.length === 0) {
-    notes.push({ code: 'unknown-minor-ingredients', quotes });
-  }
   const isForGrown = product.lifeStage === 'adult' || product.lifeStage === 'senior';
   if (isForGrown && daysBetween(pet.birthDate, today) < DAYS_OF_GROWTH)
     notes.push({ code: 'adult-food-for-young' });

@@ -24,6 +24,8 @@ test.each([
   "Proteína bruta 26'5%, aceites y grasas brutos 14%, fibra bruta 3%, humedad 10%, materia inorgánica 7%",
   'Umidità 10%, proteina grezza 26,5%, oli e grassi grezzi 14%, fibre grezze 3%, ceneri grezze 7%',
   'Ruw eiwit 26, 5%, ruw vet 14%, ruwe celstof 3%, vocht 10%, ruwe as 7%',
+  'Protein 26·5%, fat l4%, fibre 3%, moisture 1O,0 %, ash 7%',
+  'Per 1000 kcal: protein 70 g, fat 38 g. Protein 26.5%, fat 14%, fibre 3%, moisture 10%, ash 7%',
 ])('reads %j', (text) => {
   expect(analysisOf(text)).toEqual([26.5, 14, 3, 10, 7]);
 });
@@ -44,6 +46,8 @@ test.each([
   ['Protein 10%, fat 55%, ash 2%, moisture 80%', [10, null, null, 80, 2]],
   ['Protein 10%, fat 5%, ash 25%, moisture 80%', [10, 5, null, 80, null]],
   ['Protein: 26% - Crude fat: - Crude ash: 7%', [26, null, null, null, 7]],
+  ['Crude protein 2B%, crude fat 1 4%, crude ash 7%', [null, null, null, null, 7]],
+  ['Per 85 g pouch: protein 8 g, fat 4 g', [null, null, null, null, null]],
 ])('leaves out what %j does not plausibly give', (text, analysis) => {
   expect(analysisOf(text)).toEqual(analysis);
 });

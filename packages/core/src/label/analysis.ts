@@ -1,12 +1,15 @@
 import { NUTRIENT_FIELDS, type Nutrient } from '../food/vocabulary/pack/analysis';
+import { PER } from '../food/vocabulary/pack/energy';
 import { findFigures, type Figure } from './nutrient-figures';
-import { textBefore } from './patterns';
-import { splitIntoRuns } from './runs';
+import { anyOf, textBefore } from './patterns';
+import { splitIntoRuns } from '../food/words/runs';
 
 export type Analysis = Record<Nutrient, number | null>;
 
 const CERTAINTIES = ['sure', 'likely', 'ambiguous'];
 const AT_A_BREAK = /(?:^|[:.]\s?|\n)$/;
+const PER_100_GRAMS = /(?<!\d)100 ?g/;
+const PER_AMOUNT = new RegExp(`(?<![a-z])${anyOf(PER)} \\d`);
 const WIDEST_GAP = 100;
 /** Guaranteed minima and maxima can add up to a little over 100. */
 const MOST_TOTAL_PCT = 108;
@@ -44,6 +47,12 @@ function withoutLeadIn(folded: string, figures: Figure[]): Figure[] {
     AT_A_BREAK.test(textBefore(folded, previous.start)) &&
     !/[a-z]{4}/.test(folded.slice(previous.end, figures[first]?.start));
   return figures.slice(opensTable ? first - 1 : first);
+}
+
+/** Grams are a percentage only per 100 g, and not per pouch or per 1000 kcal. */
+function withoutOtherBases(folded: string, figures: Figure[]): Figure[] {
+  if (PER_100_GRAMS.test(folded) || !PER_AMOUNT.test(folded)) return figures;
+  return figures.filter(({ printed }) => !/\d ?g$/.test(printed ?? ''));
 }
 
 function isAnalysis(folded: string, figures: Figure[]): boolean {
@@ -99,7 +108,7 @@ export function readAnalysis(
   fromPhoto: boolean,
 ): { analysis: Analysis; starts: number[] } {
   const tables = splitIntoRuns(
-    findFigures(folded),
+    withoutOtherBases(folded, findFigures(folded)),
     (last, next) => next.start - last.end <= WIDEST_GAP,
   )
     .map((figures) => withoutLeadIn(folded, figures))

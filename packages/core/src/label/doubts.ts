@@ -2,16 +2,22 @@ import { isUnknownFood } from '../food/mentions';
 import type { Doubt } from '../food/product';
 import { KNOWN_LETTERS } from '../food/vocabulary/grammar';
 import { OFTEN_MISREAD } from '../food/vocabulary/often-printed';
+import { LIST_GOES_ON } from '../food/vocabulary/pack/headings';
+import { fold } from '../food/words/fold';
 import { wordsIn } from '../food/words/language';
 import { isPart } from '../food/words/reading';
 import { hasRole, type Token } from '../food/words/tokens';
 import { maskBrackets } from './brackets';
 import { endsInMidair } from './passages';
+import { anyOf, wholeWords } from './patterns';
 
 /** In typed text an unknown word is mostly a rare herb. In a photo it may be a misread allergen. */
 const MOST_UNKNOWN_SHARE = { typed: 0.25, photo: 0.08 };
 const LEAST_FOREIGN_SHARE = 0.2;
 const FOREIGN_LETTER = new RegExp(`(?![${KNOWN_LETTERS}])\\p{L}`, 'iu');
+const GOES_ON = wholeWords(anyOf(LIST_GOES_ON));
+/** Dots that lead to a figure leave nothing out. */
+const ELLIPSIS = /…(?! ?\d)/;
 
 function isUnknown({ match }: Token): boolean {
   return match === 'unknown';
@@ -58,13 +64,13 @@ export function doubtsAboutWords(items: string[], fromPhoto: boolean): Doubt[] {
   return isGarbled(items, words, fromPhoto) ? ['garbled'] : [];
 }
 
+export function saysListGoesOn(text: string): boolean {
+  return ELLIPSIS.test(text) || GOES_ON.test(fold(maskBrackets(text)));
+}
+
 /** A list that stops in mid-phrase, or starts or ends inside brackets, has lost some of itself. */
 export function looksCutOff(list: string, endsWithStop: boolean): boolean {
   const strays = maskBrackets(list);
-  const startsInside = /^[,…]|^[^_(]{0,40}[)\]]/.test(strays) && !/^\d\)/.test(strays);
-  return (
-    startsInside ||
-    list.endsWith('…') ||
-    (!endsWithStop && (endsInMidair(list) || /[([]/.test(strays)))
-  );
+  const startsInside = /^,|^[^_(]{0,40}[)\]]/.test(strays) && !/^\d\)/.test(strays);
+  return startsInside || (!endsWithStop && (endsInMidair(list) || /[([]/.test(strays)));
 }

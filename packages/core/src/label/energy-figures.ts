@@ -1,4 +1,10 @@
-import { KILOCALORIES, METABOLISABLE, PER } from '../food/vocabulary/pack/energy';
+import {
+  DRY_MATTER,
+  GROSS_ENERGY,
+  KILOCALORIES,
+  METABOLISABLE,
+  PER,
+} from '../food/vocabulary/pack/energy';
 import { basisInHeading, readBasis, type Basis } from './energy-basis';
 import { anyOf, textAfter, textBefore } from './patterns';
 
@@ -24,6 +30,10 @@ const NUMBER_AFTER = new RegExp(
 );
 const SAME_IN_ANOTHER_UNIT = new RegExp(`^[\\s/(=,-]{1,3}${number}\\s?${anyUnit}\\)?|^\\)`);
 const PER_SOMETHING_ELSE = new RegExp(`^\\s?(?:/\\s?|${anyOf(PER)}\\s)[a-z]`);
+const AFTER_GROSS = new RegExp(`${anyOf(GROSS_ENERGY)}\\D{0,15}$`);
+const BEFORE_DRY_MATTER = new RegExp(
+  `^ \\(?(?:[a-z]{2,3} ){0,2}${anyOf(DRY_MATTER)}(?![a-z]|:? ?\\d[\\d.,]* ?%)`,
+);
 
 /** "1550 kJ / 370 kcal per 100 g" and "Energy per kg: 15.1 MJ / 3600 kcal" give one basis for both. */
 function sharedBasis(before: string, after: string): Basis | null {
@@ -54,11 +64,18 @@ function figureAt(
   return basis ? { printed: trailing[1], unit, basis, start: index, end: numberEnd } : null;
 }
 
+/** Portions need the energy that the pet gets from the food as it is served. */
+function isAsFed(folded: string, { start, end }: EnergyFigure): boolean {
+  return (
+    !AFTER_GROSS.test(textBefore(folded, start)) && !BEFORE_DRY_MATTER.test(textAfter(folded, end))
+  );
+}
+
 export function findEnergyFigures(folded: string): EnergyFigure[] {
   const figures: EnergyFigure[] = [];
   for (const unit of folded.matchAll(UNIT)) {
     const figure = figureAt(folded, unit, Math.min(unit.index, figures.at(-1)?.end ?? 0));
     if (figure) figures.push(figure);
   }
-  return figures;
+  return figures.filter((figure) => isAsFed(folded, figure));
 }

@@ -24,6 +24,9 @@ test.each([
   ['Energy per kg: 15.5 MJ / 3,700 kcal', 3700],
   ['Omega 3 370 kcal/100g', 3700],
   ['Fat 0.5%, protein 4%, moisture 94%. 250 kcal/kg', 250],
+  ['Gross energy: 4400 kcal/kg. Metabolisable energy: 3650 kcal/kg', 3650],
+  ['4250 kcal/kg dry matter, 850 kcal/kg as fed', 850],
+  ['850 kcal/kg Dry matter 20%', 850],
 ])('%j is %d kcal/kg', (text, kcalPerKg) => {
   expect(readLabel(text).kcalPerKg).toBe(kcalPerKg);
 });

@@ -1,8 +1,8 @@
-import { foodsIn, isRecognised } from '../food/mentions';
-import type { Role } from '../food/vocabulary/grammar';
+import { foodsIn, isRecognised, mentionsIn } from '../food/mentions';
 import { ABBREVIATIONS } from '../food/vocabulary/pack/headings';
-import { hasRole, tokenize } from '../food/words/tokens';
+import { hasRole, says, tokenize } from '../food/words/tokens';
 import { maskBrackets, splitOutsideBrackets } from './brackets';
+import { isClaim } from './claims';
 import { anyOf } from './patterns';
 import { splitItems } from './split-items';
 
@@ -23,20 +23,12 @@ const fullStop = `(?<!${abbreviation}|${listNumber})\\.(?!\\d| ?[,;])|\\.(?=\\n|
 const FRAGMENT_END = new RegExp(`(?:${fullStop}|[!?](?!\\S))\\s*|\\n+`, 'giu');
 const FOOTNOTE = /^\(?[*†‡]+ ?\p{L}/u;
 
-function says(item: string, role: Role): boolean {
-  return tokenize(item).some((token) => hasRole(token, role));
-}
-
-/** "No wheat, soy or corn" and "Wheat, soy and corn free". */
-function isClaim(items: string[]): boolean {
-  const [first = ''] = items;
-  const last = maskBrackets(items.at(-1) ?? '');
-  const endsWithFree = says(last, 'and') && hasRole(tokenize(last).at(-1), 'free');
-  return endsWithFree || (says(first, 'without') && !isRecognised(first));
-}
-
-function isNote([first = '']: string[]): boolean {
-  return hasRole(tokenize(first)[0], 'contains') || (says(first, 'traces') && !isRecognised(first));
+/** "Contains" or "may contain" comes before any food, as in "Allergy advice: contains milk". */
+function isNote(items: string[]): boolean {
+  const text = items.join(', ');
+  const end = mentionsIn(text)[0]?.token.start ?? text.length;
+  const leadIn = text.slice(0, end);
+  return says(leadIn, 'traces') || (says(leadIn, 'contains') && !says(leadIn, 'without'));
 }
 
 function isProse(items: string[]): boolean {
@@ -48,8 +40,8 @@ function isProse(items: string[]): boolean {
 }
 
 function kindOf(items: string[], isFootnote: boolean): Fragment['kind'] {
-  if (isClaim(items)) return 'claim';
   if (isNote(items)) return 'note';
+  if (isClaim(items)) return 'claim';
   if (isProse(items)) return isFootnote ? 'note' : 'prose';
   return items.some(isRecognised) ? 'list' : 'noise';
 }

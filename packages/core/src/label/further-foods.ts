@@ -1,16 +1,20 @@
-import { foodsIn, mentionsIn, type Mention } from '../food/mentions';
+import { foodsIn, isPresent, isRecognised, mentionsIn, type Mention } from '../food/mentions';
 import type { Product } from '../food/product';
 import { isFood, termOf } from '../food/vocabulary/terms';
 import { fold } from '../food/words/fold';
-import { hasRole, tokenize } from '../food/words/tokens';
+import { isPart } from '../food/words/reading';
+import { affirmedMentions } from './claims';
 import { isList, type PlacedPassage } from './main-list';
 import { trimItem } from './split-items';
 
 const MOST_ITEMS_IN_A_PHRASE = 2;
+const SHARE_IN_BRACKETS = /\([^()%]{1,60}%/;
 
-/** Away from a list, a repair or a word of two letters is more likely noise than food. */
-function isPlainlyFood({ id, status, token }: Mention): boolean {
-  return status === 'named' && token.match === 'exact' && token.word.length > 2 && isFood(id);
+/** Away from a list, a repair, a word of two letters or "per biscuit" is more likely noise. */
+function isPlainlyFood(mention: Mention): boolean {
+  const { id, token } = mention;
+  const isPlain = token.match === 'exact' && token.word.length > 2 && !isPart(token);
+  return isPlain && isPresent(mention) && isFood(id);
 }
 
 /** In a footnote, "animal fat" may hide a food, while a bare "protein" is only a nutrient. */
@@ -20,26 +24,31 @@ function namesOrHidesFood(item: string): boolean {
   );
 }
 
+/** Several ingredients without a figure are a recipe, which runs on past an analysis or follows it. */
+function foodsAmongFigures(items: string[]): string[] {
+  const bare = new Set(items.filter((item) => !/\d(?!\p{L}{2})/u.test(item) && isRecognised(item)));
+  const isInRecipe = (item: string) => bare.size > 1 && bare.has(item) && namesOrHidesFood(item);
+  return items.filter((item) => isInRecipe(item) || mentionsIn(item).some(isPlainlyFood));
+}
+
+/** Only a recipe gives shares in brackets, even where a sentence has run into it. */
+function isRecipeItem(item: string): boolean {
+  return SHARE_IN_BRACKETS.test(item) && mentionsIn(item).some(isPlainlyFood);
+}
+
 function itemsListedIn(passage: PlacedPassage): string[] {
   const { kind, section, items, text } = passage;
   if (kind === 'note') return [trimItem(text)].filter(namesOrHidesFood);
-  if (kind === 'list' && section === 'analysis') {
-    return items.filter((item) => mentionsIn(item).some(isPlainlyFood));
-  }
-  if (!isList(passage)) return [];
+  if (kind === 'list' && section === 'analysis') return foodsAmongFigures(items);
+  if (!isList(passage)) return items.filter(isRecipeItem);
   const isRecipe = section !== 'other' && items.length > MOST_ITEMS_IN_A_PHRASE;
   return isRecipe || section === 'additives' ? items : items.filter(namesOrHidesFood);
-}
-
-/** What follows "no" or "without" in a sentence is a claim, however long its list runs. */
-function beforeAnyDenial(text: string): string {
-  return text.slice(0, tokenize(text).find((token) => hasRole(token, 'without'))?.start);
 }
 
 function foodsNamedOnlyIn(passages: PlacedPassage[], listed: string[]): string[] {
   const listedFoods = new Set(listed.flatMap(foodsIn));
   return passages.flatMap(({ text }) =>
-    mentionsIn(beforeAnyDenial(text))
+    affirmedMentions(text)
       .filter((mention) => isPlainlyFood(mention) && !listedFoods.has(mention.id))
       .map(({ token }) => trimItem(text.slice(token.start, token.end))),
   );

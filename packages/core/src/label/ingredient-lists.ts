@@ -1,7 +1,7 @@
 import { foodsIn, mentionsIn } from '../food/mentions';
 import { MAX_INGREDIENT_LENGTH, MAX_INGREDIENTS, type Doubt, type Product } from '../food/product';
 import { maskBrackets } from './brackets';
-import { doubtsAboutWords, looksCutOff } from './doubts';
+import { doubtsAboutWords, looksCutOff, saysListGoesOn } from './doubts';
 import { findFurtherFoods } from './further-foods';
 import { chooseMainList, hasHeading, placePassages, type PlacedPassage } from './main-list';
 import { CAPTION } from './passages';
@@ -53,10 +53,22 @@ function isCutOff(main: PlacedPassage, fromPhoto: boolean): boolean {
   return !hasHeading(main) || lacksALine || !showsItsEnd || looksCutOff(text, endsWithStop);
 }
 
-function doubtsAbout(main: PlacedPassage, ingredients: string[], fromPhoto: boolean): Doubt[] {
+/** A web shop shows only "key ingredients", or folds the rest away behind "Read more". */
+function isExcerpt(main: PlacedPassage, passages: PlacedPassage[]): boolean {
+  const next = passages[passages.indexOf(main) + 1];
+  const sequel = next && !next.opensSection ? next.text : '';
+  return main.section === 'highlights' || [main.text, sequel].some(saysListGoesOn);
+}
+
+function doubtsAbout(
+  main: PlacedPassage,
+  passages: PlacedPassage[],
+  ingredients: string[],
+  fromPhoto: boolean,
+): Doubt[] {
   const doubts = doubtsAboutWords(ingredients, fromPhoto);
   if (doubts.includes('unsupported-language')) return doubts;
-  return isCutOff(main, fromPhoto) ? ['cut-off', ...doubts] : doubts;
+  return isCutOff(main, fromPhoto) || isExcerpt(main, passages) ? ['cut-off', ...doubts] : doubts;
 }
 
 /** Text in a language that the vocabulary lacks has no list, and the result should say why. */
@@ -75,6 +87,8 @@ export function readLists(sections: Section[], fromPhoto: boolean): Lists {
     ingredients: withinLimits(ingredients),
     alsoListed: withinLimits(alsoListed),
     namedElsewhere: withinLimits(namedElsewhere),
-    doubts: main ? doubtsAbout(main, ingredients, fromPhoto) : doubtsWithoutList(passages),
+    doubts: main
+      ? doubtsAbout(main, passages, ingredients, fromPhoto)
+      : doubtsWithoutList(passages),
   };
 }

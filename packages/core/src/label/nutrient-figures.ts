@@ -2,7 +2,7 @@ import { GRAMMAR } from '../food/vocabulary/grammar';
 import { BOUNDS } from '../food/vocabulary/pack/analysis';
 import { anyNutrient, findNutrientNames, type NutrientName } from './nutrient-names';
 import { anyOf, exactly, textAfter, textBefore } from './patterns';
-import { splitIntoRuns } from './runs';
+import { splitIntoRuns } from '../food/words/runs';
 
 /** A nutrient's name with its value as printed, unit included. */
 export type Figure = NutrientName & { printed: string | null };
@@ -20,7 +20,10 @@ const aside = '\\([^\\d()]{0,25}\\)';
 const translation = '/[a-z ]{3,25}';
 const filler = `(?:${aside}|${translation}|,? ?${bound}|[\\s:.*()[\\]%=|<>≤≥~'"-]){0,12}?`;
 
-const VALUE_AFTER = new RegExp(`^(?!\\))${filler}(${number}(?: ?${unit})?)`);
+/** In "2B%" and "2 6%", the 2 is only the start of the value. */
+const brokenValue = '\\d(?:[a-z]| \\d) ?%';
+
+const VALUE_AFTER = new RegExp(`^(?!\\))${filler}(?!${brokenValue})(${number}(?: ?${unit})?)`);
 /** OCR mixes in a scrap of the next column: "Protein chlo 10%". */
 const VALUE_AFTER_A_SCRAP = new RegExp(
   `^[ :,;]{1,2}(?!${anyNutrient})[a-z]{0,4}[\\s.:)]{0,3}(${percentage})(?! ?[a-z])`,

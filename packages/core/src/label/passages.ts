@@ -1,6 +1,7 @@
 import { wordsIn } from '../food/words/language';
-import { isLink, tokenize } from '../food/words/tokens';
+import { isLink, says, tokenize } from '../food/words/tokens';
 import { maskBrackets } from './brackets';
+import { leadsToDenied } from './claims';
 import { splitFragments, type Fragment } from './fragments';
 import { textBefore } from './patterns';
 
@@ -67,12 +68,25 @@ function leadsIntoList(last: Fragment, next: Fragment): boolean {
   );
 }
 
-function continues({ kind }: Passage, last: Fragment, next: Fragment): boolean {
+/** A line under "No added sugar" is denied with it only if the sentence plainly runs on. */
+function continuesClaim(claim: string, { text }: Fragment): boolean {
+  const tail = textBefore(claim, claim.length);
+  const hasOneOnEachLine = tail.includes(':') && !tail.includes(',');
+  return (
+    hasOneOnEachLine ||
+    leadsToDenied(tokenize(tail).at(-1)) ||
+    isLink(tokenize(text)[0]) ||
+    says(text, 'or')
+  );
+}
+
+function continues({ kind, text }: Passage, last: Fragment, next: Fragment): boolean {
   if (kind === 'list') return continuesList(last, next);
   if (!wrapsToNextLine(last)) return false;
   if (kind === 'noise') return leadsIntoList(last, next);
   if (kind === 'prose') return next.kind === 'prose';
-  return endsInMidair(last.text) || next.recognisedItems < 3;
+  if (endsInMidair(last.text)) return true;
+  return next.recognisedItems < 3 && (kind === 'note' || continuesClaim(text, next));
 }
 
 /** A full stop inside a list is a misread comma, or this label's way of writing one. */

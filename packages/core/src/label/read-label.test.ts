@@ -117,6 +117,8 @@ describe('the ingredient list', () => {
     ['Lamb, Contains\n2% Or Less: Salt, Rice', 'Lamb|Salt|Rice'],
     ['Boneless, skinless turkey, rice', 'Boneless, skinless turkey|rice'],
     ['agneau - pomme de\nterre - riz - sel', 'agneau|pomme de terre|riz|sel'],
+    ['<p class="list">lamb, fat <beef>, rice</p>', 'lamb|fat <beef>|rice'],
+    ['lamb\\negg\\nrice', 'lamb|egg|rice'],
     ['100% dried sprats', '100% dried sprats'],
   ])('of %j is %s', (text, ingredients) => {
     expect(readLabel(text).ingredients).toEqual(ingredients.split('|'));
@@ -169,6 +171,25 @@ describe('for a dog that is sensitive to chicken', () => {
     ['avoid', 'Ingredients: Non-GMO chicken, rice.'],
     ['avoid', 'Lamb, rice, peas, barley.\n\nFreshly prepared deboned British chicken'],
     ['avoid', 'lamb, rice, no added sugar, chicken fat'],
+    ['avoid', 'Ingredients: lamb, oats\nno added salt\nchicken fat\npeas'],
+    ['avoid', 'Ingredients: lamb, oats.\nNo added salt, chicken fat, peas.'],
+    ['avoid', 'Never frozen chicken, peas, potato.'],
+    ['avoid', 'Lamm, Erbsen, Reis. Ohne Getreide: Huhn, Erbsen, Karotten.'],
+    ['avoid', 'Lamb, rice, peas.\nNo nasties\nChicken fat'],
+    ['suitable', 'Lamb, rice, peas. Free from: beef, chicken, wheat gluten, soya.'],
+    ['avoid', 'Sans céréales\nPoulet 60%, carottes'],
+    ['avoid', 'Ingredients: lamb, rice. Protein 9%, fat 5%. Allergy advice: contains chicken.'],
+    ['avoid', 'Ingredients: lamb, crude protein 9%, crude fat 5%, ch1cken meal, salt.'],
+    ['caution', 'Ingredients: lamb, rice. No fillers, just chicken.'],
+    ['caution', 'Ingredients: lamb, rice. No soy, may contain chicken.'],
+    ['caution', 'Ingredients: lamb, rice. We cannot guarantee that it is free from chicken.'],
+    ['caution', 'Ingredients: lamb, rice. Baked on the same line as chicken treats.'],
+    ['caution', 'Lamb, rice, peas. Protein 9%, fat 5%.\nWith game: animal derivatives, minerals.'],
+    ['caution', 'Ingredients: rice, dried thicken, peas.'],
+    ['suitable', 'Ingredients: lamb, rice. Grain free, no beef, chicken, or soy.'],
+    ['suitable', 'Ingredients: lamb, rice. A lamb recipe free from soy, chicken, beef and egg.'],
+    ['caution', 'Composition : agneau, riz. Convient aux animaux allergiques au poulet.'],
+    ['suitable', 'Zusammensetzung: Lammherz, -leber, -lunge, Reis.'],
     ['caution', 'Ingredients: lamb, rice. May contain traces of egg, chicken and fish.'],
     ['caution', 'Chicken Dinner for dogs\nIngredients: rice, peas, salt.'],
     ['caution', 'Ingredients: lamb, zorblax, rice, peas, salt.'],
@@ -185,6 +206,10 @@ describe('for a dog that is sensitive to chicken', () => {
   });
 });
 
+test('a biscuit that is only a serving lists no wheat', () => {
+  expect(levelFor('wheat', 'Ingredients: oats, apple. 28 kcal per biscuit')).toBe('suitable');
+});
+
 describe('doubts', () => {
   test.each([
     ['Ingredients: lamb, rice, peas', []],
@@ -192,6 +217,14 @@ describe('doubts', () => {
     ['Ingredients: lamb, rice, oils and', ['cut-off']],
     ['Ingredients: lamb, rice, minerals (zinc, iron', ['cut-off']],
     ['Ingredients: lamb, rice, peas...', ['cut-off']],
+    ['Ingredients: lamb, rice, peas… Show more', ['cut-off']],
+    ['Ingredients: lamb, rice, peas...\nProtein 9%, fat 5%', ['cut-off']],
+    ['Ingredients: lamb, rice, peas etc.', ['cut-off']],
+    ['Ingredients: lamb, rice. See the bag for the full list.', ['cut-off']],
+    ['Key ingredients: lamb, rice.', ['cut-off']],
+    ['Hauptzutaten: Lamm, Reis.', ['cut-off']],
+    ['Key ingredients: lamb, rice.\nIngredients: lamb, rice, peas, salt.', []],
+    ['Ingredients: lamb....60%, rice....40%', []],
     ['tocopherols), rice, peas.', ['cut-off']],
     ['Ingredients: lamb, xqzt wvvk, prrtl, rice.', ['garbled']],
     ['Ingredients: lamb, rice, peas, barley, H\ufffdhn.', ['garbled']],

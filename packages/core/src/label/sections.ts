@@ -17,10 +17,12 @@ interface Heading {
   end: number;
 }
 
-const PATTERNS = (['ingredients', 'additives', 'analysis', 'other'] as const).map((kind) => ({
-  kind,
-  pattern: wholeWords(anyOf(HEADINGS[kind]), 'g'),
-}));
+const PATTERNS = (['highlights', 'ingredients', 'additives', 'analysis', 'other'] as const).map(
+  (kind) => ({
+    kind,
+    pattern: wholeWords(anyOf(HEADINGS[kind]), 'g'),
+  }),
+);
 const synonym = ` ?/ ?${anyOf(HEADINGS.ingredients)}`;
 const perKg = ' ?(?:/|[a-z]{2,4}) ?kg';
 /** What still belongs to a heading: "Ingredients / composition:", "Additives (per kg):". */
@@ -49,8 +51,12 @@ function isHeading(kind: HeadingKind, before: string, tail: string, after: strin
   return !isDenied && !/^ ?[,)]/.test(after);
 }
 
+function byStart(first: Heading, second: Heading): number {
+  return first.start - second.start;
+}
+
 function findHeadings(folded: string): Heading[] {
-  return PATTERNS.flatMap(({ kind, pattern }) =>
+  const found = PATTERNS.flatMap(({ kind, pattern }) =>
     [...folded.matchAll(pattern)].flatMap(({ 0: name, index: start }) => {
       const tail = TAIL.exec(textAfter(folded, start + name.length))?.[0] ?? '';
       const end = start + name.length + tail.length;
@@ -58,7 +64,9 @@ function findHeadings(folded: string): Heading[] {
         ? [{ kind, start, end }]
         : [];
     }),
-  );
+  ).sort(byStart);
+  // "Key ingredients:" holds another heading.
+  return found.filter(({ end }, index) => end > (found[index - 1]?.end ?? 0));
 }
 
 /** Cuts a label at its headings, and where figures show that an analysis starts without one. */
@@ -68,10 +76,8 @@ export function splitSections(text: string, folded: string, analysisStarts: numb
     ...findHeadings(folded),
     ...analysisStarts.map((start): Heading => ({ kind: 'analysis', start, end: start })),
   ];
-  return headings
-    .sort((first, second) => first.start - second.start)
-    .map(({ kind, end }, index) => ({
-      kind,
-      text: text.slice(end, headings[index + 1]?.start).trim(),
-    }));
+  return headings.sort(byStart).map(({ kind, end }, index) => ({
+    kind,
+    text: text.slice(end, headings[index + 1]?.start).trim(),
+  }));
 }

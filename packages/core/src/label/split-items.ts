@@ -1,6 +1,6 @@
 import { wordsIn } from '../food/words/language';
 import { namesTerm } from '../food/words/reading';
-import { hasRole, tokenize } from '../food/words/tokens';
+import { hasRole, tokenize, type Token } from '../food/words/tokens';
 import { maskBrackets, splitOutsideBrackets } from './brackets';
 
 /** A comma between digits is a decimal mark. */
@@ -12,6 +12,8 @@ const ANY_MARK_OR_LINE = new RegExp(`${ANY_MARK.source}|\\n`, 'g');
 const DASH = /(?<=\S) [-/]\s/g;
 const AFTER_A_SHARE = /(?<=%) (?=\p{L})/gu;
 const BEFORE_A_SHARE = /(?<=[\p{L}_]) (?=\d[\d.,]{0,5} ?%)/gu;
+/** "Lammherz, -leber" shares the first half of a compound. */
+const SHARES_A_WORD = /^ -\p{L}/u;
 const LEADING_CLUTTER = /^(?:[\s.:*"'•·+&-]|(?:and|und|et|en|y) |\d{1,2}[.)] (?=\p{L}))+/iu;
 
 function count(masked: string, pattern: RegExp): number {
@@ -33,22 +35,25 @@ function separatorOf(list: string): RegExp {
   return /^\d/.test(list) ? BEFORE_A_SHARE : AFTER_A_SHARE;
 }
 
+function isTreatment(word: Token | undefined): boolean {
+  return hasRole(word, 'treated') || hasRole(word, 'hydrolysed');
+}
+
 /** "Dried", "of which 4% duck" and "12%" describe the ingredient before the comma. */
 function describesPrevious(item: string): boolean {
-  const outside = maskBrackets(item);
-  if (
-    hasRole(
-      tokenize(outside).find((token) => !hasRole(token, 'of')),
-      'including',
-    )
-  )
-    return true;
-  if (tokenize(outside).some(namesTerm)) return false;
-  const words = wordsIn(outside);
-  const treatments = words.filter(
-    (word) => hasRole(word, 'treated') || hasRole(word, 'hydrolysed'),
+  const tokens = tokenize(maskBrackets(item));
+  const opening = tokens.find((token) => !hasRole(token, 'of'));
+  if (hasRole(opening, 'including')) return true;
+  if (tokens.some(namesTerm)) return false;
+
+  // "Dried salon" ends in a misread food, which must stay in sight as an ingredient.
+  const last = tokens.filter(({ word }) => /\p{L}/u.test(word)).at(-1);
+  const words = wordsIn(maskBrackets(item));
+  const treatments = words.filter(isTreatment);
+  const isKnown = words.every(({ match }) => match === 'exact');
+  return (
+    words.length === 0 || (isKnown && isTreatment(last) && treatments.length * 2 >= words.length)
   );
-  return treatments.length * 2 >= words.length && words.every(({ match }) => match === 'exact');
 }
 
 /** As at the start of "Boneless, skinless turkey". */
@@ -81,9 +86,12 @@ export function splitItems(list: string): string[] {
   for (const { text } of splitOutsideBrackets(list, separatorOf(list))) {
     const item = trimItem(text);
     if (!/[\p{L}\d]/u.test(item) || isFootnote(text)) continue;
+    const hyphen = SHARES_A_WORD.test(text) ? '-' : '';
     const joinsPrevious =
-      describesPrevious(item) || (items.length === 1 && items.every(isOnlyAnAdjective));
-    if (items.length > 0 && joinsPrevious) items.push(`${items.pop()}, ${item}`);
+      hyphen !== '' ||
+      describesPrevious(item) ||
+      (items.length === 1 && items.every(isOnlyAnAdjective));
+    if (items.length > 0 && joinsPrevious) items.push(`${items.pop()}, ${hyphen}${item}`);
     else items.push(item);
   }
   return items;

@@ -16,10 +16,11 @@ const SHARES_THE_FOOD = new RegExp(
   `^-?\\s?(?:and|und|en|[&/+])\\s?${anyAnimal}[\\s-]?${anyOf(words.FOOD)}`,
 );
 const [dogs, cats] = [anyOf(words.ANIMALS.dog), anyOf(words.ANIMALS.cat)];
-const BOTH_ANIMALS = new RegExp(`${dogs}[^.!?]{1,30}${cats}|${cats}[^.!?]{1,30}${dogs}`);
+const BOTH_ANIMALS = new RegExp(`^(?:${dogs}[^.!?]{1,30}${cats}|${cats}[^.!?]{1,30}${dogs})`);
 const LONGEST_STATEMENT = 120;
 const AFTER_FOR = new RegExp(`(?<![a-z])${anyOf(words.FOR)}\\s[^.:;!?]{0,50}$`);
 const AFTER_NOT = new RegExp(`(?<![a-z])${anyOf(words.NOT_FOR)}\\s(?:[a-z']+\\s){0,4}$`);
+const BEFORE_NOT = new RegExp(`^\\s${anyOf(words.UNSUITABLE)}`);
 const COMPLEMENTARY = wholeWords(anyOf(words.COMPLEMENTARY));
 const COMPLETE = wholeWords(anyOf(words.COMPLETE));
 const STAGES = (['all', 'senior', 'growth', 'adult'] as const).map((stage) => ({
@@ -35,7 +36,9 @@ const NOT_A_NAME = new RegExp(`^\\s?${anyOf(words.NOT_A_NAME)}\\s|%|kcal`);
 /** Leaves out warnings such as "not suitable for cats". */
 function affirmed(folded: string, pattern: RegExp): RegExpExecArray[] {
   return [...folded.matchAll(pattern)].filter(
-    ({ index }) => !AFTER_NOT.test(textBefore(folded, index)),
+    ({ 0: name, index }) =>
+      !AFTER_NOT.test(textBefore(folded, index)) &&
+      !BEFORE_NOT.test(textAfter(folded, index + name.length)),
   );
 }
 
@@ -49,12 +52,21 @@ function weightOf(folded: string, { 0: name, 1: food, index }: RegExpExecArray):
   return completenessOf(sentence) === null ? 2 : 3;
 }
 
+/** A later "see our range for cats and dogs" doesn't make a dog's chew fit for a cat. */
+function isFirstDeclaredForBoth(folded: string, weight: number): boolean {
+  const starts = Object.values(ANIMAL)
+    .flatMap((pattern) => affirmed(folded, pattern))
+    .filter((mention) => weightOf(folded, mention) === weight)
+    .map(({ index }) => index);
+  return BOTH_ANIMALS.test(textAfter(folded, Math.min(...starts)));
+}
+
 function speciesOf(folded: string): Product['species'] {
   const text = folded.replace(NOT_AN_ANIMAL, '');
   const [dog = 0, cat = 0] = speciesSchema.options.map((species) =>
     Math.max(0, ...affirmed(text, ANIMAL[species]).map((mention) => weightOf(text, mention))),
   );
-  if (dog === cat) return dog > 1 && BOTH_ANIMALS.test(text) ? 'both' : null;
+  if (dog === cat) return dog > 1 && isFirstDeclaredForBoth(text, dog) ? 'both' : null;
   return dog > cat ? 'dog' : 'cat';
 }
 

@@ -19,6 +19,8 @@ const ENTITIES: Record<string, string> = {
   nbsp: ' ',
   '#39': "'",
 };
+const TAG =
+  /<\/?(?:[abipu]|em|strong|span|su[bp]|font|div|h\d|[ou]l|li|t[dhr]|table|tbody|thead)(?: [^<>]{0,200})?>/gi;
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const INVISIBLE = /\u00ad\n?|[\u200b-\u200f\ufeff]/g;
 const { contains, lessThan, orLess, of } = MINOR_INGREDIENTS;
@@ -30,6 +32,8 @@ const MINOR_LEAD_IN = new RegExp(
 );
 const HYPHEN_BREAK = /(?<!\p{L})(\p{L}{2,30}) ?-(\s{1,2})(?=(\p{L}{2,30}))/gu;
 const TWO_WORDS_AND_A_VALUE = /(?<!\p{L})(\p{L}{2,10}) (\p{L}{2,10})(?=:? [\d.,]{1,5} ?%)/gu;
+/** A percentage in which OCR has put a letter for a digit: "1O,2 %", "l5%". */
+const MISREAD_SHARE = /(?<![\p{L}\d])(?=[oil.,]{0,3}\d)[\doil]{1,2}(?:[.,][\doil]{1,2})?(?= ?%)/giu;
 const SHORTEST_PACK_WORD = 5;
 
 const packWords = once(
@@ -66,8 +70,9 @@ function mendSplitName(whole: string, head: string, tail: string): string {
 function withoutMarkup(text: string): string {
   return text
     .replace(/&(amp|lt|gt|quot|nbsp|#39);/g, (entity, name: string) => ENTITIES[name] ?? entity)
-    .replace(/<br ?\/?>|<\/(?:p|li)>/g, '\n')
-    .replace(/<\/?[a-z]{1,6}>/g, '')
+    .replace(/<br ?\/?>|<\/(?:p|li|tr|div|h\d)>|(?:\\r)?\\n/gi, '\n')
+    .replace(/<\/t[dh]>|\\t/gi, ' ')
+    .replace(TAG, '')
     .replace(/\b(?:https?:\/\/|www\.)[^\s,;)]+|[_®™©]/gi, ' ');
 }
 
@@ -78,6 +83,7 @@ function withPlainCharacters(text: string): string {
     .replace(LINE_BREAK, '\n')
     .replace(INVISIBLE, '')
     .replace(/[‐‑‒–—−]/g, '-')
+    .replace(/(?<=\d)·(?=\d)/g, '.')
     .replace(/\.(?: ?\.){2,}/g, '… ')
     .replace(/(?:(?!\n)[\s\p{Cc}])+/gu, ' ')
     .replace(/ ?\n ?/g, '\n')
@@ -88,6 +94,7 @@ function withPlainCharacters(text: string): string {
 export function tidyText(text: string): string {
   return withPlainCharacters(withoutMarkup(text))
     .replace(HYPHEN_BREAK, mendHyphenBreak)
+    .replace(MISREAD_SHARE, (figure) => figure.replace(/o/gi, '0').replace(/[il]/gi, '1'))
     .replace(MINOR_LEAD_IN, '')
     .replace(TWO_WORDS_AND_A_VALUE, mendSplitName)
     .replace(PRINTED_WORD, (word) => packWordMeantBy(fold(word)) ?? word)

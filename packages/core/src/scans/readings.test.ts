@@ -75,6 +75,13 @@ test('a cut-off photo does not lift the catalogue’s Avoid', () => {
   ).toBe('avoid');
 });
 
+test('a cut-off typed list is checked beside the catalogue’s', () => {
+  const copy = { ...fromCatalogue, product: { ...BLANK_PRODUCT, ingredients: ['lamb', 'oats'] } };
+  const scan = addTypedLabel(copy, 'Ingredients: lamb, chicken fat,');
+  expect(scan.product.ingredients).toEqual(['lamb', 'oats']);
+  expect(levelForChickenAllergy(scan)).toBe('avoid');
+});
+
 test('the server fills gaps, and cannot lift an Avoid', () => {
   const onDevice = addTypedLabel(blank, 'Ingredients: chicken, rice. Crude Protein 25%');
   const scan = addServerReading(onDevice, {

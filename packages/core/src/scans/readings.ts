@@ -36,8 +36,17 @@ function withReading(scan: Scan, reading: Product, origin: Scan['origin']): Scan
   return { ...scan, ...(!keepsList && { origin, listing: null }), product, confirmed: false };
 }
 
+/** Whatever a reading lists is checked, even where the product keeps another list. */
+function alsoChecking(product: Product, listed: string[]): Product {
+  const held = new Set(allListed(product));
+  const others = listed.filter((ingredient) => !held.has(ingredient));
+  return { ...product, alsoListed: [...product.alsoListed, ...others] };
+}
+
 export function addTypedLabel(scan: Scan, text: string): Scan {
-  return { ...withReading(scan, readLabel(text), 'label-text'), labelTexts: [text] };
+  const reading = readLabel(text);
+  const read = withReading(scan, reading, 'label-text');
+  return { ...read, labelTexts: [text], product: alsoChecking(read.product, allListed(reading)) };
 }
 
 /**
@@ -50,10 +59,9 @@ export function addPhotoTexts(scan: Scan, texts: readonly string[]): Scan {
   const read = withReading(scan, reading, 'label-photo');
   const product = { ...read.product, ...pick(scan.product, scan.corrected) };
 
-  const seen = new Set([...allListed(product), ...allListed(readPhotoTexts(scan.labelTexts))]);
+  const seen = new Set(allListed(readPhotoTexts(scan.labelTexts)));
   const unseen = allListed(reading).filter((ingredient) => !seen.has(ingredient));
-  const alsoListed = [...product.alsoListed, ...unseen];
-  return { ...read, labelTexts, product: { ...product, alsoListed } };
+  return { ...read, labelTexts, product: alsoChecking(product, unseen) };
 }
 
 /** Takes what is known of the scan's barcode. Any part of a list beside it is still checked. */

@@ -28,8 +28,18 @@ export const ADDITIVES: Terms = {
     nl: 'guar',
     any: 'E412',
   },
-  BHA: { en: 'butylated hydroxyanisole', de: 'Butylhydroxyanisol', any: 'BHA, E320' },
-  BHT: { en: 'butylated hydroxytoluene', de: 'Butylhydroxytoluol', any: 'BHT, E321' },
+  BHA: {
+    en: 'butylated hydroxyanisole',
+    de: 'Butylhydroxyanisol',
+    any: 'BHA, E320',
+    es: 'butilhidroxianisol',
+  },
+  BHT: {
+    en: 'butylated hydroxytoluene',
+    de: 'Butylhydroxytoluol',
+    any: 'BHT, E321',
+    es: 'butilhidroxitolueno',
+  },
   colourings: {
     en: 'colouring, coloring, colour, color, colourant, dye',
     de: 'Farbstoff',

@@ -1,4 +1,4 @@
-import type { Language } from './term';
+import { splitNames, type Language } from './term';
 
 interface Endings {
   /** Shorter words take no ending: German "ein" is not a form of "Ei". */
@@ -31,21 +31,7 @@ export const COMPOUNDING_LANGUAGES: Language[] = ['de', 'nl'];
 
 /** Short words that still count at the start or end of an unknown one, as in "lionfish". */
 export const TELLING_AT = {
-  start: [
-    'kip',
-    'vis',
-    'rund',
-    'kalf',
-    'lams',
-    'zalm',
-    'eend',
-    'huhn',
-    'rind',
-    'kalb',
-    'lamm',
-    'soja',
-    'beef',
-    'pork',
-  ],
-  end: ['fish', 'huhn', 'lamm', 'kalb', 'zalm'],
+  start: splitNames(`beef, pork, huhn, rind, kalb, lamm, soja, kase, eier, kip, vis, rund, kalf,
+    lams, zalm, eend, kaas, melk`),
+  end: splitNames('beef, pork, fish, milk, whey, huhn, lamm, kalb, kase, zalm, kaas, melk'),
 };

@@ -17,15 +17,13 @@ export function isBrokenWord(first: string, second: string, hasHyphen: boolean):
   const joined = first + second;
   if (joined.length < SHORTEST_BROKEN || joined.length > LONGEST_BROKEN) return false;
   const halves = [first, second];
+  const opensWithLink = sensesOf(first).some(({ role }) => role === 'of');
   if (!isKnownWord(joined)) {
+    if (opensWithLink && !hasHyphen) return false;
     const isSound = /\d/.test(joined) || halves.every(readAsSpelt) || halves.some(namesFood);
     return !isSound && readAsSpelt(joined) !== null;
   }
-  if (hasHyphen)
-    return (
-      !(isKnownWord(second) && sensesOf(first).some(({ role }) => role === 'of')) ||
-      namesFood(joined)
-    );
+  if (hasHyphen) return !(isKnownWord(second) && opensWithLink) || namesFood(joined);
   if (!halves.every(readAsSpelt)) return namesFood(joined) || !halves.some(namesFood);
   const hasScrap = first.length < SHORTEST_BROKEN || !halves.some(namesFood);
   return hasScrap && joined.length > SHORTEST_BROKEN && namesFood(joined);

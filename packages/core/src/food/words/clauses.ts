@@ -11,7 +11,8 @@ export interface Clause {
   sharePct: number | null;
 }
 
-const CLAUSE_BREAK = /[,;:.!?•()[\]{}]/;
+/** A hyphen after a comma stands for a shared word: "Lammherz, -leber". */
+const CLAUSE_BREAK = /,(?!-$)|[;:.!?•()[\]{}]/;
 const SHARE = /(?<!\d)(\d{1,3}(?:[.,]\d{1,4})?)\s*%/;
 
 export function isOpeningBracket(character: string): boolean {

@@ -1,4 +1,5 @@
 import { FOODS } from '../vocabulary/terms';
+import { TOXINS } from '../vocabulary/toxins';
 import { isPart, namesTerm, termsOf } from './reading';
 import { hasRole, type Token } from './tokens';
 
@@ -10,7 +11,7 @@ function followsClosely(token: Token | undefined): boolean {
 }
 
 function isFood(token: Token | undefined): boolean {
-  return token !== undefined && termsOf(token).some((id) => id in FOODS);
+  return token !== undefined && termsOf(token).some((id) => id in FOODS || id in TOXINS);
 }
 
 /**
@@ -34,10 +35,13 @@ function deniedAfter(following: Token[]): Token[] {
       if (link === 'binding' || extendsDenied) deniedCount = named.length;
       link = 'none';
     } else if (
-      hasRole(token, 'or') ||
-      (hasRole(token, 'and') && isFood(named[0]) && deniedCount === named.length)
+      isFood(named[0]) &&
+      (hasRole(token, 'or') || (hasRole(token, 'and') && deniedCount === named.length))
     ) {
       link = 'binding';
+    } else if (link === 'none' && /^\d/.test(token.word)) {
+      // A food with an amount is in the recipe: "lamb without wheat and chicken liver 4%".
+      return named.slice(0, 1);
     } else if (!hasRole(token, 'added') && !hasRole(token, 'of')) {
       break;
     }
@@ -50,7 +54,9 @@ function deniedBefore(tokens: Token[], at: number): Token[] {
   const [first, link, last, free, next] = [-3, -2, -1, 0, 1].map((offset) => tokens[at + offset]);
   if (!last || !followsClosely(free) || free?.match !== 'exact') return [];
   const mayStartAnotherName =
-    free.gap === '' && free.start !== last.start && next?.match === 'unknown';
+    free.gap === '' &&
+    free.start !== last.start &&
+    (next?.match === 'unknown' || next?.gap === '-');
   if (followsClosely(next)) return mayStartAnotherName ? [] : [last];
   return first && hasRole(link, 'and') ? [first, last] : [last];
 }

@@ -1,9 +1,12 @@
 import type { Reading } from './reading';
 import { tokenize, type Token } from './tokens';
 
+/** Three letters, or one character of Chinese, Japanese or Korean. */
+const LONG_ENOUGH = /\p{L}{3}|[\u3041-\ud7a3]/u;
+
 /** Numbers, units and codes say nothing about how well a text was read, or its language. */
 export function wordsIn(text: string): Token[] {
-  return tokenize(text).filter(({ word }) => /\p{L}{3}/u.test(word) && !/^\d\d/.test(word));
+  return tokenize(text).filter(({ word }) => LONG_ENOUGH.test(word) && !/^\d\d/.test(word));
 }
 
 export function isEnglishWord({ senses }: Reading): boolean {

@@ -16,6 +16,7 @@ export interface Sense {
 }
 
 export interface Phrase {
+  words: string[];
   stems: string[];
   sense: Sense;
 }
@@ -122,7 +123,7 @@ export const lexicon = once((): Lexicon => {
   const phrases: Lexicon['phrases'] = new Map();
   for (const name of longNames) {
     const stems = name.words.map(stemOf);
-    append(phrases, stems[0] ?? '', { stems, sense: name.sense });
+    append(phrases, stems[0] ?? '', { ...name, stems });
   }
   return { words, phrases };
 });

@@ -22,6 +22,7 @@ function leadsToSource(partId: string, part: Token | undefined, outwards: Token[
   for (const [index, token] of outwards.entries()) {
     const ids = sureTermsOf(token);
     if (ids.some((id) => canBeMadeFrom(partId, id))) return true;
+    if (hasRole(token, 'flavoured')) return false;
     const isLink = hasRole(token, 'and') || hasRole(token, 'or');
     if (isLink && !isPart(outwards[index + 1])) return false;
     const isOtherWord =

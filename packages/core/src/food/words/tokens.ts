@@ -1,9 +1,11 @@
 import { LINKS, type Role } from '../vocabulary/grammar';
+import { isFood, isWithin } from '../vocabulary/terms';
 import { isBrokenWord } from './broken-words';
 import { fold } from './fold';
+import { settleLanguages } from './homographs';
 import { lexicon, sensesOf, stemOf, type Phrase } from './lexicon';
 import { readWord } from './read-word';
-import { type Reading } from './reading';
+import { exact, termsOf, type Reading } from './reading';
 import { remember } from './remember';
 
 interface Printed {
@@ -22,7 +24,8 @@ export const PRINTED_WORD = /[\p{L}\p{M}\d]+(?:[|!@$\u00ad\u200b][\p{L}\p{M}]+)*
 const SPACED_LETTERS = /(?:\p{L}\s+){3,}\p{L}(?![\p{L}\p{M}\d])/u;
 const ANY_WORD = new RegExp(`${SPACED_LETTERS.source}|${PRINTED_WORD.source}`, 'gu');
 /** A name runs on across a hyphen, an apostrophe or a footnote's mark. */
-const JOINING_GAP = /^[*†°^“”"]{0,3}[-‐‑–'’`.]?$/;
+const JOINING_GAP = /^[*†°^“”"]{0,3}[-‐‑–'’`]?$/;
+const LONGEST_ABBREVIATION = 2;
 const AFTER_A_DOSE = /\d\s*$/;
 const BEFORE_A_DOSE = /^\W*(?:kg|\d{3})/i;
 
@@ -64,15 +67,30 @@ export function hasRole(token: Token | undefined, role: Role): boolean {
   return token?.senses.some((sense) => sense.role === role) ?? false;
 }
 
+export function says(text: string, role: Role): boolean {
+  return tokenize(text).some((token) => hasRole(token, role));
+}
+
 export function isLink(token: Token | undefined): boolean {
   return LINKS.some((role) => hasRole(token, role));
 }
 
-function spellsPhrase(tokens: Token[], from: number, { stems }: Phrase): boolean {
+function runsOn(previous: Token | undefined, { gap }: Token): boolean {
+  return gap === '.' ? (previous?.word.length ?? 0) <= LONGEST_ABBREVIATION : JOINING_GAP.test(gap);
+}
+
+/** Stems are crude: Dutch "boter" (butter) has the stem of "bot" (bone). */
+function isAnotherFood(token: Token, word: string): boolean {
+  const meant = termsOf(exact(word));
+  const foods = termsOf(token).filter(isFood);
+  return foods.length > 0 && !foods.some((id) => meant.some((group) => isWithin(id, group)));
+}
+
+function spellsPhrase(tokens: Token[], from: number, { words, stems }: Phrase): boolean {
   return stems.every((stem, offset) => {
     const token = tokens[from + offset];
-    if (!token || (offset > 0 && !JOINING_GAP.test(token.gap))) return false;
-    if (stemOf(token.word) === stem) return true;
+    if (!token || (offset > 0 && !runsOn(tokens[from + offset - 1], token))) return false;
+    if (stemOf(token.word) === stem) return !isAnotherFood(token, words[offset] ?? '');
     return hasRole(token, 'and') && sensesOf(stem).some(({ role }) => role === 'and');
   });
 }
@@ -100,27 +118,6 @@ function joinPhrases(tokens: Token[]): Token[] {
   });
 }
 
-/**
- * Where a word means different things by language, its neighbours choose. Alone, it means all.
- * A repair into another language than theirs is doubted: "filet mignon" holds no French onion.
- */
-function settleByNeighbours(token: Token, neighbours: (Token | undefined)[]): Token {
-  const isClear = token.senses.every(({ term }) => term === token.senses[0]?.term);
-  if (isClear && token.match !== 'repaired') return token;
-  const spoken = neighbours.flatMap((neighbour) =>
-    neighbour?.match === 'exact' ? neighbour.senses : [],
-  );
-  const senses = token.senses.filter(({ language }) =>
-    spoken.some((sense) => sense.language === language),
-  );
-  if (senses.length > 0) return token.match === 'exact' ? { ...token, senses } : token;
-  const isOutOfPlace =
-    token.match === 'repaired' &&
-    spoken.length > 0 &&
-    [...spoken, ...token.senses].every(({ language }) => language !== 'any');
-  return isOutOfPlace ? { ...token, match: 'unsure' } : token;
-}
-
 /** Reads a text against the vocabulary. */
 export const tokenize = remember((text): Token[] => {
   const words = mendBrokenWords(printedWords(text)).flatMap((printed) =>
@@ -130,11 +127,5 @@ export const tokenize = remember((text): Token[] => {
       gap: index === 0 ? printed.gap : '',
     })),
   );
-  return joinPhrases(words).map((token, index, tokens) => {
-    const after = tokens[index + 1];
-    return settleByNeighbours(token, [
-      token.gap === '' ? tokens[index - 1] : undefined,
-      after?.gap === '' ? after : undefined,
-    ]);
-  });
+  return settleLanguages(joinPhrases(words));
 });

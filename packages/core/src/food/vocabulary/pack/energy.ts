@@ -27,6 +27,26 @@ export const METABOLISABLE: Names = {
   fr: 'EM',
 };
 
+/** Before a figure: energy that the pet can't all use. */
+export const GROSS_ENERGY: Names = {
+  en: 'gross energy',
+  de: 'Bruttoenergie',
+  fr: 'énergie brute',
+  es: 'energía bruta',
+  it: 'energia lorda',
+  nl: 'bruto energie',
+};
+
+/** After a figure: it is for the food without its water. */
+export const DRY_MATTER: Names = {
+  en: 'dry matter, DM',
+  de: 'Trockenmasse, Trockensubstanz, TS',
+  fr: 'matière sèche, MS',
+  es: 'materia seca',
+  it: 'sostanza secca',
+  nl: 'droge stof',
+};
+
 export const GRAMS_IN: [Names, number][] = [
   [{ any: 'kg, kilo, kilogram, kilogramme, kilogramm, kilogramo, chilogrammo' }, 1000],
   [{ any: 'g, gr, gm, gram, grams, gramm, grammes, gramos, grammi' }, 1],

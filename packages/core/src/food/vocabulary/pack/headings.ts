@@ -11,6 +11,17 @@ export const HEADINGS = {
     any: `composição, skład, składniki, složení, zloženie, sammansättning, sammensætning,
       sammensetning, ingredienser, koostumus, compoziție, összetétel, sastav, içindekiler`,
   },
+  /** A shop's pick of the ingredients, which isn't the whole list. */
+  highlights: {
+    en: `key ingredients, main ingredients, top ingredients, featured ingredients,
+      primary ingredients, top 5 ingredients, first 5 ingredients, first five ingredients,
+      ingredients include`,
+    de: 'Hauptzutaten, Hauptbestandteile, wichtigste Zutaten',
+    fr: 'ingrédients principaux, principaux ingrédients, ingrédients clés',
+    es: 'ingredientes principales, principales ingredientes, ingredientes clave',
+    it: 'ingredienti principali, principali ingredienti, ingredienti chiave',
+    nl: 'hoofdingrediënten, belangrijkste ingrediënten',
+  },
   additives: {
     en: `additives, nutritional additives, technological additives, sensory additives,
       zootechnical additives`,
@@ -40,7 +51,8 @@ export const HEADINGS = {
     en: `feeding guide, feeding guidelines, feeding instructions, feeding directions,
       feeding recommendation, feeding recommendations, recommended feeding, daily feeding,
       directions, storage, store in, best before, best by, use by, manufactured by,
-      manufactured for, distributed by, net weight, net wt, AAFCO statement, nutritional adequacy`,
+      manufactured for, distributed by, net weight, net wt, AAFCO statement, nutritional adequacy,
+      transition, how to feed, serving suggestion`,
     de: `Fütterungsempfehlung, Fütterungshinweis, Fütterungsanleitung, mindestens haltbar,
       Lagerung, Hersteller, Nettogewicht`,
     fr: `mode d'emploi, conseils d'utilisation, instructions d'utilisation, ration journalière,
@@ -53,6 +65,16 @@ export const HEADINGS = {
       bewaaradvies, ten minste houdbaar, koel en droog, nettogewicht`,
   },
 } satisfies Record<string, Names>;
+
+/** In a list or right after it, these say that there is more of it. */
+export const LIST_GOES_ON: Names = {
+  en: 'etc, and more, read more, see more, show more, view more, full list',
+  de: 'usw, mehr anzeigen, mehr lesen, weiterlesen',
+  fr: 'voir plus, lire la suite',
+  es: 'ver más, leer más',
+  it: 'ecc, leggi tutto, mostra di più',
+  nl: 'enz, lees meer, toon meer',
+};
 
 /** A full stop after one of these ends no sentence. */
 export const ABBREVIATIONS: Names = {

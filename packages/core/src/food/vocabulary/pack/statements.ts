@@ -8,13 +8,15 @@ export const ANIMALS: Record<Species, Names> = {
     fr: 'chien, chiens, chiot, chiots',
     es: 'perro, perros, cachorro, cachorros',
     // "Cane" alone is also sugar cane.
-    it: 'cani, per cane, il cane, del cane, al cane, tuo cane, vostro cane',
+    it: `cani, per cane, il cane, del cane, al cane, tuo cane, vostro cane, cane adulto,
+      crocchette cane`,
     nl: 'hond, honden, pups',
   },
   cat: {
     en: 'cat, cats, kitten, kittens, feline',
     de: 'Katze, Katzen, Kätzchen',
-    fr: 'chats, chaton, chatons, pour chat, votre chat, du chat, le chat',
+    fr: `chats, chaton, chatons, pour chat, votre chat, du chat, le chat, chat adulte,
+      chat stérilisé, croquettes chat, pâtée chat`,
     es: 'gato, gatos, gatito, gatitos',
     it: 'gatto, gatti, gattino, gattini',
     nl: 'kat, katten',
@@ -31,9 +33,11 @@ export const NOT_ANIMALS: Names = {
 
 /** After an animal, these say whom the pack is for: "cat food", "Hundefutter". */
 export const FOOD: Names = {
-  en: 'food, foods, treat, treats, snack, snacks, chew, chews, biscuits, formula, recipe',
-  de: 'futter, nahrung, nassfutter, trockenfutter',
-  nl: 'voer, voeding, voeder, brokken, brok',
+  en: `food, foods, treat, treats, snack, snacks, chew, chews, biscuits, formula, recipe, kibble,
+    milk`,
+  de: `futter, nahrung, nassfutter, trockenfutter, keks, kekse, kuchen, leckerli, leckerlis, milch,
+    wurst, menü`,
+  nl: 'voer, voeding, voeder, brokken, brok, koekjes, snoepjes, melk, worst',
 };
 
 export const FOR: Names = {
@@ -46,12 +50,18 @@ export const FOR: Names = {
 };
 
 export const NOT_FOR: Names = {
-  en: 'not, never, unsuitable, away from, out of reach, toxic to, harmful to',
-  de: 'nicht, ungeeignet',
+  en: 'not, never, unsuitable, away from, out of reach, toxic to, harmful to, unsafe, dangerous',
+  de: 'nicht, ungeeignet, kein',
   fr: 'pas',
-  es: 'no apto, no dar, no es',
-  it: 'non adatto, non somministrare',
+  es: 'no apto, no dar, no es, no administrar',
+  it: 'non adatto, non somministrare, non idoneo',
   nl: 'niet, ongeschikt',
+};
+
+/** Warnings that come after the animal: "für Katzen nicht geeignet". */
+export const UNSUITABLE: Names = {
+  de: 'nicht geeignet, ungeeignet, giftig',
+  nl: 'niet geschikt, ongeschikt, giftig',
 };
 
 export const COMPLEMENTARY: Names = {
