@@ -5,6 +5,7 @@ import { dayOf } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { loadPlan } from './feeding/plans';
 import type { Records } from './household-data';
+import { loadCurrentLabels } from './trial/history';
 import { loadTrialTimelines } from './trial/trials';
 
 export async function loadVetReport(
@@ -20,7 +21,8 @@ export async function loadVetReport(
     loadPlan(records, pet, today),
     loadTrialTimelines(records, pet.id, [firstDay, lastDay], today, timeZone),
   ]);
-  return vetReport({ ...subject, plan, trials }, { meals, care }, timeZone);
+  const currentLabels = await loadCurrentLabels(records, meals);
+  return vetReport({ ...subject, plan, trials }, { meals, care, currentLabels }, timeZone);
 }
 
 export async function loadFirstLoggedDay(

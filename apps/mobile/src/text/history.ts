@@ -45,7 +45,7 @@ export function neverLoggedLines({
         doubt:
           count === 0
             ? 'Not listed in any meal'
-            : `Not listed, but may be hidden by vague terms in ${countOf(count, 'meal')}`,
+            : `Not listed, but may have been in ${countOf(count, 'meal')} with a vague or since corrected label`,
       };
     });
 }

@@ -4,7 +4,7 @@ import type { Species } from '../pets/pet';
 import { addCounts, knownContents, type MealCount, type Menu } from './menus';
 
 /** The usual allergens, and the proteins that trial diets are most often made from. */
-export const COMMON_PROTEINS = [
+const COMMON_PROTEINS = [
   'beef',
   'chicken',
   'dairy',
@@ -56,22 +56,26 @@ function mealsIn(menus: Menu[]): number {
 }
 
 export function eatenSources(menus: readonly Menu[], species: Species): EatenSources {
+  const proteinsIn = (contents: string[]) =>
+    findInIngredients(contents, { species, sensitivities: COMMON_PROTEINS }).filter(
+      (finding) => finding.code !== 'toxic',
+    );
   const read = menus.map((menu) => {
     const contents = menu.foods.flatMap(knownContents);
-    const findings = findInIngredients(contents, { species, sensitivities: COMMON_PROTEINS });
-    return { ...menu, ...sourcesOf(contents), findings };
+    const findings = proteinsIn(contents);
+    const listed = findings.filter(({ code }) => code === 'lists');
+    const possible = [...findings, ...proteinsIn(menu.listedNow ?? [])];
+    return { ...menu, ...sourcesOf(contents), listed, possible };
   });
-  const menusThat = (code: 'lists' | 'may-hide', protein: string) =>
-    read.filter(({ findings }) =>
-      findings.some((finding) => finding.code === code && finding.tag === protein),
-    );
+  const menusWith = (certainty: 'listed' | 'possible', protein: string) =>
+    read.filter((menu) => menu[certainty].some(({ tag }) => tag === protein));
 
   return {
     total: menus.reduce<MealCount | undefined>(addCounts, undefined) ?? null,
     proteins: tally(read, ({ proteins }) => proteins),
     grains: tally(read, ({ grains }) => grains),
-    neverLogged: COMMON_PROTEINS.filter((name) => menusThat('lists', name).length === 0).map(
-      (name) => ({ name, mayHideCount: mealsIn(menusThat('may-hide', name)) }),
+    neverLogged: COMMON_PROTEINS.filter((name) => menusWith('listed', name).length === 0).map(
+      (name) => ({ name, mayHideCount: mealsIn(menusWith('possible', name)) }),
     ),
     unknownMealCount: mealsIn(
       read.filter(({ foods }) => foods.some(({ ingredients }) => ingredients.length === 0)),

@@ -1,4 +1,5 @@
 import type { Meal } from '../feeding/meal';
+import type { Product } from '../food/product';
 import type { TrialFood } from '../trial/records';
 
 export interface MealCount {
@@ -10,6 +11,8 @@ export interface MealCount {
 /** All the meals that held the same foods. Years of meals come down to a few of these. */
 export interface Menu extends MealCount {
   foods: readonly TrialFood[];
+  /** What their scans list now. A meal's own copy may have been made from a misread label. */
+  listedNow?: string[];
 }
 
 export function addCounts(first: MealCount | undefined, second: MealCount): MealCount {
@@ -34,6 +37,17 @@ export function menusOf(meals: readonly Pick<Meal, 'at' | 'foods'>[]): Menu[] {
   return mergeMenus(
     meals.map(({ at, foods }) => ({ foods, mealCount: 1, firstAt: at, lastAt: at })),
   );
+}
+
+export function withCurrentLabels(
+  menus: Menu[],
+  productsByScanId: ReadonlyMap<string | null, Product>,
+): Menu[] {
+  function listedNowIn({ scanId }: TrialFood): string[] {
+    const product = productsByScanId.get(scanId);
+    return product ? [...product.ingredients, ...product.alsoListed] : [];
+  }
+  return menus.map((menu) => ({ ...menu, listedNow: menu.foods.flatMap(listedNowIn) }));
 }
 
 /** A typed food has no list, but a name such as "boiled chicken" still says what it was. */

@@ -31,6 +31,8 @@ export interface Recheck {
   uncheckedCount: number;
   /** The last meal that listed it, and a later one that may have hidden it. */
   lastEaten: { at: number; foodName: string; match: Match }[];
+  /** Meals that didn't list it, but whose scan has since been corrected to. */
+  correctedMealCount: number;
   /** Set when the tag is outside the vocabulary, and so was looked for only as a word. */
   notes: Note[];
 }
@@ -109,6 +111,12 @@ export function recheck(tag: string, species: Species, known: KnownFoods): Reche
       .sort((first, second) => Number(listsIt(second)) - Number(listsIt(first))),
     uncheckedCount: checked.filter(({ match, isDoubtful }) => !match && isDoubtful).length,
     lastEaten: [lastListed, laterMayHide].filter((meal) => meal !== undefined),
+    correctedMealCount: known.menus
+      .filter(
+        ({ foods, listedNow = [] }) =>
+          matchIn(listedNow, tag, species) && !matchIn(foods.flatMap(knownContents), tag, species),
+      )
+      .reduce((total, { mealCount }) => total + mealCount, 0),
     notes: words.map((word) => ({ code: 'word-only', word, alsoChecked: ids })),
   };
 }

@@ -4,8 +4,9 @@ import { weighingsOf, type Weighing } from '../care/weight-trend';
 import { mealsByDay, spanOfDays, type MealDay } from '../feeding/intake';
 import type { Meal, Reaction } from '../feeding/meal';
 import type { ResolvedPlan } from '../feeding/portions';
+import type { Product } from '../food/product';
 import { eatenSources, type EatenSources } from '../history/eaten-sources';
-import { menusOf } from '../history/menus';
+import { menusOf, withCurrentLabels } from '../history/menus';
 import { flareWindowStart, newFoods, type NewFood } from '../history/new-foods';
 import type { Pet } from '../pets/pet';
 import type { TrialTimeline } from '../trial/timeline';
@@ -30,6 +31,7 @@ interface Subject extends Period {
 /** All that was ever logged for the pet, oldest first: the past decides what is new or due. */
 interface PetRecords {
   meals: Meal[];
+  currentLabels?: ReadonlyMap<string, Product>;
   care: Care[];
 }
 
@@ -67,7 +69,7 @@ function daysOf({ firstDay, lastDay }: Period): Day[] {
 
 export function vetReport(
   subject: Subject,
-  { meals, care }: PetRecords,
+  { meals, care, currentLabels = new Map() }: PetRecords,
   timeZone: string,
 ): VetReport {
   const { pet, firstDay, lastDay, today } = subject;
@@ -106,6 +108,6 @@ export function vetReport(
     nextDoses: nextDoses(care, today),
     daysWithNothing: daysWithoutMeals.filter((day) => !careDays.has(day)),
     daysWithCareOnly: daysWithoutMeals.filter((day) => careDays.has(day)),
-    eaten: eatenSources(menusOf(mealsSoFar), pet.species),
+    eaten: eatenSources(withCurrentLabels(menusOf(mealsSoFar), currentLabels), pet.species),
   };
 }

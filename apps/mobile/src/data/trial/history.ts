@@ -1,4 +1,5 @@
-import { mergeMenus, type Menu } from '@pfs/core/history/menus';
+import type { Product } from '@pfs/core/food/product';
+import { mergeMenus, withCurrentLabels, type Menu } from '@pfs/core/history/menus';
 import { flareWindowStart, newFoods, type NewFood } from '@pfs/core/history/new-foods';
 import { recheck, type Recheck } from '@pfs/core/history/recheck';
 import type { Stored } from '@pfs/core/sync/record-types';
@@ -7,7 +8,7 @@ import { loadPlan } from '../feeding/plans';
 import type { Records } from '../household-data';
 import { loadOpenTrial } from './trials';
 
-export async function loadMenus(
+async function loadMenus(
   records: Records,
   query: { petId: string; from?: number; to?: number },
 ): Promise<Menu[]> {
@@ -21,7 +22,23 @@ export async function loadMenus(
   );
 }
 
-export interface FoodsBeforeReaction {
+export async function loadCurrentLabels(
+  records: Records,
+  meals: readonly Pick<Menu, 'foods'>[],
+): Promise<Map<string, Product>> {
+  const scanIds = new Set(
+    meals.flatMap(({ foods }) => foods.flatMap(({ scanId }) => scanId ?? [])),
+  );
+  const scans = await Promise.all([...scanIds].map((id) => records.get('scan', id)));
+  return new Map(scans.filter((scan) => scan !== null).map(({ id, product }) => [id, product]));
+}
+
+export async function loadAllMenus(records: Records, petId: string): Promise<Menu[]> {
+  const menus = await loadMenus(records, { petId });
+  return withCurrentLabels(menus, await loadCurrentLabels(records, menus));
+}
+
+interface FoodsBeforeReaction {
   foods: NewFood[];
   /** With no meal logged before these days, every food counts as new. */
   journalIsNew: boolean;
@@ -50,7 +67,7 @@ export async function loadRechecks(
     loadPlan(records, pet, today),
     loadOpenTrial(records, pet.id),
     records.list('scan', { kind: 'saved' }),
-    loadMenus(records, { petId: pet.id }),
+    loadAllMenus(records, pet.id),
   ]);
   const known = { planned: plan.portions, inTrial: trial?.foods ?? [], saved, menus };
   return tags.map((tag) => recheck(tag, pet.species, known));

@@ -1,7 +1,7 @@
 import { eatenSources, type EatenSource, type EatenSources } from '@pfs/core/history/eaten-sources';
 import { useNavigation } from '@react-navigation/native';
 import Drumstick from 'lucide-react-native/icons/drumstick';
-import { loadMenus } from '../../data/trial/history';
+import { loadAllMenus } from '../../data/trial/history';
 import { useFormats } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
 import type { ScreenProps } from '../../routes';
@@ -22,9 +22,9 @@ export function FoodHistoryScreen({ route: { params } }: ScreenProps<'FoodHistor
       title="Foods eaten"
       query={{
         key: ['eaten-sources'],
-        topics: ['meal'],
+        topics: ['meal', 'scan'],
         load: async (records, pet) =>
-          eatenSources(await loadMenus(records, { petId: pet.id }), pet.species),
+          eatenSources(await loadAllMenus(records, pet.id), pet.species),
       }}
     >
       {(pet, eaten) => (

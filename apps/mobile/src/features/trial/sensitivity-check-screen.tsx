@@ -59,7 +59,7 @@ export function SensitivityCheckScreen({ route, navigation }: ScreenProps<'Sensi
 
 function TagCheck({ pet, recheck }: { pet: Stored<'pet'>; recheck: Recheck }) {
   const formats = useFormats();
-  const { tag, foods, lastEaten, uncheckedCount, notes } = recheck;
+  const { tag, foods, lastEaten, uncheckedCount, correctedMealCount, notes } = recheck;
   const planned = foods.find(({ uses }) => uses.includes('planned'));
   return (
     <>
@@ -90,6 +90,12 @@ function TagCheck({ pet, recheck }: { pet: Stored<'pet'>; recheck: Recheck }) {
           ))}
           {lastEaten.length === 0 && <ListRow title="Not listed in any logged meal" />}
         </RowGroup>
+        {correctedMealCount > 0 && (
+          <Note>
+            It may have been in {countOf(correctedMealCount, 'meal')} whose label has since been
+            corrected.
+          </Note>
+        )}
       </Section>
     </>
   );
