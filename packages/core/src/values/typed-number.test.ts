@@ -34,6 +34,13 @@ test.each(['0.4', '101', '-4'])('finds %s out of range', (typed) => {
   expect(readTypedNumber(typed, WEIGHT)).toEqual({ kind: 'out-of-range' });
 });
 
+test.each(['9.5 lbs', '9,5 Pounds', '9.5lb.', '9 lb 8 oz', '9lbs, 8oz'])(
+  'reads %j as 9.5 lb',
+  (typed) => {
+    expect(readTypedNumber(typed, WEIGHT, 'lb')).toEqual({ kind: 'number', value: 9.5 });
+  },
+);
+
 test('leaves the choice to the user when the range allows both readings', () => {
   expect(readTypedNumber('1,250', { min: 1, max: 5000 })).toEqual({
     kind: 'ambiguous',

@@ -13,12 +13,34 @@ export interface Range {
 const MAX_LENGTH = 40;
 const PLAIN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+const FIGURE_AND_UNIT = /^([^a-z%]*)(.*?)\.?$/;
+const POUNDS_AND_OUNCES = /^(\d+) ?lbs?[., ]*(\d+) ?oz\.?$/;
+const OUNCES_PER_POUND = 16;
+
+const UNIT_SPELLINGS: Partial<Record<string, string[]>> = {
+  kg: ['kgs', 'kilo', 'kilos', 'kilograms'],
+  g: ['gr', 'gram', 'grams'],
+  lb: ['lbs', 'pound', 'pounds'],
+  oz: ['ounce', 'ounces'],
+  mi: ['mile', 'miles'],
+  min: ['mins', 'minute', 'minutes'],
+  years: ['y', 'yrs', 'year'],
+};
 
 function readingsOf(text: string): number[] {
   const readings = PLAIN.test(text) ? [Number(text.replace(',', '.'))] : [];
   const [, whole, , fraction = '0'] = GROUPED.exec(text) ?? [];
   if (whole) readings.push(Number(`${whole.replace(/\D/g, '')}.${fraction}`));
   return readings;
+}
+
+function readingsIn(text: string, unit: string): number[] {
+  const [, pounds, ounces] = (unit === 'lb' && POUNDS_AND_OUNCES.exec(text)) || [];
+  if (pounds) return [Number(pounds) + Number(ounces) / OUNCES_PER_POUND];
+
+  const [, figure = '', typedUnit = ''] = FIGURE_AND_UNIT.exec(text) ?? [];
+  const spellings = ['', unit, ...(UNIT_SPELLINGS[unit] ?? [])];
+  return spellings.includes(typedUnit) ? readingsOf(figure.trim()) : [];
 }
 
 /**
@@ -30,8 +52,7 @@ export function readTypedNumber(typed: string, { min, max }: Range, unit = ''): 
   const text = typed.normalize('NFKC').trim().toLowerCase();
   if (text === '') return { kind: 'empty' };
 
-  const hasUnit = unit !== '' && text.endsWith(unit.toLowerCase());
-  const readings = readingsOf(hasUnit ? text.slice(0, -unit.length).trim() : text);
+  const readings = readingsIn(text, unit.toLowerCase());
   if (readings.length === 0) return { kind: 'not-a-number' };
 
   const [value, other] = readings.filter((reading) => reading >= min && reading <= max);
