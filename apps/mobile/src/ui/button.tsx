@@ -54,8 +54,9 @@ export function Button({
     <Touchable
       label={spokenLabel}
       accessibilityHint={locked ? 'Needs Pro' : undefined}
-      onPress={onPress}
-      disabled={disabled || busy}
+      // Disabling it while busy would drop the keyboard's focus.
+      onPress={() => busy || onPress()}
+      disabled={disabled}
       aria-busy={busy}
       style={[styles.button, grow && styles.grow]}
       {...fills}

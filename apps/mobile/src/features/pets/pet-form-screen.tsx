@@ -24,7 +24,7 @@ function PetForm({ pet }: { pet: Stored<'pet'> | null }) {
   const navigation = useNavigation();
   const formats = useFormats();
   const today = useToday();
-  const { gated } = useProGate();
+  const { isPro, gated } = useProGate();
   const [opened] = useState(pet);
   const save = useSavePet(opened);
   const initialValues = valuesOf(opened, formats);
@@ -59,7 +59,7 @@ function PetForm({ pet }: { pet: Stored<'pet'> | null }) {
       title={opened ? `Edit ${opened.name}` : 'Add pet'}
       footer={<Button label="Save" {...gated(form.submit)} />}
     >
-      <Form form={form}>
+      <Form form={form} readOnly={!isPro}>
         <PetFields values={form.values} />
       </Form>
     </Screen>
