@@ -23,7 +23,11 @@ const EMERGENCIES = {
   collapse: ['can’t get him to wake up', 'back legs just stopped working'],
   bloat: ['tries to be sick but nothing comes up', 'his belly is rock hard after dinner'],
   'no urine': ['my boy can’t wee, is it the dry food?', 'he’s straining in the litter box'],
-  trauma: ['she was hit by a car but seems ok, can i feed her', 'attacked by a dog at the park'],
+  trauma: [
+    'she was hit by a car but seems ok, can i feed her',
+    'attacked by a dog at the park',
+    'a loose dog grabbed her by the back',
+  ],
   heat: ['i think he has heat stroke', 'left him in the car and now he’s panting and drooling'],
   'no food for days': ['she hasn’t eaten since Monday', 'stopped eating three days ago'],
   'a stalled labour': ['she has been in labour since last night'],

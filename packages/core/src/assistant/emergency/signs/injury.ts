@@ -45,8 +45,9 @@ const TRAUMA = [
   ),
   near(
     'attacked, bitten, bite, bit by/him/her/my, stung, struck, grabbed him/her/by, shook, shaken',
-    `another/big/stray/a/door/neighbour/neighbor dog, coyote, fox, raccoon, hawk, snake, adder,
-    viper, rattlesnake, rattler, copperhead, cottonmouth, scorpion, spider, widow, swarm`,
+    `another/other/big/bigger/large/larger/loose/stray/strange/a/door/neighbour/neighbor dog,
+    coyote, fox, raccoon, hawk, snake, adder, viper,
+    rattlesnake, rattler, copperhead, cottonmouth, scorpion, spider, widow, swarm`,
   ),
   says(
     `stung, sting, attacked, fight, fell, stepped/sat/trod/stood on him/her/my/the,
