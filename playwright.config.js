@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_FLAGS, chromiumPath, PHONE } from './e2e/support/chromium';
 
@@ -7,13 +8,20 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  // Each has a server of its own, and PostgreSQL's connections are limited.
+  workers: Math.min(availableParallelism(), 6),
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   projects: [
     { name: 'dev-export', testMatch: 'dev-export.setup.ts', timeout: BUILD_TIMEOUT_MS },
-    { name: 'release', testMatch: 'release.setup.ts', timeout: BUILD_TIMEOUT_MS },
+    // It waits, so that it finds the libraries already compiled.
+    {
+      name: 'release',
+      testMatch: 'release.setup.ts',
+      timeout: BUILD_TIMEOUT_MS,
+      dependencies: ['dev-export'],
+    },
     { name: 'app', testIgnore: 'production.spec.ts', dependencies: ['dev-export'] },
     { name: 'released-app', testMatch: 'production.spec.ts', dependencies: ['release'] },
   ],

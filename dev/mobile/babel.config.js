@@ -1,1 +1,1 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = require('@pfs/mobile/babel.config');

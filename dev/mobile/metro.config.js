@@ -1,10 +1,8 @@
 const { join } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
 const { copyOcrFiles } = require('@pfs/mobile/copy-ocr-files.mjs');
+const appConfig = require('@pfs/mobile/metro.config');
 
 copyOcrFiles(join(__dirname, 'public'));
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+// With the app's own settings, the two builds share Metro's cache of compiled libraries.
+module.exports = { ...appConfig, projectRoot: __dirname };
