@@ -200,7 +200,7 @@ describe('a toxin', () => {
         xylose | sorbitol | propyl gallate | brewer's yeast | lamb chops | green tea extract |
         volaille | suiker | fruit | filet mignon flavor | Vitamine A 1200 UI | UI/kg |
         human grade beef | broth (no onion or garlic) | peanut butter (xylitol-free) |
-        sugar alcohol | Whiskas`,
+        sugar alcohol | Whiskas | vinaigre d'alcool`,
     }),
   )('is %j for a dog and a cat in %j', (findings, ingredient) => {
     expect(`${findingOn(null, ingredient, 'dog')} ${findingOn(null, ingredient, 'cat')}`).toBe(

@@ -78,7 +78,7 @@ function doubtsWithoutList(passages: PlacedPassage[]): Doubt[] {
 }
 
 export function readLists(sections: Section[], fromPhoto: boolean): Lists {
-  const passages = placePassages(sections);
+  const passages = placePassages(sections, fromPhoto);
   const main = chooseMainList(passages, fromPhoto);
   const ingredients = main ? repairItems(splitItems(withoutCaption(main.text)), fromPhoto) : [];
   const { alsoListed, namedElsewhere } = findFurtherFoods(passages, main, ingredients);

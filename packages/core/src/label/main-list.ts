@@ -16,9 +16,9 @@ export interface PlacedPassage extends Passage {
 /** Where no list is expected, it takes this many foods to make one. */
 const FEWEST_FOODS = 2;
 
-export function placePassages(sections: Section[]): PlacedPassage[] {
+export function placePassages(sections: Section[], fromPhoto: boolean): PlacedPassage[] {
   return sections.flatMap(({ kind: section, text }, sectionIndex) => {
-    const passages = splitPassages(text, section !== 'opening' && section !== 'other');
+    const passages = splitPassages({ kind: section, text }, fromPhoto);
     const nextSection = sections[sectionIndex + 1]?.kind ?? null;
     return passages.map((passage, index): PlacedPassage => ({
       ...passage,
@@ -74,7 +74,11 @@ export function chooseMainList(
   const mostFoods = Math.max(...readable.map(countFoods));
   const fullEnough = readable.filter((list) => countFoods(list) * 2 >= mostFoods);
   const inPlace = prefer(fullEnough, ({ section }) => section === 'ingredients');
-  const headed = prefer(inPlace, hasHeading);
+  const withoutTitles = prefer(
+    inPlace,
+    ({ section, items }) => section !== 'opening' || items.length > 1,
+  );
+  const headed = prefer(withoutTitles, hasHeading);
   const [first] = fromPhoto ? prefer(headed, ({ items }) => isEnglish(items)) : headed;
   return first ?? passages.find(isListMixedWithProse);
 }

@@ -1,17 +1,21 @@
+import { mentionsIn } from '../food/mentions';
+import { NUTRIENTS } from '../food/vocabulary/nutrients';
 import { wordsIn } from '../food/words/language';
 import { isLink, says, tokenize } from '../food/words/tokens';
 import { maskBrackets } from './brackets';
 import { leadsToDenied } from './claims';
 import { splitFragments, type Fragment } from './fragments';
 import { textBefore } from './patterns';
+import type { Section } from './sections';
+import { splitItems } from './split-items';
 
 /** A run of lines and sentences that belong together. */
 export type Passage = Pick<Fragment, 'kind' | 'text' | 'endsWithStop'>;
 
 /** "With lamb:" opens another list, but "Lamb: 40%" is an ingredient. */
 export const CAPTION = /^[^,;:]{1,60}:(?! ?\d[\d.,]* ?%(?: ?[,;]|$))/;
-const DOSED_ADDITIVE =
-  /^(?:vit|taurin|\d[ab]\d{3})[^%]{0,60}?\d ?(?:mg|mcg|i\.?[ue]|u\.?i)(?![a-z])/i;
+const DOSE = /\d ?(?:mg|mcg|i\.?[ue]|u\.?i)(?![a-z])/i;
+const DOSED_ADDITIVE = new RegExp(`^(?:vit|taurin|\\d[ab]\\d{3})[^%]{0,60}?${DOSE.source}`, 'i');
 const OPEN_ENDING = /[,;:·•&(/…]$|\p{L}-$/u;
 /** No pack is this wide, so a line this long was ended on purpose. */
 const LONGEST_WRAPPED_LINE = 160;
@@ -89,6 +93,35 @@ function continues({ kind, text }: Passage, last: Fragment, next: Fragment): boo
   return next.recognisedItems < 3 && (kind === 'note' || continuesClaim(text, next));
 }
 
+/** "Emulsifier:" gives an additive's class, and opens no other list. */
+function opensAnotherList({ text }: Fragment): boolean {
+  const caption = CAPTION.exec(maskBrackets(text))?.[0];
+  return caption !== undefined && mentionsIn(caption).some(({ id }) => !(id in NUTRIENTS));
+}
+
+/** OCR reads commas as full stops and loses lines, so a list goes on whatever its words. */
+function continuesInPhoto(next: Fragment): boolean {
+  const items = splitItems(next.text);
+  const runsOn = items.length > 1 || /^\p{Ll}{4}/u.test(next.text);
+  const isListLike = next.kind === 'list' || (next.kind === 'noise' && runsOn);
+  const isBrief = (item: string) =>
+    wordsIn(maskBrackets(item).replace(CAPTION, '')).length <= MOST_WORDS_IN_AN_ITEM;
+  return (
+    isListLike &&
+    items.some(isBrief) &&
+    !next.isFootnote &&
+    !DOSE.test(next.text) &&
+    !opensAnotherList(next)
+  );
+}
+
+/** A line that had room for the next word was ended on purpose, as a title is. */
+function isTitleAbove({ text }: Passage, next: Fragment): boolean {
+  const [nextLine = ''] = next.text.split('\n');
+  const hadRoom = text.length + nextLine.indexOf(' ') < nextLine.length;
+  return hadRoom && !/[,;\n]/.test(text) && !endsInMidair(text) && next.text.includes(',');
+}
+
 /** A full stop inside a list is a misread comma, or this label's way of writing one. */
 function jointAfter({ text, endsWithStop }: Fragment): string {
   if (endsWithStop) return ', ';
@@ -99,13 +132,32 @@ function canOpenList({ kind, text, recognisedItems }: Fragment): boolean {
   return recognisedItems > 0 || (kind === 'noise' && wordsIn(text).length > 0);
 }
 
+/** `photographed` is the kind of section, or null for typed text. */
+function joins(
+  passage: Passage,
+  last: Fragment,
+  next: Fragment,
+  photographed: Section['kind'] | null,
+): boolean {
+  if (
+    photographed === 'opening' &&
+    ['list', 'noise'].includes(passage.kind) &&
+    isTitleAbove(passage, next)
+  )
+    return false;
+  const isHeadedList =
+    (photographed === 'ingredients' || photographed === 'highlights') && passage.kind === 'list';
+  return continues(passage, last, next) || (isHeadedList && continuesInPhoto(next));
+}
+
 /** Under a heading that promises a list, the first words are one whatever they look like. */
-export function splitPassages(section: string, promisesList: boolean): Passage[] {
+export function splitPassages(section: Section, fromPhoto: boolean): Passage[] {
+  const promisesList = section.kind !== 'opening' && section.kind !== 'other';
   const passages: Passage[] = [];
-  splitFragments(section).forEach((next, index, fragments) => {
+  splitFragments(section.text).forEach((next, index, fragments) => {
     const passage = passages.at(-1);
     const last = fragments[index - 1];
-    if (passage && last && continues(passage, last, next)) {
+    if (passage && last && joins(passage, last, next, fromPhoto ? section.kind : null)) {
       passage.text += jointAfter(last) + (last.precedesEmptyLine ? '\n\n' : '') + next.text;
       passage.endsWithStop = next.endsWithStop;
       if (passage.kind === 'noise') passage.kind = next.kind;

@@ -151,11 +151,23 @@ describe('the ingredient list', () => {
     ['Ch1cken, BrownRice. Peas, Salrnon Oil Barley', 'Chicken|Brown Rice|Peas|Salmon Oil|Barley'],
     ['Oats (4%)\nSalt, lron (II) Sulfate', 'Oats (4%)|Salt|Iron (II) Sulfate'],
     ['[Bceuf, ceufs, antioxydant : tocophérols', 'Bœuf|œufs|tocophérols'],
+    ['Gram flour. ajwain, amchur. salt', 'Gram flour|ajwain|amchur|salt'],
+    ['Porc, sel. conservateur : nitrite de sodium', 'Porc|sel|nitrite de sodium'],
+    ['Duck 80%. sweet\npotato, salt', 'Duck 80%|sweet potato|salt'],
+    ['Oats, Emulsifiers: E471, E481', 'Oats|E471|E481'],
+    ['Kalb, Salz\nUnter Schutzatmosphäre verpackt', 'Kalb|Salz'],
     ['Pasteurized Milk, Rice', 'Pasteurized Milk|Rice'],
   ])('of the photographed %j is repaired to %s', (list, ingredients) => {
     const product = readLabel(`INGREDIENTS: ${list}.`, { fromPhoto: true });
     expect(product.ingredients).toEqual(ingredients.split('|'));
   });
+});
+
+test.each(['', 'redients: '])('a photographed title stays out of a list headed %j', (heading) => {
+  const product = readLabel(`Oat biscuits\n${heading}Rolled oats, honey, salt.`, {
+    fromPhoto: true,
+  });
+  expect(product.ingredients).toEqual(['Rolled oats', 'honey', 'salt']);
 });
 
 describe('for a dog that is sensitive to chicken', () => {
@@ -173,6 +185,8 @@ describe('for a dog that is sensitive to chicken', () => {
     ['avoid', 'lamb, rice, no added sugar, chicken fat'],
     ['avoid', 'Ingredients: lamb, oats\nno added salt\nchicken fat\npeas'],
     ['avoid', 'Ingredients: lamb, oats.\nNo added salt, chicken fat, peas.'],
+    ['avoid', 'Lamb, rice, oats, additives (chicken digest).'],
+    ['avoid', 'Ingredients (contains chicken): lamb, rice.'],
     ['avoid', 'Never frozen chicken, peas, potato.'],
     ['avoid', 'Lamm, Erbsen, Reis. Ohne Getreide: Huhn, Erbsen, Karotten.'],
     ['avoid', 'Lamb, rice, peas.\nNo nasties\nChicken fat'],
@@ -240,7 +254,9 @@ describe('doubts', () => {
     ['Ingredients: lamb, rice, peas', ['cut-off']],
     ['lamb, rice, peas.', ['cut-off']],
     ['Ingredients: lamb, rice,\n\npeas, salt.', ['cut-off']],
-    ['Ingredients: lamb, rice. Cxxqkvn, xqzt, peas.', ['cut-off']],
+    ['Ingredients: lamb, rice. Cxxqkvn, xqzt, peas.', ['garbled']],
+    ['INGREDIENTS (HUMAN GRADE]\nlamb, rice, peas.', []],
+    ['redients: lamb, rice, peas.', ['cut-off']],
     ['Ingredients: Beet, rice, peas.', ['garbled']],
     ['Ingredients: Salon, rice, peas.', ['garbled']],
     ['Ingredients: lamb, rice, beet pulp.', []],

@@ -15,7 +15,7 @@ import { anyOf, textAfter, textBefore } from './patterns';
 const AFTER_BRACKETS = new RegExp(`(?<=_) (?:${anyOf(GRAMMAR.and)} )?(?=[a-z]{3})`, 'gi');
 const MISREAD_LIGATURE = /(?<=\b[bc]?)ce(?=ufs?\b|urs?\b)/gi;
 const ENDS_WITH_AMOUNT = /\d[^()[\]]{0,8}[)\]]$/;
-const CLASS_AND_NAME = /^([^:([]{3,30}): ?(\p{L}{4}.*)$/u;
+const CLASS_AND_NAME = /^([^:([]{3,30}): ?((?:\p{L}{4}|E-?\d{3}).*)$/u;
 
 function inCaseOf(printed: string, word: string): string {
   const capitals = printed.match(/\p{Lu}/gu)?.length ?? 0;

@@ -1,5 +1,6 @@
 import { isRecognised } from '../food/mentions';
 import { HEADINGS } from '../food/vocabulary/pack/headings';
+import { allNames } from '../food/vocabulary/term';
 import { hasRole, isLink, tokenize } from '../food/words/tokens';
 import { anyOf, textAfter, textBefore, wholeWords } from './patterns';
 
@@ -17,6 +18,15 @@ interface Heading {
   end: number;
 }
 
+const headingEnds = allNames(HEADINGS.ingredients)
+  .filter((name) => !name.includes(' '))
+  .flatMap((name) => [2, 3, 4, 5].map((lostLetters) => name.slice(lostLetters)))
+  .filter(({ length }) => length >= 4);
+/** A photo's edge that leaves "redients:" has cropped the list too. */
+const CROPPED_HEADING = {
+  kind: 'highlights' as const,
+  pattern: new RegExp(`^${anyOf({ any: headingEnds.join(', ') })}(?= ?:|$)`, 'gm'),
+};
 const PATTERNS = (['highlights', 'ingredients', 'additives', 'analysis', 'other'] as const).map(
   (kind) => ({
     kind,
@@ -26,7 +36,9 @@ const PATTERNS = (['highlights', 'ingredients', 'additives', 'analysis', 'other'
 const synonym = ` ?/ ?${anyOf(HEADINGS.ingredients)}`;
 const perKg = ' ?(?:/|[a-z]{2,4}) ?kg';
 /** What still belongs to a heading: "Ingredients / composition:", "Additives (per kg):". */
-const TAIL = new RegExp(`^(?:${synonym}|${perKg}| ?\\([^(),]{1,25}\\)){0,3}(?:\\s?[:;.=-])?`);
+const TAIL = new RegExp(
+  `^(?:${synonym}|${perKg}| ?[([][^()[\\],]{1,25}[)\\]]){0,3}(?:\\s?[:;.=-])?`,
+);
 
 function isIngredientsHeading(before: string, tail: string, after: string): boolean {
   if (/[(*] ?$/.test(before) && !before.endsWith('**')) return false;
@@ -44,7 +56,7 @@ function isIngredientsHeading(before: string, tail: string, after: string): bool
 
 function isHeading(kind: HeadingKind, before: string, tail: string, after: string): boolean {
   if (kind === 'ingredients') return isIngredientsHeading(before, tail, after);
-  if (tail.endsWith(':')) return true;
+  if (tail.endsWith(':') || (kind === 'other' && before.endsWith('\n'))) return true;
   const isDenied = tokenize(/[a-z ]*$/.exec(before)?.[0] ?? '').some((token) =>
     hasRole(token, 'without'),
   );
@@ -56,15 +68,19 @@ function byStart(first: Heading, second: Heading): number {
 }
 
 function findHeadings(folded: string): Heading[] {
-  const found = PATTERNS.flatMap(({ kind, pattern }) =>
-    [...folded.matchAll(pattern)].flatMap(({ 0: name, index: start }) => {
-      const tail = TAIL.exec(textAfter(folded, start + name.length))?.[0] ?? '';
-      const end = start + name.length + tail.length;
-      return isHeading(kind, textBefore(folded, start, 30), tail, textAfter(folded, end))
-        ? [{ kind, start, end }]
-        : [];
-    }),
-  ).sort(byStart);
+  const found = [...PATTERNS, CROPPED_HEADING]
+    .flatMap(({ kind, pattern }) =>
+      [...folded.matchAll(pattern)].flatMap(({ 0: name, index: start }) => {
+        const tail = TAIL.exec(textAfter(folded, start + name.length))?.[0] ?? '';
+        const end = start + name.length + tail.length;
+        // The brackets in "Additives (egg lecithin)" belong to the list.
+        const listStart = isRecognised(tail) ? start + name.length : end;
+        return isHeading(kind, textBefore(folded, start, 30), tail, textAfter(folded, end))
+          ? [{ kind, start, end: listStart }]
+          : [];
+      }),
+    )
+    .sort(byStart);
   // "Key ingredients:" holds another heading.
   return found.filter(({ end }, index) => end > (found[index - 1]?.end ?? 0));
 }

@@ -14,6 +14,7 @@ const AFTER_A_SHARE = /(?<=%) (?=\p{L})/gu;
 const BEFORE_A_SHARE = /(?<=[\p{L}_]) (?=\d[\d.,]{0,5} ?%)/gu;
 /** "Lammherz, -leber" shares the first half of a compound. */
 const SHARES_A_WORD = /^ -\p{L}/u;
+const E_NUMBER = /^e\d{3}/;
 const LEADING_CLUTTER = /^(?:[\s.:*"'•·+&-]|(?:and|und|et|en|y) |\d{1,2}[.)] (?=\p{L}))+/iu;
 
 function count(masked: string, pattern: RegExp): number {
@@ -44,7 +45,7 @@ function describesPrevious(item: string): boolean {
   const tokens = tokenize(maskBrackets(item));
   const opening = tokens.find((token) => !hasRole(token, 'of'));
   if (hasRole(opening, 'including')) return true;
-  if (tokens.some(namesTerm)) return false;
+  if (tokens.some((token) => namesTerm(token) || E_NUMBER.test(token.word))) return false;
 
   // "Dried salon" ends in a misread food, which must stay in sight as an ingredient.
   const last = tokens.filter(({ word }) => /\p{L}/u.test(word)).at(-1);

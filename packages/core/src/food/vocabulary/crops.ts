@@ -35,7 +35,7 @@ export const CROPS: Terms = {
     parents: ['gluten'],
     en: `wheat, wholewheat, wheatgerm, wheatfeed, wheatgrass, spelt, durum, couscous, bulgur,
       bulghur, farro, emmer, einkorn, kamut, khorasan, freekeh, seitan, graham, atta, maida,
-      orzo pasta, cream of wheat, panko, udon, matzo, wheaten`,
+      orzo pasta, cream of wheat, panko, udon, matzo, wheaten, wholemeal wheat`,
     de: 'Weizen, Dinkel, Grünkern, Einkorn, Emmer',
     fr: 'blé, froment, épeautre, boulgour, engrain',
     es: 'trigo, espelta, cuscús, escanda',
