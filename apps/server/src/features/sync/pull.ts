@@ -3,7 +3,7 @@ import type { Member } from '../../http/access';
 import { fromRow, RECORD_COLUMNS, type RecordRow } from './record-rows';
 import type { Run } from './statements';
 
-const PAGE_RECORDS = 1000;
+const PAGE_VERSIONS = 2000;
 const PAGE_BYTES = 2_000_000;
 
 export interface Pulled {
@@ -12,6 +12,9 @@ export interface Pulled {
   version: number;
 }
 
+const IS_NEW_TO_CALLER = 'household_id = $1 and version > $2 and (not private or author_id = $4)';
+
+/** A range of versions, since with LIMIT a misjudged plan sorts the whole history for each page. */
 const READ_PAGE = {
   name: 'read-page',
   text: `
@@ -19,8 +22,8 @@ const READ_PAGE = {
       select ${RECORD_COLUMNS}, version,
         sum(coalesce(octet_length(cells), 0)) over (order by version) as "bytesSoFar"
       from records
-      where household_id = $1 and version > $2 and version <= $3 and (not private or author_id = $4)
-      order by version limit ${PAGE_RECORDS}
+      where ${IS_NEW_TO_CALLER} and version <= least(
+        $3, (select min(version) + ${PAGE_VERSIONS - 1} from records where ${IS_NEW_TO_CALLER}))
     ) as page where "bytesSoFar" <= ${PAGE_BYTES} order by version`,
 };
 
