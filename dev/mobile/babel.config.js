@@ -1,1 +1,4 @@
-module.exports = require('@pfs/mobile/babel.config');
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};
