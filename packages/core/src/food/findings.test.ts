@@ -78,7 +78,7 @@ describe('a sensitivity', () => {
     beef: `b33f | 8eef liver | bœuf | boeuf | BEFF | bceuf | Beet Broth`,
     lamb: `larnb | 1amb meal | Iamb`,
     wheat: `vvheat | whcat | wheatflour`,
-    corn: `ground yellow com | c0rn`,
+    corn: `ground yellow com | c0rn | malze`,
     soy: `s0y`,
     dairy: `rnilk | chee5e`,
   });
@@ -141,14 +141,16 @@ describe('a sensitivity', () => {
       Reis (weizenfrei) | riz (sans blé) | rijst (tarwevrij) | oats (wheat and soy free)`,
     gluten: `gluten-free oats | avena senza glutine`,
     dairy: `non-dairy coating`,
-    chicken: `salmon oil (contains no chicken)`,
+    chicken: `salmon oil (contains no chicken) | rice (free from wheat, chicken and beef) |
+      Reis (frei von Weizen, Rind und Huhn) | oats (not only chicken-free)`,
   });
 
   testAll('what only looks like a denial', 'avoid', {
     chicken: `free range chicken | cage-free chicken | chicken free range |
       antibiotic free chicken | chicken without bone | no added hormones chicken |
       chicken and gluten-free oats | grain-free chicken gravy | kip vrije uitloop |
-      chicken free to roam | pavo sin hueso o pollo | lamb without wheat and chicken liver 4%`,
+      chicken free to roam | pavo sin hueso o pollo | lamb without wheat and chicken liver 4% |
+      4,0% chicken | virtually fat free chicken | filling (no wheat, chicken 4%)`,
     corn: `non-GMO corn | No. 2 corn`,
     dairy: `lactose-free milk | fat free milk | non-fat milk | nonfat dry milk`,
   });
@@ -169,13 +171,31 @@ describe('a sensitivity', () => {
     peanut: `oats (may contain traces of peanuts)`,
   });
 
-  testAll('a word too garbled to be sure of', 'caution', { beef: 'beel' });
+  testAll('a part whose animal is only suggested', 'caution', {
+    chicken: `meat (beef flavour) | meat (with beef) | beef flavour meat | meat lamb flavour |
+      Fleisch (Rindergeschmack) | viande (arôme bœuf) | pork flavour (liver, salt) |
+      beef with liver | liver with beef | Lamm mit Herz | lamb in gravy`,
+  });
+
+  testAll('a denial that is taken back or unclear', 'caution', {
+    chicken: `oats (not chicken-free) | rice (not entirely free of chicken) | 0% chicken |
+      rice (no wheat, chicken and beef) | rice (free from wheat, chicken fat and salt)`,
+    wheat: `Hafer (nicht weizenfrei) | haver (vrijwel tarwevrij) | avoine (pas sans blé)`,
+  });
+
+  testAll('a word too garbled to be sure of', 'caution', {
+    beef: 'beel | tund | buet',
+    corn: 'iorn | oais',
+    egg: 'gg',
+    lamb: 'dried aneau',
+  });
 
   testAll('vague terms that the label explains', 'clear', {
     chicken: `animal fat (pork) | natural flavor (yeast) | iron chelate of protein hydrolysates |
       beef heart and liver | foie de porc | lamb (meat, liver) | vegetable broth |
       natural lamb flavor | poultry fat (duck) | sunflower oil | meat 60% (40% beef, 20% lamb) |
-      meat and animal derivatives (100% lamb) | Lammherz, -leber | flavour enhancer`,
+      meat and animal derivatives (100% lamb) | Lammherz, -leber | flavour enhancer |
+      lamb with bone | beef with beef liver | natural pork liver flavor`,
     fish: `animal fat | mineral oil`,
     pork: `wild-caught haddock`,
     salmon: `menhaden fish meal | fish oil (from herring)`,
@@ -189,18 +209,21 @@ describe('a toxin', () => {
   test.each(
     rows({
       'avoid avoid': `onion powder | spring onions | Röstzwiebeln | uienpoeder | 2% ui | échalotes |
-        puerro | Schnittlauch | cocoa shells | guarana | macadamias | hops`,
+        puerro | Schnittlauch | cocoa shells | guarana | macadamias | hops | ui 100 mg |
+        ui (250 mg/kg) | 1 ui`,
       'caution avoid': `garlic oil | ail en poudre | Knoblauchgranulat | aglio | knoflook |
         Allium sativum | ail 2% | ail bio`,
       'avoid caution': `raisins | grape pomace | currants | Traubentrester | uva passa | krenten |
-        tamarind | xylitol | E-967 | birch sugar`,
+        tamarind | xylitol | E-967 | birch sugar | sweetener (967) | sweeteners: 420, 967 |
+        sweeteners (sorbitol, INS No. 967) | Süßstoff 967`,
       'clear avoid': `propylene glycol | E490 | 1,2-propanediol | propyleenglycol |
-        propylène glycol`,
+        propylène glycol | humectants (422 and 1520)`,
       'clear clear': `black currants | grapefruit | grape seed oil | Traubenkernöl | druivensuiker |
         xylose | sorbitol | propyl gallate | brewer's yeast | lamb chops | green tea extract |
         volaille | suiker | fruit | filet mignon flavor | Vitamine A 1200 UI | UI/kg |
         human grade beef | broth (no onion or garlic) | peanut butter (xylitol-free) |
-        sugar alcohol | Whiskas | vinaigre d'alcool`,
+        sugar alcohol | Whiskas | vinaigre d'alcool | vit. E 5 UI | UI 1200 |
+        antioxidant 967 mg/kg | zinc 490 | preservatives, taurine 490`,
     }),
   )('is %j for a dog and a cat in %j', (findings, ingredient) => {
     expect(`${findingOn(null, ingredient, 'dog')} ${findingOn(null, ingredient, 'cat')}`).toBe(
@@ -224,6 +247,7 @@ test('a finding quotes the label, and of a long ingredient only the part that ma
 
 test.each([
   ['Can she have a few grapes and some cheese?', ['grapes', 'dairy']],
+  ['She is off colour (no appetite, grapes yesterday)', ['grapes']],
   ['he stole some choclate', ['chocolate']],
   ['Darf mein Hund Zwiebeln essen?', ['onion']],
   ['Is he in pain? What is a better daily amount?', []],

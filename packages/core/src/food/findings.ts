@@ -92,7 +92,8 @@ export function findInIngredients(ingredients: readonly string[], pet: Eater): F
 /** Foods named in a sentence that are toxic to this pet or match its sensitivities. */
 export function findInFreeText(text: string, pet: Eater): Finding[] {
   const isInEnglish = isEnglish([text]);
-  const mentions = mentionsIn(text)
+  // Unlike on a label, an aside such as "(no appetite, ate grapes)" leaves nothing in doubt.
+  const mentions = mentionsIn(text.replace(/[([{]/g, ';'))
     .filter((mention) => isPresent(mention) && !EVERYDAY.has(mention.token.word))
     .filter(({ token }) => !isInEnglish || isEnglishWord(token))
     .filter(

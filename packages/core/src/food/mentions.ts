@@ -1,10 +1,12 @@
 import { isFood, termOf } from './vocabulary/terms';
 import { splitClauses, type Clause } from './words/clauses';
-import { findDenied, findTraces } from './words/denials';
+import { findDenied } from './words/denials';
+import { findUncertain } from './words/hedges';
 import { wordsIn } from './words/language';
 import { hasNamedSource } from './words/named-sources';
 import { isPart, namesTerm, termsOf } from './words/reading';
 import { remember } from './words/remember';
+import { rivalsOf } from './words/rivals';
 import { splitIntoRuns } from './words/runs';
 import { hasRole, isLink, tokenize, type Token } from './words/tokens';
 
@@ -15,7 +17,7 @@ export interface Mention {
    * - `named`: it is there.
    * - `vague`: it is there, and its source isn't given.
    * - `sourced`: it only describes another food, as "meal" does in "chicken meal".
-   * - `possible`: a trace, or a word too garbled to be sure of.
+   * - `possible`: a trace, an unclear denial, or a word too garbled to be sure of.
    */
   status: 'named' | 'vague' | 'sourced' | 'possible';
   hydrolysed: boolean;
@@ -38,13 +40,26 @@ function statusOf(id: string, clause: Clause, at: number): Mention['status'] {
   return hasNamedSource(id, clause, at) ? 'sourced' : 'vague';
 }
 
+/** A repair is only the likeliest reading, so the others stay possible. */
+function rivalMentions(text: string, clause: Clause, token: Token): Mention[] {
+  const isWholeIngredient = clause.head === null && clause.tokens.length === 1;
+  if (token.match === 'unknown' && !isWholeIngredient) return [];
+  return rivalsOf(token, text.slice(token.start, token.end)).map((id) => ({
+    id,
+    status: 'possible',
+    hydrolysed: false,
+    quote: quoteAround(text, clause, token),
+    token,
+  }));
+}
+
 /** Everything that an ingredient names, apart from what it denies ("wheat-free"). */
 export const mentionsIn = remember((text): Mention[] => {
   const tokens = tokenize(text);
   const denied = findDenied(tokens);
-  const traces = findTraces(tokens);
+  const uncertain = findUncertain(tokens);
   const affirmed = tokens.map((token): Token => {
-    if (traces.has(token)) return { ...token, match: 'unsure' };
+    if (uncertain.has(token)) return { ...token, match: 'unsure' };
     return denied.has(token) ? { ...token, senses: [] } : token;
   });
 
@@ -54,7 +69,7 @@ export const mentionsIn = remember((text): Mention[] => {
       hasRole(token, 'hydrolysed'),
     );
 
-    return clause.tokens.flatMap((token, at) =>
+    const mentions = clause.tokens.flatMap((token, at) =>
       termsOf(token).flatMap((id): Mention[] => {
         const status = token.match === 'unsure' ? 'possible' : statusOf(id, clause, at);
         const mention = { id, status, hydrolysed, quote: quoteAround(text, clause, token), token };
@@ -64,6 +79,7 @@ export const mentionsIn = remember((text): Mention[] => {
           : [mention];
       }),
     );
+    return [...mentions, ...clause.tokens.flatMap((token) => rivalMentions(text, clause, token))];
   });
 });
 

@@ -1,9 +1,19 @@
 import { mentionsIn, type Mention } from '../food/mentions';
-import type { Role } from '../food/vocabulary/grammar';
-import { isFood } from '../food/vocabulary/terms';
+import { DENYING_WITH_AND, type Role } from '../food/vocabulary/grammar';
+import { isFood, termOf } from '../food/vocabulary/terms';
+import { isZeroShare } from '../food/words/denials';
+import { hedgeOn } from '../food/words/hedges';
+import type { Sense } from '../food/words/lexicon';
 import { isPart, termsOf } from '../food/words/reading';
 import { hasRole, isLink, says, tokenize, type Token } from '../food/words/tokens';
 import { maskBrackets } from './brackets';
+
+interface Denial {
+  /** From "no" to the first comma. */
+  opening: Token[];
+  rest: Token[];
+  isAnnounced: boolean;
+}
 
 const ENDS_A_DENIAL: Role[] = ['instead', 'with', 'contains', 'traces'];
 
@@ -16,25 +26,74 @@ export function leadsToDenied(token: Token | undefined): boolean {
   return hasRole(token, 'without') || hasRole(token, 'added') || isLink(token);
 }
 
+function startsItem(previous: Token | undefined, { gap, start }: Token): boolean {
+  const isDash = gap === '-' && start - (previous?.end ?? 0) > gap.length;
+  return isDash || /[,;•·|]/.test(gap);
+}
+
 function endsDenial(previous: Token | undefined, token: Token, isPastComma: boolean): boolean {
-  if (ENDS_A_DENIAL.some((role) => hasRole(token, role))) return true;
+  if (token.gap === '.' || ENDS_A_DENIAL.some((role) => hasRole(token, role))) return true;
   if (leadsToDenied(previous)) return false;
   // "Never frozen chicken" denies only the freezing.
   return /[:)]/.test(token.gap) || (!isPastComma && token.gap === '' && namesFood(token));
 }
 
-/** In a sentence, unlike in an ingredient, "no" denies however long a list follows it. */
-export function affirmedMentions(sentence: string): Mention[] {
-  const denied = new Set<number>();
-  let denial: { isPastComma: boolean } | null = null;
-  const tokens = tokenize(sentence);
+/** In a sentence, unlike in an ingredient, a denial runs on for as long as its list does. */
+function findDenials(tokens: Token[]): Denial[] {
+  const denials: Denial[] = [];
+  let open: Denial | null = null;
   for (const [index, token] of tokens.entries()) {
-    if (denial && token.gap.includes(',')) denial.isPastComma = true;
-    if (denial && endsDenial(tokens[index - 1], token, denial.isPastComma)) denial = null;
-    if (hasRole(token, 'without')) denial = { isPastComma: false };
-    if (denial) denied.add(token.start);
+    const isPastComma = startsItem(tokens[index - 1], token) || (open?.rest.length ?? 0) > 0;
+    if (hasRole(token, 'without') && hedgeOn(tokens, index).length === 0) {
+      open = { opening: [token], rest: [], isAnnounced: announcesList(tokens, index) };
+      denials.push(open);
+    } else if (open && !endsDenial(tokens[index - 1], token, isPastComma)) {
+      (isPastComma ? open.rest : open.opening).push(token);
+    } else {
+      open = null;
+    }
   }
+  return denials;
+}
+
+/** "Free from", "contains no", "made without" and "without:". */
+function announcesList(tokens: Token[], at: number): boolean {
+  return (
+    hasRole(tokens[at], 'withoutAny') ||
+    hasRole(tokens[at - 1], 'contains') ||
+    (tokens[at + 1]?.gap.startsWith(':') ?? false)
+  );
+}
+
+/** "No added sugar, chicken, barley" may be a boast and then a recipe. "No corn, soy" may not. */
+function coversItsList({ opening, rest, isAnnounced }: Denial): boolean {
+  const isOneFood = (token: Token) =>
+    namesFood(token) && termsOf(token).every((id) => !termOf(id).mayHide);
+  const closesList = ({ role, language }: Sense) =>
+    role === 'or' || (role === 'and' && DENYING_WITH_AND.includes(language));
+  const namesOnlyFoods =
+    opening.some(isOneFood) && !rest.some((token) => isPart(token) || /^\d/.test(token.word));
+  return isAnnounced || namesOnlyFoods || rest.some(({ senses }) => senses.some(closesList));
+}
+
+/** What a sentence names, apart from what it plainly denies. */
+export function affirmedMentions(sentence: string): Mention[] {
+  const denied = new Set(
+    findDenials(tokenize(sentence))
+      .flatMap((denial) => [...denial.opening, ...(coversItsList(denial) ? denial.rest : [])])
+      .map(({ start }) => start),
+  );
   return mentionsIn(sentence).filter(({ token }) => !denied.has(token.start));
+}
+
+/** What follows a denial that may or may not reach it. */
+export function mentionsLeftOpen(sentence: string): Mention[] {
+  const leftOpen = new Set(
+    findDenials(tokenize(sentence))
+      .flatMap((denial) => (coversItsList(denial) ? [] : denial.rest))
+      .map(({ start }) => start),
+  );
+  return mentionsIn(sentence).filter(({ token }) => leftOpen.has(token.start));
 }
 
 /** After "no added sugar", words such as "chicken fat" and "rice 4%" show that a recipe goes on. */
@@ -66,7 +125,15 @@ function endsWithFree(items: string[]): boolean {
   return says(last, 'and') && hasRole(tokenize(last).at(-1), 'free') && !readsAsRecipe(items);
 }
 
+/** "0% wheat, 0% soy" and "0% wheat, soy or corn". */
+function givesZeroShares(items: string[]): boolean {
+  const areZero = items.map((item) => isZeroShare(tokenize(item), 0));
+  if (!areZero[0]) return false;
+  const isOneDenial = says(items.at(-1) ?? '', 'or') && !items.flatMap(tokenize).some(isPart);
+  return isOneDenial || areZero.every(Boolean);
+}
+
 /** Whether the items of a sentence are what the food lacks. */
 export function isClaim(items: string[]): boolean {
-  return opensWithDenial(items) || endsWithFree(items);
+  return opensWithDenial(items) || endsWithFree(items) || givesZeroShares(items);
 }

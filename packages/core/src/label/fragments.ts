@@ -1,5 +1,6 @@
 import { foodsIn, isRecognised, mentionsIn } from '../food/mentions';
 import { ABBREVIATIONS } from '../food/vocabulary/pack/headings';
+import { findWarnings } from '../food/words/hedges';
 import { hasRole, says, tokenize } from '../food/words/tokens';
 import { maskBrackets, splitOutsideBrackets } from './brackets';
 import { isClaim } from './claims';
@@ -23,12 +24,13 @@ const fullStop = `(?<!${abbreviation}|${listNumber})\\.(?!\\d| ?[,;])|\\.(?=\\n|
 const FRAGMENT_END = new RegExp(`(?:${fullStop}|[!?](?!\\S))\\s*|\\n+`, 'giu');
 const FOOTNOTE = /^\(?[*†‡]+ ?\p{L}/u;
 
-/** "Contains" or "may contain" comes before any food, as in "Allergy advice: contains milk". */
+/** "Contains" or a warning comes before any food, as in "Allergy advice: contains milk". */
 function isNote(items: string[]): boolean {
   const text = items.join(', ');
   const end = mentionsIn(text)[0]?.token.start ?? text.length;
   const leadIn = text.slice(0, end);
-  return says(leadIn, 'traces') || (says(leadIn, 'contains') && !says(leadIn, 'without'));
+  const warns = findWarnings(tokenize(text)).some(([first]) => first && first.start < end);
+  return warns || (says(leadIn, 'contains') && !says(leadIn, 'without'));
 }
 
 function isProse(items: string[]): boolean {

@@ -2,8 +2,10 @@ import { foodsIn, isPresent, isRecognised, mentionsIn, type Mention } from '../f
 import type { Product } from '../food/product';
 import { isFood, termOf } from '../food/vocabulary/terms';
 import { fold } from '../food/words/fold';
+import { findWarnings } from '../food/words/hedges';
 import { isPart } from '../food/words/reading';
-import { affirmedMentions } from './claims';
+import { tokenize } from '../food/words/tokens';
+import { affirmedMentions, mentionsLeftOpen } from './claims';
 import { isList, type PlacedPassage } from './main-list';
 import { trimItem } from './split-items';
 
@@ -18,10 +20,30 @@ function isPlainlyFood(mention: Mention): boolean {
 }
 
 /** In a footnote, "animal fat" may hide a food, while a bare "protein" is only a nutrient. */
+function isOrHidesFood({ id, status }: Mention): boolean {
+  return isFood(id) || (status === 'vague' && termOf(id).kind !== 'part');
+}
+
 function namesOrHidesFood(item: string): boolean {
-  return mentionsIn(item).some(
-    ({ id, status }) => isFood(id) || (status === 'vague' && termOf(id).kind !== 'part'),
-  );
+  return mentionsIn(item).some(isOrHidesFood);
+}
+
+/** "May contain egg" counts wherever it is printed, even in a title or in mid-sentence. */
+function warningsIn({ text }: PlacedPassage): string[] {
+  return findWarnings(tokenize(text))
+    .map((words) => trimItem(text.slice(words[0]?.start, words.at(-1)?.end)))
+    .filter(namesOrHidesFood);
+}
+
+function wordsOf({ token }: Mention, text: string): string {
+  return trimItem(text.slice(token.start, token.end));
+}
+
+/** The foods in "No added sugar, egg, animal fat", which is a claim or else a recipe. */
+function foodsLeftOpen({ kind, text }: PlacedPassage, status: Mention['status']): string[] {
+  return (kind === 'claim' ? mentionsLeftOpen(text) : [])
+    .filter((mention) => mention.status === status && isOrHidesFood(mention))
+    .map((mention) => wordsOf(mention, text));
 }
 
 /** Several ingredients without a figure are a recipe, which runs on past an analysis or follows it. */
@@ -50,7 +72,7 @@ function foodsNamedOnlyIn(passages: PlacedPassage[], listed: string[]): string[]
   return passages.flatMap(({ text }) =>
     affirmedMentions(text)
       .filter((mention) => isPlainlyFood(mention) && !listedFoods.has(mention.id))
-      .map(({ token }) => trimItem(text.slice(token.start, token.end))),
+      .map((mention) => wordsOf(mention, text)),
   );
 }
 
@@ -70,8 +92,15 @@ export function findFurtherFoods(
   const isTitle = ({ section, items }: PlacedPassage) =>
     section === 'opening' && main?.section !== 'opening' && items.length <= MOST_ITEMS_IN_A_PHRASE;
   const listed = others.filter((passage) => !isTitle(passage)).flatMap(itemsListedIn);
+  const warnings = others
+    .filter((passage) => passage.kind !== 'note' || isTitle(passage))
+    .flatMap(warningsIn);
+  const vagueTerms = others.flatMap((passage) => foodsLeftOpen(passage, 'vague'));
   return {
-    alsoListed: withoutRepeats(listed, ingredients),
-    namedElsewhere: withoutRepeats(foodsNamedOnlyIn(others, [...ingredients, ...listed])),
+    alsoListed: withoutRepeats([...listed, ...warnings, ...vagueTerms], ingredients),
+    namedElsewhere: withoutRepeats([
+      ...foodsNamedOnlyIn(others, [...ingredients, ...listed]),
+      ...others.flatMap((passage) => foodsLeftOpen(passage, 'named')),
+    ]),
   };
 }

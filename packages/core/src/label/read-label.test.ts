@@ -214,9 +214,49 @@ describe('for a dog that is sensitive to chicken', () => {
     ['suitable', 'Free from: wheat, chicken, beef, soy\nIngredients: lamb, rice.'],
     ['suitable', 'Made without beef,\nchicken or soy.\nIngredients: lamb, rice.'],
     ['suitable', 'A chicken-free recipe. Ingredients: lamb, rice.'],
+    ['caution', 'Ingredients: lamb, rice. Not chicken-free.'],
+    ['caution', "Ingredients: lamb, rice. This lamb recipe isn't 100% chicken free."],
+    ['caution', 'Ingredients: lamb, rice. Not wheat, soy or chicken free.'],
+    ['caution', 'Ingredients: lamb, rice. This lamb recipe may contain chicken.'],
+    ['caution', 'May contain chicken.\nIngredients: lamb, rice.'],
+    ['caution', 'Composición: cordero, arroz. No está libre de pollo.'],
+    ['caution', 'Ingredients: lamb, rice. No. 1 for chicken lovers'],
+    ['caution', 'Lamb, rice, peas. No added sugar, chicken, barley.'],
+    ['caution', 'Lamb, rice, peas. No added sugar; ch1cken; barley.'],
+    ['caution', 'Lamb, rice, peas. No added sugar, liver, barley.'],
+    ['caution', 'Lamb, rice, peas. No wheat, chicken 60%, carrots.'],
+    ['caution', 'Agneau, riz, pois. Sans céréales, poulet et carottes.'],
+    ['suitable', 'Lamm, Reis, Erbsen. Ohne Zucker, Huhn und Soja.'],
+    ['suitable', 'Lamb, rice, peas. No corn, chicken, soy.'],
+    ['suitable', 'Lamb, rice, peas. Made without sugar, chicken and soy.'],
+    ['suitable', 'Ingredients: lamb, rice. 0% chicken.'],
+    ['suitable', 'Composition : agneau, riz\n0 % blé, 0 % poulet'],
+    ['caution', 'Ingredients: 0% chicken, rice, peas.'],
+    ['suitable', 'Ingredients: lamb, rice. 0% beef, chicken or soy.'],
+    ['caution', 'Ingredients: lamb, peas. 0% chicken, rice, sunflower or rapeseed oil.'],
     ['unknown', 'Состав: курица, рис, кукуруза.'],
   ])('the verdict is %s on %j', (level, text) => {
     expect(levelFor('chicken', text)).toBe(level);
+  });
+});
+
+test('a claim to be wheat gluten free lists no wheat', () => {
+  expect(levelFor('wheat', 'Ingredients: duck, rice\nWheat gluten free | No soya')).toBe(
+    'suitable',
+  );
+});
+
+describe.each([false, true])('with fromPhoto %j, one wrong character', (fromPhoto) => {
+  test.each([
+    ['fish', 'sal.on'],
+    ['wheat', "Wei'en"],
+    ['egg', '.gg'],
+    ['chicken', "'ollo"],
+    ['corn', 'iorn'],
+    ['beef', 'lalb'],
+  ])('leaves %s possible in %j', (tag, word) => {
+    const text = `Ingredients: ${'brown rice, '.repeat(12)}dried ${word}, salt.`;
+    expect(levelFor(tag, text, { fromPhoto })).toBe('caution');
   });
 });
 
@@ -242,6 +282,7 @@ describe('doubts', () => {
     ['tocopherols), rice, peas.', ['cut-off']],
     ['Ingredients: lamb, xqzt wvvk, prrtl, rice.', ['garbled']],
     ['Ingredients: lamb, rice, peas, barley, H\ufffdhn.', ['garbled']],
+    ["Zutaten: Lamm (u.a. Herz), huile d'olive, goat's milk.", []],
     ['Skład: mięso z kurczaka, ryż, minerały, inulina.', ['unsupported-language']],
     ['Ingredienser: kylling, ris, mais, salt.', ['unsupported-language']],
   ])('about the typed text %j are %j', (text, doubts) => {

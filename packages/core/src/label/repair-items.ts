@@ -7,6 +7,7 @@ import { isEnglish, isEnglishWord } from '../food/words/language';
 import { readWord } from '../food/words/read-word';
 import { namesTerm, termsOf, type Reading } from '../food/words/reading';
 import { isOftenPrinted } from '../food/words/repairs';
+import { rivalsOf } from '../food/words/rivals';
 import { shapeOf } from '../food/words/slips';
 import { isLink, PRINTED_WORD, tokenize, type Token } from '../food/words/tokens';
 import { maskBrackets } from './brackets';
@@ -28,6 +29,7 @@ function inCaseOf(printed: string, word: string): string {
 /** An unknown word near a plain one is often just spelt another way, as "pasteurized" is. */
 function isSurelyMeant(reading: Reading, printed: string): boolean {
   if (reading.match !== 'repaired') return reading.match === 'exact';
+  if (rivalsOf(reading, printed).length > 0) return false;
   return (
     namesTerm(reading) ||
     isOftenPrinted(reading.word) ||

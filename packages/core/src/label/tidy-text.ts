@@ -7,6 +7,7 @@ import { fold } from '../food/words/fold';
 import { isKnownWord, sensesOf } from '../food/words/lexicon';
 import { readAsSpelt } from '../food/words/read-word';
 import { once, remember } from '../food/words/remember';
+import { foodsWithALetterBetween } from '../food/words/rivals';
 import { lookAlikesOf, nearestWords } from '../food/words/slips';
 import { PRINTED_WORD } from '../food/words/tokens';
 import { anyOf } from './patterns';
@@ -34,6 +35,8 @@ const HYPHEN_BREAK = /(?<!\p{L})(\p{L}{2,30}) ?-(\s{1,2})(?=(\p{L}{2,30}))/gu;
 const TWO_WORDS_AND_A_VALUE = /(?<!\p{L})(\p{L}{2,10}) (\p{L}{2,10})(?=:? [\d.,]{1,5} ?%)/gu;
 /** A percentage in which OCR has put a letter for a digit: "1O,2 %", "l5%". */
 const MISREAD_SHARE = /(?<![\p{L}\d])(?=[oil.,]{0,3}\d)[\doil]{1,2}(?:[.,][\doil]{1,2})?(?= ?%)/giu;
+const MARK_IN_A_WORD = /(?<![^\s(,])(\p{L}{0,12})[.'](?!s\b)(\p{L}{1,12})(?![\p{L}'])/giu;
+const LONGEST_ABBREVIATION = 4;
 const SHORTEST_PACK_WORD = 5;
 
 const packWords = once(
@@ -67,6 +70,13 @@ function mendSplitName(whole: string, head: string, tail: string): string {
   return packWords().has(joined) ? joined : (packWordMeantBy(joined) ?? whole);
 }
 
+/** A faint letter reads as a speck, which would cut a food's name into harmless words: "sal.on". */
+function markLostLetter(whole: string, head: string, tail: string): string {
+  if (head !== '' && whole.length <= LONGEST_ABBREVIATION) return whole;
+  const couldBeFood = foodsWithALetterBetween(fold(head), fold(tail)).length > 0;
+  return couldBeFood ? `${head}\ufffd${tail}` : whole;
+}
+
 function withoutMarkup(text: string): string {
   return text
     .replace(/&(amp|lt|gt|quot|nbsp|#39);/g, (entity, name: string) => ENTITIES[name] ?? entity)
@@ -94,6 +104,7 @@ function withPlainCharacters(text: string): string {
 export function tidyText(text: string): string {
   return withPlainCharacters(withoutMarkup(text))
     .replace(HYPHEN_BREAK, mendHyphenBreak)
+    .replace(MARK_IN_A_WORD, markLostLetter)
     .replace(MISREAD_SHARE, (figure) => figure.replace(/o/gi, '0').replace(/[il]/gi, '1'))
     .replace(MINOR_LEAD_IN, '')
     .replace(TWO_WORDS_AND_A_VALUE, mendSplitName)

@@ -1,4 +1,4 @@
-import type { Names } from './term';
+import type { Language, Names } from './term';
 
 /** Words that change what the foods around them mean. */
 export const GRAMMAR = {
@@ -30,12 +30,32 @@ export const GRAMMAR = {
   },
   /** Denies what follows. */
   without: {
-    en: "no, non, without, free from, free of, zero, never, not contain, doesn't contain, excludes",
+    en: `no, non, without, made without, free from, free of, zero, never, not contain,
+      doesn't contain, excludes`,
     de: 'ohne, kein, frei von, ohne Zusatz von',
     fr: 'sans, exempt, pas de, ne contient ni, ne contient pas',
     es: 'sin, libre de, no contiene',
     it: 'senza, privo, non contiene',
     nl: 'zonder, geen, vrij van',
+  },
+  /** The denials that plainly cover a whole list, as "no" and "sans" may not. */
+  withoutAny: {
+    en: "free from, free of, made without, not contain, doesn't contain, excludes",
+    de: 'frei von, ohne Zusatz von',
+    fr: 'exempt, ne contient ni, ne contient pas',
+    es: 'libre de, no contiene',
+    it: 'privo, non contiene',
+    nl: 'vrij van',
+  },
+  /** Takes back a denial: "not wheat-free". */
+  hedge: {
+    en: `not, isn't, aren't, cannot, can't, no longer, almost, nearly, virtually, practically,
+      largely`,
+    de: 'nicht, fast, nahezu, praktisch, weitgehend',
+    fr: "pas, n'est plus, non garanti, presque, quasiment, pratiquement",
+    es: 'no es, no está, casi, prácticamente',
+    it: 'non è, quasi, praticamente',
+    nl: 'niet, bijna, vrijwel, nagenoeg',
   },
   /** Ends a denial: "no fillers, just lamb". */
   instead: {
@@ -76,7 +96,7 @@ export const GRAMMAR = {
     de: 'kann Spuren, Spuren von',
     fr: 'peut contenir, traces de, traces d, traces éventuelles',
     es: 'puede contener, trazas',
-    it: 'può contenere, tracce',
+    it: 'può contenere, tracce, non privo, non senza',
     nl: 'kan sporen, sporen van',
   },
   /** "Beef flavoured meat" needn't be beef. */
@@ -164,6 +184,9 @@ export type Role = keyof typeof GRAMMAR;
 
 /** Words that only ever stand between others. */
 export const LINKS: Role[] = ['and', 'or', 'with', 'of'];
+
+/** Languages that close a denied list with "and", where the others say "or" or "nor". */
+export const DENYING_WITH_AND: Language[] = ['de', 'nl'];
 
 /** Any other letter points to a language that the vocabulary doesn't cover. */
 export const KNOWN_LETTERS = 'a-zàáâäçèéêëìíîïñòóôöùúûüÿßœμªº';

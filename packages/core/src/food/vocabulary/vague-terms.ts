@@ -227,12 +227,12 @@ export const VAGUE_TERMS: Terms = {
   fat: {
     mayHide: ['meat'],
     kind: 'part',
-    en: 'fat, dripping, grease, greaves, crackling',
-    de: 'Fett, Schmalz, Grieben',
+    en: 'fat, dripping, grease, greaves, greaves meal, crackling',
+    de: 'Fett, Schmalz, Grieben, Griebenmehl',
     fr: 'graisse, creton',
     es: 'grasa, manteca, chicharrón',
     it: 'grasso, ciccioli',
-    nl: 'vet, vetten, kanen',
+    nl: 'vet, vetten, kanen, kanenmeel',
   },
   tallow: {
     parents: ['meat'],

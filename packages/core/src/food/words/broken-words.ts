@@ -1,6 +1,7 @@
 import { isKnownWord, sensesOf } from './lexicon';
 import { readAsSpelt } from './read-word';
 import { namesTerm } from './reading';
+import { foodsNear } from './rivals';
 
 const SHORTEST_BROKEN = 4;
 const LONGEST_BROKEN = 40;
@@ -20,6 +21,9 @@ export function isBrokenWord(first: string, second: string, hasHyphen: boolean):
   const opensWithLink = sensesOf(first).some(({ role }) => role === 'of');
   if (!isKnownWord(joined)) {
     if (opensWithLink && !hasHyphen) return false;
+    // "Dried aneau" is a slip for lamb, though its letters also spell "dried an eau".
+    if (first.length >= SHORTEST_BROKEN && isKnownWord(first) && foodsNear(second).length > 0)
+      return false;
     const isSound = /\d/.test(joined) || halves.every(readAsSpelt) || halves.some(namesFood);
     return !isSound && readAsSpelt(joined) !== null;
   }

@@ -1,13 +1,18 @@
 import { FOODS } from '../vocabulary/terms';
 import { TOXINS } from '../vocabulary/toxins';
+import { isOpeningBracket } from './clauses';
 import { isPart, namesTerm, termsOf } from './reading';
 import { hasRole, type Token } from './tokens';
 
 /** A denial reaches no further than this, however long the text. */
 const REACH = 16;
 
-function followsClosely(token: Token | undefined): boolean {
+export function followsClosely(token: Token | undefined): boolean {
   return token !== undefined && /^[-‐‑–'’]?$/.test(token.gap);
+}
+
+export function opensBrackets(token: Token | undefined): boolean {
+  return isOpeningBracket(token?.gap.at(-1) ?? '');
 }
 
 function isFood(token: Token | undefined): boolean {
@@ -16,18 +21,22 @@ function isFood(token: Token | undefined): boolean {
 
 /**
  * "No wheat", "without wheat and soy", "no corn, wheat or soy". The food must come at once, so
- * "raised without antibiotics chicken" denies nothing, and a comma is crossed only to reach "or".
+ * "raised without antibiotics chicken" denies nothing, and a comma is crossed only to reach "or",
+ * or the "and" of a plain list: "(free from wheat, soy and corn)".
  */
-function deniedAfter(following: Token[]): Token[] {
+function deniedAfter(tokens: Token[], at: number): Token[] {
+  const opensList = hasRole(tokens[at], 'withoutAny') && (at === 0 || opensBrackets(tokens[at]));
   const named: Token[] = [];
   let deniedCount = 0;
   let link: 'none' | 'binding' | 'loose' = 'binding';
 
-  for (const token of following) {
+  for (const token of tokens.slice(at + 1, at + REACH)) {
     if (token.gap === ',' && named.length > 0) link = 'loose';
-    else if (token.gap === '/' || (token.gap === ':' && named.length === 0)) link = 'binding';
+    else if (token.gap === '/' || (/^[:%]$/.test(token.gap) && named.length === 0))
+      link = 'binding';
     else if (!followsClosely(token)) break;
 
+    const bindsWithAnd = deniedCount === named.length || (opensList && !named.some(isPart));
     if (namesTerm(token)) {
       if (link === 'none' && !isPart(token)) break;
       const extendsDenied = link === 'none' && deniedCount === named.length;
@@ -36,7 +45,7 @@ function deniedAfter(following: Token[]): Token[] {
       link = 'none';
     } else if (
       isFood(named[0]) &&
-      (hasRole(token, 'or') || (hasRole(token, 'and') && deniedCount === named.length))
+      (hasRole(token, 'or') || (hasRole(token, 'and') && bindsWithAnd))
     ) {
       link = 'binding';
     } else if (link === 'none' && /^\d/.test(token.word)) {
@@ -61,23 +70,18 @@ function deniedBefore(tokens: Token[], at: number): Token[] {
   return first && hasRole(link, 'and') ? [first, last] : [last];
 }
 
-/** The tokens that the text says are absent. */
-export function findDenied(tokens: Token[]): Set<Token> {
-  return new Set(
-    tokens.flatMap((token, index) => {
-      if (hasRole(token, 'without')) return deniedAfter(tokens.slice(index + 1, index + REACH));
-      return hasRole(token, 'free') ? deniedBefore(tokens, index) : [];
-    }),
-  );
+/** "0%", but not the end of "4,0%". */
+export function isZeroShare(tokens: Token[], at: number): boolean {
+  if (tokens[at]?.word !== '0' || tokens[at + 1]?.gap !== '%') return false;
+  return tokens[at].gap !== '' || !/\d$/.test(tokens[at - 1]?.word ?? '');
 }
 
-/** The tokens from "may contain" to the end of its brackets or its sentence. */
-export function findTraces(tokens: Token[]): Set<Token> {
-  let isTrace = false;
-  return new Set(
-    tokens.filter((token) => {
-      isTrace = hasRole(token, 'traces') || (isTrace && !/[.)\]]/.test(token.gap));
-      return isTrace;
-    }),
-  );
+/** The tokens that the word at this place says are absent. */
+export function deniedBy(tokens: Token[], at: number): Token[] {
+  if (hasRole(tokens[at], 'without') || isZeroShare(tokens, at)) return deniedAfter(tokens, at);
+  return hasRole(tokens[at], 'free') ? deniedBefore(tokens, at) : [];
+}
+
+export function findDenied(tokens: Token[]): Set<Token> {
+  return new Set(tokens.flatMap((_, index) => deniedBy(tokens, index)));
 }

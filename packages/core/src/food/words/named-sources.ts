@@ -5,6 +5,7 @@ import { hasRole, type Token } from './tokens';
 
 const REACH = 5;
 const ROUNDING_PCT = 0.5;
+const FLAVOURINGS = ['flavouring', 'natural flavouring'];
 
 /** Liver must come from an animal and flour from a plant, but oil can come from anything. */
 function canBeMadeFrom(partId: string, sourceId: string): boolean {
@@ -17,12 +18,24 @@ function sureTermsOf(token: Token | undefined): string[] {
   return token && token.match !== 'unsure' ? termsOf(token) : [];
 }
 
-/** Walks outwards from a part. "And" is crossed only between parts: "beef heart and liver". */
+/** "Beef flavour" tells what a flavouring is made from, but only how meat tastes. */
+function givesOnlyTasteOf(id: string, token: Token | undefined): boolean {
+  const isFlavour = (other: string) => FLAVOURINGS.includes(other);
+  return !isFlavour(id) && (hasRole(token, 'flavoured') || sureTermsOf(token).some(isFlavour));
+}
+
+/**
+ * Walks outwards from a part. "And" is crossed only between parts: "beef heart and liver".
+ * "With" never is, since the liver in "beef with liver" may be any animal's.
+ */
 function leadsToSource(partId: string, part: Token | undefined, outwards: Token[]): boolean {
   for (const [index, token] of outwards.entries()) {
     const ids = sureTermsOf(token);
-    if (ids.some((id) => canBeMadeFrom(partId, id))) return true;
-    if (hasRole(token, 'flavoured')) return false;
+    if (ids.some((id) => canBeMadeFrom(partId, id))) {
+      const followsPart = part !== undefined && token.start > part.start;
+      return !(followsPart && givesOnlyTasteOf(partId, outwards[index + 1]));
+    }
+    if (hasRole(token, 'with') || givesOnlyTasteOf(partId, token)) return false;
     const isLink = hasRole(token, 'and') || hasRole(token, 'or');
     if (isLink && !isPart(outwards[index + 1])) return false;
     const isOtherWord =
@@ -44,7 +57,9 @@ function isNamedBeside(id: string, { tokens }: Clause, at: number): boolean {
 
 function isNamedByHead(id: string, { head }: Clause): boolean {
   if (!head || termOf(id).kind !== 'part' || isWithin(id, 'plants')) return false;
-  const headIds = head.tokens.slice(-REACH).flatMap(sureTermsOf);
+  const name = head.tokens.slice(-REACH);
+  if (name.some((token) => givesOnlyTasteOf(id, token))) return false;
+  const headIds = name.flatMap(sureTermsOf);
   return headIds.some((source) => isWithin(source, 'animals') && canBeMadeFrom(id, source));
 }
 
@@ -52,12 +67,15 @@ function addsUpTo(sumPct: number, wholePct: number | null): boolean {
   return wholePct !== null && Math.abs(sumPct - wholePct) <= ROUNDING_PCT;
 }
 
-/** "Flavour (yeast)" names a source that one wouldn't expect. "Fat (with rosemary)" names none. */
+/** "Flavour (yeast)" names a source that one wouldn't expect. "Meat (with beef)" names none. */
 function namesSourceOf(id: string, { tokens }: Clause): boolean {
+  if (tokens.some((token) => givesOnlyTasteOf(id, token))) return false;
+  const withAt = tokens.findIndex((token) => hasRole(token, 'with'));
+  const name = withAt === -1 ? tokens : tokens.slice(0, withAt);
   const isUsual = (other: string) => termOf(other).kind !== 'part' && couldHide(id, other);
   const standsAlone = tokens.filter((token) => !hasRole(token, 'of')).length === 1;
   const isPossible = (other: string) => standsAlone && isFood(other) && canBeMadeFrom(id, other);
-  return tokens.flatMap(sureTermsOf).some((other) => isUsual(other) || isPossible(other));
+  return name.flatMap(sureTermsOf).some((other) => isUsual(other) || isPossible(other));
 }
 
 /** "Animal fat (pork)" names all of it. "Cereals (4% rice)" leaves the rest unnamed. */

@@ -1,6 +1,7 @@
 import { LINKS, type Role } from '../vocabulary/grammar';
 import { isFood, isWithin } from '../vocabulary/terms';
 import { isBrokenWord } from './broken-words';
+import { isInternationalUnit, readBareCodes } from './codes';
 import { fold } from './fold';
 import { settleLanguages } from './homographs';
 import { lexicon, sensesOf, stemOf, type Phrase } from './lexicon';
@@ -26,17 +27,6 @@ const ANY_WORD = new RegExp(`${SPACED_LETTERS.source}|${PRINTED_WORD.source}`, '
 /** A name runs on across a hyphen, an apostrophe or a footnote's mark. */
 const JOINING_GAP = /^[*†°^“”"]{0,3}[-‐‑–'’`]?$/;
 const LONGEST_ABBREVIATION = 2;
-const AFTER_A_DOSE = /\d\s*$/;
-const BEFORE_A_DOSE = /^\W*(?:kg|\d{3})/i;
-
-/** "UI" is French for international units, and Dutch for onion. */
-function isUnit(text: string, { word, start, end }: Printed): boolean {
-  if (word !== 'ui') return false;
-  return (
-    AFTER_A_DOSE.test(text.slice(Math.max(0, start - 8), start)) ||
-    BEFORE_A_DOSE.test(text.slice(end, end + 12))
-  );
-}
 
 function printedWords(text: string): Printed[] {
   let previousEnd = 0;
@@ -46,7 +36,7 @@ function printedWords(text: string): Printed[] {
     const printed = { word: fold(letters).replace(/\s/g, ''), start, end: previousEnd, gap };
     const isDecimalMark = /^\d[.,]\d$/.test(text.slice(Math.max(0, start - 2), start + 1));
     if (isDecimalMark) return { ...printed, gap: '' };
-    return isUnit(text, printed) ? { ...printed, word: 'iu' } : printed;
+    return isInternationalUnit(text, printed) ? { ...printed, word: 'iu' } : printed;
   });
 }
 
@@ -127,5 +117,5 @@ export const tokenize = remember((text): Token[] => {
       gap: index === 0 ? printed.gap : '',
     })),
   );
-  return settleLanguages(joinPhrases(words));
+  return readBareCodes(text, settleLanguages(joinPhrases(words)));
 });
