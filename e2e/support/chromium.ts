@@ -47,8 +47,14 @@ export const CHROMIUM_FLAGS = [
   `--disable-features=${UNUSED_FEATURES.join(',')}`,
 ];
 
+/** So that "today" can't end during a test, whenever it is run. */
+function zoneAtMidday(): string {
+  const hoursWest = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+}
+
 export const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
-  timezoneId: 'Europe/London',
+  timezoneId: zoneAtMidday(),
 };

@@ -11,6 +11,8 @@ import { memoryStorage } from './memory-storage';
 import { memoryVault, sampleProfile } from './sample-session';
 import { testSignal } from './test-signal';
 
+export const PHONE_NOW = Date.parse('2027-01-07T12:00Z');
+
 const nothing = () => undefined;
 
 /** A phone with real SQLite and no network. */
@@ -19,7 +21,7 @@ function offlinePhone() {
     serverUrl: 'http://localhost',
     fetch: () => Promise.reject(new TypeError('Network request failed')),
     locale: 'en-GB',
-    clock: { now: Date.now, timeZone: () => 'UTC' },
+    clock: { now: () => PHONE_NOW, timeZone: () => 'UTC' },
     newId: randomUUID,
     online: testSignal(false),
     foreground: testSignal(true),
@@ -64,7 +66,7 @@ export async function renderPhoneApp({
   if (profile)
     await platform.sessionVault.save({
       token: 'token',
-      cache: JSON.stringify({ profile, fetchedAt: Date.now() }),
+      cache: JSON.stringify({ profile, fetchedAt: platform.clock.now() }),
     });
   if (records.length > 0) await store(platform, profile, records);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`petfoodscanner://${path}`);

@@ -3,11 +3,11 @@ import { generateHistory } from '@pfs/dev-server/demo/history';
 import { getStateFromPath } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { screenVisits } from '../../../../e2e/support/screen-visits';
-import { renderPhoneApp } from '../../test/render-phone-app';
+import { PHONE_NOW, renderPhoneApp } from '../../test/render-phone-app';
 import { sampleProfile } from '../../test/sample-session';
 import { LINKING, SCREENS } from './screen-map';
 
-const records = generateHistory({ pets: 2, days: 21, now: Date.now(), timeZone: 'UTC' });
+const records = generateHistory({ pets: 2, days: 21, now: PHONE_NOW, timeZone: 'UTC' });
 const lapsed = {
   ...sampleProfile(),
   entitlement: { active: false, expiresAt: null, source: 'none' },

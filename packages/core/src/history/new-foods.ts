@@ -17,7 +17,7 @@ export function flareWindowStart(reactionAt: number, timeZone: string): number {
   return startOfDay(addDays(dayOf(reactionAt, timeZone), -FLARE_WINDOW_DAYS), timeZone);
 }
 
-export function countMealsOf(food: TrialFood, menus: readonly Menu[]): MealCount | undefined {
+function countMealsOf(food: TrialFood, menus: readonly Menu[]): MealCount | undefined {
   return menus
     .filter(({ foods }) => foods.some((other) => isSameFood(food, other)))
     .reduce<MealCount | undefined>(addCounts, undefined);
