@@ -52,6 +52,13 @@ test.each([
   expect(analysisOf(text)).toEqual(analysis);
 });
 
+test.each([
+  ['Crude protein 26%, moisture 0.7%', null],
+  ['Crude fat 99.2%, moisture 0.7%', 0.7],
+])('only an oil is nearly dry, so a photo of %j gives a moisture of %j', (text, moisturePct) => {
+  expect(readLabel(text, { fromPhoto: true }).moisturePct).toBe(moisturePct);
+});
+
 test('takes an unusual whole number in a photo for a lost decimal mark', () => {
   const text = 'Crude protein 26%, crude fibre 25%';
   expect(analysisOf(text, { fromPhoto: true })).toEqual([26, null, null, null, null]);

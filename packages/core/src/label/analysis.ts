@@ -23,6 +23,10 @@ const MOST_POSSIBLE_PCT = {
 /** Chews and oils go beyond these, but in a photo a lost decimal mark is the likelier cause. */
 const MOST_USUAL_PCT = { proteinPct: 65, fatPct: 40, fibrePct: 18, moisturePct: 95, ashPct: 14 };
 
+/** Only an oil is drier than this. */
+const LEAST_MOISTURE_PCT = 2;
+const LEAST_FAT_IN_AN_OIL_PCT = 50;
+
 /** OCR often reads "%" as "96". */
 function withoutMisreadPercent(printed: string): string {
   return printed.replace(/^(\d{1,2}(?:[.,]\d{1,2})?)96$/, '$1');
@@ -102,6 +106,14 @@ function withoutImpossible(analysis: Analysis): Analysis {
   return totalOf(usual) <= MOST_TOTAL_PCT ? usual : analysisOf(() => null);
 }
 
+/** On a creased bag, a table can slip a row and give moisture another nutrient's small figure. */
+function withoutTooDry(analysis: Analysis): Analysis {
+  const { moisturePct, fatPct } = analysis;
+  const isOil = (fatPct ?? 0) >= LEAST_FAT_IN_AN_OIL_PCT;
+  const isTooDry = moisturePct !== null && moisturePct < LEAST_MOISTURE_PCT && !isOil;
+  return isTooDry ? { ...analysis, moisturePct: null } : analysis;
+}
+
 /** Reads the first analysis, and tells where each one starts, since many have no heading. */
 export function readAnalysis(
   folded: string,
@@ -117,8 +129,9 @@ export function readAnalysis(
   const figures = tables
     .filter((table) => !fromPhoto || table.length > 1 || table[0]?.printed?.includes('%'))
     .flat();
+  const asPrinted = analysisOf((nutrient) => valueOf(nutrient, figures, fromPhoto));
   return {
-    analysis: withoutImpossible(analysisOf((nutrient) => valueOf(nutrient, figures, fromPhoto))),
+    analysis: withoutImpossible(fromPhoto ? withoutTooDry(asPrinted) : asPrinted),
     starts: tables.flatMap(([first]) => first?.start ?? []),
   };
 }

@@ -36,6 +36,8 @@ test.each([
 test.each([
   ['Lamb, rice.\nMeadow Lamb Dinner is formulated to meet the levels.', 'Meadow Lamb Dinner'],
   ['Meadow Lamb & Rice\nIngredients: lamb, rice.', 'Meadow Lamb & Rice'],
+  ['Meadow DietTm Lamb is formulated to meet the levels.', 'Meadow Diet Lamb'],
+  ['MEADOWTM Lamb\nIngredients: lamb, rice.', 'MEADOW Lamb'],
   ['This food is formulated to meet the levels.', null],
   ['Lamb\nRice\nPeas', null],
   ['Lamb, rice,\npeas', null],
