@@ -160,7 +160,7 @@ describe('a sensitivity', () => {
       meat broth | bone meal | hydrolysed protein | lamb rice natural flavor | Geflügelleber |
       viandes et sous-produits animaux (dont agneau 4%) | meat & animal derivatives (lamb) |
       animal fat (mainly pork) | Fleisch (z.B. Rind) | meat (lamb, pork, etc.) |
-      lamb and other meats | lamb flavoured meat chunks`,
+      lamb and other meats | lamb flavoured meat chunks | fat (rosemary)`,
     beef: `tallow | meat meal | meat and bone meal | collagen | green tripe |
       meat and animal derivatives (25%, of which 40% chicken)`,
     wheat: `cereals | bakery products | vegetable* protein | flour | modified starch |

@@ -76,7 +76,7 @@ describe('where the list came from', () => {
     [{ listing: LISTING, pet: { sensitivities: [] } }, 'suitable'],
     [{ listing: { ...LISTING, agreeingSources: 2 } }, 'suitable'],
     [{ listing: { ...LISTING, source: 'own-household' } }, 'suitable'],
-    [{ product: { namedElsewhere: ['Chicken'] }, confirmed: true }, 'suitable'],
+    [{ product: { namedElsewhere: ['Chicken'] }, confirmed: true }, 'caution named-elsewhere'],
   ])('%j is "%s"', (evidence, expected) => {
     expect(summary(evidence)).toBe(expected);
   });

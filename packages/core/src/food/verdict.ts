@@ -77,8 +77,7 @@ function avoidedInOtherEntries({ listing }: Evidence, pet: JudgedPet): Reason[] 
 }
 
 /** Chicken in the title but not in the list suggests a line that the camera missed. */
-function namedElsewhere({ product, confirmed }: Evidence, pet: JudgedPet): Reason[] {
-  if (confirmed) return [];
+function namedElsewhere({ product }: Evidence, pet: JudgedPet): Reason[] {
   return findInIngredients(product.namedElsewhere, pet)
     .filter(({ code }) => code !== 'may-hide')
     .map((finding) => ({

@@ -45,11 +45,11 @@ interface KeptFood {
 }
 
 /** What a scan's verdict weighs besides its own list: the pack's title, and entries that disagree. */
-function otherEvidence({ product, listing, confirmed }: Evidence): string[] {
+function otherEvidence({ product, listing }: Evidence): string[] {
   const rivalLists = (listing?.disagreeing ?? []).map(
     (rival) => copyOfFood(rival, null).ingredients,
   );
-  return [confirmed ? [] : product.namedElsewhere, ...rivalLists].flat();
+  return [product.namedElsewhere, ...rivalLists].flat();
 }
 
 function keptFoods({ planned, inTrial, saved }: KnownFoods): KeptFood[] {

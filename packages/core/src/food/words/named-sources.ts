@@ -5,6 +5,8 @@ import { hasRole, type Token } from './tokens';
 
 const REACH = 5;
 const ROUNDING_PCT = 0.5;
+/** In brackets after a fat, these are what keeps it fresh and not what it is made from. */
+const PRESERVATIVES = ['rosemary'];
 const FLAVOURINGS = ['flavouring', 'natural flavouring'];
 
 /** Liver must come from an animal and flour from a plant, but oil can come from anything. */
@@ -75,7 +77,10 @@ function namesSourceOf(id: string, { tokens }: Clause): boolean {
   const isUsual = (other: string) => termOf(other).kind !== 'part' && couldHide(id, other);
   const standsAlone = tokens.filter((token) => !hasRole(token, 'of')).length === 1;
   const isPossible = (other: string) => standsAlone && isFood(other) && canBeMadeFrom(id, other);
-  return name.flatMap(sureTermsOf).some((other) => isUsual(other) || isPossible(other));
+  const sources = name
+    .flatMap(sureTermsOf)
+    .filter((other) => FLAVOURINGS.includes(id) || !PRESERVATIVES.includes(other));
+  return sources.some((other) => isUsual(other) || isPossible(other));
 }
 
 /** "Animal fat (pork)" names all of it. "Cereals (4% rice)" leaves the rest unnamed. */
