@@ -37,7 +37,9 @@ export function useModelConsent(use: ModelUse) {
       confirmLabel: 'Allow',
       cancelLabel: 'Don’t allow',
     });
-    await local.put(MODEL_CONSENT, use, granted ? 'granted' : 'declined');
+    // A refusal holds at once. If it can't be stored, the user is only asked again.
+    if (granted) await local.put(MODEL_CONSENT, use, 'granted');
+    else withdraw().catch(() => undefined);
     return granted;
   }
 

@@ -54,9 +54,8 @@ export function Button({
     <Touchable
       label={spokenLabel}
       accessibilityHint={locked ? 'Needs Pro' : undefined}
-      // Disabling it while busy would drop the keyboard's focus.
-      onPress={() => busy || onPress()}
-      disabled={disabled}
+      onPress={onPress}
+      disabled={disabled || busy}
       aria-busy={busy}
       style={[styles.button, grow && styles.grow]}
       {...fills}
