@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { levelFor } from '../../test/label-verdict';
+import { levelFor } from '../../test/labels';
 
 describe('for a dog that is sensitive to chicken', () => {
   test.each([

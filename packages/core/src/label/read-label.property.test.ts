@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { levelFor } from '../../test/label-verdict';
+import { levelFor, US_LABEL } from '../../test/labels';
 import { productSchema } from '../food/product';
 import { readLabel } from './read-label';
 

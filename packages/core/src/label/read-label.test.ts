@@ -1,14 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { US_LABEL } from '../../test/labels';
 import { MAX_LABEL_TEXT_LENGTH, productSchema } from '../food/product';
 import { readCorrectedIngredients, readLabel } from './read-label';
-
-const US_LABEL = `INGREDIENTS: Lamb, Lamb Broth, Brown Rice, Dried Beet Pulp, Salmon Oil (Preserved
-With Mixed Tocopherols), Minerals [Zinc Sulfate, Copper Sulfate], Taurine. K204518
-GUARANTEED ANALYSIS: Crude Protein (Min) 10.5%, Crude Fat (Min) 5%, Crude Fiber (Max) 1.5%,
-Moisture (Max) 78%, Ash (Max) 2.5%
-CALORIE CONTENT (calculated): 1,120 kcal ME/kg; 95 kcal ME/3 oz can
-Meadow Lamb, Rice & Gravy Dinner is formulated to meet the nutritional levels established by the
-AAFCO Cat Food Nutrient Profiles for all life stages.`;
 
 test('reads a whole US label', () => {
   expect(readLabel(US_LABEL)).toEqual({
