@@ -8,6 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   // Each has a server of its own, and PostgreSQL's connections are limited.
   workers: Math.min(availableParallelism(), 6),
   timeout: 180_000,
