@@ -1,10 +1,15 @@
 import { deniedBy, followsClosely, isZeroShare, opensBrackets } from './denials';
-import { namesTerm } from './reading';
+import { isPart, namesTerm } from './reading';
 import { hasRole, type Token } from './tokens';
 
 /** In words: "not entirely without", "not suitable for a wheat-free". */
 const HEDGE_REACH = { without: 2, free: 6 };
 const LIST_REACH = 16;
+
+/** "99% wheat free" admits to some wheat, where "20% gluten free oats" gives an amount of oats. */
+function isNearlyAll(share: Token | undefined, food: Token | undefined): boolean {
+  return /^9\d?$/.test(share?.word ?? '') && food?.gap === '%' && !isPart(food);
+}
 
 /** The words from "not" to the denial at this place, if they take it back. */
 export function hedgeOn(tokens: Token[], at: number): Token[] {
@@ -15,7 +20,9 @@ export function hedgeOn(tokens: Token[], at: number): Token[] {
     const isInList = next?.gap === ',' && namesTerm(token) && namesTerm(next);
     const runsOn = followsClosely(next) || next?.gap === '%' || isInList;
     if (!runsOn || hasRole(token, 'instead')) break;
-    if (token?.match === 'exact' && hasRole(token, 'hedge')) return tokens.slice(index, at + 1);
+    const isHedgeWord = token?.match === 'exact' && hasRole(token, 'hedge');
+    if (isHedgeWord || (role === 'free' && index === at - 2 && isNearlyAll(token, next)))
+      return tokens.slice(index, at + 1);
   }
   return [];
 }
