@@ -3,9 +3,9 @@ import { vetReport, type Period, type VetReport } from '@pfs/core/report/vet-rep
 import type { Stored } from '@pfs/core/sync/record-types';
 import { dayOf } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
+import { loadCurrentLabels } from './feeding/current-labels';
 import { loadPlan } from './feeding/plans';
 import type { Records } from './household-data';
-import { loadCurrentLabels } from './trial/history';
 import { loadTrialTimelines } from './trial/trials';
 
 export async function loadVetReport(
@@ -21,7 +21,8 @@ export async function loadVetReport(
     loadPlan(records, pet, today),
     loadTrialTimelines(records, pet.id, [firstDay, lastDay], today, timeZone),
   ]);
-  const currentLabels = await loadCurrentLabels(records, meals);
+  const eaten = meals.flatMap(({ foods }) => foods);
+  const currentLabels = await loadCurrentLabels(records, eaten);
   return vetReport({ ...subject, plan, trials }, { meals, care, currentLabels }, timeZone);
 }
 

@@ -17,6 +17,7 @@ import {
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Records } from '../household-data';
+import { loadCurrentLabels } from './current-labels';
 import { loadPlan } from './plans';
 
 export interface FeedingToday {
@@ -29,15 +30,13 @@ export interface FeedingToday {
 /** A meal's own copies are history. Repeating them would carry a misread label on for ever. */
 async function withCurrentLabels(records: Records, meal: Meal | null): Promise<Meal | null> {
   if (meal === null) return null;
-  const foods = meal.foods.map(async (food) => {
-    const scan = food.scanId === null ? null : await records.get('scan', food.scanId);
-    if (scan === null) return food;
-    return {
-      ...food,
-      ...copyOfFood(scan.product, scan.id, scan.product.kcalPerKg ?? food.kcalPerKg),
-    };
+  const labels = await loadCurrentLabels(records, meal.foods);
+  const foods = meal.foods.map((food) => {
+    const label = food.scanId === null ? undefined : labels.get(food.scanId);
+    if (!label) return food;
+    return { ...food, ...copyOfFood(label, food.scanId, label.kcalPerKg ?? food.kcalPerKg) };
   });
-  return { ...meal, foods: await Promise.all(foods) };
+  return { ...meal, foods };
 }
 
 export async function loadFeedingToday(

@@ -4,6 +4,7 @@ import type { Product } from '@pfs/core/food/product';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Change, Records } from '../household-data';
+import { loadCurrentLabels } from './current-labels';
 
 /** A pet that has no stored plan still has an estimate. */
 export async function loadPlan(
@@ -12,11 +13,7 @@ export async function loadPlan(
   today: Day,
 ): Promise<ResolvedPlan> {
   const plan = (await records.get('plan', pet.id)) ?? blankPlan(pet.id);
-  const labels = new Map<string, Product>();
-  for (const { scanId } of foodsOf(plan)) {
-    const scan = scanId === null ? null : await records.get('scan', scanId);
-    if (scan) labels.set(scan.id, scan.product);
-  }
+  const labels = await loadCurrentLabels(records, foodsOf(plan));
   return resolvePlan({ plan, pet, today, labels });
 }
 

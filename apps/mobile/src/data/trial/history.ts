@@ -1,9 +1,9 @@
-import type { Product } from '@pfs/core/food/product';
 import { mergeMenus, withCurrentLabels, type Menu } from '@pfs/core/history/menus';
 import { flareWindowStart, newFoods, type NewFood } from '@pfs/core/history/new-foods';
 import { recheck, type Recheck } from '@pfs/core/history/recheck';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
+import { loadCurrentLabels } from '../feeding/current-labels';
 import { loadPlan } from '../feeding/plans';
 import type { Records } from '../household-data';
 import { loadOpenTrial } from './trials';
@@ -22,20 +22,10 @@ async function loadMenus(
   );
 }
 
-export async function loadCurrentLabels(
-  records: Records,
-  meals: readonly Pick<Menu, 'foods'>[],
-): Promise<Map<string, Product>> {
-  const scanIds = new Set(
-    meals.flatMap(({ foods }) => foods.flatMap(({ scanId }) => scanId ?? [])),
-  );
-  const scans = await Promise.all([...scanIds].map((id) => records.get('scan', id)));
-  return new Map(scans.filter((scan) => scan !== null).map(({ id, product }) => [id, product]));
-}
-
 export async function loadAllMenus(records: Records, petId: string): Promise<Menu[]> {
   const menus = await loadMenus(records, { petId });
-  return withCurrentLabels(menus, await loadCurrentLabels(records, menus));
+  const eaten = menus.flatMap(({ foods }) => foods);
+  return withCurrentLabels(menus, await loadCurrentLabels(records, eaten));
 }
 
 interface FoodsBeforeReaction {
