@@ -4,7 +4,7 @@ import { useRequest } from '../../hooks/use-request';
 import { useApi, useProfile, useSession } from '../../hooks/use-session';
 import { Button } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
-import { Form, FormText } from '../../ui/form/form';
+import { Form, FormEmailedCode } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -70,13 +70,7 @@ function ConfirmDeletion({ requestId }: { requestId: string }) {
         Enter the code we sent to <Text variant="bodyStrong">{user.email}</Text>. Deleting can’t be
         undone.
       </Text>
-      <FormText
-        name="code"
-        label="Code"
-        autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
-      />
+      <FormEmailedCode />
       <Button label="Delete my account" variant="danger" busy={busy} onPress={form.submit} />
       <FailureNotice failure={failure} onRetry={form.submit} />
     </Form>

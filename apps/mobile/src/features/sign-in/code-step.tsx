@@ -6,7 +6,7 @@ import { useRequest } from '../../hooks/use-request';
 import { useSession } from '../../hooks/use-session';
 import { Button, IconButton } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
-import { Form, FormText } from '../../ui/form/form';
+import { Form, FormEmailedCode } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
 import { Page } from '../../ui/page';
 import { Text } from '../../ui/text';
@@ -64,14 +64,7 @@ export function CodeStep({ sent: { email, requestId }, onResent, onBack }: CodeS
         We sent a code to <Text variant="bodyStrong">{email}</Text>. It works for 10 minutes.
       </Text>
       <Form form={form}>
-        <FormText
-          name="code"
-          label="Code"
-          autoFocus
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          onSubmitEditing={() => void form.submit()}
-        />
+        <FormEmailedCode onSubmitEditing={() => void form.submit()} />
       </Form>
       <Button label="Sign in" busy={busy} onPress={form.submit} />
       <FailureNotice failure={failure} onRetry={form.submit} />

@@ -89,6 +89,19 @@ export function FormNumber(props: Bound & TextFieldProps) {
   return <FormText inputMode="decimal" selectTextOnFocus {...props} />;
 }
 
+export function FormEmailedCode(props: Pick<TextFieldProps, 'onSubmitEditing'>) {
+  return (
+    <FormText
+      name="code"
+      label="Code"
+      autoFocus
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      {...props}
+    />
+  );
+}
+
 export function FormMoment({
   name,
   hint,
