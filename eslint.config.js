@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+const core = 'packages/core/src';
 const mobile = 'apps/mobile/src';
 const server = 'apps/server/src';
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
@@ -12,15 +13,38 @@ function layer(root, part, allowed) {
   return { target: `${root}/${part}`, from: root, except: [part, ...allowed] };
 }
 
+/** Each part may import those in the tiers before its own. */
+function tiers(root, ...order) {
+  return order.flatMap((parts, tier) =>
+    parts.map((part) => layer(root, part, order.slice(0, tier).flat())),
+  );
+}
+
+const belowParts = ['hooks', 'fields', 'ui', 'text', 'data', 'ports', 'routes.ts'];
+
 const layers = [
+  ...tiers(
+    core,
+    ['values'],
+    ['vocabulary'],
+    ['pets'],
+    ['food'],
+    ['reading'],
+    ['diary'],
+    ['reports', 'assistant', 'training'],
+    ['sync'],
+    ['api'],
+  ),
   layer(mobile, 'ports', []),
   layer(mobile, 'text', []),
   layer(mobile, 'ui', ['text']),
   layer(mobile, 'data', ['ports']),
   layer(mobile, 'platform', ['ports']),
   layer(mobile, 'hooks', ['ui', 'text', 'data', 'ports', 'routes.ts']),
+  layer(mobile, 'fields', ['ui', 'text']),
+  layer(mobile, 'parts', belowParts),
   ...readdirSync(new URL(`${mobile}/features`, import.meta.url)).map((feature) =>
-    layer(mobile, `features/${feature}`, ['ui', 'text', 'hooks', 'data', 'ports', 'routes.ts']),
+    layer(mobile, `features/${feature}`, ['parts', ...belowParts]),
   ),
   { target: `${mobile}/shell`, from: `${mobile}/platform` },
   layer(server, 'ports', []),
@@ -100,10 +124,17 @@ export default defineConfig(
     },
   },
   banImports(['apps/**'], standIns),
-  banImports([`${mobile}/{features,hooks,data,shell,text}/**`], standIns, deviceModules),
+  banImports(
+    [`${mobile}/{features,parts,fields,hooks,data,shell,text}/**`],
+    standIns,
+    deviceModules,
+  ),
   banImports(['packages/core/**'], standIns, runtimes),
   {
-    files: ['packages/core/src/**', `${mobile}/{features,hooks,data,shell,text,ui}/**`],
+    files: [
+      'packages/core/src/**',
+      `${mobile}/{features,parts,fields,hooks,data,shell,text,ui}/**`,
+    ],
     ignores: tests,
     rules: {
       'no-restricted-properties': [

@@ -1,4 +1,4 @@
-import { blankPlan } from '@pfs/core/feeding/plan';
+import { blankPlan } from '@pfs/core/diary/feeding/plan';
 import { newRecord } from '@pfs/dev-server/demo/timeline';
 import type { Locator, Page } from '@playwright/test';
 import { DOG, mainFood } from '../packages/core/test/sample-plans';

@@ -94,7 +94,7 @@ test('mixed plan: two pouches leave 24 g of kibble, and one tap logs both as one
   const kibble = savedScan({
     name: 'Salmon Kibble',
     kcalPerKg: 3800,
-    serving: { unit: 'cup', kcal: 420 },
+    servings: [{ unit: 'cup', kcal: 420, grams: null }],
   });
   await signInWith(page, server, [newRecord('pet', samplePet()), kibble]);
   await openPet(page, 'Miso', 'Plan');

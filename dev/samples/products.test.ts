@@ -1,4 +1,4 @@
-import { readBarcode } from '@pfs/core/catalogue/barcode';
+import { readBarcode } from '@pfs/core/food/barcode';
 import { judgeFood } from '@pfs/core/food/verdict';
 import { expect, test } from 'vitest';
 import { productOf, SAMPLE_PRODUCTS } from './products';

@@ -1,5 +1,5 @@
 import type { Product } from '@pfs/core/food/product';
-import { readLabel } from '@pfs/core/label/read-label';
+import { readLabel } from '@pfs/core/reading/label/read-label';
 
 export interface SampleProduct {
   name: string;

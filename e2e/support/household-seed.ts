@@ -1,5 +1,5 @@
 import { BLANK_PRODUCT, type Product } from '@pfs/core/food/product';
-import { newScan } from '@pfs/core/scans/scan';
+import { newScan } from '@pfs/core/reading/scan/scan';
 import { seedAccount } from '@pfs/dev-server/demo/seed-demo';
 import { newRecord, type NewRecord } from '@pfs/dev-server/demo/timeline';
 import type { DevServer } from '@pfs/dev-server/start-dev-server';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { lookUpProduct } from '@pfs/core/api/catalogue';
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
-import { readLabel } from '@pfs/core/label/read-label';
+import { readLabel } from '@pfs/core/reading/label/read-label';
 import { onTestFinished, vi } from 'vitest';
 import type { ScanInput } from '../src/data/scans/queue-entry';
 import { createScanQueue } from '../src/data/scans/scan-queue';

@@ -1,4 +1,4 @@
-import type { Enquiry } from '@pfs/core/api/assistant';
+import type { Enquiry } from '@pfs/core/assistant/enquiry';
 
 export function sampleEnquiry(question = 'How much pumpkin can she have?'): Enquiry {
   return {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Species } from '@pfs/core/pets/pet';
-import { newScan } from '@pfs/core/scans/scan';
+import { newScan } from '@pfs/core/reading/scan/scan';
+import type { Species } from '@pfs/core/values/species';
 import { productOf, SAMPLE_PRODUCTS, type SampleProduct } from '../../samples/products';
 import { catStory, dogStory } from './stories';
 import { newRecord, pastDay, type NewRecord } from './timeline';

@@ -1,9 +1,9 @@
-import type { CareDetail } from '@pfs/core/care/care';
-import type { Meal, MealFood } from '@pfs/core/feeding/meal';
-import { blankPlan, newMainFood } from '@pfs/core/feeding/plan';
-import { copyOfFood } from '@pfs/core/feeding/usual-meal';
+import type { CareDetail } from '@pfs/core/diary/care/care';
+import type { Meal, MealFood } from '@pfs/core/diary/feeding/meal';
+import { blankPlan, newMainFood } from '@pfs/core/diary/feeding/plan';
+import { copyOfFood } from '@pfs/core/diary/feeding/usual-meal';
+import { DEFAULT_TRIAL_DAYS } from '@pfs/core/diary/trial/records';
 import type { Pet } from '@pfs/core/pets/pet';
-import { DEFAULT_TRIAL_DAYS } from '@pfs/core/trial/records';
 import { addMonths } from '@pfs/core/values/days';
 import { newRecord, type NewRecord, type PastDay } from './timeline';
 

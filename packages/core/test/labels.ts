@@ -1,5 +1,5 @@
 import { judgeFood } from '../src/food/verdict';
-import { readLabel } from '../src/label/read-label';
+import { readLabel } from '../src/reading/label/read-label';
 
 export const US_LABEL = `INGREDIENTS: Lamb, Lamb Broth, Brown Rice, Dried Beet Pulp, Salmon Oil (Preserved
 With Mixed Tocopherols), Minerals [Zinc Sulfate, Copper Sulfate], Taurine. K204518

@@ -1,5 +1,5 @@
-import { blankPlan, newMainFood, type Plan } from '../src/feeding/plan';
-import { resolvePlan } from '../src/feeding/portions';
+import { blankPlan, newMainFood, type Plan } from '../src/diary/feeding/plan';
+import { resolvePlan } from '../src/diary/feeding/portions';
 import { BLANK_PRODUCT, type Product } from '../src/food/product';
 import type { Pet } from '../src/pets/pet';
 import { samplePet } from './sample-records';

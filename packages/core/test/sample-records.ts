@@ -1,4 +1,4 @@
-import type { Meal } from '../src/feeding/meal';
+import type { Meal } from '../src/diary/feeding/meal';
 import type { Pet } from '../src/pets/pet';
 
 export function samplePet(overrides: Partial<Pet> = {}): Pet {

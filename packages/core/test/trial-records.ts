@@ -1,5 +1,5 @@
-import type { Reaction } from '../src/feeding/meal';
-import type { Challenge, Trial, TrialFood } from '../src/trial/records';
+import type { Reaction } from '../src/diary/feeding/meal';
+import type { Challenge, Trial, TrialFood } from '../src/diary/trial/records';
 
 let count = 0;
 

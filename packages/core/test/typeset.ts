@@ -1,5 +1,5 @@
-import { mapPath, type Point, slicePath } from '../src/photo/geometry';
-import type { TextLine } from '../src/photo/text-line';
+import { mapPath, type Point, slicePath } from '../src/reading/photo/geometry';
+import type { TextLine } from '../src/reading/photo/text-line';
 
 export const LINE_HEIGHT = 24;
 const LETTER_WIDTH = 10;

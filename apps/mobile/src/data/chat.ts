@@ -1,5 +1,9 @@
-import { MEALS_IN_CONTEXT, MESSAGES_IN_CONTEXT, type Enquiry } from '@pfs/core/api/assistant';
-import { enquiryOf } from '@pfs/core/assistant/enquiry';
+import {
+  enquiryOf,
+  MEALS_IN_CONTEXT,
+  MESSAGES_IN_CONTEXT,
+  type Enquiry,
+} from '@pfs/core/assistant/enquiry';
 import type { Product } from '@pfs/core/food/product';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Clock } from '../ports/device';

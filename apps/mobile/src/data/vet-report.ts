@@ -1,5 +1,5 @@
-import { careDay } from '@pfs/core/care/care';
-import { vetReport, type Period, type VetReport } from '@pfs/core/report/vet-report';
+import { careDay } from '@pfs/core/diary/care/care';
+import { vetReport, type Period, type VetReport } from '@pfs/core/reports/vet-report';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { dayOf } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';

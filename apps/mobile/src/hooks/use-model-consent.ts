@@ -1,4 +1,4 @@
-import { MEALS_IN_CONTEXT } from '@pfs/core/api/assistant';
+import { MEALS_IN_CONTEXT } from '@pfs/core/assistant/enquiry';
 import { MODEL_CONSENT, type ModelUse } from '../data/model-consent';
 import { useDialog } from '../ui/dialog';
 import { useData } from './use-data';

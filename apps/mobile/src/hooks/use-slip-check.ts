@@ -1,6 +1,6 @@
-import { copyOfFood } from '@pfs/core/feeding/usual-meal';
+import { copyOfFood } from '@pfs/core/diary/feeding/usual-meal';
+import type { TrialFood } from '@pfs/core/diary/trial/records';
 import type { Product } from '@pfs/core/food/product';
-import type { TrialFood } from '@pfs/core/trial/records';
 import { loadAllowedFoods, loadSlipFoods } from '../data/trial/trials';
 import { foodListText, NOT_IN_TRIAL } from '../text/trial';
 import { useDialog } from '../ui/dialog';

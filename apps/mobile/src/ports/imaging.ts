@@ -1,5 +1,5 @@
-import type { Symbology } from '@pfs/core/catalogue/barcode';
-import type { TextLine } from '@pfs/core/photo/text-line';
+import type { Symbology } from '@pfs/core/food/barcode';
+import type { TextLine } from '@pfs/core/reading/photo/text-line';
 import type { ComponentType, Ref } from 'react';
 
 /** An upright JPEG without EXIF data, at an address that `Image` can show. */

@@ -1,6 +1,6 @@
-import type { CareDetail, CareKind } from '@pfs/core/care/care';
-import type { NextDose } from '@pfs/core/care/vaccinations';
-import { FAST_LOSS_PCT_PER_WEEK, type WeightTrend } from '@pfs/core/care/weight-trend';
+import type { CareDetail, CareKind } from '@pfs/core/diary/care/care';
+import type { NextDose } from '@pfs/core/diary/care/vaccinations';
+import { FAST_LOSS_PCT_PER_WEEK, type WeightTrend } from '@pfs/core/diary/care/weight-trend';
 import { dayOf } from '@pfs/core/values/days';
 import type { Formats } from './formats';
 import { countOf } from './grammar';

@@ -1,6 +1,6 @@
-import { mealKcal, type Intake } from '@pfs/core/feeding/intake';
-import type { Meal, MealFood, Reaction } from '@pfs/core/feeding/meal';
-import { servingGramsOf, type Portion } from '@pfs/core/feeding/portions';
+import { mealKcal, type Intake } from '@pfs/core/diary/feeding/intake';
+import type { Meal, MealFood, Reaction } from '@pfs/core/diary/feeding/meal';
+import { servingGramsOf, type Portion } from '@pfs/core/diary/feeding/portions';
 import type { Formats } from './formats';
 import { countOf } from './grammar';
 
@@ -59,7 +59,13 @@ export function amountsText(foods: Pick<MealFood, 'grams'>[], formats: Formats):
   return foods.map(({ grams }) => formats.food(grams)).join(' + ');
 }
 
-const SERVING_PLURALS = { cup: 'cups', can: 'cans', pouch: 'pouches' };
+const SERVING_PLURALS = {
+  cup: 'cups',
+  can: 'cans',
+  pouch: 'pouches',
+  tray: 'trays',
+  piece: 'pieces',
+};
 
 /** An amount in the label's own cups, cans or pouches. Null if it names none. */
 export function servingsText(
@@ -68,8 +74,9 @@ export function servingsText(
   formats: Formats,
 ): string | null {
   const servingGrams = servingGramsOf(product, kcalPerKg);
-  if (product.serving === null || servingGrams === null) return null;
+  const [serving] = product.servings;
+  if (!serving || servingGrams === null) return null;
   const servings = grams / servingGrams;
   const count = formats.number(servings, servings < 1 ? 2 : 1);
-  return `about ${count} ${count === '1' ? product.serving.unit : SERVING_PLURALS[product.serving.unit]}`;
+  return `about ${count} ${count === '1' ? serving.unit : SERVING_PLURALS[serving.unit]}`;
 }

@@ -1,6 +1,6 @@
-import type { EatenSources } from '@pfs/core/history/eaten-sources';
-import type { MealCount } from '@pfs/core/history/menus';
-import type { NewFood } from '@pfs/core/history/new-foods';
+import type { EatenSources } from '@pfs/core/diary/history/eaten-sources';
+import type { MealCount } from '@pfs/core/diary/history/menus';
+import type { NewFood } from '@pfs/core/diary/history/new-foods';
 import { dayOf } from '@pfs/core/values/days';
 import type { Formats } from './formats';
 import { capitalised, countOf, listOf } from './grammar';

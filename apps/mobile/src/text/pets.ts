@@ -1,6 +1,6 @@
-import type { Species } from '@pfs/core/pets/pet';
 import { daysBetween, wholeMonthsBetween } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
+import type { Species } from '@pfs/core/values/species';
 import { countOf } from './grammar';
 
 export const SPECIES_NAMES: Record<Species, string> = { dog: 'Dog', cat: 'Cat' };

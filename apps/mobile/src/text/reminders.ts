@@ -1,5 +1,5 @@
-import type { Reminder } from '@pfs/core/reminders/reminders';
-import type { Alert } from '@pfs/core/reminders/schedule';
+import type { Reminder } from '@pfs/core/diary/reminders/reminders';
+import type { Alert } from '@pfs/core/diary/reminders/schedule';
 import type { Formats } from './formats';
 import { countOf, listOf } from './grammar';
 

@@ -6,7 +6,8 @@ import {
   type ScanFailure,
   type ScanMode,
   type ScanStep,
-} from '@pfs/core/scans/queued-scan';
+} from '@pfs/core/reading/scan/queued-scan';
+import { forEachNutrient, NUTRIENTS } from '@pfs/core/vocabulary/pack/nutrients';
 
 export const SCAN_DISCLAIMER =
   'Based on the listed data. Not a guarantee of safety or complete nutrition, and not vet advice.';
@@ -16,11 +17,7 @@ export const FIELD_NAMES = {
   name: 'Product name',
   ingredients: 'Ingredients',
   kcalPerKg: 'Calories (kcal/kg)',
-  proteinPct: 'Protein',
-  fatPct: 'Fat',
-  fibrePct: 'Fibre',
-  moisturePct: 'Moisture',
-  ashPct: 'Ash',
+  ...forEachNutrient((nutrient) => NUTRIENTS[nutrient].title),
 };
 
 export const FOOD_KINDS: Record<NonNullable<Product['species']>, string> = {

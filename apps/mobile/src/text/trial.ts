@@ -1,11 +1,11 @@
-import { lastEliminationDay, type TrialStage } from '@pfs/core/trial/diet';
+import { lastEliminationDay, type TrialStage } from '@pfs/core/diary/trial/diet';
 import {
   CHALLENGE_DAYS,
   MAX_ITCH_SCORE,
   type Trial,
   type TrialFood,
-} from '@pfs/core/trial/records';
-import type { ChallengeResult, TrialTimeline } from '@pfs/core/trial/timeline';
+} from '@pfs/core/diary/trial/records';
+import type { ChallengeResult, TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import { dayOf } from '@pfs/core/values/days';
 import type { Formats } from './formats';
 import { countOf, listOf } from './grammar';

@@ -1,4 +1,4 @@
-import type { Enquiry } from '@pfs/core/api/assistant';
+import type { Enquiry } from '@pfs/core/assistant/enquiry';
 import type { Product } from '@pfs/core/food/product';
 
 export type ModelFailure = 'refused' | 'busy' | 'malformed' | 'timeout' | 'unreachable';

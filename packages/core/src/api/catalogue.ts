@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { barcodeSchema } from '../catalogue/barcode';
-import { listedProductSchema, listingSchema } from '../catalogue/listing';
+import { barcodeSchema } from '../food/barcode';
+import { listedProductSchema, listingSchema } from '../food/listing';
 import { productSchema } from '../food/product';
 import type { Route } from './route';
 

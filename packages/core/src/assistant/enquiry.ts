@@ -1,9 +1,35 @@
-import { MEALS_IN_CONTEXT, MESSAGES_IN_CONTEXT, type Enquiry } from '../api/assistant';
-import type { Meal } from '../feeding/meal';
-import type { Product } from '../food/product';
-import type { Pet } from '../pets/pet';
+import { z } from 'zod';
+import { MAX_FOODS_PER_MEAL, mealFoodSchema, mealSchema, type Meal } from '../diary/feeding/meal';
+import { productSchema, type Product } from '../food/product';
+import { petSchema, type Pet } from '../pets/pet';
 import { dayOf, HOUR_MS, wholeMonthsBetween } from '../values/days';
-import type { ChatMessage } from './chat';
+import { chatSchema, MAX_QUESTION_LENGTH, type ChatMessage } from './chat';
+
+export const MEALS_IN_CONTEXT = 10;
+export const MESSAGES_IN_CONTEXT = 6;
+
+const recentMealSchema = z.object({
+  hoursAgo: z.int().min(0),
+  foods: z.array(mealFoodSchema.pick({ name: true, grams: true })).max(MAX_FOODS_PER_MEAL),
+  reaction: mealSchema.shape.reaction,
+});
+
+/** All that a model learns about the pet: no name, id, photo or note. */
+const petContextSchema = petSchema
+  .pick({ species: true, weightKg: true, sensitivities: true })
+  .extend({
+    ageMonths: z.int().min(0),
+    recentMeals: z.array(recentMealSchema).max(MEALS_IN_CONTEXT),
+    scannedFood: productSchema.nullable(),
+  });
+
+export const enquirySchema = z.object({
+  question: z.string().trim().min(1).max(MAX_QUESTION_LENGTH),
+  /** The conversation so far, oldest first, so that a follow-up question makes sense. */
+  earlier: z.array(chatSchema.pick({ role: true, text: true })).max(MESSAGES_IN_CONTEXT),
+  pet: petContextSchema,
+});
+export type Enquiry = z.infer<typeof enquirySchema>;
 
 interface Circumstances {
   pet: Pet;

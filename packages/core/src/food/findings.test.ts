@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { allNames } from '../vocabulary/terms/term';
+import { TERMS } from '../vocabulary/terms/terms';
 import { findInFreeText, findInIngredients, subjectOf, worstFinding } from './findings';
-import { allNames } from './vocabulary/term';
-import { TERMS } from './vocabulary/terms';
 
 function findingOn(tag, ingredient, species = 'dog') {
   return worstFinding(

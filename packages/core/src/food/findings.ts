@@ -1,14 +1,15 @@
-import type { Pet, Species } from '../pets/pet';
-import { isPresent, mentionsIn, type Mention } from './mentions';
-import { meaningOfTag } from './sensitivity-tags';
-import { EVERYDAY_WORDS } from './vocabulary/plain-words';
-import { allNames } from './vocabulary/term';
-import { couldHide, FOODS, isWithin, termOf } from './vocabulary/terms';
-import { fold } from './words/fold';
-import { isEnglish, isEnglishWord } from './words/language';
-import { stemOf } from './words/lexicon';
-import { remember } from './words/remember';
-import { PRINTED_WORD, tokenize } from './words/tokens';
+import type { Pet } from '../pets/pet';
+import type { Species } from '../values/species';
+import { isPresent, mentionsIn, type Mention } from '../vocabulary/mentions';
+import { meaningOfTag } from '../vocabulary/sensitivity-tags';
+import { EVERYDAY_WORDS } from '../vocabulary/terms/plain-words';
+import { allNames } from '../vocabulary/terms/term';
+import { couldHide, FOODS, isWithin, termOf } from '../vocabulary/terms/terms';
+import { fold } from '../vocabulary/words/fold';
+import { isEnglish, isEnglishWord } from '../vocabulary/words/language';
+import { stemOf } from '../vocabulary/words/lexicon';
+import { remember } from '../vocabulary/words/remember';
+import { PRINTED_WORD, tokenize } from '../vocabulary/words/tokens';
 
 export type Eater = Pick<Pet, 'species' | 'sensitivities'>;
 

@@ -1,5 +1,5 @@
+import { sourcesOf } from '../vocabulary/made-from';
 import { MAX_PRODUCT_NAME_LENGTH, type Product } from './product';
-import { sourcesOf } from './sources';
 
 const MAX_STAND_IN_NAME_LENGTH = 40;
 const LEADING_INGREDIENT_COUNT = 3;

@@ -1,14 +1,25 @@
 import { z } from 'zod';
+import { forEachNutrient, NUTRIENT_FIELDS } from '../vocabulary/pack/nutrients';
 
 export const MAX_LABEL_TEXT_LENGTH = 20_000;
 export const MAX_PRODUCT_NAME_LENGTH = 200;
 export const MAX_INGREDIENTS = 500;
 export const MAX_INGREDIENT_LENGTH = 2000;
 
-const percentSchema = z.number().min(0).max(100).nullable();
+const percentSchema = z.number().min(0).max(100).nullable().default(null);
 export const ingredientListSchema = z
   .array(z.string().min(1).max(MAX_INGREDIENT_LENGTH))
   .max(MAX_INGREDIENTS);
+
+export const MAX_SERVING_SIZES = 8;
+
+/** One size that the food is sold or measured in. */
+export const servingSchema = z.object({
+  unit: z.enum(['cup', 'can', 'pouch', 'tray', 'piece']),
+  kcal: z.number().positive().nullable(),
+  grams: z.number().positive().nullable(),
+});
+export type Serving = z.infer<typeof servingSchema>;
 
 /** What a pack says. A null is a value that the label doesn't give. */
 export const productSchema = z.object({
@@ -21,15 +32,11 @@ export const productSchema = z.object({
   alsoListed: ingredientListSchema,
   /** Foods that the pack names outside its lists, as in its title, and that no list holds. */
   namedElsewhere: ingredientListSchema,
-  proteinPct: percentSchema,
-  fatPct: percentSchema,
-  fibrePct: percentSchema,
-  moisturePct: percentSchema,
-  ashPct: percentSchema,
+  ...forEachNutrient(() => percentSchema),
+  /** The figures that are guaranteed as a least or a most. The others are typical. */
+  bounds: z.partialRecord(z.enum(NUTRIENT_FIELDS), z.enum(['min', 'max'])).default({}),
   kcalPerKg: z.number().positive().max(10_000).nullable(),
-  serving: z
-    .object({ unit: z.enum(['cup', 'can', 'pouch']), kcal: z.number().positive() })
-    .nullable(),
+  servings: z.array(servingSchema).max(MAX_SERVING_SIZES).default([]),
   taurine: z.boolean(),
   completeness: z.enum(['complete', 'complementary']).nullable(),
   lifeStage: z.enum(['growth', 'adult', 'senior', 'all']).nullable(),
@@ -46,13 +53,10 @@ export const BLANK_PRODUCT: Product = {
   ingredients: [],
   alsoListed: [],
   namedElsewhere: [],
-  proteinPct: null,
-  fatPct: null,
-  fibrePct: null,
-  moisturePct: null,
-  ashPct: null,
+  ...forEachNutrient(() => null),
+  bounds: {},
   kcalPerKg: null,
-  serving: null,
+  servings: [],
   taurine: false,
   completeness: null,
   lifeStage: null,

@@ -1,15 +1,26 @@
-import type { Pet, Species } from '../pets/pet';
-import type { Scan } from '../scans/scan';
+import type { Pet } from '../pets/pet';
 import { daysBetween } from '../values/days';
 import type { Day } from '../values/schemas';
+import type { Species } from '../values/species';
+import {
+  holdsUnknownFood,
+  isRecognised,
+  isUnknownFood,
+  namesTaurine,
+} from '../vocabulary/mentions';
+import { meaningOfTag } from '../vocabulary/sensitivity-tags';
+import { isEnglish } from '../vocabulary/words/language';
 import { findInIngredients, subjectOf, type Finding } from './findings';
-import { holdsUnknownFood, isRecognised, isUnknownFood, namesTaurine } from './mentions';
+import type { Listing } from './listing';
 import type { Doubt, Product } from './product';
-import { meaningOfTag } from './sensitivity-tags';
-import { isEnglish } from './words/language';
 
 export type VerdictLevel = 'avoid' | 'unknown' | 'caution' | 'suitable';
-export type Evidence = Pick<Scan, 'product' | 'origin' | 'listing' | 'confirmed'>;
+export interface Evidence {
+  product: Product;
+  origin: 'catalogue' | 'label-photo' | 'label-text' | 'food-photo';
+  listing: Listing | null;
+  confirmed: boolean;
+}
 export type JudgedPet = Pick<Pet, 'species' | 'sensitivities' | 'birthDate'>;
 
 /** Something that the evidence doesn't show well enough. */

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { daySchema, idSchema } from '../values/schemas';
-
-export const speciesSchema = z.enum(['dog', 'cat']);
-export type Species = z.infer<typeof speciesSchema>;
+import { speciesSchema, type Species } from '../values/species';
 
 export const MAX_PET_NAME_LENGTH = 30;
 export const MAX_SENSITIVITY_LENGTH = 40;

@@ -1,11 +1,12 @@
 import type { z } from 'zod';
 import { chatSchema } from '../assistant/chat';
-import { careSchema } from '../care/care';
-import { mealSchema } from '../feeding/meal';
-import { planSchema } from '../feeding/plan';
+import { careSchema } from '../diary/care/care';
+import { mealSchema } from '../diary/feeding/meal';
+import { planSchema } from '../diary/feeding/plan';
+import { challengeSchema, itchScoreSchema, trialSchema } from '../diary/trial/records';
 import { petSchema } from '../pets/pet';
-import { scanSchema } from '../scans/scan';
-import { challengeSchema, itchScoreSchema, trialSchema } from '../trial/records';
+import { scanSchema } from '../reading/scan/scan';
+import type { Kept } from '../values/kept';
 
 interface Schemas {
   pet: typeof petSchema;
@@ -25,15 +26,7 @@ export type RecordType = keyof Schemas;
 type FieldsByType = { [T in RecordType]: z.output<Schemas[T]> };
 export type Fields<T extends RecordType> = FieldsByType[T];
 
-export type SyncState = 'synced' | 'waiting' | 'refused';
-
-export type Stored<T extends RecordType> = Fields<T> & {
-  id: string;
-  /** Null once the author's account is deleted. */
-  authorId: string | null;
-  updatedAt: number;
-  syncState: SyncState;
-};
+export type Stored<T extends RecordType> = Kept<Fields<T>>;
 
 /** What a record is found and ordered by. */
 export interface RecordIndex {

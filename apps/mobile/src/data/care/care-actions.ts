@@ -1,4 +1,4 @@
-import type { Care } from '@pfs/core/care/care';
+import type { Care } from '@pfs/core/diary/care/care';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Change, Records, WriteOutcome } from '../household-data';
 import { petWeightChanges } from './pet-weight';

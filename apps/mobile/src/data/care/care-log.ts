@@ -1,6 +1,6 @@
-import type { CareDetail } from '@pfs/core/care/care';
-import { latestVaccinations, nextDoses, type NextDose } from '@pfs/core/care/vaccinations';
-import { weighingsOf, type Weighing } from '@pfs/core/care/weight-trend';
+import type { CareDetail } from '@pfs/core/diary/care/care';
+import { latestVaccinations, nextDoses, type NextDose } from '@pfs/core/diary/care/vaccinations';
+import { weighingsOf, type Weighing } from '@pfs/core/diary/care/weight-trend';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Records } from '../household-data';
 

@@ -1,5 +1,5 @@
-import type { Care } from '@pfs/core/care/care';
-import { weighingsOf } from '@pfs/core/care/weight-trend';
+import type { Care } from '@pfs/core/diary/care/care';
+import { weighingsOf } from '@pfs/core/diary/care/weight-trend';
 import type { Change, Records } from '../household-data';
 
 export function weightLogChange(petId: string, weightKg: number, at: number, id: string): Change {

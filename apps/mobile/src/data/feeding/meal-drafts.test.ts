@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { foodEntryOf } from '@pfs/core/feeding/entries';
+import { foodEntryOf } from '@pfs/core/diary/feeding/entries';
 import { DAY_MS } from '@pfs/core/values/days';
 import { expect, test } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';

@@ -1,4 +1,4 @@
-import { mealEntrySchema } from '@pfs/core/feeding/entries';
+import { mealEntrySchema } from '@pfs/core/diary/feeding/entries';
 import { DAY_MS } from '@pfs/core/values/days';
 import { idSchema, instantSchema } from '@pfs/core/values/schemas';
 import { z } from 'zod';

@@ -1,6 +1,6 @@
-import { doubleFedIds } from '@pfs/core/feeding/intake';
+import { doubleFedIds } from '@pfs/core/diary/feeding/intake';
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
-import { newScan } from '@pfs/core/scans/scan';
+import { newScan } from '@pfs/core/reading/scan/scan';
 import { MINUTE_MS } from '@pfs/core/values/days';
 import { expect, test } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';

@@ -5,15 +5,15 @@ import {
   spanOfDays,
   type Intake,
   type MealDay,
-} from '@pfs/core/feeding/intake';
-import type { Meal, MealFood } from '@pfs/core/feeding/meal';
-import type { ResolvedPlan } from '@pfs/core/feeding/portions';
+} from '@pfs/core/diary/feeding/intake';
+import type { Meal, MealFood } from '@pfs/core/diary/feeding/meal';
+import type { ResolvedPlan } from '@pfs/core/diary/feeding/portions';
 import {
   copyOfFood,
   distinctFoods,
   usualMeal,
   type FeedingHabits,
-} from '@pfs/core/feeding/usual-meal';
+} from '@pfs/core/diary/feeding/usual-meal';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Records } from '../household-data';

@@ -1,6 +1,6 @@
-import type { Plan } from '@pfs/core/feeding/plan';
+import type { Plan } from '@pfs/core/diary/feeding/plan';
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
-import { newScan } from '@pfs/core/scans/scan';
+import { newScan } from '@pfs/core/reading/scan/scan';
 import { expect, test } from 'vitest';
 import { DOG, mainFood } from '../../../../../packages/core/test/sample-plans';
 import { sampleMeal } from '../../../../../packages/core/test/sample-records';

@@ -1,5 +1,5 @@
-import { blankPlan, foodsOf, type Plan } from '@pfs/core/feeding/plan';
-import { resolvePlan, type ResolvedPlan } from '@pfs/core/feeding/portions';
+import { blankPlan, foodsOf, type Plan } from '@pfs/core/diary/feeding/plan';
+import { resolvePlan, type ResolvedPlan } from '@pfs/core/diary/feeding/portions';
 import type { Product } from '@pfs/core/food/product';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';

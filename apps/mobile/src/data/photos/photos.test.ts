@@ -1,5 +1,5 @@
 import { deleteAccount, requestDeletionCode } from '@pfs/core/api/account';
-import { newScan } from '@pfs/core/scans/scan';
+import { newScan } from '@pfs/core/reading/scan/scan';
 import { backUpHousehold } from '@pfs/server/test/household-backup';
 import { ok } from '@pfs/server/test/test-server';
 import { expect, it, vi } from 'vitest';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { newScan } from '@pfs/core/scans/scan';
+import { newScan } from '@pfs/core/reading/scan/scan';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
 import { add, edit, remove } from '../../../test/edit-records';

@@ -1,10 +1,10 @@
-import type { Agenda, PetAgenda } from '@pfs/core/reminders/reminders';
+import type { Agenda, PetAgenda } from '@pfs/core/diary/reminders/reminders';
 import {
   NO_REMINDERS,
   reminderSettingsSchema,
   wantsReminders,
   type ReminderSettings,
-} from '@pfs/core/reminders/settings';
+} from '@pfs/core/diary/reminders/settings';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { addDays, startOfDay } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';

@@ -1,6 +1,6 @@
-import { photoIdsOf, type QueuedScan, type ScanMode } from '@pfs/core/scans/queued-scan';
-import { addTypedLabel } from '@pfs/core/scans/readings';
-import { MAX_PHOTOS_PER_SCAN } from '@pfs/core/scans/scan';
+import { photoIdsOf, type QueuedScan, type ScanMode } from '@pfs/core/reading/scan/queued-scan';
+import { addTypedLabel } from '@pfs/core/reading/scan/readings';
+import { MAX_PHOTOS_PER_SCAN } from '@pfs/core/reading/scan/scan';
 import type { Photo } from '../../ports/imaging';
 import type { Photos } from '../household-data';
 

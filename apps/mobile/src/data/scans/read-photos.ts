@@ -1,8 +1,8 @@
-import { readBarcode } from '@pfs/core/catalogue/barcode';
-import { textOfPhoto } from '@pfs/core/photo/read-photos';
-import type { ScanMode } from '@pfs/core/scans/queued-scan';
-import { addPhotoTexts } from '@pfs/core/scans/readings';
-import { hasIngredients, type Scan } from '@pfs/core/scans/scan';
+import { readBarcode } from '@pfs/core/food/barcode';
+import { textOfPhoto } from '@pfs/core/reading/photo/read-photos';
+import type { ScanMode } from '@pfs/core/reading/scan/queued-scan';
+import { addPhotoTexts } from '@pfs/core/reading/scan/readings';
+import { hasIngredients, type Scan } from '@pfs/core/reading/scan/scan';
 import pLimit from 'p-limit';
 import type { Photo } from '../../ports/imaging';
 import {

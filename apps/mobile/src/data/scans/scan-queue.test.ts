@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { recogniseFoodPhoto } from '@pfs/core/api/labels';
-import { barcodeSchema } from '@pfs/core/catalogue/barcode';
+import { barcodeSchema } from '@pfs/core/food/barcode';
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
-import { correctScan } from '@pfs/core/scans/corrections';
+import { correctScan } from '@pfs/core/reading/scan/corrections';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { edit } from '../../../test/edit-records';
 import { memoryStorage } from '../../../test/memory-storage';

@@ -1,6 +1,6 @@
-import { isOwnKnowledge } from '@pfs/core/scans/corrections';
-import { isProvisional, photoIdsOf, type QueuedScan } from '@pfs/core/scans/queued-scan';
-import { newScan } from '@pfs/core/scans/scan';
+import { isOwnKnowledge } from '@pfs/core/reading/scan/corrections';
+import { isProvisional, photoIdsOf, type QueuedScan } from '@pfs/core/reading/scan/queued-scan';
+import { newScan } from '@pfs/core/reading/scan/scan';
 import type { Unsubscribe } from '../../ports/device';
 import type { WriteOutcome } from '../household-data';
 import { createEntry, type ScanInput } from './queue-entry';

@@ -1,6 +1,10 @@
-import { isOwnKnowledge } from '@pfs/core/scans/corrections';
-import { isProvisional, queuedScanSchema, type QueuedScan } from '@pfs/core/scans/queued-scan';
-import { hasIngredients, type Scan } from '@pfs/core/scans/scan';
+import { isOwnKnowledge } from '@pfs/core/reading/scan/corrections';
+import {
+  isProvisional,
+  queuedScanSchema,
+  type QueuedScan,
+} from '@pfs/core/reading/scan/queued-scan';
+import { hasIngredients, type Scan } from '@pfs/core/reading/scan/scan';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { planCorrectionChanges } from '../feeding/plans';
 import type {

@@ -1,12 +1,12 @@
-import { isOwnKnowledge } from '@pfs/core/scans/corrections';
+import { isOwnKnowledge } from '@pfs/core/reading/scan/corrections';
 import {
   isProvisional,
   type QueuedScan,
   type ScanMode,
   type ScanStep,
-} from '@pfs/core/scans/queued-scan';
-import { addKnownFood } from '@pfs/core/scans/readings';
-import type { Scan } from '@pfs/core/scans/scan';
+} from '@pfs/core/reading/scan/queued-scan';
+import { addKnownFood } from '@pfs/core/reading/scan/readings';
+import type { Scan } from '@pfs/core/reading/scan/scan';
 import { createStore } from 'zustand/vanilla';
 import type { WriteOutcome } from '../household-data';
 import { createPhotoReader } from './read-photos';

@@ -1,9 +1,9 @@
 import { lookUpProduct } from '@pfs/core/api/catalogue';
 import { parseLabel, recogniseFoodPhoto } from '@pfs/core/api/labels';
 import type { Route, RouteInput, RouteOutput } from '@pfs/core/api/route';
-import { mergePhotoTexts } from '@pfs/core/photo/read-photos';
-import { addKnownFood, addServerReading } from '@pfs/core/scans/readings';
-import { hasIngredients } from '@pfs/core/scans/scan';
+import { mergePhotoTexts } from '@pfs/core/reading/photo/read-photos';
+import { addKnownFood, addServerReading } from '@pfs/core/reading/scan/readings';
+import { hasIngredients } from '@pfs/core/reading/scan/scan';
 import { fromByteArray } from 'base64-js';
 import { hasModelConsent } from '../model-consent';
 import { failed, SCAN_TIMEOUT_MS, type ScanServices, type Step, type StepOutcome } from './step';

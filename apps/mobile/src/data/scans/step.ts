@@ -1,5 +1,5 @@
-import type { QueuedScan, ScanFailure, ScanStep } from '@pfs/core/scans/queued-scan';
-import type { Scan } from '@pfs/core/scans/scan';
+import type { QueuedScan, ScanFailure, ScanStep } from '@pfs/core/reading/scan/queued-scan';
+import type { Scan } from '@pfs/core/reading/scan/scan';
 import type { Api } from '../../ports/api';
 import type { Platform } from '../../ports/platform';
 import type { HouseholdData } from '../household-data';

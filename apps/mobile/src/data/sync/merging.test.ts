@@ -1,4 +1,4 @@
-import { blankPlan } from '@pfs/core/feeding/plan';
+import { blankPlan } from '@pfs/core/diary/feeding/plan';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { sampleMeal } from '../../../../../packages/core/test/sample-records';
 import { add, edit, remove } from '../../../test/edit-records';

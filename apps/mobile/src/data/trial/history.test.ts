@@ -1,5 +1,5 @@
-import { readLabel } from '@pfs/core/label/read-label';
-import { newScan } from '@pfs/core/scans/scan';
+import { readLabel } from '@pfs/core/reading/label/read-label';
+import { newScan } from '@pfs/core/reading/scan/scan';
 import { expect, test } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
 import { add, edit } from '../../../test/edit-records';

@@ -1,6 +1,6 @@
-import { mergeMenus, withCurrentLabels, type Menu } from '@pfs/core/history/menus';
-import { flareWindowStart, newFoods, type NewFood } from '@pfs/core/history/new-foods';
-import { recheck, type Recheck } from '@pfs/core/history/recheck';
+import { mergeMenus, withCurrentLabels, type Menu } from '@pfs/core/diary/history/menus';
+import { flareWindowStart, newFoods, type NewFood } from '@pfs/core/diary/history/new-foods';
+import { recheck, type Recheck } from '@pfs/core/diary/history/recheck';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
 import { loadCurrentLabels } from '../feeding/current-labels';

@@ -1,4 +1,3 @@
-import type { Stored } from '@pfs/core/sync/record-types';
 import {
   allowedFoods,
   dietOf,
@@ -6,14 +5,15 @@ import {
   stageOf,
   trialCovers,
   type TrialStage,
-} from '@pfs/core/trial/diet';
-import type { TrialFood } from '@pfs/core/trial/records';
+} from '@pfs/core/diary/trial/diet';
+import type { TrialFood } from '@pfs/core/diary/trial/records';
 import {
   latestScoreByDay,
   trialTimeline,
   type StoredDiet,
   type TrialTimeline,
-} from '@pfs/core/trial/timeline';
+} from '@pfs/core/diary/trial/timeline';
+import type { Stored } from '@pfs/core/sync/record-types';
 import { dayOf, startOfDay } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Change, Records } from '../household-data';

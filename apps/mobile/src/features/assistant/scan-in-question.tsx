@@ -1,7 +1,7 @@
 import { foodName } from '@pfs/core/food/food-name';
 import { judgeFood } from '@pfs/core/food/verdict';
 import type { Pet } from '@pfs/core/pets/pet';
-import type { Scan } from '@pfs/core/scans/scan';
+import type { Scan } from '@pfs/core/reading/scan/scan';
 import X from 'lucide-react-native/icons/x';
 import { useMemo } from 'react';
 import { useToday } from '../../hooks/use-formats';

@@ -1,5 +1,6 @@
-import { ANSWER_DEADLINE_MS, askAssistant, type Enquiry } from '@pfs/core/api/assistant';
+import { ANSWER_DEADLINE_MS, askAssistant } from '@pfs/core/api/assistant';
 import { isEmergency } from '@pfs/core/assistant/emergency/guard';
+import type { Enquiry } from '@pfs/core/assistant/enquiry';
 import type { Product } from '@pfs/core/food/product';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useRef, useState } from 'react';

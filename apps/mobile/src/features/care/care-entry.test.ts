@@ -1,4 +1,4 @@
-import type { CareDetail, CareKind } from '@pfs/core/care/care';
+import type { CareDetail, CareKind } from '@pfs/core/diary/care/care';
 import { expect, test } from 'vitest';
 import { createFormats } from '../../text/formats';
 import { CARE_FORM_SCHEMAS, careEntryOf, withUntouchedValues, type CareEntry } from './care-entry';

@@ -5,13 +5,13 @@ import {
   type Care,
   type CareDetail,
   type CareKind,
-} from '@pfs/core/care/care';
+} from '@pfs/core/diary/care/care';
 import { WEIGHT_KG } from '@pfs/core/pets/pet';
 import { dayOf, instantOf } from '@pfs/core/values/days';
 import { z } from 'zod';
+import { fixedUnit, numberField, optionalNumberField } from '../../fields/number-field';
+import { dayField, whenField, whenOf, type When } from '../../fields/when-field';
 import type { Formats } from '../../text/formats';
-import { fixedUnit, numberField, optionalNumberField } from '../../text/number-field';
-import { dayField, whenField, whenOf, type When } from '../../text/when-field';
 
 export const MINUTES = fixedUnit('min');
 

@@ -1,10 +1,10 @@
-import type { CareKind } from '@pfs/core/care/care';
-import type { Species } from '@pfs/core/pets/pet';
+import type { CareKind } from '@pfs/core/diary/care/care';
 import { addMonths } from '@pfs/core/values/days';
+import type { Species } from '@pfs/core/values/species';
+import { FormWhen } from '../../fields/form-when';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { Chip } from '../../ui/chip';
 import { FormMoment, FormNumber, FormText, useFormField } from '../../ui/form/form';
-import { FormWhen } from '../../ui/form/form-when';
 import { Row } from '../../ui/layout';
 import type { Option } from '../../ui/segmented';
 import { MINUTES } from './care-entry';

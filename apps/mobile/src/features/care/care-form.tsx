@@ -1,13 +1,13 @@
-import type { CareDetail, CareKind } from '@pfs/core/care/care';
+import type { CareDetail, CareKind } from '@pfs/core/diary/care/care';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { loadCareHabits, type CareHabits } from '../../data/care/care-log';
-import { EntryPage } from '../../hooks/entry-page';
 import { useFormats } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { useOpeningQuery } from '../../hooks/use-opening-query';
 import { usePlatform } from '../../hooks/use-platform';
+import { EntryPage } from '../../parts/entry-page';
 import { useForm } from '../../ui/form/use-form';
 import { Loaded } from '../../ui/states';
 import { CARE_FORM_SCHEMAS, careEntryOf, withUntouchedValues } from './care-entry';

@@ -1,4 +1,4 @@
-import { careDay, type CareKind } from '@pfs/core/care/care';
+import { careDay, type CareKind } from '@pfs/core/diary/care/care';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { groupByDay } from '@pfs/core/values/group-by-day';
 import { useNavigation } from '@react-navigation/native';

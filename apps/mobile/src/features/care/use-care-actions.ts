@@ -1,5 +1,5 @@
-import type { Care, CareDetail } from '@pfs/core/care/care';
-import { isUnusualWeighing } from '@pfs/core/feeding/plausibility';
+import type { Care, CareDetail } from '@pfs/core/diary/care/care';
+import { isUnusualWeighing } from '@pfs/core/diary/feeding/plausibility';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useState } from 'react';
 import { deleteCare, saveCare, undoDeleteCare } from '../../data/care/care-actions';

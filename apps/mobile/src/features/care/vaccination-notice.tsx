@@ -1,4 +1,4 @@
-import type { NextDose } from '@pfs/core/care/vaccinations';
+import type { NextDose } from '@pfs/core/diary/care/vaccinations';
 import type { Stored } from '@pfs/core/sync/record-types';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { loadNextDoses } from '../../data/care/care-log';

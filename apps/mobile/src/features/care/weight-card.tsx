@@ -1,4 +1,4 @@
-import { weightTrend, type Weighing } from '@pfs/core/care/weight-trend';
+import { weightTrend, type Weighing } from '@pfs/core/diary/care/weight-trend';
 import { dayOf } from '@pfs/core/values/days';
 import { toShown } from '@pfs/core/values/units';
 import { useFormats } from '../../hooks/use-formats';

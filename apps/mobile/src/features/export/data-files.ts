@@ -44,7 +44,7 @@ export async function recordsAsCsv(
   type: 'meal' | 'care',
   { data: { records }, profile, formats }: ExportSource,
 ): Promise<string> {
-  const { careCsv, mealsCsv } = await import('@pfs/core/export/spreadsheets');
+  const { careCsv, mealsCsv } = await import('@pfs/core/reports/spreadsheets');
   const pets = await records.list('pet');
   const members = profile.household?.members ?? [];
   const options = {

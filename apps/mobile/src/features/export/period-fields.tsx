@@ -1,11 +1,11 @@
-import type { Period } from '@pfs/core/report/vet-report';
+import type { Period } from '@pfs/core/reports/vet-report';
 import { addDays } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { z } from 'zod';
 import { loadFirstLoggedDay } from '../../data/vet-report';
+import { dayField } from '../../fields/when-field';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { dayField } from '../../text/when-field';
 import { Field } from '../../ui/form/field';
 import { Form, FormMoment } from '../../ui/form/form';
 import type { FormState } from '../../ui/form/use-form';

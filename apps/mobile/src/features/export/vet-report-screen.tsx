@@ -1,4 +1,4 @@
-import type { Period } from '@pfs/core/report/vet-report';
+import type { Period } from '@pfs/core/reports/vet-report';
 import type { Stored } from '@pfs/core/sync/record-types';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';

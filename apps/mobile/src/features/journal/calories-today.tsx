@@ -1,4 +1,4 @@
-import { kcalOverTarget, type Intake } from '@pfs/core/feeding/intake';
+import { kcalOverTarget, type Intake } from '@pfs/core/diary/feeding/intake';
 import { kcalText, uncountedText } from '../../text/feeding';
 import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';

@@ -1,4 +1,4 @@
-import { doubleFedIds, type MealDay } from '@pfs/core/feeding/intake';
+import { doubleFedIds, type MealDay } from '@pfs/core/diary/feeding/intake';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';

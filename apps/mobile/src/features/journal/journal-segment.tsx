@@ -1,4 +1,4 @@
-import { mealsByDay } from '@pfs/core/feeding/intake';
+import { mealsByDay } from '@pfs/core/diary/feeding/intake';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';

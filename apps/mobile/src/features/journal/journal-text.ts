@@ -1,5 +1,5 @@
-import { averageKcal, type MealDay } from '@pfs/core/feeding/intake';
-import type { Meal } from '@pfs/core/feeding/meal';
+import { averageKcal, type MealDay } from '@pfs/core/diary/feeding/intake';
+import type { Meal } from '@pfs/core/diary/feeding/meal';
 import { dayOf } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { intakeText, kcalText, uncountedText } from '../../text/feeding';

@@ -1,5 +1,5 @@
-import { foodEntryOf, type MealEntry } from '@pfs/core/feeding/entries';
-import { intakeOf } from '@pfs/core/feeding/intake';
+import { foodEntryOf, type MealEntry } from '@pfs/core/diary/feeding/entries';
+import { intakeOf } from '@pfs/core/diary/feeding/intake';
 import { expect, test } from 'vitest';
 import { mainFood, resolved, twoPouches } from '../../../../../packages/core/test/sample-plans';
 import { sampleMeal } from '../../../../../packages/core/test/sample-records';

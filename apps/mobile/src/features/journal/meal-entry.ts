@@ -4,19 +4,24 @@ import {
   type ChosenFood,
   type FoodEntry,
   type MealEntry,
-} from '@pfs/core/feeding/entries';
-import { MAX_NOTE_LENGTH, reactionSchema, type Meal, type MealFood } from '@pfs/core/feeding/meal';
+} from '@pfs/core/diary/feeding/entries';
+import {
+  MAX_NOTE_LENGTH,
+  reactionSchema,
+  type Meal,
+  type MealFood,
+} from '@pfs/core/diary/feeding/meal';
 import {
   copyOfFood,
   startingFoods,
   suggestServing,
   type FeedingHabits,
-} from '@pfs/core/feeding/usual-meal';
+} from '@pfs/core/diary/feeding/usual-meal';
 import { UNITS, type UnitSystem } from '@pfs/core/values/units';
 import { z } from 'zod';
-import { amountField, enteredFood, foodFields } from '../../text/food-field';
+import { amountField, enteredFood, foodFields } from '../../fields/food-field';
+import { whenField, whenOf } from '../../fields/when-field';
 import type { Formats } from '../../text/formats';
-import { whenField, whenOf } from '../../text/when-field';
 
 function servedEntry(food: ChosenFood, grams: number | null, formats: Formats): FoodEntry {
   return foodEntryOf(food, formats.typed(grams, formats.units.food));

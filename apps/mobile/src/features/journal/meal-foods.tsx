@@ -1,16 +1,21 @@
-import { foodEntryOf, typedFood, type ChosenFood, type FoodEntry } from '@pfs/core/feeding/entries';
-import { MAX_FOODS_PER_MEAL } from '@pfs/core/feeding/meal';
-import { suggestServing, type FeedingHabits } from '@pfs/core/feeding/usual-meal';
+import {
+  foodEntryOf,
+  typedFood,
+  type ChosenFood,
+  type FoodEntry,
+} from '@pfs/core/diary/feeding/entries';
+import { MAX_FOODS_PER_MEAL } from '@pfs/core/diary/feeding/meal';
+import { suggestServing, type FeedingHabits } from '@pfs/core/diary/feeding/usual-meal';
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Unit } from '@pfs/core/values/units';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { AvoidNotice } from '../../hooks/avoid-notice';
-import { FormFood } from '../../hooks/form-food';
+import { FormEnergy } from '../../fields/form-energy';
 import { useFormats } from '../../hooks/use-formats';
+import { FormFood } from '../../parts/food-picker';
+import { AvoidNotice } from '../../parts/food-warning';
 import { Button } from '../../ui/button';
 import { FormNumber, useFormField } from '../../ui/form/form';
-import { FormEnergy } from '../../ui/form/form-energy';
 import { Card, Row } from '../../ui/layout';
 
 interface MealFoodsProps {

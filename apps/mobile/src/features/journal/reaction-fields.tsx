@@ -1,4 +1,4 @@
-import { reactionSchema, type Reaction } from '@pfs/core/feeding/meal';
+import { reactionSchema, type Reaction } from '@pfs/core/diary/feeding/meal';
 import { JOURNAL_DISCLAIMER, REACTION_NAMES, SEVERITY_NAMES } from '../../text/feeding';
 import { capitalised } from '../../text/grammar';
 import { Chip } from '../../ui/chip';

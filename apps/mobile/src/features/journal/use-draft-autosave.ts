@@ -1,4 +1,4 @@
-import type { MealEntry } from '@pfs/core/feeding/entries';
+import type { MealEntry } from '@pfs/core/diary/feeding/entries';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { discardMealDraft, saveMealDraft, type MealDraft } from '../../data/feeding/meal-drafts';
 import { useCloseWarning } from '../../hooks/use-close-warning';

@@ -1,4 +1,4 @@
-import type { Meal, MealFood } from '@pfs/core/feeding/meal';
+import type { Meal, MealFood } from '@pfs/core/diary/feeding/meal';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';

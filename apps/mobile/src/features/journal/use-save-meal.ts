@@ -1,12 +1,12 @@
-import type { Meal } from '@pfs/core/feeding/meal';
-import { isUnusualMeal } from '@pfs/core/feeding/plausibility';
+import type { Meal } from '@pfs/core/diary/feeding/meal';
+import { isUnusualMeal } from '@pfs/core/diary/feeding/plausibility';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Change } from '../../data/household-data';
+import { energyDoubtText, largeMealText } from '../../fields/food-field';
 import { useFormats } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
 import { useSlipCheck } from '../../hooks/use-slip-check';
 import { useWrite } from '../../hooks/use-write';
-import { energyDoubtText, largeMealText } from '../../text/food-field';
 import { DOUBT_PROMPT } from '../../text/prompts';
 import { useDialog } from '../../ui/dialog';
 import { showToast } from '../../ui/toast';

@@ -1,7 +1,7 @@
 import { addMonths } from '@pfs/core/values/days';
 import { useState } from 'react';
+import { fixedUnit, optionalNumberField } from '../../fields/number-field';
 import { useToday } from '../../hooks/use-formats';
-import { fixedUnit, optionalNumberField } from '../../text/number-field';
 import { FormMoment, useFormField } from '../../ui/form/form';
 import { TextField } from '../../ui/form/text-field';
 import { Halves } from '../../ui/layout';

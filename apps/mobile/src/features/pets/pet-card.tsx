@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormats } from '../../hooks/use-formats';
-import { PetAvatar } from '../../hooks/use-photo';
+import { PetAvatar } from '../../parts/pet-avatar';
 import { SPECIES_NAMES } from '../../text/pets';
 import { Icon } from '../../ui/icon';
 import { Card, Column } from '../../ui/layout';

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { useProGate } from '../../hooks/use-pro-gate';
-import { WithPet } from '../../hooks/with-pet';
+import { WithPet } from '../../parts/with-pet';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Form } from '../../ui/form/form';

@@ -11,9 +11,9 @@ import { addMonths } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Unit } from '@pfs/core/values/units';
 import { z } from 'zod';
+import { numberField } from '../../fields/number-field';
 import type { Photo } from '../../ports/imaging';
 import type { Formats } from '../../text/formats';
-import { numberField } from '../../text/number-field';
 
 export const MAX_AGE_YEARS = 35;
 

@@ -1,11 +1,11 @@
+import { withTypedTags } from '@pfs/core/pets/typed-tags';
+import type { Species } from '@pfs/core/values/species';
 import {
   COMMON_TAGS,
   completeTag,
   isKnownTag,
   nearestKnownTag,
-} from '@pfs/core/food/sensitivity-tags';
-import type { Species } from '@pfs/core/pets/pet';
-import { withTypedTags } from '@pfs/core/pets/typed-tags';
+} from '@pfs/core/vocabulary/sensitivity-tags';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';

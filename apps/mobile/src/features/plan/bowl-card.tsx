@@ -1,10 +1,10 @@
-import { estimateKcalPerKg } from '@pfs/core/feeding/food-energy';
-import type { Portion } from '@pfs/core/feeding/portions';
+import type { Portion } from '@pfs/core/diary/feeding/portions';
+import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
 import type { ReactNode } from 'react';
+import { ENTER_ENERGY } from '../../fields/food-field';
 import { useFormats } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { kcalText, servingsText } from '../../text/feeding';
-import { ENTER_ENERGY } from '../../text/food-field';
 import { countOf } from '../../text/grammar';
 import { Button } from '../../ui/button';
 import { Badge } from '../../ui/chip';

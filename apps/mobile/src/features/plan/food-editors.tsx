@@ -1,32 +1,37 @@
-import { foodEntryOf, typedFood, type ChosenFood, type FoodEntry } from '@pfs/core/feeding/entries';
-import { estimateKcalPerKg } from '@pfs/core/feeding/food-energy';
+import {
+  foodEntryOf,
+  typedFood,
+  type ChosenFood,
+  type FoodEntry,
+} from '@pfs/core/diary/feeding/entries';
 import {
   newMainFood,
   SERVINGS_PER_DAY,
   type FixedFood,
   type PlanFood,
-} from '@pfs/core/feeding/plan';
-import { servingGramsOf, type Portion } from '@pfs/core/feeding/portions';
-import { copyOfFood, isSameFood } from '@pfs/core/feeding/usual-meal';
+} from '@pfs/core/diary/feeding/plan';
+import { servingGramsOf, type Portion } from '@pfs/core/diary/feeding/portions';
+import { copyOfFood, isSameFood } from '@pfs/core/diary/feeding/usual-meal';
+import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Unit } from '@pfs/core/values/units';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { AvoidNotice } from '../../hooks/avoid-notice';
-import { FormFood } from '../../hooks/form-food';
-import { useFormats } from '../../hooks/use-formats';
-import { kcalPerKgText } from '../../text/feeding';
 import {
   amountField,
   energyDoubtText,
   ENTER_ENERGY,
   enteredFood,
   foodFields,
-} from '../../text/food-field';
-import { fixedUnit, numberField } from '../../text/number-field';
+} from '../../fields/food-field';
+import { FormEnergy } from '../../fields/form-energy';
+import { fixedUnit, numberField } from '../../fields/number-field';
+import { useFormats } from '../../hooks/use-formats';
+import { FormFood } from '../../parts/food-picker';
+import { AvoidNotice } from '../../parts/food-warning';
+import { kcalPerKgText } from '../../text/feeding';
 import { Button } from '../../ui/button';
 import { FormNumber, useFormField } from '../../ui/form/form';
-import { FormEnergy } from '../../ui/form/form-energy';
 import { Note } from '../../ui/text';
 import { EditForm } from './edit-form';
 import type { EditorProps } from './plan-props';

@@ -1,5 +1,5 @@
-import type { Plan } from '@pfs/core/feeding/plan';
-import type { ResolvedPlan } from '@pfs/core/feeding/portions';
+import type { Plan } from '@pfs/core/diary/feeding/plan';
+import type { ResolvedPlan } from '@pfs/core/diary/feeding/portions';
 import type { Pet } from '@pfs/core/pets/pet';
 
 export interface PlanProps {

@@ -1,9 +1,9 @@
-import { estimateKcalPerKg } from '@pfs/core/feeding/food-energy';
-import { dailyKcal } from '@pfs/core/feeding/portions';
+import { dailyKcal } from '@pfs/core/diary/feeding/portions';
+import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
+import { ENTER_ENERGY } from '../../fields/food-field';
 import { useFormats } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { kcalPerKgText, kcalText, servingsText } from '../../text/feeding';
-import { ENTER_ENERGY } from '../../text/food-field';
 import type { Formats } from '../../text/formats';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { ToggleRow } from '../../ui/toggle-row';

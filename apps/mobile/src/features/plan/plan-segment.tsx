@@ -1,5 +1,5 @@
-import { MAX_FIXED_FOODS, type Plan } from '@pfs/core/feeding/plan';
-import type { ResolvedPlan } from '@pfs/core/feeding/portions';
+import { MAX_FIXED_FOODS, type Plan } from '@pfs/core/diary/feeding/plan';
+import type { ResolvedPlan } from '@pfs/core/diary/feeding/portions';
 import type { Stored } from '@pfs/core/sync/record-types';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';

@@ -1,5 +1,5 @@
-import type { CalorieEstimate, EnergyStage } from '@pfs/core/feeding/calories';
-import { TREAT_SHARE, type ResolvedPlan } from '@pfs/core/feeding/portions';
+import type { CalorieEstimate, EnergyStage } from '@pfs/core/diary/feeding/calories';
+import { TREAT_SHARE, type ResolvedPlan } from '@pfs/core/diary/feeding/portions';
 import type { Pet } from '@pfs/core/pets/pet';
 import { kcalText } from '../../text/feeding';
 import type { Formats } from '../../text/formats';

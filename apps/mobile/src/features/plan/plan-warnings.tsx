@@ -1,9 +1,9 @@
-import { isBreeding, needsGrowthFood } from '@pfs/core/feeding/calories';
-import { kcalOffTarget, type Portion } from '@pfs/core/feeding/portions';
-import { reasonsToSuspect } from '@pfs/core/feeding/reasons-to-avoid';
+import { isBreeding, needsGrowthFood } from '@pfs/core/diary/feeding/calories';
+import { kcalOffTarget, type Portion } from '@pfs/core/diary/feeding/portions';
+import { reasonsToSuspect } from '@pfs/core/diary/feeding/reasons-to-avoid';
 import type { Pet } from '@pfs/core/pets/pet';
-import { AvoidNotice } from '../../hooks/avoid-notice';
 import { useToday } from '../../hooks/use-formats';
+import { AvoidNotice } from '../../parts/food-warning';
 import { kcalText } from '../../text/feeding';
 import { reasonText } from '../../text/verdicts';
 import { Notice } from '../../ui/notice';

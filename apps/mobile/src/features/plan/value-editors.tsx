@@ -1,19 +1,19 @@
-import { foodEntryOf, typedFood } from '@pfs/core/feeding/entries';
-import { KCAL_TARGET, newMainFood } from '@pfs/core/feeding/plan';
-import { isUnusualMeal, isUnusualTarget } from '@pfs/core/feeding/plausibility';
+import { foodEntryOf, typedFood } from '@pfs/core/diary/feeding/entries';
+import { KCAL_TARGET, newMainFood } from '@pfs/core/diary/feeding/plan';
+import { isUnusualMeal, isUnusualTarget } from '@pfs/core/diary/feeding/plausibility';
 import { z } from 'zod';
-import { useFormats } from '../../hooks/use-formats';
-import { kcalText } from '../../text/feeding';
 import {
   amountField,
   energyDoubtText,
   energyField,
   ENTER_ENERGY,
   largeMealText,
-} from '../../text/food-field';
-import { fixedUnit, numberField } from '../../text/number-field';
+} from '../../fields/food-field';
+import { FormEnergy } from '../../fields/form-energy';
+import { fixedUnit, numberField } from '../../fields/number-field';
+import { useFormats } from '../../hooks/use-formats';
+import { kcalText } from '../../text/feeding';
 import { FormNumber } from '../../ui/form/form';
-import { FormEnergy } from '../../ui/form/form-energy';
 import { EditForm } from './edit-form';
 import type { EditorProps } from './plan-props';
 import { amountLabel } from './plan-text';

@@ -1,5 +1,5 @@
-import type { Reminder } from '@pfs/core/reminders/reminders';
-import { dueReminders } from '@pfs/core/reminders/schedule';
+import type { Reminder } from '@pfs/core/diary/reminders/reminders';
+import { dueReminders } from '@pfs/core/diary/reminders/schedule';
 import { MINUTE_MS } from '@pfs/core/values/days';
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';

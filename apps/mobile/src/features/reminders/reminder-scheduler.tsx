@@ -1,4 +1,4 @@
-import { scheduleAlerts } from '@pfs/core/reminders/schedule';
+import { scheduleAlerts } from '@pfs/core/diary/reminders/schedule';
 import { useEffect } from 'react';
 import { useFormats } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';

@@ -1,4 +1,8 @@
-import { mealTimesOf, wantsReminders, type ReminderSettings } from '@pfs/core/reminders/settings';
+import {
+  mealTimesOf,
+  wantsReminders,
+  type ReminderSettings,
+} from '@pfs/core/diary/reminders/settings';
 import { useState } from 'react';
 import {
   loadReminderSettings,

@@ -1,4 +1,4 @@
-import type { Agenda } from '@pfs/core/reminders/reminders';
+import type { Agenda } from '@pfs/core/diary/reminders/reminders';
 import { loadAgenda, REMINDER_SETTINGS } from '../../data/reminders/agenda';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';

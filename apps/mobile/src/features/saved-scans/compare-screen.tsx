@@ -1,5 +1,5 @@
+import { COMPARED_SCANS } from '@pfs/core/food/compare';
 import { foodName } from '@pfs/core/food/food-name';
-import { COMPARED_SCANS } from '@pfs/core/scans/compare';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Columns from 'lucide-react-native/icons/columns-3';

@@ -1,14 +1,14 @@
-import { foodName } from '@pfs/core/food/food-name';
-import { judgeFood, type Verdict } from '@pfs/core/food/verdict';
 import {
   compareFoods,
   hasDryMatter,
   type Amount,
   type Basis,
   type ComparedRow,
-} from '@pfs/core/scans/compare';
-import { chosenPets } from '@pfs/core/scans/pet-verdicts';
-import type { Scan } from '@pfs/core/scans/scan';
+} from '@pfs/core/food/compare';
+import { foodName } from '@pfs/core/food/food-name';
+import { chosenPets } from '@pfs/core/food/pet-verdicts';
+import { judgeFood, type Verdict } from '@pfs/core/food/verdict';
+import type { Scan } from '@pfs/core/reading/scan/scan';
 import { useState } from 'react';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { usePets } from '../../hooks/use-records';

@@ -1,6 +1,6 @@
+import { COMPARED_SCANS } from '@pfs/core/food/compare';
 import { foodName } from '@pfs/core/food/food-name';
-import { COMPARED_SCANS } from '@pfs/core/scans/compare';
-import { chosenPets } from '@pfs/core/scans/pet-verdicts';
+import { chosenPets } from '@pfs/core/food/pet-verdicts';
 import type { Stored } from '@pfs/core/sync/record-types';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SearchX from 'lucide-react-native/icons/search-x';

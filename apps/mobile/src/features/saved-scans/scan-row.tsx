@@ -1,6 +1,6 @@
 import { foodName } from '@pfs/core/food/food-name';
-import { judgeForPets, type KnownPet } from '@pfs/core/scans/pet-verdicts';
-import type { QueuedScan } from '@pfs/core/scans/queued-scan';
+import { judgeForPets, type KnownPet } from '@pfs/core/food/pet-verdicts';
+import type { QueuedScan } from '@pfs/core/reading/scan/queued-scan';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { dayOf } from '@pfs/core/values/days';
 import { useNavigation } from '@react-navigation/native';

@@ -1,5 +1,5 @@
-import type { QueuedScan } from '@pfs/core/scans/queued-scan';
-import { scanMatcher } from '@pfs/core/scans/search';
+import type { QueuedScan } from '@pfs/core/reading/scan/queued-scan';
+import { scanMatcher } from '@pfs/core/reading/scan/search';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useMemo, useState } from 'react';
 import { useQueuedScans } from '../../hooks/use-scan-queue';

@@ -1,10 +1,10 @@
-import { chosenPets } from '@pfs/core/scans/pet-verdicts';
+import { chosenPets } from '@pfs/core/food/pet-verdicts';
 import { useNavigation } from '@react-navigation/native';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Trash from 'lucide-react-native/icons/trash';
+import { useDeleteScan } from '../../hooks/use-delete-scan';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { usePets } from '../../hooks/use-records';
-import { useDeleteScan } from '../../hooks/use-delete-scan';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import type { ShownScan } from './shown-scan';

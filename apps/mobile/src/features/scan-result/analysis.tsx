@@ -1,6 +1,6 @@
+import { missingFields } from '@pfs/core/food/missing-fields';
 import type { Product } from '@pfs/core/food/product';
-import { NUTRIENT_FIELDS } from '@pfs/core/food/vocabulary/pack/analysis';
-import { missingFields } from '@pfs/core/scans/missing-fields';
+import { MAIN_NUTRIENTS } from '@pfs/core/vocabulary/pack/nutrients';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useFormats } from '../../hooks/use-formats';
@@ -50,12 +50,15 @@ function Figure({ name, value, unit = '' }: { name: string; value: number | null
 }
 
 export function Analysis({ product }: { product: Product }) {
-  const { kcalPerKg, serving } = product;
+  const {
+    kcalPerKg,
+    servings: [serving],
+  } = product;
   return (
     <Card>
       <Heading>Guaranteed analysis</Heading>
       <Column role="list" aria-label="Guaranteed analysis" gap="sm">
-        {NUTRIENT_FIELDS.map((field) => (
+        {MAIN_NUTRIENTS.map((field) => (
           <Figure key={field} name={FIELD_NAMES[field]} value={product[field]} unit="%" />
         ))}
         <Figure name="Calories" value={kcalPerKg} unit=" kcal/kg" />

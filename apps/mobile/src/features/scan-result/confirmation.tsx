@@ -1,6 +1,6 @@
 import { confirmProduct } from '@pfs/core/api/catalogue';
-import { confirmScan } from '@pfs/core/scans/corrections';
-import { hasIngredients } from '@pfs/core/scans/scan';
+import { confirmScan } from '@pfs/core/reading/scan/corrections';
+import { hasIngredients } from '@pfs/core/reading/scan/scan';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useRequest } from '../../hooks/use-request';

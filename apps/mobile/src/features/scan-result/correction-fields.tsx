@@ -1,6 +1,6 @@
-import { ENERGY_UNITS } from '@pfs/core/feeding/energy-units';
-import { NUTRIENT_FIELDS } from '@pfs/core/food/vocabulary/pack/analysis';
-import type { Scan } from '@pfs/core/scans/scan';
+import { ENERGY_UNITS } from '@pfs/core/food/energy-units';
+import type { Scan } from '@pfs/core/reading/scan/scan';
+import { MAIN_NUTRIENTS } from '@pfs/core/vocabulary/pack/nutrients';
 import { StyleSheet, View } from 'react-native';
 import { FIELD_NAMES, NOT_LISTED } from '../../text/scans';
 import { FormChoice, FormNumber, FormText, useFormField } from '../../ui/form/form';
@@ -26,7 +26,11 @@ function FormCheckbox({ name, ...words }: { name: string; label: string; detail?
 
 /** `focused` is the field that "Add" was tapped for. */
 export function CorrectionFields({ scan, focused }: { scan: Scan; focused: string | undefined }) {
-  const { doubts, namedElsewhere, serving } = scan.product;
+  const {
+    doubts,
+    namedElsewhere,
+    servings: [serving],
+  } = scan.product;
   const field = (name: string) => ({ name, autoFocus: name === focused });
   return (
     <>
@@ -56,7 +60,7 @@ export function CorrectionFields({ scan, focused }: { scan: Scan; focused: strin
       <FormCheckbox name="taurine" label="The label lists taurine" />
       <FormChoice name="species" label="Made for" options={SPECIES_OPTIONS} />
       <Row wrap align="flex-start">
-        {NUTRIENT_FIELDS.map((name) => (
+        {MAIN_NUTRIENTS.map((name) => (
           <View key={name} style={styles.percent}>
             <FormNumber
               {...field(name)}

@@ -1,5 +1,5 @@
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
-import { newScan, type Scan } from '@pfs/core/scans/scan';
+import { newScan, type Scan } from '@pfs/core/reading/scan/scan';
 import { expect, test } from 'vitest';
 import { createFormats } from '../../text/formats';
 import {

@@ -1,18 +1,18 @@
-import { barcodeSchema } from '@pfs/core/catalogue/barcode';
+import { barcodeSchema } from '@pfs/core/food/barcode';
 import {
   MAX_LABEL_TEXT_LENGTH,
   MAX_PRODUCT_NAME_LENGTH,
   productSchema,
   type Product,
 } from '@pfs/core/food/product';
-import { NUTRIENT_FIELDS } from '@pfs/core/food/vocabulary/pack/analysis';
-import { readCorrectedIngredients } from '@pfs/core/label/read-label';
-import { correctScan } from '@pfs/core/scans/corrections';
-import type { Scan } from '@pfs/core/scans/scan';
+import { readCorrectedIngredients } from '@pfs/core/reading/label/read-label';
+import { correctScan } from '@pfs/core/reading/scan/corrections';
+import type { Scan } from '@pfs/core/reading/scan/scan';
+import { forEachNutrient, NUTRIENT_FIELDS } from '@pfs/core/vocabulary/pack/nutrients';
 import { z } from 'zod';
-import { energyField } from '../../text/food-field';
+import { energyField } from '../../fields/food-field';
+import { fixedUnit, optionalNumberField } from '../../fields/number-field';
 import type { Formats } from '../../text/formats';
-import { fixedUnit, optionalNumberField } from '../../text/number-field';
 
 const PERCENT = fixedUnit('%', 2);
 const KCAL = fixedUnit('kcal');
@@ -30,11 +30,7 @@ export const correctionSchema = z.object({
   wholeList: z.boolean(),
   alsoListed: textField(MAX_LABEL_TEXT_LENGTH),
   taurine: z.boolean(),
-  proteinPct: percentField,
-  fatPct: percentField,
-  fibrePct: percentField,
-  moisturePct: percentField,
-  ashPct: percentField,
+  ...forEachNutrient(() => percentField),
   kcalPerKg: energyField,
   servingKcal: optionalNumberField({ range: { min: 1, max: 3000 }, unit: KCAL }),
   barcode: z
@@ -58,13 +54,9 @@ export function typedCorrectionOf(
     wholeList: false,
     alsoListed: product.alsoListed.join('\n'),
     taurine: product.taurine,
-    proteinPct: formats.typed(product.proteinPct, PERCENT),
-    fatPct: formats.typed(product.fatPct, PERCENT),
-    fibrePct: formats.typed(product.fibrePct, PERCENT),
-    moisturePct: formats.typed(product.moisturePct, PERCENT),
-    ashPct: formats.typed(product.ashPct, PERCENT),
+    ...forEachNutrient((nutrient) => formats.typed(product[nutrient], PERCENT)),
     kcalPerKg: { typed: formats.typed(product.kcalPerKg, KCAL), unit: 'kcal/kg' },
-    servingKcal: formats.typed(product.serving?.kcal ?? null, KCAL),
+    servingKcal: formats.typed(product.servings[0]?.kcal ?? null, KCAL),
     barcode: barcode ?? '',
   };
 }
@@ -92,7 +84,7 @@ export function applyCorrection(scan: Scan, { opened, typed, correction }: Finis
   const plainFields = (
     ['name', 'brand', 'species', 'taurine', 'kcalPerKg', ...NUTRIENT_FIELDS] as const
   ).filter((field) => changed(field));
-  const { serving } = scan.product;
+  const [serving] = scan.product.servings;
   const { servingKcal, alsoListed, barcode } = correction;
 
   const corrected = correctScan(scan, {
@@ -100,7 +92,7 @@ export function applyCorrection(scan: Scan, { opened, typed, correction }: Finis
     ...(changed('ingredients', 'wholeList') && listChanges(scan.product, correction)),
     ...(changed('alsoListed') && { alsoListed: readCorrectedIngredients(alsoListed).ingredients }),
     ...(changed('servingKcal') && {
-      serving: serving && servingKcal ? { ...serving, kcal: servingKcal } : null,
+      servings: serving && servingKcal ? [{ ...serving, kcal: servingKcal }] : [],
     }),
   });
   return changed('barcode') ? { ...corrected, barcode, confirmed: false } : corrected;

@@ -1,6 +1,6 @@
 import { worstFinding, type Finding } from '@pfs/core/food/findings';
-import type { PetVerdict } from '@pfs/core/scans/pet-verdicts';
-import { hasIngredients, MAX_PHOTOS_PER_SCAN } from '@pfs/core/scans/scan';
+import type { PetVerdict } from '@pfs/core/food/pet-verdicts';
+import { hasIngredients, MAX_PHOTOS_PER_SCAN } from '@pfs/core/reading/scan/scan';
 import { useNavigation } from '@react-navigation/native';
 import Image from 'lucide-react-native/icons/image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';

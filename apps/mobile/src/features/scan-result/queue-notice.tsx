@@ -1,4 +1,4 @@
-import { isProvisional, type QueuedScan } from '@pfs/core/scans/queued-scan';
+import { isProvisional, type QueuedScan } from '@pfs/core/reading/scan/queued-scan';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useScanQueue } from '../../hooks/use-scan-queue';

@@ -1,5 +1,5 @@
-import { chosenPets, judgeForPets } from '@pfs/core/scans/pet-verdicts';
-import { hasIngredients, type Scan } from '@pfs/core/scans/scan';
+import { chosenPets, judgeForPets } from '@pfs/core/food/pet-verdicts';
+import { hasIngredients, type Scan } from '@pfs/core/reading/scan/scan';
 import type { Stored } from '@pfs/core/sync/record-types';
 import Camera from 'lucide-react-native/icons/camera';
 import Clock from 'lucide-react-native/icons/clock';

@@ -1,15 +1,15 @@
 import type { Product } from '@pfs/core/food/product';
-import type { Scan } from '@pfs/core/scans/scan';
+import type { Scan } from '@pfs/core/reading/scan/scan';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { energyDoubtText } from '../../fields/food-field';
 import { useFormats } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useScanState } from '../../hooks/use-scan-queue';
 import type { ScreenProps } from '../../routes';
-import { energyDoubtText } from '../../text/food-field';
 import { Button } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
 import { Form } from '../../ui/form/form';

@@ -1,5 +1,5 @@
 import { foodName } from '@pfs/core/food/food-name';
-import { isProvisional, photoIdsOf } from '@pfs/core/scans/queued-scan';
+import { isProvisional, photoIdsOf } from '@pfs/core/reading/scan/queued-scan';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useProGate } from '../../hooks/use-pro-gate';

@@ -1,5 +1,5 @@
-import { openPetFoodFactsUrl, type Listing } from '@pfs/core/catalogue/listing';
-import type { Scan } from '@pfs/core/scans/scan';
+import { openPetFoodFactsUrl, type Listing } from '@pfs/core/food/listing';
+import type { Scan } from '@pfs/core/reading/scan/scan';
 import { dayOf } from '@pfs/core/values/days';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Image, StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
-import { speciesSchema, type Species } from '@pfs/core/pets/pet';
-import { correctScan } from '@pfs/core/scans/corrections';
+import { correctScan } from '@pfs/core/reading/scan/corrections';
+import { speciesSchema, type Species } from '@pfs/core/values/species';
 import { StyleSheet } from 'react-native';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { SPECIES_NAMES } from '../../text/pets';

@@ -1,4 +1,4 @@
-import type { Scan } from '@pfs/core/scans/scan';
+import type { Scan } from '@pfs/core/reading/scan/scan';
 import { scanUpdateChanges } from '../../data/scans/scan-records';
 import { useData } from '../../hooks/use-data';
 import { useScanQueue } from '../../hooks/use-scan-queue';

@@ -1,8 +1,8 @@
+import type { PetVerdict } from '@pfs/core/food/pet-verdicts';
 import type { Reason } from '@pfs/core/food/verdict';
-import type { PetVerdict } from '@pfs/core/scans/pet-verdicts';
 import { Fragment } from 'react';
-import { PetAvatar } from '../../hooks/use-photo';
 import { useOutsideTrial } from '../../hooks/use-slip-check';
+import { PetAvatar } from '../../parts/pet-avatar';
 import { SCAN_DISCLAIMER } from '../../text/scans';
 import { NOT_IN_TRIAL } from '../../text/trial';
 import { VERDICT_NAMES } from '../../text/verdict-levels';

@@ -1,4 +1,4 @@
-import { barcodeSchema } from '@pfs/core/catalogue/barcode';
+import { barcodeSchema } from '@pfs/core/food/barcode';
 import { z } from 'zod';
 import { Button } from '../../ui/button';
 import { Form, FormText } from '../../ui/form/form';

@@ -1,4 +1,4 @@
-import type { ScanMode } from '@pfs/core/scans/queued-scan';
+import type { ScanMode } from '@pfs/core/reading/scan/queued-scan';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useState, type Ref } from 'react';

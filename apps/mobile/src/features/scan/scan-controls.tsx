@@ -1,4 +1,4 @@
-import type { ScanMode } from '@pfs/core/scans/queued-scan';
+import type { ScanMode } from '@pfs/core/reading/scan/queued-scan';
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import Keyboard from 'lucide-react-native/icons/keyboard';

@@ -1,4 +1,4 @@
-import type { QueuedScan } from '@pfs/core/scans/queued-scan';
+import type { QueuedScan } from '@pfs/core/reading/scan/queued-scan';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 import { foodName } from '@pfs/core/food/food-name';
-import { isProvisional, type QueuedScan, type ScanMode } from '@pfs/core/scans/queued-scan';
+import { isProvisional, type QueuedScan, type ScanMode } from '@pfs/core/reading/scan/queued-scan';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudOff from 'lucide-react-native/icons/cloud-off';

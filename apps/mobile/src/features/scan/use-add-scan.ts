@@ -1,4 +1,4 @@
-import { MAX_PHOTOS_PER_SCAN } from '@pfs/core/scans/scan';
+import { MAX_PHOTOS_PER_SCAN } from '@pfs/core/reading/scan/scan';
 import type { ScanInput } from '../../data/scans/queue-entry';
 import { useModelConsent } from '../../hooks/use-model-consent';
 import { useScanQueue } from '../../hooks/use-scan-queue';

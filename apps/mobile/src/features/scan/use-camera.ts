@@ -1,4 +1,4 @@
-import type { ScanMode } from '@pfs/core/scans/queued-scan';
+import type { ScanMode } from '@pfs/core/reading/scan/queued-scan';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForeground, usePlatform } from '../../hooks/use-platform';

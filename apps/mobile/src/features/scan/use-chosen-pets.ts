@@ -1,4 +1,4 @@
-import { chosenPets } from '@pfs/core/scans/pet-verdicts';
+import { chosenPets } from '@pfs/core/food/pet-verdicts';
 import { z } from 'zod';
 import type { LocalCollection } from '../../data/household-data';
 import { useData } from '../../hooks/use-data';

@@ -1,4 +1,4 @@
-import { readBarcode } from '@pfs/core/catalogue/barcode';
+import { readBarcode } from '@pfs/core/food/barcode';
 import { useRef } from 'react';
 import { usePlatform } from '../../hooks/use-platform';
 import type { ScannedCode } from '../../ports/imaging';

@@ -1,5 +1,5 @@
-import { photoIdsOf, type QueuedScan, type ScanMode } from '@pfs/core/scans/queued-scan';
-import { MAX_PHOTOS_PER_SCAN } from '@pfs/core/scans/scan';
+import { photoIdsOf, type QueuedScan, type ScanMode } from '@pfs/core/reading/scan/queued-scan';
+import { MAX_PHOTOS_PER_SCAN } from '@pfs/core/reading/scan/scan';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ScanInput } from '../../data/scans/queue-entry';

@@ -1,5 +1,5 @@
-import type { Species } from '@pfs/core/pets/pet';
 import type { Skill } from '@pfs/core/training/session';
+import type { Species } from '@pfs/core/values/species';
 
 export interface Step {
   title: string;

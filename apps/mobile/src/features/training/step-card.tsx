@@ -1,4 +1,4 @@
-import type { Species } from '@pfs/core/pets/pet';
+import type { Species } from '@pfs/core/values/species';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';

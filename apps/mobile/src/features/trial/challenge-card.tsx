@@ -1,5 +1,5 @@
-import type { Challenge } from '@pfs/core/trial/records';
-import type { ChallengeResult } from '@pfs/core/trial/timeline';
+import type { Challenge } from '@pfs/core/diary/trial/records';
+import type { ChallengeResult } from '@pfs/core/diary/trial/timeline';
 import Trash from 'lucide-react-native/icons/trash';
 import { useFormats } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';

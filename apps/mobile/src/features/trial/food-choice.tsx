@@ -1,9 +1,9 @@
-import { wordsOf } from '@pfs/core/catalogue/words';
-import { copyOfFood } from '@pfs/core/feeding/usual-meal';
+import { copyOfFood } from '@pfs/core/diary/feeding/usual-meal';
+import type { TrialFood } from '@pfs/core/diary/trial/records';
 import { MAX_PRODUCT_NAME_LENGTH } from '@pfs/core/food/product';
 import { judgeFood } from '@pfs/core/food/verdict';
 import type { Stored } from '@pfs/core/sync/record-types';
-import type { TrialFood } from '@pfs/core/trial/records';
+import { wordsOf } from '@pfs/core/vocabulary/words/search-words';
 import { useFormikContext } from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
 import { useToday } from '../../hooks/use-formats';

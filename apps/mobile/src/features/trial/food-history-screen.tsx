@@ -1,4 +1,8 @@
-import { eatenSources, type EatenSource, type EatenSources } from '@pfs/core/history/eaten-sources';
+import {
+  eatenSources,
+  type EatenSource,
+  type EatenSources,
+} from '@pfs/core/diary/history/eaten-sources';
 import { useNavigation } from '@react-navigation/native';
 import Drumstick from 'lucide-react-native/icons/drumstick';
 import { loadAllMenus } from '../../data/trial/history';

@@ -1,4 +1,4 @@
-import { FLARE_WINDOW_DAYS } from '@pfs/core/history/new-foods';
+import { FLARE_WINDOW_DAYS } from '@pfs/core/diary/history/new-foods';
 import { loadFoodsBeforeReaction } from '../../data/trial/history';
 import { useFormats } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';

@@ -1,9 +1,14 @@
-import { MAX_TRIAL_FOODS, TRIAL_DAYS, trialSchema, type TrialFood } from '@pfs/core/trial/records';
-import { isSameFood } from '@pfs/core/trial/same-food';
+import {
+  MAX_TRIAL_FOODS,
+  TRIAL_DAYS,
+  trialSchema,
+  type TrialFood,
+} from '@pfs/core/diary/trial/records';
+import { isSameFood } from '@pfs/core/diary/trial/same-food';
 import type { Day } from '@pfs/core/values/schemas';
 import { z } from 'zod';
+import { fixedUnit, numberField } from '../../fields/number-field';
 import type { Formats } from '../../text/formats';
-import { fixedUnit, numberField } from '../../text/number-field';
 
 const foodFields = { foods: z.array(trialSchema.shape.foods.element), typedFood: z.string() };
 

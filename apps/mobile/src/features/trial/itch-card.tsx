@@ -1,5 +1,5 @@
+import type { TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import type { Stored } from '@pfs/core/sync/record-types';
-import type { TrialTimeline } from '@pfs/core/trial/timeline';
 import { useState } from 'react';
 import { trialSummaryText } from '../../text/trial';
 import { Button } from '../../ui/button';

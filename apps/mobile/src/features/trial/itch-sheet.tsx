@@ -1,6 +1,6 @@
+import { MAX_ITCH_SCORE } from '@pfs/core/diary/trial/records';
+import { latestScoreByDay } from '@pfs/core/diary/trial/timeline';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { MAX_ITCH_SCORE } from '@pfs/core/trial/records';
-import { latestScoreByDay } from '@pfs/core/trial/timeline';
 import type { Day } from '@pfs/core/values/schemas';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';

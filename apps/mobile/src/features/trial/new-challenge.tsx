@@ -1,6 +1,6 @@
+import { CHALLENGE_DAYS } from '@pfs/core/diary/trial/records';
+import { firstFreeDay, type TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { CHALLENGE_DAYS } from '@pfs/core/trial/records';
-import { firstFreeDay, type TrialTimeline } from '@pfs/core/trial/timeline';
 import { useState } from 'react';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';

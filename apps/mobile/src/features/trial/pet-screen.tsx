@@ -2,7 +2,7 @@ import type { Stored } from '@pfs/core/sync/record-types';
 import type { ReactNode } from 'react';
 import type { Records, Topic } from '../../data/household-data';
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { WithPet } from '../../hooks/with-pet';
+import { WithPet } from '../../parts/with-pet';
 import { Screen } from '../../ui/screen';
 import { Loaded } from '../../ui/states';
 

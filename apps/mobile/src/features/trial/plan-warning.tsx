@@ -1,4 +1,4 @@
-import { copyOfFood } from '@pfs/core/feeding/usual-meal';
+import { copyOfFood } from '@pfs/core/diary/feeding/usual-meal';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { loadPlan } from '../../data/feeding/plans';
 import { loadSlipFoods } from '../../data/trial/trials';

@@ -1,4 +1,4 @@
-import type { FoodUse, MatchedFood, Recheck } from '@pfs/core/history/recheck';
+import type { FoodUse, MatchedFood, Recheck } from '@pfs/core/diary/history/recheck';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import { loadRechecks } from '../../data/trial/history';

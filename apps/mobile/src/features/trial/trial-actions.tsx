@@ -1,5 +1,5 @@
+import type { TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import type { Stored } from '@pfs/core/sync/record-types';
-import type { TrialTimeline } from '@pfs/core/trial/timeline';
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';

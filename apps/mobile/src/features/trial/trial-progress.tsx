@@ -1,7 +1,7 @@
+import type { TrialStage } from '@pfs/core/diary/trial/diet';
+import { CHALLENGE_DAYS } from '@pfs/core/diary/trial/records';
+import type { TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import type { Stored } from '@pfs/core/sync/record-types';
-import type { TrialStage } from '@pfs/core/trial/diet';
-import { CHALLENGE_DAYS } from '@pfs/core/trial/records';
-import type { TrialTimeline } from '@pfs/core/trial/timeline';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { foodListText, stageText, trialDatesText } from '../../text/trial';
 import { Card, Column } from '../../ui/layout';

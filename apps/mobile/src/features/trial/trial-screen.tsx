@@ -1,5 +1,5 @@
+import type { TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import type { Stored } from '@pfs/core/sync/record-types';
-import type { TrialTimeline } from '@pfs/core/trial/timeline';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState } from 'react';
 import type { Records } from '../../data/household-data';

@@ -1,5 +1,5 @@
+import { DEFAULT_TRIAL_DAYS, TRIAL_DAYS } from '@pfs/core/diary/trial/records';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { DEFAULT_TRIAL_DAYS, TRIAL_DAYS } from '@pfs/core/trial/records';
 import { addDays, dayOf } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { StackActions, useNavigation } from '@react-navigation/native';

@@ -1,4 +1,4 @@
-import { linesFromWords } from '@pfs/core/photo/word-boxes';
+import { linesFromWords } from '@pfs/core/reading/photo/word-boxes';
 import { recognizeText } from 'expo-mlkit-ocr';
 import type { Ocr } from '../../ports/imaging';
 import { unlessAborted } from './unless-aborted';

@@ -10,7 +10,7 @@ import { FoodsBeforeReaction } from '../../features/trial/foods-before-reaction'
 import { useOpeningQuery } from '../../hooks/use-opening-query';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { usePets } from '../../hooks/use-records';
-import { WithPet } from '../../hooks/with-pet';
+import { WithPet } from '../../parts/with-pet';
 import type { LogKind, ScreenProps } from '../../routes';
 import { CARE_NAMES } from '../../text/care';
 import { SPECIES_NAMES } from '../../text/pets';

@@ -6,7 +6,7 @@ import { PetActions, PetSummary } from '../../features/pets/pet-header';
 import { PlanSegment } from '../../features/plan/plan-segment';
 import { PetScans } from '../../features/saved-scans/pet-scans';
 import { TrialLinks } from '../../features/trial/trial-links';
-import { WithPet } from '../../hooks/with-pet';
+import { WithPet } from '../../parts/with-pet';
 import type { PetSegment, ScreenProps } from '../../routes';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';

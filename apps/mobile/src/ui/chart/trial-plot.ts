@@ -1,5 +1,5 @@
-import { MAX_ITCH_SCORE } from '@pfs/core/trial/records';
-import type { TrialTimeline } from '@pfs/core/trial/timeline';
+import { MAX_ITCH_SCORE } from '@pfs/core/diary/trial/records';
+import type { TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import type { Plot } from './plot';
 
 const daysOf = (events: { dayNumber: number }[]) => events.map(({ dayNumber }) => dayNumber);

@@ -1,4 +1,4 @@
-import { BARCODE_FAULT_MESSAGES, readBarcode } from '@pfs/core/catalogue/barcode';
+import { BARCODE_FAULT_MESSAGES, readBarcode } from '@pfs/core/food/barcode';
 import { foodName } from '@pfs/core/food/food-name';
 import type { Db } from '../../db/database';
 import { listEntries, withdrawEntry } from './entries';

@@ -1,5 +1,5 @@
-import { chooseListing, type Candidate } from '@pfs/core/catalogue/choose-listing';
-import type { ListedProduct } from '@pfs/core/catalogue/listing';
+import { chooseListing, type Candidate } from '@pfs/core/food/choose-listing';
+import type { ListedProduct } from '@pfs/core/food/listing';
 import type { Product } from '@pfs/core/food/product';
 import type { Day } from '@pfs/core/values/schemas';
 import type pg from 'pg';

@@ -1,6 +1,6 @@
-import { wordsOf } from '@pfs/core/catalogue/words';
-import type { Product } from '@pfs/core/food/product';
 import { hash } from 'node:crypto';
+import type { Product } from '@pfs/core/food/product';
+import { wordsOf } from '@pfs/core/vocabulary/words/search-words';
 
 const MAX_WORD_LENGTH = 40;
 const DIGEST_LENGTH = 22;

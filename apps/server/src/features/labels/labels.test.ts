@@ -1,6 +1,6 @@
 import { parseLabel, recogniseFoodPhoto } from '@pfs/core/api/labels';
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
-import { readLabel } from '@pfs/core/label/read-label';
+import { readLabel } from '@pfs/core/reading/label/read-label';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { ok, startTestServer } from '../../../test/test-server';

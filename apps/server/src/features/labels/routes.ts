@@ -1,6 +1,6 @@
 import { parseLabel, recogniseFoodPhoto } from '@pfs/core/api/labels';
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
-import { readLabel } from '@pfs/core/label/read-label';
+import { readLabel } from '@pfs/core/reading/label/read-label';
 import { HOUR_MS } from '@pfs/core/values/days';
 import type { Api } from '../../http/api';
 import type { Context } from '../../http/context';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteCloudCopy, syncRecords } from '@pfs/core/api/sync';
-import { newScan } from '@pfs/core/scans/scan';
+import { newScan } from '@pfs/core/reading/scan/scan';
 import { afterAll, expect, it, vi } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
 import { stamped } from '../../../test/seed-records';

@@ -1,4 +1,4 @@
-import type { Species } from '../../pets/pet';
+import type { Species } from '../../values/species';
 import { CONTAINED, HAZARDS, ORDINARY_FOOD, SWALLOWED } from './hazards';
 import * as qualifiers from './qualifiers';
 import { overlap, readingOf, type Reading } from './reading';

@@ -1,4 +1,4 @@
-import { runsOf } from '@pfs/core/report/runs';
+import { runsOf } from '@pfs/core/reports/runs';
 import type { ChartMarkers, Plot } from '../../../ui/chart/plot';
 import { fractionOf, ySpanOf } from '../../../ui/chart/scale';
 import type { Column, Paper } from './paper';

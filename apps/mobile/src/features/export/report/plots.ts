@@ -1,4 +1,4 @@
-import type { VetReport } from '@pfs/core/report/vet-report';
+import type { VetReport } from '@pfs/core/reports/vet-report';
 import { addDays, daysBetween } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { toShown } from '@pfs/core/values/units';

@@ -1,4 +1,4 @@
-import type { VetReport } from '@pfs/core/report/vet-report';
+import type { VetReport } from '@pfs/core/reports/vet-report';
 import type { FontFiles } from '../../../ports/documents';
 import { APP_NAME, GENERAL_DISCLAIMER } from '../../../text/app';
 import { JOURNAL_DISCLAIMER } from '../../../text/feeding';

@@ -1,4 +1,4 @@
-import type { VetReport } from '@pfs/core/report/vet-report';
+import type { VetReport } from '@pfs/core/reports/vet-report';
 import type { Formats } from '../../../text/formats';
 import { trialSummaryText } from '../../../text/trial';
 import { drawChart } from '../pdf/chart';

@@ -1,10 +1,10 @@
-import { weightTrend } from '@pfs/core/care/weight-trend';
-import { averageKcal } from '@pfs/core/feeding/intake';
-import type { Portion } from '@pfs/core/feeding/portions';
-import { FLARE_WINDOW_DAYS, type NewFood } from '@pfs/core/history/new-foods';
-import { foodsLogged } from '@pfs/core/report/foods-logged';
-import { runsOf } from '@pfs/core/report/runs';
-import type { VetReport } from '@pfs/core/report/vet-report';
+import { weightTrend } from '@pfs/core/diary/care/weight-trend';
+import { averageKcal } from '@pfs/core/diary/feeding/intake';
+import type { Portion } from '@pfs/core/diary/feeding/portions';
+import { FLARE_WINDOW_DAYS, type NewFood } from '@pfs/core/diary/history/new-foods';
+import { foodsLogged } from '@pfs/core/reports/foods-logged';
+import { runsOf } from '@pfs/core/reports/runs';
+import type { VetReport } from '@pfs/core/reports/vet-report';
 import { addDays, daysBetween } from '@pfs/core/values/days';
 import { fastLossText, nextDoseText, weightTrendText } from '../../../text/care';
 import { kcalPerKgText, kcalText, REACTION_NAMES, reactionText } from '../../../text/feeding';

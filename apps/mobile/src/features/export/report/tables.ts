@@ -1,6 +1,6 @@
-import type { MealDay } from '@pfs/core/feeding/intake';
-import type { Meal } from '@pfs/core/feeding/meal';
-import type { VetReport } from '@pfs/core/report/vet-report';
+import type { MealDay } from '@pfs/core/diary/feeding/intake';
+import type { Meal } from '@pfs/core/diary/feeding/meal';
+import type { VetReport } from '@pfs/core/reports/vet-report';
 import { CARE_NAMES, careDetailText } from '../../../text/care';
 import { intakeText, mealKcalText, reactionText } from '../../../text/feeding';
 import type { Formats } from '../../../text/formats';

@@ -1,4 +1,4 @@
-import type { TrialTimeline } from '@pfs/core/trial/timeline';
+import type { TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import { reactionText } from '../../../text/feeding';
 import type { Formats } from '../../../text/formats';
 import { listOf } from '../../../text/grammar';

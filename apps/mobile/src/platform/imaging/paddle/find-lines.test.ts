@@ -1,4 +1,4 @@
-import { pathHeading, pathLength, rotate } from '@pfs/core/photo/geometry';
+import { pathHeading, pathLength, rotate } from '@pfs/core/reading/photo/geometry';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { BLACK, drawPicture, WHITE } from '../../../../test/drawn-picture';

@@ -6,8 +6,8 @@ import {
   pathLength,
   type Point,
   rotate,
-} from '@pfs/core/photo/geometry';
-import { sum } from '@pfs/core/photo/statistics';
+} from '@pfs/core/reading/photo/geometry';
+import { sum } from '@pfs/core/reading/photo/statistics';
 import type { Model, Sampler } from './sampling';
 import { isLong, type Trace, traceLines } from './trace-lines';
 

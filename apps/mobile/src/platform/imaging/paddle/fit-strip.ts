@@ -1,5 +1,5 @@
-import { advance, mapPath, pathHeading, pathLength } from '@pfs/core/photo/geometry';
-import { mean, sum } from '@pfs/core/photo/statistics';
+import { advance, mapPath, pathHeading, pathLength } from '@pfs/core/reading/photo/geometry';
+import { mean, sum } from '@pfs/core/reading/photo/statistics';
 import type { Sampler } from './sampling';
 import { type Band, MIDDLE_ROWS, rowOf, straighten, STRIP_HEIGHT_PX, type Strip } from './strip';
 

@@ -1,6 +1,6 @@
-import { pathLength, slicePath } from '@pfs/core/photo/geometry';
-import { mean, sum } from '@pfs/core/photo/statistics';
-import type { TextLine } from '@pfs/core/photo/text-line';
+import { pathLength, slicePath } from '@pfs/core/reading/photo/geometry';
+import { mean, sum } from '@pfs/core/reading/photo/statistics';
+import type { TextLine } from '@pfs/core/reading/photo/text-line';
 import { type Alphabet, decodeWords, type Letter } from './decode';
 import { fitToInk, stretchToStrokes } from './fit-strip';
 import type { Model, Sampler } from './sampling';

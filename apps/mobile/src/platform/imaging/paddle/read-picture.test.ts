@@ -1,4 +1,4 @@
-import { mapPath, pathHeading, rotate } from '@pfs/core/photo/geometry';
+import { mapPath, pathHeading, rotate } from '@pfs/core/reading/photo/geometry';
 import { expect, test, vi } from 'vitest';
 import { readPicture } from './read-picture';
 

@@ -4,9 +4,9 @@ import {
   pathLength,
   reversePath,
   runsAlong,
-} from '@pfs/core/photo/geometry';
-import { mean, sum } from '@pfs/core/photo/statistics';
-import type { TextLine } from '@pfs/core/photo/text-line';
+} from '@pfs/core/reading/photo/geometry';
+import { mean, sum } from '@pfs/core/reading/photo/statistics';
+import type { TextLine } from '@pfs/core/reading/photo/text-line';
 import type { Reading } from './read-line';
 import { isLong, type Trace } from './trace-lines';
 

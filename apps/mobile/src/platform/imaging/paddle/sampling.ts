@@ -1,5 +1,5 @@
-import type { Point } from '@pfs/core/photo/geometry';
-import { median } from '@pfs/core/photo/statistics';
+import type { Point } from '@pfs/core/reading/photo/geometry';
+import { median } from '@pfs/core/reading/photo/statistics';
 import type { Size } from '../photo-sizes';
 import { CHANNELS, type Picture } from '../picture';
 

@@ -5,8 +5,8 @@ import {
   pathLength,
   pointAlong,
   rotate,
-} from '@pfs/core/photo/geometry';
-import { mean } from '@pfs/core/photo/statistics';
+} from '@pfs/core/reading/photo/geometry';
+import { mean } from '@pfs/core/reading/photo/statistics';
 import type { Planes, Sampler } from './sampling';
 
 /** The part of a picture that holds one line and a margin round it. */

@@ -1,4 +1,4 @@
-import { linkChains } from '@pfs/core/photo/chains';
+import { linkChains } from '@pfs/core/reading/photo/chains';
 import {
   boxAround,
   distance,
@@ -9,8 +9,8 @@ import {
   pathLength,
   type Point,
   rotate,
-} from '@pfs/core/photo/geometry';
-import { leastBy, mean, median, sum } from '@pfs/core/photo/statistics';
+} from '@pfs/core/reading/photo/geometry';
+import { leastBy, mean, median, sum } from '@pfs/core/reading/photo/statistics';
 import type { Planes } from './sampling';
 
 /** The core of a line of print, which the detector marks thinner and shorter than its letters. */

@@ -1,7 +1,7 @@
-import { KJ_PER_KCAL } from '@pfs/core/feeding/energy-units';
-import { estimateKcalPerKg } from '@pfs/core/feeding/food-energy';
+import { KJ_PER_KCAL } from '@pfs/core/food/energy-units';
+import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
 import type { Product } from '@pfs/core/food/product';
-import { readLabel } from '@pfs/core/label/read-label';
+import { readLabel } from '@pfs/core/reading/label/read-label';
 import { z } from 'zod';
 
 const amountSchema = z.object({

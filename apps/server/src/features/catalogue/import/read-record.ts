@@ -1,11 +1,11 @@
-import { readBarcode } from '@pfs/core/catalogue/barcode';
+import { readBarcode } from '@pfs/core/food/barcode';
 import {
   MAX_LABEL_TEXT_LENGTH,
   MAX_PRODUCT_NAME_LENGTH,
   productSchema,
   type Product,
 } from '@pfs/core/food/product';
-import { readLabel } from '@pfs/core/label/read-label';
+import { readLabel } from '@pfs/core/reading/label/read-label';
 import { dayOf } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { z } from 'zod';

@@ -1,4 +1,4 @@
-import type { Species } from '../../../pets/pet';
+import type { Species } from '../../../values/species';
 import { terms, type Terms } from '../terms';
 
 /** How close each part of a sign must be to the part before it. */

@@ -1,0 +1,68 @@
+import { typedFood, type ChosenFood, type FoodEntry } from '@pfs/core/diary/feeding/entries';
+import { MEAL_GRAMS } from '@pfs/core/diary/feeding/meal';
+import { energyDoubt, type EnergyDoubt } from '@pfs/core/diary/feeding/plausibility';
+import { readEnergy, type TypedEnergy } from '@pfs/core/food/energy-units';
+import { MAX_PRODUCT_NAME_LENGTH, type Product } from '@pfs/core/food/product';
+import type { Pet } from '@pfs/core/pets/pet';
+import type { Unit } from '@pfs/core/values/units';
+import { z } from 'zod';
+import { amountsText } from '../text/feeding';
+import type { Formats } from '../text/formats';
+import { numberField } from './number-field';
+
+export const ENTER_ENERGY = "Enter the food's kcal/kg";
+
+const ENERGY_FAULTS: Record<Exclude<TypedEnergy['kind'], 'number' | 'empty'>, string> = {
+  'not-a-number': 'Enter a number, and choose its unit',
+  'out-of-range': 'No food has this much or this little. Check the number and its unit',
+  'per-serving': 'Cups and cans differ in weight. Use the figure per kg or per 100 g',
+  ambiguous: 'This could be read two ways. Leave out the thousands separator',
+};
+
+/** Gives kcal/kg, or null if the field is left empty. */
+export const energyField = z.custom<FoodEntry['energy']>().transform(({ typed, unit }, context) => {
+  const read = readEnergy(typed, unit);
+  if (read.kind === 'empty') return null;
+  if (read.kind === 'number') return read.value;
+  context.addIssue({ code: 'custom', path: ['typed'], message: ENERGY_FAULTS[read.kind] });
+  return z.NEVER;
+});
+
+export function amountField(unit: Unit) {
+  return numberField({ range: MEAL_GRAMS, unit, missing: 'Enter the amount' });
+}
+
+export const foodFields = z.object({
+  chosen: z.custom<ChosenFood | null>(),
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Choose a food, or type its name')
+    .max(MAX_PRODUCT_NAME_LENGTH, `Use at most ${MAX_PRODUCT_NAME_LENGTH} characters`),
+  energy: energyField,
+});
+
+/** `kcalPerKg` is what the owner typed, if anything. */
+export function enteredFood({ chosen, name, energy }: z.output<typeof foodFields>) {
+  const { scanId, product } = chosen ?? typedFood(name);
+  return { scanId, product, kcalPerKg: energy };
+}
+
+const ENERGY_DOUBTS: Record<EnergyDoubt, string> = {
+  low: 'is very low. Is it the figure per cup, per can or per 100 g? Dry food has about 3500 kcal/kg, and wet food about 900.',
+  high: 'is more than any usual pet food. Is the figure in kJ?',
+  'unlike-analysis':
+    'doesn’t fit this food’s protein, fat and moisture. Check its unit on the pack.',
+};
+
+export function energyDoubtText(
+  { product, kcalPerKg }: { product: Product; kcalPerKg: number | null },
+  pet: Pick<Pet, 'species'>,
+): string | null {
+  const doubt = kcalPerKg === null ? null : energyDoubt(kcalPerKg, product, pet);
+  return doubt && `${kcalPerKg} kcal/kg ${ENERGY_DOUBTS[doubt]}`;
+}
+
+export function largeMealText(foods: { grams: number }[], pet: Pet, formats: Formats): string {
+  return `${amountsText(foods, formats)} is a very large meal for a ${pet.species} of ${formats.bodyWeight(pet.weightKg)}.`;
+}

@@ -1,0 +1,50 @@
+import { DAY_MS } from '../../values/days';
+import type { Care } from './care';
+
+const WEEK_MS = 7 * DAY_MS;
+export const FAST_LOSS_PCT_PER_WEEK = 2;
+
+export interface Weighing {
+  at: number;
+  weightKg: number;
+}
+
+export interface WeightTrend {
+  first: Weighing;
+  latest: Weighing;
+  changeKg: number;
+  /** The weighing since which the pet has lost more than 2% a week, if there is one. */
+  fallingFastSince: Weighing | null;
+}
+
+/** Oldest first. */
+export function weighingsOf(care: Care[]): Weighing[] {
+  return care
+    .flatMap(({ at, detail }) =>
+      detail.kind === 'weight' ? [{ at, weightKg: detail.weightKg }] : [],
+    )
+    .sort((first, second) => first.at - second.at);
+}
+
+/** A shorter gap counts as a week, or a full bladder would look like a crash diet. */
+function isFastLoss(earlier: Weighing, later: Weighing): boolean {
+  const weeks = Math.max(1, (later.at - earlier.at) / WEEK_MS);
+  const lossPct = ((earlier.weightKg - later.weightKg) / earlier.weightKg) * 100;
+  return Number((lossPct / weeks).toFixed(2)) > FAST_LOSS_PCT_PER_WEEK;
+}
+
+/** Takes weighings oldest first. Null with fewer than two. */
+export function weightTrend(weighings: Weighing[]): WeightTrend | null {
+  const [first, ...later] = weighings;
+  const latest = later.at(-1);
+  if (!first || !latest) return null;
+
+  const olderThanAWeek = weighings.filter(({ at }) => latest.at - at >= WEEK_MS).length;
+  const recent = weighings.slice(Math.max(0, olderThanAWeek - 1));
+  return {
+    first,
+    latest,
+    changeKg: latest.weightKg - first.weightKg,
+    fallingFastSince: recent.find((earlier) => isFastLoss(earlier, latest)) ?? null,
+  };
+}

@@ -1,0 +1,99 @@
+import { addDays, dayOf, MINUTE_MS, startOfDay } from '../../values/days';
+import { groupByDay } from '../../values/group-by-day';
+import type { Day } from '../../values/schemas';
+import type { Meal } from './meal';
+
+/** Calories are not rounded until they are shown. */
+export interface Intake {
+  kcal: number;
+  /** Meals with a food whose calories are unknown. Their other foods still count. */
+  uncountedMeals: number;
+}
+
+export interface MealDay<Logged extends Meal> {
+  day: Day;
+  meals: Logged[];
+  intake: Intake;
+}
+
+interface Serving {
+  grams: number | null;
+  kcalPerKg: number | null;
+}
+
+function kcalOf({ grams, kcalPerKg }: Serving): number | null {
+  return grams === null || kcalPerKg === null ? null : (grams * kcalPerKg) / 1000;
+}
+
+function knownKcal(foods: Serving[]): number {
+  return foods.reduce((total, food) => total + (kcalOf(food) ?? 0), 0);
+}
+
+/** Null if any food's calories are unknown. */
+export function totalKcal(foods: Serving[]): number | null {
+  return foods.some((food) => kcalOf(food) === null) ? null : knownKcal(foods);
+}
+
+export function mealKcal({ foods }: Pick<Meal, 'foods'>): number | null {
+  return totalKcal(foods);
+}
+
+export function intakeOf(meals: Meal[]): Intake {
+  return {
+    kcal: knownKcal(meals.flatMap(({ foods }) => foods)),
+    uncountedMeals: meals.filter((meal) => mealKcal(meal) === null).length,
+  };
+}
+
+/** Keeps the order of `meals`. Days without a meal are left out. */
+export function mealsByDay<Logged extends Meal>(
+  meals: Logged[],
+  timeZone: string,
+): MealDay<Logged>[] {
+  return groupByDay(meals, ({ at }) => dayOf(at, timeZone)).map(([day, eaten]) => ({
+    day,
+    meals: eaten,
+    intake: intakeOf(eaten),
+  }));
+}
+
+/** From the start of `first` up to, but not including, the start of the day after `last`. */
+export function spanOfDays(first: Day, last: Day, timeZone: string): { from: number; to: number } {
+  return { from: startOfDay(first, timeZone), to: startOfDay(addDays(last, 1), timeZone) };
+}
+
+/** Leaves out today, which isn't over, and days with unknown calories, which would read low. */
+export function averageKcal(
+  days: MealDay<Meal>[],
+  today: Day,
+): { kcal: number; days: number } | null {
+  const whole = days.filter(({ day, intake }) => day < today && intake.uncountedMeals === 0);
+  if (whole.length === 0) return null;
+  const total = whole.reduce((sum, { intake }) => sum + intake.kcal, 0);
+  return { kcal: total / whole.length, days: whole.length };
+}
+
+/** Rounded portions can add up to a shade over the target, which isn't worth a remark. */
+const ROUNDING_SHARE = 0.02;
+
+export function kcalOverTarget({ kcal }: Intake, kcalTarget: number): number | null {
+  return kcal > kcalTarget * (1 + ROUNDING_SHARE) ? kcal - kcalTarget : null;
+}
+
+export const SAME_FEED_MS = 30 * MINUTE_MS;
+
+/** Meals that different members logged within half an hour: fed twice, or logged twice. */
+export function doubleFedIds(
+  meals: { id: string; at: number; authorId: string | null }[],
+): Set<string> {
+  const ids = new Set<string>();
+  let recent: typeof meals = [];
+  for (const meal of [...meals].sort((first, second) => first.at - second.at)) {
+    recent = recent.filter(({ at }) => meal.at - at <= SAME_FEED_MS);
+    for (const earlier of recent) {
+      if (earlier.authorId !== meal.authorId) ids.add(earlier.id).add(meal.id);
+    }
+    recent.push(meal);
+  }
+  return ids;
+}

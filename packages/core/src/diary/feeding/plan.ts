@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { KCAL_PER_KG } from '../../food/energy-units';
+import { productSchema } from '../../food/product';
+import { idSchema } from '../../values/schemas';
+import { MEAL_GRAMS } from './meal';
+
+export const KCAL_TARGET = { min: 10, max: 20_000 };
+export const MAX_FIXED_FOODS = 5;
+export const SERVINGS_PER_DAY = { min: 0.1, max: 20 };
+
+const gramsSchema = z.number().min(MEAL_GRAMS.min).max(MEAL_GRAMS.max);
+
+const planFoodSchema = z.object({
+  scanId: idSchema.nullable(),
+  /** The label when the food was chosen. A food that was typed in has only a name. */
+  product: productSchema,
+  /** The owner's own figure, in place of the label's. */
+  kcalPerKg: z.number().min(KCAL_PER_KG.min).max(KCAL_PER_KG.max).nullable(),
+  /** Whether an estimate from the analysis may stand in while the label gives no calories. */
+  acceptsEstimate: z.boolean(),
+});
+export type PlanFood = z.infer<typeof planFoodSchema>;
+
+const mainFoodSchema = planFoodSchema.extend({
+  /** The owner's own amount, kept as it was given. */
+  amount: z.object({ per: z.enum(['day', 'meal']), grams: gramsSchema }).nullable(),
+});
+export type MainFood = z.infer<typeof mainFoodSchema>;
+
+const fixedFoodSchema = planFoodSchema.extend({
+  servingsPerDay: z.number().min(SERVINGS_PER_DAY.min).max(SERVINGS_PER_DAY.max),
+  servingGrams: gramsSchema,
+});
+export type FixedFood = z.infer<typeof fixedFoodSchema>;
+
+/**
+ * Only the owner's choices: every figure is derived by `resolvePlan`. A food and its overrides are
+ * one field, so that no merge can put one food's grams on another.
+ */
+export const planSchema = z.object({
+  petId: idSchema,
+  kcalTarget: z.number().min(KCAL_TARGET.min).max(KCAL_TARGET.max).nullable(),
+  /** Fills what the fixed foods and treats leave of the target. */
+  mainFood: mainFoodSchema.nullable(),
+  fixedFoods: z.array(fixedFoodSchema).max(MAX_FIXED_FOODS),
+  treats: z.boolean(),
+  /**
+   * Labels as last corrected, for when their scans are deleted. They stand apart from the foods so
+   * that a correction can't overwrite another member's change of food.
+   */
+  corrections: z
+    .array(z.object({ scanId: idSchema, product: productSchema }))
+    .max(MAX_FIXED_FOODS + 1),
+});
+export type Plan = z.infer<typeof planSchema>;
+
+export function blankPlan(petId: string): Plan {
+  return {
+    petId,
+    kcalTarget: null,
+    mainFood: null,
+    fixedFoods: [],
+    treats: false,
+    corrections: [],
+  };
+}
+
+/** Carries nothing over from the food before: 140 g of wet food must not become 140 g of kibble. */
+export function newMainFood(food: Omit<PlanFood, 'acceptsEstimate'>): MainFood {
+  return { ...food, acceptsEstimate: false, amount: null };
+}
+
+export function foodsOf({ mainFood, fixedFoods }: Plan): PlanFood[] {
+  return mainFood ? [mainFood, ...fixedFoods] : fixedFoods;
+}

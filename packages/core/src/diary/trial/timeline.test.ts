@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import {
+  challengeWith,
+  mealAt,
+  scoreOn,
+  trialWith,
+  typedFood,
+  VENISON,
+} from '../../../test/trial-records';
+import { firstFreeDay, trialTimeline } from './timeline';
+
+const ZONE = 'America/Los_Angeles';
+const itching = { kind: 'itching', severity: 2 } as const;
+const records = {
+  trial: trialWith(),
+  challenges: [
+    challengeWith('2027-04-26', 'Beef', { stoppedAt: Date.parse('2027-05-01T02:00Z') }),
+    challengeWith('2027-05-10', 'Egg'),
+  ],
+  scores: [
+    scoreOn('2027-02-28', 9),
+    scoreOn('2027-03-01', 8),
+    scoreOn('2027-04-25', 4, 1),
+    scoreOn('2027-04-25', 2, 2),
+    scoreOn('2027-04-30', 7),
+    scoreOn('2027-05-01', 9),
+  ],
+  meals: [
+    mealAt('2027-03-01T02:00Z', [typedFood('Old food')], itching),
+    mealAt('2027-03-13T02:30Z', [VENISON, typedFood('Cheese')]),
+    mealAt('2027-04-29T15:00Z', [VENISON, typedFood('Beef')], itching),
+  ],
+};
+
+test('scores, slips and reactions fall on the trial’s local days', () => {
+  expect(trialTimeline(records, '2027-05-12', ZONE)).toMatchObject({
+    lastDayNumber: 84,
+    scores: [
+      { dayNumber: 1, score: 8 },
+      { dayNumber: 56, score: 2 },
+      { dayNumber: 61, score: 7 },
+      { dayNumber: 62, score: 9 },
+    ],
+    slips: [{ day: '2027-03-12', dayNumber: 12, foodNames: ['Cheese'] }],
+    reactions: [{ dayNumber: 60, reaction: itching }],
+  });
+});
+
+test('a challenge counts only what happened while it was watched', () => {
+  expect(trialTimeline(records, '2027-05-12', ZONE).challenges).toMatchObject([
+    {
+      status: 'stopped',
+      dayNumber: 57,
+      lastDayNumber: 61,
+      scoreBefore: 2,
+      highestScore: 7,
+      reactionCount: 1,
+    },
+    {
+      status: 'watching',
+      lastDay: '2027-05-23',
+      scoreBefore: null,
+      highestScore: null,
+      reactionCount: 0,
+    },
+  ]);
+});
+
+test('ending the trial stops its challenge and its chart', () => {
+  const trial = trialWith({ endedAt: Date.parse('2027-05-12T20:00Z') });
+  expect(trialTimeline({ ...records, trial }, '2028-01-01', ZONE)).toMatchObject({
+    stage: { kind: 'ended' },
+    lastDayNumber: 73,
+    challenges: [{ status: 'stopped' }, { status: 'stopped', lastDay: '2027-05-12' }],
+  });
+});
+
+test.each([
+  [0, '2027-04-26'],
+  [1, '2027-04-30'],
+  [2, '2027-05-24'],
+])('after %i challenges the next can start on %s', (count, day) => {
+  const challenges = records.challenges.slice(0, count);
+  expect(firstFreeDay(trialTimeline({ ...records, challenges }, '2027-06-01', ZONE))).toBe(day);
+});
+
+test('the order in which records arrive changes nothing', () => {
+  const shuffled = (items) => fc.shuffledSubarray(items, { minLength: items.length });
+  const tied = [...records.scores, scoreOn('2027-03-01', 3)];
+  const expected = trialTimeline({ ...records, scores: tied }, '2027-05-12', ZONE);
+  fc.assert(
+    fc.property(shuffled(tied), shuffled(records.meals), (scores, meals) => {
+      expect(trialTimeline({ ...records, scores, meals }, '2027-05-12', ZONE)).toEqual(expected);
+    }),
+  );
+});

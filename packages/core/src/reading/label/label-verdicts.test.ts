@@ -1,0 +1,104 @@
+import { describe, expect, test } from 'vitest';
+import { levelFor } from '../../../test/labels';
+
+describe('for a dog that is sensitive to chicken', () => {
+  test.each([
+    ['avoid', 'With lamb: lamb, rice, minerals. With chicken: chicken, rice, minerals.'],
+    ['avoid', 'Ingredients\nTuna:\nTuna (55%), rice.\n\nChicken:\nChicken (55%), rice.'],
+    ['avoid', 'Ingredients: Chicken: heart, liver, stomach'],
+    ['avoid', 'Ingredients: lamb, rice, gravy*. *Made from chicken.'],
+    ['avoid', 'Ingredients: lamb, rice. Contains chicken.'],
+    ['avoid', 'Ingredients: lamb, rice. Contains 2% or less of: salt, chicken fat.'],
+    ['avoid', 'Ingredients: lamb, rice. Additives: chicken flavouring 200 mg'],
+    ['avoid', 'Ingredients: lamb, rice, Best before 2028\npeas, chicken fat, salt.'],
+    ['avoid', 'Ingredients: Non-GMO chicken, rice.'],
+    ['avoid', 'Lamb, rice, peas, barley.\n\nFreshly prepared deboned British chicken'],
+    ['avoid', 'lamb, rice, no added sugar, chicken fat'],
+    ['avoid', 'Ingredients: lamb, oats\nno added salt\nchicken fat\npeas'],
+    ['avoid', 'Ingredients: lamb, oats.\nNo added salt, chicken fat, peas.'],
+    ['avoid', 'Lamb, rice, oats, additives (chicken digest).'],
+    ['avoid', 'Ingredients (contains chicken): lamb, rice.'],
+    ['avoid', 'Never frozen chicken, peas, potato.'],
+    ['avoid', 'Lamm, Erbsen, Reis. Ohne Getreide: Huhn, Erbsen, Karotten.'],
+    ['avoid', 'Lamb, rice, peas.\nNo nasties\nChicken fat'],
+    ['suitable', 'Lamb, rice, peas. Free from: beef, chicken, wheat gluten, soya.'],
+    ['avoid', 'Sans céréales\nPoulet 60%, carottes'],
+    ['avoid', 'Ingredients: lamb, rice. Protein 9%, fat 5%. Allergy advice: contains chicken.'],
+    ['avoid', 'Ingredients: lamb, crude protein 9%, crude fat 5%, ch1cken meal, salt.'],
+    ['caution', 'Ingredients: lamb, rice. No fillers, just chicken.'],
+    ['caution', 'Ingredients: lamb, rice. No soy, may contain chicken.'],
+    ['caution', 'Ingredients: lamb, rice. We cannot guarantee that it is free from chicken.'],
+    ['caution', 'Ingredients: lamb, rice. Baked on the same line as chicken treats.'],
+    ['caution', 'Lamb, rice, peas. Protein 9%, fat 5%.\nWith game: animal derivatives, minerals.'],
+    ['caution', 'Ingredients: rice, dried thicken, peas.'],
+    ['suitable', 'Ingredients: lamb, rice. Grain free, no beef, chicken, or soy.'],
+    ['suitable', 'Ingredients: lamb, rice. A lamb recipe free from soy, chicken, beef and egg.'],
+    ['caution', 'Composition : agneau, riz. Convient aux animaux allergiques au poulet.'],
+    ['suitable', 'Zusammensetzung: Lammherz, -leber, -lunge, Reis.'],
+    ['caution', 'Ingredients: lamb, rice. May contain traces of egg, chicken and fish.'],
+    ['caution', 'Chicken Dinner for dogs\nIngredients: rice, peas, salt.'],
+    ['caution', 'Ingredients: lamb, zorblax, rice, peas, salt.'],
+    ['caution', 'Zorblax\nRice\nPeas\nBarley\nSalt'],
+    ['caution', 'Ingredients: Zorblax.\nRice, peas, barley, salt.'],
+    ['caution', 'Frango, arroz, farinha de milho, sal.'],
+    ['suitable', 'Ingredients: lamb, rice. No beef, chicken, wheat or soy.'],
+    ['suitable', 'Free from: wheat, chicken, beef, soy\nIngredients: lamb, rice.'],
+    ['suitable', 'Made without beef,\nchicken or soy.\nIngredients: lamb, rice.'],
+    ['suitable', 'A chicken-free recipe. Ingredients: lamb, rice.'],
+    ['caution', 'Ingredients: lamb, rice. Not chicken-free.'],
+    ['caution', 'Ingredients: lamb, rice. 99% chicken free.'],
+    ['caution', 'Ingredients: lamb, rice (98% chicken-free).'],
+    ['suitable', 'Ingredients: lamb, rice. 100% chicken free.'],
+    ['avoid', 'Ingredients: 95% chicken free range, rice.'],
+    ['caution', "Ingredients: lamb, rice. This lamb recipe isn't 100% chicken free."],
+    ['caution', 'Ingredients: lamb, rice. Not wheat, soy or chicken free.'],
+    ['caution', 'Ingredients: lamb, rice. This lamb recipe may contain chicken.'],
+    ['caution', 'May contain chicken.\nIngredients: lamb, rice.'],
+    ['caution', 'Composición: cordero, arroz. No está libre de pollo.'],
+    ['caution', 'Ingredients: lamb, rice. No. 1 for chicken lovers'],
+    ['caution', 'Lamb, rice, peas. No added sugar, chicken, barley.'],
+    ['caution', 'Lamb, rice, peas. No added sugar; ch1cken; barley.'],
+    ['caution', 'Lamb, rice, peas. No added sugar, liver, barley.'],
+    ['caution', 'Lamb, rice, peas. No wheat, chicken 60%, carrots.'],
+    ['caution', 'Agneau, riz, pois. Sans céréales, poulet et carottes.'],
+    ['suitable', 'Lamm, Reis, Erbsen. Ohne Zucker, Huhn und Soja.'],
+    ['suitable', 'Lamb, rice, peas. No corn, chicken, soy.'],
+    ['suitable', 'Lamb, rice, peas. Made without sugar, chicken and soy.'],
+    ['suitable', 'Ingredients: lamb, rice. 0% chicken.'],
+    ['suitable', 'Composition : agneau, riz\n0 % blé, 0 % poulet'],
+    ['caution', 'Ingredients: 0% chicken, rice, peas.'],
+    ['suitable', 'Ingredients: lamb, rice. 0% beef, chicken or soy.'],
+    ['caution', 'Ingredients: lamb, peas. 0% chicken, rice, sunflower or rapeseed oil.'],
+    ['unknown', 'Состав: курица, рис, кукуруза.'],
+  ])('the verdict is %s on %j', (level, text) => {
+    expect(levelFor('chicken', text)).toBe(level);
+  });
+});
+
+test('a claim to be wheat gluten free lists no wheat', () => {
+  expect(levelFor('wheat', 'Ingredients: duck, rice\nWheat gluten free | No soya')).toBe(
+    'suitable',
+  );
+});
+
+describe.each([false, true])('with fromPhoto %j, one wrong character', (fromPhoto) => {
+  test.each([
+    ['fish', 'sal.on'],
+    ['wheat', "Wei'en"],
+    ['egg', '.gg'],
+    ['chicken', "'ollo"],
+    ['corn', 'iorn'],
+    ['beef', 'lalb'],
+  ])('leaves %s possible in %j', (tag, word) => {
+    const text = `Ingredients: ${'brown rice, '.repeat(12)}dried ${word}, salt.`;
+    expect(levelFor(tag, text, { fromPhoto })).toBe('caution');
+  });
+});
+
+test('a biscuit that is only a serving lists no wheat', () => {
+  expect(levelFor('wheat', 'Ingredients: oats, apple. 28 kcal per biscuit')).toBe('suitable');
+});
+
+test('the last of more ingredients than a product can number is still checked', () => {
+  expect(levelFor('chicken', `${'rice, '.repeat(3000)}chicken.`)).toBe('avoid');
+});

@@ -1,0 +1,249 @@
+import { describe, expect, test } from 'vitest';
+import { US_LABEL } from '../../../test/labels';
+import { BLANK_PRODUCT, MAX_LABEL_TEXT_LENGTH, productSchema } from '../../food/product';
+import { readCorrectedIngredients, readLabel } from './read-label';
+
+test('reads a whole US label', () => {
+  expect(readLabel(US_LABEL)).toEqual({
+    ...BLANK_PRODUCT,
+    name: 'Meadow Lamb, Rice & Gravy Dinner',
+    brand: null,
+    species: 'cat',
+    ingredients: [
+      'Lamb',
+      'Lamb Broth',
+      'Brown Rice',
+      'Dried Beet Pulp',
+      'Salmon Oil (Preserved With Mixed Tocopherols)',
+      'Minerals [Zinc Sulfate, Copper Sulfate]',
+      'Taurine',
+    ],
+    alsoListed: [],
+    namedElsewhere: [],
+    proteinPct: 10.5,
+    fatPct: 5,
+    fibrePct: 1.5,
+    moisturePct: 78,
+    ashPct: 2.5,
+    kcalPerKg: 1120,
+    servings: [{ unit: 'can', kcal: 95, grams: null }],
+    taurine: true,
+    completeness: 'complete',
+    lifeStage: 'all',
+    doubts: [],
+  });
+});
+
+test('reads a whole EU label, whose additives are checked but not numbered', () => {
+  const label = `Waldhof Ente pur
+    Ergänzungsfuttermittel für ausgewachsene Katzen.
+    Zusammensetzung: Ente (68,5 %), Brühe, Mineralstoffe.
+    Zusatzstoffe je kg: Vitamin D3 200 I.E., Taurin 1.500 mg.
+    Analytische Bestandteile: Rohprotein 10,2 %, Fettgehalt 6 %, Feuchte 79 %. 96 kcal/100 g`;
+
+  expect(readLabel(label)).toMatchObject({
+    name: 'Waldhof Ente pur',
+    species: 'cat',
+    completeness: 'complementary',
+    lifeStage: 'adult',
+    ingredients: ['Ente (68,5 %)', 'Brühe', 'Mineralstoffe'],
+    alsoListed: ['Vitamin D3 200 I.E', 'Taurin 1.500 mg'],
+    taurine: true,
+    proteinPct: 10.2,
+    fatPct: 6,
+    kcalPerKg: 960,
+    doubts: [],
+  });
+});
+
+describe('the ingredient list', () => {
+  test.each([
+    ['Huhn (26,5 %), Reis, Lachsöl (0,5 %)', 'Huhn (26,5 %)|Reis|Lachsöl (0,5 %)'],
+    ['tonno 55%, riso 1,5%,olio di oliva', 'tonno 55%|riso 1,5%|olio di oliva'],
+    [
+      'Lamb, broth (water, herbs [sage, mint]), and rice.',
+      'Lamb|broth (water, herbs [sage, mint])|rice',
+    ],
+    ['Lamb, minerals (zinc, iron], rice', 'Lamb|minerals (zinc, iron]|rice'],
+    ['Lamb (heart, rice, peas.', 'Lamb (heart|rice|peas'],
+    [
+      'Lamb, dried; rice; beet fibre, desugared; salt',
+      'Lamb, dried|rice|beet fibre, desugared|salt',
+    ],
+    ['Lammprotein, getrocknet, Reis', 'Lammprotein, getrocknet|Reis'],
+    ['Meat 40%, of which lamb 4%, rice', 'Meat 40%, of which lamb 4%|rice'],
+    ['Cordero. Arroz. Guisantes.', 'Cordero|Arroz|Guisantes'],
+    ['Ingredients\n- lamb\n- sweet potato\n- peas', 'lamb|sweet potato|peas'],
+    ['1. Lamb\n2. Rice\n3. Peas', 'Lamb|Rice|Peas'],
+    ['Lamb • Rice • Peas', 'Lamb|Rice|Peas'],
+    ['Eend 60% Rijst 30% Wortel 10%', 'Eend 60%|Rijst 30%|Wortel 10%'],
+    ['60% eend 30% rijst 10% wortel', '60% eend|30% rijst|10% wortel'],
+    ['Lam: 80%, Zetmeel: 20%', 'Lam: 80%|Zetmeel: 20%'],
+    [
+      'Ingredients: chick-\nen liver, sweet\npotato, by-\nproducts',
+      'chicken liver|sweet potato|by-products',
+    ],
+    ['Agneau*, riz*. *Ingrédients issus de l’agriculture biologique.', 'Agneau*|riz*'],
+    ['With lamb: Meat (4% lamb), minerals', 'Meat (4% lamb)|minerals'],
+    ['Made with natural ingredients your dog will love. Ingredients: Lamb, rice.', 'Lamb|rice'],
+    ['Crude protein 25%, crude fat 12% INGREDIENTS Lamb, rice', 'Lamb|rice'],
+    ['lNGREDlENTS: Lamb, rice. Keep your dog supplied with water.', 'Lamb|rice'],
+    ['Lamb, rice\nVitamin A 1500 IU, zinc 20 mg\nProtein 25%, fat 12%', 'Lamb|rice'],
+    [
+      'Lamb (min. 4%), vit. E, St. John’s wort, Yellow No. 5',
+      "Lamb (min. 4%)|vit. E|St. John's wort|Yellow No. 5",
+    ],
+    ['<b>Ingredients:</b> lamb &amp; rice, _wheat_', 'lamb & rice|wheat'],
+    ['Lamb, rice. No artificial colours, wheat or soy.', 'Lamb|rice'],
+    ['Lamb, contains 2% or less of: salt, rice', 'Lamb|salt|rice'],
+    ['Lamb, Contains\n2% Or Less: Salt, Rice', 'Lamb|Salt|Rice'],
+    ['Boneless, skinless turkey, rice', 'Boneless, skinless turkey|rice'],
+    ['agneau - pomme de\nterre - riz - sel', 'agneau|pomme de terre|riz|sel'],
+    ['<p class="list">lamb, fat <beef>, rice</p>', 'lamb|fat <beef>|rice'],
+    ['lamb\\negg\\nrice', 'lamb|egg|rice'],
+    ['100% dried sprats', '100% dried sprats'],
+  ])('of %j is %s', (text, ingredients) => {
+    expect(readLabel(text).ingredients).toEqual(ingredients.split('|'));
+  });
+
+  test.each([
+    '',
+    'qwx zzkt plmb, vvrt',
+    'Your dog will love the taste of chicken.',
+    'Protein 25%, fat 12%, fibre 3%, calcium 1%',
+  ])('of %j is empty', (text) => {
+    expect(readLabel(text).ingredients).toEqual([]);
+  });
+
+  test('is given once for a pack in several languages', () => {
+    const { ingredients } = readLabel(
+      'DE Zusammensetzung: Huhn, Reis. FR Composition : poulet, riz.',
+    );
+    expect(ingredients).toEqual(['Huhn', 'Reis']);
+  });
+
+  test('comes from a language that the app reads', () => {
+    const product = readLabel(
+      'Composição: frango, farinha de milho, arroz. Composition: chicken, maize flour, rice.',
+    );
+    expect(product).toMatchObject({ ingredients: ['chicken', 'maize flour', 'rice'], doubts: [] });
+  });
+
+  test.each([
+    ['Ch1cken, BrownRice. Peas, Salrnon Oil Barley', 'Chicken|Brown Rice|Peas|Salmon Oil|Barley'],
+    ['Oats (4%)\nSalt, lron (II) Sulfate', 'Oats (4%)|Salt|Iron (II) Sulfate'],
+    ['[Bceuf, ceufs, antioxydant : tocophérols', 'Bœuf|œufs|tocophérols'],
+    ['Gram flour. ajwain, amchur. salt', 'Gram flour|ajwain|amchur|salt'],
+    ['Porc, sel. conservateur : nitrite de sodium', 'Porc|sel|nitrite de sodium'],
+    ['Duck 80%. sweet\npotato, salt', 'Duck 80%|sweet potato|salt'],
+    ['Oats, Emulsifiers: E471, E481', 'Oats|E471|E481'],
+    ['Kalb, Salz\nUnter Schutzatmosphäre verpackt', 'Kalb|Salz'],
+    ['Pasteurized Milk, Rice', 'Pasteurized Milk|Rice'],
+  ])('of the photographed %j is repaired to %s', (list, ingredients) => {
+    const product = readLabel(`INGREDIENTS: ${list}.`, { fromPhoto: true });
+    expect(product.ingredients).toEqual(ingredients.split('|'));
+  });
+});
+
+test.each(['', 'redients: '])('a photographed title stays out of a list headed %j', (heading) => {
+  const product = readLabel(`Oat biscuits\n${heading}Rolled oats, honey, salt.`, {
+    fromPhoto: true,
+  });
+  expect(product.ingredients).toEqual(['Rolled oats', 'honey', 'salt']);
+});
+
+describe('doubts', () => {
+  test.each([
+    ['Ingredients: lamb, rice, peas', []],
+    ['Ingredients: lamb, rice,', ['cut-off']],
+    ['Ingredients: lamb, rice, oils and', ['cut-off']],
+    ['Ingredients: lamb, rice, minerals (zinc, iron', ['cut-off']],
+    ['Ingredients: lamb, rice, peas...', ['cut-off']],
+    ['Ingredients: lamb, rice, peas… Show more', ['cut-off']],
+    ['Ingredients: lamb, rice, peas...\nProtein 9%, fat 5%', ['cut-off']],
+    ['Ingredients: lamb, rice, peas etc.', ['cut-off']],
+    ['Ingredients: lamb, rice. See the bag for the full list.', ['cut-off']],
+    ['Key ingredients: lamb, rice.', ['cut-off']],
+    ['Hauptzutaten: Lamm, Reis.', ['cut-off']],
+    ['Key ingredients: lamb, rice.\nIngredients: lamb, rice, peas, salt.', []],
+    ['Ingredients: lamb....60%, rice....40%', []],
+    ['tocopherols), rice, peas.', ['cut-off']],
+    ['Ingredients: lamb, xqzt wvvk, prrtl, rice.', ['garbled']],
+    ['Ingredients: lamb, rice, peas, barley, H\ufffdhn.', ['garbled']],
+    ["Zutaten: Lamm (u.a. Herz), huile d'olive, goat's milk.", []],
+    ['Skład: mięso z kurczaka, ryż, minerały, inulina.', ['unsupported-language']],
+    ['Ingredienser: kylling, ris, mais, salt.', ['unsupported-language']],
+  ])('about the typed text %j are %j', (text, doubts) => {
+    expect(readLabel(text).doubts).toEqual(doubts);
+  });
+
+  test.each([
+    ['Ingredients: lamb, rice, peas.', []],
+    ['Ingredients: lamb, rice, peas\nAnalysis: protein 25%', []],
+    ['Ingredients: lamb, rice, peas', ['cut-off']],
+    ['lamb, rice, peas.', ['cut-off']],
+    ['Ingredients: lamb, rice,\n\npeas, salt.', ['cut-off']],
+    ['Ingredients: lamb, rice. Cxxqkvn, xqzt, peas.', ['garbled']],
+    ['INGREDIENTS (HUMAN GRADE]\nlamb, rice, peas.', []],
+    ['redients: lamb, rice, peas.', ['cut-off']],
+    ['Ingredients: Beet, rice, peas.', ['garbled']],
+    ['Ingredients: Salon, rice, peas.', ['garbled']],
+    ['Ingredients: lamb, rice, beet pulp.', []],
+    [`Ingredients: ${'brown rice, '.repeat(12)}Cxxqkvn, salt.`, ['garbled']],
+  ])('about the photographed text %j are %j', (text, doubts) => {
+    expect(readLabel(text, { fromPhoto: true }).doubts).toEqual(doubts);
+  });
+});
+
+describe('a corrected list', () => {
+  test('keeps each line as it is, with its commas and unknown words', () => {
+    const ingredients = [
+      'Lamb, dried',
+      'Teff (1,5 %)',
+      'Rice (broken',
+      'Brown rice',
+      'Sweet potato',
+    ];
+    expect(readCorrectedIngredients(ingredients.join('\n'))).toEqual({ ingredients, doubts: [] });
+  });
+
+  test('may be one line with commas', () => {
+    expect(readCorrectedIngredients('lamb, rice (4,5%), peas\n').ingredients).toEqual([
+      'lamb',
+      'rice (4,5%)',
+      'peas',
+    ]);
+  });
+
+  test('is still doubted while it is garbled', () => {
+    expect(readCorrectedIngredients('lamb\nxqzt\nwvvk').doubts).toEqual(['garbled']);
+  });
+});
+
+test('text past the limit is refused', () => {
+  expect(() => readLabel('a'.repeat(MAX_LABEL_TEXT_LENGTH + 1))).toThrow(
+    'at most 20000 characters',
+  );
+});
+
+test.each([
+  '(',
+  ')',
+  '1',
+  '1,',
+  ' ',
+  'a',
+  'a-\n',
+  'rice, ',
+  'rice ',
+  'fat ',
+
+  'kcal ',
+  'Ingredients: ',
+])('a label full of %j still gives a valid product', (unit) => {
+  const text = `Ingredients: lamb, ${unit.repeat(MAX_LABEL_TEXT_LENGTH)}`.slice(
+    0,
+    MAX_LABEL_TEXT_LENGTH,
+  );
+  expect(productSchema.safeParse(readLabel(text)).error).toBeUndefined();
+});

@@ -1,0 +1,99 @@
+import { isRecognised } from '../../vocabulary/mentions';
+import { HEADINGS } from '../../vocabulary/pack/headings';
+import { allNames } from '../../vocabulary/terms/term';
+import { hasRole, isLink, tokenize } from '../../vocabulary/words/tokens';
+import { anyOf, textAfter, textBefore, wholeWords } from './patterns';
+
+type HeadingKind = keyof typeof HEADINGS;
+
+export interface Section {
+  /** The `opening` is whatever comes before the first heading. */
+  kind: HeadingKind | 'opening';
+  text: string;
+}
+
+interface Heading {
+  kind: Section['kind'];
+  start: number;
+  end: number;
+}
+
+const headingEnds = allNames(HEADINGS.ingredients)
+  .filter((name) => !name.includes(' '))
+  .flatMap((name) => [2, 3, 4, 5].map((lostLetters) => name.slice(lostLetters)))
+  .filter(({ length }) => length >= 4);
+/** A photo's edge that leaves "redients:" has cropped the list too. */
+const CROPPED_HEADING = {
+  kind: 'highlights' as const,
+  pattern: new RegExp(`^${anyOf({ any: headingEnds.join(', ') })}(?= ?:|$)`, 'gm'),
+};
+const PATTERNS = (['highlights', 'ingredients', 'additives', 'analysis', 'other'] as const).map(
+  (kind) => ({
+    kind,
+    pattern: wholeWords(anyOf(HEADINGS[kind]), 'g'),
+  }),
+);
+const synonym = ` ?/ ?${anyOf(HEADINGS.ingredients)}`;
+const perKg = ' ?(?:/|[a-z]{2,4}) ?kg';
+/** What still belongs to a heading: "Ingredients / composition:", "Additives (per kg):". */
+const TAIL = new RegExp(
+  `^(?:${synonym}|${perKg}| ?[([][^()[\\],]{1,25}[)\\]]){0,3}(?:\\s?[:;.=-])?`,
+);
+
+function isIngredientsHeading(before: string, tail: string, after: string): boolean {
+  if (/[(*] ?$/.test(before) && !before.endsWith('**')) return false;
+  if (tail.endsWith(':')) return true;
+  if (/(?:^|\n)\W{0,3}$/.test(before) && (tail !== '' || after.startsWith('\n'))) return true;
+
+  // Without a colon it may be a word in a sentence: "natural ingredients", "ingredients from…".
+  const previous = /[a-z][ ']$/.test(before) ? tokenize(before).at(-1) : undefined;
+  const isDescribed = previous?.match === 'exact' && !hasRole(previous, 'prose');
+  const firstItem = /^[^,;.:()*]*/.exec(after)?.[0] ?? '';
+  const [next] = tokenize(firstItem);
+  const leadsOn = isLink(next) || hasRole(next, 'prose');
+  return !isDescribed && !leadsOn && isRecognised(firstItem);
+}
+
+function isHeading(kind: HeadingKind, before: string, tail: string, after: string): boolean {
+  if (kind === 'ingredients') return isIngredientsHeading(before, tail, after);
+  if (tail.endsWith(':') || (kind === 'other' && before.endsWith('\n'))) return true;
+  const isDenied = tokenize(/[a-z ]*$/.exec(before)?.[0] ?? '').some((token) =>
+    hasRole(token, 'without'),
+  );
+  return !isDenied && !/^ ?[,)]/.test(after);
+}
+
+function byStart(first: Heading, second: Heading): number {
+  return first.start - second.start;
+}
+
+function findHeadings(folded: string): Heading[] {
+  const found = [...PATTERNS, CROPPED_HEADING]
+    .flatMap(({ kind, pattern }) =>
+      [...folded.matchAll(pattern)].flatMap(({ 0: name, index: start }) => {
+        const tail = TAIL.exec(textAfter(folded, start + name.length))?.[0] ?? '';
+        const end = start + name.length + tail.length;
+        // The brackets in "Additives (egg lecithin)" belong to the list.
+        const listStart = isRecognised(tail) ? start + name.length : end;
+        return isHeading(kind, textBefore(folded, start, 30), tail, textAfter(folded, end))
+          ? [{ kind, start, end: listStart }]
+          : [];
+      }),
+    )
+    .sort(byStart);
+  // "Key ingredients:" holds another heading.
+  return found.filter(({ end }, index) => end > (found[index - 1]?.end ?? 0));
+}
+
+/** Cuts a label at its headings, and where figures show that an analysis starts without one. */
+export function splitSections(text: string, folded: string, analysisStarts: number[]): Section[] {
+  const headings: Heading[] = [
+    { kind: 'opening', start: 0, end: 0 },
+    ...findHeadings(folded),
+    ...analysisStarts.map((start): Heading => ({ kind: 'analysis', start, end: start })),
+  ];
+  return headings.sort(byStart).map(({ kind, end }, index) => ({
+    kind,
+    text: text.slice(end, headings[index + 1]?.start).trim(),
+  }));
+}

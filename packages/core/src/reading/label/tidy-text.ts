@@ -1,0 +1,113 @@
+import { MINOR_INGREDIENTS } from '../../vocabulary/pack/headings';
+import { PACK_WORDS } from '../../vocabulary/pack/pack-words';
+import { allNames } from '../../vocabulary/terms/term';
+import { isFood } from '../../vocabulary/terms/terms';
+import { isBrokenWord } from '../../vocabulary/words/broken-words';
+import { fold } from '../../vocabulary/words/fold';
+import { isKnownWord, sensesOf } from '../../vocabulary/words/lexicon';
+import { readAsSpelt } from '../../vocabulary/words/read-word';
+import { once, remember } from '../../vocabulary/words/remember';
+import { foodsWithALetterBetween } from '../../vocabulary/words/rivals';
+import { lookAlikesOf, nearestWords } from '../../vocabulary/words/slips';
+import { PRINTED_WORD } from '../../vocabulary/words/tokens';
+import { anyOf } from './patterns';
+
+const ENTITIES: Record<string, string> = {
+  amp: '&',
+  lt: '<',
+  gt: '>',
+  quot: '"',
+  nbsp: ' ',
+  '#39': "'",
+};
+const TAG =
+  /<\/?(?:[abipu]|em|strong|span|su[bp]|font|div|h\d|[ou]l|li|t[dhr]|table|tbody|thead)(?: [^<>]{0,200})?>/gi;
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const INVISIBLE = /\u00ad\n?|[\u200b-\u200f\ufeff]/g;
+const { contains, lessThan, orLess, of } = MINOR_INGREDIENTS;
+const share = '[\\d.]{1,4}\\s?%';
+const smallShare = `(?:${anyOf(lessThan)}\\s${share}|${share}\\s?${anyOf(orLess)})`;
+const MINOR_LEAD_IN = new RegExp(
+  `(?:${anyOf(contains)}\\s)?${smallShare}(?:\\s${anyOf(of)}\\b:?|:) ?`,
+  'gi',
+);
+const HYPHEN_BREAK = /(?<!\p{L})(\p{L}{2,30}) ?-(\s{1,2})(?=(\p{L}{2,30}))/gu;
+const TWO_WORDS_AND_A_VALUE = /(?<!\p{L})(\p{L}{2,10}) (\p{L}{2,10})(?=:? [\d.,]{1,5} ?%)/gu;
+/** A percentage in which OCR has put a letter for a digit: "1O,2 %", "l5%". */
+const MISREAD_SHARE = /(?<![\p{L}\d])(?=[oil.,]{0,3}\d)[\doil]{1,2}(?:[.,][\doil]{1,2})?(?= ?%)/giu;
+const MARK_IN_A_WORD = /(?<![^\s(,])(\p{L}{0,12})[.'](?!s\b)(\p{L}{1,12})(?![\p{L}'])/giu;
+const LONGEST_ABBREVIATION = 4;
+const SHORTEST_PACK_WORD = 5;
+
+const packWords = once(
+  () => new Set(PACK_WORDS.flatMap(allNames).flatMap((name) => fold(name).split(' '))),
+);
+
+/** A slip that could as well be a food is left for the matcher to weigh. */
+const packWordMeantBy = remember((word): string | null => {
+  if (/\d$|^\d\d/.test(word) || readAsSpelt(word)) return null;
+  const lookAlikes = lookAlikesOf(word);
+  const candidates = lookAlikes.length > 0 ? lookAlikes : nearestWords(word);
+  if (candidates.flatMap(sensesOf).some(({ term }) => term && isFood(term))) return null;
+  return (
+    candidates.find((known) => known.length >= SHORTEST_PACK_WORD && packWords().has(known)) ?? null
+  );
+});
+
+/** A hyphen can also stand for a shared word, as in "kip- en rundervet", and then it stays. */
+function mendHyphenBreak(whole: string, head: string, space: string, tail: string): string {
+  const [first, second] = [fold(head), fold(tail)];
+  if (packWords().has(first + second) || isBrokenWord(first, second, true)) return head;
+  if (!space.includes('\n') || whole.includes(' -')) return whole;
+  if (!isKnownWord(first) && !isKnownWord(second)) return head;
+  return second.length > 3 ? `${head}-` : `${head}- `;
+}
+
+/** Glare takes a letter out of a nutrient's name and leaves a gap: "Moi ture 78%". */
+function mendSplitName(whole: string, head: string, tail: string): string {
+  const joined = fold(head + tail);
+  if (isKnownWord(fold(head)) && isKnownWord(fold(tail))) return whole;
+  return packWords().has(joined) ? joined : (packWordMeantBy(joined) ?? whole);
+}
+
+/** A faint letter reads as a speck, which would cut a food's name into harmless words: "sal.on". */
+function markLostLetter(whole: string, head: string, tail: string): string {
+  if (head !== '' && whole.length <= LONGEST_ABBREVIATION) return whole;
+  const couldBeFood = foodsWithALetterBetween(fold(head), fold(tail)).length > 0;
+  return couldBeFood ? `${head}\ufffd${tail}` : whole;
+}
+
+function withoutMarkup(text: string): string {
+  return text
+    .replace(/&(amp|lt|gt|quot|nbsp|#39);/g, (entity, name: string) => ENTITIES[name] ?? entity)
+    .replace(/<br ?\/?>|<\/(?:p|li|tr|div|h\d)>|(?:\\r)?\\n/gi, '\n')
+    .replace(/<\/t[dh]>|\\t/gi, ' ')
+    .replace(TAG, '')
+    .replace(/\b(?:https?:\/\/|www\.)[^\s,;)]+|[_®™©]/gi, ' ');
+}
+
+function withPlainCharacters(text: string): string {
+  return text
+    .replace(/[‘’`´]/g, "'")
+    .normalize('NFKC')
+    .replace(LINE_BREAK, '\n')
+    .replace(INVISIBLE, '')
+    .replace(/[‐‑‒–—−]/g, '-')
+    .replace(/(?<=\d)·(?=\d)/g, '.')
+    .replace(/\.(?: ?\.){2,}/g, '… ')
+    .replace(/(?:(?!\n)[\s\p{Cc}])+/gu, ' ')
+    .replace(/ ?\n ?/g, '\n')
+    .replace(/\n{3,}/g, '\n\n');
+}
+
+/** Removes what web pages, line breaks and OCR add, and mends slips in headings and nutrients. */
+export function tidyText(text: string): string {
+  return withPlainCharacters(withoutMarkup(text))
+    .replace(HYPHEN_BREAK, mendHyphenBreak)
+    .replace(MARK_IN_A_WORD, markLostLetter)
+    .replace(MISREAD_SHARE, (figure) => figure.replace(/o/gi, '0').replace(/[il]/gi, '1'))
+    .replace(MINOR_LEAD_IN, '')
+    .replace(TWO_WORDS_AND_A_VALUE, mendSplitName)
+    .replace(PRINTED_WORD, (word) => packWordMeantBy(fold(word)) ?? word)
+    .trim();
+}

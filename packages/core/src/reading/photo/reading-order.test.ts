@@ -1,0 +1,168 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { setColumn, setLine, warp } from '../../../test/typeset';
+import { rotate } from './geometry';
+import { inReadingOrder } from './reading-order';
+
+const LIST = [
+  'Ingredients: lamb, brown rice,',
+  'oats, dried beet pulp, salmon',
+  'oil, linseed, peas, minerals,',
+  'dried egg, yeast, carrots and',
+  'spinach, chicory root, thyme.',
+];
+const FRENCH = [
+  'Composition : agneau, riz',
+  'brun, avoine, pulpe de',
+  'betterave, huile de saumon,',
+  'graines de lin, pois,',
+  'levure, carottes.',
+];
+const twoColumns = [...setColumn(LIST), ...setColumn(FRENCH, 360)];
+
+describe('columns', () => {
+  test('one is read to its end before the next', () => {
+    expect(inReadingOrder(twoColumns)).toEqual([LIST, FRENCH]);
+  });
+
+  test('a heading over both comes first, and a footer under both last', () => {
+    const heading = 'A complete food for adult dogs of every breed, made with lamb';
+    const footer = 'Keep in a cool dry place, and always give your dog fresh water';
+    const lines = [setLine(footer, 0, 7), ...twoColumns, setLine(heading, 0, -1)];
+    expect(inReadingOrder(lines).flat()).toEqual([heading, ...LIST, ...FRENCH, footer]);
+  });
+
+  test('lines that the recogniser read across a narrow gutter are cut there', () => {
+    const lines = LIST.map((text, row) => setLine(`${text}\t${FRENCH[row]}`, 0, row, 300));
+    expect(inReadingOrder(lines)).toEqual([LIST, FRENCH]);
+  });
+
+  test('ordinary spaces that happen to line up are no gutter', () => {
+    const texts = [
+      'lamb, rice, beef,',
+      'oats, peas,',
+      'duck, corn, tuna,',
+      'kelp, salt,',
+      'pork, whey, sage,',
+      'kale, hake, bran,',
+      'milk, mint.',
+    ];
+    expect(inReadingOrder(setColumn(texts))).toEqual([texts]);
+  });
+});
+
+describe('rows', () => {
+  test('the halves of lines that glare broke are joined', () => {
+    const lines = [
+      setLine(LIST[0], 0, 0),
+      ...setColumn(['oats, dried', 'oil, linseed,', 'dried egg,'], 0, 1),
+      ...setColumn(['pulp, salmon', 'minerals,', 'carrots and'], 170, 1),
+      setLine(LIST[4], 0, 4),
+    ];
+    expect(inReadingOrder(lines)).toEqual([
+      [
+        LIST[0],
+        'oats, dried pulp, salmon',
+        'oil, linseed, minerals,',
+        'dried egg, carrots and',
+        LIST[4],
+      ],
+    ]);
+  });
+
+  test('a long streak of glare is no gutter, since it wanders', () => {
+    const rows = [1, 2, 3, 4, 5, 6];
+    const halves = rows.flatMap((row) => [
+      setLine('dried carrots,', 0, row),
+      setLine('beef liver,', 150 + 9 * (row % 2), row),
+    ]);
+    expect(inReadingOrder([setLine(LIST[0], 0, 0), ...halves, setLine(LIST[4], 0, 7)])).toEqual([
+      [LIST[0], ...rows.map(() => 'dried carrots, beef liver,'), LIST[4]],
+    ]);
+  });
+
+  test('a table beside the list keeps each figure with its name', () => {
+    const names = setColumn(['Crude protein', 'Fat', 'Crude fibre', 'Moisture'], 360);
+    const figures = setColumn(['26.0% min', '14 %', '3,5% max', '10%'], 700);
+    expect(inReadingOrder([...figures, ...names, ...setColumn(LIST)])).toEqual([
+      LIST,
+      ['Crude protein 26.0% min', 'Fat 14 %', 'Crude fibre 3,5% max', 'Moisture 10%'],
+    ]);
+  });
+
+  test('a table with its names along the top keeps each figure under its name', () => {
+    const cells = [
+      ['Protein', '26%'],
+      ['Fat', '14%'],
+      ['Fibre', '3%'],
+    ];
+    expect(inReadingOrder(cells.flatMap((cell, index) => setColumn(cell, 200 * index)))).toEqual(
+      cells,
+    );
+  });
+
+  test('a weight printed beside the list is not taken into it', () => {
+    expect(inReadingOrder([...setColumn(LIST), setLine('400 g', 500, 1)])).toEqual([
+      LIST,
+      ['400 g'],
+    ]);
+  });
+
+  test('a line that was not seen leaves a break', () => {
+    const closeSet = warp(setColumn(LIST), ({ x, y }) => ({ x, y: y * 0.9 }));
+    expect(inReadingOrder(closeSet.toSpliced(2, 1))).toEqual([LIST.slice(0, 2), LIST.slice(3)]);
+  });
+});
+
+test('lines that sag round a tin by more than their height keep their order', () => {
+  const curved = warp(twoColumns, ({ x, y }) => ({ x, y: y - (x - 300) ** 2 / 1500 }));
+  expect(inReadingOrder(curved)).toEqual([LIST, FRENCH]);
+});
+
+test('print that runs up the side of the pack comes after the rest', () => {
+  const side = warp([setLine('Batch 42', -100, -1)], (point) => rotate(point, -Math.PI / 2));
+  expect(inReadingOrder([...side, ...setColumn(LIST)])).toEqual([LIST, ['Batch 42']]);
+});
+
+test('the order is the same at any angle, whatever order the lines come in', () => {
+  const shuffled = fc.shuffledSubarray(twoColumns, { minLength: twoColumns.length });
+  fc.assert(
+    fc.property(shuffled, fc.integer({ min: 0, max: 359 }), (lines, degrees) => {
+      const turned = warp(lines, (point) => rotate(point, (degrees * Math.PI) / 180));
+      expect(inReadingOrder(turned)).toEqual([LIST, FRENCH]);
+    }),
+  );
+});
+
+test('every word comes out once, however the lines lie', () => {
+  const anyLine = fc
+    .tuple(
+      fc.constantFrom(...LIST, '26%', 'a', 'Fat\t14%'),
+      fc.nat(400),
+      fc.nat(40),
+      fc.constantFrom(0, 0, 0.1, 1.5, 3),
+    )
+    .map(
+      ([text, x, quarterRow, angle]) =>
+        warp([setLine(text, x, quarterRow / 4, 90)], (point) => rotate(point, angle))[0],
+    );
+  const wordsOf = (texts) => texts.flatMap((text) => text.split(' ')).sort();
+  fc.assert(
+    fc.property(fc.array(anyLine, { maxLength: 30, size: 'max' }), (lines) => {
+      expect(wordsOf(inReadingOrder(lines).flat())).toEqual(wordsOf(lines.map(({ text }) => text)));
+    }),
+  );
+});
+
+test('a ragged paragraph is never cut', () => {
+  const line = fc.array(fc.constantFrom('egg,', 'beef,', 'dried', 'salmon', 'chicken,'), {
+    minLength: 1,
+    maxLength: 7,
+  });
+  fc.assert(
+    fc.property(fc.array(line, { minLength: 1, maxLength: 25, size: 'max' }), (rows) => {
+      const texts = rows.map((words) => words.join(' '));
+      expect(inReadingOrder(setColumn(texts))).toEqual([texts]);
+    }),
+  );
+});

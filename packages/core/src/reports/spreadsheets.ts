@@ -1,0 +1,113 @@
+import Papa from 'papaparse';
+import { careDay, type Care, type CareDetail } from '../diary/care/care';
+import { totalKcal } from '../diary/feeding/intake';
+import type { Meal } from '../diary/feeding/meal';
+import { dayOf, timeOf } from '../values/days';
+import type { Kept } from '../values/kept';
+
+interface SpreadsheetOptions {
+  petName: (petId: string) => string;
+  authorName: (authorId: string | null) => string;
+  timeZone: string;
+  /** Where people write 4,5, their spreadsheets expect that, and semicolons between cells. */
+  decimalComma: boolean;
+}
+
+type Row<Column extends string> = Partial<Record<Column, string | number | null>>;
+
+const MEAL_COLUMNS = [
+  'pet',
+  'date',
+  'time',
+  'food',
+  'grams',
+  'kcal',
+  'reaction',
+  'severity',
+  'note',
+  'ingredients',
+  'logged_by',
+  'meal_id',
+] as const;
+const CARE_COLUMNS = [
+  'pet',
+  'date',
+  'time',
+  'type',
+  'minutes',
+  'distance_km',
+  'weight_kg',
+  'vaccine',
+  'due_date',
+  'logged_by',
+] as const;
+
+// Without it, Excel reads the file in the system's legacy encoding.
+const BYTE_ORDER_MARK = '\ufeff';
+
+// Papa Parse's own pattern misses a formula that runs over several lines.
+const FORMULA = /^\s*[=+\-@]/;
+
+function toCsv<Column extends string>(
+  columns: readonly Column[],
+  rows: Row<Column>[],
+  decimalComma: boolean,
+): string {
+  const numeral = (value: number) =>
+    String(Number(value.toFixed(3))).replace('.', decimalComma ? ',' : '.');
+  const data = rows.map((row) =>
+    columns.map((column) => {
+      const cell = row[column];
+      return typeof cell === 'number' ? numeral(cell) : cell;
+    }),
+  );
+  const options = { delimiter: decimalComma ? ';' : ',', escapeFormulae: FORMULA };
+  return BYTE_ORDER_MARK + Papa.unparse([columns, ...data], options);
+}
+
+/** A row for each food. A reaction or note is on the meal's first row only, so it counts once. */
+export function mealsCsv(
+  meals: Kept<Meal>[],
+  { petName, authorName, timeZone, decimalComma }: SpreadsheetOptions,
+): string {
+  const rows = meals.flatMap(({ id, petId, authorId, at, foods, reaction, note }) =>
+    foods.map((food, index) => ({
+      pet: petName(petId),
+      date: dayOf(at, timeZone),
+      time: timeOf(at, timeZone),
+      food: food.name,
+      grams: food.grams,
+      kcal: totalKcal([food]),
+      ...(index === 0 && { reaction: reaction?.kind, severity: reaction?.severity, note }),
+      ingredients: food.ingredients.join(', '),
+      logged_by: authorName(authorId),
+      meal_id: id,
+    })),
+  );
+  return toCsv(MEAL_COLUMNS, rows, decimalComma);
+}
+
+function careCells(detail: CareDetail, time: string): Row<(typeof CARE_COLUMNS)[number]> {
+  switch (detail.kind) {
+    case 'walk':
+      return { time, minutes: detail.minutes, distance_km: detail.distanceKm };
+    case 'weight':
+      return { time, weight_kg: detail.weightKg };
+    case 'vaccination':
+      return { vaccine: detail.name, due_date: detail.dueOn };
+  }
+}
+
+export function careCsv(
+  care: Kept<Care>[],
+  { petName, authorName, timeZone, decimalComma }: SpreadsheetOptions,
+): string {
+  const rows = care.map((record) => ({
+    pet: petName(record.petId),
+    date: careDay(record, timeZone),
+    type: record.detail.kind,
+    ...careCells(record.detail, timeOf(record.at, timeZone)),
+    logged_by: authorName(record.authorId),
+  }));
+  return toCsv(CARE_COLUMNS, rows, decimalComma);
+}

@@ -1,0 +1,39 @@
+import { mentionsIn } from './mentions';
+import { splitNames } from './terms/term';
+import { couldHide, isWithin, termOf } from './terms/terms';
+import { stemOf } from './words/lexicon';
+
+/** What a food is made from. Proteins and grains are names that work as sensitivity tags. */
+export interface Sources {
+  proteins: string[];
+  grains: string[];
+  /** The label's words for a protein or grain whose source it doesn't give. */
+  vague: string[];
+}
+
+const PROTEIN_GROUPS = ['animals', 'egg', 'dairy', 'soy'];
+const GRAIN_GROUPS = ['grains'];
+
+function nameOf(id: string, printed: string): string {
+  const { kind, en } = termOf(id);
+  if (kind !== 'assorted') return id;
+  return splitNames(en).find((name) => stemOf(name) === stemOf(printed)) ?? printed;
+}
+
+export function sourcesOf(ingredients: readonly string[]): Sources {
+  const mentions = ingredients.flatMap(mentionsIn);
+  const namedWithin = (groups: string[]) =>
+    mentions
+      .filter(({ id, status }) => status === 'named' && groups.some((group) => isWithin(id, group)))
+      .map(({ id, token }) => nameOf(id, token.word));
+  const vague = mentions
+    .filter(({ status }) => status === 'vague')
+    .filter(({ id }) => [...PROTEIN_GROUPS, ...GRAIN_GROUPS].some((group) => couldHide(id, group)))
+    .map(({ quote }) => quote);
+
+  return {
+    proteins: [...new Set(namedWithin(PROTEIN_GROUPS))],
+    grains: [...new Set(namedWithin(GRAIN_GROUPS))],
+    vague: [...new Set(vague)],
+  };
+}

@@ -1,0 +1,116 @@
+import type { Species } from '../values/species';
+import { splitNames } from './terms/term';
+import { FOODS, isWithin, termOf } from './terms/terms';
+import { VAGUE_TERMS } from './terms/vague-terms';
+import { fold } from './words/fold';
+import { wordsIn } from './words/language';
+import { termsOf } from './words/reading';
+import { once, remember } from './words/remember';
+import { countSlips } from './words/slips';
+import { hasRole, tokenize, type Token } from './words/tokens';
+
+/** The most often confirmed food allergens first (Mueller and others, 2016). */
+export const COMMON_TAGS: Record<Species, string[]> = {
+  dog: ['beef', 'dairy', 'chicken', 'wheat', 'lamb', 'soy', 'corn', 'egg', 'pork', 'fish'],
+  cat: ['beef', 'fish', 'chicken', 'wheat', 'dairy', 'corn', 'lamb', 'egg'],
+};
+
+export interface TagMeaning {
+  /** The terms that it names, or is a likely misspelling of. */
+  ids: string[];
+  /** The entries that its rarer foods share with others, by which a vague term can hide them. */
+  assortedIds: string[];
+  /** Its parts that are outside the vocabulary, which can only be matched as words. */
+  words: string[];
+}
+
+const MAX_COMPLETIONS = 6;
+
+function isAssorted(id: string): boolean {
+  return termOf(id).kind === 'assorted';
+}
+
+/** Ids first, so that "ch" offers chicken before cheddar. */
+const englishNames = once(() => {
+  const ids = Object.keys(FOODS).filter((id) => !isAssorted(id) && termOf(id).en);
+  return [
+    ...new Set([...COMMON_TAGS.dog, ...ids, ...ids.flatMap((id) => splitNames(termOf(id).en))]),
+  ];
+});
+
+function namesWithin(slips: number, typed: string): string[] {
+  return englishNames().filter((name) => countSlips(typed, name.toLowerCase()) <= slips);
+}
+
+/** "Beef/lamb" and "beef and lamb" are two foods. */
+function splitTag(tag: string): string[] {
+  const parts: Token[][] = [[]];
+  for (const token of tokenize(tag)) {
+    const isLink = token.word.length > 1 || !/[a-z]/.test(token.word);
+    if (isLink && (hasRole(token, 'and') || hasRole(token, 'or'))) parts.push([]);
+    else if (/[,;/]/.test(token.gap)) parts.push([token]);
+    else parts.at(-1)?.push(token);
+  }
+  const texts = parts
+    .filter((part) => part.length > 0)
+    .map((part) => tag.slice(part[0]?.start, part.at(-1)?.end));
+  return texts.length > 0 ? texts : [tag.trim()];
+}
+
+/** "Chicken fat" means chicken, and "tuna fish" tuna. "Liver" alone means liver. */
+function termsMeantBy(tokens: Token[]): string[] {
+  const ids = tokens.filter(({ match }) => match !== 'unsure').flatMap(termsOf);
+  const foods = ids.filter((id) => !(id in VAGUE_TERMS));
+  const isNarrowed = (id: string) => foods.some((other) => other !== id && isWithin(other, id));
+  return foods.length > 0 ? foods.filter((id) => !isNarrowed(id)) : ids;
+}
+
+function meaningOfPart(part: string): TagMeaning {
+  const terms = termsMeantBy(tokenize(part));
+  const assortedIds = terms.filter(isAssorted);
+  const ids = terms.filter((id) => !isAssorted(id));
+  const doubtful = wordsIn(part).filter(
+    (word) => word.match !== 'exact' || termsOf(word).some(isAssorted),
+  );
+  if (ids.length > 0) {
+    return { ids, assortedIds, words: doubtful.map(({ start, end }) => part.slice(start, end)) };
+  }
+  const guesses = assortedIds.length > 0 ? [] : namesWithin(1, fold(part));
+  return {
+    ids: guesses.flatMap((guess) => termsMeantBy(tokenize(guess))),
+    assortedIds,
+    words: [part],
+  };
+}
+
+/** Reads a sensitivity as the owner typed it: "Eggs", "cow's milk", "beef/lamb", "chiken". */
+export const meaningOfTag = remember((tag): TagMeaning => {
+  const meanings = splitTag(tag).map(meaningOfPart);
+  return {
+    ids: [...new Set(meanings.flatMap(({ ids }) => ids))],
+    assortedIds: meanings.flatMap(({ assortedIds }) => assortedIds),
+    words: [...new Set(meanings.flatMap(({ words }) => words))],
+  };
+});
+
+export function isKnownTag(tag: string): boolean {
+  return meaningOfTag(tag).words.length === 0;
+}
+
+export function nearestKnownTag(tag: string): string | null {
+  const typed = fold(tag.trim());
+  const allowedSlips = typed.length > 4 ? [1, 2] : [1];
+  return (
+    allowedSlips.flatMap((slips) => namesWithin(slips, typed))[0] ??
+    meaningOfTag(tag).ids[0] ??
+    null
+  );
+}
+
+export function completeTag(typed: string): string[] {
+  const start = fold(typed.trim());
+  if (start === '') return [];
+  return englishNames()
+    .filter((name) => ` ${name.toLowerCase()}`.includes(` ${start}`))
+    .slice(0, MAX_COMPLETIONS);
+}

@@ -1,0 +1,72 @@
+import { COMPOUNDING_LANGUAGES, TELLING_AT } from '../terms/endings';
+import type { Piece } from './compounds';
+import { exact, unknown, type Reading } from './reading';
+import { isOftenPrinted, repairSpelling } from './repairs';
+
+/** Words up to this length turn up inside unrelated ones by chance. */
+const LONGEST_BY_CHANCE = 4;
+const SHORTEST_TRUSTED_ANYWHERE = 6;
+
+export function isShort({ word }: Reading): boolean {
+  return word.length <= LONGEST_BY_CHANCE;
+}
+
+/** The longer a word, the less likely that it is in an unknown one by chance. */
+function besideUnknown(reading: Reading, edge: 'start' | 'end' | null): Reading {
+  const { word, senses, match } = reading;
+  if (match === 'unknown') return reading;
+  if (match !== 'exact') return { ...reading, match: 'unsure' };
+  if (word.length >= SHORTEST_TRUSTED_ANYWHERE) {
+    return { ...reading, match: edge || isOftenPrinted(word) ? 'repaired' : 'unsure' };
+  }
+  if (edge === null) return unknown(word);
+
+  const formsCompounds = senses.some(({ language }) => COMPOUNDING_LANGUAGES.includes(language));
+  if (TELLING_AT[edge].includes(word) || (formsCompounds && !isShort(reading)))
+    return { ...reading, match: 'repaired' };
+  const isLikely = !isShort(reading) || (edge === 'start' && word.length === LONGEST_BY_CHANCE);
+  return isLikely ? { ...reading, match: 'unsure' } : unknown(word);
+}
+
+function readPiece({ letters, word }: Piece): Reading {
+  if (word !== null) return exact(word);
+  return (letters.length > LONGEST_BY_CHANCE ? repairSpelling(letters) : null) ?? unknown(letters);
+}
+
+function isLongPiece({ word }: Piece): boolean {
+  return word !== null && word.length >= LONGEST_BY_CHANCE;
+}
+
+/** A slip inside a compound shatters its word into scraps, which are put together to be repaired. */
+function withRepairedMiddle(pieces: Piece[]): Reading[] | null {
+  const start = pieces.findIndex((piece) => !isLongPiece(piece));
+  const lastUnknown = pieces.map(({ word }) => word).lastIndexOf(null);
+  for (const end of [lastUnknown + 2, lastUnknown + 1]) {
+    const middle = readPiece({
+      letters: pieces
+        .slice(start, end)
+        .map(({ letters }) => letters)
+        .join(''),
+      word: null,
+    });
+    if (middle.match !== 'repaired') continue;
+    return [...pieces.slice(0, start).map(readPiece), middle, ...pieces.slice(end).map(readPiece)];
+  }
+  return null;
+}
+
+function vouchesFor(neighbour: Reading | undefined): boolean {
+  return !neighbour || (neighbour.match === 'exact' && neighbour.word.length >= LONGEST_BY_CHANCE);
+}
+
+/** Keeps what can be trusted of a word that is only partly known, such as "Hühnerfrikassee". */
+export function readPartlyKnown(word: string, pieces: Piece[]): Reading[] {
+  const readings = withRepairedMiddle(pieces) ?? pieces.map(readPiece);
+  const trusted = readings.map((reading, index) => {
+    const neighbours = [readings[index - 1], readings[index + 1]];
+    if (neighbours.every(vouchesFor)) return reading;
+    if (index === 0) return besideUnknown(reading, 'start');
+    return besideUnknown(reading, index === readings.length - 1 ? 'end' : null);
+  });
+  return trusted.every(({ match }) => match === 'unknown') ? [unknown(word)] : trusted;
+}

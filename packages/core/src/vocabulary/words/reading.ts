@@ -1,0 +1,32 @@
+import { termOf } from '../terms/terms';
+import { sensesOf, type Sense } from './lexicon';
+
+/** One word of the vocabulary, or a stretch of letters that is none. */
+export interface Reading {
+  word: string;
+  senses: Sense[];
+  /** `unsure` when the letters could as well be something else: "beel" is beef or beet. */
+  match: 'exact' | 'repaired' | 'unsure' | 'unknown';
+}
+
+export function exact(word: string): Reading {
+  return { word, senses: sensesOf(word), match: 'exact' };
+}
+
+export function unknown(word: string): Reading {
+  return { word, senses: [], match: 'unknown' };
+}
+
+export function termsOf({ senses }: Pick<Reading, 'senses'>): string[] {
+  const ids: string[] = [];
+  for (const { term } of senses) if (term !== undefined && !ids.includes(term)) ids.push(term);
+  return ids;
+}
+
+export function namesTerm(reading: Reading | undefined): boolean {
+  return reading?.senses.some(({ term }) => term !== undefined) ?? false;
+}
+
+export function isPart(reading: Reading | undefined): boolean {
+  return reading?.senses.some(({ term }) => term && termOf(term).kind === 'part') ?? false;
+}
