@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readBarcode } from './barcode';
+import { isInStoreBarcode, readBarcode } from './barcode';
 
 test.each([
   ['050000463916', undefined, '0050000463916'],
@@ -32,6 +32,24 @@ test.each([
   ['12345671', 'wrong-check-digit'],
 ])('%j is refused as %s', (typed, fault) => {
   expect(readBarcode(typed)).toEqual({ ok: false, fault });
+});
+
+test.each([
+  ['2001234567893', true],
+  ['0212345678909', true],
+  ['0412345678903', true],
+  ['20123451', true],
+  ['0000001234565', true],
+  ['0001234000057', true],
+  ['12001234567890', true],
+  ['0050000463916', false],
+  ['0023100012346', false],
+  ['0042100005264', false],
+  ['4008429012345', false],
+  ['40123455', false],
+  ['24008429012349', false],
+])('whether shops assign %s themselves: %s', (barcode, isInStore) => {
+  expect(isInStoreBarcode(barcode)).toBe(isInStore);
 });
 
 const completions = (body: string, symbology?: 'ean-8') =>

@@ -50,6 +50,21 @@ export function readBarcode(typed: string, symbology?: Symbology): BarcodeReadin
   return { ok: true, barcode: canonical(gtin) };
 }
 
+/** GS1's restricted circulation numbers, by how their last 13 digits start. */
+const IN_STORE_PREFIXES = [
+  /^(2|02|04)/,
+  // Codes of 8 digits that start with 0 or 2.
+  /^00000[02]/,
+  // UPC's locally assigned codes.
+  /^000[1-7]/,
+];
+
+/** Whether shops assign this canonical code themselves, so that elsewhere it means another product. */
+export function isInStoreBarcode(barcode: string): boolean {
+  const number = barcode.padStart(13, '0').slice(-13);
+  return IN_STORE_PREFIXES.some((prefix) => prefix.test(number));
+}
+
 export const BARCODE_FAULT_MESSAGES: Record<BarcodeFault, string> = {
   empty: 'Type the digits under the barcode.',
   'not-digits': 'A barcode has only digits.',
