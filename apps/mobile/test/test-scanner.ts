@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { lookUpProduct } from '@pfs/core/api/catalogue';
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
 import { readLabel } from '@pfs/core/reading/label/read-label';
+import type { Path } from '@pfs/core/reading/photo/geometry';
 import { onTestFinished, vi } from 'vitest';
 import type { ScanInput } from '../src/data/scans/queue-entry';
 import { createScanQueue } from '../src/data/scans/scan-queue';
@@ -66,18 +67,11 @@ export async function openScanner({ storage = memoryStorage(), online: startsOnl
     read: vi.fn<Ocr['read']>(async (photo, { signal }) => {
       if (scanner.readingMs > 0) await wait(scanner.readingMs, signal);
       const { text } = shownIn(photo);
-      return text
-        ? [
-            {
-              text,
-              height: 20,
-              path: [
-                { x: 0, y: 10 },
-                { x: 500, y: 10 },
-              ],
-            },
-          ]
-        : [];
+      const path: Path = [
+        { x: 100, y: 100 },
+        { x: 600, y: 100 },
+      ];
+      return { width: 700, height: 200, lines: text ? [{ text, height: 20, path }] : [] };
     }),
   };
 

@@ -1,5 +1,5 @@
 import type { Symbology } from '@pfs/core/food/barcode';
-import type { TextLine } from '@pfs/core/reading/photo/text-line';
+import type { PhotoLines } from '@pfs/core/reading/photo/text-line';
 import type { ComponentType, Ref } from 'react';
 
 /** An upright JPEG without EXIF data, at an address that `Image` can show. */
@@ -58,5 +58,5 @@ export interface Ocr {
   read: (
     photo: Photo,
     options: { signal: AbortSignal; onProgress: (fraction: number) => void },
-  ) => Promise<TextLine[]>;
+  ) => Promise<PhotoLines>;
 }

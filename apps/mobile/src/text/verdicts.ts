@@ -15,6 +15,7 @@ function sentence(before: string, bold: string, after = ''): Wording {
 
 const GAPS: Record<Gap, Wording> = {
   'cut-off': sentence('The list looks ', 'cut off', ', so some ingredients may be missing'),
+  'missing-print': sentence('Part of the list is ', 'missing from the photo'),
   garbled: sentence('Part of the list ', 'couldn’t be read', '. Check it against the pack.'),
   'unsupported-language': sentence('The list is in a ', 'language', ' that the app can’t check'),
   'model-only': sentence(

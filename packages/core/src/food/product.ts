@@ -21,6 +21,14 @@ export const servingSchema = z.object({
 });
 export type Serving = z.infer<typeof servingSchema>;
 
+const DOUBTS = [
+  'cut-off',
+  'missing-print',
+  'garbled',
+  'unsupported-language',
+  'model-only',
+] as const;
+
 /** What a pack says. A null is a value that the label doesn't give. */
 export const productSchema = z.object({
   name: z.string().min(1).max(MAX_PRODUCT_NAME_LENGTH).nullable(),
@@ -41,7 +49,7 @@ export const productSchema = z.object({
   completeness: z.enum(['complete', 'complementary']).nullable(),
   lifeStage: z.enum(['growth', 'adult', 'senior', 'all']).nullable(),
   /** Why the list may be incomplete. Any doubt rules out "Suitable by data". */
-  doubts: z.array(z.enum(['cut-off', 'garbled', 'unsupported-language', 'model-only'])).max(4),
+  doubts: z.array(z.enum(DOUBTS)).max(DOUBTS.length),
 });
 export type Product = z.infer<typeof productSchema>;
 export type Doubt = Product['doubts'][number];

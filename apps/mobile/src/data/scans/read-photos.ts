@@ -1,5 +1,5 @@
 import { readBarcode } from '@pfs/core/food/barcode';
-import { textOfPhoto } from '@pfs/core/reading/photo/read-photos';
+import { printOfPhoto } from '@pfs/core/reading/photo/read-photos';
 import type { ScanMode } from '@pfs/core/reading/scan/queued-scan';
 import { addPhotoTexts } from '@pfs/core/reading/scan/readings';
 import { hasIngredients, type Scan } from '@pfs/core/reading/scan/scan';
@@ -58,7 +58,7 @@ export function createPhotoReader({ data, ocr, barcodeReader, online }: ScanServ
     signal.addEventListener('abort', stop);
     const lines = await ocr.read(photo, { signal: deadline.signal, onProgress }).catch(() => null);
     clearTimeout(timer);
-    return lines && textOfPhoto(lines);
+    return lines && printOfPhoto(lines).text;
   }
 
   const readAll: Step = async ({ id, mode, scan, unreadPhotoIds }, { signal, onProgress }) => {

@@ -1,5 +1,6 @@
 import { linesFromWords } from '@pfs/core/reading/photo/word-boxes';
 import { recognizeText } from 'expo-mlkit-ocr';
+import { Image } from 'react-native';
 import type { Ocr } from '../../ports/imaging';
 import { unlessAborted } from './unless-aborted';
 
@@ -8,8 +9,11 @@ export const ocr: Ocr = {
   prepare: () => Promise.resolve(true),
 
   async read({ uri }, { signal, onProgress }) {
-    const { blocks } = await unlessAborted(signal, () => recognizeText(uri));
+    const [{ blocks }, size] = await unlessAborted(signal, () =>
+      Promise.all([recognizeText(uri), Image.getSize(uri)]),
+    );
     onProgress(1);
-    return linesFromWords(blocks.flatMap(({ lines }) => lines.map(({ elements }) => elements)));
+    const words = blocks.flatMap(({ lines }) => lines.map(({ elements }) => elements));
+    return { ...size, lines: linesFromWords(words) };
   },
 };

@@ -4,7 +4,7 @@ import { readLabel } from '../label/read-label';
 import { mergeParagraphs } from './merge-paragraphs';
 import type { PhotoPrint } from './photo-print';
 import { inReadingOrder } from './reading-order';
-import type { TextLine } from './text-line';
+import type { PhotoLines, TextLine } from './text-line';
 
 function toText(paragraphs: string[][]): string {
   return paragraphs
@@ -25,8 +25,8 @@ export function textOfPhoto(lines: TextLine[]): string {
   return toText(inReadingOrder(lines.filter(({ text }) => text.trim() !== '')));
 }
 
-export function printOfPhoto(lines: TextLine[]): PhotoPrint {
-  return { text: textOfPhoto(lines) };
+export function printOfPhoto({ lines }: PhotoLines): PhotoPrint {
+  return { text: textOfPhoto(lines), gaps: [], headlines: [] };
 }
 
 /** Makes one text of several photos of a label, with print that they share only once. */

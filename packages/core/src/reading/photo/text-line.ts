@@ -1,4 +1,4 @@
-import type { Path } from './geometry';
+import type { Path, Size } from './geometry';
 
 /** A run of print in a photo, in pixels. It follows a path, since photos tilt and tins curve. */
 export interface TextLine {
@@ -10,4 +10,9 @@ export interface TextLine {
   height: number;
   /** How far along the path each word starts and ends, where the recogniser tells. */
   wordSpans?: { start: number; end: number }[];
+}
+
+/** What a recogniser found, and the size of the picture in the pixels that it measured by. */
+export interface PhotoLines extends Size {
+  lines: TextLine[];
 }

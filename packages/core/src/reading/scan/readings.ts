@@ -3,7 +3,8 @@ import { readLabel } from '../label/read-label';
 import { readPhotos } from '../photo/read-photos';
 import { hasIngredients, type Scan } from './scan';
 
-const readPhotoTexts = (texts: string[]) => readPhotos(texts.map((text) => ({ text })));
+const readPhotoTexts = (texts: string[]) =>
+  readPhotos(texts.map((text) => ({ text, gaps: [], headlines: [] })));
 
 function pick(product: Product, fields: readonly (keyof Product)[]): Partial<Product> {
   return Object.fromEntries(fields.map((field) => [field, product[field]]));

@@ -47,11 +47,12 @@ export async function startOcrEngine({ onStopped }: { onStopped: () => void }): 
     bitmap.close();
     try {
       await Promise.all(workers.map((worker) => worker.call('open', picture)));
-      return await readPicture({
+      const lines = await readPicture({
         findLines: (angle) => leader.call('findLines', angle),
         lineReaders: workers.map((worker) => (trace) => worker.call('readLine', trace)),
         ...options,
       });
+      return { width: picture.width, height: picture.height, lines };
     } catch (error) {
       if (options.signal.aborted) throw error;
       stopWorkers();
