@@ -74,7 +74,7 @@ export function useConversation(pet: Stored<'pet'> | undefined, scannedFood: Pro
     const sent = { text: draft.trim(), petId: pet?.id };
     if (sent.text === '') return;
 
-    if (isEmergency(sent.text, pet?.species ?? null)) {
+    if (isEmergency(sent.text, pet ? [pet] : [])) {
       setTurn({ ...sent, status: 'emergency' });
       setDraft('');
       Keyboard.dismiss();

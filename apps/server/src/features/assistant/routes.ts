@@ -16,7 +16,7 @@ const QUESTIONS: RateLimit = {
 
 export function mountAssistantRoutes(api: Api, context: Context): void {
   api.mount(askAssistant, async ({ input, caller }) => {
-    if (isEmergency(input.question, input.pet.species)) return { kind: 'emergency' as const };
+    if (isEmergency(input.question, [input.pet])) return { kind: 'emergency' as const };
 
     const { assistant } = context.models;
     if (!caller.entitled) throw new Refused('pro-needed', 'The assistant needs Pro.');

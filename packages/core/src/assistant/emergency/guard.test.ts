@@ -78,18 +78,22 @@ const EVERYDAY = {
 };
 
 describe.each(Object.entries(EMERGENCIES))('catches %s', (_kind, questions) => {
-  test.each(questions)('%s', (question) => expect(isEmergency(question, 'dog')).toBe(true));
+  test.each(questions)('%s', (question) =>
+    expect(isEmergency(question, [{ species: 'dog' }])).toBe(true),
+  );
 });
 
 describe.each(Object.entries(EVERYDAY))('lets through %s', (_kind, questions) => {
-  test.each(questions)('%s', (question) => expect(isEmergency(question, 'dog')).toBe(false));
+  test.each(questions)('%s', (question) =>
+    expect(isEmergency(question, [{ species: 'dog' }])).toBe(false),
+  );
 });
 
 test('panting alone is an emergency in a cat, or when the species is unknown', () => {
   const question = 'she is panting, when can I feed her';
-  expect(isEmergency(question, 'dog')).toBe(false);
-  expect(isEmergency(question, 'cat')).toBe(true);
-  expect(isEmergency(question, null)).toBe(true);
+  expect(isEmergency(question, [{ species: 'dog' }])).toBe(false);
+  expect(isEmergency(question, [{ species: 'cat' }])).toBe(true);
+  expect(isEmergency(question, [])).toBe(true);
 });
 
 const anyEmergency = fc.constantFrom(...Object.values(EMERGENCIES).flat());
@@ -101,7 +105,9 @@ test('letter case, spacing and the kind of apostrophe make no difference', () =>
   fc.assert(
     fc.property(anyQuestion, space, apostrophe, (question, typedSpace, typedApostrophe) => {
       const typed = question.toUpperCase().replace(/ /g, typedSpace).replace(/’/g, typedApostrophe);
-      expect(isEmergency(typed, 'cat')).toBe(isEmergency(question, 'cat'));
+      expect(isEmergency(typed, [{ species: 'cat' }])).toBe(
+        isEmergency(question, [{ species: 'cat' }]),
+      );
     }),
   );
 });
@@ -109,7 +115,9 @@ test('letter case, spacing and the kind of apostrophe make no difference', () =>
 test('a feeding question after an emergency does not hide it', () => {
   fc.assert(
     fc.property(anyEmergency, (question) => {
-      expect(isEmergency(`${question}. How much should I feed tonight?`, 'dog')).toBe(true);
+      expect(
+        isEmergency(`${question}. How much should I feed tonight?`, [{ species: 'dog' }]),
+      ).toBe(true);
     }),
   );
 });
@@ -122,7 +130,7 @@ test('one slip of the finger in the name of a poison is still caught', () => {
       const doubled = name.slice(0, at + 1) + name.slice(at);
       const swapped = name.slice(0, at) + name[at + 1] + name[at] + name.slice(at + 2);
       for (const typed of [dropped, doubled, swapped]) {
-        expect(isEmergency(`he ate some ${typed}`, 'dog'), typed).toBe(true);
+        expect(isEmergency(`he ate some ${typed}`, [{ species: 'dog' }]), typed).toBe(true);
       }
     }),
   );

@@ -67,9 +67,18 @@ function swallowedHazard({ occurring, named, reported }: Reading): boolean {
   });
 }
 
-/** Whether an owner's question, in English, describes something that needs a vet now. */
-export function isEmergency(question: string, species: Species | null): boolean {
+export interface KnownPet {
+  species: Species;
+  name?: string;
+}
+
+/**
+ * Whether an owner's question, in English, describes something that needs a vet now. It takes all
+ * of the household's pets, since the one that is selected may not be the one that is meant.
+ */
+export function isEmergency(question: string, pets: readonly KnownPet[]): boolean {
   const reading = readingOf(wordsOf(question, respell));
-  const applies = (sign: Sign) => !sign.species || !species || sign.species === species;
+  const applies = (sign: Sign) =>
+    !sign.species || pets.length === 0 || pets.some(({ species }) => species === sign.species);
   return swallowedHazard(reading) || SIGNS.some((sign) => applies(sign) && shows(sign, reading));
 }
