@@ -5,6 +5,7 @@ import { mealSchema } from '../diary/feeding/meal';
 import { planSchema } from '../diary/feeding/plan';
 import { challengeSchema, itchScoreSchema, trialSchema } from '../diary/trial/records';
 import { petSchema } from '../pets/pet';
+import { vetSchema } from '../pets/vet';
 import { scanSchema } from '../reading/scan/scan';
 import type { Kept } from '../values/kept';
 
@@ -18,6 +19,7 @@ interface Schemas {
   trial: typeof trialSchema;
   itchScore: typeof itchScoreSchema;
   challenge: typeof challengeSchema;
+  vet: typeof vetSchema;
 }
 
 /** Only these ever leave the device. */
@@ -44,6 +46,8 @@ interface Definition<T extends RecordType> {
    * account. `private`: goes too, and nobody else sees it.
    */
   belongsTo: 'household' | 'author' | 'private';
+  /** Can be saved and backed up without Pro. */
+  free?: true;
   index: (fields: Fields<T>) => RecordIndex;
 }
 
@@ -94,6 +98,7 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
     belongsTo: 'household',
     index: ({ petId, startDay }) => ({ petId, time: Date.parse(startDay) }),
   },
+  vet: { schema: vetSchema, belongsTo: 'household', free: true, index: () => ({}) },
 };
 
 export function isRecordType(name: string): name is RecordType {

@@ -1,4 +1,5 @@
 import { changedValues, indexOf, toValues } from '@pfs/core/sync/record-fields';
+import { RECORD_TYPES, type RecordType } from '@pfs/core/sync/record-types';
 import { stampEdit, stampNew } from '@pfs/core/sync/stamps';
 import {
   keyOf,
@@ -13,6 +14,7 @@ import { holdDeletes, isAnyDeleted } from './deletes';
 import { findRecords, saveRecords, type LocalRecord } from './record-rows';
 
 interface Edit extends RecordKey {
+  type: RecordType;
   isNew: boolean;
   values: Record<string, unknown>;
 }
@@ -39,7 +41,9 @@ export function checkChanges(changes: Change[]): Write {
 
 /** A delete never needs Pro, nor do the updates that it causes, such as to a pet's weight. */
 export function needsPro({ edits, deletes }: Write): boolean {
-  return edits.some(({ isNew }) => isNew || deletes.length === 0);
+  return edits.some(
+    ({ type, isNew }) => !RECORD_TYPES[type].free && (isNew || deletes.length === 0),
+  );
 }
 
 function petOf({ type, cells }: LocalRecord): RecordKey[] {

@@ -51,7 +51,7 @@ function judge(
   const index = indexOf(type, merged.cells);
   if (!index || !fitsType(type, merged.cells)) return 'rejected';
   if (index.petId && deletedPetIds.has(index.petId)) return tombstoneOf(merged);
-  return entitled ? merged : 'pro-needed';
+  return entitled || RECORD_TYPES[type].free ? merged : 'pro-needed';
 }
 
 export function deletedPetsIn(records: SyncedRecord[]): string[] {
