@@ -31,6 +31,7 @@ export function screenVisits(records) {
     { path: 'settings', shows: /Cloud backup/ },
     { path: 'settings/household', shows: /Members/ },
     { path: 'settings/reminders', shows: /Vaccinations/ },
+    { path: 'settings/vet', shows: /Phone number/ },
     { path: 'settings/delete-account', shows: /code/ },
     { path: 'export/pdf', shows: /Everything/ },
     { path: 'export/data', shows: /JSON/ },

@@ -37,7 +37,9 @@ export type StackRoutes = {
   Reminders: undefined;
   VetReport: { petId?: string } | undefined;
   DataExport: undefined;
-  Paywall: undefined;
+  VetForm: { vetId?: string } | undefined;
+  /** `question`: it stands between the user and an answer. */
+  Paywall: { for?: 'question' } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

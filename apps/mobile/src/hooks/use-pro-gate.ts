@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore, type StoreApi } from 'zustand';
+import type { StackRoutes } from '../routes';
 import { createRequiredContext } from '../ui/required-context';
 import { useSession } from './use-session';
 
@@ -17,13 +18,13 @@ export function useProGate() {
   const isPro = useStore(session.store, (state) => state.isPro);
 
   /** Runs `action` now with Pro. Otherwise it opens the paywall, and runs it after a purchase. */
-  function withPro(action: () => unknown): void {
+  function withPro(action: () => unknown, paywall?: StackRoutes['Paywall']): void {
     if (session.pro.get()) {
       action();
       return;
     }
     gatedAction.setState({ resume: action });
-    navigation.navigate('Paywall');
+    navigation.navigate('Paywall', paywall);
   }
 
   /** The `locked` and `onPress` of a button or row that needs Pro. */

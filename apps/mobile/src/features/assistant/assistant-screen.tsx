@@ -1,17 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import Siren from 'lucide-react-native/icons/siren';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePets, useRecord } from '../../hooks/use-records';
+import { EmergencyAction } from '../../parts/emergency-buttons';
 import type { TabRoutes } from '../../routes';
-import { Button, IconButton } from '../../ui/button';
 import { PetPicker } from '../../ui/pet-picker';
 import { Screen } from '../../ui/screen';
-import { Sheet } from '../../ui/sheet';
 import { Loaded } from '../../ui/states';
-import { space, useLargeText } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { Composer } from './composer';
-import { EmergencyReply } from './emergency-reply';
 import { ScanInQuestion } from './scan-in-question';
 import { Thread } from './thread';
 import { useConversation } from './use-conversation';
@@ -39,7 +35,7 @@ export function AssistantScreen({
   );
 
   return (
-    <Screen title="Assistant" actions={<EmergencyButton />} footer={footer} scrolls={false}>
+    <Screen title="Assistant" actions={<EmergencyAction />} footer={footer} scrolls={false}>
       <View style={styles.picker}>
         <PetPicker
           pets={pets.data ?? []}
@@ -54,28 +50,6 @@ export function AssistantScreen({
   );
 }
 
-function EmergencyButton() {
-  const largeText = useLargeText();
-  const [open, setOpen] = useState(false);
-  const button = { label: 'Emergency?', onPress: () => setOpen(true) };
-  return (
-    <View style={styles.action}>
-      {largeText ? (
-        <IconButton icon={Siren} color="danger" fill="dangerSoft" {...button} />
-      ) : (
-        <Button variant="danger" {...button} />
-      )}
-      {open && (
-        <Sheet title="In an emergency" onClose={() => setOpen(false)}>
-          <EmergencyReply />
-          <Button label="Close" variant="plain" onPress={() => setOpen(false)} />
-        </Sheet>
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   picker: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-  action: { marginRight: space.md },
 });

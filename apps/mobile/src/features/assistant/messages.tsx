@@ -1,11 +1,11 @@
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { EmergencyHelp } from '../../parts/emergency-help';
 import { Card, Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Note, Text } from '../../ui/text';
 import { radius, space, useColors } from '../../ui/theme';
-import { EmergencyReply } from './emergency-reply';
 import { FoodFacts } from './food-facts';
 import type { Turn } from './use-conversation';
 
@@ -68,7 +68,7 @@ export function LatestTurn({ turn, pet }: { turn: Turn; pet: Pet | undefined }) 
       return (
         <>
           <QuestionBubble text={turn.text} lines={2} />
-          <EmergencyReply />
+          <EmergencyHelp />
         </>
       );
     case 'failed':

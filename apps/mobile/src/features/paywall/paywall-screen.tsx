@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 import { usePlatform } from '../../hooks/use-platform';
 import { useGatedAction, useProGate } from '../../hooks/use-pro-gate';
 import { useProfile, useSession } from '../../hooks/use-session';
+import { DontWait } from '../../parts/emergency-buttons';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
@@ -38,7 +39,7 @@ const BENEFITS = [
   { icon: FileText, title: 'PDF report', detail: 'A history to take to your vet' },
 ];
 
-export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
   const session = useSession();
   const gatedAction = useGatedAction();
   const { isPro } = useProGate();
@@ -59,6 +60,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
 
   return (
     <Screen title="Pro" footer={<Purchase />}>
+      {route.params?.for === 'question' && <DontWait />}
       <Heading variant="title">Know what goes in the bowl</Heading>
       {entitlement.active && !isPro && (
         <Notice

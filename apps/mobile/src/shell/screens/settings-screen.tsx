@@ -8,6 +8,7 @@ import { BackupSection } from '../../features/household/backup-section';
 import { SignOutRow } from '../../features/household/sign-out-row';
 import { SubscriptionSection } from '../../features/paywall/subscription-section';
 import { UnitsSection } from '../../features/settings/units-section';
+import { VetsSection } from '../../features/vets/vets-section';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useProfile } from '../../hooks/use-session';
 import type { ScreenProps } from '../../routes';
@@ -38,6 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ListRow icon={Bell} title="Reminders" onPress={() => navigation.navigate('Reminders')} />
       </RowGroup>
       <BackupSection />
+      <VetsSection />
       <UnitsSection />
       <ModelConsentSection />
       <Section title="Your data">
