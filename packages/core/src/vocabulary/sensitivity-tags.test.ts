@@ -25,7 +25,7 @@ test.each([
   ['Diary', 'dairy'],
   ['samon', 'salmon'],
   ['beaf', 'beef'],
-  ['dust mites', null],
+  ['zorblax', null],
   ['???', null],
 ])('%j is unknown, and the nearest known tag is %j', (tag, nearest) => {
   expect(isKnownTag(tag)).toBe(false);
@@ -48,7 +48,7 @@ test.each([
 test.each([
   ['beef teff', ['teff']],
   ['beef tilapia', ['tilapia']],
-  ['dust mites', ['dust mites']],
+  ['zorblax root', ['zorblax root']],
 ])('of the tag %j, %j is matched as a word', (tag, words) => {
   expect(meaningOfTag(tag).words).toEqual(words);
 });

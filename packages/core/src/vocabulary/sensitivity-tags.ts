@@ -1,4 +1,5 @@
 import type { Species } from '../values/species';
+import { isIllness, isNotFood } from './tag-kinds';
 import { splitNames } from './terms/term';
 import { FOODS, isWithin, termOf } from './terms/terms';
 import { VAGUE_TERMS } from './terms/vague-terms';
@@ -7,7 +8,7 @@ import { wordsIn } from './words/language';
 import { termsOf } from './words/reading';
 import { once, remember } from './words/remember';
 import { countSlips } from './words/slips';
-import { hasRole, tokenize, type Token } from './words/tokens';
+import { hasRole, isUnderstood, tokenize, type Token } from './words/tokens';
 
 /** The most often confirmed food allergens first (Mueller and others, 2016). */
 export const COMMON_TAGS: Record<Species, string[]> = {
@@ -66,11 +67,13 @@ function termsMeantBy(tokens: Token[]): string[] {
 }
 
 function meaningOfPart(part: string): TagMeaning {
-  const terms = termsMeantBy(tokenize(part));
+  if (isNotFood(part)) return { ids: [], assortedIds: [], words: [] };
+  // The kidney in "kidney disease" is the pet's own.
+  const terms = termsMeantBy(tokenize(part)).filter((id) => id in FOODS || !isIllness(part));
   const assortedIds = terms.filter(isAssorted);
   const ids = terms.filter((id) => !isAssorted(id));
   const doubtful = wordsIn(part).filter(
-    (word) => word.match !== 'exact' || termsOf(word).some(isAssorted),
+    (word) => !isUnderstood(word) || termsOf(word).some(isAssorted),
   );
   if (ids.length > 0) {
     return { ids, assortedIds, words: doubtful.map(({ start, end }) => part.slice(start, end)) };
@@ -98,6 +101,7 @@ export function isKnownTag(tag: string): boolean {
 }
 
 export function nearestKnownTag(tag: string): string | null {
+  if (isIllness(tag) || isNotFood(tag)) return null;
   const typed = fold(tag.trim());
   const allowedSlips = typed.length > 4 ? [1, 2] : [1];
   return (

@@ -57,6 +57,11 @@ export function hasRole(token: Token | undefined, role: Role): boolean {
   return token?.senses.some((sense) => sense.role === role) ?? false;
 }
 
+/** Spelt right, in a language that the vocabulary covers. */
+export function isUnderstood(token: Token): boolean {
+  return token.match === 'exact' && !hasRole(token, 'foreign');
+}
+
 export function says(text: string, role: Role): boolean {
   return tokenize(text).some((token) => hasRole(token, role));
 }
