@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { diskJournal } from '@pfs/server/adapters/disk-journal';
 import { diskMediaStore } from '@pfs/server/adapters/disk-media-store';
 import { smtpMailer } from '@pfs/server/adapters/smtp-mailer';
 import { createServer } from '@pfs/server/create-server';
@@ -71,6 +72,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       clock: Date,
       mailer: smtpMailer({ url: mailCatcher.smtpUrl, from: 'codes@example.com' }),
       mediaStore: diskMediaStore(join(dataDir, 'media')),
+      journals: [diskJournal(join(dataDir, 'journal'))],
       identityProviders: signIn.providers,
       purchaseVerifiers: {},
       models: { ...NO_MODELS, assistant: sampleAssistant },

@@ -8,26 +8,35 @@ import { mountAuthRoutes, mountSocialRoutes } from './features/auth/routes';
 import { mountBillingRoutes } from './features/billing/routes';
 import { mountCatalogueRoutes } from './features/catalogue/routes';
 import { mountHouseholdRoutes } from './features/households/routes';
-import { mountMediaRoutes } from './features/media/routes';
 import { mountLabelRoutes } from './features/labels/routes';
+import { mountMediaRoutes } from './features/media/routes';
 import { mountMonitoringRoutes } from './features/monitoring/routes';
+import { journalling, replayJournals } from './features/revocations/journal';
+import { mountRevocationRoutes } from './features/revocations/routes';
 import { mountSyncRoutes } from './features/sync/routes';
-import { createApi, type Endpoint } from './http/api';
+import { createApi, type Api, type Endpoint } from './http/api';
 import type { Context, Ports } from './http/context';
 import { errorHandler } from './http/error-handler';
 import { deriveKeys } from './http/keys';
 import { Refused } from './http/refusal';
 import { serveWebApp } from './http/web-app';
 
+type Feature = (api: Api, context: Context) => void;
+
+function revoking(mountFeature: Feature): Feature {
+  return (api, context) => mountFeature(journalling(api, context), context);
+}
+
 /** Express tries routes in order, so the busiest come first. */
-const FEATURES = [
-  mountSyncRoutes,
+const FEATURES: Feature[] = [
+  revoking(mountSyncRoutes),
   mountCatalogueRoutes,
   mountMediaRoutes,
-  mountAccountRoutes,
-  mountAuthRoutes,
+  revoking(mountAccountRoutes),
+  revoking(mountAuthRoutes),
   mountSocialRoutes,
-  mountHouseholdRoutes,
+  revoking(mountHouseholdRoutes),
+  revoking(mountRevocationRoutes),
   mountBillingRoutes,
   mountLabelRoutes,
   mountAssistantRoutes,
@@ -62,6 +71,7 @@ export async function createServer(
   await migrate(db);
   const keys = deriveKeys(settings.secret);
   const context = { ...ports, db, pool, keys, log, publicUrl: settings.publicUrl };
+  await replayJournals(context);
 
   const app = express().disable('x-powered-by').set('trust proxy', settings.proxyHops);
   const api = createApi(app, context, settings.requestsPerMinute);

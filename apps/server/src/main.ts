@@ -1,7 +1,8 @@
-import { access, constants, mkdir } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
+import { diskJournal } from './adapters/disk-journal';
 import { diskMediaStore } from './adapters/disk-media-store';
 import { smtpMailer } from './adapters/smtp-mailer';
 import { createServer } from './create-server';
@@ -43,6 +44,7 @@ runProgram(async () => {
     identityProviders: configuredSignIn(process.env),
     purchaseVerifiers: configuredStores(process.env),
     mediaStore: diskMediaStore(settings.MEDIA_DIR),
+    journals: [settings.JOURNAL_DIR, join(settings.MEDIA_DIR, 'journal')].map(diskJournal),
     models: configuredModels(process.env),
     monitor: configuredMonitor(process.env),
   };

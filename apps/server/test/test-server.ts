@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApi } from '@pfs/mobile/src/data/api-client';
 import type { Api, ApiResult } from '@pfs/mobile/src/ports/api';
+import { diskJournal } from '../src/adapters/disk-journal';
 import { diskMediaStore } from '../src/adapters/disk-media-store';
 import { createServer, type ServerSettings } from '../src/create-server';
 import { findOrCreateUser } from '../src/features/account/users';
@@ -67,6 +68,7 @@ export async function startTestServer(
       clock: { now: () => now },
       mailer: { send: (message) => Promise.resolve(void mail.unshift(message)) },
       mediaStore: diskMediaStore(mediaDir),
+      journals: [diskJournal(join(mediaDir, 'journal'))],
       identityProviders: {},
       purchaseVerifiers: {},
       models: NO_MODELS,

@@ -2,11 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { MediaStore } from '../ports/media-store';
-
-function nullIfMissing(error: NodeJS.ErrnoException): null {
-  if (error.code === 'ENOENT') return null;
-  throw error;
-}
+import { nullIfMissing } from './missing-file';
 
 /** Several servers may share the folder: each writes beside it and then renames. */
 export function diskMediaStore(folder: string): MediaStore {

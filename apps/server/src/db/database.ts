@@ -2,9 +2,10 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from './tables/accounts';
 import type { CatalogueTables } from './tables/catalogue';
+import type { RevocationTables } from './tables/revocations';
 import type { SyncTables } from './tables/sync';
 
-export type Tables = AccountTables & SyncTables & CatalogueTables;
+export type Tables = AccountTables & SyncTables & CatalogueTables & RevocationTables;
 
 /** The database, or one transaction in it. */
 export type Db = Kysely<Tables>;

@@ -3,11 +3,13 @@ import type { Db } from './database';
 import * as accounts from './migrations/0001-accounts';
 import * as sync from './migrations/0002-sync';
 import * as catalogue from './migrations/0003-catalogue';
+import * as restores from './migrations/0004-restores';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
   '0002-sync': sync,
   '0003-catalogue': catalogue,
+  '0004-restores': restores,
 };
 
 /** One transaction under an advisory lock, so servers that start together migrate once. */

@@ -82,6 +82,7 @@ const ROUTES = {
       edits: [{ type: 'pet', id: home.petId, authorId: null, cells: null }],
     }),
   ],
+  'POST /api/sync/receipts': [users('ok'), () => ({ receipts: [] })],
   'DELETE /api/sync': [
     { ...members('forbidden'), outsider: 'not-a-member' },
     (home) => ({ householdId: home.id }),

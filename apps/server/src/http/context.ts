@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Database } from '../db/database';
 import type { Clock } from '../ports/clock';
 import type { IdentityProvider } from '../ports/identity-provider';
+import type { Journal } from '../ports/journal';
 import type { Mailer } from '../ports/mailer';
 import type { MediaStore } from '../ports/media-store';
 import type { Models } from '../ports/models';
@@ -16,6 +17,8 @@ export interface Ports {
   clock: Clock;
   mailer: Mailer;
   mediaStore: MediaStore;
+  /** Each gets every revocation, and any one of them is enough after a restore. */
+  journals: Journal[];
   identityProviders: Partial<Record<SocialProvider, IdentityProvider>>;
   purchaseVerifiers: Partial<Record<Store, PurchaseVerifier>>;
   models: Models;

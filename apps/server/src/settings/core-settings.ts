@@ -21,6 +21,7 @@ export function readCoreSettings(environment: Environment) {
     MAIL_FROM: z.string(NO_SENDER).includes('@', NO_SENDER),
     PUBLIC_URL: webAddress.transform((address) => new URL(address).origin).optional(),
     MEDIA_DIR: z.string().default('.data/media'),
+    JOURNAL_DIR: z.string().default('.data/journal'),
     HOST: z.string().default('127.0.0.1'),
     PORT: wholeNumber(0, 65_535).default(3000),
     PROXY_HOPS: wholeNumber(0, 10).default(0),

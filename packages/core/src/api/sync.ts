@@ -4,6 +4,7 @@ import { idSchema, instantSchema } from '../values/schemas';
 import { emptySchema, type Route } from './route';
 
 export const MAX_EDITS_PER_SYNC = 500;
+export const MAX_RECEIPTS_PER_CALL = 100;
 export const MAX_PHOTO_BYTES = 8_000_000;
 
 export const cursorSchema = z.object({
@@ -12,6 +13,8 @@ export const cursorSchema = z.object({
   /** The newest commit that the device has heard of, and its random tag. */
   commit: z.int().min(1),
   tag: idSchema,
+  /** Goes up when the cloud copy is deleted, which a restored server can then still tell. */
+  copy: z.int().default(0),
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 
@@ -19,6 +22,8 @@ const refusedEditSchema = syncedRecordSchema
   .pick({ type: true, id: true })
   .extend({ reason: z.enum(['pro-needed', 'rejected']) });
 export type RefusedEdit = z.infer<typeof refusedEditSchema>;
+
+const receiptSchema = z.string().max(150);
 
 const pageSchema = z.object({
   status: z.literal('page'),
@@ -29,6 +34,10 @@ const pageSchema = z.object({
   refused: z.array(refusedEditSchema),
   cursor: cursorSchema.nullable(),
   more: z.boolean(),
+  /** Proof of each sign-out, departure and deletion in the household, for the device to keep. */
+  receipts: z.array(receiptSchema),
+  /** Photos that the server has lost. A device that has one sends it again. */
+  wantedPhotoIds: z.array(idSchema),
 });
 export type SyncPage = z.infer<typeof pageSchema>;
 
@@ -58,6 +67,15 @@ export const syncRecords = {
 } satisfies Route;
 export type SyncRequest = z.infer<typeof syncRecords.input>;
 export type SyncReply = z.infer<typeof syncRecords.output>;
+
+/** Has a restored server end again whatever access it has forgotten was ended. */
+export const handInReceipts = {
+  method: 'POST',
+  path: '/api/sync/receipts',
+  access: 'user',
+  input: z.object({ receipts: z.array(receiptSchema).max(MAX_RECEIPTS_PER_CALL) }),
+  output: emptySchema,
+} satisfies Route;
 
 export const deleteCloudCopy = {
   method: 'DELETE',

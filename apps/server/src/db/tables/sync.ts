@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 
 export interface SyncTables {
-  /** One row for each write to a household. The newest is its head. */
+  /** One row for each recent write to a household. The newest is its head. */
   syncCommits: {
     householdId: string;
     number: number;
@@ -10,8 +10,8 @@ export interface SyncTables {
     lastVersion: number;
     highestStamp: number;
     storedBytes: number;
-    /** The household's cloud copy was deleted after this commit. */
-    erased: Generated<boolean>;
+    /** Goes up by one each time that the household's cloud copy is deleted. */
+    copy: Generated<number>;
   };
   records: {
     householdId: string;
@@ -26,5 +26,13 @@ export interface SyncTables {
     cells: string | null;
   };
   /** A row outlives its household and is removed only after its file, so no file is forgotten. */
-  media: { householdId: string; id: string; uploaderId: string | null };
+  media: {
+    householdId: string;
+    id: string;
+    /** Whoever took the photo, where that is known, and otherwise whoever first sent it. */
+    uploaderId: string | null;
+    bytes: Generated<number>;
+    /** Set while the file is lost, and devices are asked to send it again. */
+    missingSince: number | null;
+  };
 }

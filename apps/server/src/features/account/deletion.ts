@@ -4,14 +4,24 @@ import { queueRevocations } from '../auth/revocations';
 import { markSessionsErased } from '../auth/sessions';
 import { leaveAnyHousehold } from '../households/membership';
 import { tidyPhotos } from '../households/tidy-photos';
+import { recordRevocation } from '../revocations/record';
 import { eraseUserContent } from '../sync/erase-user-content';
 import { lockUser } from './users';
 
-export async function eraseAccount(context: Context, userId: string): Promise<void> {
+export async function eraseAccount(
+  context: Context,
+  userId: string,
+  { leaveRecords } = { leaveRecords: false },
+): Promise<void> {
   const now = context.clock.now();
   const householdIds = await context.db.transaction().execute(async (transaction) => {
     const { email } = await lockUser(transaction, userId);
     const touchedIds = await eraseUserContent(transaction, userId, now);
+    await recordRevocation(
+      transaction,
+      leaveRecords ? 'account-leaving-records' : 'account',
+      userId,
+    );
     await leaveAnyHousehold(transaction, userId);
     await markSessionsErased(transaction, userId);
     await queueRevocations(transaction, userId, now);

@@ -16,7 +16,7 @@ import type { Context } from '../../http/context';
 import { spend, type RateLimit } from '../../http/rate-limit';
 import { readBytes } from '../../http/read-input';
 import { redeemCode, sendCode } from './emailed-codes';
-import { extendSession } from './sessions';
+import { endSession, extendSession } from './sessions';
 import { signIn, signInSocially } from './sign-in';
 import { endFlow, redeemReturnCode, SOCIAL_CALLBACK_PATH, startFlow } from './social-flow';
 
@@ -39,7 +39,7 @@ export function mountAuthRoutes(api: Api, context: Context): void {
   api.mount(refreshSession, ({ caller }) => extendSession(context, caller));
 
   api.mount(signOut, async ({ caller }) => {
-    await context.db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
+    await endSession(context.db, caller.sessionId);
     return {};
   });
 }

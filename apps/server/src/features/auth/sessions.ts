@@ -5,6 +5,9 @@ import type { Caller } from '../../http/access';
 import type { Context } from '../../http/context';
 import { signSessionToken } from '../../http/session-token';
 import { readProfile } from '../account/profile';
+import { lockUser } from '../account/users';
+import { householdIdOf, lockHouseholds } from '../households/households';
+import { recordRevocation } from '../revocations/record';
 
 const SESSION_LIFE_MS = 180 * DAY_MS;
 
@@ -34,6 +37,22 @@ export async function extendSession(context: Context, caller: Caller): Promise<S
   const expiresAt = context.clock.now() + SESSION_LIFE_MS;
   await context.db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute();
   return issueToken(context, { id, userId, expiresAt });
+}
+
+export function endSession(db: Db, sessionId: string): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    const session = await transaction
+      .selectFrom('sessions')
+      .select('userId')
+      .where('id', '=', sessionId)
+      .executeTakeFirst();
+    if (!session) return;
+    await lockUser(transaction, session.userId);
+    const householdId = await householdIdOf(transaction, session.userId);
+    if (householdId) await lockHouseholds(transaction, [householdId]);
+    await recordRevocation(transaction, 'session', sessionId);
+    await transaction.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  });
 }
 
 export async function markSessionsErased(transaction: Db, userId: string): Promise<void> {

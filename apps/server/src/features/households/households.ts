@@ -2,6 +2,7 @@ import type { Household } from '@pfs/core/api/account';
 import type { Updateable } from 'kysely';
 import type { Db, Tables } from '../../db/database';
 import { notAMember, type Member } from '../../http/access';
+import { recordRevocation } from '../revocations/record';
 
 export async function householdIdOf(db: Db, userId: string): Promise<string | null> {
   const membership = await db
@@ -75,5 +76,6 @@ export async function updateHousehold(
   householdId: string,
   changes: Updateable<Tables['households']>,
 ): Promise<void> {
+  if ('inviteCode' in changes) await recordRevocation(transaction, 'invite', householdId);
   await transaction.updateTable('households').set(changes).where('id', '=', householdId).execute();
 }

@@ -3,6 +3,7 @@ import type { Db } from '../../db/database';
 import type { Member } from '../../http/access';
 import { Refused } from '../../http/refusal';
 import { lockUser, updateUser } from '../account/users';
+import { recordRevocation } from '../revocations/record';
 import {
   changeHousehold,
   householdIdOf,
@@ -68,12 +69,10 @@ export function acceptInvite(
 }
 
 async function endMembership(transaction: Db, householdId: string, userId: string) {
-  const { numDeletedRows } = await transaction
-    .deleteFrom('memberships')
-    .where('householdId', '=', householdId)
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return numDeletedRows > 0;
+  if ((await householdIdOf(transaction, userId)) !== householdId) return false;
+  await recordRevocation(transaction, 'membership', userId);
+  await transaction.deleteFrom('memberships').where('userId', '=', userId).execute();
+  return true;
 }
 
 export async function leaveAnyHousehold(transaction: Db, userId: string): Promise<void> {

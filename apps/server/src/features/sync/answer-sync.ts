@@ -8,6 +8,7 @@ import { lockHouseholds } from '../households/households';
 import { cascadeOf } from './cascade';
 import { tryCommit } from './commit';
 import { judgeEdits } from './judge-edits';
+import { readNotices } from './notices';
 import { pullPage } from './pull';
 import { readState, type SyncState } from './read-state';
 import { onPool, within, type Run } from './statements';
@@ -25,15 +26,20 @@ export function checkHousehold(caller: Member, householdId: string): void {
 }
 
 /** Null when the household changed after `state` was read, in which case nothing was written. */
-async function tryAnswer(run: Run, call: SyncCall, now: number): Promise<SyncReply | null> {
+async function tryAnswer(
+  { clock, keys }: Context,
+  run: Run,
+  call: SyncCall,
+): Promise<SyncReply | null> {
   const { caller, state } = call;
   const { householdId, cursor, edits } = call.request;
   checkHousehold(caller, householdId);
-  if (cursor && state.cursorErased === null) return { status: 'restored' };
-  if (state.cursorErased) return { status: 'erased' };
+  if (cursor && (state.cursorCopy ?? cursor.copy) < (state.head?.copy ?? 0))
+    return { status: 'erased' };
+  if (cursor && state.cursorCopy === null) return { status: 'restored' };
 
   // A household's time never runs backwards, even if this server's clock does.
-  const serverTime = Math.max(now, state.head?.highestStamp ?? 0);
+  const serverTime = Math.max(clock.now(), state.head?.highestStamp ?? 0);
   if (edits.some(({ cells }) => isAhead(latestStamp(cells), serverTime))) {
     return { status: 'clock-ahead', serverTime };
   }
@@ -52,32 +58,27 @@ async function tryAnswer(run: Run, call: SyncCall, now: number): Promise<SyncRep
 
   const upTo = head?.lastVersion ?? 0;
   const { records, version } = await pullPage(run, caller, { after, upTo });
+  const unheardCommits = { after: cursor?.commit ?? 0, upTo: state.head?.number ?? 0 };
   return {
     status: 'page',
     serverTime,
     pro: caller.entitled,
     records: [...byKey([...accepted, ...records]).values()],
     refused,
-    cursor: head && { version, commit: head.number, tag: head.tag },
+    cursor: head && { version, commit: head.number, tag: head.tag, copy: head.copy },
     more: version < upTo,
+    ...(await readNotices(run, keys, { householdId, ...unheardCommits })),
   };
 }
 
-function answerUnderLock(
-  { db, clock }: Context,
-  { request, caller }: SyncCall,
-): Promise<SyncReply> {
-  return db.transaction().execute(async (transaction) => {
+function answerUnderLock(context: Context, { request, caller }: SyncCall): Promise<SyncReply> {
+  return context.db.transaction().execute(async (transaction) => {
     await lockHouseholds(transaction, [caller.householdId]);
     const run = within(transaction);
     const state = await readState(run, caller.sessionId, request);
     if (!state) throw signedOut();
-    const now = clock.now();
-    const reply = await tryAnswer(
-      run,
-      { request, state, caller: admit(state, 'member', now) },
-      now,
-    );
+    const member = admit(state, 'member', context.clock.now());
+    const reply = await tryAnswer(context, run, { request, state, caller: member });
     if (!reply) throw new Error('The household changed while it was locked.');
     return reply;
   });
@@ -85,6 +86,6 @@ function answerUnderLock(
 
 /** Members seldom write at the same moment, so the first try spends no round trips on locking. */
 export async function answerSync(context: Context, call: SyncCall): Promise<SyncReply> {
-  const reply = await tryAnswer(onPool(context.pool), call, context.clock.now());
+  const reply = await tryAnswer(context, onPool(context.pool), call);
   return reply ?? answerUnderLock(context, call);
 }

@@ -12,6 +12,7 @@ export interface Head {
   lastVersion: number;
   highestStamp: number;
   storedBytes: number;
+  copy: number;
 }
 
 /** A record's next state, and the size of the row that it replaces. */
@@ -32,7 +33,7 @@ interface Commit {
 export function selectHead(householdId: string): string {
   return `(
     select json_build_object('number', number, 'tag', tag, 'lastVersion', last_version,
-                             'highestStamp', highest_stamp, 'storedBytes', stored_bytes)
+                             'highestStamp', highest_stamp, 'storedBytes', stored_bytes, 'copy', copy)
     from sync_commits where household_id = ${householdId} order by number desc limit 1)`;
 }
 
@@ -43,8 +44,9 @@ const COMMIT = {
   text: `
     with household as (select id from households where id = $1 for no key update),
     head as (
-      insert into sync_commits (household_id, number, tag, last_version, highest_stamp, stored_bytes)
-      select id, $3, $4, $5, $6, $7 from household
+      insert into sync_commits
+        (household_id, number, tag, last_version, highest_stamp, stored_bytes, copy)
+      select id, $3, $4, $5, $6, $7, $8 from household
       where $2::uuid is null or (
         select true from memberships where user_id = $2 and household_id = household.id for key share)
       on conflict do nothing
@@ -54,12 +56,21 @@ const COMMIT = {
       insert into records
         (household_id, type, id, version, author_id, private, pet_id, photo_ids, cells)
       select head.household_id, type, id, version, author_id, private, pet_id, photo_ids, cells
-      from head, json_populate_recordset(null::records, $8)
+      from head, json_populate_recordset(null::records, $9)
       on conflict (household_id, type, id) do update set
         version = excluded.version, author_id = excluded.author_id, pet_id = excluded.pet_id,
         photo_ids = excluded.photo_ids, cells = excluded.cells
     )
     select household_id from head`,
+};
+
+/** A device that is further behind is treated as after a restore, which loses nothing. */
+export const KEPT_COMMITS = 1000;
+const PRUNE_EVERY = 100;
+
+const PRUNE = {
+  name: 'prune-commits',
+  text: 'delete from sync_commits where household_id = $1 and number <= $2',
 };
 
 /**
@@ -70,7 +81,7 @@ const COMMIT = {
  */
 export async function tryCommit(run: Run, commit: Commit): Promise<Head | null> {
   const { householdId, head, revisions, memberId } = commit;
-  const next = { lastVersion: 0, highestStamp: 0, storedBytes: 0, ...head };
+  const next = { lastVersion: 0, highestStamp: 0, storedBytes: 0, copy: 0, ...head };
   const rows = [];
   for (const { record, replacedBytes } of revisions) {
     const columns = toColumns(record);
@@ -90,9 +101,12 @@ export async function tryCommit(run: Run, commit: Commit): Promise<Head | null> 
     next.lastVersion,
     next.highestStamp,
     next.storedBytes,
+    next.copy,
     JSON.stringify(rows),
   ]);
-  return claimed.length > 0 ? { ...next, number, tag } : null;
+  if (claimed.length === 0) return null;
+  if (number % PRUNE_EVERY === 0) await run(PRUNE, [householdId, number - KEPT_COMMITS]);
+  return { ...next, number, tag };
 }
 
 /** For a change of the server's own, in a transaction that holds the household's lock. */
@@ -100,11 +114,25 @@ export async function commitUnderLock(
   transaction: Db,
   householdId: string,
   revisions: Revision[],
-): Promise<void> {
+): Promise<Head> {
   const run = within(transaction);
   const [row] = await run<{ head: Head | null }>(READ_HEAD, [householdId]);
-  const head = row?.head ?? null;
-  if (!(await tryCommit(run, { householdId, head, revisions, memberId: null }))) {
-    throw new Error('The household is gone, or its lock was not held.');
-  }
+  const head = await tryCommit(run, {
+    householdId,
+    head: row?.head ?? null,
+    revisions,
+    memberId: null,
+  });
+  if (!head) throw new Error('The household is gone, or its lock was not held.');
+  return head;
+}
+
+/** For a household whose records have all been removed. A sync under way has to start again. */
+export async function startNextCopy(transaction: Db, householdId: string): Promise<void> {
+  const { number, copy } = await commitUnderLock(transaction, householdId, []);
+  await transaction
+    .updateTable('syncCommits')
+    .set({ copy: copy + 1, storedBytes: 0 })
+    .where((where) => where.and({ householdId, number }))
+    .execute();
 }

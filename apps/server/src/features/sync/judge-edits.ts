@@ -21,9 +21,9 @@ export interface Judgement {
 function asNewRecord(type: RecordType, edit: SyncedRecord, target: Target, userId: string) {
   if (!edit.cells) return tombstoneOf({ ...edit, authorId: userId });
   if (isPrivate(type)) return { ...edit, authorId: userId };
-  if (target.claimedAuthorExists) return edit;
-  const staysWithoutAuthor = RECORD_TYPES[type].belongsTo === 'household';
-  return staysWithoutAuthor ? { ...edit, authorId: null } : tombstoneOf(edit);
+  if (target.claimedAuthor === 'exists') return edit;
+  const wasErased = target.claimedAuthor === 'account' && RECORD_TYPES[type].belongsTo === 'author';
+  return wasErased ? tombstoneOf(edit) : { ...edit, authorId: null };
 }
 
 function fitsType(type: RecordType, cells: Cells): boolean {

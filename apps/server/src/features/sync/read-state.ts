@@ -1,5 +1,6 @@
 import type { SyncRequest } from '@pfs/core/api/sync';
 import { CALLER_COLUMNS, type CallerRow } from '../../http/access';
+import { selectErasure, type Erasure } from '../revocations/subjects';
 import { selectHead, type Head } from './commit';
 import type { RecordRow } from './record-rows';
 import type { Run } from './statements';
@@ -10,14 +11,15 @@ const MAX_TARGET_BYTES = 4_000_000;
 /** What the server knows of one edit's record. */
 export interface Target extends Pick<RecordRow, 'authorId' | 'cells'> {
   isStored: boolean;
-  claimedAuthorExists: boolean;
+  /** Null for an author who is merely unknown, as after a restore from before they signed up. */
+  claimedAuthor: 'exists' | Erasure | null;
 }
 
 /** All that a sync is decided on, from one snapshot. */
 export interface SyncState extends CallerRow {
   head: Head | null;
   /** Null when the server doesn't know the cursor's commit. */
-  cursorErased: boolean | null;
+  cursorCopy: number | null;
   /** In the order of the edits. */
   targets?: Target[];
   deletedPetIds?: string[];
@@ -26,8 +28,8 @@ export interface SyncState extends CallerRow {
 const STATE_COLUMNS = `
   ${CALLER_COLUMNS},
   ${selectHead('callers.household_id')} as head,
-  (select erased from sync_commits
-   where household_id = callers.household_id and number = $2 and tag = $3) as "cursorErased"`;
+  (select copy from sync_commits
+   where household_id = callers.household_id and number = $2 and tag = $3) as "cursorCopy"`;
 
 const READ_FOR_PULL = {
   name: 'read-for-pull',
@@ -43,7 +45,8 @@ const READ_FOR_PUSH = {
       ) as "deletedPetIds",
       (select json_agg(target order by place) from (
          select place, stored.id is not null as "isStored", stored.author_id as "authorId", cells,
-           (select true from users where id = edit."authorId") is not null as "claimedAuthorExists",
+           coalesce((select 'exists' from users where id = edit."authorId"),
+                    ${selectErasure('edit."authorId"')}) as "claimedAuthor",
            sum(coalesce(octet_length(cells), 0)) over (order by place) as "bytesSoFar"
          from rows from (json_to_recordset($4) as (type text, id uuid, "authorId" uuid))
            with ordinality as edit (type, id, "authorId", place)
