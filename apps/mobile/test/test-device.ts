@@ -51,6 +51,7 @@ export async function openDevice(
 
 export async function syncInTurn(...devices: TestDevice[]) {
   for (const device of devices) {
+    await device.records.settleDeletes();
     await device.sync.run();
     const { failure } = device.status();
     if (failure) throw new Error(`The sync failed: ${failure}`);

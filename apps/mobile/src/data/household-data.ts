@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ApiResult } from '../ports/api';
 import type { Unsubscribe } from '../ports/device';
 import type { Photo } from '../ports/imaging';
+import type { EarlierCopies } from './records/earlier-copies';
 
 /** An update carries only the fields that differ between `before`, as the user saw it, and `after`. */
 export type Change = {
@@ -53,6 +54,8 @@ export interface Records {
   write: (changes: Change[]) => Promise<WriteOutcome>;
   /** A delete is held back for a few seconds. False once it has become final. */
   undoDelete: (type: RecordType, id: string) => Promise<boolean>;
+  /** Ends the chance to undo, for every delete that still has it. */
+  settleDeletes: () => Promise<void>;
 }
 
 /** Names a collection that stays on this device: drafts, queued scans, training, preferences. */
@@ -97,22 +100,13 @@ export interface SyncStatus {
 
 export interface Sync {
   status: StoreApi<SyncStatus>;
-  /** For when the user asks: it also makes held deletes final. Other syncs start by themselves. */
+  /** For when the user asks. Other syncs start by themselves. */
   run: () => Promise<void>;
   setBackup: (on: boolean) => Promise<void>;
   /** Gets every record and photo that only the server has, even with backup off. Sends nothing. */
   fetchEverything: () => Promise<ApiResult<true>>;
   /** Fetches everything first, and leaves backup off. */
   deleteCloudCopy: () => Promise<ApiResult<true>>;
-}
-
-/** What this device still holds of households that the user has left. It is never sent unasked. */
-export interface EarlierCopies {
-  petNames: () => Promise<string[]>;
-  carryIn: () => Promise<void>;
-  discard: () => Promise<void>;
-  /** Set before joining another household: whether this one's copy goes in when that one opens. */
-  bringAlong: (wanted: boolean) => Promise<void>;
 }
 
 /** What a live query depends on. `photo` is the arrival of one that couldn't be had earlier. */

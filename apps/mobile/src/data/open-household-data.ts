@@ -8,6 +8,7 @@ import { createPhotos } from './photos/photos';
 import { openEarlierCopies } from './records/earlier-copies';
 import { createRecords } from './records/records';
 import { EVERY_RECORD_TYPE } from './records/topics';
+import { takeOverStore } from './session/take-over-store';
 import { loadBackupSetting } from './sync/backup-setting';
 import { startSync } from './sync/sync';
 
@@ -17,6 +18,8 @@ const PHOTO_SWEEP_DELAY_MS = 1000;
 export interface HouseholdDataOptions extends StorageOwner {
   householdId: string;
   storage: Storage;
+  /** The account under which this device first kept the user's records, if it may be another. */
+  store?: StorageOwner;
   api: Api;
   clock: Clock;
   newId: () => string;
@@ -52,7 +55,7 @@ async function assemble(
   const sync = await startSync({ ...options, backup, photos, announce });
   const records = createRecords({ ...options, announce, onOutboxChange: sync.onOutboxChange });
   const earlierCopies = await openEarlierCopies({
-    copy,
+    ...options,
     local,
     onChange() {
       announce(EVERY_RECORD_TYPE);
@@ -61,10 +64,9 @@ async function assemble(
   });
 
   // Tidying can wait for the next time if the disk is full. Reading and syncing must not.
-  const settleDeletes = () => records.settleDeletes().catch(() => undefined);
+  await records.settleDeletes().catch(() => undefined);
   const sweepPhotos = () => void photos.removeUnused().catch(() => undefined);
 
-  await settleDeletes();
   let sweepTimer = setTimeout(sweepPhotos, PHOTO_SWEEP_DELAY_MS);
   const stopSweeping = onChange((topics) => {
     if (!topics.has('pet') && !topics.has('scan')) return;
@@ -77,7 +79,7 @@ async function assemble(
     records,
     local,
     photos,
-    sync: { ...sync, run: () => settleDeletes().then(sync.run) },
+    sync,
     earlierCopies,
     onChange,
     close() {
@@ -94,9 +96,11 @@ async function assemble(
 /** Rejects if the store can't be read, and leaves it untouched. */
 export async function openHouseholdData(options: HouseholdDataOptions): Promise<HouseholdData> {
   const { storage, serverUrl, userId, householdId, onWaitingForOtherTab } = options;
-  const { database, photoFolder } = await storage.open({ serverUrl, userId }, onWaitingForOtherTab);
+  const { store = { serverUrl, userId } } = options;
+  const { database, photoFolder } = await storage.open(store, onWaitingForOtherTab);
   try {
     const copy = await openHouseholdCopy(database, householdId);
+    await takeOverStore(copy, { firstUserId: store.userId, userId });
     return await assemble({ ...options, copy, photoFolder });
   } catch (error) {
     await database.close();

@@ -66,7 +66,7 @@ it('removes a photo only when no record, draft or open form holds it', async () 
   await data.photos.discard(saved);
 
   await remove(data, 'scan', scanId);
-  await data.sync.run();
+  await data.records.settleDeletes();
   await expectFiles(storage, [saved, drafted, inForm]);
 
   await data.close();

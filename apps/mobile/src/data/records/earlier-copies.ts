@@ -2,7 +2,7 @@ import { mergeCells } from '@pfs/core/sync/cells';
 import { keyOf } from '@pfs/core/sync/synced-record';
 import { z } from 'zod';
 import type { HouseholdCopy, Rows } from '../database/household-copy';
-import type { EarlierCopies, LocalStore } from '../household-data';
+import type { LocalStore } from '../household-data';
 import { queueEveryPhoto } from '../photos/upload-queue';
 import { listHeldDeletes, makeDeletesFinal } from './deletes';
 import { listRecords } from './read-records';
@@ -50,6 +50,15 @@ async function drop({ query, household }: Rows): Promise<void> {
   await query('delete from records where household = ?', [household]);
   await query('delete from uploads where household = ?', [household]);
   await query('delete from households where key = ?', [household]);
+}
+
+/** What this device still holds of households that the user has left. It is never sent unasked. */
+export interface EarlierCopies {
+  petNames: () => Promise<string[]>;
+  carryIn: () => Promise<void>;
+  discard: () => Promise<void>;
+  /** Set before joining another household: whether this one's copy goes in when that one opens. */
+  bringAlong: (wanted: boolean) => Promise<void>;
 }
 
 interface EarlierCopiesOptions {

@@ -86,7 +86,7 @@ describe('writing', () => {
     const id = await add(data, 'pet', samplePet());
     await remove(data, 'pet', id);
 
-    for (const settle of [() => {}, data.sync.run]) {
+    for (const settle of [() => {}, data.records.settleDeletes]) {
       await settle();
       expect(
         await data.records.write([

@@ -21,8 +21,6 @@ interface RecordsOptions {
 }
 
 interface OwnedRecords extends Records {
-  /** Ends the chance to undo, for every delete that still has it. */
-  settleDeletes: () => Promise<void>;
   stop: () => void;
 }
 

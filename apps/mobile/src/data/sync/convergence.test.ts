@@ -51,6 +51,7 @@ const deleting = (type) =>
 
 const syncing = (network) => async (_world, phone) => {
   phone.device.conditions.network = network;
+  await phone.device.records.settleDeletes();
   await phone.device.sync.run();
   phone.device.conditions.network = NETWORKS.working;
   if (!phone.device.status().failure) phone.wellTimed = true;

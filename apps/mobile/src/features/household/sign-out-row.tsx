@@ -29,7 +29,7 @@ export function SignOutRow() {
   const session = useSession();
   const dialog = useDialog();
   const { user } = useProfile();
-  const { sync, earlierCopies } = useData();
+  const { records, sync, earlierCopies } = useData();
   const eraseDevice = useEraseDevice();
   const [syncing, setSyncing] = useState(false);
 
@@ -37,7 +37,7 @@ export function SignOutRow() {
     if (syncing) return;
     setSyncing(true);
     await Promise.race([
-      sync.run(),
+      records.settleDeletes().then(sync.run, sync.run),
       new Promise((resolve) => setTimeout(resolve, LAST_SYNC_WAIT_MS)),
     ]);
     setSyncing(false);

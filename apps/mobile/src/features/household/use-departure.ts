@@ -17,7 +17,7 @@ export function useDeparture() {
   const dialog = useDialog();
   const profile = useProfile();
   const household = useHousehold();
-  const { sync, earlierCopies } = useData();
+  const { records, sync, earlierCopies } = useData();
   const { send, busy, failure } = useProfileChange();
 
   /** If the wish can't be saved, the next household offers the copy instead. */
@@ -25,7 +25,7 @@ export function useDeparture() {
 
   /** The household is closed to this device from the moment it goes, so it settles up first. */
   async function depart(go: () => Promise<ApiResult<Profile>>, withPets: boolean) {
-    await sync.run();
+    await records.settleDeletes().then(sync.run, sync.run);
     const fetched = await sync.fetchEverything();
     if (!fetched.ok) return fetched;
 
