@@ -3,6 +3,7 @@ import type { Enquiry } from '@pfs/core/assistant/enquiry';
 export function sampleEnquiry(question = 'How much pumpkin can she have?'): Enquiry {
   return {
     question,
+    notAnEmergency: false,
     earlier: [],
     pet: {
       species: 'cat',

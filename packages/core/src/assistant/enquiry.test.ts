@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 import { sampleMeal, samplePet } from '../../test/sample-records';
-import { askAssistant } from '../api/assistant';
 import { HOUR_MS, MINUTE_MS } from '../values/days';
-import { enquiryOf } from './enquiry';
+import { enquiryOf, enquirySchema } from './enquiry';
 
 const now = Date.parse('2027-03-10T12:00Z');
 const pet = samplePet({
@@ -13,15 +12,18 @@ const pet = samplePet({
 });
 
 const enquire = (circumstances) =>
-  enquiryOf('More?', {
-    pet,
-    meals: [],
-    messages: [],
-    scannedFood: null,
-    now,
-    timeZone: 'UTC',
-    ...circumstances,
-  });
+  enquiryOf(
+    { question: 'More?', notAnEmergency: false },
+    {
+      pet,
+      meals: [],
+      messages: [],
+      scannedFood: null,
+      now,
+      timeZone: 'UTC',
+      ...circumstances,
+    },
+  );
 
 test('holds the profile and the last ten meals, and no name or note', () => {
   const reaction = { kind: 'itching', severity: 2 };
@@ -66,5 +68,5 @@ test('stays valid when another member’s clock was ahead', () => {
     pet: { ...pet, birthDate: '2027-03-11' },
     meals: [{ ...sampleMeal(), at: now + 5 * HOUR_MS }],
   });
-  expect(askAssistant.input.parse(enquiry)).toEqual(enquiry);
+  expect(enquirySchema.parse(enquiry)).toEqual(enquiry);
 });

@@ -1,52 +1,65 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
-import { usePets, useRecord } from '../../hooks/use-records';
+import type { Stored } from '@pfs/core/sync/record-types';
+import { useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useCloseWarning } from '../../hooks/use-close-warning';
+import { usePlatform } from '../../hooks/use-platform';
+import { usePets } from '../../hooks/use-records';
 import { EmergencyAction } from '../../parts/emergency-buttons';
-import type { TabRoutes } from '../../routes';
+import { Footer } from '../../ui/page';
 import { PetPicker } from '../../ui/pet-picker';
 import { Screen } from '../../ui/screen';
 import { Loaded } from '../../ui/states';
-import { space } from '../../ui/theme';
+import { space, useLargeText } from '../../ui/theme';
 import { Composer } from './composer';
 import { ScanInQuestion } from './scan-in-question';
 import { Thread } from './thread';
-import { useConversation } from './use-conversation';
+import { ChatContext, useChat, useOpenedChat } from './use-chat';
+import { useLinkedThread } from './use-linked-thread';
 
-export function AssistantScreen({
-  route,
-  navigation,
-}: BottomTabScreenProps<TabRoutes, 'Assistant'>) {
+/** Below this, fixed bars would leave too little of the chat. */
+const ROOMY_HEIGHT = 640;
+
+export function AssistantScreen() {
+  const opened = useOpenedChat();
   const pets = usePets();
-  const pet = pets.data?.find(({ id }) => id === route.params?.petId) ?? pets.data?.[0];
-  const scan = useRecord('scan', route.params?.scanId).data;
-  const { draft, setDraft, send, turn } = useConversation(pet, scan?.product ?? null);
-
-  const footer = (
-    <>
-      {scan && pet && (
-        <ScanInQuestion
-          scan={scan}
-          pet={pet}
-          onRemove={() => navigation.setParams({ scanId: undefined })}
-        />
-      )}
-      <Composer draft={draft} onChange={setDraft} onSend={send} />
-    </>
-  );
-
   return (
-    <Screen title="Assistant" actions={<EmergencyAction />} footer={footer} scrolls={false}>
-      <View style={styles.picker}>
-        <PetPicker
-          pets={pets.data ?? []}
-          chosenId={pet?.id}
-          onChoose={(petId) => navigation.setParams({ petId })}
-        />
-      </View>
-      <Loaded query={pets}>
-        {() => <Thread key={pet?.id} pet={pet} turn={turn} onSuggest={setDraft} />}
+    <Screen title="Assistant" actions={<EmergencyAction />} scrolls={false}>
+      <Loaded query={opened}>
+        {(chat) => (
+          <ChatContext value={chat}>
+            <Loaded query={pets}>{(all) => <Conversation pets={all} />}</Loaded>
+          </ChatContext>
+        )}
       </Loaded>
     </Screen>
+  );
+}
+
+function Conversation({ pets }: { pets: Stored<'pet'>[] }) {
+  const chat = useChat();
+  const { online } = usePlatform();
+  const { height } = useWindowDimensions();
+  const cramped = useLargeText() || height < ROOMY_HEIGHT;
+  const chosenId = useStore(chat.store, (state) => state.chosenPetId);
+  const pet = pets.find(({ id }) => id === chosenId) ?? pets[0];
+
+  const awaiting = useStore(chat.store, ({ awaitedIds }) => awaitedIds.length > 0);
+  useCloseWarning(useStore(chat.saving, ({ failed }) => failed) || awaiting);
+  useLinkedThread(pet, pets);
+  useEffect(() => online.subscribe(() => online.get() && chat.reconnected()), [online, chat]);
+
+  const picker = <PetPicker pets={pets} chosenId={pet?.id} onChoose={chat.choosePet} />;
+  const scan = pet && <ScanInQuestion pet={pet} />;
+  return (
+    <>
+      {!cramped && <View style={styles.picker}>{picker}</View>}
+      <Thread key={pet?.id} pet={pet} above={cramped && picker} below={cramped && scan} />
+      <Footer>
+        {!cramped && scan}
+        <Composer pet={pet} pets={pets} />
+      </Footer>
+    </>
   );
 }
 

@@ -1,6 +1,9 @@
 import { MAX_QUESTION_LENGTH } from '@pfs/core/assistant/chat';
+import type { Stored } from '@pfs/core/sync/record-types';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { StyleSheet, TextInput } from 'react-native';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { useStore } from 'zustand';
+import { draftOf } from '../../data/chat/chat-state';
 import { useOnline } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useProfile } from '../../hooks/use-session';
@@ -8,36 +11,52 @@ import { IconButton } from '../../ui/button';
 import { useInputBox } from '../../ui/form/field';
 import { Column, Row } from '../../ui/layout';
 import { Note } from '../../ui/text';
-import { space, typography, useColors } from '../../ui/theme';
-import { UNAVAILABLE } from './use-conversation';
+import { BAR_TEXT_GROWTH, space, typography, useColors, useLargeText } from '../../ui/theme';
+import { NEEDS_CONNECTION, NEEDS_PRO, UNAVAILABLE } from './no-answer';
+import { useAsk } from './use-ask';
+import { useChat } from './use-chat';
 
 interface ComposerProps {
-  draft: string;
-  onChange: (draft: string) => void;
-  onSend: () => void;
+  pet: Stored<'pet'> | undefined;
+  pets: Stored<'pet'>[];
 }
 
-function useHint(): string {
+function useHint(pet: ComposerProps['pet']): string {
   const online = useOnline();
   const { services } = useProfile();
   const { isPro } = useProGate();
-  if (!online) return 'Questions need a connection.';
+  if (!online) return NEEDS_CONNECTION;
   if (!services.assistant) return UNAVAILABLE;
-  return isPro ? 'Your question' : 'Answers need Pro.';
+  if (!isPro) return NEEDS_PRO;
+  return pet ? `About ${pet.name}` : 'Your question';
 }
 
-export function Composer({ draft, onChange, onSend }: ComposerProps) {
+export function Composer({ pet, pets }: ComposerProps) {
+  const chat = useChat();
+  const petId = pet?.id ?? null;
+  const draft = useStore(chat.store, (state) => draftOf(state, petId).text);
+  const ask = useAsk(pet?.id);
   const colors = useColors();
+  const oneLine = useLargeText();
   const online = useOnline();
-  const hint = useHint();
+  const hint = useHint(pet);
   const box = useInputBox({ disabled: !online });
   const canSend = online && draft.trim() !== '';
+
+  function send() {
+    const question = chat.submitDraft(petId, pets);
+    // The keyboard would cover the reply, or the way to emergency help.
+    Keyboard.dismiss();
+    if (question && !question.alarm) ask(question);
+  }
 
   return (
     <Column gap="xs">
       <Row spread>
-        <Note variant="caption">{hint}</Note>
-        <Note variant="caption" style={styles.count}>
+        <Note variant="caption" numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+          {hint}
+        </Note>
+        <Note variant="caption" maxFontSizeMultiplier={BAR_TEXT_GROWTH} style={styles.count}>
           {draft.length}/{MAX_QUESTION_LENGTH}
         </Note>
       </Row>
@@ -45,18 +64,18 @@ export function Composer({ draft, onChange, onSend }: ComposerProps) {
         <TextInput
           aria-label="Your question"
           aria-disabled={!online}
-          placeholder="Ask about feeding"
+          placeholder={oneLine ? 'Ask' : 'Ask about feeding'}
           placeholderTextColor={colors.textMuted}
           value={draft}
-          onChangeText={onChange}
-          onSubmitEditing={canSend ? onSend : undefined}
+          onChangeText={(text) => chat.editDraft(petId, { text })}
+          onSubmitEditing={canSend ? send : undefined}
           readOnly={!online}
           maxLength={MAX_QUESTION_LENGTH}
-          multiline
+          multiline={!oneLine}
           // The browser's input sends on Enter only with this older name for `submitBehavior`.
           blurOnSubmit
           enterKeyHint="send"
-          style={[box, styles.input, { color: colors.text }]}
+          style={[box, styles.input, oneLine && styles.oneLine, { color: colors.text }]}
         />
         <IconButton
           label="Send"
@@ -64,7 +83,7 @@ export function Composer({ draft, onChange, onSend }: ComposerProps) {
           color="onAccent"
           fill={canSend ? 'accent' : 'inset'}
           disabled={!canSend}
-          onPress={onSend}
+          onPress={send}
         />
       </Row>
     </Column>
@@ -80,4 +99,5 @@ const styles = StyleSheet.create({
     padding: space.md,
     fontSize: typography.body.fontSize,
   },
+  oneLine: { paddingVertical: space.xs },
 });

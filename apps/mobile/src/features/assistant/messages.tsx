@@ -1,30 +1,37 @@
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { EmergencyHelp } from '../../parts/emergency-help';
-import { Card, Column, Row } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
+import type { OpenQuestion } from '../../data/chat/chat-state';
+import { Card, Row } from '../../ui/layout';
 import { Note, Text } from '../../ui/text';
 import { radius, space, useColors } from '../../ui/theme';
+import { Alarm } from './alarm';
 import { FoodFacts } from './food-facts';
-import type { Turn } from './use-conversation';
+import { NoAnswer } from './no-answer';
+import { ReportButton } from './report-button';
 
-function QuestionBubble({ text, lines }: { text: string; lines?: number }) {
+function Question({ text, pet }: { text: string; pet: Pet | undefined }) {
   const colors = useColors();
   return (
-    <View style={[styles.question, { backgroundColor: colors.accent }]}>
-      <Text selectable color="onAccent" numberOfLines={lines}>
-        {text}
-      </Text>
-    </View>
+    <>
+      <View style={[styles.question, { backgroundColor: colors.accent }]}>
+        <Text selectable color="onAccent">
+          {text}
+        </Text>
+      </View>
+      <FoodFacts question={text} pet={pet} />
+    </>
   );
 }
 
-function Answer({ text }: { text: string }) {
+function Answer({ answer }: { answer: Stored<'chat'> }) {
   return (
-    <Card gap="sm" style={styles.answer}>
-      <Text selectable>{text}</Text>
-      <Note variant="caption">This answer can be wrong and is not vet advice.</Note>
+    <Card gap="xs" style={[styles.answer, styles.withFooter]}>
+      <Text selectable>{answer.text}</Text>
+      <Row gap="xs" spread style={styles.footer}>
+        <Note variant="caption">This answer can be wrong and is not vet advice.</Note>
+        <ReportButton answer={answer} />
+      </Row>
     </Card>
   );
 }
@@ -41,48 +48,25 @@ function AwaitedAnswer() {
   );
 }
 
-export function Messages({ messages, pet }: { messages: Stored<'chat'>[]; pet: Pet | undefined }) {
-  return messages.map(({ id, role, text }) =>
-    role === 'user' ? (
-      <Column key={id}>
-        <QuestionBubble text={text} />
-        <FoodFacts question={text} pet={pet} />
-      </Column>
-    ) : (
-      <Answer key={id} text={text} />
-    ),
-  );
+export function Message({ message, pet }: { message: Stored<'chat'>; pet: Pet | undefined }) {
+  if (message.role === 'assistant') return <Answer answer={message} />;
+  return <Question text={message.text} pet={pet} />;
 }
 
-export function LatestTurn({ turn, pet }: { turn: Turn; pet: Pet | undefined }) {
-  switch (turn.status) {
-    case 'waiting':
-      return (
-        <>
-          <QuestionBubble text={turn.text} />
-          <FoodFacts question={turn.text} pet={pet} />
-          <AwaitedAnswer />
-        </>
-      );
-    case 'emergency':
-      return (
-        <>
-          <QuestionBubble text={turn.text} lines={2} />
-          <EmergencyHelp />
-        </>
-      );
-    case 'failed':
-      return (
-        <>
-          <FoodFacts question={turn.text} pet={pet} />
-          <Notice
-            tone="danger"
-            title="No answer yet"
-            message={`${turn.cause} Your question is still below.`}
-          />
-        </>
-      );
-  }
+interface OpenTurnProps {
+  question: OpenQuestion;
+  awaited: boolean;
+  pet: Stored<'pet'> | undefined;
+}
+
+export function OpenTurn({ question, awaited, pet }: OpenTurnProps) {
+  if (question.alarm) return <Alarm question={question} petId={pet?.id} />;
+  return (
+    <>
+      <Question text={question.text} pet={pet} />
+      {awaited ? <AwaitedAnswer /> : <NoAnswer question={question} petId={pet?.id} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -96,4 +80,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: space.xs,
   },
   answer: { alignSelf: 'flex-start', maxWidth: '100%', borderBottomLeftRadius: space.xs },
+  withFooter: { paddingBottom: space.xs },
+  footer: { marginRight: -space.md },
 });

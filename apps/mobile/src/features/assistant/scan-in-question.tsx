@@ -1,25 +1,28 @@
 import { foodName } from '@pfs/core/food/food-name';
 import { judgeFood } from '@pfs/core/food/verdict';
-import type { Pet } from '@pfs/core/pets/pet';
-import type { Scan } from '@pfs/core/reading/scan/scan';
+import type { Stored } from '@pfs/core/sync/record-types';
 import X from 'lucide-react-native/icons/x';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { draftOf } from '../../data/chat/chat-state';
 import { useToday } from '../../hooks/use-formats';
+import { useRecord } from '../../hooks/use-records';
 import { IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Note, Text } from '../../ui/text';
 import { VerdictChip } from '../../ui/verdict-chip';
-
-interface ScanInQuestionProps {
-  scan: Scan;
-  pet: Pet;
-  onRemove: () => void;
-}
+import { useChat } from './use-chat';
 
 /** The app's own verdict stays in sight, whatever a model says about the food. */
-export function ScanInQuestion({ scan, pet, onRemove }: ScanInQuestionProps) {
+export function ScanInQuestion({ pet }: { pet: Stored<'pet'> }) {
+  const chat = useChat();
+  const scanId = useStore(chat.store, (state) => draftOf(state, pet.id).scanId);
+  const scan = useRecord('scan', scanId ?? undefined).data;
   const today = useToday();
-  const { level } = useMemo(() => judgeFood(scan, pet, today), [scan, pet, today]);
+  const verdict = useMemo(() => scan && judgeFood(scan, pet, today), [scan, pet, today]);
+  if (!scan || !verdict) return null;
+
+  const remove = () => chat.editDraft(pet.id, { scanId: null });
   return (
     <Row gap="sm">
       <Column gap="xs" grow>
@@ -27,11 +30,11 @@ export function ScanInQuestion({ scan, pet, onRemove }: ScanInQuestionProps) {
           About {foodName(scan.product)}
         </Text>
         <Row gap="sm" wrap>
-          <VerdictChip level={level} />
+          <VerdictChip level={verdict.level} />
           <Note>for {pet.name}</Note>
         </Row>
       </Column>
-      <IconButton label="Stop asking about this scan" icon={X} onPress={onRemove} />
+      <IconButton label="Stop asking about this scan" icon={X} onPress={remove} />
     </Row>
   );
 }

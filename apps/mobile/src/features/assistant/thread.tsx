@@ -1,8 +1,9 @@
 import type { Stored } from '@pfs/core/sync/record-types';
-import { memo, useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
-import { threadDeletionChanges } from '../../data/chat';
-import { useData } from '../../hooks/use-data';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { questionsOf } from '../../data/chat/chat-state';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useWrite } from '../../hooks/use-write';
 import { Button } from '../../ui/button';
@@ -12,41 +13,49 @@ import { pageContent } from '../../ui/page';
 import { Loaded } from '../../ui/states';
 import { space } from '../../ui/theme';
 import { Introduction } from './introduction';
-import { LatestTurn, Messages } from './messages';
-import type { Turn } from './use-conversation';
+import { Message, OpenTurn } from './messages';
+import { turnsOf } from './turns';
+import { useChat } from './use-chat';
 
 const MESSAGES_PER_PAGE = 30;
 
 interface ThreadProps {
   pet: Stored<'pet'> | undefined;
-  turn: Turn | null;
-  onSuggest: (question: string) => void;
+  /** Scroll with the messages. */
+  above: ReactNode;
+  below: ReactNode;
 }
 
-/** Memoised, so that typing doesn't draw the messages again. */
-export const Thread = memo(function Thread({ pet, turn, onSuggest }: ThreadProps) {
+export function Thread({ pet, above, below }: ThreadProps) {
+  const chat = useChat();
+  const petId = pet?.id ?? null;
+  const questions = useStore(
+    chat.store,
+    useShallow((state) => questionsOf(state, petId)),
+  );
+  const awaitedIds = useStore(chat.store, (state) => state.awaitedIds);
   const scroller = useRef<ScrollView>(null);
   const revealed = useRef<string>(undefined);
   const [limit, setLimit] = useState(MESSAGES_PER_PAGE);
   const thread = useLiveQuery({
-    key: ['chat', pet?.id, limit],
+    key: ['chat', petId, limit],
     topics: ['chat'],
     keepPrevious: true,
     load: async ({ records }) =>
-      pet ? (await records.list('chat', { petId: pet.id, limit })).reverse() : [],
+      petId ? (await records.list('chat', { petId, limit })).reverse() : [],
   });
 
-  /** Once for each exchange, and to its top: the end would hide the start of a long reply. */
-  function reveal(exchange: string | undefined, { nativeEvent }: LayoutChangeEvent) {
-    if (revealed.current === exchange) return;
-    revealed.current = exchange;
-    scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  /** Once for each turn, and to its top: the end would hide the start of a long reply. */
+  function reveal(key: string, { nativeEvent }: LayoutChangeEvent) {
+    if (revealed.current === key) return;
+    revealed.current = key;
+    scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.sm, animated: false });
   }
 
   function content(messages: Stored<'chat'>[]) {
-    if (messages.length === 0 && !turn) return <Introduction pet={pet} onSuggest={onSuggest} />;
-    const latest = turn ? [] : messages.slice(-2);
-    const exchange = turn ? turn.status + turn.text : latest[0]?.id;
+    const turns = turnsOf(messages, questions, awaitedIds);
+    if (turns.length === 0)
+      return <Introduction pet={pet} onSuggest={(text) => chat.editDraft(petId, { text })} />;
     return (
       <>
         {pet && messages.length > 0 && <DeleteChatButton pet={pet} />}
@@ -57,10 +66,18 @@ export const Thread = memo(function Thread({ pet, turn, onSuggest }: ThreadProps
             onPress={() => setLimit(limit + MESSAGES_PER_PAGE)}
           />
         )}
-        <Messages messages={messages.slice(0, messages.length - latest.length)} pet={pet} />
-        <Column key={exchange} onLayout={(event) => reveal(exchange, event)}>
-          {turn ? <LatestTurn turn={turn} pet={pet} /> : <Messages messages={latest} pet={pet} />}
-        </Column>
+        {turns.map((turn) => (
+          <Column
+            key={turn.key}
+            onLayout={(event) => turn === turns.at(-1) && reveal(turn.key, event)}
+          >
+            {'question' in turn ? (
+              <OpenTurn question={turn.question} awaited={turn.awaited} pet={pet} />
+            ) : (
+              turn.messages.map((one) => <Message key={one.id} message={one} pet={pet} />)
+            )}
+          </Column>
+        ))}
       </>
     );
   }
@@ -75,20 +92,22 @@ export const Thread = memo(function Thread({ pet, turn, onSuggest }: ThreadProps
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[pageContent, styles.content]}
     >
+      {above}
       <Loaded query={thread}>{content}</Loaded>
+      {below}
     </ScrollView>
   );
-});
+}
 
 function DeleteChatButton({ pet }: { pet: Stored<'pet'> }) {
-  const { records } = useData();
-  const { write } = useWrite();
+  const chat = useChat();
   const dialog = useDialog();
+  const { wasSaved } = useWrite();
 
   async function clear() {
     const title = `Delete your chat about ${pet.name}?`;
     if (await dialog.confirm({ title, confirmLabel: 'Delete', danger: true })) {
-      await write(await threadDeletionChanges(records, pet.id));
+      wasSaved(await chat.deleteThread(pet.id));
     }
   }
   return <Button label="Delete this chat" variant="plain" onPress={clear} />;

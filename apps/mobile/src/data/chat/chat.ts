@@ -1,0 +1,125 @@
+import { isEmergency } from '@pfs/core/assistant/emergency/guard';
+import type { Pet } from '@pfs/core/pets/pet';
+import { createStore } from 'zustand/vanilla';
+import type { LocalStore } from '../household-data';
+import {
+  draftOf,
+  loadChatState,
+  NO_PET,
+  saveChatState,
+  type ChatState,
+  type Draft,
+  type OpenQuestion,
+} from './chat-state';
+import { fetchAnswer, NOT_SAVED, type AnswerOptions } from './fetch-answer';
+
+interface LiveState extends ChatState {
+  /** Not saved, so that a restart leaves these questions ready to be sent again. */
+  awaitedIds: string[];
+}
+
+/** Using a thread also chooses its pet, or a pet that a sync adds could take its place. */
+function withDraft(state: ChatState, petId: string | null, change: Partial<Draft>) {
+  const { [NO_PET]: adopted, ...others } = state.drafts;
+  const draft = { ...draftOf(state, petId), ...change };
+  return { chosenPetId: petId, drafts: { ...others, [petId ?? NO_PET]: draft } };
+}
+
+/** The chosen pet, and each thread's draft and open questions. They outlast a screen and a restart. */
+export async function openChat(options: AnswerOptions & { local: LocalStore }) {
+  const { local, records, clock, newId } = options;
+  const saved = await loadChatState(options);
+  const store = createStore<LiveState>(() => ({ ...saved, awaitedIds: [] }));
+  const saving = createStore(() => ({ failed: false }));
+  store.subscribe((state) => {
+    saveChatState(local, state).then(
+      () => saving.setState({ failed: false }),
+      () => saving.setState({ failed: true }),
+    );
+  });
+
+  let lastAnswer = Promise.resolve();
+  let lastAt = 0;
+
+  /** Leaves the next millisecond to the answer. */
+  const nextAt = () => (lastAt = Math.max(clock.now(), lastAt + 2));
+  const find = (id: string) => store.getState().questions.find((question) => question.id === id);
+
+  function change(id: string, fields: Partial<OpenQuestion> | null, { awaited = false } = {}) {
+    store.setState(({ questions, awaitedIds }) => ({
+      questions: questions.flatMap((one) => {
+        if (one.id !== id) return one;
+        return fields ? { ...one, ...fields } : [];
+      }),
+      awaitedIds: awaited ? [...awaitedIds, id] : awaitedIds.filter((other) => other !== id),
+    }));
+  }
+  const dismiss = (id: string) => change(id, null);
+
+  async function answer(id: string, petId: string): Promise<void> {
+    const question = find(id);
+    if (!question) return;
+    const outcome = await fetchAnswer(options, { ...question, petId }).catch(() => NOT_SAVED);
+    if (outcome === 'settled') dismiss(id);
+    // An alarm moves to the end of its thread, where it is seen.
+    else change(id, outcome === 'alarm' ? { alarm: true, at: nextAt() } : { failure: outcome });
+  }
+
+  return {
+    store,
+    saving,
+    dismiss,
+
+    choosePet: (petId: string) => store.setState({ chosenPetId: petId }),
+
+    editDraft(petId: string | null, draft: Partial<Draft>): void {
+      store.setState((state) => withDraft(state, petId, draft));
+    },
+
+    /** Makes an open question of the draft, and runs the guard on it. Nothing leaves the device. */
+    submitDraft(petId: string | null, pets: readonly Pet[]): OpenQuestion | null {
+      const draft = draftOf(store.getState(), petId);
+      const text = draft.text.trim();
+      if (text === '') return null;
+
+      const standing = { alarm: isEmergency(text, pets), notAnEmergency: false, failure: null };
+      const question = { ...draft, text, id: newId(), petId, at: nextAt(), ...standing };
+      store.setState((state) => ({
+        ...withDraft(state, petId, { text: '' }),
+        questions: [...state.questions, question],
+      }));
+      return question;
+    },
+
+    /** False if something else is being typed there. */
+    takeBack({ id, text, scanId }: OpenQuestion, petId: string | null): boolean {
+      if (draftOf(store.getState(), petId).text.trim() !== '') return false;
+      store.setState((state) => withDraft(state, petId, { text, scanId }));
+      dismiss(id);
+      return true;
+    },
+
+    overruleAlarm: (id: string) => change(id, { alarm: false, notAnEmergency: true }),
+
+    /** One at a time, so that a follow-up question is sent with the answer before it. */
+    ask(id: string, petId: string): Promise<void> {
+      if (!find(id) || store.getState().awaitedIds.includes(id)) return lastAnswer;
+      change(id, { petId, at: nextAt(), failure: null }, { awaited: true });
+      return (lastAnswer = lastAnswer.then(() => answer(id, petId)));
+    },
+
+    reconnected(): void {
+      for (const { id, failure } of store.getState().questions)
+        if (failure?.code === 'unreachable') change(id, { failure: null });
+    },
+
+    async deleteThread(petId: string) {
+      for (const question of store.getState().questions)
+        if (question.petId === petId) dismiss(question.id);
+      const messages = await records.list('chat', { petId });
+      return records.write(messages.map(({ id }) => ({ action: 'delete', type: 'chat', id })));
+    },
+  };
+}
+
+export type Chat = Awaited<ReturnType<typeof openChat>>;
