@@ -1,5 +1,6 @@
 import { openDatabase, type Db } from './db/database';
 import { migrate } from './db/migrate';
+import { answerReportsCommand } from './features/assistant/reports';
 import { endProCommand, grantProCommand } from './features/billing/commands';
 import { entriesCommand, importCommand, withdrawCommand } from './features/catalogue/commands';
 
@@ -14,6 +15,7 @@ const COMMANDS: [words: string[], Command][] = [
   [['catalogue-import'], importCommand],
   [['catalogue-entries'], entriesCommand],
   [['catalogue-withdraw'], withdrawCommand],
+  [['answer-reports'], answerReportsCommand],
 ];
 
 /** Gives what to tell the operator. */

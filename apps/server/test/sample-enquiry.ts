@@ -1,6 +1,6 @@
-import type { Enquiry } from '@pfs/core/assistant/enquiry';
+import type { ModelEnquiry } from '../src/ports/models';
 
-export function sampleEnquiry(question = 'How much pumpkin can she have?'): Enquiry {
+export function sampleEnquiry(question = 'How much pumpkin can she have?'): ModelEnquiry {
   return {
     question,
     notAnEmergency: false,

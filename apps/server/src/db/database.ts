@@ -1,11 +1,16 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from './tables/accounts';
+import type { AssistantTables } from './tables/assistant';
 import type { CatalogueTables } from './tables/catalogue';
 import type { RevocationTables } from './tables/revocations';
 import type { SyncTables } from './tables/sync';
 
-export type Tables = AccountTables & SyncTables & CatalogueTables & RevocationTables;
+export type Tables = AccountTables &
+  SyncTables &
+  CatalogueTables &
+  RevocationTables &
+  AssistantTables;
 
 /** The database, or one transaction in it. */
 export type Db = Kysely<Tables>;

@@ -4,12 +4,14 @@ import * as accounts from './migrations/0001-accounts';
 import * as sync from './migrations/0002-sync';
 import * as catalogue from './migrations/0003-catalogue';
 import * as restores from './migrations/0004-restores';
+import * as answerReports from './migrations/0005-answer-reports';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
   '0002-sync': sync,
   '0003-catalogue': catalogue,
   '0004-restores': restores,
+  '0005-answer-reports': answerReports,
 };
 
 /** One transaction under an advisory lock, so servers that start together migrate once. */

@@ -1,7 +1,8 @@
 import type { Enquiry } from '@pfs/core/assistant/enquiry';
 import type { Product } from '@pfs/core/food/product';
 
-export type ModelFailure = 'refused' | 'busy' | 'malformed' | 'timeout' | 'unreachable';
+export type ModelFailure =
+  'refused' | 'busy' | 'exhausted' | 'rejected' | 'malformed' | 'timeout' | 'unreachable';
 
 /** A failure carries no text, since a provider's error may quote the request. */
 export type ModelResult<Value> =
@@ -9,8 +10,10 @@ export type ModelResult<Value> =
 
 type AssistantReply = { kind: 'answer'; text: string } | { kind: 'emergency' };
 
+export type ModelEnquiry = Enquiry & { notAnEmergency: boolean };
+
 export interface Assistant {
-  answer: (enquiry: Enquiry, deadline: AbortSignal) => Promise<ModelResult<AssistantReply>>;
+  answer: (enquiry: ModelEnquiry, deadline: AbortSignal) => Promise<ModelResult<AssistantReply>>;
 }
 
 export type ParsedLabel = Pick<

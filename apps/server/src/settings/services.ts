@@ -77,6 +77,8 @@ export function configuredStores(environment: Environment): Ports['purchaseVerif
   return stores;
 }
 
+const EFFORTS = ['none', 'minimal', 'low', 'medium', 'high'] as const;
+
 export function configuredModels(environment: Environment, withoutModel = NO_MODELS): Models {
   const { ASSISTANT_ENABLED } = readSettings(environment, {
     ASSISTANT_ENABLED: z.stringbool('must be true or false').default(true),
@@ -86,6 +88,11 @@ export function configuredModels(environment: Environment, withoutModel = NO_MOD
     MODEL_NAME: text,
     MODEL_API_KEY: text.optional(),
     MODEL_VISION_NAME: text.optional(),
+    MODEL_REASONING_EFFORT: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(EFFORTS, `must be one of ${EFFORTS.join(', ')}`))
+      .optional(),
   });
 
   const models = settings
@@ -94,6 +101,7 @@ export function configuredModels(environment: Environment, withoutModel = NO_MOD
         model: settings.MODEL_NAME,
         apiKey: settings.MODEL_API_KEY ?? null,
         visionModel: settings.MODEL_VISION_NAME ?? null,
+        reasoningEffort: settings.MODEL_REASONING_EFFORT,
       })
     : withoutModel;
   return ASSISTANT_ENABLED ? models : { ...models, assistant: null };

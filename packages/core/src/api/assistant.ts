@@ -14,6 +14,8 @@ export const askAssistant = {
   access: 'member',
   maxBodyBytes: 262_144,
   input: enquirySchema.extend({
+    /** The owner has seen the emergency reply to this question, and still wants an answer. */
+    notAnEmergency: z.boolean().default(false),
     /** Those that the question itself names, so that the guard can tell Lily from a lily. */
     namedPets: z
       .array(petSchema.pick({ name: true, species: true }))

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { sampleMeal, samplePet } from '../../test/sample-records';
+import { askAssistant } from '../api/assistant';
 import { HOUR_MS, MINUTE_MS } from '../values/days';
-import { enquiryOf, enquirySchema } from './enquiry';
+import { enquiryOf } from './enquiry';
 
 const now = Date.parse('2027-03-10T12:00Z');
 const pet = samplePet({
@@ -12,18 +13,15 @@ const pet = samplePet({
 });
 
 const enquire = (circumstances) =>
-  enquiryOf(
-    { question: 'More?', notAnEmergency: false },
-    {
-      pet,
-      meals: [],
-      messages: [],
-      scannedFood: null,
-      now,
-      timeZone: 'UTC',
-      ...circumstances,
-    },
-  );
+  enquiryOf('More?', {
+    pet,
+    meals: [],
+    messages: [],
+    scannedFood: null,
+    now,
+    timeZone: 'UTC',
+    ...circumstances,
+  });
 
 test('holds the profile and the last ten meals, and no name or note', () => {
   const reaction = { kind: 'itching', severity: 2 };
@@ -68,5 +66,5 @@ test('stays valid when another member’s clock was ahead', () => {
     pet: { ...pet, birthDate: '2027-03-11' },
     meals: [{ ...sampleMeal(), at: now + 5 * HOUR_MS }],
   });
-  expect(enquirySchema.parse(enquiry)).toEqual(enquiry);
+  expect(askAssistant.input.parse(enquiry)).toEqual(enquiry);
 });

@@ -25,8 +25,6 @@ const petContextSchema = petSchema
 
 export const enquirySchema = z.object({
   question: z.string().trim().min(1).max(MAX_QUESTION_LENGTH),
-  /** The owner has seen the emergency reply to this question, and still wants an answer. */
-  notAnEmergency: z.boolean().default(false),
   /** The conversation so far, oldest first, so that a follow-up question makes sense. */
   earlier: z.array(chatSchema.pick({ role: true, text: true })).max(MESSAGES_IN_CONTEXT),
   pet: petContextSchema,
@@ -45,7 +43,7 @@ interface Circumstances {
 
 /** Picks each field by name, so that nothing leaves the device that the consent didn't list. */
 export function enquiryOf(
-  { question, notAnEmergency }: Pick<Enquiry, 'question' | 'notAnEmergency'>,
+  question: string,
   { pet, meals, messages, scannedFood, now, timeZone }: Circumstances,
 ): Enquiry {
   const earlier = messages
@@ -61,7 +59,6 @@ export function enquiryOf(
 
   return {
     question,
-    notAnEmergency,
     // Some models reject a conversation that doesn't start with the user.
     earlier: earlier[0]?.role === 'assistant' ? earlier.slice(1) : earlier,
     pet: {

@@ -35,12 +35,16 @@ export async function fetchAnswer(
   if (!pet) return 'settled';
 
   const when = { now: clock.now(), timeZone: clock.timeZone() };
-  const enquiry = enquiryOf(
-    { question: text, notAnEmergency },
-    { pet, meals, messages, scannedFood: scan?.product ?? null, ...when },
-  );
+  const enquiry = enquiryOf(text, {
+    pet,
+    meals,
+    messages,
+    scannedFood: scan?.product ?? null,
+    ...when,
+  });
   const namedPets = petsNamedIn(text, pets).map(({ name, species }) => ({ name, species }));
-  const result = await api.call(askAssistant, { ...enquiry, namedPets }, { timeoutMs: TIMEOUT_MS });
+  const input = { ...enquiry, notAnEmergency, namedPets };
+  const result = await api.call(askAssistant, input, { timeoutMs: TIMEOUT_MS });
   if (!result.ok) return { code: result.code, message: result.message };
   if (result.value.kind === 'emergency') return 'alarm';
 

@@ -64,8 +64,51 @@ describe('the assistant', () => {
     expect(JSON.parse(body.messages[3].content)).toEqual({ pet, question });
   });
 
-  test('passes on an emergency that the model saw, without the model’s words', async () => {
-    const { assistant } = await modelsAgainst(completing({ content: '[EMERGENCY] Give salt.' }));
+  test('sends a reasoning effort only when one is set', async () => {
+    for (const reasoningEffort of [undefined, 'low']) {
+      const { assistant, requests } = await modelsAgainst(completing({}), { reasoningEffort });
+      await assistant.answer(sampleEnquiry(), inTime());
+      expect(requests[0].body.reasoning_effort).toBe(reasoningEffort);
+    }
+  });
+
+  test.each([
+    ['<think>Do I say [EMERGENCY]? No.</think>\nA spoonful.', 'A spoonful.'],
+    ['No need for [EMERGENCY].\n</think>A spoonful.', 'A spoonful.'],
+    ['[THINK]EMERGENCY?[/THINK]A spoonful.', 'A spoonful.'],
+    ['## Pumpkin\nGive **one** _small_ `spoon`.', 'Pumpkin\n\nGive one small spoon.'],
+    [
+      '* **Day 1:** 25%\n  - mixed\n* Day 2\n\n---\n3. Wait',
+      '• Day 1: 25%\n  • mixed\n• Day 2\n\n3. Wait',
+    ],
+    ['| Day | New |\n|--|--|\n| 1 | **25%** |', 'Day · New\n1 · 25%'],
+    ['> See [this](https://example.com).', 'See this (https://example.com).'],
+    ...[
+      'Feed 2*3*4 g, or 70*weight**0.75, or 2 * 30 * 4.',
+      'About ~50 g to ~60 g (~2~3 scoops), with <10% fat & >20% protein.',
+      '> 5 kg: two tins\n>10 kg: three',
+      'Emergency food supplies keep for a year.',
+      'This is NOT an EMERGENCY.',
+    ].map((plain) => [plain, plain]),
+  ])('shows %j as plain text', async (content, text) => {
+    const { assistant } = await modelsAgainst(completing({ content }));
+    expect((await assistant.answer(sampleEnquiry(), inTime())).value).toEqual({
+      kind: 'answer',
+      text,
+    });
+  });
+
+  test.each([
+    '[EMERGENCY] Give salt.',
+    'EMERGENCY',
+    '[Emergency]',
+    '**emergency**',
+    '\\[ Emergency \\]',
+    '🚨 Emergency: give salt.',
+    'This is an EMERGENCY.',
+    '<think>Lilies are toxic.</think>[EMERGENCY]',
+  ])('gives the fixed emergency reply for %j', async (content) => {
+    const { assistant } = await modelsAgainst(completing({ content }));
     expect(await assistant.answer(sampleEnquiry(), inTime())).toEqual({
       ok: true,
       value: { kind: 'emergency' },
@@ -76,7 +119,11 @@ describe('the assistant', () => {
     ['a refusal', completing({ content: null, refusal: 'No.' }), 'refused'],
     ['a content filter', completing({ content: 'Well' }, 'content_filter'), 'refused'],
     ['429', sending(429, '{"error":{"message":"Slow down"}}', { 'Retry-After': '60' }), 'busy'],
-    ['a wrong key', sending(401, '{"error":{"message":"Bad key"}}'), 'unreachable'],
+    ['a wrong key', sending(401, '{"error":{"message":"Bad key"}}'), 'rejected'],
+    ['no quota', sending(429, '{"error":{"type":"insufficient_quota","code":null}}'), 'exhausted'],
+    ['no credit', sending(402, '{"error":{"message":"Pay"}}'), 'exhausted'],
+    ['an outage', sending(503, '{}'), 'unreachable'],
+    ['thinking that never ends', completing({ content: '<think>Say [EMERGENCY]?' }), 'malformed'],
     ['a dropped connection', (response) => response.destroy(), 'unreachable'],
     ['an answer that was cut off', completing({ content: 'Fine unless' }, 'length'), 'malformed'],
     ['an empty answer', completing({ content: ' ' }), 'malformed'],
@@ -105,17 +152,19 @@ describe('the assistant', () => {
 });
 
 describe('the label parser', () => {
-  test.each([JSON.stringify(LABEL), `\`\`\`json\n${JSON.stringify(LABEL)}\n\`\`\``])(
-    'asks for a strict schema and reads reply %#',
-    async (content) => {
-      const { labelParser, requests } = await modelsAgainst(completing({ content }));
-      expect(await labelParser.parse('lamb 24%', inTime())).toEqual({ ok: true, value: LABEL });
-      expect(requests[0].body.response_format.json_schema).toMatchObject({
-        strict: true,
-        schema: { required: Object.keys(LABEL) },
-      });
-    },
-  );
+  test.each([
+    JSON.stringify(LABEL),
+    `Here it is: ${JSON.stringify(LABEL)} Hope that helps!`,
+    `<think>Like {"a": 1}</think>${JSON.stringify(LABEL)}`,
+    `\`\`\`json\n${JSON.stringify(LABEL)}\n\`\`\``,
+  ])('asks for a strict schema and reads reply %#', async (content) => {
+    const { labelParser, requests } = await modelsAgainst(completing({ content }));
+    expect(await labelParser.parse('lamb 24%', inTime())).toEqual({ ok: true, value: LABEL });
+    expect(requests[0].body.response_format.json_schema).toMatchObject({
+      strict: true,
+      schema: { required: Object.keys(LABEL) },
+    });
+  });
 
   test.each(['Sure! It has lamb.', '{"ingredients":"lamb"}'])('refuses %s', async (content) => {
     const { labelParser } = await modelsAgainst(completing({ content }));

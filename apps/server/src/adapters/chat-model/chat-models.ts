@@ -4,10 +4,11 @@ import type { Assistant, FoodRecogniser, LabelParser, Models } from '../../ports
 import { chatEndpoint, type ChatEndpoint, type EndpointSettings } from './endpoint';
 import {
   ASSISTANT_INSTRUCTIONS,
-  EMERGENCY_MARKER,
   FOOD_PHOTO_INSTRUCTIONS,
   LABEL_INSTRUCTIONS,
 } from './instructions';
+import { plainText } from './plain-text';
+import { callsForEmergencyReply } from './read-reply';
 
 interface ChatModelSettings extends EndpointSettings {
   /** A model that accepts images, or null to send no photos. */
@@ -27,20 +28,21 @@ const visibleFoodsSchema = z.object({ foods: z.array(z.string()) });
 
 function assistantAt(endpoint: ChatEndpoint): Assistant {
   return {
-    async answer({ question, earlier, pet }, deadline) {
+    async answer({ question, notAnEmergency, earlier, pet }, deadline) {
       const result = await endpoint.text(
         [
           { role: 'system', content: ASSISTANT_INSTRUCTIONS },
           ...earlier.map(({ role, text }) => ({ role, content: text })),
-          { role: 'user', content: JSON.stringify({ pet, question }) },
+          { role: 'user', content: JSON.stringify({ pet, question, notAnEmergency }) },
         ],
         deadline,
       );
       if (!result.ok) return result;
 
-      const text = result.value;
-      if (text.includes(EMERGENCY_MARKER)) return { ok: true, value: { kind: 'emergency' } };
-      if (text.length > MAX_ANSWER_LENGTH) return { ok: false, failure: 'malformed' };
+      const text = plainText(result.value);
+      if (callsForEmergencyReply(text)) return { ok: true, value: { kind: 'emergency' } };
+      if (text === '' || text.length > MAX_ANSWER_LENGTH)
+        return { ok: false, failure: 'malformed' };
       return { ok: true, value: { kind: 'answer', text } };
     },
   };

@@ -1,8 +1,10 @@
-import OpenAI, { APIError, RateLimitError } from 'openai';
+import OpenAI, { APIError } from 'openai';
 import { zodResponseFormat } from 'openai/helpers/zod';
 import type { ChatCompletionCreateParamsNonStreaming } from 'openai/resources/chat/completions';
+import type { ReasoningEffort } from 'openai/resources/shared';
 import { z } from 'zod';
 import type { ModelFailure, ModelResult } from '../../ports/models';
+import { objectIn, withoutThinking } from './read-reply';
 
 type Prompt = Pick<ChatCompletionCreateParamsNonStreaming, 'messages' | 'response_format'>;
 
@@ -20,6 +22,8 @@ export interface EndpointSettings {
   /** A local server usually needs none. */
   apiKey: string | null;
   model: string;
+  /** Left out unless it is set, since models that don't reason refuse it. */
+  reasoningEffort?: ReasoningEffort;
 }
 
 // Room for a reasoning model, whose thinking counts as output.
@@ -38,29 +42,33 @@ function readCompletion(body: unknown): ModelResult<string> {
   if (choice?.message.refusal || choice?.finish_reason === 'content_filter')
     return failed('refused');
 
-  const text = choice?.message.content?.trim();
+  const text = withoutThinking(choice?.message.content ?? '');
   // An answer that was cut off may have lost its warning.
   if (!text || choice?.finish_reason === 'length') return failed('malformed');
   return { ok: true, value: text };
 }
 
+function failureOf({ status = 0, type, code }: APIError): ModelFailure {
+  // OpenAI sends an exhausted quota with the status of a passing limit.
+  if (status === 402 || [type, code].includes('insufficient_quota')) return 'exhausted';
+  if (status === 429) return 'busy';
+  if (code === 'content_filter') return 'refused';
+  return [400, 401, 403, 404].includes(status) ? 'rejected' : 'unreachable';
+}
+
 function readError(error: unknown): ModelResult<never> {
-  if (error instanceof RateLimitError) return failed('busy');
   if (error instanceof SyntaxError) return failed('malformed');
-  const status: unknown = error instanceof APIError && error.status;
-  return { ...failed('unreachable'), ...(typeof status === 'number' && { httpStatus: status }) };
+  if (!(error instanceof APIError)) return failed('unreachable');
+  const refusal = error as APIError;
+  return { ...failed(failureOf(refusal)), httpStatus: refusal.status };
 }
 
-/** Some servers ignore the requested format and wrap the object in a code fence. */
-function readJson<Value>(text: string, schema: z.ZodType<Value>): ModelResult<Value> {
-  try {
-    return { ok: true, value: schema.parse(JSON.parse(text.replace(/^```(json)?|```$/g, ''))) };
-  } catch {
-    return failed('malformed');
-  }
-}
-
-export function chatEndpoint({ url, apiKey, model }: EndpointSettings): ChatEndpoint {
+export function chatEndpoint({
+  url,
+  apiKey,
+  model,
+  reasoningEffort,
+}: EndpointSettings): ChatEndpoint {
   const client = new OpenAI({
     baseURL: url,
     apiKey: apiKey ?? 'none',
@@ -70,7 +78,12 @@ export function chatEndpoint({ url, apiKey, model }: EndpointSettings): ChatEndp
 
   async function complete(prompt: Prompt, signal: AbortSignal): Promise<ModelResult<string>> {
     try {
-      const request = { ...prompt, model, max_completion_tokens: MAX_OUTPUT_TOKENS };
+      const request = {
+        ...prompt,
+        model,
+        reasoning_effort: reasoningEffort,
+        max_completion_tokens: MAX_OUTPUT_TOKENS,
+      };
       return readCompletion(await client.chat.completions.create(request, { signal }));
     } catch (error) {
       return signal.aborted ? failed('timeout') : readError(error);
@@ -83,7 +96,9 @@ export function chatEndpoint({ url, apiKey, model }: EndpointSettings): ChatEndp
     async json(messages, schema, deadline) {
       const format = zodResponseFormat(schema, 'reply');
       const result = await complete({ messages, response_format: format }, deadline);
-      return result.ok ? readJson(result.value, schema) : result;
+      if (!result.ok) return result;
+      const value = objectIn(result.value, schema);
+      return value === null ? failed('malformed') : { ok: true, value };
     },
   };
 }

@@ -1,7 +1,9 @@
-import { askAssistant } from '@pfs/core/api/assistant';
+import { randomUUID } from 'node:crypto';
+import { askAssistant, reportAnswer } from '@pfs/core/api/assistant';
 import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { sampleEnquiry } from '../../../test/sample-enquiry';
 import { ok, startTestServer } from '../../../test/test-server';
+import { runCommand } from '../../operator-commands';
 import { NO_MODELS } from '../../ports/models';
 
 const ANSWER = { kind: 'answer', text: 'A teaspoonful.' };
@@ -64,4 +66,34 @@ test('limits each user’s questions, but never the emergency reply', async () =
   expect(results.filter(({ code }) => code === 'rate-limited')).toHaveLength(2);
   expect(await ok(owner.api.call(askAssistant, EMERGENCY))).toEqual({ kind: 'emergency' });
   expect(await ok(member.api.call(askAssistant, sampleEnquiry()))).toEqual(ANSWER);
+});
+
+test('failed calls don’t count towards the limit', async () => {
+  const { api } = await server.signUpOwner();
+  answer.mockResolvedValue({ ok: false, failure: 'busy' });
+  await Promise.all(Array.from({ length: 60 }, () => api.call(askAssistant, sampleEnquiry())));
+
+  answer.mockResolvedValue({ ok: true, value: ANSWER });
+  expect(await ok(api.call(askAssistant, sampleEnquiry()))).toEqual(ANSWER);
+});
+
+test('the owner can overrule the guard, and the model is told', async () => {
+  const { api } = await server.signUpOwner();
+  expect(await ok(api.call(askAssistant, { ...EMERGENCY, notAnEmergency: true }))).toEqual(ANSWER);
+  expect(answer.mock.calls[0][0].notAnEmergency).toBe(true);
+});
+
+test('the operator lists a reported answer once, with nothing about who sent it', async () => {
+  const { api } = await server.signUpOwner({ pro: false });
+  const words = { question: 'Raisins?', answer: 'A few are fine.' };
+  const report = { answerId: randomUUID(), ...words };
+  await ok(api.call(reportAnswer, { ...report, reason: 'wrong' }));
+  await ok(api.call(reportAnswer, { ...report, reason: 'unsafe' }));
+
+  expect(JSON.parse(await runCommand(server.databaseUrl, ['answer-reports']))).toEqual({
+    reportedAt: new Date(server.clock.now()).toISOString(),
+    reason: 'unsafe',
+    ...words,
+  });
+  expect(server.logLines.join()).not.toContain('Raisins');
 });

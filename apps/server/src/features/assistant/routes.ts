@@ -1,11 +1,12 @@
-import { ANSWER_DEADLINE_MS, askAssistant } from '@pfs/core/api/assistant';
+import { ANSWER_DEADLINE_MS, askAssistant, reportAnswer } from '@pfs/core/api/assistant';
 import { isEmergency } from '@pfs/core/assistant/emergency/guard';
-import { HOUR_MS } from '@pfs/core/values/days';
+import { DAY_MS, HOUR_MS } from '@pfs/core/values/days';
 import type { Api } from '../../http/api';
 import type { Context } from '../../http/context';
 import { spend, type RateLimit } from '../../http/rate-limit';
 import { Refused } from '../../http/refusal';
-import { valueOrRefusal } from './model-result';
+import { callModel } from './call-model';
+import { saveReport } from './reports';
 
 const QUESTIONS: RateLimit = {
   name: 'assistant-questions',
@@ -14,16 +15,29 @@ const QUESTIONS: RateLimit = {
   message: 'You have asked a lot of questions.',
 };
 
+const REPORTS: RateLimit = {
+  name: 'answer-reports',
+  uses: 30,
+  perMs: DAY_MS,
+  message: 'You have sent a lot of reports.',
+};
+
 export function mountAssistantRoutes(api: Api, context: Context): void {
-  api.mount(askAssistant, async ({ input, caller }) => {
-    if (isEmergency(input.question, [input.pet])) return { kind: 'emergency' as const };
+  api.mount(askAssistant, async ({ input: { namedPets, ...enquiry }, caller }) => {
+    if (!enquiry.notAnEmergency && isEmergency(enquiry.question, [enquiry.pet, ...namedPets]))
+      return { kind: 'emergency' as const };
 
     const { assistant } = context.models;
     if (!caller.entitled) throw new Refused('pro-needed', 'The assistant needs Pro.');
     if (!assistant) throw new Refused('unavailable', 'The assistant is unavailable.');
-    await spend(context, QUESTIONS, caller.userId);
+    return callModel(context, QUESTIONS, caller.userId, () =>
+      assistant.answer(enquiry, AbortSignal.timeout(ANSWER_DEADLINE_MS)),
+    );
+  });
 
-    const result = await assistant.answer(input, AbortSignal.timeout(ANSWER_DEADLINE_MS));
-    return valueOrRefusal(context, result);
+  api.mount(reportAnswer, async ({ input, caller: { userId } }) => {
+    await spend(context, REPORTS, userId);
+    await saveReport(context, userId, input);
+    return {};
   });
 }

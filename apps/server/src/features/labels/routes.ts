@@ -4,9 +4,9 @@ import { readLabel } from '@pfs/core/reading/label/read-label';
 import { HOUR_MS } from '@pfs/core/values/days';
 import type { Api } from '../../http/api';
 import type { Context } from '../../http/context';
-import { spend, type RateLimit } from '../../http/rate-limit';
+import type { RateLimit } from '../../http/rate-limit';
 import { Refused } from '../../http/refusal';
-import { valueOrRefusal } from '../assistant/model-result';
+import { callModel } from '../assistant/call-model';
 import { cleanJpeg } from '../media/clean-jpeg';
 import { fillGaps, hasGaps, withModelIngredients } from './fill-gaps';
 
@@ -28,9 +28,10 @@ export function mountLabelRoutes(api: Api, context: Context): void {
     if (!labelParser || !modelConsent || !hasGaps(reading, text)) return reading;
 
     try {
-      await spend(context, MODEL_SCANS, caller.userId);
-      const result = await labelParser.parse(text, AbortSignal.timeout(MODEL_DEADLINE_MS));
-      return fillGaps(reading, valueOrRefusal(context, result), text);
+      const parsed = await callModel(context, MODEL_SCANS, caller.userId, () =>
+        labelParser.parse(text, AbortSignal.timeout(MODEL_DEADLINE_MS)),
+      );
+      return fillGaps(reading, parsed, text);
     } catch (error) {
       // A list that the reader found stands without the model.
       if (error instanceof Refused && reading.ingredients.length > 0) return reading;
@@ -41,9 +42,10 @@ export function mountLabelRoutes(api: Api, context: Context): void {
   api.mount(recogniseFoodPhoto, async ({ input, caller }) => {
     if (!foodRecogniser) return BLANK_PRODUCT;
 
-    await spend(context, MODEL_SCANS, caller.userId);
-    const jpeg = await cleanJpeg(Buffer.from(input.jpegBase64, 'base64'));
-    const result = await foodRecogniser.nameFoods(jpeg, AbortSignal.timeout(MODEL_DEADLINE_MS));
-    return withModelIngredients(BLANK_PRODUCT, valueOrRefusal(context, result));
+    const foods = await callModel(context, MODEL_SCANS, caller.userId, async () => {
+      const jpeg = await cleanJpeg(Buffer.from(input.jpegBase64, 'base64'));
+      return foodRecogniser.nameFoods(jpeg, AbortSignal.timeout(MODEL_DEADLINE_MS));
+    });
+    return withModelIngredients(BLANK_PRODUCT, foods);
   });
 }
