@@ -1,23 +1,24 @@
 import { distance } from 'fastest-levenshtein';
-import { terms, withoutPlural } from './terms';
-
-const wordSet = (list: string) => new Set(terms(list).flat(2));
+import { commonForm, wordSet } from './terms';
 
 /** Real words that are one slip away from a word of alarm. */
 const ORDINARY_WORDS = wordSet(`
-  angel, attached, barley, batter, beach, bear, blending, breach, breeding, buttery, ceased, cooking,
-  dozed, feed, fist, hoop, leak, liked, liking, liter, looked, noodle, padding, popping, prison,
-  quite, raising, reaching, screening, selling, sizing, smelling, spelling, sporting, stacking,
-  staining, stinking, stocking, streaming, there, threat, union, writing`);
+  angel, attached, baked, barley, batter, beach, bear, betting, blending, breach, bred, breed,
+  breeding, buttery, cease, ceased, checking, clearing, cooking, cracked, cracking, dozed,
+  invested, late, leak, liked, liking, liter, monster, overhead, padding, penis, phase, popping,
+  presented, presenting, prison, raising, reaching, sacred, screening, selling, shitting, shook,
+  sinking, sizing, spelling, splitting, sporting, stacking, staining, stallion, stepping,
+  stocking, streaming, stronger, sucking, sultan, sweat, sweeping, there, threat, trial, union,
+  whispered, whispering, winning, writing`);
 
 const OFTEN_MISSPELT = wordSet(`
   chocolate, raisin, sultana, garlic, onion, xylitol, macadamia, caffeine, alcohol, ibuprofen,
   paracetamol, acetaminophen, tylenol, nurofen, aspirin, marijuana, antifreeze, poison, bleach,
   battery, magnet, needle, swallowed, choking, gasping, breathe, throat, tongue, seizure, seizing,
   unconscious, unresponsive, collapsed, paralysed, lethargic, vomited, diarrhoea, stomach, swollen,
-  bloated, urinate, heatstroke`);
+  bloated, urinate, heatstroke, vomit, vomiting, diarrhea, emergency, parvo`);
 
-const SHORTEST_RESPELT = 4;
+const SHORTEST_RESPELT = 5;
 const SHORTEST_GUESSED = 8;
 
 const SOUND_ALIKES: [RegExp, string][] = [
@@ -48,7 +49,8 @@ function editsAllowed(word: string): number {
 /** Returns a function that turns a mistyped word into the one of `vocabulary` that was meant. */
 export function createSpeller(vocabulary: string[]): (typed: string) => string {
   const known = new Set(vocabulary);
-  const bySound = new Map([...known].map((word) => [soundOf(word), word]));
+  const candidates = new Set(vocabulary.filter(({ length }) => length >= SHORTEST_RESPELT));
+  const bySound = new Map([...candidates].map((word) => [soundOf(word), word]));
   const longWords = [...known].filter((word) => editsAllowed(word) > 0);
 
   function within(edits: number, word: string): string | undefined {
@@ -59,15 +61,13 @@ export function createSpeller(vocabulary: string[]): (typed: string) => string {
   }
 
   return (typed) => {
-    const word = withoutPlural(typed);
-    if (known.has(word) || word.length < SHORTEST_RESPELT || ORDINARY_WORDS.has(word)) {
-      return word;
-    }
+    const word = commonForm(typed);
+    if (known.has(word) || ORDINARY_WORDS.has(word)) return word;
     return (
       bySound.get(soundOf(word)) ??
       withNeighboursSwapped(typed)
-        .map(withoutPlural)
-        .find((swapped) => known.has(swapped)) ??
+        .map(commonForm)
+        .find((swapped) => candidates.has(swapped)) ??
       within(1, word) ??
       within(2, word) ??
       word

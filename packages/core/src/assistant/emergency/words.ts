@@ -1,7 +1,11 @@
-import type { Terms } from './terms';
+import { fold } from '../../vocabulary/words/fold';
+import { UNREAD, type Terms } from './terms';
 
 export interface Word {
   text: string;
+  typed: string;
+  /** Whether it follows a word such as "a", "some" or "him". */
+  isDetermined: boolean;
   clause: number;
   sentence: number;
 }
@@ -14,32 +18,57 @@ export interface Mention {
   sentence: number;
 }
 
+/** In order, these bring the many ways to say one thing down to the one that the lists use. */
 const SHORTHAND: [RegExp, string][] = [
-  [/['’‘`\u0300-\u036f\u00ad\u200b-\u200d]/g, ''],
+  [/\b(s?he)'?s\b|\b(it|that|what|there)'s\b/g, '$1$2 is'],
+  [/'s\b|['\u200c\u200d]/g, ''],
   [/&/g, ' and '],
-  [/\b(can ?not|couldnt|could not|unable to|(not|isnt) able to|can (barely|hardly))\b/g, 'cant'],
-  [/\b(will not|wouldnt|refuses to|refusing to)\b/g, 'wont'],
-  [/\b(is|are|was|has|have|had|do|does|did|ai)nt\b/g, 'not'],
-  [/\b(s?he)s\b/g, '$1 is'],
+  [/([a-z])\1{2,}/g, '$1$1'],
+  [/\b(is|are|was|were|has|have|had|do|does|dos|dose|did|ai)nt\b/g, 'not'],
+  [/\b(can ?not|couldnt|could not|can (barely|barley|hardly|no longer))\b/g, 'cant'],
+  [/\b(unable|inability|(not|no longer|barely|hardly)( been| being)? able) to\b/g, 'cant'],
+  [/\b(will not|would ?no?t|refus(es?|ed|ing) to|not want(ing)? to|not wanna)\b/g, 'wont'],
+  [/\b(not|cant|wont)( (even|really|been|currently|actually|seem to|appear to))+\b/g, '$1'],
+  [/\b(not|cant|wont) (stop|stopped|quit)(?= [a-z]+ing\b)/g, 'keeps'],
+  [/\b((a|little|tiny|small) bit|bit(?= of\b))\b/g, 'little'],
+  [
+    /\b(1[0-6]|\d|two|three|four|five|six|seven|eight|nine|ten)[ -]?(day|week|wk)s?[ -]old\b/g,
+    'baby',
+  ],
+  [/\b(\d+(\.\d)?|[a-z]+(?=[ -]))[ -]?(week|month|mo|year|yr)s?[ -]old\b/g, 'old'],
+  [/\b(\d{2,3})[.,]\d+/g, '$1'],
 ];
 
 // Owners often leave out punctuation, so these words begin a clause too.
 const CONJUNCTIONS = new Set(['and', 'but', 'now', 'then', 'because', 'though', 'however']);
 
+const DENIED_LIST =
+  /\b(no|not|wont|cant)((?:,? (?!(?:and|but|if|is|he|she|know|sure|idea|just|only|now|keeps|no|not|wont|cant)\b)[a-z]+){1,7}),? n?or\b/g;
+
+/** "Won't eat, drink or move" becomes "wont eat, wont drink, wont move". */
+function withDenialsSpelledOut(text: string): string {
+  return text.replace(DENIED_LIST, (_list, denial: string, items: string) =>
+    [...items.split(/,| n?or\b/), ''].map((item) => denial + item).join(', '),
+  );
+}
+
 export function wordsOf(question: string, respell: (typed: string) => string): Word[] {
   const plain = SHORTHAND.reduce(
     (text, [typed, meant]) => text.replace(typed, meant),
-    question.replace(/´/g, '').normalize('NFKD').toLowerCase().replace(/\s+/g, ' '),
+    fold(question.replace(/[’‘`´]/g, "'")).replace(/\s+/g, ' '),
   );
+  const tokens = withDenialsSpelledOut(plain).match(/[a-z]+|\d+(?:[.,]\d+)?|[.!?,;:()]/g) ?? [];
 
   const words: Word[] = [];
   let clause = 0;
   let sentence = 0;
-  for (const token of plain.match(/[a-z]+|\d+(?:[.,]\d+)?|[.!?,;:]/g) ?? []) {
-    const isWord = /\w/.test(token);
-    if (!isWord || CONJUNCTIONS.has(token)) clause += 1;
-    if ('.!?'.includes(token)) sentence += 1;
-    if (isWord) words.push({ text: respell(token), clause, sentence });
+  for (const [at, typed] of tokens.entries()) {
+    const isWord = /\w/.test(typed);
+    if (!isWord || CONJUNCTIONS.has(typed)) clause += 1;
+    if ('.!?'.includes(typed)) sentence += 1;
+    if (!isWord || UNREAD.has(typed)) continue;
+    const isDetermined = UNREAD.has(tokens[at - 1] ?? '');
+    words.push({ text: respell(typed), typed, isDetermined, clause, sentence });
   }
   return words;
 }
@@ -57,4 +86,13 @@ export function mentionsOf(phrases: Terms, words: Word[]): Mention[] {
       )
       .map(({ length }) => ({ start, end: start + length, clause, sentence })),
   );
+}
+
+/** Negative where the two overlap. */
+export function wordsBetween(one: Mention, other: Mention): number {
+  return Math.max(one.start - other.end, other.start - one.end);
+}
+
+export function clearOf(mentions: Mention[], others: Mention[]): Mention[] {
+  return mentions.filter((mention) => others.every((other) => wordsBetween(mention, other) >= 0));
 }

@@ -1,158 +1,182 @@
-import { FEEDING, SWALLOWED } from '../hazards';
-import { inCats, inOrder, near, says, unless } from './sign';
-import { STOOL, STRUGGLING, SWOLLEN, UNWELL, URINATE, VERY_UNWELL, VOMITING } from './symptoms';
+import { PET_FOOD } from '../harmless';
+import { except, inCats, inOrder, near, says, unless } from './sign';
+import {
+  BELLY,
+  CRYING,
+  DAYS,
+  HABIT,
+  LIMB,
+  NOT,
+  PET,
+  SHAKING,
+  STRUGGLING,
+  SWOLLEN,
+  URINATE,
+  VOMITING,
+} from './wording';
 
-const BELLY = 'belly, tummy, stomach, abdomen, tum';
-const DAYS = `2/3/4/5/6/two/three/four/five/six/several/few/for/in day, couple of day, a week,
-  48/72 hour/hrs/h, third/fourth/fifth day, day 3/4/5/three/four/five,
-  since monday/tuesday/wednesday/thursday/friday/saturday/sunday, since the weekend`;
+const ASLEEP = 'in his sleep, while/when sleeping/asleep, dream+';
 
 const BREATHING = [
-  says(`choking, choked, gasping, suffocating, strangled, strangling, drowning,
-    nearly/almost drowned, not/stopped/stop/quit breathing, turning/going/gone/turned blue,
-    no pulse/heartbeat, cpr, heart stopped/attack, lodged, down the wrong way, every breath,
-    open mouth/mouthed, sides are going/heaving/pumping, short of breath,
-    shallow/rapid/laboured/labored breath, anaphylaxis, anaphylactic, throat closing,
-    throat is closing, if/think he/she is breathing, cant find/feel a/his/her pulse/heartbeat,
-    pink foam/froth`),
-  inOrder(STRUGGLING, 'breathe, breathing, breath, air'),
-  near(
-    'breathing, breathe, breaths are, breath a/per minute',
-    `short, fast, rapid, rapidly, quick, quickly, hard, heavy, heavily, laboured, labored,
-    shallow, noisy, raspy, funny, weird, weirdly, strange, strangely, rattling, gurgling, slow,
-    open, effort, belly`,
+  except(
+    'choking hazard/risk/down, choke chain/collar, i nearly/almost choked',
+    says(`choke+, gasp+, suffocate+, strangle+, drown+, ${NOT}/stop breathe+/breath,
+      turning/going/gone/turned blue, no pulse/heartbeat, heart stopped, lodged, every breath,
+      down the wrong way, open mouth/mouthed, sides is going/heaving/pumping, hyperventilate+,
+      short/shortness of breath, if/think he is breathing, cant find/feel a pulse/heartbeat,
+      throat closing, throat is closing, pink foam/froth, respiratory distress`),
   ),
-  near(
-    'gum, tongue, lip, mouth is',
-    'blue, bluish, blueish, purple, grey, gray, white, pale, yellow',
+  except('bad/smelly/stinky breath', inOrder(STRUGGLING, 'breathe+, breath, air')),
+  unless(
+    'smell+, stink+, bad breath, dream+',
+    near(
+      'breathe+, breath',
+      `short, fast, faster, rapid, rapidly, quick, quickly, hard, harder, heavy, heavily, laboured,
+      labored, shallow, noisy, raspy, funny, weird, weirdly, strange, strangely, odd, oddly,
+      rattle+, gurgle+, crackle+, slow, slowly, open, effort, belly, irregular, abnormal, problem,
+      difficulty, trouble, issue, erratic, per minute, wheezy`,
+    ),
   ),
-  near('stuck, lodged, caught, wedged, blocking', 'throat, windpipe, airway, mouth, jaw'),
-  near('face, muzzle, throat, tongue, lip, snout, neck, head', SWOLLEN),
-  inCats(says('panting')),
+  unless(
+    'spot, bump, lump, freckle, chow, tartar, teeth, fur',
+    near('gum, tongue, lip', 'blue, bluish, blueish, purple, grey, gray, white, pale, yellow'),
+  ),
+  near('stuck, caught, wedged, blocking, something in', 'throat, windpipe, airway, mouth, jaw'),
+  near('face, facial, muzzle, throat, tongue, lip, snout, neck, head, mouth, jaw', SWOLLEN),
+  inCats(says('pant+')),
 ];
 
 const SEIZURE = [
-  unless('controlled, managed, stable', says('seizure, seizer')),
-  says(`seizing, seized, seizuring, convulsing, convulsion, convulsed, tremor,
-    is/started/been/still/keeps/stop/dog/cat fitting, having/had a fit/seizure, having/had fits,
-    another/first/second/third/fourth/epileptic/two/three/four/2/3/4/nd/rd fit/seizure`),
-  near('epileptic, epilepsy', 'in a row, cluster, back to back, episode, another'),
-  near('foam, foaming, froth, frothing', 'mouth'),
-  near('leg, body', 'paddling, jerking, spasming, rigid, thrashing'),
-  near('stiff, on his/her side, on the floor, fell over', 'shaking, jerking, twitching, paddling'),
-  near(
-    'shaking, trembling, twitching, jerking, spasm',
-    'uncontrollably, uncontrollable, violently, all over, whole body, cant/wont stop',
+  except(
+    `seizure medication/meds/medicine/tablet/pill/free/control/diet/disorder,
+    anti/for/with seizure, fitting in`,
+    unless(
+      'controlled, managed, stable',
+      says(`seizure+, seizer, seize+, convulse+, convulsion, tremor+, having/had a fit,
+        is/started/been/still/keeps/dog/cat fitting,
+        another/first/second/third/fourth/epileptic/2/3/4/nd/rd/of fit`),
+    ),
   ),
-  near('eye', 'rolled/rolling back, flicking, darting'),
+  near('epileptic, epilepsy', 'in a row, cluster, back to back, episode, another'),
+  near('foam+, froth+', 'mouth'),
+  unless(ASLEEP, near('paddling, jerking, spasming, rigid, thrashing, locked up', 'leg, body')),
+  near('stiff, on his side, on the floor, fell over', SHAKING),
+  near(SHAKING, 'uncontrollably, uncontrollable, violently, all over, whole body'),
+  near('eye', 'roll+ back, rolling, flicking, darting, side to side, back and forth'),
+  near('pupil', 'different size, uneven, unequal, bigger/larger than'),
 ];
 
 const COLLAPSE = [
-  says(`collapsed, collapse, collapsing, unconscious, unresponsive, non/not/barely responsive,
-    not/barely/hardly/stopped responding/moving/conscious/reacting, wont/not respond/react,
-    lifeless, fainted, fainting, passed/passing/blacked out, lost/losing consciousness,
-    keeled/flopped over, coma, barely alive, too weak to,
-    is/went/gone/all/completely/totally/lying/and/floor/very limp/floppy, limp/floppy and,
-    knocked out, paralysed, paralyzed, paralysis, staggering, stumbling, falling over/down,
-    cant/wont/not stand/wake, cant/wont get up, cant/wont get back up, cant walk/move/rouse,
-    wont move, not getting/waking/standing up, not waking, not coming round, in shock, in agony,
-    acting/walking/looks/seems drunk, like he/she is drunk, having/had a stroke,
-    cold to the touch, cold to touch, think he/she/it is dead, is/dog/cat/puppy/kitten dying,
-    suddenly/gone blind, screaming/howling/yelping/crying/writhing in/with pain, head pressing,
-    pressing his/her head`),
-  inOrder('cant', 'lift/hold/raise his/her/its head, even stand/walk, to wake/stand, get up'),
+  except(
+    `collapse+ trachea, tracheal collapse, bag/box/shelf/bowl/crate collapsed,
+    i nearly/almost fainted/collapsed, passed out asleep/snoring, food coma, floppy ear,
+    im/am in shock`,
+    says(`collapse+, unconscious, unresponsive, non/${NOT} responsive/conscious, lifeless,
+      motionless, fainted, fainting, pass+/black+ out, lost/losing consciousness, coma,
+      keeled/flopped over, too/to weak to, limp/floppy body, knocked out,
+      is/went/gone/goes/all/completely/totally/lying/laying/and/very limp/floppy, paralysed,
+      paralyzed, paralysis, stagger+, stumble+, sway+, fall+/fell over, falling down, keeps falling,
+      in shock, agony, act+/walk+/look+/seem+/like drunk, he is/was drunk, cold to touch,
+      suddenly/gone/went blind, sudden blindness, head pressing, pressing his head, ataxia,
+      uncoordinated, walk+/going/spinning in circles, off balance, no balance`),
+  ),
+  except(
+    `i cant/not stand/walk/move, weight is not moving, not moving house, wont/not wake me/us,
+    ${NOT} stand still/being/waiting/it/when/smell/taste/other, ${NOT} walk past/nicely`,
+    unless(
+      `${HABIT}, ${PET_FOOD}, fish, chicken, lead, leash, harness, rain, early, overweight, lazy,
+      stairs, training, command, recall, treatment`,
+      says(`${NOT} stand+/wake+/move+/rouse/respond+/react+, cant/stopped/barely/hardly walk+,
+        not/wont walk+, ${NOT} get+/sit+ up, ${NOT} get back up, not coming round,
+        cant get him to wake/stand/move/walk/respond`),
+    ),
+  ),
+  inOrder(`${STRUGGLING}, lost, lose+, loosing, loss, wont`, 'balance, lift+/hold+/raise+ head'),
   near(
-    `dragging, cant use/feel, lost the use, lost use, not/stopped working, not work, gave out/way,
-    buckled`,
-    'leg, back/hind end/half/paw/feet, hindquarter',
+    `drag+, cant use/feel/move/control, lost/loss/losing use/control/feeling/function, loss of use,
+    not/stopped working, not work, gave/give+/went out/way, buckle+, useless`,
+    LIMB,
   ),
   near(
-    'kitten, puppy, pup, newborn, leg',
-    'is/are/feel/gone/very cold, fading, not/wont suckle/suckling/nurse/nursing',
+    'kitten, puppy, pup, newborn, baby, leg, body',
+    `is/feel/gone/very/getting cold, fading, ${NOT} suckle+/nurse+/latch+`,
   ),
-  near('heart', 'racing, pounding, thumping, hammering, beating fast/so/really/very'),
-  near('eye, skin, ear', 'is/are/look/gone/turned/turning yellow, jaundiced'),
-  says('diabetic, insulin, nursing, gave birth, suddenly, of a sudden, getting worse', VERY_UNWELL),
-  says(SWALLOWED, VERY_UNWELL),
-  unless('excited, excitement', says(VERY_UNWELL, UNWELL)),
+  near('heart, heartbeat', 'racing, pounding, rapid, irregular, beating fast/so/really/very'),
+  near('eye, skin, ear', 'is/look/gone/turned/turning yellow'),
+  near(
+    'pain, painful',
+    `${CRYING}, lot, alot, so much, severe, extreme, extremely, terrible, horrible, excruciating,
+    intense, serious, bad, great, major, awful, obvious, obviously, clearly, very, writhing`,
+  ),
+  near('temp, temperature, fever', '40/41/42/104/105/106/107/108/95/96/97, high, very low'),
 ];
 
 const GUT = [
-  says('bloat, gdv, torsion, twisted stomach/gut, stomach twisted/flipped, dry heaving/retching'),
-  near(BELLY, `${SWOLLEN}, distended, drum, balloon, barrel, is/feels/rock/and/very hard/tight`),
-  says('hard/tight/rigid belly/tummy/stomach/abdomen'),
-  says(
-    'retching, heaving, gagging, trying/tries to vomit/puke/throw, trying/tries to be sick',
-    `nothing, cant, only foam, ${BELLY}`,
-  ),
-  says(
-    `bloated, huge/massive belly/tummy/stomach,
-    belly/tummy/stomach is/looks/getting huge/big/bigger/massive/twice/enormous`,
-    UNWELL,
+  says('dry heave+/retch+, unproductive, hard/tight/rigid belly/tummy/stomach/abdomen'),
+  near(
+    BELLY,
+    `${SWOLLEN}, bloat+, distended, drum, balloon, barrel, is/feels/rock/and/very/really hard/tight`,
   ),
   near(
-    VOMITING,
-    `keeps, kept, non stop, nonstop, constantly, constant, repeatedly, continuously,
-    over and over, cant/wont/not stop/stopped, all day/night/morning/evening, everything,
-    every hour/half, every few/10/20/30 minute/min, for hours,
-    4/5/6/7/8/9/10/11/12/15/20/four/five/six/seven/eight/nine/ten/many/dozen time/x`,
+    'retch+, heave+, gag+, try+/want+ to vomit/puke/throw, try+ to be sick',
+    `nothing, cant, only foam, ${BELLY}`,
   ),
-  inOrder('cant/not/wont keep/keeping/hold, cant even keep', 'down'),
-  near('everything, even water', 'back up'),
-  says('parvo, unvaccinated, not vaccinated, no shot/jab/vaccine', `${VOMITING}, ${STOOL}`),
   unless(
-    'still/happily/only/but/will eat/eating',
-    inOrder(
-      'not eaten/eating/drunk/drank/drinking/ate, wont/not eat/drink, stopped eating/drinking',
+    `${HABIT}, hairball, furball, car, once, too fast/quickly, time a week/month/year`,
+    near(
+      VOMITING,
+      `keeps, kept, non stop, nonstop, constantly, constant, repeatedly, repeated, continuously,
+      continuous, persistent, severe, violently, projectile, profusely, excessive, excessively,
+      uncontrollably, over and over, ${NOT} stop+, all day/night/morning/evening/weekend,
+      everything, every hour/half/few/couple/time/2/10/15/20/30, for hours, ${DAYS}, water, lot, alot,
+      since yesterday/last/morning, 3/4/5/6/7/8/9/10/11/12/15/20/many/multiple/several/dozen time/x`,
+    ),
+  ),
+  unless('weight, cost, calorie, noise', inOrder(`${NOT} keep+/hold+/kept/held`, 'down')),
+  near('everything, even water', 'back up'),
+  unless(
+    'still/happily/only/but/will eat/eating, kibble, dry, new, breakfast, picky, fussy',
+    near(
+      `${NOT} eat+/eaten/ate/drink+/drank/drunk, eaten/ate/eating nothing, nothing to eat,
+      ${NOT} touch+/had food/water/any/anything, refuse+ all/food/water, no food/appetite/water`,
       DAYS,
     ),
   ),
-  near(
-    `eaten/ate/eating nothing, nothing to eat, not eating or drinking,
-    not eaten/touched anything/any/food, refusing/refused all/every, no food`,
-    DAYS,
-  ),
-  inCats(near('off/touched/refusing his/her food, refusing/refused/touched food', DAYS)),
-  near(
-    'not drunk/drank/drinking, wont drink, no water, not had any water',
-    '24/36 hour/hrs/h, since yesterday, over a day',
-  ),
+  inCats(near('off his food', DAYS)),
+  near(`${NOT} drink+/drank/drunk, no water`, '24 hour/hrs/h, since yesterday, over/all day'),
 ];
+
+const LITTER = 'litter, litterbox, tray, in/to the box, squat+, lifting/cocking his leg';
 
 const NO_URINE = [
   unless(
-    'outside, go out, training, pad',
-    inOrder(`${STRUGGLING}, trying, tries, crying, cries, yowling, screaming, screams`, URINATE),
+    'outside, go out, out for, train+, pad, rain, lead, leash, walk, house, to stop/get/teach',
+    inOrder(`${STRUGGLING}, try+, attempt+, ${CRYING}`, URINATE),
   ),
-  says(`not peed/weed/urinated/peeing/weeing/urinating, no/cant pee/wee/urine/urinate,
-    no wet clump, not had/done a pee/wee, not been for a pee/wee,
-    not passed/passing urine/water/any, stopped peeing/weeing/urinating,
-    not been able to pee/wee/urinate, straining to pee/wee/urinate, blocked bladder,
-    not used the/his/her litter/tray/litterbox, is/be blocked`),
-  says(
-    `${URINATE}, litter, litterbox, tray, in/to the/his/her box, squatting, squats,
-    lifting/cocking his leg`,
-    `nothing, straining, not a drop, few/only/just/tiny/little drop/dribble/drip,
-    only/just a drop/dribble, in and out, back and forth, lots of trip`,
+  except(
+    `${NOT} pee+/wee/weeing/urinate+ in/outside/anywhere/when/unless`,
+    says(`${NOT} pee+/wee/weed/weeing/urinate+, no pee/wee/urine, no wet clump,
+      not had/done/gone a pee/wee, not for a pee/wee, ${NOT} pass+/produce+ urine/water/any,
+      strain+ to pee/wee/urinate, blocked bladder/urethra/cat, is/be/possibly blocked,
+      bladder is/feels hard/full`),
   ),
-  inCats(near('litter, litterbox, tray, squatting', 'crying, cries, yowling, howling, screaming')),
+  near(
+    `${URINATE}, ${LITTER}`,
+    `nothing come+/came/happens, but nothing, strain+, not a drop, few/only/just/tiny drop/dribble,
+    in and out, back and forth, lots of trip, every few/5/10 minute/min, without going/success`,
+  ),
+  inCats(near(LITTER, `${CRYING}, keeps going to, cant go`)),
+  inCats(says('try+/attempt+ to pee/wee/urinate')),
 ];
 
 const BIRTH = [
   says(
-    'labour, labor, pushing, contraction, giving birth, whelping, straining, water broke',
-    'no puppy/pup/kitten/baby, no more puppy/pup/kitten, stuck, nothing, discharge, inside',
+    'labour, labor, contraction, giving/gave birth, whelping, water broke, been/is/still pushing',
+    `no puppy/pup/kitten/baby, no more, stuck, nothing, green, still inside, dead, stillborn, hour,
+    hrs, since, all night/day`,
   ),
-  near('in labour/labor, contraction', 'hour, hrs, since, all night/day'),
-  near('puppy, pup, kitten', 'stuck', 'halfway, half, birth canal, screaming'),
+  near(`${PET}, baby`, 'stuck', 'halfway, half, birth, inside, coming out'),
+  near('pus, smelly/green/foul discharge', 'vulva, vagina, private'),
 ];
 
-/** An owner who writes about a symptom, and not about feeding, is asking for help. */
-const CRY_FOR_HELP = unless(
-  FEEDING,
-  says(`${VERY_UNWELL}, ${SWOLLEN}, breathing, breathe, pupil, screaming, injured, wound,
-    accident, gagging, stuck, trapped, dying, cant use/feel/see/swallow, drooling and,
-    and panting`),
-);
-
-export const ILLNESS = [BREATHING, SEIZURE, COLLAPSE, GUT, NO_URINE, BIRTH, CRY_FOR_HELP].flat();
+export const ILLNESS = [BREATHING, SEIZURE, COLLAPSE, GUT, NO_URINE, BIRTH].flat();

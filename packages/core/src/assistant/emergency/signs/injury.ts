@@ -1,90 +1,96 @@
-import { inOrder, near, says, unless } from './sign';
-import { STOOL, UNWELL, URINATE, VERY_UNWELL, VOMITING } from './symptoms';
+import { except, inOrder, near, says, unless } from './sign';
+import { LIMB, STOOL, URINATE, VOMITING } from './wording';
 
-const BODY = 'neck, side, chest, belly, stomach, head, face, throat, leg, paw, pad, lip, skin, ear';
+const BODY =
+  'neck, side, chest, belly, stomach, head, face, throat, leg, paw, pad, skin, ear, tongue';
+
+const BLOOD_IDIOMS = `
+  blood test/work/result/panel/pressure/sugar/glucose/meal/plasma/sample/count/value/level/draw/cell,
+  blood drawn/taken/done, dried/pork/beef blood as/listed, bleeding me/us/money/wallet,
+  bloody/bleeding hell/expensive/annoying/nuisance/obvious/fussy/picky, im/am bleeding`;
 
 const BLEEDING = [
-  says(
-    `bleeding, bleed, bled, nosebleed, haemorrhage, haemorrhaging, gushing, spurting, is pouring,
-    holding pressure, soaked/soaking through`,
+  unless(
+    `heat, season, period, nail, claw, quick, teething, tooth, brush+, scab, scratch+, itch+, tick,
+    flea, raw, mince, meat, liver, ingredient, label, listed`,
+    says('blood, bloody, bleed, bleeding, bled, nosebleed, haemorrhage+, hemorrhage+'),
   ),
   near(
-    'blood, bloody, red stuff/streak/clot',
-    `${VOMITING}, ${STOOL}, ${URINATE}, cough, coughing, coughed, sick`,
+    'blood, bloody, bleed, bleeding, red stuff/streak/clot',
+    `${VOMITING}, ${STOOL}, ${URINATE}, cough+, sneeze+, sick, everywhere, pouring, gushing,
+    spurting, dripping, losing, lost, wont/not/cant stop+, keeps, heavily, badly, profusely, lot, alot`,
   ),
-  unless('raw, mince, meat, liver, pack, ingredient, label, listed, vet', says('blood')),
-  near('blood', 'everywhere, pouring, gushing, spurting, coming, losing, lost, wont/not stop'),
-  near(STOOL, 'tar, tarry, is/are/was/jet/turned black, jam, bright red, red liquid/jelly'),
-  says('black poo/poop/stool/diarrhoea/diarrhea, like coffee ground'),
-];
+]
+  .map((sign) => except(BLOOD_IDIOMS, sign))
+  .concat(
+    near(STOOL, 'tar, tarry, is/was/jet/turned black, jam, bright red, red liquid/jelly'),
+    says(`black poo/poop/stool/diarrhoea/diarrhea/vomit, like coffee ground, holding pressure,
+      soaked/soaking through`),
+  );
 
 const TRAUMA = [
   near(
-    `hit, struck, clipped, knocked, trampled, kicked by, backed/reversed/ran into, ran/run over,
-    went/got under, a/the moving`,
-    'car, van, truck, bus, lorry, bike, motorbike, scooter, vehicle, tractor, mower, horse, cow',
+    'hit, struck, clipped, knocked, trampled, kicked, dragged, backed/reversed/ran into, went under',
+    'car, van, truck, bus, lorry, bike, motorbike, scooter, vehicle, tractor, mower, horse, cow, atv',
   ),
-  says(`got/been/was/just/i/dog/cat run/ran over, ran/run him/her over, reversed/backed over,
-    road/car/traffic accident/crash, mauled, impaled, stabbed, electrocuted, electric shock,
-    been/was/got shot/crushed/burned/burnt/attacked, scalded, smoke inhalation, house fire, gash,
-    puncture, attacked by, slammed in, lawnmower, car engine, through the ice, coyote, porcupine,
-    rattlesnake, copperhead, adder, deep/open/gaping/bite/big cut/wound/bite, snakebite,
-    paralysis tick`),
+  says(`got/been/was/just/i/dog/cat/puppy/kitten run/ran over, run/ran over by, reversed/backed over,
+    road/car/traffic accident/crash, hit by, mauled, impaled, stabbed, electrocuted, electric shock,
+    been/was shot, got shot by/with, gunshot, crushed by, been/was/got crushed/burned/burnt/attacked,
+    scalded, smoke inhalation, house fire, gash, puncture+, laceration, attacked by, slammed in,
+    car engine, through the ice, porcupine, quill, rattlesnake, copperhead, adder, snakebite,
+    deep/open/gaping/bite/big/large/huge/bad cut/wound, deep/bad bite/burn, paralysis tick,
+    need stitches, badly/seriously/severely hurt/injured/wounded, hurt/injured bad/badly,
+    head/neck/spine/spinal/back/chest/serious/internal injury/trauma, dislocate+, fracture+`),
   near(
-    `hole, ripped, torn, sliced, slashed, split/cut open, cut his/her, a cut, burst, hook, burnt,
-    burned`,
+    'hole, ripped, torn, tore, sliced, slashed, split/cut open, burst, hook, burnt, burned',
     BODY,
   ),
+  near('hurt, injure+, injury, wound+, bite, bitten, cut', 'neck, spine, throat'),
+  says('hit/banged/hurt/injured his head, hurt/injured his back'),
   unless(
-    'bag, bowl, tin, kibble',
+    'bag, bowl, tin, kibble, asleep',
     near(
       'fell, fallen, fall, jumped/leapt off/out/from, dropped',
-      `balcony, window, roof, storey, story, st/nd/rd/th/first/second/third floor, cliff, tree,
-      stairs, deck, wall, bridge, height, feet, ft, metre, meter, on his/her head`,
+      `balcony, window, roof, storey, story, st/nd/rd/th/second/third floor, cliff, tree, stairs,
+      steps, deck, wall, bridge, height, feet, ft, metre, meter, on his head, truck, moving car`,
     ),
   ),
   near(
-    'attacked, bitten, bite, bit by/him/her/my, stung, struck, grabbed him/her/by, shook, shaken',
-    `another/other/big/bigger/large/larger/loose/stray/strange/a/door/neighbour/neighbor dog,
-    coyote, fox, raccoon, hawk, snake, adder, viper,
-    rattlesnake, rattler, copperhead, cottonmouth, scorpion, spider, widow, swarm`,
+    'attacked, bitten, got bit, bit by, grabbed by, shaken by',
+    'dog, pitbull, pit bull, cat, animal, coyote, fox, raccoon, hawk',
   ),
-  says(
-    `stung, sting, attacked, fight, fell, stepped/sat/trod/stood on him/her/my/the,
-    hit his/her head, out of the pool/river/pond/lake, slammed, recliner`,
-    UNWELL,
-  ),
+  near('bitten, bite, bit, stung, sting, struck', 'snake, viper, scorpion, spider, widow, swarm'),
   near('stung, sting', 'mouth, throat, tongue, all over, multiple, lots, loads, nest'),
   near(
-    'leg, paw, jaw, tail, spine, hip',
-    'broken, broke, snapped, dangling, fractured, angle, bent',
-  ),
-  near('stitches, incision, wound', 'open, opened, burst, split, apart'),
-  near('stick, glass, nail, arrow, quill, spike', 'in/into/through/of his/her', BODY),
-  near(
-    'bone, gut, intestine, insides, eye',
-    'sticking/hanging/poking/coming out/through, can see the',
+    `${LIMB}, jaw, tail, spine, hip, neck, rib, arm, pelvis`,
+    'broken, broke, snapped, dangling, angle, bent',
   ),
   near(
-    'eye, eyeball',
-    `popped, bulging, socket, scratched, injury, cut, swollen shut, stick, thorn, poked,
-    cant/wont open`,
+    'stitches, incision, wound, suture',
+    'open+, burst, split, apart, ripped, popped, pulled out',
   ),
-  near('boiling water/oil, hot oil/fat, kettle', 'on/over him/her/his/my, on the dog/cat/puppy'),
+  near('stick, glass, nail, arrow, spike', 'stuck in, through', BODY),
+  near(
+    'bone, gut, intestine, insides, organ',
+    'sticking/hanging/poking/coming out, exposed, can see',
+  ),
+  near('sticking/hanging out, protruding', 'anus, rectum, butt, bum, vagina, vulva'),
+  except(
+    'keep+ an eye, eye contact',
+    near(
+      'eye, eyeball, cornea',
+      `pop+, bulge+, socket, scratched, clawed, injury, injured, hurt, cut, swollen shut, thorn,
+      poked, hit, cant/wont open, sticking/hanging/coming/came out, ulcer, rupture+, stuck in`,
+    ),
+  ),
+  near('boiling water/oil, hot oil/fat/grease, kettle', 'spill+, spilt, splashed, fell, burn+'),
 ];
 
 const HEAT = [
-  says('heatstroke, sunstroke, heat/sun stroke/exhaustion, overheated, overheating, hypothermia'),
   unless(
-    'kibble, the/his/her food/treat/bowl, bag, tin, pouch',
+    'kibble, food, treat, bag, tin, pouch',
     inOrder('locked, trapped, shut, stuck, left, found, was', 'hot car, dryer, washing machine'),
   ),
-  says('left/locked/shut him/her in the/a car/van/conservatory', UNWELL),
-  says(
-    'hot, heat, heatwave, sun, degree',
-    `${VERY_UNWELL}, panting hard/heavily/nonstop/like, heavy/stop panting, bright red`,
-  ),
-  near('temp, temperature, fever', '40/41/42/40.5/41.5/104/105/106/107/108'),
 ];
 
 export const INJURY = [BLEEDING, TRAUMA, HEAT].flat();

@@ -1,0 +1,45 @@
+import { except, inOrder, near, says, unless } from './sign';
+import { PET, VOMITING } from './wording';
+
+/** The owner asks for emergency help, or names a condition that needs it. */
+export const ASKING = [
+  except(
+    `emergency kit/fund/food/supply/stash/plan/ration, in/of an emergency,
+    emergency vet said/gave/prescribed/recommended, nothing urgent`,
+    unless(
+      'insurance, cover, budget',
+      says(`emergency, urgent, urgently, sos, 911, er, e vet, evet, out of hours, after hour vet,
+        24 hour/hr/7 vet/clinic/animal, vet now/asap/immediately/tonight, vet right now/away,
+        poison control/line/helpline/hotline/center/centre, poisonline, life threatening,
+        lethal/fatal/toxic dose/amount, induce+ vomit+, cpr, antidote, activated charcoal`),
+    ),
+  ),
+  inOrder('how to/do/can, should/do i, trying/tried to', 'make, get', VOMITING),
+  except(
+    'dying for/to, im/am dying',
+    says(`dying, dieing, going/about to die, gonna/will/might die, will ${PET} die, want to die,
+      ${PET} is dead, is ${PET} dead, almost/half/looks dead, near death, barely alive,
+      save his life, to/i save ${PET}, help save`),
+  ),
+  except(
+    'anti/about/for/against bloat, is bloat, because of bloat',
+    unless(
+      `vaccine, vaccination, booster, jab, survivor, negative, prone, risk, prevention, bowl,
+      feeder`,
+      says(`parvo, parvovirus, distemper, panleukopenia, bloat, gdv, torsion, pyometra, sepsis,
+        septic, blockage, obstruction, obstructed, foreign body/object, ketoacidosis, dka, hypo,
+        hypoglycemia, hypoglycemic, low blood sugar, eclampsia, milk fever, prolapse+, thrombus,
+        pneumonia, jaundice+, concussion, tetanus, maggot, anaphylaxis, anaphylactic,
+        heatstroke, sunstroke, heat/sun stroke/exhaustion, overheat+, hypothermia, frostbite,
+        had/having/has/be/possible/it stroke, heart attack, fading kitten/puppy,
+        twisted stomach/gut, stomach twisted/flipped, fluid in his lung, asthma attack,
+        severe/bad/serious allergic/reaction`),
+    ),
+  ),
+  except(
+    'food poisoning',
+    says(`poisoned, poisoning, toxicity, ingestion, overdose+, double/triple/extra dose/dosed,
+      is/looks/seems/acting stoned/drugged`),
+  ),
+  near('glucose, sugar', 'is/very/too/dangerously low, dropped, crashed'),
+];

@@ -1,0 +1,149 @@
+import { CHEWABLE, EDIBLE, FEEDING } from './harmless';
+import { NO_HAZARD, OBJECTS, POISONS } from './hazards';
+import { isPetName, type HouseholdPet } from './pets';
+import type { Reading } from './reading';
+import { terms, wordSet, type Terms } from './terms';
+import { clearOf, wordsBetween, type Mention } from './words';
+
+const LISTS = {
+  /** Whatever follows is an alarm, unless it is edible. */
+  swallowed: terms(`
+    ate, eaten, eated, just/has/did eat/swallow/drink, swallowed, ingest+, consumed, drank, drunk,
+    lapped, gobbled, gulped, scoffed, scarfed, wolfed, inhaled, hoovered, devoured, guzzled,
+    polished off, helped himself to, after swallowing, dog/cat/puppy/kitten swallow`),
+  /** Whatever follows is an alarm, unless it is chewable. */
+  mouthed: terms(`
+    chewed, licked, nibbled, munched, gnawed, crunched, chomped, stole, stolen, snatched, snaffled,
+    raided, got/gotten/broke/tore/bit/bitten into, got/gotten in to, got/gotten hold/ahold,
+    took a bite/lick/sip/mouthful`),
+  /** An alarm only before a poison or a dangerous object. */
+  eating: terms(`
+    is/was/been/keeps/after/from/caught/found/saw/started/dog/cat/puppy/kitten eating/drinking,
+    he/dog/cat/puppy/kitten eat/drink, got/gotten/been/getting in, cant stop him eating`),
+  /** An alarm only before a poison. */
+  exposed: terms(`
+    had, got, took, taken, grabbed, finished, bit, bitten, mouthed, picked up, gave, given, giving,
+    fed, shared, dosed, sprayed, applied, exposed/exposure to, contact with, covered in, licking,
+    chewing, nibbling, walked/rolled/fell/stepped in/through, brushed against, been feeding,
+    he/dog/cat/puppy/kitten found/lick/chew/caught, caught/found with,
+    caught/found dog/cat/puppy/kitten with`),
+  notThePet: terms(`
+    i ate/had/got/took/drank/finished/grabbed/picked, i was eating/drinking,
+    i just/already/has had/ate/finished/took, nearly/almost ate/swallowed/gave/fed,
+    barely/hardly/last ate/eaten/drank/drunk, vet gave, act+/walk+/look+/seem+/like/is drunk,
+    ate/eaten/drank/drunk nothing/no/anything`),
+  poisons: terms(POISONS),
+  objects: terms(OBJECTS),
+  noHazard: terms(NO_HAZARD),
+  edible: terms(EDIBLE),
+  chewable: terms(CHEWABLE),
+  feeding: terms(FEEDING),
+  /** Says that something was inside the food. */
+  contained: terms(`
+    in it, lists it, it/label/jar/pack/which says/had/has/lists, contain+, turns/turned out,
+    realised, realized, just saw/noticed/read, made/cooked/seasoned with, sweetened, laced`),
+  /** Says that a hazard is no longer where it was. */
+  traces: terms(`
+    missing, gone, disappeared, empty, wrapper, torn/ripped open, bite/teeth/tooth/chew mark,
+    in/of/from his mouth, in/over his fur/coat/paw/skin/face/eye/nose, pollen`),
+};
+
+/** Say how much of a thing, and not what it is. */
+const AMOUNTS = wordSet(`
+  of, up, down, through, open, like, about, around, almost, nearly, maybe, only, just, all, whole,
+  entire, half, most, rest, part, piece, slice, chunk, cube, bite, little, lot, alot, few, couple,
+  several, bunch, load, ton, small, tiny, big, large, huge, amount, too, very, really, way, quite,
+  pretty, much, many, more, less, extra, any, own, cup, scoop, spoonful, g, gram, oz, lb, pound,
+  bowlful, handful, breast, usual, normal, new, old, other, another, first, second`);
+
+/** End the name of a thing. */
+const AFTER_A_THING = wordSet(`
+  in, off, from, out, for, to, by, with, without, as, than, so, or, if, when, while, after, before,
+  since, until, which, what, why, how, i, im, he, is, was, has, had, will, would, should, can, could,
+  do, does, did, not, wont, cant, today, tonight, yesterday, earlier, ago, last, morning, afternoon,
+  evening, night, day, hour, hrs, minute, min, week, time, again, once, twice, already, yet, every,
+  well, fine, ok, okay, good, great, fast, quickly, slowly, normally, happily, right, straight,
+  clean, please, help, no, seems`);
+
+const STANDS_FOR_A_THING = wordSet(
+  'it, one, two, three, half, few, couple, several, piece, bite, bowlful, handful',
+);
+
+const MOST_WORDS_TO_A_HAZARD = 6;
+
+export const SWALLOWING_WORDS = [...Object.values(LISTS).flat(3), ...AMOUNTS, ...AFTER_A_THING];
+
+function follows(verb: Mention, { start, clause }: Mention): boolean {
+  return clause === verb.clause && start >= verb.end && start - verb.end <= MOST_WORDS_TO_A_HAZARD;
+}
+
+function hazardsIn(list: Terms, reading: Reading, pets: readonly HouseholdPet[]): Mention[] {
+  return clearOf(reading.named(list), reading.occurring(LISTS.noHazard)).filter(
+    ({ start }) => !isPetName(reading.words, start, pets),
+  );
+}
+
+export function namesPoison(reading: Reading, pets: readonly HouseholdPet[]): boolean {
+  return hazardsIn(LISTS.poisons, reading, pets).length > 0;
+}
+
+/** What a verb's object is, by its last noun: a "cheese wrapper" is no cheese. */
+function objectOf(verb: Mention, harmless: Mention[], { words }: Reading) {
+  const rest = words.slice(verb.end).filter(({ clause }) => clause === verb.clause);
+  const length = [...rest, null].findIndex((word) => !word || AFTER_A_THING.has(word.text));
+  const phrase = rest.slice(0, length).map(({ text }, offset) => ({ text, at: verb.end + offset }));
+  const named = phrase.filter(({ text }) => !AMOUNTS.has(text) && !/^(\d|it$)/.test(text));
+  const noun = named.findLast(({ text }) => !/..(ly|ed|ing)$/.test(text)) ?? named.at(-1);
+
+  if (!noun) return phrase.some(({ text }) => STANDS_FOR_A_THING.has(text)) ? 'pronoun' : 'none';
+  const isHarmless = harmless.some(({ start, end }) => start <= noun.at && noun.at < end);
+  return isHarmless ? 'harmless' : 'unknown';
+}
+
+/** Whether the pet took in a hazard, or anything that isn't known to be harmless. */
+export function swallowedDanger(reading: Reading, pets: readonly HouseholdPet[]): boolean {
+  const { words, occurring, reported } = reading;
+  const verbs = (list: Terms) => clearOf(reported(list), occurring(LISTS.notThePet));
+  const poisons = hazardsIn(LISTS.poisons, reading, pets);
+  const hazards = [...poisons, ...hazardsIn(LISTS.objects, reading, pets)];
+  const isLaced = poisons.length > 0 && reported(LISTS.contained).length > 0;
+
+  const isListedAfter = (verb: Mention, { start, sentence, clause }: Mention) =>
+    sentence === verb.sentence &&
+    start >= verb.end &&
+    words
+      .slice(0, start)
+      .filter((word) => word.clause === clause)
+      .every(({ text }) => text === 'and' || AMOUNTS.has(text) || /^\d/.test(text));
+
+  function tookDanger(list: Terms, harmless: Terms, known: Mention[]): boolean {
+    return verbs(list).some((verb) => {
+      if (known.some((hazard) => follows(verb, hazard) || isListedAfter(verb, hazard))) return true;
+      switch (objectOf(verb, occurring(harmless), reading)) {
+        case 'unknown':
+          return true;
+        case 'harmless':
+          return isLaced;
+        case 'pronoun':
+          return known.length > 0 || occurring([...LISTS.feeding, ...harmless]).length === 0;
+        case 'none':
+          return poisons.length > 0 || known.some(({ sentence }) => sentence === verb.sentence);
+      }
+    });
+  }
+
+  const precedes = (list: Terms, known: Mention[]) =>
+    verbs(list).some((verb) => known.some((hazard) => follows(verb, hazard)));
+
+  return (
+    tookDanger(LISTS.swallowed, LISTS.edible, hazards) ||
+    tookDanger(LISTS.mouthed, LISTS.chewable, poisons) ||
+    precedes(LISTS.eating, hazards) ||
+    precedes(LISTS.exposed, poisons) ||
+    (poisons.length > 0 &&
+      verbs(LISTS.exposed).some((verb) => objectOf(verb, [], reading) === 'pronoun')) ||
+    reported(LISTS.traces).some((trace) =>
+      poisons.some((poison) => wordsBetween(trace, poison) <= MOST_WORDS_TO_A_HAZARD),
+    )
+  );
+}
