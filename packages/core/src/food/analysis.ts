@@ -17,8 +17,6 @@ export type Impossibility = { nutrients: Nutrient[] } & (
 
 /** Guaranteed minima and maxima can add up to a little over 100. */
 const MOST_TOTAL_PCT = 108;
-/** A whole can be printed as a minimum, or rounded down, beside exact parts. */
-const ROUNDING = 1.1;
 /** In a food that is nearly all water, the little that is left varies more. */
 const MARGIN_WHEN_WET = 1.2;
 
@@ -40,12 +38,10 @@ export function whyImpossible(figures: Figures): Impossibility | null {
   if (totalPct > MOST_TOTAL_PCT) return { code: 'parts-over-whole', nutrients: main, totalPct };
 
   for (const whole of main) {
-    const room = totalOf(figures, [whole]);
-    const parts = known.filter((nutrient) => NUTRIENTS[nutrient].partOf === whole);
-    const over = parts.filter((part) => totalOf(figures, [part]) > room);
-    if (over.length > 0 || totalOf(figures, parts) > room * ROUNDING) {
-      return { code: 'more-than-its-whole', nutrients: over.length > 0 ? over : parts, whole };
-    }
+    const nutrients = known.filter(
+      (part) => NUTRIENTS[part].partOf === whole && (figures[part] ?? 0) > (figures[whole] ?? 0),
+    );
+    if (nutrients.length > 0) return { code: 'more-than-its-whole', nutrients, whole };
   }
   return null;
 }

@@ -1,41 +1,29 @@
-import { PER } from '../../vocabulary/pack/energy';
+import { withoutImpossible, type Figures } from '../../food/analysis';
+import type { Product } from '../../food/product';
 import {
   forEachNutrient,
   MAIN_NUTRIENTS,
+  NUTRIENT_FIELDS,
   NUTRIENTS,
   type Nutrient,
 } from '../../vocabulary/pack/nutrients';
 import { splitIntoRuns } from '../../vocabulary/words/runs';
 import { findFigures, type Figure } from './nutrient-figures';
-import { anyOf, textBefore } from './patterns';
+import { mayHaveSlipped, sharesOf, type Share } from './nutrient-shares';
+import { textBefore } from './patterns';
+import { findTableHeads, startsOfTables } from './table-heads';
 
-export type Analysis = Record<Nutrient, number | null>;
+export type Analysis = Figures & Pick<Product, 'bounds'>;
 
 const CERTAINTIES = ['sure', 'likely', 'ambiguous'];
-const AT_A_BREAK = /(?:^|[:.]\s?|\n)$/;
-const PER_100_GRAMS = /(?<!\d)100 ?g/;
-const PER_AMOUNT = new RegExp(`(?<![a-z])${anyOf(PER)} \\d`);
+const AT_A_BREAK = /(?:^|[:.]\s?|(?<![,(])\n)$/;
 const WIDEST_GAP = 100;
-/** Guaranteed minima and maxima can add up to a little over 100. */
-const MOST_TOTAL_PCT = 108;
 
 /** Only an oil is drier than this. */
 const LEAST_MOISTURE_PCT = 2;
 const LEAST_FAT_IN_AN_OIL_PCT = 50;
-
-/** OCR often reads "%" as "96". */
-function withoutMisreadPercent(printed: string): string {
-  return printed.replace(/^(\d{1,2}(?:[.,]\d{1,2})?)96$/, '$1');
-}
-
-function percentOf(printed: string): number | null {
-  const [, figure = '', unit = ''] =
-    /^([\d.,']+)(.*)$/.exec(withoutMisreadPercent(printed.replace(/ /g, ''))) ?? [];
-  if (/^0\d+$/.test(figure)) return null;
-  const value = Number(figure.replace(/[,']/, '.'));
-  if (unit === 'g/kg') return value / 10;
-  return ['', '%', 'g'].includes(unit) ? value : null;
-}
+/** Dried meat and oil hold next to no carbohydrate, so their figures come to about the whole. */
+const NEARLY_WHOLE_PCT = { min: 85, max: 108 };
 
 /** Ingredients such as "water 28%" may stand just before an analysis, and are no part of it. */
 function withoutLeadIn(folded: string, figures: Figure[]): Figure[] {
@@ -49,12 +37,6 @@ function withoutLeadIn(folded: string, figures: Figure[]): Figure[] {
   return figures.slice(opensTable ? first - 1 : first);
 }
 
-/** Grams are a percentage only per 100 g, and not per pouch or per 1000 kcal. */
-function withoutOtherBases(folded: string, figures: Figure[]): Figure[] {
-  if (PER_100_GRAMS.test(folded) || !PER_AMOUNT.test(folded)) return figures;
-  return figures.filter(({ printed }) => !/\d ?g$/.test(printed ?? ''));
-}
-
 function isAnalysis(folded: string, figures: Figure[]): boolean {
   const [first, second] = figures.filter(({ certainty }) => certainty !== 'ambiguous');
   if (!first || folded[first.start - 1] === '(') return false;
@@ -63,42 +45,44 @@ function isAnalysis(folded: string, figures: Figure[]): boolean {
   return standsAlone || (first.nutrient === 'proteinPct' && figures.length > 1);
 }
 
-function valueOf(nutrient: Nutrient, figures: Figure[], fromPhoto: boolean): number | null {
-  const own = figures.filter((figure) => figure.nutrient === nutrient);
-  const surest = CERTAINTIES.map((level) => own.filter(({ certainty }) => certainty === level));
-  for (const { printed } of surest.find(({ length }) => length > 0) ?? []) {
-    const value = percentOf(printed ?? '');
-    if (value === null) continue;
-    const { mostUsualPct, mostPct } = NUTRIENTS[nutrient];
-    if (value <= (fromPhoto && Number.isInteger(value) ? mostUsualPct : mostPct)) return value;
-  }
-  return null;
+/** In a photo, that is too little to go on. */
+function isOneBareNumber(table: Figure[]): boolean {
+  return table.every(
+    ({ nutrient, values }) => nutrient === table[0]?.nutrient && values[0]?.unit !== '%',
+  );
 }
 
-function totalOf(analysis: Analysis): number {
-  return MAIN_NUTRIENTS.reduce((total, nutrient) => total + (analysis[nutrient] ?? 0), 0);
+/** Minerals and fatty acids can be printed apart from the rest, though not within a list. */
+function partsApart(folded: string, run: Figure[], analysisStart: number): Figure[] {
+  const parts = run.filter(({ nutrient }) => nutrient && NUTRIENTS[nutrient].partOf);
+  const [first] = parts;
+  if (!first || /\([^)]*$/.test(textBefore(folded, first.start))) return [];
+  const isApart = first.start > analysisStart || AT_A_BREAK.test(textBefore(folded, first.start));
+  return isApart ? parts.filter(({ values }) => values[0]?.unit !== '') : [];
 }
 
-/** When the parts exceed the whole, drops those too large for the dry matter, or failing that all. */
-function withoutImpossible(analysis: Analysis): Analysis {
-  if (totalOf(analysis) <= MOST_TOTAL_PCT) return analysis;
-  const dryShare = 1 - (analysis.moisturePct ?? 0) / 100;
-  const usual = forEachNutrient((nutrient) => {
-    const value = analysis[nutrient];
-    return nutrient === 'moisturePct' ||
-      (value ?? 0) <= NUTRIENTS[nutrient].mostUsualPct * dryShare * 1.2
-      ? value
-      : null;
-  });
-  return totalOf(usual) <= MOST_TOTAL_PCT ? usual : forEachNutrient(() => null);
+/** A photo can lose a decimal mark, so a whole number must be usual or borne out by the rest. */
+function mayLackAMark({ nutrient, percent, hasDecimals }: Share, shares: Share[]): boolean {
+  if (!nutrient || hasDecimals || percent <= NUTRIENTS[nutrient].mostUsualPct) return false;
+  const percentOf = (main: Nutrient) => shares.find((share) => share.nutrient === main)?.percent;
+  const total = MAIN_NUTRIENTS.reduce((sum, main) => sum + (percentOf(main) ?? 0), 0);
+  const isMostOfTheFood = percent > total / 2 && percentOf('moisturePct') !== undefined;
+  return !(isMostOfTheFood && total >= NEARLY_WHOLE_PCT.min && total <= NEARLY_WHOLE_PCT.max);
+}
+
+function surest(nutrient: Nutrient, shares: Share[], figures: Figure[]): Share | undefined {
+  const isOwn = (level: string) => (figure: Figure) =>
+    figure.nutrient === nutrient && figure.certainty === level;
+  const level = CERTAINTIES.find((certainty) => figures.some(isOwn(certainty))) ?? '';
+  return shares.filter(isOwn(level)).find(({ percent }) => percent <= NUTRIENTS[nutrient].mostPct);
 }
 
 /** On a creased bag, a table can slip a row and give moisture another nutrient's small figure. */
-function withoutTooDry(analysis: Analysis): Analysis {
-  const { moisturePct, fatPct } = analysis;
+function withoutTooDry(figures: Figures): Figures {
+  const { moisturePct, fatPct } = figures;
   const isOil = (fatPct ?? 0) >= LEAST_FAT_IN_AN_OIL_PCT;
   const isTooDry = moisturePct !== null && moisturePct < LEAST_MOISTURE_PCT && !isOil;
-  return isTooDry ? { ...analysis, moisturePct: null } : analysis;
+  return isTooDry ? { ...figures, moisturePct: null } : figures;
 }
 
 /** Reads the first analysis, and tells where each one starts, since many have no heading. */
@@ -106,19 +90,36 @@ export function readAnalysis(
   folded: string,
   fromPhoto: boolean,
 ): { analysis: Analysis; starts: number[] } {
-  const tables = splitIntoRuns(
-    withoutOtherBases(folded, findFigures(folded)),
+  const runs = splitIntoRuns(
+    findFigures(folded),
     (last, next) => next.start - last.end <= WIDEST_GAP,
-  )
-    .map((figures) => withoutLeadIn(folded, figures))
-    .filter((figures) => isAnalysis(folded, figures));
-  // In a photo, one bare number beside one name is too little to go on.
-  const figures = tables
-    .filter((table) => !fromPhoto || table.length > 1 || table[0]?.printed?.includes('%'))
-    .flat();
-  const asPrinted = forEachNutrient((nutrient) => valueOf(nutrient, figures, fromPhoto));
+  );
+  const heads = runs.length > 0 ? findTableHeads(folded) : [];
+  const analyses = runs
+    .map((run) => withoutLeadIn(folded, run))
+    .filter((run) => isAnalysis(folded, run));
+  const starts = analyses.flatMap(([first]) => first?.start ?? []);
+  const tables = [
+    ...analyses.filter((table) => !fromPhoto || !isOneBareNumber(table)),
+    ...runs.map((run) => partsApart(folded, run, starts[0] ?? Infinity)),
+  ];
+
+  const shares = tables
+    .flatMap((table) => sharesOf(table, heads))
+    .filter(
+      (share, _index, all) =>
+        !fromPhoto || !(mayHaveSlipped(folded, share) || mayLackAMark(share, all)),
+    );
+  const printed = tables.flat();
+  const chosen = forEachNutrient((nutrient) => surest(nutrient, shares, printed));
+  const asPrinted = forEachNutrient((nutrient) => chosen[nutrient]?.percent ?? null);
+  const figures = withoutImpossible(fromPhoto ? withoutTooDry(asPrinted) : asPrinted);
+  const bounds = NUTRIENT_FIELDS.flatMap((nutrient) => {
+    const bound = figures[nutrient] !== null && chosen[nutrient]?.bound;
+    return bound ? [[nutrient, bound] as const] : [];
+  });
   return {
-    analysis: withoutImpossible(fromPhoto ? withoutTooDry(asPrinted) : asPrinted),
-    starts: tables.flatMap(([first]) => first?.start ?? []),
+    analysis: { ...figures, bounds: Object.fromEntries(bounds) },
+    starts: [...starts, ...startsOfTables(folded, heads)],
   };
 }

@@ -1,53 +1,83 @@
+import { BOUNDS } from '../../vocabulary/pack/analysis';
 import {
   ENERGY,
   GRAMS_IN,
+  HOLDS,
   METABOLISABLE,
-  OTHER_SERVINGS,
   PER,
   SERVINGS,
 } from '../../vocabulary/pack/energy';
-import { anyOf, exactly } from './patterns';
+import { anyOf, exactly, wholeWords } from './patterns';
 
-/** What an amount of energy is for: so many grams, or a serving. */
-export type Basis = number | keyof typeof SERVINGS | 'other';
+type ServingName = keyof typeof SERVINGS;
 
-const per = `(?:[/|]|${anyOf(PER)}(?![a-z]))`;
-const weightUnit = anyOf(...GRAMS_IN.map(([names]) => names));
-const weight = `(\\d{1,4}(?:[.,]\\d{1,3})?)?[\\s-]?(${weightUnit})(?![a-z])`;
-/** As in "per standard 8 oz. (227 g) cup". */
-const servingSize = `(?:${weight}\\.?\\s?|\\([^)]{1,10}\\)\\s?|[a-z]{4,10}\\s|\\d ?fl\\.? ?){0,3}`;
-const serving = `(${anyOf(...Object.values(SERVINGS), OTHER_SERVINGS)})s?(?![a-z])`;
+/** How much food a figure is for: a weight, a serving, or a serving of some weight. */
+export interface Basis {
+  grams: number | null;
+  serving: ServingName | null;
+}
+
+export const per = `(?:[/|]|${anyOf(PER)}(?![a-z]))`;
+const weightUnit = `${anyOf(...GRAMS_IN.map(([names]) => names))}(?![a-z])`;
+const count = '\\d{1,4}(?:[.,]\\d{1,3})?';
+const weight = `(?:${count})?[\\s-]?${weightUnit}`;
+const size = `${count}[\\s-]{0,2}(?:fl\\.?\\s?)?${weightUnit}\\.?`;
+const about = `(?:${anyOf(BOUNDS.typical)}[a-z.]{0,7}\\s?|~\\s?)?`;
+const sizeAside = `\\s?\\(${about}${size}(?:\\s?/\\s?${size})?\\)`;
+/** As in "standard 8 oz. (227 g) cup" and "can (85 g)". */
+const sizes = `(?:${size}[\\s/]?|${sizeAside}\\s?|[a-z]{4,10}\\s|1\\s){0,4}`;
+export const anyServing = `${anyOf(...Object.values(SERVINGS))}s?(?![a-z])`;
+const serving = `${sizes}${anyServing}(?:${sizeAside}|\\s(?:of|de|da|van|a)\\s${size})?`;
 const qualifier = `(?:[\\s(*]{0,2}${anyOf(METABOLISABLE)}\\)?){0,2}[\\s(.*]{0,2}`;
+const holds = `(?:\\s?[:=]\\s?|\\s${anyOf(HOLDS)}\\s)${about}`;
 
-const PER_SERVING = new RegExp(`^${qualifier}${per}\\s?(?!kg|kilo|100)${servingSize}${serving}`);
-const PER_WEIGHT = new RegExp(`^${qualifier}${per}?\\s?${weight}`);
-const ANY_PER_WEIGHT = new RegExp(`(?:[/(]|(?<![a-z])${per})\\s?${weight}`, 'g');
-const ENERGY_HEADING = new RegExp(`(?<![a-z])${anyOf(ENERGY)}|(?:^|\\n)${per} 100`);
+const PER_SERVING = new RegExp(`^${qualifier}${per}\\s?(?!kg|kilo)${serving}`);
+const PER_WEIGHT = new RegExp(`^${qualifier}${per}?\\s?(${weight})`);
+const ANY_PER_WEIGHT = new RegExp(`(?:[/(]|(?<![a-z])${per})\\s?(${weight})`, 'g');
+const ENERGY_HEADING = new RegExp(`(?<![a-z])${anyOf(ENERGY)}|(?:^|\\n|\\.\\s)${per}\\s100`);
+const SERVING_BEFORE = new RegExp(
+  `(?<![a-z\\d./-]|\\d\\s?[a-z]{2,8}\\s?${per}\\s?)(?:${serving}\\)?(?:${holds}|\\s)|${size}\\)?:\\s?)$`,
+);
+const WEIGHED_SERVING = wholeWords(`(?:1|one|an?|each)\\s${serving}${holds}${size}`, 'g');
+const WEIGHT = new RegExp(`(${count})?[\\s-]{0,2}(?<![a-z])(${weightUnit})`, 'g');
 const WEIGHT_UNITS = GRAMS_IN.map(([names, grams]) => ({ grams, pattern: exactly(anyOf(names)) }));
-const SERVING_UNITS = (['cup', 'can', 'pouch'] as const).map((unit) => ({
-  unit,
-  pattern: exactly(anyOf(SERVINGS[unit])),
+const SERVING_NAMES = (Object.keys(SERVINGS) as ServingName[]).map((name) => ({
+  name,
+  pattern: wholeWords(`${anyOf(SERVINGS[name])}s?`),
 }));
 
-function gramsOf([, count = '1', unit = '']: RegExpMatchArray): number {
-  const amount = Number(count.replace(/[.,](?=000)/, '').replace(',', '.'));
-  return amount * (WEIGHT_UNITS.find(({ pattern }) => pattern.test(unit))?.grams ?? 0);
+/** Of "3 oz (85 g)", the grams are the less rounded. A cup's ounces are its volume. */
+function basisOf(words: string): Basis {
+  const serving = SERVING_NAMES.find(({ pattern }) => pattern.test(words))?.name ?? null;
+  const weights = [...words.matchAll(WEIGHT)].map(([, printed = '1', unit = '']) => ({
+    units: Number(printed.replace(/[.,](?=000)/, '').replace(',', '.')),
+    gramsEach: WEIGHT_UNITS.find(({ pattern }) => pattern.test(unit))?.grams ?? 0,
+  }));
+  const inGrams = weights.find(({ gramsEach }) => gramsEach === 1);
+  const { units = 0, gramsEach = 0 } = inGrams ?? (serving === 'cup' ? null : weights[0]) ?? {};
+  return { serving, grams: units * gramsEach || null };
 }
 
 /** Reads a basis such as "/kg" or " per 85 g pouch" from the start of a text. */
 export function readBasis(text: string): { basis: Basis; length: number } | null {
-  const perServing = PER_SERVING.exec(text);
-  if (perServing) {
-    const known = SERVING_UNITS.find(({ pattern }) => pattern.test(perServing.at(-1) ?? ''));
-    return { basis: known?.unit ?? 'other', length: perServing[0].length };
-  }
-  const perWeight = PER_WEIGHT.exec(text);
-  return perWeight && { basis: gramsOf(perWeight), length: perWeight[0].length };
+  const match = PER_SERVING.exec(text) ?? PER_WEIGHT.exec(text);
+  return match && { basis: basisOf(match[1] ?? match[0]), length: match[0].length };
+}
+
+/** The size that leads up to a figure: "3 oz can:", "one cup provides", "13 oz:". */
+export function sizeBefore(before: string): Basis | null {
+  const match = SERVING_BEFORE.exec(before);
+  return match && basisOf(match[0]);
 }
 
 /** The basis that a heading such as "Energy per kg:" gives to the figures after it. */
 export function basisInHeading(before: string): Basis | null {
   const start = before.search(ENERGY_HEADING);
   const last = start === -1 ? undefined : [...before.slice(start).matchAll(ANY_PER_WEIGHT)].at(-1);
-  return last ? gramsOf(last) : null;
+  return last?.[1] ? basisOf(last[1]) : null;
+}
+
+/** Weights that are given apart from any energy: "1 cup = 100 g". */
+export function findWeighedServings(folded: string): Basis[] {
+  return [...folded.matchAll(WEIGHED_SERVING)].map(([words]) => basisOf(words));
 }

@@ -27,6 +27,16 @@ test.each([
   ['Gross energy: 4400 kcal/kg. Metabolisable energy: 3650 kcal/kg', 3650],
   ['4250 kcal/kg dry matter, 850 kcal/kg as fed', 850],
   ['850 kcal/kg Dry matter 20%', 850],
+  ['Nutrient, Dry matter, As fed\nEnergy (kcal/kg), 4200, 1050', 1050],
+  ['Nutrient Dry matter As fed\nProtein 40% 10%\nME 4,200 kcal/kg 1,050 kcal/kg', 1050],
+  ['Nutrient As fed Dry matter\nProtein 10% 40%\nEnergy 1050 4200 kcal/kg', 1050],
+  ['Dry matter | As fed\nFat | 20% | 5%\nCalorie content | 4200 kcal/kg | 1050 kcal/kg', 1050],
+  ['As fed Dry matter\nEnergy kcal/100 g 95 380', 950],
+  ['Dry matter: fat 20%, 4200 kcal/kg. As fed: fat 5%, 1050 kcal/kg', 1050],
+  ['Energy (dry matter) 4200 kcal/kg, energy (as fed) 1050 kcal/kg', 1050],
+  ['Dry matter: protein 40%, fat 20%. Caloric content: 1050 kcal/kg', 1050],
+  ['per 150 g tray per 100 g\nEnergy 565 kJ / 135 kcal 377 kJ / 90 kcal', 900],
+  ['per 100 g per 150 g tray\nEnergy (kcal) 90 135', 900],
 ])('%j is %d kcal/kg', (text, kcalPerKg) => {
   expect(readLabel(text).kcalPerKg).toBe(kcalPerKg);
 });
@@ -48,11 +58,23 @@ test.each([
 });
 
 test.each([
-  ['3650 kcal/kg, 380 kcal/cup', 'cup', 380],
-  ['380 calories per standard 8 oz. cup', 'cup', 380],
-  ['95 kcal/3 oz (85 g) can', 'can', 95],
-  ['ME Calories/can 67', 'can', 67],
-  ['72 kcal per 85 g pouch', 'pouch', 72],
-])('%j gives a %s of %d kcal', (text, unit, kcal) => {
-  expect(readLabel(text).servings).toMatchObject([{ unit, kcal }]);
+  ['3650 kcal/kg, 380 kcal/cup', ['cup', 380, null]],
+  ['380 calories per standard 8 oz. cup', ['cup', 380, null]],
+  ['3650 kcal/kg, 380 kcal per 8 oz (227 g) cup', ['cup', 380, null]],
+  ['380 kcal/cup (104 g)', ['cup', 380, 104]],
+  ['380 kcal/cup. One 8 oz cup holds approx. 104 g', ['cup', 380, 104]],
+  ['1 cup (104 g) = 380 kcal', ['cup', 380, 104]],
+  ['95 kcal/3 oz (85 g) can', ['can', 95, 85]],
+  ['Sodium 0.1%, Carbohydrates 0.5\nME Calories/can 67', ['can', 67, null]],
+  ['Carbohydrates 12 Calories per tub 67', ['tray', 67, null]],
+  ['72 kcal per 85 g pouch. 72 kcal par sachet de 85 g', ['pouch', 72, 85]],
+  ['1.5 kcal/treat', ['piece', 1.5, null]],
+  ['95 kcal/3-oz can, 174 kcal/5.5 oz. can', ['can', 95, 85], ['can', 174, 156]],
+  ['3 oz can: 95 kcal; 5.5 oz can: 174 kcal', ['can', 95, 85], ['can', 174, 156]],
+  ['3 oz: 95 kcal/can, 112 kcal/100g 5.5 oz: 174 kcal/can', ['can', 95, 85], ['can', 174, 156]],
+  ['per 100 g per 150 g tray\nEnergy 90 kcal 135 kcal', ['tray', 135, 150]],
+])('reads every size in %j', (text, ...sizes) => {
+  expect(readLabel(text).servings.map(({ unit, kcal, grams }) => [unit, kcal, grams])).toEqual(
+    sizes,
+  );
 });

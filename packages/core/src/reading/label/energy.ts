@@ -1,7 +1,8 @@
+import type { Figures } from '../../food/analysis';
 import { KJ_PER_KCAL } from '../../food/energy-units';
-import type { Product } from '../../food/product';
+import { MAX_SERVING_SIZES, type Product, type Serving } from '../../food/product';
 import { readTypedNumber, type Range } from '../../values/typed-number';
-import type { Analysis } from './analysis';
+import { findWeighedServings } from './energy-basis';
 import { findEnergyFigures, type EnergyFigure } from './energy-figures';
 
 type Energy = Pick<Product, 'kcalPerKg' | 'servings'>;
@@ -12,10 +13,11 @@ const KCAL_PER_KG = { min: 100, max: 9300 };
 /** Without an analysis to vouch for it, a figure beyond these is taken for a tenfold slip. */
 const USUAL_KCAL_PER_KG = { min: 480, max: 6000 };
 const KCAL_PER_SERVING = { min: 5, max: 2000 };
+const KCAL_PER_PIECE = { min: 0.1, max: 999 };
 const MOST_DISAGREEMENT = 1.5;
 
 /** Wide bounds from the dry matter and from protein and fat, which a tenfold slip falls outside. */
-function plausibleKcalPerKg({ proteinPct, fatPct, moisturePct }: Analysis): Range {
+function plausibleKcalPerKg({ proteinPct, fatPct, moisturePct }: Figures): Range {
   if (moisturePct === null && fatPct === null) return USUAL_KCAL_PER_KG;
   const fromProteinAndFat = 35 * (proteinPct ?? 0) + 85 * (fatPct ?? 0);
   const dryMatterPct = 100 - (moisturePct ?? 0);
@@ -28,18 +30,27 @@ function plausibleKcalPerKg({ proteinPct, fatPct, moisturePct }: Analysis): Rang
 
 /** The range decides whether "3.650" is 3650 or 3.65, and whether "Omega 3 370" holds 3370. */
 function valueWithin(printed: string, factor: number, { min, max }: Range): number[] {
-  return [printed.replace(/([.,]) /, '$1'), printed.replace(/^\d{1,2}[.,]? /, '')]
+  return [
+    printed.replace(/([.,])\s/, '$1').replace('\n', ' '),
+    printed.replace(/^\d{1,2}[.,]?\s/, ''),
+  ]
     .map((figure) => readTypedNumber(figure, { min: min / factor, max: max / factor }))
     .flatMap((reading) => (reading.kind === 'number' ? [reading.value * factor] : []))
     .slice(0, 1);
 }
 
-function kcalPerKgOf(figures: EnergyFigure[], analysis: Analysis): number | null {
+function disagree(first: number, second: number): boolean {
+  return Math.max(first / second, second / first) > MOST_DISAGREEMENT;
+}
+
+function kcalPerKgOf(figures: EnergyFigure[], analysis: Figures): number | null {
   const range = plausibleKcalPerKg(analysis);
   const valuesIn = (units: EnergyFigure['unit'][]) =>
     figures
       .flatMap(({ printed, unit, basis }) =>
-        units.includes(unit) && typeof basis === 'number' ? [{ printed, unit, grams: basis }] : [],
+        units.includes(unit) && basis?.grams && (!basis.serving || basis.grams === 100)
+          ? [{ printed, unit, grams: basis.grams }]
+          : [],
       )
       // The larger the basis, the less the figure has been rounded.
       .sort((first, second) => second.grams - first.grams)
@@ -50,28 +61,48 @@ function kcalPerKgOf(figures: EnergyFigure[], analysis: Analysis): number | null
   const [inKcal] = valuesIn(['kcal']);
   const [inJoules] = valuesIn(['kj', 'mj']);
   if (inKcal === undefined) return inJoules === undefined ? null : Math.round(inJoules);
-  const disagree =
-    inJoules !== undefined && Math.max(inKcal / inJoules, inJoules / inKcal) > MOST_DISAGREEMENT;
-  return disagree ? null : Number(inKcal.toFixed(1));
+  return inJoules !== undefined && disagree(inKcal, inJoules) ? null : Number(inKcal.toFixed(1));
 }
 
-function servingsOf(figures: EnergyFigure[]): Product['servings'] {
-  for (const { printed, unit, basis } of figures) {
-    if (unit !== 'kcal' || typeof basis !== 'string' || basis === 'other') continue;
-    const [kcal] = valueWithin(printed, 1, KCAL_PER_SERVING);
-    if (kcal !== undefined) return [{ unit: basis, kcal, grams: null }];
+function roundGrams(grams: number): number {
+  return Number(grams.toPrecision(3));
+}
+
+/** A weight that the food's density rules out is that of the bag, or of a cup of water. */
+function servingOf({ printed, unit, basis }: EnergyFigure, kcalPerKg: number | null): Serving[] {
+  const { serving = null, grams = null } = basis ?? {};
+  if (unit !== 'kcal' || serving === null || serving === 'other') return [];
+  const range = serving === 'piece' ? KCAL_PER_PIECE : KCAL_PER_SERVING;
+  return valueWithin(printed, 1, range).map((kcal) => {
+    const fits = grams !== null && !(kcalPerKg && disagree((kcal / grams) * 1000, kcalPerKg));
+    return { unit: serving, kcal, grams: fits ? roundGrams(grams) : null };
+  });
+}
+
+/** A size can be printed in several languages, or once with its energy and once with its weight. */
+function eachOnce(sizes: Serving[]): Serving[] {
+  const kept: Serving[] = [];
+  for (const size of sizes) {
+    const same = kept.find(({ unit, kcal }) => unit === size.unit && (size.kcal ?? kcal) === kcal);
+    if (same) same.grams ??= size.grams;
+    else kept.push({ ...size });
   }
-  return [];
+  return kept;
 }
 
 /** Reads the printed energy, and tells where each figure starts. Nothing is estimated. */
 export function readEnergy(
   folded: string,
-  analysis: Analysis,
+  analysis: Figures,
 ): { energy: Energy; starts: number[] } {
   const figures = findEnergyFigures(folded);
+  const kcalPerKg = kcalPerKgOf(figures, analysis);
+  const weighed = findWeighedServings(folded).flatMap(({ serving: unit, grams }) =>
+    unit && unit !== 'other' && grams ? [{ unit, kcal: null, grams: roundGrams(grams) }] : [],
+  );
+  const sizes = [...figures.flatMap((figure) => servingOf(figure, kcalPerKg)), ...weighed];
   return {
-    energy: { kcalPerKg: kcalPerKgOf(figures, analysis), servings: servingsOf(figures) },
+    energy: { kcalPerKg, servings: eachOnce(sizes).slice(0, MAX_SERVING_SIZES) },
     starts: figures.map(({ start }) => start),
   };
 }

@@ -1,89 +1,97 @@
-import { BOUNDS } from '../../vocabulary/pack/analysis';
-import { GRAMMAR } from '../../vocabulary/terms/grammar';
 import { splitIntoRuns } from '../../vocabulary/words/runs';
-import { anyNutrient, findNutrientNames, type NutrientName } from './nutrient-names';
-import { anyOf, exactly, textAfter, textBefore } from './patterns';
+import { findNutrientNames, type NutrientName } from './nutrient-names';
+import {
+  boundAfterName,
+  boundBeforeName,
+  isOnlyFiller,
+  rowOfValuesAfter,
+  valuesAround,
+  type Bound,
+  type Value,
+} from './nutrient-values';
 
-/** A nutrient's name with its value as printed, unit included. */
-export type Figure = NutrientName & { printed: string | null };
+/** A nutrient's name with its values as printed, one for each column. */
+export type Figure = Row & { bound: Bound | null };
 
-type Neighbours = NutrientName & { before: string | null; after: string | null };
+type Row = NutrientName & { values: Value[] };
+type Neighbours = NutrientName & ReturnType<typeof valuesAround>;
 
-const plainNumber = "\\d+(?:[.,']\\d+)?";
-const numberWithStraySpace = '\\d{1,2}(?:[.,] | [.,])\\d{1,2}(?= ?%)';
-const bareFraction = '(?<=[ (])\\.\\d+';
-const number = `(?:${numberWithStraySpace}|${plainNumber}|${bareFraction})`;
-const percentage = `${number} ?%`;
-const unit = '(?:%|(?:[mμ]?g(?: ?/ ?kg)?|kcal|kj|iu|ui|ie)(?![a-z]))';
-const bound = `${anyOf(BOUNDS)}(?![a-z])`;
-const aside = '\\([^\\d()]{0,25}\\)';
-const translation = '/[a-z ]{3,25}';
-const filler = `(?:${aside}|${translation}|,? ?${bound}|[\\s:.*()[\\]%=|<>≤≥~'"-]){0,12}?`;
+const JOINS_A_PAIR = /^\s?(?:[/:]|to|zu)\s?$/;
 
-/** In "2B%" and "2 6%", the 2 is only the start of the value. */
-const brokenValue = '\\d(?:[a-z]| \\d) ?%';
-
-const VALUE_AFTER = new RegExp(`^(?!\\))${filler}(?!${brokenValue})(${number}(?: ?${unit})?)`);
-/** OCR mixes in a scrap of the next column: "Protein chlo 10%". */
-const VALUE_AFTER_A_SCRAP = new RegExp(
-  `^[ :,;]{1,2}(?!${anyNutrient})[a-z]{0,4}[\\s.:)]{0,3}(${percentage})(?! ?[a-z])`,
-);
-const VALUE_BEFORE = new RegExp(
-  `(?<![\\d.,])(${percentage}) ?(?:${bound}\\.? |${anyOf(GRAMMAR.of)}[ '])?$`,
-);
-/** After "5% protein", another word such as "hydrolysate" shows an ingredient. */
-const ANOTHER_WORD = new RegExp(`^ (?!${bound}|${anyOf(GRAMMAR.and)} |${anyNutrient})[a-z]`);
-const ROW_OF_VALUES = new RegExp(
-  `(?<![\\d.,])${percentage}(?:[\\s,;]{1,2}${number}(?: ?%)?){2,20}`,
-);
-const VALUE = new RegExp(`${number}(?: ?%)?`, 'g');
-const ONLY_FILLER = exactly(`${filler},? ?`);
-const LONGEST_TABLE_HEAD = 240;
-
-function withNeighbours(folded: string, name: NutrientName): Neighbours {
-  const following = textAfter(folded, name.end);
-  const before = ANOTHER_WORD.test(following)
-    ? null
-    : VALUE_BEFORE.exec(textBefore(folded, name.start));
-  const after =
-    VALUE_AFTER.exec(following) ?? (before ? null : VALUE_AFTER_A_SCRAP.exec(following));
-  return { ...name, before: before?.[1] ?? null, after: after?.[1] ?? null };
+function shareAValue({ after }: Neighbours, { before }: Neighbours): boolean {
+  return after.some(({ start }) => start === before?.start);
 }
 
-function shareAValue(last: Neighbours, next: Neighbours): boolean {
-  return last.after !== null && last.after === next.before;
+/**
+ * In "26% protein 12% fat" a value touches two names, and the ends of the run tell whose it is.
+ * Minerals stand among names that aren't known here, so they face as the main nutrients do.
+ */
+function assignValues(names: Neighbours[]): Row[] {
+  let valuesLead = false;
+  return splitIntoRuns(names, shareAValue).flatMap((run) => {
+    const couldLead = run[0]?.before !== null && !/[%g]/.test(run.at(-1)?.after[0]?.unit ?? '');
+    if (run.some(({ certainty }) => certainty !== 'ambiguous')) valuesLead = couldLead;
+    return run.map(({ before, after, ...name }) => ({
+      ...name,
+      values: valuesLead && couldLead && before ? [before] : after,
+    }));
+  });
 }
 
-/** In "26% protein 12% fat" a value touches two names, and the ends of the run tell whose it is. */
-function assignValues(run: Neighbours[]): Figure[] {
-  const valuesLead = run[0]?.before && !run.at(-1)?.after?.includes('%');
-  return run.map(({ before, after, ...name }) => ({
-    ...name,
-    printed: valuesLead ? before : after,
-  }));
+function oneEach(rows: Row[], values: Value[]): Row[] {
+  return rows.map((row, index) => ({ ...row, values: values.slice(index, index + 1) }));
 }
 
 /** A table read by columns gives all its names and then all its values. */
-function fillFromRow(folded: string, heads: Figure[]): Figure[] {
+function fillFromRow(folded: string, heads: Row[]): Row[] {
   const [first] = heads;
   const last = heads.at(-1);
-  if (!first || !last || heads.length < 3) return heads;
-  const values = ROW_OF_VALUES.exec(textAfter(folded, last.end, LONGEST_TABLE_HEAD))?.[0].match(
-    VALUE,
-  );
-  if (!values) return heads;
+  if (!first || !last || new Set(heads.map(({ nutrient }) => nutrient)).size < 3) return heads;
+  const values = rowOfValuesAfter(folded, last.end);
+  if (values.length === 0) return heads;
 
   const startsAtTheTop = first.nutrient === 'proteinPct' || first.nutrient === 'moisturePct';
-  if (!startsAtTheTop || values.length < heads.length) return [];
-  return heads.map((head, index) => ({ ...head, printed: values[index] ?? null }));
+  return startsAtTheTop && values.length >= heads.length ? oneEach(heads, values) : [];
+}
+
+/** "Calcium/phosphorus 1.2%/0.9%" gives both, and "calcium/phosphorus 1.3" only their ratio. */
+function splitPair(rows: Row[]): Row[] {
+  const { values = [] } = rows.at(-1) ?? {};
+  if (rows.length === 1) return rows;
+  return values[rows.length - 1]?.unit === '%' ? oneEach(rows, values) : [];
+}
+
+/** In "26% min fat 14%" a bound touches two rows. The first on the label shows which way they face. */
+function withBounds(folded: string, rows: Row[]): Figure[] {
+  const sides = rows.map(({ start, end, values: [value] }) => ({
+    leading: boundBeforeName(folded, start),
+    trailing: value?.boundAfter ?? boundAfterName(folded, end),
+  }));
+  const side = sides.find(({ leading, trailing }) => leading ?? trailing)?.leading
+    ? 'leading'
+    : 'trailing';
+  return rows.map((row, index) => ({
+    ...row,
+    bound: row.values[0]?.boundBefore ?? sides[index]?.[side] ?? null,
+  }));
 }
 
 export function findFigures(folded: string): Figure[] {
-  const names = findNutrientNames(folded).map((name) => withNeighbours(folded, name));
-  const figures = splitIntoRuns(names, shareAValue).flatMap(assignValues);
-  const areTableHeads = (last: Figure, next: Figure) =>
-    last.printed === null && ONLY_FILLER.test(folded.slice(last.end, next.start));
-  return splitIntoRuns(figures, areTableHeads)
+  const between = (last: Row, next: Row) => folded.slice(last.end, next.start);
+  const areTableHeads = (last: Row, next: Row) =>
+    last.values.length === 0 && isOnlyFiller(between(last, next));
+  const areAPair = (last: Row, next: Row) =>
+    last.nutrient !== next.nutrient &&
+    last.certainty === 'ambiguous' &&
+    JOINS_A_PAIR.test(between(last, next));
+
+  const names = findNutrientNames(folded).map((name) => ({
+    ...name,
+    ...valuesAround(folded, name),
+  }));
+  const rows = assignValues(names);
+  const filled = splitIntoRuns(splitIntoRuns(rows, areAPair).flatMap(splitPair), areTableHeads)
     .flatMap((heads) => fillFromRow(folded, heads))
-    .filter(({ printed }) => printed !== null);
+    .filter(({ values }) => values.length > 0);
+  return withBounds(folded, filled);
 }

@@ -38,7 +38,6 @@ export function readLabel(labelText: string, { fromPhoto = false }: ReadingOptio
     ...readStatements(folded),
     ...lists,
     ...analysis,
-    bounds: {},
     ...energy,
     taurine: sections.flatMap((section) => splitItems(section.text)).some(namesTaurine),
   };

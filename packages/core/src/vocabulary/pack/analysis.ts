@@ -2,15 +2,14 @@ import type { Names } from '../terms/term';
 
 /** Their values aren't kept, but must not be taken for a neighbour's. */
 export const OTHER_NUTRIENTS: Names = {
-  en: `calcium, phosphorus, sodium, potassium, magnesium, taurine, starch, carbohydrate,
-    carbohydrates, NFE, saturated fat, linoleic acid, omega 3 fats, omega 6 fats, omega 3 oils,
-    omega 6 oils, trans fat`,
-  de: 'Kalzium, Phosphor, Natrium, Kalium, Taurin, Stärke, Kohlenhydrate',
-  fr: 'phosphore, amidon, glucides, acides gras',
-  es: 'calcio, fósforo, sodio, magnesio, taurina',
-  nl: 'fosfor, zetmeel, koolhydraten',
-  any: 'omega 3, omega 6, omega 9',
+  en: `taurine, starch, carbohydrate, carbohydrates, NFE, saturated fat, linoleic acid, trans fat,
+    chloride`,
+  de: 'Taurin, Stärke, Kohlenhydrate',
+  fr: 'amidon, glucides, acides gras',
+  es: 'taurina',
   it: 'acidi grassi',
+  nl: 'zetmeel, koolhydraten',
+  any: 'omega 9, DHA, EPA',
 };
 
 /** Beside a name, these show that it is a nutrient and no ingredient. */
@@ -23,12 +22,56 @@ export const CRUDE: Names = {
   nl: 'ruw, ruwe, gehalte',
 };
 
-export const BOUNDS: Names = {
-  en: `min, max, minimum, maximum, not less than, not more than, no less than, no more than,
-    at least, approx, about, total, as fed`,
-  de: 'mind, ca',
-  fr: 'au moins, au plus, environ',
-  es: 'mínimo, máximo, mínima, máxima',
-  it: 'minimo, massimo',
-  nl: 'minimaal, maximaal',
+export const BOUNDS = {
+  min: {
+    en: 'min, minimum, not less than, no less than, at least',
+    de: 'mind, mindestens',
+    fr: 'au moins, mini',
+    es: 'mínimo, mínima',
+    nl: 'minimaal',
+  },
+  max: {
+    en: 'max, maximum, not more than, no more than, at most, less than',
+    de: 'höchstens, maximal',
+    fr: 'au plus, maxi',
+    es: 'máximo, máxima',
+    it: 'massimo',
+    nl: 'maximaal',
+  },
+  typical: { en: 'approx, about, total, as fed, typical, average', de: 'ca', fr: 'environ' },
+} satisfies Record<string, Names>;
+
+/** What a figure, or a column of them, is a share of. */
+export const SHARES_OF = {
+  food: {
+    en: 'as fed, as is, as sold, as served, wet basis, wet matter, fresh matter',
+    de: 'Originalsubstanz, Frischsubstanz, Frischmasse, Feuchtsubstanz, ursprünglicher Substanz',
+    fr: 'matière brute, sur brut, tel quel, produit brut',
+    es: 'tal cual, materia fresca, materia húmeda, base húmeda',
+    it: 'tal quale',
+    nl: 'vers product, natte stof, zoals gevoerd',
+  },
+  'dry matter': {
+    en: 'dry matter, dry weight, dry basis, DM, DMB',
+    de: 'Trockenmasse, Trockensubstanz, TS',
+    fr: 'matière sèche, MS, sur sec',
+    es: 'materia seca, base seca',
+    it: 'sostanza secca',
+    nl: 'droge stof, DS',
+  },
+  calories: {
+    en: `caloric basis, caloric distribution, calorie distribution, energy distribution,
+      calorie breakdown, caloric breakdown, energy profile, calories from, % of calories, % of ME,
+      % ME, % kcal`,
+  },
+} satisfies Record<string, Names>;
+
+/** Above the column of names. */
+export const NAME_COLUMN: Names = {
+  en: 'nutrient, nutrients',
+  de: 'Nährstoff, Nährstoffe',
+  fr: 'nutriment, nutriments',
+  es: 'nutriente, nutrientes',
+  it: 'nutrienti',
+  nl: 'voedingsstof, voedingsstoffen',
 };

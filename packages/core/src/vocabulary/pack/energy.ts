@@ -37,16 +37,6 @@ export const GROSS_ENERGY: Names = {
   nl: 'bruto energie',
 };
 
-/** After a figure: it is for the food without its water. */
-export const DRY_MATTER: Names = {
-  en: 'dry matter, DM',
-  de: 'Trockenmasse, Trockensubstanz, TS',
-  fr: 'matière sèche, MS',
-  es: 'materia seca',
-  it: 'sostanza secca',
-  nl: 'droge stof',
-};
-
 export const GRAMS_IN: [Names, number][] = [
   [{ any: 'kg, kilo, kilogram, kilogramme, kilogramm, kilogramo, chilogrammo' }, 1000],
   [{ any: 'g, gr, gm, gram, grams, gramm, grammes, gramos, grammi' }, 1],
@@ -55,21 +45,40 @@ export const GRAMS_IN: [Names, number][] = [
 ];
 
 export const SERVINGS = {
-  cup: { en: 'cup', de: 'Tasse, Messbecher', es: 'taza', it: 'tazza' },
+  cup: { en: 'cup', de: 'Tasse, Messbecher', es: 'taza', it: 'tazza', nl: 'maatbeker' },
   can: { en: 'can, tin', de: 'Dose', fr: 'boîte', es: 'lata', it: 'lattina', nl: 'blik, blikje' },
   pouch: {
-    en: 'pouch, sachet',
+    en: 'pouch, sachet, tube',
     de: 'Beutel',
     es: 'sobre, bolsita',
     it: 'busta, bustina',
     nl: 'zakje',
   },
+  tray: {
+    en: 'tray, tub, pot, bowl, carton, container',
+    de: 'Schale',
+    fr: 'barquette',
+    es: 'tarrina, bandeja',
+    it: 'vaschetta',
+    nl: 'kuipje',
+  },
+  piece: {
+    en: 'piece, treat, stick, chew, biscuit, bone, patty, nugget, strip',
+    de: 'Stück',
+    fr: 'friandise, bâtonnet',
+    es: 'pieza, unidad',
+    it: 'pezzo',
+    nl: 'stuk',
+  },
+  /** Of no size that an owner could measure out. */
+  other: { en: 'serving, portion, scoop, pack, bag', es: 'ración', it: 'porzione', nl: 'portie' },
 } satisfies Record<string, Names>;
 
-export const OTHER_SERVINGS: Names = {
-  en: `treat, piece, stick, chew, biscuit, bone, serving, tray, tub, tube, pot, patty, nugget,
-    scoop, carton, container, pack, bowl`,
-  de: 'Stück, Schale',
-  fr: 'barquette',
-  nl: 'stuk, kuipje',
+/** Between a serving and its weight or energy: "one cup holds 100 g". */
+export const HOLDS: Names = {
+  en: 'contains, provides, holds, weighs, equals, has, is',
+  de: 'enthält, entspricht',
+  fr: 'contient, apporte',
+  es: 'contiene, aporta',
+  nl: 'bevat',
 };

@@ -5,12 +5,28 @@ export interface NutrientFacts {
   names: Names;
   /** These are also ingredients or everyday words, so they count only among other nutrients. */
   ambiguousNames?: Names;
+  /** An element's, which packs print in place of its name or after it. */
+  symbol?: string;
   /** Chews, oils and supplements go beyond this, but a lost decimal mark is the likelier cause. */
   mostUsualPct: number;
   mostPct: number;
   decimals: number;
   /** Its share is already counted in that of another. */
   partOf?: 'ashPct' | 'fatPct';
+}
+
+function omegaNames(series: number): Names {
+  const [omega, n] = [`omega ${series}`, `n ${series}`];
+  return {
+    en: `${omega}, ${omega} fatty acids, ${omega} fatty acid, ${omega} fats, ${omega} oils,
+      ${n} fatty acids`,
+    de: `${omega} Fettsäuren, ${n} Fettsäuren`,
+    fr: `omégas ${series}, acides gras ${omega}, acides gras ${n}`,
+    es: `ácidos grasos ${omega}, ácidos grasos ${n}`,
+    it: `acidi grassi ${omega}, acidi grassi ${n}`,
+    nl: `${omega} vetzuren, ${omega} vetzuur, ${n} vetzuren`,
+    any: `ω ${series}`,
+  };
 }
 
 const TABLE = {
@@ -98,7 +114,8 @@ const TABLE = {
   },
   calciumPct: {
     title: 'Calcium',
-    names: { en: 'calcium' },
+    names: { en: 'calcium', de: 'Kalzium', es: 'calcio' },
+    symbol: 'Ca',
     mostUsualPct: 3,
     mostPct: 30,
     decimals: 2,
@@ -106,7 +123,14 @@ const TABLE = {
   },
   phosphorusPct: {
     title: 'Phosphorus',
-    names: { en: 'phosphorus' },
+    names: {
+      en: 'phosphorus, phosphorous, phos',
+      de: 'Phosphor',
+      fr: 'phosphore',
+      es: 'fósforo',
+      nl: 'fosfor',
+    },
+    symbol: 'P',
     mostUsualPct: 2,
     mostPct: 20,
     decimals: 2,
@@ -114,7 +138,8 @@ const TABLE = {
   },
   sodiumPct: {
     title: 'Sodium',
-    names: { en: 'sodium' },
+    names: { en: 'sodium', de: 'Natrium', es: 'sodio' },
+    symbol: 'Na',
     mostUsualPct: 1.5,
     mostPct: 10,
     decimals: 2,
@@ -122,7 +147,8 @@ const TABLE = {
   },
   potassiumPct: {
     title: 'Potassium',
-    names: { en: 'potassium' },
+    names: { en: 'potassium', de: 'Kalium', es: 'potasio', it: 'potassio' },
+    symbol: 'K',
     mostUsualPct: 2,
     mostPct: 10,
     decimals: 2,
@@ -130,7 +156,8 @@ const TABLE = {
   },
   magnesiumPct: {
     title: 'Magnesium',
-    names: { en: 'magnesium' },
+    names: { en: 'magnesium', es: 'magnesio' },
+    symbol: 'Mg',
     mostUsualPct: 0.3,
     mostPct: 5,
     decimals: 3,
@@ -138,7 +165,7 @@ const TABLE = {
   },
   omega3Pct: {
     title: 'Omega-3',
-    names: { en: 'omega 3' },
+    names: omegaNames(3),
     mostUsualPct: 4,
     mostPct: 60,
     decimals: 2,
@@ -146,7 +173,7 @@ const TABLE = {
   },
   omega6Pct: {
     title: 'Omega-6',
-    names: { en: 'omega 6' },
+    names: omegaNames(6),
     mostUsualPct: 7,
     mostPct: 75,
     decimals: 2,

@@ -10,7 +10,7 @@ export const PACK_WORDS: Names[] = [
   ...Object.values(HEADINGS),
   ...MAIN_NUTRIENTS.map((nutrient) => NUTRIENTS[nutrient].names),
   ...Object.values(LIFE_STAGES),
-  BOUNDS,
+  ...Object.values(BOUNDS),
   COMPLEMENTARY,
   COMPLETE,
   CRUDE,
