@@ -2,6 +2,8 @@ import { refusalSchema, type Refusal, type Route, type RouteOutput } from '@pfs/
 import type { Api, ApiFailure, ApiResult, CallOptions } from '../ports/api';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+/** A photo's deadline grows by the time that it takes at this speed. */
+const SLOWEST_BYTES_PER_MS = 8;
 
 const UNREACHABLE: ApiFailure = {
   code: 'unreachable',
@@ -46,12 +48,17 @@ export function createApi({ serverUrl, token, fetch, onRefusal }: ApiOptions): A
   /** The deadline covers the reply's body too. A reply that isn't ours, say a hotel's, is unreachable. */
   async function send<Value>(
     { path, headers, ...request }: Outgoing,
-    read: (response: Response) => Promise<Value> | Value,
+    read: (response: Response, allowFor: (bytes: number) => void) => Promise<Value> | Value,
     { signal, timeoutMs = DEFAULT_TIMEOUT_MS }: CallOptions = {},
   ): Promise<ApiResult<Value>> {
     const controller = new AbortController();
     const abort = () => controller.abort();
-    const deadline = setTimeout(abort, timeoutMs);
+    let deadline: ReturnType<typeof setTimeout> | undefined;
+    function allowFor(bytes: number): void {
+      clearTimeout(deadline);
+      deadline = setTimeout(abort, timeoutMs + bytes / SLOWEST_BYTES_PER_MS);
+    }
+    allowFor(request.body instanceof Uint8Array ? request.body.length : 0);
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
     const bearer = token();
@@ -62,7 +69,7 @@ export function createApi({ serverUrl, token, fetch, onRefusal }: ApiOptions): A
         headers: { ...headers, ...(bearer && { Authorization: `Bearer ${bearer}` }) },
         signal: controller.signal,
       });
-      if (response.ok) return { ok: true, value: await read(response) };
+      if (response.ok) return { ok: true, value: await read(response, allowFor) };
       const refusal = refusalSchema.parse(await response.json());
       onRefusal?.(refusal);
       return { ok: false, ...refusal };
@@ -91,7 +98,10 @@ export function createApi({ serverUrl, token, fetch, onRefusal }: ApiOptions): A
     getBytes: (path, options) =>
       send(
         { method: 'GET', path },
-        async (response) => new Uint8Array(await response.arrayBuffer()),
+        async (response, allowFor) => {
+          allowFor(Number(response.headers.get('Content-Length')));
+          return new Uint8Array(await response.arrayBuffer());
+        },
         options,
       ),
   };

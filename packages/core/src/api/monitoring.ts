@@ -41,7 +41,7 @@ export const checkHealth = {
   path: '/api/health',
   access: 'public',
   input: emptySchema,
-  output: z.object({ status: z.literal('ok') }),
+  output: z.object({ status: z.enum(['ok', 'photos-missing']) }),
 } satisfies Route;
 
 /** Keeps an error's kind and its positions in the bundle. Its message may quote the user. */

@@ -1,5 +1,6 @@
 import { photoPath } from '@pfs/core/api/sync';
-import type { ApiFailure } from '../../ports/api';
+import { photoIdBy } from '@pfs/core/values/photo-id';
+import type { ApiFailure, ApiResult } from '../../ports/api';
 import type { PhotoFolder } from '../../ports/storage';
 import type { Announce, Photos } from '../household-data';
 import { TRANSFER_TIMEOUT_MS, type ServerLink } from '../sync/server-link';
@@ -7,19 +8,25 @@ import { photosOfEveryCopy, photosOfHousehold, withoutDrafts } from './photo-ref
 
 interface PhotosOptions extends ServerLink {
   photoFolder: PhotoFolder;
+  userId: string;
   newId: () => string;
   announce: Announce;
 }
 
+export interface Fetched {
+  /** Named by a record, but neither on this device nor to be had from the server. */
+  missingPhotos: number;
+}
+
 export interface OwnedPhotos extends Photos {
-  downloadAll: () => Promise<ApiFailure | null>;
+  downloadAll: () => Promise<ApiResult<Fetched>>;
   /** A record reaches other members before its photo does, so a first try may find nothing. */
   retryMissed: () => Promise<void>;
   removeUnused: () => Promise<void>;
 }
 
 export function createPhotos(options: PhotosOptions): OwnedPhotos {
-  const { copy, api, householdId, photoFolder, newId, announce } = options;
+  const { copy, api, householdId, photoFolder, userId, newId, announce } = options;
   /** Kept since the app started and not yet named by a record, so an open form may hold them. */
   const fresh = new Set<string>();
   const missed = new Set<string>();
@@ -45,12 +52,14 @@ export function createPhotos(options: PhotosOptions): OwnedPhotos {
     return running;
   }
 
-  async function obtainAll(photoIds: string[]): Promise<ApiFailure | null> {
-    for (const photoId of photoIds) {
+  async function obtainAll(photoIds: string[]): Promise<ApiResult<Fetched>> {
+    let missingPhotos = 0;
+    for (const photoId of new Set(photoIds)) {
       const failure = await obtain(photoId);
-      if (failure && failure.code !== 'not-found') return failure;
+      if (failure?.code === 'not-found') missingPhotos += 1;
+      else if (failure) return { ...failure, ok: false };
     }
-    return null;
+    return { ok: true, value: { missingPhotos } };
   }
 
   async function removeIfUnused(photoIds: string[]): Promise<void> {
@@ -67,7 +76,7 @@ export function createPhotos(options: PhotosOptions): OwnedPhotos {
 
   return {
     async keep(photo) {
-      const photoId = newId();
+      const photoId = photoIdBy(userId, newId());
       fresh.add(photoId);
       await photoFolder.copyIn(photoId, photo);
       return photoId;

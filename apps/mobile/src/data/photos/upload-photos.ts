@@ -18,7 +18,7 @@ export async function uploadPhotos(
     if (bytes) {
       const options = { signal, timeoutMs: TRANSFER_TIMEOUT_MS };
       const result = await api.putJpeg(photoPath(householdId, photoId), bytes, options);
-      if (!result.ok && result.code === 'pro-needed') break;
+      if (signal.aborted || (!result.ok && result.code === 'pro-needed')) break;
       if (!result.ok && !FINAL_REFUSALS.includes(result.code)) return result;
     }
     await finishUpload(copy, photoId);

@@ -13,15 +13,24 @@ export async function queueUploads(
   );
 }
 
+const QUEUE_NAMED_PHOTOS = `insert or ignore into uploads
+  select household, photo.value, records.type, records.id
+  from records, json_each(photo_ids) as photo where household = ? and photo_ids is not null`;
+
 /** For records that are offered to a server, or a household, that may not have their photos. */
 export async function queueEveryPhoto({ query, household }: Rows): Promise<void> {
-  await query(
-    `insert or ignore into uploads
-     select household, photo.value, records.type, records.id
-     from records, json_each(photo_ids) as photo
-     where household = ? and photo_ids is not null and state = 'waiting'`,
-    [household],
-  );
+  await query(`${QUEUE_NAMED_PHOTOS} and state = 'waiting'`, [household]);
+}
+
+export async function queueWantedPhotos(
+  { query, household }: Rows,
+  photoIds: string[],
+): Promise<void> {
+  if (photoIds.length === 0) return;
+  await query(`${QUEUE_NAMED_PHOTOS} and photo.value in (select value from json_each(?))`, [
+    household,
+    JSON.stringify(photoIds),
+  ]);
 }
 
 /** The server takes a photo only once it has the record that names it. */

@@ -2,9 +2,11 @@ import type { SyncPage } from '@pfs/core/api/sync';
 import { isSameValue, mergeCells } from '@pfs/core/sync/cells';
 import { byKey, keyOf, type SyncedRecord } from '@pfs/core/sync/synced-record';
 import type { Rows } from '../database/household-copy';
+import { queueWantedPhotos } from '../photos/upload-queue';
 import { findRecords, saveRecords, type LocalRecord } from '../records/record-rows';
 import { resendRefused } from './outbox';
 import { saveCursor } from './progress';
+import { keepReceipts } from './receipts';
 
 /**
  * A record leaves the outbox only when the server's copy holds all that this one does. So an edit
@@ -32,6 +34,8 @@ export async function applyPage(rows: Rows, page: SyncPage, sent: SyncedRecord[]
     changed.set(key, reconcile(pulled, changed.get(key) ?? local.get(key)));
   }
   await saveRecords(rows, [...changed.values()]);
+  await keepReceipts(rows, page.receipts);
+  await queueWantedPhotos(rows, page.wantedPhotoIds);
   await saveCursor(rows, page.cursor);
 
   // The server deletes the parked records of a deleted pet, with or without Pro.

@@ -7,12 +7,15 @@ import { topicsOf } from '../records/topics';
 import { applyPage } from './apply-page';
 import { lowerFutureStamps, nextEdits, offerEverythingAgain } from './outbox';
 import { readProgress, saveClockOffset } from './progress';
+import { handInAllReceipts } from './receipts';
 import { TRANSFER_TIMEOUT_MS, type ServerLink } from './server-link';
 
 interface ExchangeOptions {
   push: boolean;
   signal: AbortSignal;
   announce: Announce;
+  /** Called before everything is offered again. */
+  onRestore: () => Promise<void>;
 }
 
 const CANCELLED = { ok: false, code: 'cancelled', message: 'Syncing was stopped.' } as const;
@@ -30,9 +33,10 @@ async function applyReply(rows: Rows, request: SyncRequest, reply: SyncReply, no
 }
 
 async function exchangePages(
-  { copy, api, clock, householdId }: ServerLink,
-  { push, signal, announce }: ExchangeOptions,
+  link: ServerLink,
+  { push, signal, announce, onRestore }: ExchangeOptions,
 ): Promise<ApiResult<SyncReply>> {
+  const { copy, api, clock, householdId } = link;
   let last: { request: SyncRequest; reply: SyncReply } | undefined;
   for (;;) {
     const edits = push ? await nextEdits(copy) : [];
@@ -43,12 +47,17 @@ async function exchangePages(
     if (signal.aborted) return CANCELLED;
     if (isSameValue(request, last?.request)) return STUCK;
 
+    // Without a cursor nothing shows that the server remembers who has left.
+    const failure = request.cursor === null && (await handInAllReceipts(link, signal));
+    if (failure) return { ...failure, ok: false };
+
     const result = await api.call(syncRecords, request, { signal, timeoutMs: TRANSFER_TIMEOUT_MS });
     if (signal.aborted) return CANCELLED;
     if (!result.ok || result.value.status === 'erased') return result;
 
     const reply = result.value;
     const now = clock.now();
+    if (reply.status === 'restored') await onRestore();
     await copy.transaction((rows) => applyReply(rows, request, reply, now));
     if (reply.status === 'page') {
       const deleted = reply.records.filter(({ cells }) => !cells);

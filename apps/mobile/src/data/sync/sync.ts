@@ -2,30 +2,18 @@ import { deleteCloudCopy } from '@pfs/core/api/sync';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { ApiFailure, ApiResult } from '../../ports/api';
-import type { Signal } from '../../ports/device';
-import type { PhotoFolder } from '../../ports/storage';
 import type { Announce, Sync, SyncStatus } from '../household-data';
-import type { OwnedPhotos } from '../photos/photos';
-import { uploadPhotos } from '../photos/upload-photos';
+import { startPhotoTransfers, type PhotoTransferOptions } from '../photos/photo-transfers';
+import type { Fetched } from '../photos/photos';
 import type { BackupSetting } from './backup-setting';
 import { exchangeRecords } from './exchange';
 import { countUnsent, offerEverythingAgain, resendRefused } from './outbox';
 import { readProgress, saveLastSynced } from './progress';
 import { createScheduler } from './scheduler';
-import type { ServerLink } from './server-link';
+import { STORAGE_FAILURE } from './server-link';
 
-const STORAGE_FAILURE: ApiFailure = {
-  code: 'unavailable',
-  message: 'This device couldn’t save what it synced. Free some space.',
-};
-
-interface SyncOptions extends ServerLink {
+interface SyncOptions extends PhotoTransferOptions {
   backup: BackupSetting;
-  photos: OwnedPhotos;
-  photoFolder: PhotoFolder;
-  online: Signal;
-  foreground: Signal;
-  pro: Signal;
   announce: Announce;
 }
 
@@ -35,7 +23,7 @@ interface OwnedSync extends Sync {
 }
 
 export async function startSync(options: SyncOptions): Promise<OwnedSync> {
-  const { copy, api, clock, householdId, backup, photos, photoFolder, announce } = options;
+  const { copy, api, clock, householdId, backup, photos, announce } = options;
   const status = createStore<SyncStatus>()(() => ({
     backupOn: backup.isOn(),
     syncing: false,
@@ -48,19 +36,33 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
   const inTurn = pLimit(1);
   let requests = new AbortController();
   let wasJustTurnedOn = false;
+  const failures: Record<'records' | 'photos', ApiFailure | null> = { records: null, photos: null };
 
   async function refreshStatus(): Promise<void> {
     const [counts, { lastSyncedAt }] = await Promise.all([countUnsent(copy), readProgress(copy)]);
     status.setState({ ...counts, lastSyncedAt, backupOn: backup.isOn() });
   }
 
+  function showFailures(changes: Partial<typeof failures>): void {
+    Object.assign(failures, changes);
+    status.setState({ failure: (failures.records ?? failures.photos)?.message ?? null });
+  }
+
+  /** The server may have forgotten the photo under way, and that backup was turned on. */
+  async function onRestore(): Promise<void> {
+    photoTransfers.pause();
+    await backup.set(backup.isOn());
+  }
+
   function cancelRequests(): void {
+    photoTransfers.pause();
     requests.abort();
     requests = new AbortController();
   }
 
   /** Backup goes off first, or this device would upload again what the user has just deleted. */
   async function forgetCloudCopy(): Promise<null> {
+    photoTransfers.pause();
     await backup.set(false);
     await copy.transaction(offerEverythingAgain);
     await refreshStatus();
@@ -68,7 +70,7 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
   }
 
   async function transfer(signal: AbortSignal): Promise<ApiFailure | null> {
-    const result = await exchangeRecords(options, { push: true, signal, announce });
+    const result = await exchangeRecords(options, { push: true, signal, announce, onRestore });
     if (!result.ok) return result;
     if (result.value.status !== 'page') {
       if (!wasJustTurnedOn) return forgetCloudCopy();
@@ -77,56 +79,66 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
     }
     wasJustTurnedOn = false;
     await saveLastSynced(copy, clock.now());
-    await photos.retryMissed();
-    return result.value.pro ? uploadPhotos(options, photoFolder, signal) : null;
+    if (!signal.aborted) photoTransfers.resume(result.value);
+    return null;
   }
 
   async function pass(): Promise<boolean> {
     const { signal } = requests;
-    let failure: string | null = null;
+    let failure: ApiFailure | null = null;
     try {
       status.setState({ syncing: backup.isOn() });
       await backup.report();
-      if (backup.isOn()) failure = (await transfer(signal))?.message ?? null;
+      if (backup.isOn()) failure = await transfer(signal);
       await refreshStatus();
     } catch {
-      failure = STORAGE_FAILURE.message;
+      failure = STORAGE_FAILURE;
     }
-    status.setState({ syncing: false, failure: signal.aborted ? null : failure });
+    showFailures({ records: signal.aborted ? null : failure });
+    status.setState({ syncing: false });
     return failure === null;
   }
 
-  async function fetchEverything(): Promise<ApiFailure | null> {
+  async function fetchEverything(): Promise<ApiResult<Fetched>> {
     const { signal } = requests;
-    const result = await exchangeRecords(options, { push: false, signal, announce });
+    const result = await exchangeRecords(options, { push: false, signal, announce, onRestore });
     return result.ok ? photos.downloadAll() : result;
   }
 
-  async function eraseCloudCopy(): Promise<ApiFailure | null> {
-    const failure = await fetchEverything();
-    if (failure) return failure;
+  async function eraseCloudCopy(): Promise<ApiResult<Fetched>> {
+    const fetched = await fetchEverything();
+    if (!fetched.ok) return fetched;
     const result = await api.call(deleteCloudCopy, { householdId });
-    return result.ok ? forgetCloudCopy() : result;
+    if (!result.ok) return result;
+    await forgetCloudCopy();
+    return fetched;
   }
 
-  async function onRequest(task: () => Promise<ApiFailure | null>): Promise<ApiResult<true>> {
-    const failure = await inTurn(task).catch(() => STORAGE_FAILURE);
-    return failure ? { ...failure, ok: false } : { ok: true, value: true };
+  async function onRequest(task: () => Promise<ApiResult<Fetched>>): Promise<ApiResult<true>> {
+    const result = await inTurn(task).catch(() => ({ ...STORAGE_FAILURE, ok: false as const }));
+    return result.ok ? { ok: true, value: true } : result;
   }
 
   // The server may have been updated since it rejected them.
   await resendRefused(copy, 'rejected');
   await refreshStatus();
   const scheduler = createScheduler({ ...options, pass: () => inTurn(pass) });
+  const photoTransfers = startPhotoTransfers(options, (failure) =>
+    refreshStatus().then(
+      () => showFailures({ photos: failure }),
+      () => showFailures({ photos: STORAGE_FAILURE }),
+    ),
+  );
 
   return {
     status,
-    run: scheduler.now,
+    run: () => scheduler.now().then(photoTransfers.settled),
     async setBackup(on) {
       wasJustTurnedOn = on;
       if (!on) cancelRequests();
       await backup.set(on);
-      status.setState({ backupOn: on, failure: null });
+      showFailures({ records: null, photos: null });
+      status.setState({ backupOn: on });
       scheduler.afterEdit();
     },
     fetchEverything: () => onRequest(fetchEverything),
@@ -137,6 +149,7 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
     },
     stop() {
       scheduler.stop();
+      photoTransfers.stop();
       requests.abort();
     },
   };

@@ -8,7 +8,8 @@ import type { Api } from '../../http/api';
 import type { Context } from '../../http/context';
 import { spend, type RateLimit } from '../../http/rate-limit';
 import { readBytes, validate } from '../../http/read-input';
-import { noSuchPhoto, readPhoto, storePhoto, type PhotoKey } from './photos';
+import type { PhotoKey } from './photo-key';
+import { noSuchPhoto, readPhoto, storePhoto } from './photos';
 
 const UPLOADS: RateLimit = {
   name: 'photo-uploads',

@@ -1,6 +1,6 @@
 import type { Db } from '../../db/database';
 import type { Context } from '../../http/context';
-import { isNamedByRecord, mediaKeyOf, type PhotoKey } from './photos';
+import { isNamedByRecord, mediaKeyOf, type PhotoKey } from './photo-key';
 
 const BATCH_SIZE = 200;
 

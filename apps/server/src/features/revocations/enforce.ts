@@ -7,9 +7,9 @@ import {
 } from '../../db/tables/revocations';
 import type { Context } from '../../http/context';
 import { eraseAccount } from '../account/deletion';
-import { lockUser } from '../account/users';
+import { lockUser, updateUser } from '../account/users';
 import { endSession } from '../auth/sessions';
-import { lockHouseholds, updateHousehold } from '../households/households';
+import { lockHouseholds, membersOf, updateHousehold } from '../households/households';
 import { NO_INVITE } from '../households/invites';
 import { leaveAnyHousehold } from '../households/membership';
 import { emptyCloudCopy } from '../sync/erase-cloud-copy';
@@ -38,7 +38,12 @@ const ENDINGS: Record<RevocationKind, Ending> = {
   invite: underLock(lockHousehold, (transaction, id) =>
     updateHousehold(transaction, id, NO_INVITE),
   ),
-  'cloud-copy': underLock(lockHousehold, emptyCloudCopy),
+  'cloud-copy': underLock(lockHousehold, async (transaction, id) => {
+    await emptyCloudCopy(transaction, id);
+    for (const member of await membersOf(transaction, id)) {
+      await updateUser(transaction, member.id, { backupOn: false });
+    }
+  }),
 };
 
 function selectBack(kind: RevocationKind) {

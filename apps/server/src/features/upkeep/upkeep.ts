@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
 import type { Context } from '../../http/context';
 import { revokeGrants } from '../auth/revocations';
 import { recheckSubscriptions } from '../billing/subscriptions';
 import { NO_INVITE } from '../households/invites';
+import { askForAllLostPhotos } from '../media/lost-photos';
 import { removeUnusedMedia } from '../media/sweep';
+import { replayJournals } from '../revocations/journal';
 
 const EXPIRING_TABLES = [
   'emailedCodes',
@@ -13,6 +15,7 @@ const EXPIRING_TABLES = [
   'sessions',
   'erasedSessions',
   'revocationJobs',
+  'revocations',
 ] as const;
 
 async function removeExpiredRows({ db, clock }: Context): Promise<void> {
@@ -33,9 +36,11 @@ interface Chore {
 /** Each is safe to repeat, and to run on several servers at once. */
 const CHORES: Chore[] = [
   { name: 'subscriptions', everyMs: MINUTE_MS, run: recheckSubscriptions },
-  { name: 'revocations', everyMs: MINUTE_MS, run: revokeGrants },
+  { name: 'sign-in grants', everyMs: MINUTE_MS, run: revokeGrants },
+  { name: 'journals', everyMs: MINUTE_MS, run: replayJournals },
   { name: 'expired rows', everyMs: 10 * MINUTE_MS, run: removeExpiredRows },
   { name: 'unused photos', everyMs: HOUR_MS, run: (context) => removeUnusedMedia(context) },
+  { name: 'lost photos', everyMs: DAY_MS, run: askForAllLostPhotos },
 ];
 
 async function repeat({ name, everyMs, run }: Chore, context: Context, stopped: AbortSignal) {
