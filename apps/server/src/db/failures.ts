@@ -4,7 +4,7 @@ import pg from 'pg';
 const PASSING_SQL_STATES = /^(08|40|53|55|57)/;
 
 /** pg gives its own connection errors no code. */
-const CONNECTION_TROUBLE = /connect|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN/i;
+const CONNECTION_TROUBLE = /connect|not queryable|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN/i;
 
 /** Whether the same request may well succeed in a moment. */
 export function isOutage(error: unknown): boolean {

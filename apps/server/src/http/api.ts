@@ -1,4 +1,5 @@
 import type { Access, Route } from '@pfs/core/api/route';
+import { Semaphore } from 'async-mutex';
 import type { IRouter, Request, Response } from 'express';
 import type { z } from 'zod';
 import {
@@ -12,22 +13,30 @@ import {
 } from './access';
 import { clientNetwork } from './client-network';
 import type { Context } from './context';
+import { createHeavyLane, type HandOver } from './heavy-lane';
 import { createFloodLimit } from './rate-limit';
-import { inputReader } from './read-input';
-import { sendJson, type JsonText } from './send-json';
+import { bodyBytesOf, inputOf, readBody } from './read-input';
+import { sendJson } from './send-json';
 import { sessionIdIn } from './session-token';
 
 const SLOW_MS = 1000;
+/** Enough for a sync of a few meals. */
+const LIGHT_BODY_BYTES = 8192;
+const HEAVY_READS_AT_ONCE = 3;
 const VERBS = { GET: 'get', POST: 'post', PUT: 'put', PATCH: 'patch', DELETE: 'delete' } as const;
 
 export interface Endpoint {
   method: keyof typeof VERBS;
   path: `/api/${string}`;
   access: Access;
+  /** A signed-in route that states a limit of its own is served in the heavy lane. */
+  maxBodyBytes?: number;
 }
 
+export type Lane = 'light' | 'heavy';
+
 type Input<R extends Route> = z.output<R['input']>;
-type Reply<R extends Route> = z.input<R['output']> | JsonText;
+type Reply<R extends Route> = z.input<R['output']>;
 
 interface Call<R extends Route> {
   input: Input<R>;
@@ -45,11 +54,13 @@ export interface Api {
   /**
    * For a hot route. `read` selects `CALLER_COLUMNS` from `callers` together with the route's own
    * data, in one query that changes nothing. `answer` gets the row only if the caller is admitted.
+   * A request moves to the heavy lane, and is read again, only if its body is large or `isHeavy`.
    */
   mountWithRead: <R extends Route & { access: SignedInAccess }, Row extends CallerRow>(
     route: R,
-    read: (sessionId: string, input: Input<R>) => Promise<Row | undefined>,
+    read: (sessionId: string, input: Input<R>, lane: Lane) => Promise<Row | undefined>,
     answer: Handler<R, { row: Row }>,
+    isHeavy?: (input: Input<R>, row: Row) => Promise<boolean> | boolean,
   ) => void;
   /** For a route that is not JSON. The handler reads the request and sends the response. */
   mountRaw: <Level extends Access>(
@@ -63,9 +74,16 @@ export interface Api {
   endpoints: readonly Endpoint[];
 }
 
-export function createApi(router: IRouter, context: Context, requestsPerMinute: number): Api {
+export function createApi(
+  router: IRouter,
+  context: Context,
+  requestsPerMinute: number,
+  handOver?: HandOver,
+): Api {
   const { clock, keys, log, pool } = context;
   const limitFlood = createFloodLimit(requestsPerMinute);
+  const heavyLane = createHeavyLane(handOver);
+  const heavyReads = new Semaphore(HEAVY_READS_AT_ONCE);
   const endpoints: Endpoint[] = [];
 
   function serve(
@@ -106,37 +124,60 @@ export function createApi(router: IRouter, context: Context, requestsPerMinute: 
     return admitSession(await sessionIdOf(request), access);
   }
 
+  const mountRaw: Api['mountRaw'] = (endpoint, handler) => {
+    const { access, maxBodyBytes } = endpoint;
+    serve(endpoint, async (request, response) => {
+      const caller = await callerOf(request, access);
+      const answer = () => handler({ caller, request, response });
+      if (!caller || !maxBodyBytes) return answer();
+      return heavyLane({ userId: caller.userId, maxBodyBytes, request, response }, answer);
+    });
+  };
+
   return {
     endpoints,
+    mountRaw,
 
     mount(route, handler) {
-      const readInput = inputReader(route);
-      serve(route, async (request, response) => {
-        const caller = await callerOf<(typeof route)['access']>(request, route.access);
-        const input = await readInput(request, response);
+      mountRaw<(typeof route)['access']>(route, async ({ caller, request, response }) => {
+        const input = inputOf(route, request, await readBody(route, request, response));
         sendJson(response, 200, await handler({ input, caller, request }));
       });
     },
 
-    mountWithRead(route, read, answer) {
-      const readInput = inputReader(route);
+    mountWithRead(route, read, answer, isHeavy) {
       serve(route, async (request, response) => {
         const sessionId = await sessionIdOf(request);
-        const input = await readInput(request, response).catch(async (refusal: unknown) => {
-          // As on every route, a caller without access learns nothing about their input.
-          await admitSession(sessionId, route.access);
-          throw refusal;
-        });
-        const row = await read(sessionId, input);
-        if (!row) throw await whySessionEnded(pool, sessionId);
-        const caller = admit<(typeof route)['access']>(row, route.access, clock.now());
-        sendJson(response, 200, await answer({ input, caller, request, row }));
-      });
-    },
 
-    mountRaw(endpoint, handler) {
-      serve(endpoint, async (request, response) => {
-        await handler({ caller: await callerOf(request, endpoint.access), request, response });
+        async function readCall(body: Buffer | null, lane: Lane) {
+          let input: Input<typeof route>;
+          try {
+            input = inputOf(route, request, body);
+          } catch (refusal) {
+            // As on every route, a caller without access learns nothing about their input.
+            await admitSession(sessionId, route.access);
+            throw refusal;
+          }
+          const row = await read(sessionId, input, lane);
+          if (!row) throw await whySessionEnded(pool, sessionId);
+          const caller = admit<(typeof route)['access']>(row, route.access, clock.now());
+          return { input, caller, request, row };
+        }
+
+        if (bodyBytesOf(request) <= LIGHT_BODY_BYTES) {
+          const call = await readCall(await readBody(route, request, response), 'light');
+          const isLight = !(await isHeavy?.(call.input, call.row));
+          if (isLight) return sendJson(response, 200, await answer(call));
+        }
+
+        const { userId } = await admitSession(sessionId, route.access);
+        const { maxBodyBytes = 0 } = route;
+        await heavyLane({ userId, maxBodyBytes, request, response }, async () => {
+          const body = await readBody(route, request, response);
+          await heavyReads.runExclusive(async () =>
+            sendJson(response, 200, await answer(await readCall(body, 'heavy'))),
+          );
+        });
       });
     },
   };

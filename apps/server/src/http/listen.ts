@@ -3,6 +3,8 @@ import { createServer, type Server } from 'node:http';
 
 /** Longer than a proxy's usual minute, so that it never reuses a connection as we close it. */
 const KEEP_ALIVE_MS = 65_000;
+/** Time for the largest photo at 8 kB a second. */
+const REQUEST_MS = 20 * 60_000;
 const IDLE_SWEEP_MS = 50;
 
 export interface Listener {
@@ -13,7 +15,10 @@ export interface Listener {
 }
 
 export async function listen(host: string, port: number): Promise<Listener> {
-  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }).listen(port, host);
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_MS }).listen(
+    port,
+    host,
+  );
   await once(http, 'listening');
   const address = http.address();
   if (typeof address !== 'object' || !address) throw new Error('Not listening on a port.');

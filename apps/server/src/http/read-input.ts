@@ -1,37 +1,34 @@
 import { DEFAULT_MAX_BODY_BYTES, type Route } from '@pfs/core/api/route';
-import express, { type Request, type RequestHandler, type Response } from 'express';
+import express, { type Request, type Response } from 'express';
 import type { z } from 'zod';
+import { parseJsonObject } from './parse-json';
 import { Refused } from './refusal';
 
 const MAX_MESSAGE_LENGTH = 300;
 
+const unreadable = () => new Refused('invalid', 'The request’s body could not be read.');
+
 function bodyRefusal(error: unknown, maxBytes: number): Refused {
   const type = error instanceof Error && 'type' in error ? error.type : null;
-  if (type === 'entity.too.large') {
-    const limit = `${Math.floor(maxBytes / 1024)} kB`;
-    return new Refused('too-large', `The request is too large. The limit is ${limit}.`);
-  }
-  const cause = type === 'entity.parse.failed' ? 'is not a JSON object' : 'could not be read';
-  return new Refused('invalid', `The request’s body ${cause}.`);
+  if (type !== 'entity.too.large') return unreadable();
+  const limit = `${Math.floor(maxBytes / 1024)} kB`;
+  return new Refused('too-large', `The request is too large. The limit is ${limit}.`);
 }
 
-function bodyReader(parser: RequestHandler, maxBytes: number) {
-  return (request: Request, response: Response) =>
-    new Promise<unknown>((resolve, reject) => {
-      parser(request, response, (error: unknown) =>
-        error ? reject(bodyRefusal(error, maxBytes)) : resolve(request.body),
-      );
+/** Infinity for a chunked or compressed body, whose size can't be known before it is read. */
+export function bodyBytesOf({ headers }: Request): number {
+  if (headers['transfer-encoding'] ?? headers['content-encoding']) return Infinity;
+  return Number(headers['content-length'] ?? 0);
+}
+
+/** Leaves them as `request.body` too, and gives those if they have been read before. */
+export function readBytes(request: Request, response: Response, maxBytes: number): Promise<Buffer> {
+  return new Promise((resolve, reject) => {
+    express.raw({ limit: maxBytes, type: () => true })(request, response, (error: unknown) => {
+      if (error) reject(bodyRefusal(error, maxBytes));
+      else resolve(Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0));
     });
-}
-
-export async function readBytes(
-  request: Request,
-  response: Response,
-  maxBytes: number,
-): Promise<Buffer> {
-  const parser = express.raw({ limit: maxBytes, type: () => true });
-  const body = await bodyReader(parser, maxBytes)(request, response);
-  return Buffer.isBuffer(body) ? body : Buffer.alloc(0);
+  });
 }
 
 /** Our own messages are sentences for the user. Zod's have no full stop, and need the field named. */
@@ -50,14 +47,20 @@ export function validate<Schema extends z.ZodType>(
   throw new Refused('invalid', result.error.issues.slice(0, 1).map(describeIssue).join());
 }
 
-export function inputReader<R extends Route>(route: R) {
+export function readBody(
+  route: Route,
+  request: Request,
+  response: Response,
+): Promise<Buffer> | null {
   const maxBytes = route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES;
-  const readBody = bodyReader(express.json({ limit: maxBytes, type: () => true }), maxBytes);
+  return route.method === 'GET' ? null : readBytes(request, response, maxBytes);
+}
 
-  return async (request: Request, response: Response): Promise<z.output<R['input']>> => {
-    const fields = route.method === 'GET' ? request.query : await readBody(request, response);
-    if (Array.isArray(fields))
-      throw new Refused('invalid', 'The request’s body is not a JSON object.');
-    return validate<R['input']>(route.input, { ...(fields ?? {}), ...request.params });
-  };
+export function inputOf<R extends Route>(
+  route: R,
+  request: Request,
+  body: Buffer | null,
+): z.output<R['input']> {
+  const fields = body ? parseJsonObject(body) : request.query;
+  return validate<R['input']>(route.input, { ...fields, ...request.params });
 }

@@ -1,17 +1,12 @@
 import compression from 'compression';
 import type { Response } from 'express';
 
-/** A reply that is JSON text already, such as rows that PostgreSQL has serialised. */
-export class JsonText {
-  constructor(readonly text: string) {}
-}
-
 const COMPRESS_FROM_BYTES = 4096;
 const compress = compression();
 
 /** Leaner than `response.json`: no ETag to hash, and no compression set up for a small reply. */
 export function sendJson(response: Response, status: number, value: unknown): void {
-  const body = value instanceof JsonText ? value.text : JSON.stringify(value);
+  const body = JSON.stringify(value);
   const bytes = Buffer.byteLength(body);
   const send = () => {
     response.writeHead(status, {

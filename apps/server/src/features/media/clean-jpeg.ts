@@ -1,12 +1,17 @@
+import { Mutex } from 'async-mutex';
 import sharp from 'sharp';
 import { Refused } from '../../http/refusal';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
-const MAX_MEGAPIXELS = 40;
+/** A progressive JPEG is held whole while it is decoded, at up to eight bytes a pixel. */
+const MAX_MEGAPIXELS = { baseline: 40, progressive: 13 };
 const MAX_SIDE_PIXELS = 3000;
+const MAX_SECONDS = 20;
 
 // Each photo is read once, so a cache would only hold memory.
 sharp.cache(false);
+
+const oneAtATime = new Mutex();
 
 function refuseAsUnreadable(): never {
   throw new Refused('invalid', 'That file is not a readable JPEG photo.');
@@ -18,14 +23,17 @@ export async function cleanJpeg(bytes: Buffer): Promise<Buffer> {
   if (!bytes.subarray(0, JPEG_START.length).equals(JPEG_START)) refuseAsUnreadable();
 
   const image = sharp(bytes, { limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(refuseAsUnreadable);
-  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
-    throw new Refused('too-large', `A photo can have at most ${MAX_MEGAPIXELS} megapixels.`);
+  const { width, height, isProgressive } = await image.metadata().catch(refuseAsUnreadable);
+  const kind = isProgressive ? 'progressive' : 'baseline';
+  if (width * height > MAX_MEGAPIXELS[kind] * 1_000_000) {
+    const photo = isProgressive ? 'A progressive JPEG' : 'A photo';
+    throw new Refused('too-large', `${photo} can have at most ${MAX_MEGAPIXELS[kind]} megapixels.`);
   }
-  return image
+  image
     .autoOrient()
     .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 85 })
-    .toBuffer()
-    .catch(refuseAsUnreadable);
+    // Optimised coding would hold the whole picture once more, to save a few percent.
+    .jpeg({ quality: 85, optimiseCoding: false })
+    .timeout({ seconds: MAX_SECONDS });
+  return oneAtATime.runExclusive(() => image.toBuffer()).catch(refuseAsUnreadable);
 }

@@ -4,6 +4,7 @@ import type { Context } from '../../http/context';
 import { lockHouseholds } from '../households/households';
 import { commitUnderLock } from '../sync/commit';
 import { mediaKeyOf, mediaPrefixOf } from './photo-key';
+import { householdsWithPhotos } from './sweep';
 
 /** A photo that no device has sent by then is probably on none. */
 const RECOVERY_MS = 7 * DAY_MS;
@@ -38,12 +39,7 @@ export async function askForLostPhotos(
 }
 
 export async function askForAllLostPhotos(context: Context, stopped?: AbortSignal): Promise<void> {
-  const households = await context.db
-    .selectFrom('media')
-    .select('householdId')
-    .distinct()
-    .execute();
-  for (const { householdId } of households) {
+  for (const householdId of await householdsWithPhotos(context.db)) {
     if (stopped?.aborted) return;
     await askForLostPhotos(context, householdId);
   }

@@ -28,7 +28,8 @@ function photoIn(request: Request, caller: Member): PhotoKey {
 }
 
 export function mountMediaRoutes(api: Api, context: Context): void {
-  api.mountRaw({ method: 'PUT', path, access: 'pro' }, async ({ caller, request, response }) => {
+  const upload = { method: 'PUT', path, access: 'pro', maxBodyBytes: MAX_PHOTO_BYTES } as const;
+  api.mountRaw(upload, async ({ caller, request, response }) => {
     const photo = photoIn(request, caller);
     await spend(context, UPLOADS, caller.userId);
     const bytes = await readBytes(request, response, MAX_PHOTO_BYTES);

@@ -4,10 +4,13 @@ import { isNamedByRecord, mediaKeyOf, type PhotoKey } from './photo-key';
 
 const BATCH_SIZE = 200;
 
-function lockUnused(transaction: Db, householdIds?: string[]): Promise<PhotoKey[]> {
-  const unused = transaction
+type SweepContext = Pick<Context, 'db' | 'mediaStore'>;
+
+function lockUnused(transaction: Db, householdId: string): Promise<PhotoKey[]> {
+  return transaction
     .selectFrom('media')
     .select(['householdId', 'id'])
+    .where('householdId', '=', householdId)
     .where((where) =>
       where.or([
         where('uploaderId', 'is', null),
@@ -16,8 +19,28 @@ function lockUnused(transaction: Db, householdIds?: string[]): Promise<PhotoKey[
     )
     .limit(BATCH_SIZE)
     .forUpdate()
-    .skipLocked();
-  return (householdIds ? unused.where('householdId', 'in', householdIds) : unused).execute();
+    .skipLocked()
+    .execute();
+}
+
+/** Says whether there may be more. */
+function removeBatch({ db, mediaStore }: SweepContext, householdId: string): Promise<boolean> {
+  return db.transaction().execute(async (transaction) => {
+    const photos = await lockUnused(transaction, householdId);
+    for (const photo of photos) {
+      await mediaStore.remove(mediaKeyOf(photo));
+      await transaction
+        .deleteFrom('media')
+        .where((where) => where.and(photo))
+        .execute();
+    }
+    return photos.length === BATCH_SIZE;
+  });
+}
+
+export async function householdsWithPhotos(db: Db): Promise<string[]> {
+  const rows = await db.selectFrom('media').select('householdId').distinct().execute();
+  return rows.map(({ householdId }) => householdId);
 }
 
 /**
@@ -25,21 +48,11 @@ function lockUnused(transaction: Db, householdIds?: string[]): Promise<PhotoKey[
  * or in all. It is safe to repeat, and on several servers at once.
  */
 export async function removeUnusedMedia(
-  { db, mediaStore }: Pick<Context, 'db' | 'mediaStore'>,
+  context: SweepContext,
   householdIds?: string[],
 ): Promise<void> {
-  let mayBeMore = householdIds?.length !== 0;
-  while (mayBeMore) {
-    mayBeMore = await db.transaction().execute(async (transaction) => {
-      const photos = await lockUnused(transaction, householdIds);
-      for (const photo of photos) {
-        await mediaStore.remove(mediaKeyOf(photo));
-        await transaction
-          .deleteFrom('media')
-          .where((where) => where.and(photo))
-          .execute();
-      }
-      return photos.length === BATCH_SIZE;
-    });
+  for (const householdId of householdIds ?? (await householdsWithPhotos(context.db))) {
+    let mayBeMore = true;
+    while (mayBeMore) mayBeMore = await removeBatch(context, householdId);
   }
 }

@@ -1,12 +1,13 @@
 import type { SyncRequest } from '@pfs/core/api/sync';
 import { CALLER_COLUMNS, type CallerRow } from '../../http/access';
+import type { Lane } from '../../http/api';
 import { selectErasure, type Erasure } from '../revocations/subjects';
 import { selectHead, type Head } from './commit';
 import type { RecordRow } from './record-rows';
 import type { Run } from './statements';
 
 /** Small edits can name large rows. Those past this are left unanswered, and so are sent again. */
-const MAX_TARGET_BYTES = 4_000_000;
+export const TARGET_BYTES: Record<Lane, number> = { light: 32_000, heavy: 4_000_000 };
 
 /** What the server knows of one edit's record. */
 export interface Target extends Pick<RecordRow, 'authorId' | 'cells'> {
@@ -54,7 +55,7 @@ const READ_FOR_PUSH = {
            select id, author_id, cells from records
            where (household_id, type, id) = (callers.household_id, edit.type, edit.id) limit 1
          ) as stored on true
-       ) as target where "bytesSoFar" <= ${MAX_TARGET_BYTES}) as targets
+       ) as target where "bytesSoFar" <= $5) as targets
     from callers where session_id = $1`,
 };
 
@@ -62,9 +63,10 @@ export async function readState(
   run: Run,
   sessionId: string,
   { cursor, edits }: SyncRequest,
+  lane: Lane = 'heavy',
 ): Promise<SyncState | undefined> {
   const values = [sessionId, cursor?.commit, cursor?.tag];
   if (edits.length === 0) return (await run<SyncState>(READ_FOR_PULL, values))[0];
   const keys = JSON.stringify(edits, ['type', 'id', 'authorId']);
-  return (await run<SyncState>(READ_FOR_PUSH, [...values, keys]))[0];
+  return (await run<SyncState>(READ_FOR_PUSH, [...values, keys, TARGET_BYTES[lane]]))[0];
 }

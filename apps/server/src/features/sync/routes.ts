@@ -5,12 +5,16 @@ import { answerSync, checkHousehold } from './answer-sync';
 import { eraseCloudCopy } from './erase-cloud-copy';
 import { readState } from './read-state';
 import { onPool } from './statements';
+import { isHeavySync } from './weigh-sync';
 
 export function mountSyncRoutes(api: Api, context: Context): void {
+  const run = onPool(context.pool);
+
   api.mountWithRead(
     syncRecords,
-    (sessionId, request) => readState(onPool(context.pool), sessionId, request),
+    (sessionId, request, lane) => readState(run, sessionId, request, lane),
     ({ input, caller, row }) => answerSync(context, { request: input, caller, state: row }),
+    (request, state) => isHeavySync(run, request, state),
   );
 
   api.mount(deleteCloudCopy, async ({ input, caller }) => {
