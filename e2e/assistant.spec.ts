@@ -156,10 +156,10 @@ test('no dead end: a question without an answer always shows the way to a vet', 
   });
 
   await test.step('assistant off', async () => {
-    await page.route('**/api/account', async (route) => {
-      const profile = await (await route.fetch()).json();
-      profile.services.assistant = false;
-      await route.fulfill({ json: profile });
+    await page.route('**/api/auth/session', async (route) => {
+      const session = await (await route.fetch()).json();
+      session.profile.services.assistant = false;
+      await route.fulfill({ json: session });
     });
     await page.reload();
     await expect(chat(page)).toContainText('The assistant is unavailable');

@@ -26,6 +26,11 @@ const light = {
   toastAction: '#BCC1FF',
   scrim: '#00000099',
   onScrim: '#FFFFFF',
+  appleFg: '#FFFFFF',
+  appleBg: '#000000',
+  googleFg: '#1F1F1F',
+  googleBg: '#FFFFFF',
+  googleEdge: '#747775',
 };
 
 export type ColorName = keyof typeof light;
@@ -59,6 +64,11 @@ const dark: Colors = {
   toastAction: '#3F46B8',
   scrim: '#00000099',
   onScrim: '#FFFFFF',
+  appleFg: '#000000',
+  appleBg: '#FFFFFF',
+  googleFg: '#E3E3E3',
+  googleBg: '#131314',
+  googleEdge: '#8E918F',
 };
 
 export const PALETTES = { light, dark };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { samplePet } from '@pfs/core/test/sample-records';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { samplePet } from '../../../../../packages/core/test/sample-records';
 import { openTestData } from '../../../test/test-data';
 import { openChat } from './chat';
 import { draftOf, questionsOf } from './chat-state';

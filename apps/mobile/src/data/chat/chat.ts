@@ -39,9 +39,10 @@ export async function openChat(options: AnswerOptions & { local: LocalStore }) {
   });
 
   let lastAnswer = Promise.resolve();
-  let lastAt = 0;
+  const newest = await records.list('chat', { limit: 1 });
+  let lastAt = Math.max(0, ...[...newest, ...saved.questions].map(({ at }) => at));
 
-  /** Leaves the next millisecond to the answer. */
+  /** Keeps the order when the clock is put back, and leaves the next millisecond to the answer. */
   const nextAt = () => (lastAt = Math.max(clock.now(), lastAt + 2));
   const find = (id: string) => store.getState().questions.find((question) => question.id === id);
 

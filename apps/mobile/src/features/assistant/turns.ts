@@ -6,6 +6,8 @@ type Turn = { key: string; at: number } & (
   { messages: Stored<'chat'>[] } | { question: OpenQuestion; awaited: boolean }
 );
 
+export const isAlarm = (turn: Turn) => 'question' in turn && turn.question.alarm;
+
 /** Oldest first, like `messages`. */
 export function turnsOf(
   messages: Stored<'chat'>[],
@@ -24,7 +26,7 @@ export function turnsOf(
     .map((question) => {
       const { id, at, alarm } = question;
       const awaited = awaitedIds.includes(id);
-      return { key: [id, alarm, awaited].join(), at, question, awaited };
+      return { key: [id, at, alarm, awaited].join(), at, question, awaited };
     });
   return [...answered, ...open].sort((one, other) => one.at - other.at);
 }

@@ -14,7 +14,6 @@ import { Footer, PageScroll } from '../../ui/page';
 import { Screen } from '../../ui/screen';
 import { Loaded } from '../../ui/states';
 import { Note } from '../../ui/text';
-import { showToast } from '../../ui/toast';
 
 export function VetFormScreen({ route }: ScreenProps<'VetForm'>) {
   const vetId = route.params?.vetId;
@@ -42,9 +41,7 @@ function VetForm({ vet }: { vet: Stored<'vet'> | null }) {
           ? { action: 'update', type: 'vet', id: vet.id, before: vet, after: fields }
           : { action: 'create', type: 'vet', id: newId(), fields },
       ]);
-      if (!saved) return;
-      showToast('Vet saved');
-      leave();
+      if (saved) leave();
     },
   });
   const release = useLeaveGuard(form.dirty);
