@@ -24,6 +24,7 @@ const CHATTER = /^$|Waiting on|Skipping|Starting project|Logs for your|\[expo-ia
 
 export interface Bundler {
   url: string;
+  listening: Promise<unknown>;
   exited: Promise<unknown>;
   /** Resolves once the web app has been built, so that the first visit is not a blank wait. */
   warmUp: () => Promise<void>;
@@ -55,12 +56,14 @@ export async function startBundler(phoneServerUrl?: string): Promise<Bundler> {
     });
   }
   const exited = once(expo, 'exit');
+  const page = pageWhenUp(url);
 
   return {
     url,
+    listening: page,
     exited,
     async warmUp() {
-      const script = /<script src="([^"]+)"/.exec(await pageWhenUp(url))?.[1];
+      const script = /<script src="([^"]+)"/.exec(await page)?.[1];
       if (script) await (await fetch(url + script)).arrayBuffer();
     },
     async stop() {

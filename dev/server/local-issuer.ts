@@ -20,6 +20,8 @@ export interface LocalIssuer {
   url: string;
   clientId: string;
   callbackUrl: string;
+  /** Like Apple: it gives an ID token without `openid`, and can't read scopes joined by `+`. */
+  impliesOpenid?: boolean;
   acceptsSecret: (clientSecret: string) => boolean;
 }
 
@@ -70,6 +72,14 @@ export function localIssuer(issuer: LocalIssuer): Router {
 
   return express
     .Router()
+    .get('/auth', (request, _response, next) => {
+      if (issuer.impliesOpenid) {
+        request.url = request.url.replace(/(?<=[?&]scope=)[^&]*/, (scope) =>
+          scope.includes('+') ? 'openid' : `openid+${scope}`,
+        );
+      }
+      next();
+    })
     .get('/login/:uid', (_request, response) => {
       response.send(htmlPage(issuer.title, LOGIN_FORM));
     })

@@ -43,6 +43,7 @@ export function localSignIn(publicUrl: string) {
     ...client,
     title: 'Local Apple sign-in',
     url: `${publicUrl}/dev/apple`,
+    impliesOpenid: true,
     acceptsSecret: (secret) => isAppleClientSecret(secret, publicKey, apple.url),
   };
 

@@ -10,6 +10,7 @@ import { DEMO_EMAIL, seedDemo } from './demo/seed-demo';
 import { ensureDevDatabase } from './dev-database';
 import { sampleAssistant } from './sample-assistant';
 import { startDevServer } from './start-dev-server';
+import { takeStartUpTurn } from './start-up-turn';
 
 function announce(url: string, phoneBundlerUrl?: string): void {
   console.log(`
@@ -29,6 +30,7 @@ runProgram(async () => {
     PHONE_HOST: z.ipv4('must be this machine’s address on your network').optional(),
   });
   const models = configuredModels(process.env, { ...NO_MODELS, assistant: sampleAssistant });
+  const endTurn = await takeStartUpTurn();
   const databaseUrl = await ensureDevDatabase();
   // A browser keeps its records by port, so the same one is preferred every time. It is not
   // production's, whose service worker would go on serving the old build in its place.
@@ -46,6 +48,8 @@ runProgram(async () => {
     onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
   });
   await seedDemo(server.context);
+  await Promise.race([bundler.listening, bundler.exited, stopRequest]);
+  await endTurn();
 
   console.log('Building the app. The first time takes a minute or two.');
   bundler.warmUp().then(

@@ -19,8 +19,8 @@ export function databaseUrlFor(name: string): string {
   return url.href;
 }
 
-/** Runs a statement in the maintenance database, which every PostgreSQL server has. */
-export async function administer(statement: string, values?: unknown[]): Promise<unknown[]> {
+/** Connects to the maintenance database, which every PostgreSQL server has. */
+export async function connectAsAdministrator(): Promise<pg.Client> {
   const client = new pg.Client({
     connectionString: databaseUrlFor('postgres'),
     connectionTimeoutMillis: 10_000,
@@ -31,6 +31,11 @@ export async function administer(statement: string, values?: unknown[]): Promise
         `(${cause.message || cause.code}). Start it, or set DATABASE_URL to its address, ${EXAMPLE}.`,
     );
   });
+  return client;
+}
+
+export async function administer(statement: string, values?: unknown[]): Promise<unknown[]> {
+  const client = await connectAsAdministrator();
   try {
     return (await client.query<object>(statement, values)).rows;
   } finally {

@@ -5,6 +5,7 @@ import type { AssistantTables } from './tables/assistant';
 import type { CatalogueTables } from './tables/catalogue';
 import type { RevocationTables } from './tables/revocations';
 import type { SyncTables } from './tables/sync';
+import { withSystemAuthorities } from './tls';
 
 export type Tables = AccountTables &
   SyncTables &
@@ -35,7 +36,7 @@ function columnParsers(): pg.CustomTypesConfig {
 
 export function openDatabase(url: string, poolSize: number): Database {
   const pool = new pg.Pool({
-    connectionString: url,
+    connectionString: withSystemAuthorities(url),
     max: poolSize,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,

@@ -5,6 +5,7 @@ import * as sync from './migrations/0002-sync';
 import * as catalogue from './migrations/0003-catalogue';
 import * as restores from './migrations/0004-restores';
 import * as answerReports from './migrations/0005-answer-reports';
+import { certificateAdvice } from './tls';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -19,7 +20,10 @@ export async function migrate(db: Db, migrations = MIGRATIONS): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error)
-    throw new Error('The database at DATABASE_URL could not be reached or migrated.', {
-      cause: error,
-    });
+    throw new Error(
+      `The database at DATABASE_URL could not be reached or migrated.${certificateAdvice(error)}`,
+      {
+        cause: error,
+      },
+    );
 }

@@ -36,6 +36,8 @@ export function appleSignIn(
   return openidProvider(issuer, {
     clientId: servicesId,
     clientAuth: (...request) => ClientSecretPost(freshClientSecret())(...request),
+    // Apple needs no `openid`, and its native sheet has ignored scopes that a `+` joins.
+    scope: 'email',
     // Apple insists on it when the email address is asked for.
     responseMode: 'form_post',
     keepsGrant: true,

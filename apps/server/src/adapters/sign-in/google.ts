@@ -9,6 +9,7 @@ export function googleSignIn(
   return openidProvider(issuer, {
     clientId,
     clientAuth: ClientSecretPost(clientSecret),
+    scope: 'openid email',
     responseMode: 'query',
     keepsGrant: false,
     // `hd` marks a Workspace account. Any other address was verified once and may have changed hands.

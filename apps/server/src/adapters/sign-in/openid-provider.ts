@@ -12,6 +12,7 @@ export interface Issuer {
 interface ProviderRules {
   clientId: string;
   clientAuth: openid.ClientAuth;
+  scope: string;
   responseMode: 'query' | 'form_post';
   keepsGrant: boolean;
   runsMailbox: (email: string, claims: openid.IDToken) => boolean;
@@ -35,7 +36,7 @@ export function openidProvider(issuer: Issuer, rules: ProviderRules): IdentityPr
       return openid.buildAuthorizationUrl(configuration, {
         redirect_uri: callbackUrl.href,
         response_mode: rules.responseMode,
-        scope: 'openid email',
+        scope: rules.scope,
         state,
         nonce,
         ...(configuration.serverMetadata().supportsPKCE() && {

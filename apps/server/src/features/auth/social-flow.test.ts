@@ -140,3 +140,11 @@ test('only configured providers are offered', async () => {
   const start = { provider: 'apple', returnTo: 'app' };
   expect((await server.client().call(startSocialSignIn, start)).code).toBe('unavailable');
 });
+
+test('a provider’s reason for refusing is logged', async () => {
+  const start = { provider: 'google', returnTo: 'app' };
+  const { url } = await ok(server.client().call(startSocialSignIn, start));
+  const answer = await visitProvider(url, { email: 'owner@gmail.com', choice: 'continue' });
+  await deliver({ ...answer, url: answer.url.replace('code=', 'code=stale') });
+  expect(server.logLines.join()).toContain('"error":"invalid_grant"');
+});
