@@ -1,10 +1,10 @@
 import { parseLabel, recogniseFoodPhoto } from '@pfs/core/api/labels';
-import { BLANK_PRODUCT } from '@pfs/core/food/product';
+import { BLANK_PRODUCT, MAX_LABEL_TEXT_LENGTH } from '@pfs/core/food/product';
 import { readLabel } from '@pfs/core/reading/label/read-label';
-import { HOUR_MS } from '@pfs/core/values/days';
+import { HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
 import type { Api } from '../../http/api';
 import type { Context } from '../../http/context';
-import type { RateLimit } from '../../http/rate-limit';
+import { spend, type RateLimit } from '../../http/rate-limit';
 import { Refused } from '../../http/refusal';
 import { callModel } from '../assistant/call-model';
 import { cleanJpeg } from '../media/clean-jpeg';
@@ -20,10 +20,25 @@ const MODEL_SCANS: RateLimit = {
   message: 'You have sent a lot of scans to the AI service.',
 };
 
+const READINGS: RateLimit = {
+  name: 'label-readings',
+  uses: 100,
+  perMs: 2 * MINUTE_MS,
+  message: 'You have sent a lot of labels.',
+};
+
+/** One character can stand for eighteen, and the reader spells them all out. */
+function checkSpeltLength(text: string): void {
+  if (text.normalize('NFKC').length <= 2 * MAX_LABEL_TEXT_LENGTH) return;
+  throw new Refused('too-large', 'That text is too long to be a label.');
+}
+
 export function mountLabelRoutes(api: Api, context: Context): void {
   const { labelParser, foodRecogniser } = context.models;
 
   api.mount(parseLabel, async ({ input: { text, fromPhoto, modelConsent }, caller }) => {
+    await spend(context, READINGS, caller.userId);
+    checkSpeltLength(text);
     const reading = readLabel(text, { fromPhoto });
     if (!labelParser || !modelConsent || !hasGaps(reading, text)) return reading;
 
