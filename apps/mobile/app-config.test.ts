@@ -78,3 +78,14 @@ test('both phones open the link that social sign-in returns to', () => {
     `"android:scheme":"${scheme}"`,
   );
 });
+
+test('iOS has the scene manifest without which an Xcode 27 build crashes at launch', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toHaveProperty(
+    'UIWindowSceneSessionRoleApplication',
+  );
+});
+
+test('phones stay upright, since on its side one has no room for the viewfinder', () => {
+  expect(ios.infoPlist.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
+  expect(manifest.application[0].activity[0].$['android:screenOrientation']).toBe('portrait');
+});

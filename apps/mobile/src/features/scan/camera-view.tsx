@@ -77,7 +77,8 @@ export function CameraView({ ref, mode, active, onBarcode, onError }: CameraView
 
 const styles = StyleSheet.create({
   view: { flex: 1, gap: space.md, padding: space.lg, backgroundColor: 'black' },
-  target: { flex: 1, justifyContent: 'center' },
+  // The frame and the hint let touches through, for the camera's tap to focus and pinch to zoom.
+  target: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
   frame: {
     flex: 1,
     borderRadius: radius.card,
@@ -87,6 +88,7 @@ const styles = StyleSheet.create({
   },
   barcodeFrame: { maxHeight: 160, marginHorizontal: space.lg },
   hint: {
+    pointerEvents: 'none',
     alignSelf: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

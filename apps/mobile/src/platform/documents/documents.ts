@@ -1,6 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Documents, ExportedFile } from '../../ports/documents';
+import { emptyExportsFolder } from '../storage/cached-files';
 import { readReportFonts } from './report-fonts';
 
 const APPLE_TYPES: Record<ExportedFile['mimeType'], string> = {
@@ -13,12 +14,7 @@ export const documents: Documents = {
   delivery: 'share',
 
   async deliver({ name, mimeType, content }) {
-    // The receiving app may still be reading when the sheet closes, so the next export tidies up.
-    const folder = new Directory(Paths.cache, 'exports');
-    if (folder.exists) folder.delete();
-    folder.create();
-
-    const file = new File(folder, name);
+    const file = new File(emptyExportsFolder(), name);
     file.create();
     file.write(content);
     await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });

@@ -1,5 +1,6 @@
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 import type { Gallery } from '../../ports/imaging';
+import { removeOriginalPhotos } from '../storage/cached-files';
 import { LONG_SIDE_PX } from './photo-sizes';
 import { toUprightJpeg } from './upright-jpeg';
 
@@ -31,6 +32,8 @@ export const gallery: Gallery = {
       return { status: 'picked', photos };
     } catch {
       return { status: 'not-an-image' };
+    } finally {
+      removeOriginalPhotos();
     }
   },
 };

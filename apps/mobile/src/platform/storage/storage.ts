@@ -1,6 +1,7 @@
 import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 import type { PhotoFolder, StorageOwner } from '../../ports/storage';
+import { removeUsersFiles } from './cached-files';
 import { oneAtATime } from './one-at-a-time';
 import { openSqlite, storeNameOf } from './sqlite';
 
@@ -56,5 +57,6 @@ export const storage = oneAtATime({
   async erase(owner) {
     const directory = directoryAt(await pathOf(owner));
     if (directory.exists) directory.delete();
+    removeUsersFiles();
   },
 });
