@@ -1,15 +1,10 @@
-import type { Symbology } from '@pfs/core/food/barcode';
+import type { ScannedCode } from '@pfs/core/food/barcode-symbols';
 import type { PhotoLines } from '@pfs/core/reading/photo/text-line';
 import type { ComponentType, Ref } from 'react';
 
 /** An upright JPEG without EXIF data, at an address that `Image` can show. */
 export interface Photo {
   uri: string;
-}
-
-export interface ScannedCode {
-  digits: string;
-  symbology: Symbology;
 }
 
 export type CameraAccess = 'granted' | 'denied' | 'no-camera';

@@ -1,6 +1,17 @@
 import { z } from 'zod';
 
-export type Symbology = 'ean-13' | 'ean-8' | 'upc-a' | 'upc-e';
+/** Where a pack has several, the earlier is likelier to be that of the product itself. */
+export const SYMBOLOGIES = [
+  'ean-13',
+  'upc-a',
+  'ean-8',
+  'upc-e',
+  'qr-code',
+  'data-matrix',
+  'itf',
+  'code-128',
+] as const;
+export type Symbology = (typeof SYMBOLOGIES)[number];
 export type BarcodeFault = 'empty' | 'not-digits' | 'wrong-length' | 'wrong-check-digit';
 export type BarcodeReading = { ok: true; barcode: string } | { ok: false; fault: BarcodeFault };
 

@@ -1,7 +1,7 @@
 import { readBarcode } from '@pfs/core/food/barcode';
+import type { ScannedCode } from '@pfs/core/food/barcode-symbols';
 import { useRef } from 'react';
 import { usePlatform } from '../../hooks/use-platform';
-import type { ScannedCode } from '../../ports/imaging';
 
 const OUT_OF_VIEW_MS = 3000;
 

@@ -1,4 +1,5 @@
 import { act, render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { Camera as CameraView, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
 import { camera } from './camera';
 
@@ -10,6 +11,12 @@ jest.mock('react-native-vision-camera', () => ({
 }));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: (options) => options,
+}));
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: {
+    createHybridObject: () => ({ createDeviceFactory: () => new Promise(jest.fn()) }),
+  },
+  getHostComponent: jest.fn(),
 }));
 jest.mock('./upright-jpeg', () => ({}));
 
@@ -69,6 +76,29 @@ test.each([
   useCameraDevice.mockReturnValue(deviceWith(lenses, switches));
   render(<camera.Viewfinder {...usualProps} />);
   expect(viewProps()).toMatchObject({ zoom, enableNativeZoomGesture: zoom === undefined });
+});
+
+test('the library picks the main camera, among those that such a phone reports', () => {
+  const { getCameraDevice } = jest.requireActual('react-native-vision-camera');
+  const lensesByCamera = Platform.select({
+    ios: {
+      wide: [],
+      ultraWide: [],
+      main: ['ultra-wide-angle', 'wide-angle'],
+      triple: ['ultra-wide-angle', 'wide-angle', 'telephoto'],
+    },
+    android: { main: ['unknown', 'unknown', 'unknown'], ultraWide: [] },
+  });
+  const cameraDevices = Object.entries(lensesByCamera).map(([id, lenses]) => ({
+    ...deviceWith(lenses, []),
+    id,
+    position: 'back',
+  }));
+  const factory = { cameraDevices, getDefaultCamera: () => cameraDevices[0] };
+  useCameraDevice.mockImplementation((...wish) => getCameraDevice(factory, ...wish));
+
+  render(<camera.Viewfinder {...usualProps} />);
+  expect(viewProps().device.id).toBe('main');
 });
 
 test('a barcode is reported on its second read', () => {

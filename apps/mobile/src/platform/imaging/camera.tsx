@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { type RefObject, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, Platform, StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
   type CameraDevice,
@@ -14,12 +14,17 @@ import {
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import type { Camera, CameraAccess, Photo, ViewfinderProps } from '../../ports/imaging';
 import { LONG_SIDE_PX } from './photo-sizes';
-import { firstProductCode, SYMBOLOGIES } from './product-codes';
+import { BARCODE_FORMATS, productCodeOf } from './product-codes';
 import { createRepeatCheck } from './repeated-reads';
 import { toUprightJpeg } from './upright-jpeg';
 
-/** A large phone's main lens can't focus on a tin held close; given both, it switches lens. */
-const CLOSE_FOCUS: DeviceFilter = { physicalDevices: ['wide-angle', 'ultra-wide-angle'] };
+/**
+ * A large iPhone's main lens can't focus on a tin held close; given both, it switches lens. Android
+ * calls its main camera's lenses "unknown", so there any filter ranks that camera last.
+ */
+const CLOSE_FOCUS = Platform.select<DeviceFilter>({
+  ios: { physicalDevices: ['wide-angle', 'ultra-wide-angle'] },
+});
 
 const ignore = () => undefined;
 
@@ -49,9 +54,9 @@ function Viewfinder({ ref, active, torchOn, onReady, onError, onBarcode }: Viewf
   const [isRepeat] = useState(createRepeatCheck);
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
   const barcodeOutput = useBarcodeScannerOutput({
-    barcodeFormats: SYMBOLOGIES,
+    barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned(barcodes) {
-      const code = firstProductCode(barcodes);
+      const code = productCodeOf(barcodes);
       if (code && isRepeat(code)) onBarcode?.(code);
     },
     // This is about one frame, and the next is on its way.

@@ -1,13 +1,15 @@
+import { SYMBOLOGIES } from '@pfs/core/food/barcode';
+import { productCodeAmong, type ScannedCode } from '@pfs/core/food/barcode-symbols';
 import type { Barcode } from 'react-native-vision-camera-barcode-scanner';
-import type { ScannedCode } from '../../ports/imaging';
 
 /** One array for good: VisionCamera rebuilds its scanner whenever it is handed another. */
-export const SYMBOLOGIES: ScannedCode['symbology'][] = ['ean-13', 'ean-8', 'upc-a', 'upc-e'];
+export const BARCODE_FORMATS = [...SYMBOLOGIES];
 
-export function firstProductCode(barcodes: Barcode[]): ScannedCode | null {
-  for (const { format, rawValue } of barcodes) {
-    const symbology = SYMBOLOGIES.find((known) => known === format);
-    if (symbology && rawValue) return { digits: rawValue, symbology };
-  }
-  return null;
+export function productCodeOf(barcodes: Barcode[]): ScannedCode | null {
+  return productCodeAmong(
+    barcodes.flatMap(({ format, rawValue }) => {
+      const symbology = SYMBOLOGIES.find((known) => known === format);
+      return symbology && rawValue ? { content: rawValue, symbology } : [];
+    }),
+  );
 }

@@ -1,4 +1,4 @@
-import type { ScannedCode } from '../../ports/imaging';
+import type { ScannedCode } from '@pfs/core/food/barcode-symbols';
 
 /**
  * Makes a check that passes a code on its second read in a row. A blurred frame can be misread

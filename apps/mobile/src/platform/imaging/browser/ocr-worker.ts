@@ -2,9 +2,9 @@ import type * as OnnxRuntime from 'onnxruntime-web/wasm';
 import { latinAlphabet } from '../paddle/decode';
 import { findLines } from '../paddle/find-lines';
 import { type Reading, readLine, type Recogniser } from '../paddle/read-line';
-import { createSampler, type Model, type Sampler } from '../paddle/sampling';
 import type { Trace } from '../paddle/trace-lines';
 import type { Picture } from '../picture';
+import { createSampler, type Model, type Sampler } from '../sampling';
 
 export interface OcrFiles {
   runtimeAddress: string;

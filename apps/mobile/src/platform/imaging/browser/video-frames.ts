@@ -1,4 +1,5 @@
-import type { Photo, ScannedCode } from '../../../ports/imaging';
+import type { ScannedCode } from '@pfs/core/food/barcode-symbols';
+import type { Photo } from '../../../ports/imaging';
 import { fitWithin, LONG_SIDE_PX, type Size } from '../photo-sizes';
 import { isBlank } from '../picture';
 import { createRepeatCheck } from '../repeated-reads';

@@ -1,4 +1,4 @@
-import type { Planes } from './sampling';
+import type { Planes } from '../sampling';
 
 /** The likeliest character at one step along a strip. */
 export interface Letter {

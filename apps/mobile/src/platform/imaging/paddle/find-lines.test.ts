@@ -2,8 +2,8 @@ import { pathHeading, pathLength, rotate } from '@pfs/core/reading/photo/geometr
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { BLACK, drawPicture, WHITE } from '../../../../test/drawn-picture';
+import { createSampler } from '../sampling';
 import { findLines } from './find-lines';
-import { createSampler } from './sampling';
 
 /** With a detector that takes all that is dark for print. */
 async function find(isInk: (x: number, y: number) => boolean) {

@@ -8,7 +8,7 @@ import {
   rotate,
 } from '@pfs/core/reading/photo/geometry';
 import { sum } from '@pfs/core/reading/photo/statistics';
-import type { Model, Sampler } from './sampling';
+import type { Model, Sampler } from '../sampling';
 import { isLong, type Trace, traceLines } from './trace-lines';
 
 /** A part of the picture, turned so that `angle` is level, and enlarged by `scale`. */

@@ -1,6 +1,6 @@
 import { advance, mapPath, pathHeading, pathLength } from '@pfs/core/reading/photo/geometry';
 import { mean, sum } from '@pfs/core/reading/photo/statistics';
-import type { Sampler } from './sampling';
+import type { Sampler } from '../sampling';
 import { type Band, MIDDLE_ROWS, rowOf, straighten, STRIP_HEIGHT_PX, type Strip } from './strip';
 
 const SURVEY_STRETCH = 1.5;

@@ -1,8 +1,8 @@
 import { expect, test, vi } from 'vitest';
 import { BLACK, drawPicture, WHITE } from '../../../../test/drawn-picture';
+import { createSampler } from '../sampling';
 import { latinAlphabet } from './decode';
 import { readLine } from './read-line';
-import { createSampler } from './sampling';
 
 const CLASSES = ['blank', 'a', 'b', ',', ' '];
 const sampler = createSampler(

@@ -1,9 +1,9 @@
 import { pathLength, slicePath } from '@pfs/core/reading/photo/geometry';
 import { mean, sum } from '@pfs/core/reading/photo/statistics';
 import type { TextLine } from '@pfs/core/reading/photo/text-line';
+import type { Model, Sampler } from '../sampling';
 import { type Alphabet, decodeWords, type Letter } from './decode';
 import { fitToInk, stretchToStrokes } from './fit-strip';
-import type { Model, Sampler } from './sampling';
 import { type Band, straighten } from './strip';
 import type { Trace } from './trace-lines';
 

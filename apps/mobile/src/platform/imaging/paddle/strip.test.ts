@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { BLACK, drawPicture, WHITE } from '../../../../test/drawn-picture';
+import { createSampler } from '../sampling';
 import { fitToInk, stretchToStrokes } from './fit-strip';
-import { createSampler } from './sampling';
 import { rowOf, straighten } from './strip';
 
 const BAND = {

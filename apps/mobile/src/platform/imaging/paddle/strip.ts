@@ -7,7 +7,7 @@ import {
   rotate,
 } from '@pfs/core/reading/photo/geometry';
 import { mean } from '@pfs/core/reading/photo/statistics';
-import type { Planes, Sampler } from './sampling';
+import type { Planes, Sampler } from '../sampling';
 
 /** The part of a picture that holds one line and a margin round it. */
 export interface Band {

@@ -11,7 +11,7 @@ import {
   rotate,
 } from '@pfs/core/reading/photo/geometry';
 import { leastBy, mean, median, sum } from '@pfs/core/reading/photo/statistics';
-import type { Planes } from './sampling';
+import type { Planes } from '../sampling';
 
 /** The core of a line of print, which the detector marks thinner and shorter than its letters. */
 export interface Trace {

@@ -1,7 +1,7 @@
 import type { Point } from '@pfs/core/reading/photo/geometry';
 import { median } from '@pfs/core/reading/photo/statistics';
-import type { Size } from '../photo-sizes';
-import { CHANNELS, type Picture } from '../picture';
+import type { Size } from './photo-sizes';
+import { CHANNELS, type Picture } from './picture';
 
 /** A model's input or output: planes of values, one after another, each row by row. */
 export interface Planes extends Size {

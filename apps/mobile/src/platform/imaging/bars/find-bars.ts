@@ -1,0 +1,120 @@
+import { type Box, boxAround, type Point, rotate } from '@pfs/core/reading/photo/geometry';
+import { sum } from '@pfs/core/reading/photo/statistics';
+import { CHANNELS, type Picture } from '../picture';
+
+/** A patch of parallel stripes. Its box is in the picture turned so that `angle` is level. */
+export interface Bars {
+  box: Box;
+  /** The direction that crosses the stripes. */
+  angle: number;
+}
+
+/** A square of the picture. */
+interface Cell {
+  centre: Point;
+  /** The sum of its edges at twice their angle, so that the two sides of a stripe add up. */
+  grain: Point;
+}
+
+const CELLS_ALONG = 56;
+const SAMPLES_ALONG_CELL = 8;
+const FINEST_DETAIL_ALONG = 1400;
+const STRIPES = { minAlignment: 0.6, maxImbalance: 0.75, minContrast: 6, maxBend: 0.25 };
+const MIN_CELLS = 6;
+/** In cells. A wide bar or a glint can leave one without stripes. */
+const REACH = [-2, -1, 0, 1, 2];
+
+function angleOf({ x, y }: Point): number {
+  return Math.atan2(y, x) / 2;
+}
+
+/** Null unless its edges are parallel, and lead into the dark about as often as out of it. */
+function stripedCell({ data, width, height }: Picture, corner: Point, side: number): Cell | null {
+  const reach = Math.ceil(Math.max(width, height) / FINEST_DETAIL_ALONG);
+  const grey = (x: number, y: number) => {
+    const red = (Math.min(y, height - 1) * width + Math.min(x, width - 1)) * CHANNELS;
+    return ((data[red] ?? 0) + (data[red + 1] ?? 0)) / 2;
+  };
+  let [sumX, sumY, xx, yy, xy, total] = [0, 0, 0, 0, 0, 0];
+  for (let row = 0; row < SAMPLES_ALONG_CELL; row++) {
+    for (let column = 0; column < SAMPLES_ALONG_CELL; column++) {
+      // On a slanted grid, so that the samples can't all fall between upright stripes.
+      const x = Math.floor(
+        corner.x + (side * (column + row / SAMPLES_ALONG_CELL)) / SAMPLES_ALONG_CELL,
+      );
+      const y = Math.floor(
+        corner.y + (side * (row + column / SAMPLES_ALONG_CELL)) / SAMPLES_ALONG_CELL,
+      );
+      const falling = grey(x + reach, y + reach) - grey(x, y);
+      const rising = grey(x + reach, y) - grey(x, y + reach);
+      const across = falling + rising;
+      const down = falling - rising;
+      sumX += across;
+      sumY += down;
+      xx += across * across;
+      yy += down * down;
+      xy += across * down;
+      total += Math.sqrt(across * across + down * down);
+    }
+  }
+  const grain = { x: xx - yy, y: 2 * xy };
+  const isStriped =
+    total > STRIPES.minContrast * SAMPLES_ALONG_CELL ** 2 &&
+    Math.hypot(grain.x, grain.y) > STRIPES.minAlignment * (xx + yy) &&
+    Math.hypot(sumX, sumY) < STRIPES.maxImbalance * total;
+  return isStriped ? { centre: { x: corner.x + side / 2, y: corner.y + side / 2 }, grain } : null;
+}
+
+/** Takes a cell out of the grid, with all that lead on from it in the same direction. */
+function takePatch(grid: (Cell | null)[][], seed: Cell, side: number): Cell[] {
+  const patch = [seed];
+  for (const { centre } of patch) {
+    for (const down of REACH) {
+      const row = grid[Math.floor(centre.y / side) + down] ?? [];
+      for (const across of REACH) {
+        const column = Math.floor(centre.x / side) + across;
+        const cell = row[column];
+        if (
+          !cell ||
+          Math.abs(Math.sin(angleOf(cell.grain) - angleOf(seed.grain))) > STRIPES.maxBend
+        )
+          continue;
+        row[column] = null;
+        if (cell !== seed) patch.push(cell);
+      }
+    }
+  }
+  return patch;
+}
+
+function strengthOf(cells: Cell[]): number {
+  return sum(cells.map(({ grain }) => Math.sqrt(Math.hypot(grain.x, grain.y))));
+}
+
+/** Where a barcode may be, the likeliest place first. */
+export function findBars(picture: Picture): Bars[] {
+  const side = Math.max(SAMPLES_ALONG_CELL, Math.max(picture.width, picture.height) / CELLS_ALONG);
+  const grid = Array.from({ length: Math.round(picture.height / side) }, (_, row) =>
+    Array.from({ length: Math.round(picture.width / side) }, (_, column) =>
+      stripedCell(picture, { x: column * side, y: row * side }, side),
+    ),
+  );
+  const isFree = ({ centre }: Cell) =>
+    grid[Math.floor(centre.y / side)]?.[Math.floor(centre.x / side)];
+  return grid
+    .flat()
+    .filter((cell) => cell !== null)
+    .sort((first, second) => strengthOf([second]) - strengthOf([first]))
+    .map((seed) => (isFree(seed) ? takePatch(grid, seed, side) : []))
+    .filter((patch) => patch.length >= MIN_CELLS)
+    .sort((first, second) => strengthOf(second) - strengthOf(first))
+    .map((patch) => {
+      const grains = patch.map(({ grain }) => grain);
+      const angle = angleOf({ x: sum(grains.map(({ x }) => x)), y: sum(grains.map(({ y }) => y)) });
+      const { x, y, width, height } = boxAround(patch.map(({ centre }) => rotate(centre, -angle)));
+      return {
+        angle,
+        box: { x: x - side / 2, y: y - side / 2, width: width + side, height: height + side },
+      };
+    });
+}

@@ -1,0 +1,66 @@
+import {
+  type BarcodeSymbol,
+  isTillCode,
+  productCodeAmong,
+  type ScannedCode,
+} from '@pfs/core/food/barcode-symbols';
+import { rotate } from '@pfs/core/reading/photo/geometry';
+import { CHANNELS, type Picture } from '../picture';
+import { createSampler, type Sampler } from '../sampling';
+import { type Bars, findBars } from './find-bars';
+import { redrawBars } from './redraw-bars';
+import { decodeRows, decodeSquares } from './zxing-decoders';
+
+const MAX_PATCHES = 4;
+const AGREEMENT = { minSlices: 3, minShare: 0.8 };
+const SLICES = { count: 20, rowsEach: 4, width: 1200, quietZone: 0.4 };
+
+/** The brightness across the bars at several heights. No two slices share a pixel. */
+function slicesOf({ sample }: Sampler, { box, angle }: Bars): Float32Array[] {
+  const count = Math.min(SLICES.count, Math.floor(box.height / 2));
+  const rows = count * SLICES.rowsEach;
+  const start = box.x - SLICES.quietZone * box.width;
+  const spacing = ((1 + 2 * SLICES.quietZone) * box.width) / SLICES.width;
+  const columns = Array.from({ length: SLICES.width }, (_, column) => ({
+    top: rotate({ x: start + column * spacing, y: box.y }, angle),
+    step: rotate({ x: 0, y: box.height / rows }, angle),
+  }));
+  const { data } = sample(columns, rows, spacing);
+  const slices = Array.from({ length: count }, () => new Float32Array(SLICES.width));
+  for (let row = 0; row < data.length / SLICES.width; row++) {
+    const slice = slices[Math.floor(row / SLICES.rowsEach) % count] ?? [];
+    for (let at = 0; at < SLICES.width; at++) {
+      slice[at] = (slice[at] ?? 0) + (data[row * SLICES.width + at] ?? 0);
+    }
+  }
+  return slices;
+}
+
+/**
+ * One misreading in ten passes the check digit, and the same pixels mislead in the same way however
+ * they are filtered. So only other parts of the bars can bear a reading out.
+ */
+async function agreedSymbol(slices: Float32Array[]) {
+  const votes: BarcodeSymbol[] = [];
+  for (const slice of slices) {
+    const rows = redrawBars(slice);
+    const symbols = rows ? await decodeRows(rows) : [];
+    votes.push(...new Map(symbols.map((symbol) => [symbol.content, symbol])).values());
+  }
+  const needed = Math.max(AGREEMENT.minSlices, AGREEMENT.minShare * votes.length);
+  return votes.find(
+    ({ content }) => votes.filter((vote) => vote.content === content).length >= needed,
+  );
+}
+
+export async function readProductCode(picture: Picture): Promise<ScannedCode | null> {
+  const sampler = createSampler(picture);
+  const symbols: BarcodeSymbol[] = [];
+  for (const bars of findBars(picture).slice(0, MAX_PATCHES)) {
+    const symbol = await agreedSymbol(slicesOf(sampler, bars));
+    if (symbol) symbols.push(symbol);
+    const code = productCodeAmong(symbols);
+    if (code && isTillCode(code)) return code;
+  }
+  return productCodeAmong([...symbols, ...(await decodeSquares(picture))]);
+}

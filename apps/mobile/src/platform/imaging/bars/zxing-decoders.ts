@@ -1,0 +1,39 @@
+import type { Symbology } from '@pfs/core/food/barcode';
+import { readBarcodes, type ReaderOptions } from 'zxing-wasm/reader';
+import type { Picture } from '../picture';
+
+const SYMBOLOGY_OF_FORMAT: Record<string, Symbology> = {
+  EAN13: 'ean-13',
+  EAN8: 'ean-8',
+  UPCA: 'upc-a',
+  UPCE: 'upc-e',
+  ITF: 'itf',
+  ITF14: 'itf',
+  Code128: 'code-128',
+  QRCode: 'qr-code',
+  DataMatrix: 'data-matrix',
+};
+
+async function decode({ data, width, height }: Picture, options: ReaderOptions) {
+  const found = await readBarcodes({ data, width, height, colorSpace: 'srgb' }, options);
+  return found.flatMap(({ format, text }) => {
+    const symbology = SYMBOLOGY_OF_FORMAT[format];
+    return symbology ? { content: text, symbology } : [];
+  });
+}
+
+/** Reads each row on its own. */
+export function decodeRows(picture: Picture) {
+  return decode(picture, {
+    formats: ['EAN13', 'EAN8', 'UPCA', 'UPCE', 'ITF', 'Code128'],
+    minLineCount: 1,
+    tryRotate: false,
+    tryInvert: false,
+    tryDownscale: false,
+  });
+}
+
+/** These correct their own errors, so one reading is enough. */
+export function decodeSquares(picture: Picture) {
+  return decode(picture, { formats: ['QRCode', 'DataMatrix'] });
+}
