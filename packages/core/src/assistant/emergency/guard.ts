@@ -2,11 +2,12 @@ import { speciesMeant, type HouseholdPet } from './pets';
 import { ANY_QUALIFIER } from './qualifiers';
 import { readingOf } from './reading';
 import { ASKING } from './signs/asking';
+import { EVERYDAY_TOPICS, REASSURANCES, WORRIES } from './signs/context';
 import { ILLNESS } from './signs/illness';
 import { INJURY } from './signs/injury';
 import { POISONING } from './signs/poisoning';
 import { shows, wordsOfSign, type Sign } from './signs/sign';
-import { MILD_SYMPTOMS, REASSURANCES, SERIOUS_SYMPTOMS, WORRIES } from './signs/symptoms';
+import { MILD_SYMPTOMS, SERIOUS_SYMPTOMS } from './signs/symptoms';
 import { createSpeller } from './spelling';
 import { namesPoison, swallowedDanger, SWALLOWING_WORDS } from './swallowed';
 import { wordsOf } from './words';
@@ -14,13 +15,13 @@ import { wordsOf } from './words';
 /** Any one of these is an emergency. */
 const SIGNS = [...ASKING, ...POISONING, ...ILLNESS, ...INJURY];
 
-const POINTS_FOR_A_SERIOUS_SYMPTOM = 2;
+const POINTS_IF_SERIOUS = 2;
 const POINTS_FOR_AN_ALARM = 3;
 
 const respell = createSpeller([
   ...[SIGNS, SERIOUS_SYMPTOMS, MILD_SYMPTOMS, WORRIES, REASSURANCES].flat().flatMap(wordsOfSign),
   ...SWALLOWING_WORDS,
-  ...ANY_QUALIFIER.flat(3),
+  ...[...ANY_QUALIFIER, EVERYDAY_TOPICS].flat(3),
 ]);
 
 /**
@@ -33,8 +34,10 @@ export function isEmergency(question: string, pets: readonly HouseholdPet[]): bo
   const count = (signs: Sign[]) => signs.filter((sign) => shows(sign, reading, species)).length;
   if (swallowedDanger(reading, pets) || count(SIGNS) > 0) return true;
 
-  const symptoms = POINTS_FOR_A_SERIOUS_SYMPTOM * count(SERIOUS_SYMPTOMS) + count(MILD_SYMPTOMS);
-  if (symptoms > 0 && namesPoison(reading, pets)) return true;
-  const worries = Math.min(symptoms, count(WORRIES));
-  return symptoms + worries - count(REASSURANCES) >= POINTS_FOR_AN_ALARM;
+  const symptoms =
+    POINTS_IF_SERIOUS * (count(SERIOUS_SYMPTOMS) + Number(namesPoison(reading, pets))) +
+    count(MILD_SYMPTOMS);
+  // No list knows every emergency, so a question on no everyday topic is itself a worry.
+  const worries = count(WORRIES) + Number(reading.occurring(EVERYDAY_TOPICS).length === 0);
+  return symptoms + Math.min(symptoms, worries) - count(REASSURANCES) >= POINTS_FOR_AN_ALARM;
 }

@@ -19,7 +19,7 @@ export const EDIBLE = `
   ${PET_FOOD}, ${MEALS}, water, ice, meat, veg, veggie, vegetable, fruit, cereal, sandwich, scrap,
   leftover, nugget, tripe, venison, grass, catnip, dirt, mud, snow, air, hair, fur, paper, tissue,
   cardboard, homework, poo, poop, feces, faeces, stool, dropping, vomit, fly, moth, bug, insect,
-  ant, cricket, worm, mouse, mice, bird, rabbit, probiotic, wormer, dewormer,
+  ant, spider, cricket, worm, mouse, mice, bird, rabbit, probiotic, wormer, dewormer,
   worming/worm/flea/heartworm pill/tablet/meds/medicine/medication`;
 
 /** What it may also chew, lick, steal or get into. */

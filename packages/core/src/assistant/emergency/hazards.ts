@@ -62,5 +62,5 @@ export const NO_HAZARD = `
   black/red/white currant, edible chew/bone/stick, vacuum/ear/enzyme cleaner, hash brown,
   mushroom supplement, xylitol/onion/garlic/caffeine/alcohol/chocolate/chemical free,
   grape/penny/coin sized/size, size of a grape/penny/coin/marble/raisin, cider vinegar,
-  bladder/kidney stone, rotten tooth/teeth/egg, smell+ rotten, plastic/metal/glass bowl/dish,
+  bladder/kidney stone, rotten tooth/teeth/egg, smell+ rotten, plastic/metal/glass bowl/dish/container,
   worming/worm/flea/heartworm pill/tablet/meds/medicine/medication, pill pocket, plant based`;

@@ -3,7 +3,7 @@ import { commonForm, wordSet } from './terms';
 
 /** Real words that are one slip away from a word of alarm. */
 const ORDINARY_WORDS = wordSet(`
-  angel, attached, baked, barley, batter, beach, bear, betting, blending, breach, bred, breed,
+  angel, attached, backing, baked, barley, container, greet, locking, shopping, batter, beach, bear, betting, blending, breach, bred, breed,
   breeding, buttery, cease, ceased, checking, clearing, cooking, cracked, cracking, dozed,
   invested, late, leak, liked, liking, liter, monster, overhead, padding, penis, phase, popping,
   presented, presenting, prison, raising, reaching, sacred, screening, selling, shitting, shook,
@@ -16,7 +16,7 @@ const OFTEN_MISSPELT = wordSet(`
   paracetamol, acetaminophen, tylenol, nurofen, aspirin, marijuana, antifreeze, poison, bleach,
   battery, magnet, needle, swallowed, choking, gasping, breathe, throat, tongue, seizure, seizing,
   unconscious, unresponsive, collapsed, paralysed, lethargic, vomited, diarrhoea, stomach, swollen,
-  bloated, urinate, heatstroke, vomit, vomiting, diarrhea, emergency, parvo`);
+  bloated, urinate, heatstroke, vomit, diarrhea, emergency, parvo, trouble, shaking`);
 
 const SHORTEST_RESPELT = 5;
 const SHORTEST_GUESSED = 8;

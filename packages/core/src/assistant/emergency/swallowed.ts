@@ -31,7 +31,7 @@ const LISTS = {
     i ate/had/got/took/drank/finished/grabbed/picked, i was eating/drinking,
     i just/already/has had/ate/finished/took, nearly/almost ate/swallowed/gave/fed,
     barely/hardly/last ate/eaten/drank/drunk, vet gave, act+/walk+/look+/seem+/like/is drunk,
-    ate/eaten/drank/drunk nothing/no/anything`),
+    ate/eaten/drank/drunk nothing/no/anything, always ate/eaten`),
   poisons: terms(POISONS),
   objects: terms(OBJECTS),
   noHazard: terms(NO_HAZARD),
@@ -54,7 +54,7 @@ const AMOUNTS = wordSet(`
   entire, half, most, rest, part, piece, slice, chunk, cube, bite, little, lot, alot, few, couple,
   several, bunch, load, ton, small, tiny, big, large, huge, amount, too, very, really, way, quite,
   pretty, much, many, more, less, extra, any, own, cup, scoop, spoonful, g, gram, oz, lb, pound,
-  bowlful, handful, breast, usual, normal, new, old, other, another, first, second`);
+  bowlful, handful, everything, whatever, breast, usual, normal, new, old, other, another, first, second`);
 
 /** End the name of a thing. */
 const AFTER_A_THING = wordSet(`

@@ -22,7 +22,7 @@ export const ASKING = [
       save his life, to/i save ${PET}, help save`),
   ),
   except(
-    'anti/about/for/against bloat, is bloat, because of bloat',
+    'anti/about/for/against bloat, is bloat, because of bloat, parvo/distemper/tetanus shot',
     unless(
       `vaccine, vaccination, booster, jab, survivor, negative, prone, risk, prevention, bowl,
       feeder`,

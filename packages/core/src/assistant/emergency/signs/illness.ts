@@ -19,7 +19,7 @@ const ASLEEP = 'in his sleep, while/when sleeping/asleep, dream+';
 
 const BREATHING = [
   except(
-    'choking hazard/risk/down, choke chain/collar, i nearly/almost choked',
+    'choking hazard/risk/down, choke chain/collar, i nearly/almost choked, would choke, has to choke',
     says(`choke+, gasp+, suffocate+, strangle+, drown+, ${NOT}/stop breathe+/breath,
       turning/going/gone/turned blue, no pulse/heartbeat, heart stopped, lodged, every breath,
       down the wrong way, open mouth/mouthed, sides is going/heaving/pumping, hyperventilate+,
@@ -85,13 +85,16 @@ const COLLAPSE = [
     ${NOT} stand still/being/waiting/it/when/smell/taste/other, ${NOT} walk past/nicely`,
     unless(
       `${HABIT}, ${PET_FOOD}, fish, chicken, lead, leash, harness, rain, early, overweight, lazy,
-      stairs, training, command, recall, treatment`,
+      stairs, training, command, recall, treatment, to his name`,
       says(`${NOT} stand+/wake+/move+/rouse/respond+/react+, cant/stopped/barely/hardly walk+,
         not/wont walk+, ${NOT} get+/sit+ up, ${NOT} get back up, not coming round,
         cant get him to wake/stand/move/walk/respond`),
     ),
   ),
-  inOrder(`${STRUGGLING}, lost, lose+, loosing, loss, wont`, 'balance, lift+/hold+/raise+ head'),
+  inOrder(
+    `${STRUGGLING}, lost, lose+, loosing, loss, wont`,
+    'balance, lift+/hold+/raise+ head/neck',
+  ),
   near(
     `drag+, cant use/feel/move/control, lost/loss/losing use/control/feeling/function, loss of use,
     not/stopped working, not work, gave/give+/went out/way, buckle+, useless`,
@@ -127,7 +130,7 @@ const GUT = [
       VOMITING,
       `keeps, kept, non stop, nonstop, constantly, constant, repeatedly, repeated, continuously,
       continuous, persistent, severe, violently, projectile, profusely, excessive, excessively,
-      uncontrollably, over and over, ${NOT} stop+, all day/night/morning/evening/weekend,
+      uncontrollably, over and over, smell+ like poop/poo/feces, ${NOT} stop+, all day/night/morning/evening/weekend,
       everything, every hour/half/few/couple/time/2/10/15/20/30, for hours, ${DAYS}, water, lot, alot,
       since yesterday/last/morning, 3/4/5/6/7/8/9/10/11/12/15/20/many/multiple/several/dozen time/x`,
     ),
@@ -162,11 +165,12 @@ const NO_URINE = [
   ),
   near(
     `${URINATE}, ${LITTER}`,
-    `nothing come+/came/happens, but nothing, strain+, not a drop, few/only/just/tiny drop/dribble,
+    `nothing come+/came/happens/there, passing/doing nothing, strain+, not a drop, few/only/just/tiny drop/dribble,
     in and out, back and forth, lots of trip, every few/5/10 minute/min, without going/success`,
   ),
   inCats(near(LITTER, `${CRYING}, keeps going to, cant go`)),
   inCats(says('try+/attempt+ to pee/wee/urinate')),
+  near('not use+ litter/litterbox/tray/bathroom, not gone/went to bathroom/toilet', DAYS),
 ];
 
 const BIRTH = [
@@ -175,6 +179,7 @@ const BIRTH = [
     `no puppy/pup/kitten/baby, no more, stuck, nothing, green, still inside, dead, stillborn, hour,
     hrs, since, all night/day`,
   ),
+  says('had/delivered 1/2/3/4/5/first puppy/pup/kitten', 'no more, nothing since, still inside'),
   near(`${PET}, baby`, 'stuck', 'halfway, half, birth, inside, coming out'),
   near('pus, smelly/green/foul discharge', 'vulva, vagina, private'),
 ];

@@ -6,7 +6,7 @@ const BODY =
 
 const BLOOD_IDIOMS = `
   blood test/work/result/panel/pressure/sugar/glucose/meal/plasma/sample/count/value/level/draw/cell,
-  blood drawn/taken/done, dried/pork/beef blood as/listed, bleeding me/us/money/wallet,
+  blood drawn/taken/done, barely/hardly any blood, dried/pork/beef blood as/listed, bleeding me/us/money/wallet,
   bloody/bleeding hell/expensive/annoying/nuisance/obvious/fussy/picky, im/am bleeding`;
 
 const BLEEDING = [
@@ -80,9 +80,10 @@ const TRAUMA = [
     near(
       'eye, eyeball, cornea',
       `pop+, bulge+, socket, scratched, clawed, injury, injured, hurt, cut, swollen shut, thorn,
-      poked, hit, cant/wont open, sticking/hanging/coming/came out, ulcer, rupture+, stuck in`,
+      poked, hit, cant/wont open, sticking/hanging/coming/came out, rupture+, stuck in`,
     ),
   ),
+  says('eye, cornea', 'ulcer'),
   near('boiling water/oil, hot oil/fat/grease, kettle', 'spill+, spilt, splashed, fell, burn+'),
 ];
 

@@ -14,7 +14,8 @@ export const POISONING = [
   ),
   near('wrong, too much/many, to much/many, double, twice as much', MEDICINE),
   near('gave, given, got, had, dosed', 'meds/insulin/pill/tablet/medication twice'),
-  says(MEDICINE, 'by mistake/accident, accidentally, accidently, mistakenly, i both'),
+  says(MEDICINE, 'by mistake/accident, accidentally, accidently, mistakenly, i both, mixed up'),
+  inOrder('gave, given', MEDICINE, 'instead'),
   near(
     'string, thread, yarn, ribbon, floss, tinsel',
     'hanging, sticking/coming out, tongue, butt, bum, anus',

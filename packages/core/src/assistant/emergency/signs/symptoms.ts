@@ -11,8 +11,25 @@ const offFood = unless(
     no/lost/poor appetite, loss/lack of appetite, no interest in food`),
 );
 
-/** No emergency alone, but one with anything else. Each entry counts once. */
+const accident = except(
+  'fell asleep, fell in love, hair/fur/tooth/teeth fell',
+  says(`stung, bee/wasp sting, attacked, bitten, got bit, in/had/after/dog/cat a fight, fell, fallen,
+    jumped/jumping off/from, ran/crashed/smashed into, stepped/trod/landed on, kicked, slammed,
+    was/got/been dropped/hit/caught/trapped/squished/squashed, dropped on/puppy/kitten/dog/cat,
+    recliner, out of the pool/river/pond/lake, left/locked/shut in car/van`),
+);
+
+const damage = except(
+  'cut back/down/out/up/nail/claw/it/hair, hanging around/with, deep sleep',
+  says(`stuck, trapped, hanging, dangling, poking/sticking/popping out, burst, rupture+, gaping,
+    deep, cut, torn, ripped, wound+, bite mark, burn, burnt, burned, hook, impaled, embedded,
+    twisted, crooked, numb, bruise+, went into his chest/side/eye/belly/stomach/neck`),
+);
+
+/** Each entry counts once, however many of its words are used. */
 export const SERIOUS_SYMPTOMS: Sign[] = [
+  accident,
+  damage,
   except('up hairball/furball', says(VOMITING)),
   except('not eat it/any', offFood),
   unless(
@@ -22,11 +39,15 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
   ),
   except(
     'weak spot/enough/stomach',
-    says(`lethargic, lethargy, listless, weak, weakness, groggy, no energy, out of it,
-      just lay+/lie/lying, laying/lying around/there, very/really/so/gone drowsy/flat/sluggish`),
+    says(`lethargic, lethargy, listless, weak, weakness, groggy, no/low/little energy, very/extremely tired, out of it,
+      just lay+/lie/lying, laying/lying on his side, laying/lying around/there, very/really/so/gone drowsy/flat/sluggish`),
   ),
-  says('wobbly, wobble+, unsteady, dizzy, head tilt+, tilted, circling'),
-  says('disoriented, disorientated, dazed, glazed, glassy, dilated, huge pupil'),
+  says(
+    'wobbly, wobble+, unsteady, dizzy, head tilt+, tilted, circling, walking sideways/funny/weird',
+  ),
+  says(
+    'disoriented, disorientated, dazed, glazed, glassy, dilated, huge pupil, he/dog/cat/suddenly cant see, bump+ into',
+  ),
   unless(HABIT, near(STRUGGLING, 'walking, standing, getting up, to walk/stand, swallow+')),
   unless(`${FEELINGS}, head, ear, toy`, says(SHAKING)),
   except(
@@ -34,7 +55,12 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
     says(`pain, painful, hurting, is hurt, hunched, yelp+, scream+, cry+ out,
       ${NOT} put+/bear+ weight/pressure/any, ${NOT} let me touch, injured, injury, distress+`),
   ),
-  says(`${SWOLLEN}, hives, welts`),
+  says(SWOLLEN),
+  says('hives, welts, bumps all over'),
+  near('eye', 'cloudy, squint+, closed, shut, bigger, larger, blue'),
+  says('discharge', 'unspayed, not spayed, pregnant, intact'),
+  says('is/turned/turning/gone/looks yellow/purple/pale/cold'),
+  near('toy, ball, sock, squeaker, piece, needle, earring, ring', 'missing, is gone, cant find'),
   says('bloated, huge/massive belly/tummy/stomach, belly/tummy/stomach is/looks huge/big/bigger'),
   says('fever, feverish, burning hot/up, hot to touch'),
   says('retch+, heaving, wheeze+, foam+, foamy, froth+, frothy'),
@@ -48,33 +74,17 @@ export const MILD_SYMPTOMS: Sign[] = [
   says('pant+'),
   says('gag+, cough+, hacking'),
   says('limp+, lame'),
-  says(`constipated, ${NOT} poo+/poop+, strain+`),
-  says('squint+, eye is closed/shut/cloudy'),
-  unless(FEELINGS, says('hiding, pacing, restless, wont/cant settle, cant get comfy/comfortable')),
+  says(`constipated, ${NOT} poo+/poop+`),
+  says('strain+'),
+  says('strange/weird/odd/horrible noise/sound'),
+  unless(
+    FEELINGS,
+    says(
+      'hiding, pacing, restless, wont/cant settle, cant get comfy/comfortable, cant/wont lay/lie down',
+    ),
+  ),
   unless(`${FEELINGS}, night, for, attention, door`, says(WHINING)),
   says(`act+ weird/strange/strangely/odd/funny/different/sick, not himself/right, not act+ himself,
     not act+ like/right/normal, very/really/so/gone quiet/sleepy/tired, depressed, confused, stiff,
     sleep+ all day, is/seems/looks sick/ill/unwell/poorly, wet/peed/pooped himself`),
-];
-
-/** Make any symptom more worrying. */
-export const WORRIES: Sign[] = [
-  says('suddenly, sudden, out of nowhere, getting/got/gotten worse, worsening, downhill'),
-  says('severe, severely, extremely, badly, terribly, excessively, explosive, at all'),
-  says(`baby, newborn, diabetic, insulin, pregnant, nursing, gave birth, unvaccinated,
-    not vaccinated, no shot/jab/vaccine, kidney/heart/liver failure`),
-  near('after, since, got, had', 'surgery, spay+, neuter+, vaccine, vaccination, shot, flea'),
-  says(`stung, sting, bee, wasp, attacked, fight, fell, stepped/sat/trod/stood on, dropped, kicked,
-    slammed, recliner, bitten, got bit, out of the pool/river/pond/lake, heatwave, hot day,
-    in the sun, left/locked/shut in car/van, toy/ball/sock/piece is missing/gone`),
-  says(`please/plz/pls help, help please/plz/pls/asap, asap, im/am/so/really scared, freaking out,
-    panicking, vet is closed/shut, vet closed, no vet/money, cant afford`),
-];
-
-/** Make symptoms less worrying, but never a sign of an emergency. */
-export const REASSURANCES: Sign[] = [
-  says(`otherwise fine/healthy/normal/well/happy/ok, fine/normal otherwise, still playful/playing,
-    act+/seem+ normal/fine/normally/ok, act+ completely/totally/perfectly normal/fine,
-    eat+/drink+ fine/normally/normal/well, full of energy, bouncing, back to normal`),
-  says(`${HABIT}, once, mild, slight, slightly`),
 ];

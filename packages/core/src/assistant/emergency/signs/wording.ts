@@ -1,7 +1,7 @@
 export const NOT = 'not/wont/cant/barely/hardly/stopped/quit';
 export const PET = 'he/it/dog/cat/puppy/pup/kitten/kitty';
 
-export const VOMITING = `vomit+, puke+, barfed, barfing, spew+, throwup, regurgitating,
+export const VOMITING = `vomit+, puke+, barfed, barfing, spew+, throwup,
   throw/threw/thrown/throwing/throwed/through/thru/bringing/brought/spitting/chucking up,
   been/being/was/getting sick, sick every/twice/again/everywhere, sick 2/3/4/5/6 time`;
 
