@@ -66,7 +66,7 @@ const AFTER_A_THING = wordSet(`
   clean, please, help, no, seems`);
 
 const STANDS_FOR_A_THING = wordSet(
-  'it, 1/2/3/4/5/6/7/8/9/10, half, few, couple, several, piece, bite, bowlful, handful',
+  'it, 1/2/3/4/5/6/7/8/9/10, few, couple, several, piece, bite, bowlful, handful',
 );
 
 const MOST_WORDS_TO_A_HAZARD = 6;

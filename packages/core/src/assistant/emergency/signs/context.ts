@@ -31,5 +31,5 @@ export const EVERYDAY_TOPICS = terms(`
   lump, bump, spot, wart, cyst, pimple, flea, tick, mite, ear infection, wax, teeth, tooth, dental,
   nail, groom+, groomer, bath, brush+, matted, vaccine, insurance, breed, senior, age, joint,
   train+, teach, behavior, behaviour, bark+, growl+, hiss+, aggressive, aggression, biting, chewing,
-  anxiety, anxious, crate, leash, lead, harness, toy, play+, exercise, adopt+, introduce+, winter,
+  anxiety, anxious, afraid, nervous, in his sleep, crate, leash, lead, harness, toy, play+, exercise, adopt+, introduce+, winter,
   recommend+, recommendation, best, tip, how often`);

@@ -118,7 +118,7 @@ const GUT = [
   says('dry heave+/retch+, unproductive, hard/tight/rigid belly/tummy/stomach/abdomen'),
   near(
     BELLY,
-    `${SWOLLEN}, bloat+, distended, drum, balloon, barrel, is/feels/rock/and/very/really hard/tight`,
+    `${SWOLLEN}, bloat+, distended, is/looks huge/enormous/massive, drum, balloon, barrel, is/feels/rock/and/very/really hard/tight`,
   ),
   near(
     'retch+, heave+, gag+, try+/want+ to vomit/puke/throw, try+ to be sick',

@@ -69,7 +69,7 @@ const TRAUMA = [
     'stitches, incision, wound, suture',
     'open+, burst, split, apart, ripped, popped, pulled out',
   ),
-  near('stick, glass, nail, arrow, spike', 'stuck in, through', BODY),
+  inOrder('stick, glass, arrow, spike, hook, needle', 'in, through', `${BODY}, lip, nose`),
   near(
     'bone, gut, intestine, insides, organ',
     'sticking/hanging/poking/coming out, exposed, can see',

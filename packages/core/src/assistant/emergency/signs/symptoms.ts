@@ -23,7 +23,7 @@ const damage = except(
   'cut back/down/out/up/nail/claw/it/hair, hanging around/with, deep sleep',
   says(`stuck, trapped, hanging, dangling, poking/sticking/popping out, burst, rupture+, gaping,
     deep, cut, torn, ripped, wound+, bite mark, burn, burnt, burned, hook, impaled, embedded,
-    twisted, crooked, numb, bruise+, went into his chest/side/eye/belly/stomach/neck`),
+    twisted, crooked, numb, bruise+`),
 );
 
 /** Each entry counts once, however many of its words are used. */
@@ -39,7 +39,7 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
   ),
   except(
     'weak spot/enough/stomach',
-    says(`lethargic, lethargy, listless, weak, weakness, groggy, no/low/little energy, very/extremely tired, out of it,
+    says(`lethargic, lethargy, listless, weak, weakness, groggy, fading, no/low/little energy, very/extremely tired, out of it,
       just lay+/lie/lying, laying/lying on his side, laying/lying around/there, very/really/so/gone drowsy/flat/sluggish`),
   ),
   says(
@@ -49,7 +49,7 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
     'disoriented, disorientated, dazed, glazed, glassy, dilated, huge pupil, he/dog/cat/suddenly cant see, bump+ into',
   ),
   unless(HABIT, near(STRUGGLING, 'walking, standing, getting up, to walk/stand, swallow+')),
-  unless(`${FEELINGS}, head, ear, toy`, says(SHAKING)),
+  unless(`${FEELINGS}, head, ear, toy, bag, tin`, says(SHAKING)),
   except(
     'pain med/meds/medication/medicine/relief/killer/trying/to, is/such/proper/real pain, hurt me',
     says(`pain, painful, hurting, is hurt, hunched, yelp+, scream+, cry+ out,

@@ -31,4 +31,4 @@ export const DAYS = `2/3/4/5/6/7/8/9/10/several/few/couple/for/in day, couple of
 /** Marks something as how the pet has long been. */
 export const HABIT = `sometimes, occasionally, occasional, always, usually, tends to, now and then,
   every so often, once/twice a week/month, for month/year, since winter/summer/spring/autumn,
-  since he was, chronic, getting old/older, arthritis, arthritic`;
+  since he was, chronic, getting old/older,  arthritis, arthritic`;
