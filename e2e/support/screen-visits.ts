@@ -24,6 +24,7 @@ export function screenVisits(records) {
     { path: `log?petId=${petId}&kind=vaccination`, shows: /Date given/ },
     { path: 'type-label', shows: /Label text/ },
     { path: 'search', shows: /brand/ },
+    { path: 'kitchen?food=cheese', shows: /A small cube/ },
     { path: 'scans', shows: /Avoid|Caution|Suitable by data/ },
     { path: `scans/${scanIds[0]}`, shows: /Ingredients/ },
     { path: `scans/${scanIds[0]}/correct`, shows: /Protein/ },

@@ -22,6 +22,7 @@ export type StackRoutes = {
   ScanCorrection: { scanId: string; field?: string };
   TypeLabel: { scanId?: string } | undefined;
   CatalogueSearch: undefined;
+  Kitchen: { food?: string } | undefined;
   SavedScans: undefined;
   /** Comma-separated. */
   Compare: { scanIds: string };

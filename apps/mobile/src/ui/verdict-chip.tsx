@@ -38,8 +38,14 @@ const LOOKS: Record<Verdict['level'], Look> = {
   suitable: { glyph: CircleCheck, ink: 'suitableFg', fill: 'suitableBg' },
 };
 
-/** `narrow` puts the icon above wrapped text, for a column. */
-export function VerdictChip({ level, narrow }: { level: Verdict['level']; narrow?: boolean }) {
+interface VerdictChipProps {
+  level: Verdict['level'];
+  label?: string;
+  /** Puts the icon above wrapped text, for a column. */
+  narrow?: boolean;
+}
+
+export function VerdictChip({ level, label = VERDICT_NAMES[level], narrow }: VerdictChipProps) {
   const colors = useColors();
   const { glyph, ink, fill, borderStyle } = LOOKS[level];
   return (
@@ -54,7 +60,7 @@ export function VerdictChip({ level, narrow }: { level: Verdict['level']; narrow
     >
       <Icon glyph={glyph} color={ink} size={18} />
       <Text variant="secondaryStrong" color={ink} centered>
-        {VERDICT_NAMES[level]}
+        {label}
       </Text>
     </View>
   );

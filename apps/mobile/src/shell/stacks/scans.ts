@@ -1,3 +1,4 @@
+import { KitchenScreen } from '../../features/kitchen/kitchen-screen';
 import { CompareScreen } from '../../features/saved-scans/compare-screen';
 import { SavedScansScreen } from '../../features/saved-scans/saved-scans-screen';
 import { ScanCorrectionScreen } from '../../features/scan-result/scan-correction-screen';
@@ -9,6 +10,7 @@ import type { StackScreens } from './stack-screens';
 export const scanScreens: StackScreens = {
   TypeLabel: { path: 'type-label', component: TypeLabelScreen },
   CatalogueSearch: { path: 'search', component: CatalogueSearchScreen },
+  Kitchen: { path: 'kitchen', component: KitchenScreen },
   SavedScans: { path: 'scans', component: SavedScansScreen },
   ScanResult: { path: 'scans/:scanId', component: ScanResultScreen },
   ScanCorrection: { path: 'scans/:scanId/correct', component: ScanCorrectionScreen },
