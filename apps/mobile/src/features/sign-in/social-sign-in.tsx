@@ -1,15 +1,13 @@
-import { getSignInOptions, type SocialOutcome, type SocialProvider } from '@pfs/core/api/auth';
+import { getSignInOptions, type SocialOutcome } from '@pfs/core/api/auth';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useOnline, usePlatform } from '../../hooks/use-platform';
 import { useRequest } from '../../hooks/use-request';
 import { useSession } from '../../hooks/use-session';
 import type { ApiResult } from '../../ports/api';
-import { Button } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
 import type { SentCode } from './code-step';
-
-const PROVIDER_NAMES: Record<SocialProvider, string> = { google: 'Google', apple: 'Apple' };
+import { ProviderButton } from './provider-button';
 
 /** Offers the providers that the server is set up for. */
 export function SocialSignIn({ onCodeSent }: { onCodeSent: (sent: SentCode) => void }) {
@@ -38,10 +36,9 @@ export function SocialSignIn({ onCodeSent }: { onCodeSent: (sent: SentCode) => v
     <>
       {options?.ok &&
         options.value.providers.map((provider) => (
-          <Button
+          <ProviderButton
             key={provider}
-            label={`Continue with ${PROVIDER_NAMES[provider]}`}
-            variant="secondary"
+            provider={provider}
             onPress={() => finish(authBrowser.signIn(publicApi, provider))}
           />
         ))}

@@ -97,3 +97,11 @@ test('the operator lists a reported answer once, with nothing about who sent it'
   });
   expect(server.logLines.join()).not.toContain('Raisins');
 });
+
+test('a pet’s name raises no alarm, and only the guard is given it', async () => {
+  const { api } = await server.signUpOwner();
+  const enquiry = sampleEnquiry('I fed Lily at 7, when is the next meal?');
+  const namedPets = [{ name: 'Lily', species: 'cat' }];
+  expect(await ok(api.call(askAssistant, { ...enquiry, namedPets }))).toEqual(ANSWER);
+  expect(answer).toHaveBeenCalledWith(enquiry, expect.any(AbortSignal));
+});
