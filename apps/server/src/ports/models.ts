@@ -1,4 +1,5 @@
 import type { Enquiry } from '@pfs/core/assistant/enquiry';
+import type { Figures } from '@pfs/core/food/analysis';
 import type { Product } from '@pfs/core/food/product';
 
 export type ModelFailure =
@@ -16,10 +17,7 @@ export interface Assistant {
   answer: (enquiry: ModelEnquiry, deadline: AbortSignal) => Promise<ModelResult<AssistantReply>>;
 }
 
-export type ParsedLabel = Pick<
-  Product,
-  'ingredients' | 'proteinPct' | 'fatPct' | 'fibrePct' | 'moisturePct' | 'kcalPerKg'
->;
+export type ParsedLabel = Figures & Pick<Product, 'ingredients' | 'kcalPerKg'>;
 
 export interface LabelParser {
   parse: (text: string, deadline: AbortSignal) => Promise<ModelResult<ParsedLabel>>;

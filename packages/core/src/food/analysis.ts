@@ -1,12 +1,24 @@
 import {
+  forEachNutrient,
   MAIN_NUTRIENTS,
   NUTRIENT_FIELDS,
   NUTRIENTS,
   type Nutrient,
 } from '../vocabulary/pack/nutrients';
+import type { Product } from './product';
 
 /** Percentages as fed. A null is a figure that isn't known. */
 export type Figures = Record<Nutrient, number | null>;
+
+export type Analysis = Figures & Pick<Product, 'bounds'>;
+
+export type Bound = NonNullable<Product['bounds'][Nutrient]>;
+
+export interface Figure {
+  percent: number;
+  /** Null for a typical value. */
+  bound: Bound | null;
+}
 
 /** `nutrients` are the figures of which at least one must be wrong. */
 export type Impossibility = { nutrients: Nutrient[] } & (
@@ -59,4 +71,16 @@ export function withoutImpossible<Known extends Figures>(figures: Known): Known 
   const unusual = suspects.filter((nutrient) => isUnusual(figures, nutrient));
   const dropped = (unusual.length > 0 ? unusual : suspects).map((key) => [key, null] as const);
   return withoutImpossible({ ...figures, ...Object.fromEntries(dropped) });
+}
+
+/** A product's figures and their bounds, without those that are impossible. */
+export function analysisOf(figureOf: (nutrient: Nutrient) => Figure | undefined): Analysis {
+  const figures = withoutImpossible(
+    forEachNutrient((nutrient) => figureOf(nutrient)?.percent ?? null),
+  );
+  const bounds = NUTRIENT_FIELDS.flatMap((nutrient) => {
+    const bound = figures[nutrient] !== null && figureOf(nutrient)?.bound;
+    return bound ? [[nutrient, bound] as const] : [];
+  });
+  return { ...figures, bounds: Object.fromEntries(bounds) };
 }

@@ -1,4 +1,5 @@
 import { json } from 'node:stream/consumers';
+import { forEachNutrient } from '@pfs/core/vocabulary/pack/nutrients';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { sampleEnquiry } from '../../../test/sample-enquiry';
 import { listen } from '../../http/listen';
@@ -6,10 +7,8 @@ import { chatModels } from './chat-models';
 
 const LABEL = {
   ingredients: ['lamb'],
+  ...forEachNutrient(() => null),
   proteinPct: 24,
-  fatPct: null,
-  fibrePct: null,
-  moisturePct: null,
   kcalPerKg: null,
 };
 

@@ -1,4 +1,5 @@
 import { MAX_ANSWER_LENGTH } from '@pfs/core/assistant/chat';
+import { forEachNutrient } from '@pfs/core/vocabulary/pack/nutrients';
 import { z } from 'zod';
 import type { Assistant, FoodRecogniser, LabelParser, Models } from '../../ports/models';
 import { chatEndpoint, type ChatEndpoint, type EndpointSettings } from './endpoint';
@@ -17,10 +18,7 @@ interface ChatModelSettings extends EndpointSettings {
 
 const parsedLabelSchema = z.object({
   ingredients: z.array(z.string()),
-  proteinPct: z.number().nullable(),
-  fatPct: z.number().nullable(),
-  fibrePct: z.number().nullable(),
-  moisturePct: z.number().nullable(),
+  ...forEachNutrient(() => z.number().nullable()),
   kcalPerKg: z.number().nullable(),
 });
 

@@ -21,6 +21,13 @@ test('keeps only whole words that the text prints, and doubts the list', () => {
 test.each([
   ['Rpr. 26,5 %', { proteinPct: 26.5 }, { proteinPct: 26.5 }],
   ['Rpr. 26,5 %', { proteinPct: 5 }, { proteinPct: null }],
+  [
+    'Fsf. (min) 0,9 %',
+    { phosphorusPct: 0.9 },
+    { phosphorusPct: 0.9, bounds: { phosphorusPct: 'min' } },
+  ],
+  ['Rpr. 73 %, Wss. 78 %', { proteinPct: 73, moisturePct: 78 }, { moisturePct: null }],
+  ['Dry matter: Rpr. 45 %', { proteinPct: 45 }, { proteinPct: null }],
   ['26 sachets', { proteinPct: 26 }, { proteinPct: null }],
   ['3.650 kcal ME je kg', { kcalPerKg: 3650 }, { kcalPerKg: 3650 }],
   ['380 kcal/cup', { kcalPerKg: 380 }, { kcalPerKg: null }],

@@ -1,19 +1,15 @@
-import { withoutImpossible, type Figures } from '../../food/analysis';
-import type { Product } from '../../food/product';
+import { analysisOf, type Analysis } from '../../food/analysis';
 import {
   forEachNutrient,
   MAIN_NUTRIENTS,
-  NUTRIENT_FIELDS,
   NUTRIENTS,
   type Nutrient,
 } from '../../vocabulary/pack/nutrients';
 import { splitIntoRuns } from '../../vocabulary/words/runs';
-import { findFigures, type Figure } from './nutrient-figures';
+import { findFigures, type PrintedFigure } from './nutrient-figures';
 import { mayHaveSlipped, sharesOf, type Share } from './nutrient-shares';
 import { textBefore } from './patterns';
 import { findTableHeads, startsOfTables } from './table-heads';
-
-export type Analysis = Figures & Pick<Product, 'bounds'>;
 
 const CERTAINTIES = ['sure', 'likely', 'ambiguous'];
 const AT_A_BREAK = /(?:^|[:.]\s?|(?<![,(])\n)$/;
@@ -26,7 +22,7 @@ const LEAST_FAT_IN_AN_OIL_PCT = 50;
 const NEARLY_WHOLE_PCT = { min: 85, max: 108 };
 
 /** Ingredients such as "water 28%" may stand just before an analysis, and are no part of it. */
-function withoutLeadIn(folded: string, figures: Figure[]): Figure[] {
+function withoutLeadIn(folded: string, figures: PrintedFigure[]): PrintedFigure[] {
   const first = figures.findIndex(({ certainty }) => certainty !== 'ambiguous');
   if (first === -1) return [];
   const previous = figures[first - 1];
@@ -37,7 +33,7 @@ function withoutLeadIn(folded: string, figures: Figure[]): Figure[] {
   return figures.slice(opensTable ? first - 1 : first);
 }
 
-function isAnalysis(folded: string, figures: Figure[]): boolean {
+function isAnalysis(folded: string, figures: PrintedFigure[]): boolean {
   const [first, second] = figures.filter(({ certainty }) => certainty !== 'ambiguous');
   if (!first || folded[first.start - 1] === '(') return false;
   if (second || first.certainty === 'sure') return true;
@@ -46,14 +42,14 @@ function isAnalysis(folded: string, figures: Figure[]): boolean {
 }
 
 /** In a photo, that is too little to go on. */
-function isOneBareNumber(table: Figure[]): boolean {
+function isOneBareNumber(table: PrintedFigure[]): boolean {
   return table.every(
     ({ nutrient, values }) => nutrient === table[0]?.nutrient && values[0]?.unit !== '%',
   );
 }
 
 /** Minerals and fatty acids can be printed apart from the rest, though not within a list. */
-function partsApart(folded: string, run: Figure[], analysisStart: number): Figure[] {
+function partsApart(folded: string, run: PrintedFigure[], analysisStart: number): PrintedFigure[] {
   const parts = run.filter(({ nutrient }) => nutrient && NUTRIENTS[nutrient].partOf);
   const [first] = parts;
   if (!first || /\([^)]*$/.test(textBefore(folded, first.start))) return [];
@@ -70,19 +66,17 @@ function mayLackAMark({ nutrient, percent, hasDecimals }: Share, shares: Share[]
   return !(isMostOfTheFood && total >= NEARLY_WHOLE_PCT.min && total <= NEARLY_WHOLE_PCT.max);
 }
 
-function surest(nutrient: Nutrient, shares: Share[], figures: Figure[]): Share | undefined {
-  const isOwn = (level: string) => (figure: Figure) =>
+function surest(nutrient: Nutrient, shares: Share[], figures: PrintedFigure[]): Share | undefined {
+  const isOwn = (level: string) => (figure: PrintedFigure) =>
     figure.nutrient === nutrient && figure.certainty === level;
   const level = CERTAINTIES.find((certainty) => figures.some(isOwn(certainty))) ?? '';
   return shares.filter(isOwn(level)).find(({ percent }) => percent <= NUTRIENTS[nutrient].mostPct);
 }
 
 /** On a creased bag, a table can slip a row and give moisture another nutrient's small figure. */
-function withoutTooDry(figures: Figures): Figures {
-  const { moisturePct, fatPct } = figures;
-  const isOil = (fatPct ?? 0) >= LEAST_FAT_IN_AN_OIL_PCT;
-  const isTooDry = moisturePct !== null && moisturePct < LEAST_MOISTURE_PCT && !isOil;
-  return isTooDry ? { ...figures, moisturePct: null } : figures;
+function isTooDry({ moisturePct, fatPct }: Record<Nutrient, Share | undefined>): boolean {
+  const isOil = (fatPct?.percent ?? 0) >= LEAST_FAT_IN_AN_OIL_PCT;
+  return moisturePct !== undefined && moisturePct.percent < LEAST_MOISTURE_PCT && !isOil;
 }
 
 /** Reads the first analysis, and tells where each one starts, since many have no heading. */
@@ -112,14 +106,9 @@ export function readAnalysis(
     );
   const printed = tables.flat();
   const chosen = forEachNutrient((nutrient) => surest(nutrient, shares, printed));
-  const asPrinted = forEachNutrient((nutrient) => chosen[nutrient]?.percent ?? null);
-  const figures = withoutImpossible(fromPhoto ? withoutTooDry(asPrinted) : asPrinted);
-  const bounds = NUTRIENT_FIELDS.flatMap((nutrient) => {
-    const bound = figures[nutrient] !== null && chosen[nutrient]?.bound;
-    return bound ? [[nutrient, bound] as const] : [];
-  });
+  if (fromPhoto && isTooDry(chosen)) chosen.moisturePct = undefined;
   return {
-    analysis: { ...figures, bounds: Object.fromEntries(bounds) },
+    analysis: analysisOf((nutrient) => chosen[nutrient]),
     starts: [...starts, ...startsOfTables(folded, heads)],
   };
 }

@@ -1,3 +1,4 @@
+import type { Bound } from '../../food/analysis';
 import { splitIntoRuns } from '../../vocabulary/words/runs';
 import { findNutrientNames, type NutrientName } from './nutrient-names';
 import {
@@ -6,12 +7,11 @@ import {
   isOnlyFiller,
   rowOfValuesAfter,
   valuesAround,
-  type Bound,
   type Value,
 } from './nutrient-values';
 
 /** A nutrient's name with its values as printed, one for each column. */
-export type Figure = Row & { bound: Bound | null };
+export type PrintedFigure = Row & { bound: Bound | null };
 
 type Row = NutrientName & { values: Value[] };
 type Neighbours = NutrientName & ReturnType<typeof valuesAround>;
@@ -62,7 +62,7 @@ function splitPair(rows: Row[]): Row[] {
 }
 
 /** In "26% min fat 14%" a bound touches two rows. The first on the label shows which way they face. */
-function withBounds(folded: string, rows: Row[]): Figure[] {
+function withBounds(folded: string, rows: Row[]): PrintedFigure[] {
   const sides = rows.map(({ start, end, values: [value] }) => ({
     leading: boundBeforeName(folded, start),
     trailing: value?.boundAfter ?? boundAfterName(folded, end),
@@ -76,7 +76,7 @@ function withBounds(folded: string, rows: Row[]): Figure[] {
   }));
 }
 
-export function findFigures(folded: string): Figure[] {
+export function findFigures(folded: string): PrintedFigure[] {
   const between = (last: Row, next: Row) => folded.slice(last.end, next.start);
   const areTableHeads = (last: Row, next: Row) =>
     last.values.length === 0 && isOnlyFiller(between(last, next));

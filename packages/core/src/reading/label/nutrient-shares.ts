@@ -1,11 +1,11 @@
 import { NUTRIENTS } from '../../vocabulary/pack/nutrients';
-import type { Figure } from './nutrient-figures';
+import type { PrintedFigure } from './nutrient-figures';
 import type { Value } from './nutrient-values';
 import { textBefore } from './patterns';
 import { columnsOf, headAt, isAsFed, type Column, type TableHead } from './table-heads';
 
 /** A figure as a percentage of the food as it is fed. */
-export type Share = Figure & { percent: number; hasDecimals: boolean };
+export type Share = PrintedFigure & { percent: number; hasDecimals: boolean };
 
 interface Cell {
   value: Value;
@@ -19,7 +19,7 @@ const LEAST_PART_PCT = 0.003;
 const VALUE_ON_ITS_OWN_LINE = /(?:\d ?(?:%|g|kcal|kj)\)?|^)\n+[\d.,]+ ?[%g]\n[^\d\n]*$/;
 
 /** The values of a row that are for the food as fed. With a cell missing, few can be placed. */
-function cellsAsFed({ nutrient, values }: Figure, head: TableHead | undefined): Cell[] {
+function cellsAsFed({ nutrient, values }: PrintedFigure, head: TableHead | undefined): Cell[] {
   const columns = columnsOf(head, values.length);
   const fed = columns.filter(isAsFed);
   const first = values.find((value) => value.isAsFed);
@@ -76,13 +76,13 @@ function lacksItsUnit(cells: Cell[]): boolean {
 }
 
 /** In a tilted table, a value with no name just above a row shows that the rows have slipped. */
-export function mayHaveSlipped(folded: string, { start, values: [value] }: Figure): boolean {
+export function mayHaveSlipped(folded: string, { start, values: [value] }: PrintedFigure): boolean {
   const isBesideItsName = !folded.slice(start, value?.start).includes('\n');
   return isBesideItsName && VALUE_ON_ITS_OWN_LINE.test(textBefore(folded, start));
 }
 
 /** The figures of one table that can be put as percentages of the food as fed. */
-export function sharesOf(table: Figure[], heads: TableHead[]): Share[] {
+export function sharesOf(table: PrintedFigure[], heads: TableHead[]): Share[] {
   const rows = table.map((figure) => ({
     figure,
     cells: cellsAsFed(figure, headAt(heads, figure.start)),

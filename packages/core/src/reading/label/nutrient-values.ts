@@ -1,11 +1,10 @@
+import type { Bound } from '../../food/analysis';
 import { BOUNDS } from '../../vocabulary/pack/analysis';
 import { GRAMMAR } from '../../vocabulary/terms/grammar';
 import { anyServing, per } from './energy-basis';
 import { anyNutrient } from './nutrient-names';
 import { anyOf, exactly, textAfter, textBefore } from './patterns';
 import { isMarkedNotAsFed, perCalories } from './table-heads';
-
-export type Bound = 'min' | 'max';
 
 /** One number of an analysis, with what is printed about it. */
 export interface Value {
@@ -125,6 +124,12 @@ export function boundBeforeName(folded: string, start: number): Bound | null {
 /** As in "26% protein (min)". */
 export function boundAfterName(folded: string, end: number): Bound | null {
   return boundIn(textAfter(folded, end), LIMIT_NEXT);
+}
+
+/** For a value whose name isn't known: any bound in the words that lead up to it, or right after. */
+export function boundBeside(folded: string, start: number, end: number): Bound | null {
+  const lead = /[^\d;\n]*$/.exec(textBefore(folded, start))?.[0] ?? '';
+  return boundAfterName(folded, end) ?? boundIn(lead, LIMIT);
 }
 
 export function isOnlyFiller(text: string): boolean {

@@ -63,9 +63,13 @@ const SAID_OF_DRY_MATTER = new RegExp(
 );
 const PERCENT: Column = { unit: '%', basis: { grams: 100, serving: null } };
 
+export function namesAnotherFooting(folded: string): boolean {
+  return NOT_AS_FED.test(folded);
+}
+
 /** Whether a figure's own words put it on another footing: "Protein (DM) 45%", "45% dry matter". */
 export function isMarkedNotAsFed(lead: string, after: string): boolean {
-  return NOT_AS_FED.test(lead) || SAID_OF_DRY_MATTER.test(after);
+  return namesAnotherFooting(lead) || SAID_OF_DRY_MATTER.test(after);
 }
 
 function markAt(folded: string, match: RegExpExecArray): Mark | null {
