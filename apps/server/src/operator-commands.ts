@@ -2,7 +2,14 @@ import { openDatabase, type Db } from './db/database';
 import { migrate } from './db/migrate';
 import { answerReportsCommand } from './features/assistant/reports';
 import { endProCommand, grantProCommand } from './features/billing/commands';
-import { entriesCommand, importCommand, withdrawCommand } from './features/catalogue/commands';
+import {
+  closeReportsCommand,
+  entriesCommand,
+  importCommand,
+  reportsCommand,
+  withdrawCommand,
+  withdrawImportCommand,
+} from './features/catalogue/commands';
 
 interface Command {
   usage: string;
@@ -15,6 +22,9 @@ const COMMANDS: [words: string[], Command][] = [
   [['catalogue-import'], importCommand],
   [['catalogue-entries'], entriesCommand],
   [['catalogue-withdraw'], withdrawCommand],
+  [['catalogue-withdraw-import'], withdrawImportCommand],
+  [['catalogue-reports'], reportsCommand],
+  [['catalogue-close-reports'], closeReportsCommand],
   [['answer-reports'], answerReportsCommand],
 ];
 

@@ -23,7 +23,7 @@ export async function startServerProcess(
   // Only PostgreSQL's own variables are inherited, so that no real outside service can be switched on.
   const inherited = Object.entries(process.env).filter(([name]) => /^(PG|USER$|HOME$)/.test(name));
   const child = spawn(process.execPath, args, {
-    env: { ...Object.fromEntries(inherited), ...settings },
+    env: { ...Object.fromEntries(inherited), CATALOGUE_URL: 'off', ...settings },
   });
   const exitCode = once(child, 'close').then(() => child.exitCode);
   const output: string[] = [];

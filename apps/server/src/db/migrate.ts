@@ -5,6 +5,7 @@ import * as sync from './migrations/0002-sync';
 import * as catalogue from './migrations/0003-catalogue';
 import * as restores from './migrations/0004-restores';
 import * as answerReports from './migrations/0005-answer-reports';
+import * as catalogueIndex from './migrations/0006-catalogue-index';
 import { certificateAdvice } from './tls';
 
 export const MIGRATIONS: Record<string, Migration> = {
@@ -13,6 +14,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0003-catalogue': catalogue,
   '0004-restores': restores,
   '0005-answer-reports': answerReports,
+  '0006-catalogue-index': catalogueIndex,
 };
 
 /** One transaction under an advisory lock, so servers that start together migrate once. */

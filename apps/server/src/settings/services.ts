@@ -5,6 +5,7 @@ import { appleSignIn } from '../adapters/sign-in/apple';
 import { googleSignIn } from '../adapters/sign-in/google';
 import { appStore } from '../adapters/stores/app-store';
 import { playStore } from '../adapters/stores/play-store';
+import type { CatalogueSource } from '../features/catalogue/import/refresh';
 import type { Ports } from '../http/context';
 import { NO_MODELS, type Models } from '../ports/models';
 import {
@@ -113,4 +114,28 @@ export function configuredMonitor(environment: Environment): Ports['monitor'] {
     POSTHOG_HOST: webAddress.default('https://us.i.posthog.com'),
   });
   return settings && posthogMonitor({ key: settings.POSTHOG_KEY, host: settings.POSTHOG_HOST });
+}
+
+const OPEN_PET_FOOD_FACTS =
+  'https://static.openpetfoodfacts.org/data/openpetfoodfacts-products.jsonl.gz';
+
+/** Also takes an address with a name before it, as `MAIL_FROM` has. */
+const emailAddress = z
+  .string('must be an email address')
+  .transform((given) => /[\w.+-]+@[\w.-]+/.exec(given)?.[0])
+  .pipe(z.string('must be an email address'));
+
+export function configuredCatalogue(environment: Environment): CatalogueSource | null {
+  const { CATALOGUE_URL: address } = readSettings(environment, {
+    CATALOGUE_URL: z
+      .string()
+      .regex(/^off$|^https?:\/\/|\.jsonl(\.gz)?$/i, 'must be the URL or path of an export, or off')
+      .default(OPEN_PET_FOOD_FACTS),
+  });
+  if (address.toLowerCase() === 'off') return null;
+
+  const { CATALOGUE_CONTACT: contact } = readSettings(environment, {
+    CATALOGUE_CONTACT: emailAddress.prefault(environment.MAIL_FROM ?? ''),
+  });
+  return { address, contact };
 }

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { NO_MODELS } from '../ports/models';
 import { readCoreSettings } from './core-settings';
 import {
+  configuredCatalogue,
   configuredModels,
   configuredMonitor,
   configuredSignIn,
@@ -36,7 +37,7 @@ test.each([
   );
 });
 
-test('by default it listens on loopback, believes no proxy and uses no outside service', () => {
+test('by default it listens on loopback, believes no proxy and sends nothing to an outside service', () => {
   expect(readCoreSettings({ ...REQUIRED, PORT: '' })).toMatchObject({
     HOST: '127.0.0.1',
     PORT: 3000,
@@ -78,4 +79,16 @@ test('the assistant can be switched off while the model still reads labels', () 
     assistant: null,
     labelParser: { parse: expect.any(Function) },
   });
+});
+
+test('the catalogue is refreshed in the mail sender’s name, unless that is changed or turned off', () => {
+  expect(configuredCatalogue(REQUIRED)).toEqual({
+    address: expect.stringMatching(/^https:\/\/static\.openpetfoodfacts\.org\//),
+    contact: 'codes@example.com',
+  });
+  expect(
+    configuredCatalogue({ CATALOGUE_URL: 'export.jsonl.gz', CATALOGUE_CONTACT: 'ops@example.com' }),
+  ).toEqual({ address: 'export.jsonl.gz', contact: 'ops@example.com' });
+  expect(configuredCatalogue({ CATALOGUE_URL: 'Off' })).toBeNull();
+  expect(() => configuredCatalogue({ CATALOGUE_URL: 'false' })).toThrow('CATALOGUE_URL must be');
 });

@@ -1,4 +1,5 @@
 import { SEARCH_LENGTH, searchProducts, type SearchResult } from '@pfs/core/api/catalogue';
+import { foodName } from '@pfs/core/food/food-name';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PackageSearch from 'lucide-react-native/icons/package-search';
@@ -26,7 +27,7 @@ function useAfterPause(text: string): string {
   return settled;
 }
 
-function detailOf({ brand, species, barcode }: SearchResult): string {
+function detailOf({ barcode, product: { brand, species } }: SearchResult): string {
   const kind = [brand, species && FOOD_KINDS[species]].filter(Boolean).join(' · ');
   return `${kind}\nBarcode ${barcode}`.trim();
 }
@@ -72,14 +73,14 @@ function Results({ query, onChoose, onPhotograph }: ResultsProps) {
         {results.map((result) => (
           <ListRow
             key={result.barcode}
-            title={result.name ?? 'Unnamed food'}
+            title={result.product.name ?? foodName(result.product)}
             detail={detailOf(result)}
             onPress={() => onChoose(result.barcode)}
           />
         ))}
       </RowGroup>
       {hasMore && <Note>There are more. Add a word to narrow the search.</Note>}
-      {results.some(({ source }) => source === 'open-pet-food-facts') && (
+      {results.some(({ listing }) => listing.source === 'open-pet-food-facts') && (
         <Note>Includes data from Open Pet Food Facts (ODbL).</Note>
       )}
     </>

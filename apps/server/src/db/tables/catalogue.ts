@@ -12,9 +12,10 @@ interface ProductColumns {
 }
 
 export interface CatalogueTables {
-  /** Users' confirmed labels. A row is only ever added, unlinked from its author, or withdrawn. */
+  /** Users' confirmed labels. A label is only ever added, unlinked from its author, or withdrawn. */
   catalogueEntries: ProductColumns & {
     id: Generated<number>;
+    /** The last that its household gave for this barcode. It outranks the one in `product`. */
     species: Product['species'];
     enteredOn: Day;
     userId: string | null;
@@ -22,5 +23,28 @@ export interface CatalogueTables {
     withdrawn: Generated<boolean>;
   };
   /** Open Pet Food Facts' data, kept apart because its licence, the ODbL, covers this table. */
-  importedProducts: ProductColumns & { enteredOn: Day | null };
+  importedProducts: ProductColumns & {
+    enteredOn: Day | null;
+    /** Where it is sold, as codes such as "FR". */
+    countries: string[];
+    withdrawn: Generated<boolean>;
+  };
+  /** Worked out from the two above, for each barcode. */
+  catalogueIndex: {
+    barcode: string;
+    /** Of the vocabulary that gave the traits. */
+    version: Generated<string>;
+    traits: Generated<string>;
+  };
+  /** The foods of one species and kind, in one country or in any, in the order to offer them. */
+  catalogueShelves: { shelf: string; rank: number; barcode: string };
+  catalogueReports: {
+    userId: string;
+    barcode: string;
+    wrong: string;
+    note: string;
+    reportedOn: Day;
+  };
+  /** One row. Whichever server moves the time on does the refresh. */
+  catalogueRefresh: { dueAt: number };
 }

@@ -3,6 +3,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
 import type { Context } from '../../http/context';
 import { revokeGrants } from '../auth/revocations';
 import { recheckSubscriptions } from '../billing/subscriptions';
+import { refreshCatalogue, type CatalogueSource } from '../catalogue/import/refresh';
+import { reindexOutdated } from '../catalogue/trait-index';
 import { NO_INVITE } from '../households/invites';
 import { askForAllLostPhotos } from '../media/lost-photos';
 import { removeUnusedMedia } from '../media/sweep';
@@ -39,9 +41,18 @@ const CHORES: Chore[] = [
   { name: 'sign-in grants', everyMs: MINUTE_MS, run: revokeGrants },
   { name: 'journals', everyMs: MINUTE_MS, run: replayJournals },
   { name: 'expired rows', everyMs: 10 * MINUTE_MS, run: removeExpiredRows },
+  { name: 'catalogue index', everyMs: 10 * MINUTE_MS, run: reindexOutdated },
   { name: 'unused photos', everyMs: HOUR_MS, run: (context) => removeUnusedMedia(context) },
   { name: 'lost photos', everyMs: DAY_MS, run: askForAllLostPhotos },
 ];
+
+function refreshFrom(source: CatalogueSource): Chore {
+  return {
+    name: 'catalogue refresh',
+    everyMs: 10 * MINUTE_MS,
+    run: (context, stopped) => refreshCatalogue(context, source, stopped),
+  };
+}
 
 async function repeat({ name, everyMs, run }: Chore, context: Context, stopped: AbortSignal) {
   while (!stopped.aborted) {
@@ -53,9 +64,13 @@ async function repeat({ name, everyMs, run }: Chore, context: Context, stopped: 
 }
 
 /** Runs every chore now and then on its schedule. `stop` waits for those under way. */
-export function startUpkeep(context: Context): { stop: () => Promise<void> } {
+export function startUpkeep(
+  context: Context,
+  catalogueSource: CatalogueSource | null = null,
+): { stop: () => Promise<void> } {
   const stopping = new AbortController();
-  const running = CHORES.map((chore) => repeat(chore, context, stopping.signal));
+  const chores = catalogueSource ? [...CHORES, refreshFrom(catalogueSource)] : CHORES;
+  const running = chores.map((chore) => repeat(chore, context, stopping.signal));
   return {
     async stop() {
       stopping.abort();

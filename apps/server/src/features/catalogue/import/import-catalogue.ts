@@ -1,6 +1,8 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Db } from '../../../db/database';
 import { productColumns } from '../product-columns';
+import { reindex } from '../trait-index';
 import { readRecord, type ImportedProduct, type SkipReason } from './read-record';
 
 export interface ImportCounts {
@@ -10,6 +12,9 @@ export interface ImportCounts {
   written: number;
   skipped: Partial<Record<SkipReason, number>>;
 }
+
+type Lines = AsyncIterable<string> | Iterable<string>;
+type OnProgress = (counts: ImportCounts) => void;
 
 const BATCH_LINES = 1000;
 
@@ -22,7 +27,7 @@ async function saveBatch(db: Db, batch: ImportedProduct[]): Promise<number> {
   const rows = new Map(
     oldestFirst.map((row) => [row.barcode, { ...row, ...productColumns(row.product) }]),
   );
-  const { numInsertedOrUpdatedRows } = await db
+  const written = await db
     .insertInto('importedProducts')
     .values([...rows.values()])
     .onConflict((conflict) =>
@@ -33,24 +38,28 @@ async function saveBatch(db: Db, batch: ImportedProduct[]): Promise<number> {
           recipe: row.ref('excluded.recipe'),
           words: row.ref('excluded.words'),
           enteredOn: row.ref('excluded.enteredOn'),
+          countries: row.ref('excluded.countries'),
+          withdrawn: sql`imported_products.withdrawn
+            and excluded.entered_on is not distinct from imported_products.entered_on`,
         }))
         .where(
           sql<boolean>`
             (excluded.entered_on < imported_products.entered_on) is not true
-            and (excluded.entered_on, excluded.product::text)
-              is distinct from (imported_products.entered_on, imported_products.product::text)`,
+            and (excluded.entered_on, excluded.countries, excluded.product::text) is distinct from (
+              imported_products.entered_on, imported_products.countries, imported_products.product::text
+            )`,
         ),
     )
-    .executeTakeFirstOrThrow();
-  return Number(numInsertedOrUpdatedRows);
+    .returning('barcode')
+    .execute();
+  await reindex(
+    db,
+    written.map(({ barcode }) => barcode),
+  );
+  return written.length;
 }
 
-/** Holds one batch at a time, and commits each, so a run that is cut short can simply be repeated. */
-export async function importCatalogue(
-  db: Db,
-  lines: AsyncIterable<string> | Iterable<string>,
-  onProgress?: (counts: ImportCounts) => void,
-): Promise<ImportCounts> {
+async function saveAll(db: Db, lines: Lines, onProgress?: OnProgress): Promise<ImportCounts> {
   const counts: ImportCounts = { read: 0, kept: 0, written: 0, skipped: {} };
   const batch: ImportedProduct[] = [];
 
@@ -67,8 +76,26 @@ export async function importCatalogue(
     else batch.push(outcome);
     counts.read += 1;
     if (counts.read % BATCH_LINES === 0) await flush();
+    await letRequestsIn();
   }
   await flush();
-  await sql`analyze imported_products`.execute(db);
+  if (counts.read === (counts.skipped['not a product record'] ?? 0)) {
+    throw new Error('it holds no products. Use the export in JSON Lines, .jsonl or .jsonl.gz');
+  }
+  return counts;
+}
+
+/** Holds one batch in memory at a time. All are one transaction, so a failure changes nothing. */
+export async function importCatalogue(
+  db: Db,
+  lines: Lines,
+  onProgress?: OnProgress,
+): Promise<ImportCounts> {
+  const counts = await db.transaction().execute(async (transaction) => {
+    // Two imports at once could each wait for the other's rows.
+    await sql`select pg_advisory_xact_lock(hashtext('catalogue import'))`.execute(transaction);
+    return saveAll(transaction, lines, onProgress);
+  });
+  await sql`analyze imported_products, catalogue_index, catalogue_shelves`.execute(db);
   return counts;
 }

@@ -1,108 +1,118 @@
+import { analysisOf, type Bound, type Figure } from '@pfs/core/food/analysis';
 import { KJ_PER_KCAL } from '@pfs/core/food/energy-units';
 import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
 import type { Product } from '@pfs/core/food/product';
-import { readLabel } from '@pfs/core/reading/label/read-label';
-import { z } from 'zod';
+import { forEachNutrient, NUTRIENTS, type Nutrient } from '@pfs/core/vocabulary/pack/nutrients';
+import { nutrientSets, type Amount, type NutrientFields, type NutrientSet } from './nutrient-sets';
 
-const amountSchema = z.object({
-  value: z.union([z.number(), z.string().min(1).transform(Number).pipe(z.number())]),
-  unit: z.string().optional(),
-});
+type Analysis = Record<Nutrient, Figure | undefined>;
 
-const inputSetSchema = z.object({
-  per: z.string(),
-  preparation: z.string(),
-  source: z.string().optional(),
-  nutrients: z.record(z.string(), z.unknown()),
-});
-
-export const nutrientFieldsSchema = z.object({
-  nutrition: z.object({ input_sets: z.array(inputSetSchema) }).catch({ input_sets: [] }),
-  nutriments: z.record(z.string(), z.unknown()).catch({}),
-  nutrition_data_per: z.string().catch('100g'),
-});
-type NutrientFields = z.infer<typeof nutrientFieldsSchema>;
-
-interface NutrientTable {
-  /** Undefined for a serving, whose weight the export often has wrong. */
-  perGrams: number | undefined;
-  amountOf: (key: string) => z.infer<typeof amountSchema> | undefined;
-}
-
-const BASIS_GRAMS: Partial<Record<string, number>> = { '100g': 100, '1kg': 1000 };
-
-/** Each constituent's pet food key, then its key in the human table, which many entries use. */
-const CONSTITUENTS = {
-  'Crude protein': ['crude-protein', 'proteins'],
-  'Crude fat': ['crude-fat', 'fat'],
-  'Crude fibre': ['crude-fibre', 'fiber'],
-  'Crude ash': ['crude-ash'],
-  Moisture: ['moisture'],
+/** Each nutrient's key in the source's table for pet food, and in its table for people's food. */
+const KEYS: Record<Nutrient, { pet?: string; human: string }> = {
+  proteinPct: { pet: 'crude-protein', human: 'proteins' },
+  fatPct: { pet: 'crude-fat', human: 'fat' },
+  fibrePct: { pet: 'crude-fibre', human: 'fiber' },
+  moisturePct: { pet: 'moisture', human: 'water' },
+  ashPct: { pet: 'crude-ash', human: 'ash' },
+  calciumPct: { human: 'calcium' },
+  phosphorusPct: { human: 'phosphorus' },
+  sodiumPct: { human: 'sodium' },
+  potassiumPct: { human: 'potassium' },
+  magnesiumPct: { human: 'magnesium' },
+  omega3Pct: { human: 'omega-3-fat' },
+  omega6Pct: { human: 'omega-6-fat' },
 };
+const GRAMS_IN: Partial<Record<string, number>> = { '': 1, g: 1, mg: 0.001 };
+const BOUNDS: Partial<Record<string, Bound>> = { '>': 'min', '≥': 'min', '<': 'max', '≤': 'max' };
 
-const USUAL_PROTEIN_PCT = { min: 3, max: 90 };
+/** A tenth of a dry food's protein is below this, and nearly every wet food's is above. */
+const LEAST_PROTEIN_PCT = 5;
+/** Of its usual most: less than this was typed in the wrong unit. */
+const LEAST_SHARE_OF_USUAL = 0.08;
 const WET_FOOD = { mostProteinPct: 13, moisturePct: 80 };
 const ENERGY_TOLERANCE = 0.25;
 
-/** Values as they were entered. The export's own per-100 g figures are often out by ten times. */
-function nutrientTable({
-  nutrition,
-  nutriments,
-  nutrition_data_per,
-}: NutrientFields): NutrientTable {
-  const asSold = nutrition.input_sets.find(
-    ({ preparation, source }) => preparation === 'as_sold' && source !== 'estimate',
-  );
-  const entered = (key: string) =>
-    asSold
-      ? asSold.nutrients[key]
-      : { value: nutriments[`${key}_value`] ?? nutriments[key], unit: nutriments[`${key}_unit`] };
-  return {
-    perGrams: BASIS_GRAMS[asSold?.per ?? nutrition_data_per],
-    amountOf: (key) => amountSchema.safeParse(entered(key)).data,
-  };
+function figureOf(amount: Amount | undefined, percentEach: number | undefined): Figure | undefined {
+  if (!amount || !percentEach) return undefined;
+  const percent = Number((amount.value * percentEach).toFixed(4));
+  return { percent, bound: BOUNDS[amount.modifier ?? ''] ?? null };
 }
 
-function percentOf(key: string, { perGrams, amountOf }: NutrientTable): number[] {
-  const amount = amountOf(key);
-  if (!amount) return [];
-  const isPercent = amount.unit === '%' || key === 'moisture' || key.startsWith('crude-');
-  if (isPercent) return [amount.value];
-  return perGrams && (amount.unit || 'g') === 'g' ? [(amount.value / perGrams) * 100] : [];
+/** These are percentages whatever the set's basis or their unit says. */
+function petAnalysis({ amountOf }: NutrientSet): Analysis {
+  return forEachNutrient((nutrient) => figureOf(amountOf(KEYS[nutrient].pet ?? ''), 1));
 }
 
-/** Printed as a label and read back, so that it meets the same checks as any label's analysis. */
-function analysisOf(table: NutrientTable): Partial<Product> {
-  const constituents = Object.entries(CONSTITUENTS).flatMap(([name, keys]) => {
-    const [percent] = keys.flatMap((key) => percentOf(key, table));
-    return percent ? [`${name} ${Number(percent.toFixed(2))}%`] : [];
+function humanAnalysis({ amountOf, perGrams }: NutrientSet): Analysis {
+  return forEachNutrient((nutrient) => {
+    const amount = amountOf(KEYS[nutrient].human);
+    const grams = GRAMS_IN[amount?.unit ?? ''];
+    return figureOf(
+      amount,
+      amount?.unit === '%' ? 1 : grams && perGrams && (grams / perGrams) * 100,
+    );
   });
-  const { proteinPct, fatPct, fibrePct, ashPct, moisturePct } = readLabel(
-    `Analytical constituents: ${constituents.join(', ')}`,
-  );
-  const isUsual =
-    proteinPct !== null &&
-    proteinPct >= USUAL_PROTEIN_PCT.min &&
-    proteinPct <= USUAL_PROTEIN_PCT.max;
-  return isUsual ? { proteinPct, fatPct, fibrePct, ashPct, moisturePct } : {};
+}
+
+function printedAnalysis(product: Product): Analysis {
+  return forEachNutrient((nutrient) => {
+    const percent = product[nutrient];
+    return percent === null ? undefined : { percent, bound: product.bounds[nutrient] ?? null };
+  });
+}
+
+function merged(analyses: Analysis[]): Analysis {
+  return forEachNutrient((nutrient) => analyses.find((analysis) => analysis[nutrient])?.[nutrient]);
+}
+
+/** A whole set can be out by ten times. Its protein tells, by a surer figure or else by its size. */
+function believable(analyses: Analysis[], surePct: number | undefined): Analysis[] {
+  const proteinOf = ({ proteinPct }: Analysis) => proteinPct?.percent ?? 0;
+  const proteinPct =
+    surePct ??
+    analyses
+      .map(proteinOf)
+      .sort((first, second) => second - first)
+      .find((percent) => percent >= LEAST_PROTEIN_PCT && percent <= NUTRIENTS.proteinPct.mostPct);
+  return analyses.filter((analysis) => proteinOf(analysis) === proteinPct);
+}
+
+/** Nobody checked these against a pack, and a low figure could pass for one within a vet's limit. */
+function withoutUnusualParts(analysis: Analysis): Analysis {
+  const proteinPct = analysis.proteinPct?.percent ?? 0;
+  const dryShare = proteinPct <= WET_FOOD.mostProteinPct ? 1 - WET_FOOD.moisturePct / 100 : 1;
+  return forEachNutrient((nutrient) => {
+    const { partOf, mostUsualPct } = NUTRIENTS[nutrient];
+    const share = (analysis[nutrient]?.percent ?? 0) / mostUsualPct;
+    const isUsual = share >= LEAST_SHARE_OF_USUAL * dryShare && share <= 1;
+    return !partOf || isUsual ? analysis[nutrient] : undefined;
+  });
 }
 
 /** Entered in every unit and on every basis, so a figure is kept only if the analysis bears it out. */
-function energyOf({ perGrams, amountOf }: NutrientTable, product: Product): number | null {
+function energyOf(sets: NutrientSet[], product: Product): number | null {
   const isWet = (product.proteinPct ?? Infinity) <= WET_FOOD.mostProteinPct;
   const moisturePct = product.moisturePct ?? (isWet ? WET_FOOD.moisturePct : null);
   const species = product.species === 'cat' ? 'cat' : 'dog';
   const estimate = estimateKcalPerKg({ ...product, moisturePct }, species);
-  if (!perGrams || estimate === null) return null;
+  if (estimate === null) return null;
 
-  const kcal = amountOf('energy-kcal')?.value ?? (amountOf('energy-kj')?.value ?? 0) / KJ_PER_KCAL;
-  const kcalPerKg = Math.round((kcal / perGrams) * 1000);
-  return Math.abs(kcalPerKg / estimate - 1) <= ENERGY_TOLERANCE ? kcalPerKg : null;
+  const entered = sets.flatMap(({ perGrams, amountOf }) => {
+    const kcal =
+      amountOf('energy-kcal')?.value ?? (amountOf('energy-kj')?.value ?? 0) / KJ_PER_KCAL;
+    return perGrams ? Math.round((kcal / perGrams) * 1000) : [];
+  });
+  return (
+    entered.find((kcalPerKg) => Math.abs(kcalPerKg / estimate - 1) <= ENERGY_TOLERANCE) ?? null
+  );
 }
 
-/** An analysis in the label's own text is preferred to the one that was typed into the table. */
+/** The label's own text comes first, then the table for pet food, then the one for people's food. */
 export function withNutrients(product: Product, fields: NutrientFields): Product {
-  const table = nutrientTable(fields);
-  const analysed = product.proteinPct === null ? { ...product, ...analysisOf(table) } : product;
-  return { ...analysed, kcalPerKg: product.kcalPerKg ?? energyOf(table, analysed) };
+  const sets = nutrientSets(fields);
+  const sure = merged([printedAnalysis(product), ...sets.map(petAnalysis)]);
+  const others = believable(sets.map(humanAnalysis), sure.proteinPct?.percent);
+  const analysis = merged([sure, ...others.map(withoutUnusualParts)]);
+  const analysed = { ...product, ...analysisOf((nutrient) => analysis[nutrient]) };
+  return { ...analysed, kcalPerKg: product.kcalPerKg ?? energyOf(sets, analysed) };
 }

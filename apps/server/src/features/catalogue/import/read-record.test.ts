@@ -100,6 +100,48 @@ test.each([
   expect(read(fields).product).toMatchObject({ proteinPct: 26, fatPct: 14, kcalPerKg });
 });
 
+const grams = (amounts) =>
+  Object.fromEntries(Object.entries(amounts).map(([key, value]) => [key, { value, unit: 'g' }]));
+const A_TENTH = inputSet('100g', grams({ proteins: 3.2, fat: 1.4, phosphorus: 0.1 }));
+
+test.each([
+  [[A_TENTH], [null, null, null]],
+  [
+    [A_TENTH, inputSet('1kg', grams({ proteins: 320, fat: 140, phosphorus: 10 }))],
+    [32, 14, 1],
+  ],
+  [
+    [A_TENTH, inputSet('serving', grams({ 'crude-protein': 32 }))],
+    [32, null, null],
+  ],
+  [
+    [
+      inputSet('100g'),
+      inputSet('1kg', crude),
+      inputSet('100g', grams({ proteins: 26, phosphorus: 1 })),
+    ],
+    [26, 14, 1],
+  ],
+  [[inputSet('100g', grams({ proteins: 26, phosphorus: 0.0009 }))], [26, null, null]],
+  [[inputSet('100g', grams({ proteins: 73, fat: 5, water: 78 }))], [null, 5, null]],
+])('merges the sets that can be believed, case %#', (input_sets, figures) => {
+  const { proteinPct, fatPct, phosphorusPct } = read({ nutrition: { input_sets } }).product;
+  expect([proteinPct, fatPct, phosphorusPct]).toEqual(figures);
+});
+
+test('keeps a figure’s bound', () => {
+  const nutriments = {
+    proteins: 26,
+    calcium_value: 1200,
+    calcium_unit: 'mg',
+    calcium_modifier: '≥',
+  };
+  expect(read({ nutriments }).product).toMatchObject({
+    calciumPct: 1.2,
+    bounds: { calciumPct: 'min' },
+  });
+});
+
 test.each([0.1, 240])('%d% protein is left out, and so is the energy beside it', (proteins) => {
   const { product } = read({ nutriments: { proteins, fat: 14, 'energy-kcal': 360 } });
   expect(product).toMatchObject({ proteinPct: null, fatPct: null, kcalPerKg: null });

@@ -9,7 +9,9 @@ import { readLabel } from '@pfs/core/reading/label/read-label';
 import { dayOf } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { z } from 'zod';
-import { nutrientFieldsSchema, withNutrients } from './nutrients';
+import { countriesTagged } from '../countries';
+import { nutrientFieldsSchema } from './nutrient-sets';
+import { withNutrients } from './nutrients';
 
 export type SkipReason =
   | 'not a product record'
@@ -23,6 +25,7 @@ export interface ImportedProduct {
   barcode: string;
   product: Product;
   enteredOn: Day | null;
+  countries: string[];
 }
 
 const recordSchema = z.looseObject({
@@ -30,6 +33,7 @@ const recordSchema = z.looseObject({
   code: z.string(),
   brands: z.string().catch(''),
   categories_tags: z.array(z.string()).catch([]),
+  countries_tags: z.array(z.string()).catch([]),
   last_modified_t: z.uint32().nullable().catch(null),
 });
 type ExportRecord = z.infer<typeof recordSchema>;
@@ -131,5 +135,6 @@ export function readRecord(line: string): ImportedProduct | SkipReason {
     barcode: code.barcode,
     product: withNutrients(product, record),
     enteredOn: modifiedSeconds === null ? null : dayOf(modifiedSeconds * 1000, 'utc'),
+    countries: countriesTagged(record.countries_tags),
   };
 }
