@@ -16,9 +16,8 @@ interface Cell {
   grain: Point;
 }
 
-const CELLS_ALONG = 56;
 const SAMPLES_ALONG_CELL = 8;
-const FINEST_DETAIL_ALONG = 1400;
+const FINEST_DETAILS_ALONG_CELL = 25;
 const STRIPES = { minAlignment: 0.6, maxImbalance: 0.75, minContrast: 6, maxBend: 0.25 };
 const MIN_CELLS = 6;
 /** In cells. A wide bar or a glint can leave one without stripes. */
@@ -30,7 +29,7 @@ function angleOf({ x, y }: Point): number {
 
 /** Null unless its edges are parallel, and lead into the dark about as often as out of it. */
 function stripedCell({ data, width, height }: Picture, corner: Point, side: number): Cell | null {
-  const reach = Math.ceil(Math.max(width, height) / FINEST_DETAIL_ALONG);
+  const reach = Math.ceil(side / FINEST_DETAILS_ALONG_CELL);
   const grey = (x: number, y: number) => {
     const red = (Math.min(y, height - 1) * width + Math.min(x, width - 1)) * CHANNELS;
     return ((data[red] ?? 0) + (data[red + 1] ?? 0)) / 2;
@@ -91,9 +90,9 @@ function strengthOf(cells: Cell[]): number {
   return sum(cells.map(({ grain }) => Math.sqrt(Math.hypot(grain.x, grain.y))));
 }
 
-/** Where a barcode may be, the likeliest place first. */
-export function findBars(picture: Picture): Bars[] {
-  const side = Math.max(SAMPLES_ALONG_CELL, Math.max(picture.width, picture.height) / CELLS_ALONG);
+/** Where a barcode may be, the likeliest place first. Bars much wider than a cell are missed. */
+export function findBars(picture: Picture, cellsAlong: number): Bars[] {
+  const side = Math.max(SAMPLES_ALONG_CELL, Math.max(picture.width, picture.height) / cellsAlong);
   const grid = Array.from({ length: Math.round(picture.height / side) }, (_, row) =>
     Array.from({ length: Math.round(picture.width / side) }, (_, column) =>
       stripedCell(picture, { x: column * side, y: row * side }, side),

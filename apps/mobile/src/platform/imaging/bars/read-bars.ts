@@ -11,9 +11,14 @@ import { type Bars, findBars } from './find-bars';
 import { redrawBars } from './redraw-bars';
 import { decodeRows, decodeSquares } from './zxing-decoders';
 
-const MAX_PATCHES = 4;
+const CELLS_ALONG = { farOff: 56, closeUp: 18 };
 const AGREEMENT = { minSlices: 3, minShare: 0.8 };
 const SLICES = { count: 20, rowsEach: 4, width: 1200, quietZone: 0.4 };
+
+function* placesToTry(picture: Picture): Generator<Bars> {
+  yield* findBars(picture, CELLS_ALONG.farOff).slice(0, 3);
+  yield* findBars(picture, CELLS_ALONG.closeUp).slice(0, 2);
+}
 
 /** The brightness across the bars at several heights. No two slices share a pixel. */
 function slicesOf({ sample }: Sampler, { box, angle }: Bars): Float32Array[] {
@@ -56,7 +61,7 @@ async function agreedSymbol(slices: Float32Array[]) {
 export async function readProductCode(picture: Picture): Promise<ScannedCode | null> {
   const sampler = createSampler(picture);
   const symbols: BarcodeSymbol[] = [];
-  for (const bars of findBars(picture).slice(0, MAX_PATCHES)) {
+  for (const bars of placesToTry(picture)) {
     const symbol = await agreedSymbol(slicesOf(sampler, bars));
     if (symbol) symbols.push(symbol);
     const code = productCodeAmong(symbols);
