@@ -6,10 +6,12 @@ import { EVERYDAY_WORDS } from '../vocabulary/terms/plain-words';
 import { allNames } from '../vocabulary/terms/term';
 import { couldHide, FOODS, isWithin, termOf } from '../vocabulary/terms/terms';
 import { fold } from '../vocabulary/words/fold';
-import { isEnglish, isEnglishWord } from '../vocabulary/words/language';
+import { isEnglish } from '../vocabulary/words/language';
 import { stemOf } from '../vocabulary/words/lexicon';
+import { PRINTED_WORD } from '../vocabulary/words/printed-words';
+import { isEnglishWord } from '../vocabulary/words/reading';
 import { remember } from '../vocabulary/words/remember';
-import { PRINTED_WORD, tokenize } from '../vocabulary/words/tokens';
+import { tokenize } from '../vocabulary/words/tokens';
 
 export type Eater = Pick<Pet, 'species' | 'sensitivities'>;
 
@@ -29,13 +31,13 @@ const SHORTEST_MISSPELT_IN_A_SENTENCE = 6;
 
 const EVERYDAY = new Set(allNames(EVERYDAY_WORDS));
 
-function lists(mention: Mention, id: string): boolean {
+export function lists(mention: Pick<Mention, 'id' | 'status'>, id: string): boolean {
   // "Chicken liver" lists liver, but "corn gluten" holds none of what a gluten tag means.
   if (mention.status === 'sourced') return mention.id === id && !(id in FOODS);
   return isPresent(mention) && isWithin(mention.id, id);
 }
 
-function mayHide(mention: Mention, id: string): boolean {
+export function mayHide(mention: Pick<Mention, 'id' | 'status'>, id: string): boolean {
   if (mention.status !== 'possible') return mention.status === 'vague' && couldHide(mention.id, id);
   return (
     isWithin(mention.id, id) || (termOf(mention.id).kind !== 'part' && couldHide(mention.id, id))

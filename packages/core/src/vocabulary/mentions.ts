@@ -1,14 +1,12 @@
 import { isFood, termOf } from './terms/terms';
 import { splitClauses, type Clause } from './words/clauses';
-import { findDenied } from './words/denials';
-import { findUncertain } from './words/hedges';
-import { wordsIn } from './words/language';
+import { isCounted } from './words/language';
 import { hasNamedSource } from './words/named-sources';
-import { isPart, namesTerm, termsOf } from './words/reading';
+import { namesTerm, termsOf } from './words/reading';
 import { remember } from './words/remember';
 import { rivalsOf } from './words/rivals';
-import { splitIntoRuns } from './words/runs';
-import { hasRole, isLink, tokenize, type Token } from './words/tokens';
+import { readStances } from './words/stances';
+import { hasRole, tokenize, type Token } from './words/tokens';
 
 /** A term of the vocabulary as one ingredient uses it. */
 export interface Mention {
@@ -37,7 +35,8 @@ function quoteAround(text: string, { tokens }: Clause, token: Token): string {
 function statusOf(id: string, clause: Clause, at: number): Mention['status'] {
   const { mayHide, kind } = termOf(id);
   if (!mayHide && kind !== 'part') return 'named';
-  return hasNamedSource(id, clause, at) ? 'sourced' : 'vague';
+  if (!hasNamedSource(id, clause, at)) return 'vague';
+  return kind === 'class' ? 'named' : 'sourced';
 }
 
 /** A repair is only the likeliest reading, so the others stay possible. */
@@ -55,12 +54,9 @@ function rivalMentions(text: string, clause: Clause, token: Token): Mention[] {
 
 /** Everything that an ingredient names, apart from what it denies ("wheat-free"). */
 export const mentionsIn = remember((text): Mention[] => {
-  const tokens = tokenize(text);
-  const denied = findDenied(tokens);
-  const uncertain = findUncertain(tokens);
-  const affirmed = tokens.map((token): Token => {
-    if (uncertain.has(token)) return { ...token, match: 'unsure' };
-    return denied.has(token) ? { ...token, senses: [] } : token;
+  const affirmed = readStances(tokenize(text)).map((word): Token => {
+    if (word.stance === 'affirmed') return word;
+    return word.stance === 'denied' ? { ...word, senses: [] } : { ...word, match: 'unsure' };
   });
 
   return splitClauses(text, affirmed).flatMap((clause) => {
@@ -83,7 +79,7 @@ export const mentionsIn = remember((text): Mention[] => {
   });
 });
 
-export function isPresent({ status }: Mention): boolean {
+export function isPresent({ status }: Pick<Mention, 'status'>): boolean {
   return status === 'named' || status === 'vague';
 }
 
@@ -97,23 +93,38 @@ export function isRecognised(ingredient: string): boolean {
   return mentionsIn(ingredient).some(isPresent);
 }
 
+/** Units, Roman numerals and the like are shorter. */
+const SHORTEST_STRANGE = { alone: 2, word: 3, inCompound: 4 };
+
+function isStrange({ match, senses, word }: Token, shortest: number): boolean {
+  const isForeign = senses.every(({ role }) => role === 'foreign');
+  return (
+    (match === 'unknown' || isForeign) &&
+    word.replace(/\P{L}/gu, '').length >= shortest &&
+    !/^\d\d/.test(word)
+  );
+}
+
 /** Words that name nothing known and deny nothing: a rare food, or "Salon" for "Salmon". */
 export const isUnknownFood = remember((ingredient): boolean => {
+  const tokens = tokenize(ingredient);
   const isSure = (token: Token) =>
     token.match !== 'unsure' && (namesTerm(token) || hasRole(token, 'without'));
-  return wordsIn(ingredient).length > 0 && !tokenize(ingredient).some(isSure);
+  const hasWords = tokens.some(
+    (token) => isCounted(token) || isStrange(token, SHORTEST_STRANGE.alone),
+  );
+  return hasWords && !tokens.some(isSure);
 });
 
-/** As above, or an unknown food beside known ones: "capybara liver", "meats (lamb, capybara)". */
+/** As above, or any unknown word beside known ones: "capybara liver", "rice capybara". */
 export const holdsUnknownFood = remember((ingredient): boolean => {
-  const names = splitClauses(ingredient, tokenize(ingredient)).flatMap(({ tokens }) =>
-    splitIntoRuns(tokens, (_, next) => !isLink(next) || hasRole(next, 'of')),
-  );
-  const isStrange = ({ match, word }: Token) => match === 'unknown' && /^\p{L}{4,}$/u.test(word);
-  const explains = (token: Token) => namesTerm(token) && !isPart(token);
-  return (
-    isUnknownFood(ingredient) || names.some((name) => name.some(isStrange) && !name.some(explains))
-  );
+  const holdsStrangeWord = tokenize(ingredient).some((token, at, tokens) => {
+    const isInCompound = [tokens[at - 1], tokens[at + 1]].some(
+      (other) => other?.start === token.start,
+    );
+    return isStrange(token, SHORTEST_STRANGE[isInCompound ? 'inCompound' : 'word']);
+  });
+  return holdsStrangeWord || isUnknownFood(ingredient);
 });
 
 export function namesTaurine(text: string): boolean {

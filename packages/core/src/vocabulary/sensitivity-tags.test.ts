@@ -46,7 +46,7 @@ test.each([
 });
 
 test.each([
-  ['beef teff', ['teff']],
+  ['beef kurczak', ['kurczak']],
   ['beef tilapia', ['tilapia']],
   ['zorblax root', ['zorblax root']],
 ])('of the tag %j, %j is matched as a word', (tag, words) => {

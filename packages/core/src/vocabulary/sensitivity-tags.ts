@@ -1,5 +1,6 @@
 import type { Species } from '../values/species';
 import { isIllness, isNotFood } from './tag-kinds';
+import { ADDITIVES } from './terms/additives';
 import { splitNames } from './terms/term';
 import { FOODS, isWithin, termOf } from './terms/terms';
 import { VAGUE_TERMS } from './terms/vague-terms';
@@ -35,7 +36,13 @@ function isAssorted(id: string): boolean {
 const englishNames = once(() => {
   const ids = Object.keys(FOODS).filter((id) => !isAssorted(id) && termOf(id).en);
   return [
-    ...new Set([...COMMON_TAGS.dog, ...ids, ...ids.flatMap((id) => splitNames(termOf(id).en))]),
+    ...new Set([
+      ...COMMON_TAGS.dog,
+      ...ids,
+      ...ids.flatMap((id) =>
+        id in ADDITIVES && termOf(id).kind !== 'class' ? [] : splitNames(termOf(id).en),
+      ),
+    ]),
   ];
 });
 
@@ -58,9 +65,15 @@ function splitTag(tag: string): string[] {
   return texts.length > 0 ? texts : [tag.trim()];
 }
 
+/** The app speaks English, so the tag "legumes" isn't French for vegetables. */
+function termsPreferringEnglish({ senses }: Token): string[] {
+  const english = termsOf({ senses: senses.filter(({ language }) => language === 'en') });
+  return english.length > 0 ? english : termsOf({ senses });
+}
+
 /** "Chicken fat" means chicken, and "tuna fish" tuna. "Liver" alone means liver. */
 function termsMeantBy(tokens: Token[]): string[] {
-  const ids = tokens.filter(({ match }) => match !== 'unsure').flatMap(termsOf);
+  const ids = tokens.filter(({ match }) => match !== 'unsure').flatMap(termsPreferringEnglish);
   const foods = ids.filter((id) => !(id in VAGUE_TERMS));
   const isNarrowed = (id: string) => foods.some((other) => other !== id && isWithin(other, id));
   return foods.length > 0 ? foods.filter((id) => !isNarrowed(id)) : ids;

@@ -32,7 +32,12 @@ export function isNotFood(tag: string): boolean {
   const words = wordsOf(tag);
   const rest = without(NOT_FOOD, words);
   const isPlain = (token: Token) => isUnderstood(token) && !namesTerm(token);
-  return rest.length < words.length && tokenize(rest.join(' ')).every(isPlain);
+  const isLongName = (token: Token) => namesTerm(token) && token.word.includes(' ');
+  return (
+    rest.length < words.length &&
+    tokenize(rest.join(' ')).every(isPlain) &&
+    !tokenize(tag).some(isLongName)
+  );
 }
 
 function nutrientsNamedBy(words: string[]): LimitedNutrient[] {

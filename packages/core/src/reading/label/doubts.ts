@@ -3,13 +3,15 @@ import { isUnknownFood } from '../../vocabulary/mentions';
 import { LIST_GOES_ON } from '../../vocabulary/pack/headings';
 import { KNOWN_LETTERS } from '../../vocabulary/terms/grammar';
 import { OFTEN_MISREAD } from '../../vocabulary/terms/often-printed';
+import { maskBrackets } from '../../vocabulary/words/brackets';
 import { fold } from '../../vocabulary/words/fold';
-import { wordsIn } from '../../vocabulary/words/language';
+import { isCounted, wordsIn } from '../../vocabulary/words/language';
 import { isPart } from '../../vocabulary/words/reading';
-import { hasRole, type Token } from '../../vocabulary/words/tokens';
-import { maskBrackets } from './brackets';
-import { endsInMidair } from './passages';
+import { hasRole, isUnderstood, type Token } from '../../vocabulary/words/tokens';
+import { DOSE, hasHeading, type Passage } from './passages';
 import { anyOf, wholeWords } from './patterns';
+import { endsInMidair, textOf } from './pieces';
+import { countFoods, FOOTNOTE } from './sentences';
 
 /** In typed text an unknown word is mostly a rare herb. In a photo it may be a misread allergen. */
 const MOST_UNKNOWN_SHARE = { typed: 0.25, photo: 0.08 };
@@ -18,18 +20,16 @@ const FOREIGN_LETTER = new RegExp(`(?![${KNOWN_LETTERS}])\\p{L}`, 'iu');
 const GOES_ON = wholeWords(anyOf(LIST_GOES_ON));
 /** Dots that lead to a figure leave nothing out. */
 const ELLIPSIS = /…(?! ?\d)/;
+const CLOSES_A_LIST: Passage['followedBy'][] = ['additives', 'analysis', 'ingredients'];
 
-function isUnknown({ match }: Token): boolean {
-  return match === 'unknown';
-}
-
-function isForeign(items: string[], words: Token[], fromPhoto: boolean): boolean {
-  const foreignWords = words.filter((word) => word.match === 'exact' && hasRole(word, 'foreign'));
+export function isForeign(items: { text: string; words: Token[] }[], strayLetters = 0): boolean {
+  const words = items.flatMap((item) => item.words).filter(isCounted);
+  const unread = words.filter((word) => !isUnderstood(word));
+  const hasForeignWords = unread.some(({ match }) => match === 'exact');
   const hasForeignLetters =
-    items.filter((item) => FOREIGN_LETTER.test(item)).length > Number(fromPhoto);
-  const unread = foreignWords.length + words.filter(({ match }) => match !== 'exact').length;
+    items.filter(({ text }) => FOREIGN_LETTER.test(text)).length > strayLetters;
   return (
-    (foreignWords.length > 0 || hasForeignLetters) && unread >= words.length * LEAST_FOREIGN_SHARE
+    (hasForeignWords || hasForeignLetters) && unread.length >= words.length * LEAST_FOREIGN_SHARE
   );
 }
 
@@ -42,9 +42,10 @@ function mayBeMisread(item: string): boolean {
   );
 }
 
-function isGarbled(items: string[], words: Token[], fromPhoto: boolean): boolean {
+function isGarbled(items: string[], fromPhoto: boolean): boolean {
   if (items.some((item) => item.includes('\ufffd'))) return true;
-  const unknownCount = words.filter(isUnknown).length;
+  const words = items.flatMap(wordsIn);
+  const unknownCount = words.filter(({ match }) => match === 'unknown').length;
   if (fromPhoto)
     return (
       unknownCount > words.length * MOST_UNKNOWN_SHARE.photo ||
@@ -59,18 +60,59 @@ function isGarbled(items: string[], words: Token[], fromPhoto: boolean): boolean
 
 /** Whether the vocabulary knows enough of these words for "not listed" to mean anything. */
 export function doubtsAboutWords(items: string[], fromPhoto: boolean): Doubt[] {
-  const words = items.flatMap(wordsIn);
-  if (isForeign(items, words, fromPhoto)) return ['unsupported-language'];
-  return isGarbled(items, words, fromPhoto) ? ['garbled'] : [];
+  const read = items.map((text) => ({ text, words: wordsIn(text) }));
+  if (isForeign(read, Number(fromPhoto))) return ['unsupported-language'];
+  return isGarbled(items, fromPhoto) ? ['garbled'] : [];
 }
 
-export function saysListGoesOn(text: string): boolean {
-  return ELLIPSIS.test(text) || GOES_ON.test(fold(maskBrackets(text)));
+/** A web shop shows only "key ingredients", or folds the rest away behind "Read more". */
+function isExcerpt({ section, pieces, sequel }: Passage): boolean {
+  const saysListGoesOn = (text: string) =>
+    ELLIPSIS.test(text) || GOES_ON.test(fold(maskBrackets(text)));
+  return section === 'highlights' || [textOf(pieces), sequel].some(saysListGoesOn);
 }
 
 /** A list that stops in mid-phrase, or starts or ends inside brackets, has lost some of itself. */
-export function looksCutOff(list: string, endsWithStop: boolean): boolean {
-  const strays = maskBrackets(list);
+function looksCutOff({ pieces, items, followedBy }: Passage, fromPhoto: boolean): boolean {
+  const last = pieces.at(-1);
+  const strays = maskBrackets(textOf(pieces));
   const startsInside = /^,|^[^_(]{0,40}[)\]]/.test(strays) && !/^\d\)/.test(strays);
-  return startsInside || (!endsWithStop && (endsInMidair(list) || /[([]/.test(strays)));
+  if (!last || startsInside || countFoods(items) === 0) return true;
+  if (last.mark === 'stop') return false;
+  // Typed, a comma before the next heading is only untidy.
+  const isUntidy = !fromPhoto && followedBy !== null && /[,;:-]$/.test(strays);
+  return /[([]/.test(strays) || (endsInMidair(last) && !isUntidy);
+}
+
+/** A photo must show a list's heading, its end, and every line between. */
+function showsWholeList(list: Passage): boolean {
+  const { pieces, followedBy, sequel } = list;
+  // More ingredients after a full stop suggest that it was a comma.
+  const goesOn = followedBy === 'list' && !FOOTNOTE.test(sequel) && !DOSE.test(sequel);
+  const endsWithStop = pieces.at(-1)?.mark === 'stop' && !goesOn;
+  const hasOtherPrintBelow =
+    pieces.at(-1)?.joint === '\n' && (followedBy === 'other' || followedBy === 'claim');
+  // The photo's reader leaves an empty line where glare seems to have taken one.
+  const lacksALine = textOf(pieces).includes('\n\n');
+  return (
+    hasHeading(list) &&
+    !lacksALine &&
+    (endsWithStop || hasOtherPrintBelow || CLOSES_A_LIST.includes(followedBy))
+  );
+}
+
+export function doubtsAboutList(list: Passage, fromPhoto: boolean): Doubt[] {
+  const doubts = doubtsAboutWords(
+    list.items.map(({ text }) => text),
+    fromPhoto,
+  );
+  if (doubts.includes('unsupported-language')) return doubts;
+  const isPartial =
+    isExcerpt(list) || looksCutOff(list, fromPhoto) || (fromPhoto && !showsWholeList(list));
+  return isPartial ? ['cut-off', ...doubts] : doubts;
+}
+
+/** Text in a language that the vocabulary lacks has no list, and the result should say why. */
+export function doubtsWithoutList(passages: Passage[]): Doubt[] {
+  return isForeign(passages.flatMap(({ items }) => items)) ? ['unsupported-language'] : [];
 }

@@ -1,84 +1,127 @@
 import type { Product } from '../../food/product';
-import {
-  foodsIn,
-  isPresent,
-  isRecognised,
-  mentionsIn,
-  type Mention,
-} from '../../vocabulary/mentions';
+import { foodsIn, mentionsIn, type Mention } from '../../vocabulary/mentions';
+import { ADDITIVES } from '../../vocabulary/terms/additives';
 import { isFood, termOf } from '../../vocabulary/terms/terms';
+import { namesFood } from '../../vocabulary/words/denials';
 import { fold } from '../../vocabulary/words/fold';
-import { findWarnings } from '../../vocabulary/words/hedges';
-import { isPart } from '../../vocabulary/words/reading';
-import { tokenize } from '../../vocabulary/words/tokens';
-import { affirmedMentions, mentionsLeftOpen } from './claims';
-import { isList, type PlacedPassage } from './main-list';
-import { trimItem } from './split-items';
+import { isPart, namesTerm, termsOf } from '../../vocabulary/words/reading';
+import { splitIntoRuns } from '../../vocabulary/words/runs';
+import type { Word } from '../../vocabulary/words/stances';
+import { hasRole } from '../../vocabulary/words/tokens';
+import { readsAsIngredient, trimItem, type Item } from './items';
+import { isList } from './main-list';
+import { hasHeading, type Passage } from './passages';
+import { isNamed, textOf, wordsOf } from './pieces';
 
 const MOST_ITEMS_IN_A_PHRASE = 2;
 const SHARE_IN_BRACKETS = /\([^()%]{1,60}%/;
 
 /** Away from a list, a repair, a word of two letters or "per biscuit" is more likely noise. */
-function isPlainlyFood(mention: Mention): boolean {
-  const { id, token } = mention;
-  const isPlain = token.match === 'exact' && token.word.length > 2 && !isPart(token);
-  return isPlain && isPresent(mention) && isFood(id);
+function isPlainlyFood(word: Word): boolean {
+  return word.match === 'exact' && word.word.length > 2 && isNamed(word) && namesFood(word);
 }
 
 /** In a footnote, "animal fat" may hide a food, while a bare "protein" is only a nutrient. */
-function isOrHidesFood({ id, status }: Mention): boolean {
-  return isFood(id) || (status === 'vague' && termOf(id).kind !== 'part');
+function couldMatchATag({ id, status }: Mention): boolean {
+  return isFood(id) || id in ADDITIVES || (status === 'vague' && termOf(id).kind !== 'part');
 }
 
-function namesOrHidesFood(item: string): boolean {
-  return mentionsIn(item).some(isOrHidesFood);
+function matters(text: string): boolean {
+  return mentionsIn(text).some(couldMatchATag);
+}
+
+function printOf({ pieces }: Passage, runs: Word[][]): string[] {
+  const text = pieces.map((piece) => piece.text + piece.joint).join('');
+  const offset = pieces[0]?.start ?? 0;
+  return runs.map((run) =>
+    trimItem(text.slice((run[0]?.start ?? 0) - offset, (run.at(-1)?.end ?? 0) - offset)),
+  );
 }
 
 /** "May contain egg" counts wherever it is printed, even in a title or in mid-sentence. */
-function warningsIn({ text }: PlacedPassage): string[] {
-  return findWarnings(tokenize(text))
-    .map((words) => trimItem(text.slice(words[0]?.start, words.at(-1)?.end)))
-    .filter(namesOrHidesFood);
-}
-
-function wordsOf({ token }: Mention, text: string): string {
-  return trimItem(text.slice(token.start, token.end));
-}
-
-/** The foods in "No added sugar, egg, animal fat", which is a claim or else a recipe. */
-function foodsLeftOpen({ kind, text }: PlacedPassage, status: Mention['status']): string[] {
-  return (kind === 'claim' ? mentionsLeftOpen(text) : [])
-    .filter((mention) => mention.status === status && isOrHidesFood(mention))
-    .map((mention) => wordsOf(mention, text));
+function warningsIn(passage: Passage): string[] {
+  const runs = splitIntoRuns(wordsOf(passage.pieces), (last, next) => last.stance === next.stance);
+  return printOf(
+    passage,
+    runs.filter(([first]) => first?.stance === 'warned'),
+  ).filter(matters);
 }
 
 /** Several ingredients without a figure are a recipe, which runs on past an analysis or follows it. */
-function foodsAmongFigures(items: string[]): string[] {
-  const bare = new Set(items.filter((item) => !/\d(?!\p{L}{2})/u.test(item) && isRecognised(item)));
-  const isInRecipe = (item: string) => bare.size > 1 && bare.has(item) && namesOrHidesFood(item);
-  return items.filter((item) => isInRecipe(item) || mentionsIn(item).some(isPlainlyFood));
+function foodsAmongFigures(items: Item[]): Item[] {
+  const bare = new Set(
+    items.filter(({ text, words }) => !/\d(?!\p{L}{2})/u.test(text) && words.some(isNamed)),
+  );
+  const isInRecipe = (item: Item) =>
+    bare.size > 1 && bare.has(item) && readsAsIngredient(item) && matters(item.text);
+  const isAdditive = (word: Word) =>
+    isNamed(word) &&
+    word.match === 'exact' &&
+    termsOf(word).some((id) => id in ADDITIVES && id !== 'sugar');
+  return items.filter(
+    (item) =>
+      isInRecipe(item) || item.words.some((word) => isPlainlyFood(word) || isAdditive(word)),
+  );
 }
 
-/** Only a recipe gives shares in brackets, even where a sentence has run into it. */
-function isRecipeItem(item: string): boolean {
-  return SHARE_IN_BRACKETS.test(item) && mentionsIn(item).some(isPlainlyFood);
+function itemsListedIn(passage: Passage): Item[] {
+  const { kind, section, items } = passage;
+  if (kind === 'list' && section === 'analysis' && passage.opensSection)
+    return foodsAmongFigures(items);
+  // Only a recipe gives shares in brackets, even where a sentence has run into it.
+  const hasShare = ({ text, words }: Item) =>
+    SHARE_IN_BRACKETS.test(text) && words.some(isPlainlyFood);
+  if (kind !== 'list') return items.filter(hasShare);
+
+  const ingredients = items.filter(readsAsIngredient);
+  const isRecipe = items.length > MOST_ITEMS_IN_A_PHRASE && ingredients.length * 2 >= items.length;
+  const isAnnounced = hasHeading(passage) || (section === 'additives' && passage.opensSection);
+  if (section === 'analysis') return foodsAmongFigures(isRecipe ? items : ingredients);
+  if (!isList(passage)) return items.filter(hasShare);
+  if (isRecipe || isAnnounced) return items;
+  const isAmongIngredients = ({ text, words }: Item) =>
+    (ingredients.length > 0 || text.includes('%')) && words.some(isPlainlyFood);
+  return items.filter(
+    (item) => isAmongIngredients(item) || (readsAsIngredient(item) && matters(item.text)),
+  );
 }
 
-function itemsListedIn(passage: PlacedPassage): string[] {
-  const { kind, section, items, text } = passage;
-  if (kind === 'note') return [trimItem(text)].filter(namesOrHidesFood);
-  if (kind === 'list' && section === 'analysis') return foodsAmongFigures(items);
-  if (!isList(passage)) return items.filter(isRecipeItem);
-  const isRecipe = section !== 'other' && items.length > MOST_ITEMS_IN_A_PHRASE;
-  return isRecipe || section === 'additives' ? items : items.filter(namesOrHidesFood);
+/** On its own, the "soy" of "no wheat, soy or corn" would read as listed. */
+function isDeniedFromAfar({ words }: Item): boolean {
+  const terms = words.filter(namesTerm);
+  return (
+    terms[0]?.stance === 'denied' &&
+    !words.some((word) => hasRole(word, 'without') || hasRole(word, 'free'))
+  );
 }
 
-function foodsNamedOnlyIn(passages: PlacedPassage[], listed: string[]): string[] {
-  const listedFoods = new Set(listed.flatMap(foodsIn));
-  return passages.flatMap(({ text }) =>
-    affirmedMentions(text)
-      .filter((mention) => isPlainlyFood(mention) && !listedFoods.has(mention.id))
-      .map((mention) => wordsOf(mention, text)),
+function listedIn(passage: Passage): string[] {
+  if (passage.kind === 'note') return [trimItem(textOf(passage.pieces))].filter(matters);
+  return itemsListedIn(passage)
+    .filter((item) => !isDeniedFromAfar(item))
+    .map(({ text }) => text);
+}
+
+/** The liver in "No added sugar, liver, rice", which is a claim or else a recipe. */
+function vagueTermsLeftOpen({ kind, items }: Passage): string[] {
+  return (kind === 'claim' ? items.slice(1).filter(readsAsIngredient) : [])
+    .filter((item) => !isDeniedFromAfar(item))
+    .flatMap(({ text }) =>
+      mentionsIn(text)
+        .filter((mention) => mention.status === 'vague' && couldMatchATag(mention))
+        .map(({ token }) => text.slice(token.start, token.end)),
+    );
+}
+
+function foodsNamedIn(passage: Passage, listed: Set<string>): string[] {
+  const mayOpenRecipe = (word: Word) =>
+    passage.kind === 'claim' && /[,;]/.test(word.gap) && isNamed(word) && !isPart(word);
+  const words = wordsOf(passage.pieces)
+    .filter((word) => isPlainlyFood(word) || mayOpenRecipe(word))
+    .filter((word) => termsOf(word).some((id) => isFood(id) && !listed.has(id)));
+  return printOf(
+    passage,
+    words.map((word) => [word]),
   );
 }
 
@@ -90,23 +133,23 @@ function withoutRepeats(items: string[], earlier: string[] = []): string[] {
 
 /** Gathers the foods outside the main list, so that a wrong cut can never hide one from the rules. */
 export function findFurtherFoods(
-  passages: PlacedPassage[],
-  main: PlacedPassage | undefined,
-  ingredients: string[],
+  passages: Passage[],
+  main: Passage | undefined,
 ): Pick<Product, 'alsoListed' | 'namedElsewhere'> {
+  const ingredients = main?.items.map(({ text }) => text) ?? [];
   const others = passages.filter((passage) => passage !== main);
-  const isTitle = ({ section, items }: PlacedPassage) =>
+  const isTitle = ({ section, items }: Passage) =>
     section === 'opening' && main?.section !== 'opening' && items.length <= MOST_ITEMS_IN_A_PHRASE;
-  const listed = others.filter((passage) => !isTitle(passage)).flatMap(itemsListedIn);
+  const listed = others.filter((passage) => !isTitle(passage)).flatMap(listedIn);
   const warnings = others
     .filter((passage) => passage.kind !== 'note' || isTitle(passage))
     .flatMap(warningsIn);
-  const vagueTerms = others.flatMap((passage) => foodsLeftOpen(passage, 'vague'));
+  const listedFoods = new Set([...ingredients, ...listed].flatMap(foodsIn));
   return {
-    alsoListed: withoutRepeats([...listed, ...warnings, ...vagueTerms], ingredients),
-    namedElsewhere: withoutRepeats([
-      ...foodsNamedOnlyIn(others, [...ingredients, ...listed]),
-      ...others.flatMap((passage) => foodsLeftOpen(passage, 'named')),
-    ]),
+    alsoListed: withoutRepeats(
+      [...listed, ...warnings, ...others.flatMap(vagueTermsLeftOpen)],
+      ingredients,
+    ),
+    namedElsewhere: withoutRepeats(others.flatMap((passage) => foodsNamedIn(passage, listedFoods))),
   };
 }

@@ -1,84 +1,44 @@
-import { foodsIn, isRecognised } from '../../vocabulary/mentions';
-import { isEnglish } from '../../vocabulary/words/language';
-import { doubtsAboutWords } from './doubts';
-import { splitPassages, type Passage } from './passages';
-import type { Section } from './sections';
-import { splitItems } from './split-items';
-
-export interface PlacedPassage extends Passage {
-  items: string[];
-  section: Section['kind'];
-  opensSection: boolean;
-  /** The kind of passage or section that comes right after it, if any. */
-  followedBy: Passage['kind'] | Section['kind'] | null;
-}
+import { isForeign } from './doubts';
+import { readsAsIngredient } from './items';
+import { hasHeading, type Passage } from './passages';
+import { countFoods, countRecognised } from './sentences';
 
 /** Where no list is expected, it takes this many foods to make one. */
 const FEWEST_FOODS = 2;
 
-export function placePassages(sections: Section[], fromPhoto: boolean): PlacedPassage[] {
-  return sections.flatMap(({ kind: section, text }, sectionIndex) => {
-    const passages = splitPassages({ kind: section, text }, fromPhoto);
-    const nextSection = sections[sectionIndex + 1]?.kind ?? null;
-    return passages.map((passage, index): PlacedPassage => ({
-      ...passage,
-      items: splitItems(passage.text),
-      section,
-      opensSection: index === 0,
-      followedBy: passages[index + 1]?.kind ?? nextSection,
-    }));
-  });
+export function isList({ kind, section, items }: Passage): boolean {
+  const isExpected = section !== 'analysis' && section !== 'other';
+  return kind === 'list' && (isExpected || countFoods(items) >= FEWEST_FOODS);
 }
 
-function countFoods({ items }: PlacedPassage): number {
-  return items.filter((item) => foodsIn(item).length > 0).length;
+function isListMixedWithProse(passage: Passage): boolean {
+  const fewest = hasHeading(passage) ? 1 : FEWEST_FOODS;
+  return passage.kind === 'prose' && countFoods(passage.items) >= fewest;
 }
 
-export function isList(passage: PlacedPassage): boolean {
-  if (passage.kind !== 'list') return false;
-  const isExpected = passage.section !== 'analysis' && passage.section !== 'other';
-  return isExpected || countFoods(passage) >= FEWEST_FOODS;
+/** Sales copy names foods too, but must not outweigh a short list under a heading. */
+function weightOf(list: Passage): number {
+  return countFoods(hasHeading(list) ? list.items : list.items.filter(readsAsIngredient));
 }
 
-export function hasHeading({ section, opensSection }: PlacedPassage): boolean {
-  return section === 'ingredients' && opensSection;
-}
-
-function isListMixedWithProse(passage: PlacedPassage): boolean {
-  return (
-    passage.kind === 'prose' && countFoods(passage) >= (hasHeading(passage) ? 1 : FEWEST_FOODS)
-  );
-}
-
-function prefer(
-  lists: PlacedPassage[],
-  isPreferred: (list: PlacedPassage) => boolean,
-): PlacedPassage[] {
+function prefer(lists: Passage[], isPreferred: (list: Passage) => boolean): Passage[] {
   const preferred = lists.filter(isPreferred);
   return preferred.length > 0 ? preferred : lists;
 }
 
-/** Chooses the list to number. A photo catches languages by chance, so there English comes first. */
-export function chooseMainList(
-  passages: PlacedPassage[],
-  fromPhoto: boolean,
-): PlacedPassage | undefined {
+/** Chooses the list to number. */
+export function chooseMainList(passages: Passage[]): Passage | undefined {
   const lists = passages.filter(
     (passage) =>
-      isList(passage) && passage.section !== 'additives' && passage.items.some(isRecognised),
+      isList(passage) && passage.section !== 'additives' && countRecognised(passage.items) > 0,
   );
-  const readable = prefer(
-    lists,
-    ({ items }) => !doubtsAboutWords(items, fromPhoto).includes('unsupported-language'),
-  );
-  const mostFoods = Math.max(...readable.map(countFoods));
-  const fullEnough = readable.filter((list) => countFoods(list) * 2 >= mostFoods);
+  const readable = prefer(lists, ({ items }) => !isForeign(items));
+  const mostFoods = Math.max(...readable.map(weightOf));
+  const fullEnough = readable.filter((list) => weightOf(list) * 2 >= mostFoods);
   const inPlace = prefer(fullEnough, ({ section }) => section === 'ingredients');
   const withoutTitles = prefer(
     inPlace,
     ({ section, items }) => section !== 'opening' || items.length > 1,
   );
-  const headed = prefer(withoutTitles, hasHeading);
-  const [first] = fromPhoto ? prefer(headed, ({ items }) => isEnglish(items)) : headed;
-  return first ?? passages.find(isListMixedWithProse);
+  return prefer(withoutTitles, hasHeading)[0] ?? passages.find(isListMixedWithProse);
 }

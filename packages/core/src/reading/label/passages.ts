@@ -1,170 +1,154 @@
-import { mentionsIn } from '../../vocabulary/mentions';
-import { NUTRIENTS } from '../../vocabulary/terms/nutrients';
-import { wordsIn } from '../../vocabulary/words/language';
-import { isLink, says, tokenize } from '../../vocabulary/words/tokens';
-import { maskBrackets } from './brackets';
-import { leadsToDenied } from './claims';
-import { splitFragments, type Fragment } from './fragments';
-import { textBefore } from './patterns';
+import { isCounted } from '../../vocabulary/words/language';
+import { hasRole, isLink } from '../../vocabulary/words/tokens';
+import { withoutCaption } from './captions';
+import { isBrief, splitItems, type Item } from './items';
+import { captionOf, endsInMidair, readPieces, type Piece } from './pieces';
 import type { Section } from './sections';
-import { splitItems } from './split-items';
+import { countRecognised, splitSentences, type Sentence } from './sentences';
 
 /** A run of lines and sentences that belong together. */
-export type Passage = Pick<Fragment, 'kind' | 'text' | 'endsWithStop'>;
+export interface Passage {
+  kind: Sentence['kind'];
+  pieces: Piece[];
+  items: Item[];
+  section: Section['kind'];
+  opensSection: boolean;
+  /** The kind of passage or section that comes right after it, if any. */
+  followedBy: Sentence['kind'] | Section['kind'] | null;
+  /** The sentence after it in its section. */
+  sequel: string;
+}
 
-/** "With lamb:" opens another list, but "Lamb: 40%" is an ingredient. */
-export const CAPTION = /^[^,;:]{1,60}:(?! ?\d[\d.,]* ?%(?: ?[,;]|$))/;
-const DOSE = /\d ?(?:mg|mcg|i\.?[ue]|u\.?i)(?![a-z])/i;
+export const DOSE = /\d ?(?:mg|mcg|i\.?[ue]|u\.?i)(?![a-z])/i;
 const DOSED_ADDITIVE = new RegExp(`^(?:vit|taurin|\\d[ab]\\d{3})[^%]{0,60}?${DOSE.source}`, 'i');
-const OPEN_ENDING = /[,;:·•&(/…]$|\p{L}-$/u;
 /** No pack is this wide, so a line this long was ended on purpose. */
 const LONGEST_WRAPPED_LINE = 160;
-const MOST_WORDS_IN_AN_ITEM = 3;
 const LEAST_KNOWN_SHARE = 0.7;
+const MOST_WORDS_IN_A_NAME = 6;
 
-/** Whether a text stops where a sentence can't: at a comma, a hyphen or a word such as "and". */
-export function endsInMidair(text: string): boolean {
-  const tail = textBefore(text, text.length);
-  const lastWord = / (\p{L}{2,})$/u.exec(tail)?.[1] ?? '';
-  return OPEN_ENDING.test(tail) || isLink(tokenize(lastWord)[0]);
+export function hasHeading({ section, opensSection }: Passage): boolean {
+  return section === 'ingredients' && opensSection;
 }
 
-function wrapsToNextLine({ text, endsWithStop, precedesEmptyLine }: Fragment): boolean {
-  const lineLength = text.length - text.lastIndexOf('\n');
-  return !endsWithStop && !precedesEmptyLine && lineLength <= LONGEST_WRAPPED_LINE;
+function wrapsToNextLine({ text, last }: Sentence): boolean {
+  return (
+    last.mark !== 'stop' &&
+    !last.joint.includes('\n\n') &&
+    text.length - text.lastIndexOf('\n') <= LONGEST_WRAPPED_LINE
+  );
 }
 
-function isWellKnown({ text }: Fragment): boolean {
-  const words = wordsIn(text);
+function isWellKnown(sentence: Sentence): boolean {
+  const words = sentence.words.filter(isCounted);
   return (
     words.filter(({ match }) => match !== 'unknown').length >= words.length * LEAST_KNOWN_SHARE
   );
 }
 
-function startsSomethingElse(last: Fragment, { text, isFootnote }: Fragment): boolean {
+/** "With lamb", on a line of its own above that flavour's list. */
+function isFlavourName({ pieces, first, last, words }: Sentence): boolean {
+  const opensWithLink = hasRole(words[0], 'with') || (isLink(words[0]) && isLink(words[1]));
+  const opensSentence = first.start === 0 || words[0]?.gap.endsWith('.') === true;
+  return pieces.length === 1 && last.mark === 'line' && opensWithLink && opensSentence;
+}
+
+function startsSomethingElse(last: Sentence, next: Sentence): boolean {
+  const { text, first, isFootnote } = next;
   return (
+    isFlavourName(next) ||
     (isFootnote && !last.isFootnote) ||
     DOSED_ADDITIVE.test(text) ||
-    CAPTION.test(maskBrackets(text))
+    captionOf(first) !== null
   );
 }
 
-function continuesList(last: Fragment, next: Fragment): boolean {
-  const hasSeveralFoods = next.recognisedItems > 1;
-  const wordCount = wordsIn(next.text).length;
-  if (!last.endsWithStop && endsInMidair(last.text))
-    return next.kind !== 'prose' || hasSeveralFoods;
-  if (startsSomethingElse(last, next)) return false;
+/** A name among other names is an ingredient, whatever its words: "Modified Food Starch". */
+function isOneOfTheNames(last: Sentence, next: Sentence, afterNext: Sentence | undefined): boolean {
+  const isAName = ({ items, words }: Sentence) =>
+    items.length === 1 && words.filter((word) => !word.isInBrackets).length <= MOST_WORDS_IN_A_NAME;
+  if (!isAName(last) || !isAName(next) || next.kind === 'claim' || next.kind === 'note')
+    return false;
+  const listGoesOn = afterNext?.kind === 'list' && next.last.joint === last.last.joint;
+  return listGoesOn || (wrapsToNextLine(last) && isBrief(next) && countRecognised(next.items) > 0);
+}
+
+function continuesList(last: Sentence, next: Sentence, afterNext: Sentence | undefined): boolean {
+  const hasSeveralFoods = countRecognised(next.items) > 1;
+  if (endsInMidair(last.last))
+    return next.kind !== 'prose' || hasSeveralFoods || next.items.every(isBrief);
+  if (startsSomethingElse(last, next) || isFlavourName(last)) return false;
+  if (isOneOfTheNames(last, next, afterNext)) return true;
 
   if (wrapsToNextLine(last)) {
-    if (next.kind === 'noise') return wordCount > 0 || /^[\d(]/.test(next.text);
+    if (next.kind === 'noise') return next.words.some(isCounted) || /^[\d(]/.test(next.text);
     return next.kind === 'list' || (next.kind === 'prose' && hasSeveralFoods);
   }
-  const isASentence = last.endsWithStop && !hasSeveralFoods && wordCount > MOST_WORDS_IN_AN_ITEM;
+  const isASentence = last.last.mark === 'stop' && !hasSeveralFoods && !isBrief(next);
   return next.kind === 'list' && isWellKnown(next) && !isASentence;
 }
 
 /** An unknown word above a list is a title, unless the list too has one item on each line. */
-function leadsIntoList(last: Fragment, next: Fragment): boolean {
+function leadsIntoList(last: Sentence, next: Sentence): boolean {
   return (
     next.kind === 'list' &&
-    (endsInMidair(last.text) || isWellKnown(last) || !next.text.includes(','))
+    (endsInMidair(last.last) || isWellKnown(last) || next.pieces.length === 1)
   );
 }
 
-/** A line under "No added sugar" is denied with it only if the sentence plainly runs on. */
-function continuesClaim(claim: string, { text }: Fragment): boolean {
-  const tail = textBefore(claim, claim.length);
-  const hasOneOnEachLine = tail.includes(':') && !tail.includes(',');
-  return (
-    hasOneOnEachLine ||
-    leadsToDenied(tokenize(tail).at(-1)) ||
-    isLink(tokenize(text)[0]) ||
-    says(text, 'or')
-  );
-}
-
-function continues({ kind, text }: Passage, last: Fragment, next: Fragment): boolean {
-  if (kind === 'list') return continuesList(last, next);
+function continuesOther(kind: Sentence['kind'], last: Sentence, next: Sentence): boolean {
   if (!wrapsToNextLine(last)) return false;
   if (kind === 'noise') return leadsIntoList(last, next);
   if (kind === 'prose') return next.kind === 'prose';
-  if (endsInMidair(last.text)) return true;
-  return next.recognisedItems < 3 && (kind === 'note' || continuesClaim(text, next));
+  if (endsInMidair(last.last)) return true;
+  const isStillDenied =
+    next.kind !== 'list' && next.words.some(({ stance }) => stance === 'denied');
+  return kind === 'note' ? countRecognised(next.items) < 3 : isStillDenied;
 }
 
-/** "Emulsifier:" gives an additive's class, and opens no other list. */
-function opensAnotherList({ text }: Fragment): boolean {
-  const caption = CAPTION.exec(maskBrackets(text))?.[0];
-  return caption !== undefined && mentionsIn(caption).some(({ id }) => !(id in NUTRIENTS));
-}
-
-/** OCR reads commas as full stops and loses lines, so a list goes on whatever its words. */
-function continuesInPhoto(next: Fragment): boolean {
-  const items = splitItems(next.text);
-  const runsOn = items.length > 1 || /^\p{Ll}{4}/u.test(next.text);
-  const isListLike = next.kind === 'list' || (next.kind === 'noise' && runsOn);
-  const isBrief = (item: string) =>
-    wordsIn(maskBrackets(item).replace(CAPTION, '')).length <= MOST_WORDS_IN_AN_ITEM;
-  return (
-    isListLike &&
-    items.some(isBrief) &&
-    !next.isFootnote &&
-    !DOSE.test(next.text) &&
-    !opensAnotherList(next)
-  );
-}
-
-/** A line that had room for the next word was ended on purpose, as a title is. */
-function isTitleAbove({ text }: Passage, next: Fragment): boolean {
-  const [nextLine = ''] = next.text.split('\n');
-  const hadRoom = text.length + nextLine.indexOf(' ') < nextLine.length;
-  return hadRoom && !/[,;\n]/.test(text) && !endsInMidair(text) && next.text.includes(',');
-}
-
-/** A full stop inside a list is a misread comma, or this label's way of writing one. */
-function jointAfter({ text, endsWithStop }: Fragment): string {
-  if (endsWithStop) return ', ';
-  return endsInMidair(text) && !text.endsWith(',') ? ' ' : '\n';
-}
-
-function canOpenList({ kind, text, recognisedItems }: Fragment): boolean {
-  return recognisedItems > 0 || (kind === 'noise' && wordsIn(text).length > 0);
-}
-
-/** `photographed` is the kind of section, or null for typed text. */
-function joins(
-  passage: Passage,
-  last: Fragment,
-  next: Fragment,
-  photographed: Section['kind'] | null,
-): boolean {
-  if (
-    photographed === 'opening' &&
-    ['list', 'noise'].includes(passage.kind) &&
-    isTitleAbove(passage, next)
-  )
-    return false;
-  const isHeadedList =
-    (photographed === 'ingredients' || photographed === 'highlights') && passage.kind === 'list';
-  return continues(passage, last, next) || (isHeadedList && continuesInPhoto(next));
+function canOpenList({ kind, words, items }: Sentence): boolean {
+  return countRecognised(items) > 0 || (kind === 'noise' && words.some(isCounted));
 }
 
 /** Under a heading that promises a list, the first words are one whatever they look like. */
-export function splitPassages(section: Section, fromPhoto: boolean): Passage[] {
-  const promisesList = section.kind !== 'opening' && section.kind !== 'other';
-  const passages: Passage[] = [];
-  splitFragments(section.text).forEach((next, index, fragments) => {
-    const passage = passages.at(-1);
-    const last = fragments[index - 1];
-    if (passage && last && joins(passage, last, next, fromPhoto ? section.kind : null)) {
-      passage.text += jointAfter(last) + (last.precedesEmptyLine ? '\n\n' : '') + next.text;
-      passage.endsWithStop = next.endsWithStop;
-      if (passage.kind === 'noise') passage.kind = next.kind;
+function groupSentences({
+  kind: section,
+  text,
+}: Section): { kind: Sentence['kind']; sentences: Sentence[] }[] {
+  const promisesList = section !== 'opening' && section !== 'other';
+  const groups: ReturnType<typeof groupSentences> = [];
+  splitSentences(readPieces(text)).forEach((next, index, sentences) => {
+    const [group, last] = [groups.at(-1), sentences[index - 1]];
+    const continues =
+      group &&
+      last &&
+      (group.kind === 'list'
+        ? continuesList(last, next, sentences[index + 1])
+        : continuesOther(group.kind, last, next));
+    if (continues) {
+      group.sentences.push(next);
+      if (group.kind === 'noise') group.kind = next.kind;
     } else {
       const kind = promisesList && !last && canOpenList(next) ? 'list' : next.kind;
-      passages.push({ kind, text: next.text, endsWithStop: next.endsWithStop });
+      groups.push({ kind, sentences: [next] });
     }
   });
-  return passages;
+  return groups;
+}
+
+export function splitPassages(sections: Section[]): Passage[] {
+  return sections.flatMap((section, sectionIndex) =>
+    groupSentences(section).map(({ kind, sentences }, index, groups): Passage => {
+      const pieces = sentences.flatMap((sentence) => sentence.pieces);
+      const next = groups[index + 1];
+      return {
+        kind,
+        pieces,
+        items: splitItems(kind === 'list' ? withoutCaption(pieces) : pieces),
+        section: section.kind,
+        opensSection: index === 0,
+        followedBy: next?.kind ?? sections[sectionIndex + 1]?.kind ?? null,
+        sequel: next?.sentences[0]?.text ?? '',
+      };
+    }),
+  );
 }

@@ -1,12 +1,18 @@
 import { MAX_LABEL_TEXT_LENGTH, type Product } from '../../food/product';
-import { namesTaurine } from '../../vocabulary/mentions';
+import { splitOutsideBrackets } from '../../vocabulary/words/brackets';
 import { foldInPlace } from '../../vocabulary/words/fold';
+import { termsOf } from '../../vocabulary/words/reading';
 import { readAnalysis } from './analysis';
-import { doubtsAboutWords } from './doubts';
+import { doubtsAboutList, doubtsAboutWords, doubtsWithoutList } from './doubts';
 import { readEnergy } from './energy';
-import { readLists, withinLimits } from './ingredient-lists';
+import { findFurtherFoods } from './further-foods';
+import { splitAtCommas } from './items';
+import { withinLimits } from './list-limits';
+import { chooseMainList } from './main-list';
+import { splitPassages, type Passage } from './passages';
+import { repairPhotographed } from './photo-repair';
+import { isNamed, wordsOf } from './pieces';
 import { splitSections } from './sections';
-import { splitItems, trimItem } from './split-items';
 import { readStatedName, readStatements, readTitle } from './statements';
 import { tidyText } from './tidy-text';
 
@@ -22,6 +28,10 @@ function accept(text: string): string {
   return tidyText(text);
 }
 
+function namesTaurine({ pieces }: Passage): boolean {
+  return wordsOf(pieces).some((word) => isNamed(word) && termsOf(word).includes('taurine'));
+}
+
 /** Reads what a pack says. Callers check the length first: past the limit, this throws. */
 export function readLabel(labelText: string, { fromPhoto = false }: ReadingOptions = {}): Product {
   const text = accept(labelText);
@@ -29,25 +39,29 @@ export function readLabel(labelText: string, { fromPhoto = false }: ReadingOptio
   const { analysis, starts: analysisStarts } = readAnalysis(folded, fromPhoto);
   const { energy, starts: energyStarts } = readEnergy(folded, analysis);
   const sections = splitSections(text, folded, [...analysisStarts, ...energyStarts]);
-  const lists = readLists(sections, fromPhoto);
+  const asRead = splitPassages(sections);
+  const passages = fromPhoto ? repairPhotographed(asRead) : asRead;
+  const main = chooseMainList(passages);
+  const { alsoListed, namedElsewhere } = findFurtherFoods(passages, main);
   const title = fromPhoto ? null : readTitle(sections);
 
   return {
     name: readStatedName(text, folded, fromPhoto) ?? title,
     brand: null,
     ...readStatements(folded),
-    ...lists,
+    ingredients: withinLimits(main?.items.map((item) => item.text) ?? []),
+    alsoListed: withinLimits(alsoListed),
+    namedElsewhere: withinLimits(namedElsewhere),
+    doubts: main ? doubtsAboutList(main, fromPhoto) : doubtsWithoutList(passages),
     ...analysis,
     ...energy,
-    taurine: sections.flatMap((section) => splitItems(section.text)).some(namesTaurine),
+    taurine: passages.some(namesTaurine),
   };
 }
 
-/** A list as its owner corrected it: one ingredient on each line, or one line with commas. */
+/** A list as its owner corrected it, in which every line and every comma ends an ingredient. */
 export function readCorrectedIngredients(typed: string): Pick<Product, 'ingredients' | 'doubts'> {
-  const text = accept(typed);
-  const isOneOnEachLine = text.includes('\n') && !/[,;]\n/.test(text);
-  const lines = text.split('\n').map(trimItem);
-  const ingredients = withinLimits(isOneOnEachLine ? lines : splitItems(text));
+  const items = splitOutsideBrackets(accept(typed), /\n+/g).flatMap(splitAtCommas);
+  const ingredients = withinLimits(items.map(({ text }) => text));
   return { ingredients, doubts: doubtsAboutWords(ingredients, false) };
 }

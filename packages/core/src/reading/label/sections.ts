@@ -40,22 +40,36 @@ const TAIL = new RegExp(
   `^(?:${synonym}|${perKg}| ?[([][^()[\\],]{1,25}[)\\]]){0,3}(?:\\s?[:;.=-])?`,
 );
 
-function isIngredientsHeading(before: string, tail: string, after: string): boolean {
+/** "…, nutrients and other ingredients: salt". */
+const IN_MID_LIST = /(?:,|\sand)\sother\s$/;
+
+/** What is printed round a word that may be a heading. */
+interface Surroundings {
+  before: string;
+  tail: string;
+  after: string;
+  /** It has a capital, and the word before it has none. */
+  standsOut: boolean;
+}
+
+function isIngredientsHeading({ before, tail, after, standsOut }: Surroundings): boolean {
   if (/[(*] ?$/.test(before) && !before.endsWith('**')) return false;
+  if (IN_MID_LIST.test(before)) return false;
   if (tail.endsWith(':')) return true;
   if (/(?:^|\n)\W{0,3}$/.test(before) && (tail !== '' || after.startsWith('\n'))) return true;
 
   // Without a colon it may be a word in a sentence: "natural ingredients", "ingredients from…".
   const previous = /[a-z][ ']$/.test(before) ? tokenize(before).at(-1) : undefined;
-  const isDescribed = previous?.match === 'exact' && !hasRole(previous, 'prose');
+  const isDescribed = previous?.match === 'exact' && !hasRole(previous, 'prose') && !standsOut;
   const firstItem = /^[^,;.:()*]*/.exec(after)?.[0] ?? '';
   const [next] = tokenize(firstItem);
   const leadsOn = isLink(next) || hasRole(next, 'prose');
   return !isDescribed && !leadsOn && isRecognised(firstItem);
 }
 
-function isHeading(kind: HeadingKind, before: string, tail: string, after: string): boolean {
-  if (kind === 'ingredients') return isIngredientsHeading(before, tail, after);
+function isHeading(kind: HeadingKind, surroundings: Surroundings): boolean {
+  if (kind === 'ingredients') return isIngredientsHeading(surroundings);
+  const { before, tail, after } = surroundings;
   if (tail.endsWith(':') || (kind === 'other' && before.endsWith('\n'))) return true;
   const isDenied = tokenize(/[a-z ]*$/.exec(before)?.[0] ?? '').some((token) =>
     hasRole(token, 'without'),
@@ -67,7 +81,7 @@ function byStart(first: Heading, second: Heading): number {
   return first.start - second.start;
 }
 
-function findHeadings(folded: string): Heading[] {
+function findHeadings(text: string, folded: string): Heading[] {
   const found = [...PATTERNS, CROPPED_HEADING]
     .flatMap(({ kind, pattern }) =>
       [...folded.matchAll(pattern)].flatMap(({ 0: name, index: start }) => {
@@ -75,7 +89,9 @@ function findHeadings(folded: string): Heading[] {
         const end = start + name.length + tail.length;
         // The brackets in "Additives (egg lecithin)" belong to the list.
         const listStart = isRecognised(tail) ? start + name.length : end;
-        return isHeading(kind, textBefore(folded, start, 30), tail, textAfter(folded, end))
+        const [before, after] = [textBefore(folded, start, 30), textAfter(folded, end)];
+        const standsOut = /(?:^| )\p{Ll}+ \p{Lu}$/u.test(textBefore(text, start + 1, 30));
+        return isHeading(kind, { before, tail, after, standsOut })
           ? [{ kind, start, end: listStart }]
           : [];
       }),
@@ -89,11 +105,11 @@ function findHeadings(folded: string): Heading[] {
 export function splitSections(text: string, folded: string, analysisStarts: number[]): Section[] {
   const headings: Heading[] = [
     { kind: 'opening', start: 0, end: 0 },
-    ...findHeadings(folded),
+    ...findHeadings(text, folded),
     ...analysisStarts.map((start): Heading => ({ kind: 'analysis', start, end: start })),
   ];
   return headings.sort(byStart).map(({ kind, end }, index) => ({
     kind,
-    text: text.slice(end, headings[index + 1]?.start).trim(),
+    text: text.slice(end, headings[index + 1]?.start).trimStart(),
   }));
 }

@@ -35,7 +35,8 @@ export const CROPS: Terms = {
     parents: ['gluten'],
     en: `wheat, wholewheat, wheatgerm, wheatfeed, wheatgrass, spelt, durum, couscous, bulgur,
       bulghur, farro, emmer, einkorn, kamut, khorasan, freekeh, seitan, graham, atta, maida,
-      orzo pasta, cream of wheat, panko, udon, matzo, wheaten, wholemeal wheat`,
+      orzo pasta, cream of wheat, panko, udon, matzo, wheaten, wholemeal wheat, wheaten cornflour,
+      wheaten corn flour, wheaten cornstarch`,
     de: 'Weizen, Dinkel, Grünkern, Einkorn, Emmer',
     fr: 'blé, froment, épeautre, boulgour, engrain',
     es: 'trigo, espelta, cuscús, escanda',
@@ -301,7 +302,7 @@ export const CROPS: Terms = {
   },
   yeast: {
     parents: ['plants'],
-    en: 'yeast, torula',
+    en: 'yeast, torula, selenium yeast',
     de: 'Hefe',
     fr: 'levure',
     es: 'levadura',

@@ -49,14 +49,28 @@ export const GRAMMAR = {
   },
   /** Takes back a denial: "not wheat-free". */
   hedge: {
-    en: `not, isn't, aren't, cannot, can't, no longer, almost, nearly, virtually, practically,
-      largely`,
-    de: 'nicht, fast, nahezu, praktisch, weitgehend',
-    fr: "pas, n'est plus, non garanti, presque, quasiment, pratiquement",
-    es: 'no es, no está, casi, prácticamente',
-    it: 'non è, quasi, praticamente',
-    nl: 'niet, bijna, vrijwel, nagenoeg',
+    en: `not, isn't, aren't, wasn't, won't, don't, cannot, can't, no longer, no guarantee, never,
+      unable, impossible, unlikely, almost, nearly, virtually, practically, largely, mostly, mainly,
+      essentially, usually, typically, generally, hardly, partly, partially, may, might, should,
+      could, to be, try, aim, strive, ask, if, unless`,
+    de: `nicht, fast, nahezu, praktisch, weitgehend, weitestgehend, beinahe, kaum, meist, möglichst,
+      überwiegend, keine Garantie`,
+    fr: "pas, n'est plus, ne peut, ne pouvons, non garanti, presque, quasiment, pratiquement",
+    es: 'no es, no está, no se, no puede, no podemos, no garantizado, casi, prácticamente',
+    it: 'non è, non si, non può, non possiamo, non garantito, quasi, praticamente',
+    nl: 'niet, bijna, vrijwel, nagenoeg, grotendeels, meestal, geen garantie',
   },
+  /** Takes back the denial before it: "egg-free cannot be guaranteed". */
+  unpromised: {
+    en: "cannot be, can't be, can not be, not guaranteed, isn't guaranteed",
+    de: 'kann nicht, nicht garantiert',
+    fr: "non garanti, n'est pas, ne peut",
+    es: 'no se, no garantizado',
+    it: 'non garantito, non può',
+    nl: 'kan niet, niet gegarandeerd',
+  },
+  /** Gives examples of what is denied: "no fillers such as corn". */
+  suchAs: { en: 'such, like', de: 'wie', fr: 'tels que', nl: 'zoals' },
   /** Ends a denial: "no fillers, just lamb". */
   instead: {
     en: 'but, just, only, simply, instead',
@@ -68,7 +82,7 @@ export const GRAMMAR = {
   },
   /** May stand between a denial and its food. */
   added: {
-    en: 'added, any, artificial',
+    en: 'added, any, artificial, synthetic, cheap, hidden, unnecessary',
     de: 'zugesetzt, künstlich',
     fr: 'ajout',
     it: 'aggiunta',
@@ -109,19 +123,19 @@ export const GRAMMAR = {
     nl: 'smaak',
   },
   hydrolysed: {
-    en: 'hydrolysed, hydrolyzed, hydrolysate, hydrolyzate',
-    de: 'hydrolysiert, Hydrolysat',
-    fr: 'hydrolysé, hydrolysat',
+    en: 'hydrolysed, hydrolyzed, hydrolised, hydrolized, hydrolysate, hydrolyzate',
+    de: 'hydrolysiert, hydrolisiert, Hydrolysat',
+    fr: 'hydrolysé, hydrolisé, hydrolysat',
     es: 'hidrolizado',
     it: 'idrolizzato',
-    nl: 'gehydrolyseerd, hydrolysaat',
+    nl: 'gehydrolyseerd, gehydroliseerd, hydrolysaat',
   },
   /** After a comma, these still describe the ingredient before it: "lamb, dried". */
   treated: {
     en: `dried, dehydrated, ground, fresh, cooked, anhydrous, monohydrate, pentahydrate, hydrate,
-      pure, low ash, deboned, raw`,
+      pure, low ash, deboned, raw, desugared, milled, powdered, minced, hulled, refined, extracted`,
     de: `getrocknet, gemahlen, vermahlen, frisch, aufgeschlossen, entzuckert, extrahiert, aschearm,
-      kaltgepresst, wasserfrei, Monohydrat, Pentahydrat`,
+      kaltgepresst, geschält, gekocht, raffiniert, inaktiviert, wasserfrei, Monohydrat, Pentahydrat`,
     fr: 'déshydraté, séché, moulu, anhydre',
     es: 'deshidratado, molido, anhidro',
     it: 'disidratato, essiccato, anidro',
@@ -135,12 +149,12 @@ export const GRAMMAR = {
       love, help, give, keep, make, made, need, eat, ate, contains, dog, cat, puppy, kitten, pet,
       food, recipe, formula, diet, treat, daily, day, health, healthy, delicious, tasty, great,
       nice, complete, balanced, adult, weight, union, house, home, price, dish, bowl, work, park,
-      loose, worse, sheet, sleep, dream, drape, hope, lamp, limb, limp, fact, fast, taste, cheek,
+      loose, worse, sleep, dream, drape, hope, lamp, limb, limp, fact, fast, taste,
       check, choose, whose, once, later, letter, lover, deal, seal, meet, date, code, batch, pack,
       bag, vet, store, stored, mail, land, battle, button, salon, hairy, fairy, daisy, graph,
-      raising, shallow, thick, click, breed, pleasant, founder, surgeon, waiting, hearing, writing,
+      raising, shallow, click, breed, pleasant, founder, surgeon, waiting, hearing, writing,
       insert, kitchen, toffee, coffin, hives, lives, spent, solve, launch, purchase, warehouse,
-      tune, thin, deck, dock, ring, race, ride, rise, ripe, port, perk, coin, cord, cork, fist,
+      tune, deck, dock, race, ride, rise, ripe, port, perk, coin, cord, cork, fist,
       mile, mink, lame, peak, oath, eats, whew, teal, veil, trust, beat, meant, melt, dogs, cats,
       pets, main, last, late, means, under, enter, risk, possible, trademark, registered, company,
       allergy, allergic, intolerance, intolerant, sensitive, sensitivity, suitable, ideal,
@@ -164,7 +178,7 @@ export const GRAMMAR = {
     nl: `zijn, wordt, worden, heeft, kan, moet, niet, wij, onze, uw, jouw, deze, dit, dat, ook,
       altijd, bevat, hond, kat, katten, voeding, dag, gezond, lijst, eerst, eind, rond, maken, merk,
       dieren, veel, laat, geschikt, verkrijgbaar, geef`,
-    any: 'Ltd, GmbH, LLC',
+    any: 'Ltd, GmbH, LLC, Iams, Facebook, Instagram',
   },
   /** Common label words of languages that the vocabulary doesn't cover. */
   foreign: {

@@ -14,6 +14,16 @@ export const MEATS: Terms = {
     it: 'carne, salsiccia, salume, polpetta, würstel',
     nl: 'vlees, worst, gehakt, frikandel',
   },
+  'by-products': {
+    kind: 'class',
+    mayHide: ['meat'],
+    en: 'by-product, byproduct, derivative, derivate',
+    de: 'Nebenerzeugnis, Nebenerzeugnisse, Nebenprodukt',
+    fr: 'sous-produit, dérivés',
+    es: 'subproducto, derivados',
+    it: 'sottoprodotto, derivati',
+    nl: 'bijproduct, bijprodukt, nevenproduct, derivaten',
+  },
   'red meat': {
     parents: ['meat'],
     mayHide: ['red meat'],
@@ -37,7 +47,7 @@ export const MEATS: Terms = {
   chicken: {
     parents: ['poultry'],
     en: `chicken, hen, chick, capon, cockerel, rooster, broiler, poussin, pullet, chicken ham,
-      spatchcock, chook, bantam, sasami`,
+      spatchcock, chook, bantam, sasami, white meat chicken, dark meat chicken`,
     de: `Huhn, Hühner, Hühnchen, Hähnchen, Hahn, Henne, Hendl, Küken, Poularde, Hühnerschinken,
       Hähnchenschinken, Hühnereiweiß, Kapaun, Gockel, Güggeli, Hendel, Gockerl`,
     fr: 'poulet, poule, coq, coquelet, chapon, jambon de poulet, poulette',
@@ -49,7 +59,7 @@ export const MEATS: Terms = {
   },
   turkey: {
     parents: ['poultry'],
-    en: 'turkey, turkey bacon, turkey ham',
+    en: 'turkey, turkey bacon, turkey ham, white meat turkey, dark meat turkey',
     de: 'Pute, Truthahn, Truthuhn, Truthühner, Trute, Putenschinken',
     fr: 'dinde, dindon, dindonneau, jambon de dinde',
     es: 'pavo, guajolote, jamón de pavo, pavita',
@@ -231,7 +241,7 @@ export const MEATS: Terms = {
   },
   kangaroo: {
     parents: ['red meat'],
-    en: 'kangaroo, wallaby',
+    en: 'kangaroo, wallaby, roo',
     de: 'Känguru, Känguruh',
     fr: 'kangourou',
     es: 'canguro',

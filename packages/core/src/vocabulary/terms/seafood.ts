@@ -53,7 +53,8 @@ export const SEAFOOD: Terms = {
   tuna: {
     parents: ['fish'],
     en: `tuna, skipjack, bonito, bonita, albacore, yellowfin, tongol, ahi, bigeye, katsuobushi,
-      katsuo, okaka, maguro, bluefin, tunny, kawakawa`,
+      katsuo, okaka, maguro, bluefin, tunny, kawakawa, tuna red meat, tuna white meat,
+      white meat tuna, red meat tuna`,
     de: 'Thunfisch, Tunfisch',
     fr: 'thon, bonite, listao, germon',
     es: 'atún, bonito del norte, melva',

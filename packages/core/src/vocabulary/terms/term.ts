@@ -17,9 +17,10 @@ export interface Term extends Names {
   /**
    * - `part`: made from whatever stands beside it, as in "chicken liver".
    * - `category`: a legal class, of which a label need name only a share.
+   * - `class`: says what an ingredient is for or how it is made, as in "colour (caramel)".
    * - `assorted`: unrelated things that share an entry, so one doesn't stand for another.
    */
-  kind?: 'part' | 'category' | 'assorted';
+  kind?: 'part' | 'category' | 'class' | 'assorted';
   toxic?: Partial<Record<Species, 'avoid' | 'caution'>>;
 }
 

@@ -1,13 +1,18 @@
+import { termOf } from '../terms/terms';
 import { isKnownWord, sensesOf } from './lexicon';
 import { readAsSpelt } from './read-word';
-import { namesTerm } from './reading';
+import { termsOf } from './reading';
 import { foodsNear } from './rivals';
 
 const SHORTEST_BROKEN = 4;
 const LONGEST_BROKEN = 40;
 
 function namesFood(word: string): boolean {
-  return readAsSpelt(word)?.some(namesTerm) ?? false;
+  return (
+    readAsSpelt(word)
+      ?.flatMap(termsOf)
+      .some((id) => termOf(id).kind !== 'class') ?? false
+  );
 }
 
 /**

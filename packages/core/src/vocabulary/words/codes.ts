@@ -1,4 +1,6 @@
-import { exact, namesTerm } from './reading';
+import { ADDITIVES } from '../terms/additives';
+import { termOf } from '../terms/terms';
+import { exact, namesTerm, termsOf } from './reading';
 import type { Token } from './tokens';
 
 const REACH = 24;
@@ -21,7 +23,9 @@ export function isInternationalUnit(
 }
 
 function isClass(token: Token): boolean {
-  return token.senses.some(({ term }) => term === 'additive classes');
+  return termsOf(token).some(
+    (id) => id === 'additive classes' || (id in ADDITIVES && termOf(id).kind === 'class'),
+  );
 }
 
 /** As in "preservatives, taurine 490", under a heading that gives the unit. */

@@ -16,7 +16,7 @@ interface Split {
 
 const SHORTEST_PIECE = 3;
 const COST = { piece: 10, unknownRun: 14, unknownLetter: 6 };
-const NEVER_IN_COMPOUNDS: Role[] = ['prose', 'foreign', 'without', 'including'];
+const NEVER_IN_COMPOUNDS: Role[] = ['prose', 'foreign', 'without', 'including', 'hedge', 'suchAs'];
 
 /** A link counts only between other words, or "carpet" would be a carp and the French "et". */
 function canStandIn(word: string, isInMiddle: boolean): boolean {

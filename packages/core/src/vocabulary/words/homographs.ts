@@ -10,6 +10,10 @@ function languagesOf(token: Token | undefined): Language[] {
   return token.senses.map(({ language }) => language);
 }
 
+function isAttached(token: Token | undefined): boolean {
+  return token !== undefined && /^-?$/.test(token.gap) && !token.standsApart;
+}
+
 /** A repair into another language than its neighbours' is doubted: "filet mignon" holds no onion. */
 function doubtIfOutOfPlace(token: Token, spoken: Language[]): Token {
   const own = token.senses.map(({ language }) => language);
@@ -32,15 +36,20 @@ function chooseSenses(token: Token, spoken: Language[], nearby: Token[]): Token 
 }
 
 /** Where a word means different things by language, those around it choose. Alone, it means all. */
-export function settleLanguages(tokens: Token[]): Token[] {
+export function settleLanguages(text: string, tokens: Token[]): Token[] {
   return tokens.map((token, index) => {
     const isClear = token.senses.every(({ term }) => term === token.senses[0]?.term);
     if (token.match === 'unsure' || (isClear && token.match !== 'repaired')) return token;
 
+    // English has no accents, so "légumes" are vegetables.
+    const abroad = { ...token, senses: token.senses.filter(({ language }) => language !== 'en') };
+    const isAccented = /^\p{L}{0,2}é/iu.test(text.slice(token.start, token.end));
+    if (token.match === 'exact' && isAccented && namesTerm(abroad)) return abroad;
+
     const after = tokens[index + 1];
     const spoken = [
-      ...(token.gap === '' ? languagesOf(tokens[index - 1]) : []),
-      ...(after?.gap === '' ? languagesOf(after) : []),
+      ...(isAttached(token) ? languagesOf(tokens[index - 1]) : []),
+      ...(isAttached(after) ? languagesOf(after) : []),
     ];
     return token.match === 'repaired'
       ? doubtIfOutOfPlace(token, spoken)

@@ -64,7 +64,7 @@ function namesOf(names: Names, meaning: Omit<Sense, 'language'>): Name[] {
   });
 }
 
-function inflect(word: string, { language, term }: Sense): string[] {
+export function inflect(word: string, { language, term }: Sense): string[] {
   const { shortestWord, nouns, adjectives } = ENDINGS[language];
   if (word.length < shortestWord) return [];
   return (term ? nouns : [...nouns, ...adjectives]).flatMap((ending) => {

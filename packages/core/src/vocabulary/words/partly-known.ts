@@ -1,6 +1,6 @@
 import { COMPOUNDING_LANGUAGES, TELLING_AT } from '../terms/endings';
 import type { Piece } from './compounds';
-import { exact, unknown, type Reading } from './reading';
+import { exact, shareLanguage, unknown, type Reading } from './reading';
 import { isOftenPrinted, repairSpelling } from './repairs';
 
 /** Words up to this length turn up inside unrelated ones by chance. */
@@ -11,21 +11,22 @@ export function isShort({ word }: Reading): boolean {
   return word.length <= LONGEST_BY_CHANCE;
 }
 
-/** The longer a word, the less likely that it is in an unknown one by chance. */
+/** The longer and commoner a word, the less likely that it is in an unknown one by chance. */
 function besideUnknown(reading: Reading, edge: 'start' | 'end' | null): Reading {
   const { word, senses, match } = reading;
   if (match === 'unknown') return reading;
-  if (match !== 'exact') return { ...reading, match: 'unsure' };
-  if (word.length >= SHORTEST_TRUSTED_ANYWHERE) {
-    return { ...reading, match: edge || isOftenPrinted(word) ? 'repaired' : 'unsure' };
-  }
-  if (edge === null) return unknown(word);
+  if (match !== 'exact')
+    return isOftenPrinted(word) ? { ...reading, match: 'unsure' } : unknown(word);
+  const isLong = word.length >= SHORTEST_TRUSTED_ANYWHERE;
+  if (isLong && isOftenPrinted(word)) return { ...reading, match: 'repaired' };
+  if (edge === null) return isLong ? { ...reading, match: 'unsure' } : unknown(word);
 
   const formsCompounds = senses.some(({ language }) => COMPOUNDING_LANGUAGES.includes(language));
-  if (TELLING_AT[edge].includes(word) || (formsCompounds && !isShort(reading)))
+  const opensCompound = formsCompounds && edge === 'start' && !isShort(reading);
+  if (TELLING_AT[edge].includes(word) || opensCompound || word.length > SHORTEST_TRUSTED_ANYWHERE)
     return { ...reading, match: 'repaired' };
-  const isLikely = !isShort(reading) || (edge === 'start' && word.length === LONGEST_BY_CHANCE);
-  return isLikely ? { ...reading, match: 'unsure' } : unknown(word);
+  const isCommon = isOftenPrinted(word) && (edge === 'start' || !isShort(reading));
+  return isCommon || (isLong && formsCompounds) ? { ...reading, match: 'unsure' } : unknown(word);
 }
 
 function readPiece({ letters, word }: Piece): Reading {
@@ -55,8 +56,10 @@ function withRepairedMiddle(pieces: Piece[]): Reading[] | null {
   return null;
 }
 
-function vouchesFor(neighbour: Reading | undefined): boolean {
-  return !neighbour || (neighbour.match === 'exact' && neighbour.word.length >= LONGEST_BY_CHANCE);
+function vouchesFor(reading: Reading, neighbour: Reading | undefined): boolean {
+  if (!neighbour) return true;
+  const isSound = neighbour.match === 'exact' && neighbour.word.length >= LONGEST_BY_CHANCE;
+  return isSound && shareLanguage(reading, neighbour);
 }
 
 /** Keeps what can be trusted of a word that is only partly known, such as "Hühnerfrikassee". */
@@ -64,7 +67,7 @@ export function readPartlyKnown(word: string, pieces: Piece[]): Reading[] {
   const readings = withRepairedMiddle(pieces) ?? pieces.map(readPiece);
   const trusted = readings.map((reading, index) => {
     const neighbours = [readings[index - 1], readings[index + 1]];
-    if (neighbours.every(vouchesFor)) return reading;
+    if (neighbours.every((neighbour) => vouchesFor(reading, neighbour))) return reading;
     if (index === 0) return besideUnknown(reading, 'start');
     return besideUnknown(reading, index === readings.length - 1 ? 'end' : null);
   });

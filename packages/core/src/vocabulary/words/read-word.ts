@@ -1,9 +1,10 @@
+import { COMPOUNDING_LANGUAGES } from '../terms/endings';
 import { createSplitter, type Piece } from './compounds';
 import { isKnownWord, lexicon } from './lexicon';
 import { isShort, readPartlyKnown } from './partly-known';
-import { exact, namesTerm, unknown, type Reading } from './reading';
+import { exact, isEnglishWord, namesTerm, shareLanguage, unknown, type Reading } from './reading';
 import { once, remember } from './remember';
-import { repairShape, repairSpelling } from './repairs';
+import { isOftenPrinted, repairShape, repairSpelling } from './repairs';
 import { shapeOf, wordsByShape } from './slips';
 
 const spellingSplitter = once(() =>
@@ -16,21 +17,28 @@ const shapeSplitter = once(() =>
 );
 const piecesOf = remember((word) => spellingSplitter()(word));
 
-function shareLanguage([first, ...others]: Reading[]): boolean {
-  return (first?.senses ?? []).some(({ language }) =>
-    others.every(({ senses }) =>
-      senses.some(
-        (sense) => [sense.language, language].includes('any') || sense.language === language,
-      ),
-    ),
+/** A rare short name of a language that makes no compounds, as "res" in "respecting". */
+function isUnlikelyPiece(reading: Reading): boolean {
+  const formsCompounds = reading.senses.some(({ language }) =>
+    COMPOUNDING_LANGUAGES.includes(language),
+  );
+  return (
+    namesTerm(reading) &&
+    !formsCompounds &&
+    !isEnglishWord(reading) &&
+    !isOftenPrinted(reading.word)
   );
 }
 
-/** Short words of different languages spell a longer one only by chance. */
+/** A short word is in a longer one only by chance if its neighbours are of another language. */
 function asCompound(pieces: Piece[]): Reading[] | null {
   const readings = pieces.flatMap(({ word }) => (word === null ? [] : [exact(word)]));
-  if (readings.length < pieces.length) return null;
-  return readings.every(isShort) && !shareLanguage(readings) ? null : readings;
+  const fits = (reading: Reading, index: number) => {
+    if (!isShort(reading) || !(isUnlikelyPiece(reading) || readings.every(isShort))) return true;
+    const neighbours = [readings[index - 1], readings[index + 1]];
+    return neighbours.some((neighbour) => neighbour && shareLanguage(reading, neighbour));
+  };
+  return readings.length === pieces.length && readings.every(fits) ? readings : null;
 }
 
 /** A word, or a compound of words, that needs no repair. */
@@ -61,8 +69,10 @@ export const readWord = remember((word): Reading[] => {
   const lookAlike = repairShape(word);
   if (lookAlike) return [lookAlike];
 
-  // An amount often sticks to its word: "4chicken", "nettle80".
+  // An amount or a footnote's number often sticks to its word: "4chicken", "ui1".
   const letters = /[a-z](?:.*[a-z])?/.exec(word)?.[0] ?? '';
-  if (letters.length < 3) return [unknown(word)];
+  const hasFootnote =
+    word.length === letters.length + 1 && word.startsWith(letters) && namesTerm(exact(letters));
+  if (letters.length < 3 && !hasFootnote) return [unknown(word)];
   return letters === word ? readLetters(word) : readWord(letters);
 });

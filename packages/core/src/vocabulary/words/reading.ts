@@ -30,3 +30,15 @@ export function namesTerm(reading: Reading | undefined): boolean {
 export function isPart(reading: Reading | undefined): boolean {
   return reading?.senses.some(({ term }) => term && termOf(term).kind === 'part') ?? false;
 }
+
+export function isEnglishWord({ senses }: Reading): boolean {
+  return senses.some(({ language }) => language === 'en' || language === 'any');
+}
+
+export function shareLanguage(first: Reading, second: Reading): boolean {
+  return first.senses.some(({ language }) =>
+    second.senses.some(
+      (sense) => [sense.language, language].includes('any') || sense.language === language,
+    ),
+  );
+}

@@ -44,7 +44,9 @@ export function repairSpelling(word: string): Reading | null {
   if (trusted.length > 0) return repairedAs(trusted);
 
   const guess = repairedAs(word.length < SHORTEST_GUESSED ? likely : candidates);
-  return guess && word.length < SHORTEST_TRUSTED && namesTerm(guess)
+  // With another first letter, a word is more likely itself: a booster is no rooster.
+  const shortest = SHORTEST_TRUSTED + (guess?.word[0] === word[0] ? 0 : 2);
+  return guess && word.length < shortest && namesTerm(guess)
     ? { ...guess, match: 'unsure' }
     : guess;
 }

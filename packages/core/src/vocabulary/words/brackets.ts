@@ -1,4 +1,4 @@
-import { isClosingBracket, isOpeningBracket } from '../../vocabulary/words/clauses';
+import { isClosingBracket, isOpeningBracket } from './clauses';
 
 /** Beyond this, a pair is more likely two strays than one long aside. */
 const LONGEST_ASIDE = 1000;
@@ -25,15 +25,8 @@ export function maskBrackets(text: string): string {
 }
 
 /** Cuts a text at each match of a global pattern that lies outside brackets. */
-export function splitOutsideBrackets(
-  text: string,
-  separator: RegExp,
-): { text: string; endedBy: string }[] {
-  let start = 0;
-  const parts = [...maskBrackets(text).matchAll(separator)].map(({ 0: endedBy, index }) => {
-    const part = { text: text.slice(start, index), endedBy };
-    start = index + endedBy.length;
-    return part;
-  });
-  return [...parts, { text: text.slice(start), endedBy: '' }];
+export function splitOutsideBrackets(text: string, separator: RegExp): string[] {
+  const cuts = [...maskBrackets(text).matchAll(separator)];
+  const starts = [0, ...cuts.map(({ 0: mark, index }) => index + mark.length)];
+  return starts.map((start, at) => text.slice(start, cuts[at]?.index));
 }

@@ -1,0 +1,67 @@
+import { isFood, isWithin } from '../../vocabulary/terms/terms';
+import { maskBrackets } from '../../vocabulary/words/brackets';
+import { termsOf } from '../../vocabulary/words/reading';
+import { slicePiece, textOf, wordsOf, type Piece } from './pieces';
+
+const GROUPS = ['vitamins', 'minerals', 'amino acids'];
+const MOST_MEMBERS = 30;
+
+/** The group that a piece names first, in the plural, and where that name ends. */
+function groupOpenedBy({ words }: Piece): { id: string; end: number } | null {
+  const name = words.slice(0, 2).find(({ word }) => word.endsWith('s'));
+  const id = name && termsOf(name).find((term) => GROUPS.includes(term));
+  return name && id && name !== words.at(-1) ? { id, end: name.end } : null;
+}
+
+function hasStray(piece: Piece, bracket: RegExp): boolean {
+  return bracket.test(maskBrackets(piece.text));
+}
+
+/** How many of these pieces, from the first on, stood in the group's brackets. */
+function countMembers(id: string, [first, ...others]: Piece[]): number {
+  if (!first) return 0;
+  const termsIn = ({ words }: Piece) => words.flatMap(termsOf);
+  if (hasStray(first, /[([]/)) {
+    const outsider = others.findIndex(
+      (piece) => !termsIn(piece).some((term) => isWithin(term, id)),
+    );
+    return outsider + 1;
+  }
+  const closing = others.findIndex((piece) => hasStray(piece, /[)\]]/));
+  const holdsFood = others
+    .slice(0, closing + 1)
+    .flatMap(termsIn)
+    .some(isFood);
+  return closing === -1 || holdsFood || first.words.some(({ isInBrackets }) => isInBrackets)
+    ? 0
+    : closing + 2;
+}
+
+function bracketed([first, ...others]: [Piece, ...Piece[]], nameEnd: number): Piece {
+  const last = others.at(-1) ?? first;
+  const members = [slicePiece(first, nameEnd), ...others];
+  const printed = textOf(members).replace(/[,;.]$/, '');
+  const inside = hasStray(first, /[([]/)
+    ? printed.replace(/^[([]/, '')
+    : printed.replace(/[)\]]$/, '');
+  const name = slicePiece(first, first.start, nameEnd);
+  return {
+    ...last,
+    start: first.start,
+    text: `${name.text} (${inside})`,
+    words: [...name.words, ...wordsOf(members).map((word) => ({ ...word, isInBrackets: true }))],
+  };
+}
+
+/** OCR often loses one of the thin brackets round a group: "vitamins biotin, niacin), salt". */
+export function restoreBrackets(pieces: Piece[]): Piece[] {
+  let next = 0;
+  return pieces.flatMap((piece, at) => {
+    if (at < next) return [];
+    const group = groupOpenedBy(piece);
+    const count = group ? countMembers(group.id, pieces.slice(at, at + MOST_MEMBERS)) : 0;
+    if (!group || count < 2) return [piece];
+    next = at + count;
+    return [bracketed([piece, ...pieces.slice(at + 1, next)], group.end)];
+  });
+}

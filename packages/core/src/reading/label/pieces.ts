@@ -1,0 +1,132 @@
+import { ABBREVIATIONS } from '../../vocabulary/pack/headings';
+import { maskBrackets } from '../../vocabulary/words/brackets';
+import { isCounted } from '../../vocabulary/words/language';
+import { namesTerm } from '../../vocabulary/words/reading';
+import { readStances, type Word } from '../../vocabulary/words/stances';
+import { isLink, readTokens } from '../../vocabulary/words/tokens';
+import { anyOf } from './patterns';
+
+const abbreviation = `(?:^|[^\\p{L}\\d'])(?:${anyOf(ABBREVIATIONS)}|\\p{L})`;
+const listNumber = '(?:^|\\n)\\d{1,2}';
+
+const MARKS = {
+  /** A comma between digits is a decimal mark. */
+  comma: '(?<!\\d),|,(?!\\d)|[;•·●▪、]| \\|(?= )',
+  stop: `\\.(?<!(?:${abbreviation}|${listNumber})\\.)(?!\\d| ?[,;])|\\.(?=\\n|$)|[!?](?!\\S)`,
+  /** These separate only in a list that has few commas. */
+  dash: '(?<=\\S) [-/*](?=\\s)',
+  line: '(?=\\n)',
+};
+export type Mark = keyof typeof MARKS;
+
+const MARK_NAMES = Object.keys(MARKS) as Mark[];
+const JOINT = new RegExp(`(?:(${Object.values(MARKS).join(')|(')}))\\s*`, 'giu');
+const OPEN_ENDING = /[:&(/…]$|\p{L}-$/u;
+
+/**
+ * The print between two marks outside brackets. Sentences, passages and ingredients are all runs
+ * of pieces, so a label's words are read only once.
+ */
+export interface Piece {
+  text: string;
+  /** Where it starts, in the text that its words' positions refer to. */
+  start: number;
+  words: Word[];
+  /** What ends it, or null at the end of a section. */
+  mark: Mark | null;
+  /** That mark as printed, with the space after it. */
+  joint: string;
+}
+
+export function readPieces(text: string): Piece[] {
+  const words = readStances(readTokens(text));
+  const pieces: Piece[] = [];
+  let [start, firstWord, nextWord] = [0, 0, 0];
+  for (const match of maskBrackets(text).matchAll(JOINT)) {
+    const { 0: joint, index: end } = match;
+    while ((words[nextWord]?.start ?? end) < end) nextWord += 1;
+    const isInsideAName = (words[nextWord - 1]?.end ?? 0) > end;
+    if (isInsideAName) continue;
+    const mark = MARK_NAMES.find((_, at) => match[at + 1] !== undefined) ?? null;
+    pieces.push({
+      text: text.slice(start, end),
+      start,
+      words: words.slice(firstWord, nextWord),
+      mark,
+      joint,
+    });
+    [start, firstWord] = [end + joint.length, nextWord];
+  }
+  const last = {
+    text: text.slice(start).trimEnd(),
+    start,
+    words: words.slice(firstWord),
+    mark: null,
+    joint: '',
+  };
+  return last.text === '' ? pieces : [...pieces, last];
+}
+
+/** The part of a piece from one position to another. */
+export function slicePiece(piece: Piece, start: number, end = Infinity): Piece {
+  return {
+    ...piece,
+    text: piece.text.slice(start - piece.start, end - piece.start),
+    start,
+    words: piece.words.filter((word) => word.start >= start && word.start < end),
+  };
+}
+
+/** Puts back a comma before each word that opens another ingredient. */
+export function cutPiece(
+  piece: Piece,
+  opensAnother: (word: Word, at: number, words: Word[]) => boolean,
+): Piece[] {
+  const { words } = piece;
+  const cuts = words.filter(
+    (word, at) =>
+      at > 0 &&
+      word.start !== words[at - 1]?.start &&
+      !word.isInBrackets &&
+      opensAnother(word, at, words),
+  );
+  return [piece, ...cuts].map(({ start }, at) => {
+    const part = slicePiece(piece, start, cuts[at]?.start);
+    return at < cuts.length ? { ...part, mark: 'comma', joint: ', ' } : part;
+  });
+}
+
+export function textOf(pieces: Piece[]): string {
+  return pieces
+    .map(({ text, joint }) => text + joint)
+    .join('')
+    .trim();
+}
+
+export function wordsOf(parts: { words: Word[] }[]): Word[] {
+  return parts.flatMap(({ words }) => words);
+}
+
+/** The words of a name, without its brackets, numbers and units. */
+export function nameOf(words: Word[]): Word[] {
+  return words.filter((word) => !word.isInBrackets && isCounted(word));
+}
+
+/** It surely names something of the vocabulary, and isn't denied. */
+export function isNamed(word: Word): boolean {
+  return word.stance === 'affirmed' && word.match !== 'unsure' && namesTerm(word);
+}
+
+/** Whether it stops where a sentence can't: at a comma, a hyphen or a word such as "and". */
+export function endsInMidair({ text, start, words, mark }: Piece): boolean {
+  if (mark === 'stop' || mark === 'comma') return mark === 'comma';
+  const last = words.at(-1);
+  const endsWithLink = isLink(last) && last?.end === start + text.length && last.word.length > 1;
+  return endsWithLink || OPEN_ENDING.test(text.slice(-2));
+}
+
+/** The words before a colon. "With lamb:" is a caption, but "Lamb: 40%" is an ingredient. */
+export function captionOf(piece: Piece): Piece | null {
+  const length = /^[^:]{1,60}:(?! ?\d[\d.,]* ?%$)/.exec(maskBrackets(piece.text))?.[0].length;
+  return length === undefined ? null : slicePiece(piece, piece.start, piece.start + length);
+}

@@ -1,0 +1,54 @@
+import { decodeHTMLStrict } from 'entities/decode';
+
+const TAG =
+  /<\/?(?:[abipu]|em|strong|span|su[bp]|font|div|h\d|[ou]l|li|t[dhr]|table|tbody|thead)(?: [^<>]{0,200})?>/gi;
+const WEB_ADDRESS =
+  /\b(?:https?:\/\/|www\.)[^\s,;)]+|\b[\w@-]{3,40}\.(?:com|org|net|co\.[a-z]{2})\b(?! ?[,(]| [a-z]{4})(?:[./][^\s,;)]*)?/gi;
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const INVISIBLE = /\u00ad\n?|[\u200b-\u200f\ufeff]/g;
+/** Normalising would spell each of these signs out in up to 18 letters. */
+const WHOLE_PHRASES = /[\ufdf0-\ufdff\u3200-\u3357]/g;
+/** Raised digits mark a footnote, except in a vitamin's name. */
+const FOOTNOTE_NUMBER = /(?<!\b[BDK]|\d)[¹²³⁴-⁹]+⁾?/g;
+
+/** What Windows-1252 shows for the bytes from 0x80 to 0x9f. */
+const WINDOWS_LETTERS = '€\u0081‚ƒ„…†‡ˆ‰Š‹Œ\u008dŽ\u008f\u0090‘’“”•–—˜™š›œ\u009džŸ';
+const laterByte = `[\\u0080-\\u00bf${WINDOWS_LETTERS}]`;
+const MISREAD_UTF8 = new RegExp(`[ÂÃÅ]${laterByte}|â[€\\u0080]${laterByte}`, 'g');
+
+/** Shops often show UTF-8 as if it were Windows-1252: "KÃ¤se". */
+function decodeAgain(letters: string): string {
+  const bytes = [...letters].map((letter) =>
+    WINDOWS_LETTERS.includes(letter)
+      ? 0x80 + WINDOWS_LETTERS.indexOf(letter)
+      : letter.charCodeAt(0),
+  );
+  return decodeURIComponent(bytes.map((byte) => `%${byte.toString(16)}`).join(''));
+}
+
+function withoutMarkup(text: string): string {
+  return decodeHTMLStrict(text.replaceAll('&amp;', '&'))
+    .replace(/<br ?\/?>|<\/(?:p|li|tr|div|h\d)>|(?:\\r)?\\n/gi, '\n')
+    .replace(/<\/t[dh]>|\\t/gi, ' ')
+    .replace(/<sup>\d\)?<\/sup>/gi, '*')
+    .replace(TAG, '')
+    .replace(WEB_ADDRESS, ' ')
+    .replace(/[_®™©]/g, ' ');
+}
+
+/** Removes what web pages and word processors add to a label's words. */
+export function plainText(text: string): string {
+  return withoutMarkup(text.replace(MISREAD_UTF8, decodeAgain))
+    .replace(/[‘’`´]/g, "'")
+    .replace(FOOTNOTE_NUMBER, '*')
+    .replace(WHOLE_PHRASES, '\ufffd')
+    .normalize('NFKC')
+    .replace(LINE_BREAK, '\n')
+    .replace(INVISIBLE, '')
+    .replace(/[‐‑‒–—−]/g, '-')
+    .replace(/(?<=\d)·(?=\d)/g, '.')
+    .replace(/\.(?: ?\.){2,}/g, '… ')
+    .replace(/(?:(?!\n)[\s\p{Cc}])+/gu, ' ')
+    .replace(/ ?\n ?/g, '\n')
+    .replace(/\n{3,}/g, '\n\n');
+}
