@@ -1,4 +1,5 @@
 import type { PhotoFolder } from '../../ports/storage';
+import { writeBrowserFile } from './write-browser-file';
 
 export async function unlessMissing<Value>(request: Promise<Value>): Promise<Value | null> {
   try {
@@ -19,12 +20,8 @@ export function browserPhotoFolder(directory: FileSystemDirectoryHandle): PhotoF
     return file?.size ? file : null;
   }
 
-  async function write(photoId: string, content: FileSystemWriteChunkType): Promise<void> {
-    const handle = await directory.getFileHandle(photoId, { create: true });
-    const stream = await handle.createWritable();
-    await stream.write(content);
-    await stream.close();
-  }
+  const write: PhotoFolder['write'] = (photoId, bytes) =>
+    writeBrowserFile(directory, photoId, bytes);
 
   return {
     async ids() {
@@ -34,7 +31,8 @@ export function browserPhotoFolder(directory: FileSystemDirectoryHandle): PhotoF
       return ids.filter((name) => !name.includes('.'));
     },
     write,
-    copyIn: async (photoId, { uri }) => write(photoId, await (await fetch(uri)).blob()),
+    copyIn: async (photoId, { uri }) =>
+      write(photoId, new Uint8Array(await (await fetch(uri)).arrayBuffer())),
     async read(photoId) {
       const file = await find(photoId);
       return file && new Uint8Array(await file.arrayBuffer());
