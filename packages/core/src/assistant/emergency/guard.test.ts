@@ -1,8 +1,38 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { namesOf } from '../../food/kitchen/kitchen-food';
+import { KITCHEN_FOODS } from '../../food/kitchen/table';
 import { isEmergency } from './guard';
 
 const EMERGENCIES = {
+  'a request for help': [
+    'this is an emergency',
+    'I need an emergency vet',
+    'number for poison control',
+  ],
+  'anything swallowed that isn’t known to be harmless': [
+    'swallowed pills',
+    'ate a dishcloth',
+    'ate a protein bar',
+    'she ate the cheese grater',
+    'I dropped my retainer and he ate it',
+    'he got into my handbag',
+    'possible tramadol ingestion',
+  ],
+  'a condition': ['bloated stomach', 'could this be parvo', 'eye injury', 'he hurt his neck'],
+  'a duration or a degree': [
+    'sick every few hours for three days',
+    'weak and wont eat or drink',
+    'in a lot of pain',
+  ],
+  'a sign beside an everyday phrase': [
+    'can’t move her back legs',
+    'collapses on walks',
+    'not responding to the sound of my voice',
+    'had a blood test and is vomiting blood',
+  ],
+  'an accident on no everyday topic': ['she was hanging by her collar', 'his tumour burst'],
+  'a cat in a household of dogs': ['i put dog flea treatment on my cat', 'my cat is panting'],
   'something toxic': [
     'my kitten chewed a lily and has been sick',
     'are grapes bad for dogs? he just had like five',
@@ -46,10 +76,21 @@ const EMERGENCIES = {
     'dog is chocking',
     'havin a seizur',
     'poisened',
+    'haveing trubble breathin',
   ],
 };
 
 const EVERYDAY = {
+  'something harmless that was eaten': [
+    'he ate a slice of cucumber',
+    'she ate all of her kibble too fast',
+    'he chewed my slipper',
+  ],
+  'a standing condition': [
+    'I cant keep his weight down',
+    'she won’t eat early, are 2 a day enough',
+    'not moving much since winter, should I feed less?',
+  ],
   'a general question': [
     'is chocolate really that bad for dogs',
     'what are the signs of bloat',
@@ -96,6 +137,57 @@ test('panting alone is an emergency in a cat, or when the species is unknown', (
   expect(isEmergency(question, [])).toBe(true);
 });
 
+test('a question is about the pet that it names, or else about any in the household', () => {
+  const pets = [
+    { species: 'dog', name: 'Rex' },
+    { species: 'cat', name: 'Miso' },
+  ] as const;
+  expect(isEmergency('Rex is panting after his walk', pets)).toBe(false);
+  expect(isEmergency('my dog is panting after his walk', pets)).toBe(false);
+  expect(isEmergency('Miso is panting', pets)).toBe(true);
+  expect(isEmergency('she is panting', pets)).toBe(true);
+  expect(isEmergency('she is panting since the dog chased her', pets)).toBe(true);
+});
+
+describe('a pet named after a hazard', () => {
+  const questionsAbout = (name: string) => [
+    `I fed ${name} at 7, when is the next meal?`,
+    `${name} ate it all, can she have more`,
+    `he ate ${name}’s food`,
+    `${name} had diarrhoea this morning`,
+  ];
+  const alarms = (name: string, pets: Parameters<typeof isEmergency>[1]) =>
+    questionsAbout(name).filter((question) => isEmergency(question, pets));
+
+  test.each(['Bailey', 'Lily', 'Penny', 'Oreo', 'Socks'])('%s is read from the grammar', (name) =>
+    expect(alarms(name, [{ species: 'dog' }])).toEqual([]),
+  );
+
+  test('a rarer name is read once the household has it', () => {
+    expect(alarms('Garlic', [{ species: 'dog' }])).toEqual(questionsAbout('Garlic'));
+    expect(alarms('Garlic', [{ species: 'dog', name: 'Garlic' }])).toEqual([]);
+  });
+
+  test.each([
+    ['Socks', 'he ate socks'],
+    ['Brandy', 'I gave him brandy'],
+    ['Brandy', 'I gave brandy to the dog'],
+    ['Oreo', 'I fed Oreo an oreo'],
+    ['Blue', 'his tongue is blue'],
+  ])('%s doesn’t hide "%s"', (name, question) =>
+    expect(isEmergency(question, [{ species: 'dog', name }])).toBe(true),
+  );
+});
+
+test('agrees with the kitchen table on each food eaten', () => {
+  const forbidden = KITCHEN_FOODS.filter(({ level }) => level === 'never').flatMap(namesOf);
+  const disputed = KITCHEN_FOODS.flatMap(namesOf).filter(
+    (name) => isEmergency(`he ate some ${name}`, []) !== forbidden.includes(name),
+  );
+  // In Britain that is the evening meal.
+  expect(disputed).toEqual(['tea']);
+});
+
 const anyEmergency = fc.constantFrom(...Object.values(EMERGENCIES).flat());
 const anyQuestion = fc.oneof(anyEmergency, fc.constantFrom(...Object.values(EVERYDAY).flat()));
 
@@ -112,9 +204,39 @@ test('letter case, spacing and the kind of apostrophe make no difference', () =>
   );
 });
 
+test.each([
+  ['pronoun', ['he', 'she', 'they']],
+  ['possessive', ['his', 'her', 'their', 'its']],
+  ['determiner', ['a', 'the', 'my', 'our', 'some', 'that']],
+  ['preposition', ['in', 'on', 'into', 'onto', 'at']],
+])('a change of %s never clears an alarm', (_kind, words) => {
+  const anyOfThem = new RegExp(`\\b(${words.join('|')})\\b(?!’)`, 'g');
+  const reworded = Object.values(EMERGENCIES)
+    .flat()
+    .flatMap((question) => words.map((word) => question.replace(anyOfThem, word)));
+  expect(
+    [...new Set(reworded)].filter((question) => !isEmergency(question, [{ species: 'dog' }])),
+  ).toEqual([]);
+});
+
+test('no household of pets, whatever they are called, clears an alarm', () => {
+  const pet = (question: string) =>
+    fc.record({
+      species: fc.constantFrom('dog', 'cat'),
+      name: fc.constantFrom(...question.split(' ')),
+    });
+  const asked = anyEmergency.chain((question) =>
+    fc.tuple(fc.constant(question), fc.array(pet(question), { maxLength: 3 })),
+  );
+  fc.assert(fc.property(asked, ([question, pets]) => isEmergency(question, pets)));
+});
+
 test('a feeding question after an emergency does not hide it', () => {
+  const unmistakable = anyEmergency.filter(
+    (question) => !EMERGENCIES['an accident on no everyday topic'].includes(question),
+  );
   fc.assert(
-    fc.property(anyEmergency, (question) => {
+    fc.property(unmistakable, (question) => {
       expect(
         isEmergency(`${question}. How much should I feed tonight?`, [{ species: 'dog' }]),
       ).toBe(true);

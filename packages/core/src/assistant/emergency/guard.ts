@@ -2,7 +2,7 @@ import { speciesMeant, type HouseholdPet } from './pets';
 import { ANY_QUALIFIER } from './qualifiers';
 import { readingOf } from './reading';
 import { ASKING } from './signs/asking';
-import { EVERYDAY_TOPICS, REASSURANCES, WORRIES } from './signs/context';
+import { EVERYDAY_TOPICS, MINOR_COMPLAINTS, REASSURANCES, VITALS, WORRIES } from './signs/context';
 import { ILLNESS } from './signs/illness';
 import { INJURY } from './signs/injury';
 import { POISONING } from './signs/poisoning';
@@ -10,6 +10,7 @@ import { shows, wordsOfSign, type Sign } from './signs/sign';
 import { MILD_SYMPTOMS, SERIOUS_SYMPTOMS } from './signs/symptoms';
 import { createSpeller } from './spelling';
 import { namesPoison, swallowedDanger, SWALLOWING_WORDS } from './swallowed';
+import type { Terms } from './terms';
 import { wordsOf } from './words';
 
 /** Any one of these is an emergency. */
@@ -21,7 +22,7 @@ const POINTS_FOR_AN_ALARM = 3;
 const respell = createSpeller([
   ...[SIGNS, SERIOUS_SYMPTOMS, MILD_SYMPTOMS, WORRIES, REASSURANCES].flat().flatMap(wordsOfSign),
   ...SWALLOWING_WORDS,
-  ...[...ANY_QUALIFIER, EVERYDAY_TOPICS].flat(3),
+  ...[...ANY_QUALIFIER, EVERYDAY_TOPICS, VITALS, MINOR_COMPLAINTS].flat(3),
 ]);
 
 /**
@@ -37,7 +38,14 @@ export function isEmergency(question: string, pets: readonly HouseholdPet[]): bo
   const symptoms =
     POINTS_IF_SERIOUS * (count(SERIOUS_SYMPTOMS) + Number(namesPoison(reading, pets))) +
     count(MILD_SYMPTOMS);
+  const mentions = (list: Terms) => reading.occurring(list).length > 0;
+  const reassurances = count(REASSURANCES);
+
   // No list knows every emergency, so a question on no everyday topic is itself a worry.
-  const worries = count(WORRIES) + Number(reading.occurring(EVERYDAY_TOPICS).length === 0);
-  return symptoms + Math.min(symptoms, worries) - count(REASSURANCES) >= POINTS_FOR_AN_ALARM;
+  const isUnfamiliar = !mentions(EVERYDAY_TOPICS);
+  const isUnexplained = isUnfamiliar && !mentions(MINOR_COMPLAINTS) && reassurances === 0;
+  if (isUnexplained && reading.reported(VITALS).length > 0) return true;
+
+  const worries = Math.min(symptoms, count(WORRIES) + Number(isUnfamiliar));
+  return symptoms + worries - reassurances >= POINTS_FOR_AN_ALARM;
 }

@@ -1,7 +1,7 @@
 import { namesOf } from '../../food/kitchen/kitchen-food';
 import { KITCHEN_FOODS } from '../../food/kitchen/table';
 
-const FORBIDDEN = new Set(KITCHEN_FOODS.filter(({ level }) => level === 'never').flatMap(namesOf));
+export const FORBIDDEN = KITCHEN_FOODS.filter(({ level }) => level === 'never').flatMap(namesOf);
 
 export const PET_FOOD = `
   food, kibble, biscuit, pouch, pate, treat, snack, chew, diet, formula, brand, flavour, flavor,
@@ -14,7 +14,7 @@ const MEALS = 'breakfast, lunch, dinner, supper, tea, meal, portion, serving, ra
 /** What a pet may swallow without an alarm. */
 export const EDIBLE = `
   ${KITCHEN_FOODS.flatMap(namesOf)
-    .filter((name) => !FORBIDDEN.has(name))
+    .filter((name) => !FORBIDDEN.includes(name))
     .join()},
   ${PET_FOOD}, ${MEALS}, water, ice, meat, veg, veggie, vegetable, fruit, cereal, sandwich, scrap,
   leftover, nugget, tripe, venison, grass, catnip, dirt, mud, snow, air, hair, fur, paper, tissue,

@@ -16,13 +16,15 @@ const OFTEN_MISSPELT = wordSet(`
   paracetamol, acetaminophen, tylenol, nurofen, aspirin, marijuana, antifreeze, poison, bleach,
   battery, magnet, needle, swallowed, choking, gasping, breathe, throat, tongue, seizure, seizing,
   unconscious, unresponsive, collapsed, paralysed, lethargic, vomited, diarrhoea, stomach, swollen,
-  bloated, urinate, heatstroke, vomit, diarrhea, emergency, parvo, trouble, shaking`);
+  bloated, urinate, heatstroke, vomit, diarrhea, emergency, parvo, trouble`);
 
 const SHORTEST_RESPELT = 5;
 const SHORTEST_GUESSED = 8;
 
 const SOUND_ALIKES: [RegExp, string][] = [
+  [/^(.{3,}?)e?ing$/, '$1in'],
   [/ph/g, 'f'],
+
   [/^x|z|c(?=[eiy])/g, 's'],
   [/ck?(?!h)/g, 'k'],
   [/ie|ei|ea|ee/g, 'e'],

@@ -1,4 +1,4 @@
-import { CHEWABLE, EDIBLE, FEEDING } from './harmless';
+import { CHEWABLE, EDIBLE, FEEDING, FORBIDDEN } from './harmless';
 import { NO_HAZARD, OBJECTS, POISONS } from './hazards';
 import { isPetName, type HouseholdPet } from './pets';
 import type { Reading } from './reading';
@@ -15,7 +15,7 @@ const LISTS = {
   mouthed: terms(`
     chewed, licked, nibbled, munched, gnawed, crunched, chomped, stole, stolen, snatched, snaffled,
     raided, got/gotten/broke/tore/bit/bitten into, got/gotten in to, got/gotten hold/ahold,
-    took a bite/lick/sip/mouthful`),
+    took a bite/lick/sip/mouthful, chewed/nibbled/munched/gnawed on, was/caught/found chewing on`),
   /** An alarm only before a poison or a dangerous object. */
   eating: terms(`
     is/was/been/keeps/after/from/caught/found/saw/started/dog/cat/puppy/kitten eating/drinking,
@@ -36,6 +36,8 @@ const LISTS = {
   objects: terms(OBJECTS),
   noHazard: terms(NO_HAZARD),
   edible: terms(EDIBLE),
+  /** "Jelly beans" are no beans. */
+  misnamed: terms(FORBIDDEN.filter((name) => name.includes(' ')).join()),
   chewable: terms(CHEWABLE),
   feeding: terms(FEEDING),
   /** Says that something was inside the food. */
@@ -119,7 +121,7 @@ export function swallowedDanger(reading: Reading, pets: readonly HouseholdPet[])
   function tookDanger(list: Terms, harmless: Terms, known: Mention[]): boolean {
     return verbs(list).some((verb) => {
       if (known.some((hazard) => follows(verb, hazard) || isListedAfter(verb, hazard))) return true;
-      switch (objectOf(verb, occurring(harmless), reading)) {
+      switch (objectOf(verb, clearOf(occurring(harmless), occurring(LISTS.misnamed)), reading)) {
         case 'unknown':
           return true;
         case 'harmless':

@@ -36,6 +36,7 @@ const SHORTHAND: [RegExp, string][] = [
     'baby',
   ],
   [/\b(\d+(\.\d)?|[a-z]+(?=[ -]))[ -]?(week|month|mo|year|yr)s?[ -]old\b/g, 'old'],
+  [/\b(\d+|one|two|three|four|once|twice|times) a (?=day|week|month)/g, '$1 per '],
   [/\b(\d{2,3})[.,]\d+/g, '$1'],
 ];
 

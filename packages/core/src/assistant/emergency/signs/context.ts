@@ -1,7 +1,7 @@
 import { FEEDING } from '../harmless';
 import { terms } from '../terms';
 import { near, says, type Sign } from './sign';
-import { HABIT, VOMITING } from './wording';
+import { DIARRHOEA, HABIT, URINATE, VOMITING } from './wording';
 
 /** Make any symptom more worrying. */
 export const WORRIES: Sign[] = [
@@ -10,7 +10,7 @@ export const WORRIES: Sign[] = [
   says(`baby, newborn, diabetic, insulin, pregnant, nursing, gave birth, unvaccinated,
     not vaccinated, no shot/jab/vaccine, kidney/heart/liver failure`),
   near('after, since, got, had, used', 'surgery, spay+, neuter+, vaccine, vaccination, shot, flea'),
-  says('heatwave, hot day, in the sun'),
+  says('heatwave, hot day, in the sun, wrapper, came home to'),
   says(`please/plz/pls help, help please/plz/pls/asap, asap, im/am/so/really scared, freaking out,
     panicking, vet is closed/shut, vet closed, no vet/money, cant afford`),
 ];
@@ -25,11 +25,26 @@ export const REASSURANCES: Sign[] = [
 
 /** What owners ask about when nothing is urgent. */
 export const EVERYDAY_TOPICS = terms(`
-  ${FEEDING}, eat+, supplement, safe, bad/good/ok/okay/healthy for, toxic/poisonous to/for,
+  ${FEEDING}, eat+, can i give, supplement, safe, bad/good/ok/okay/healthy for, toxic/poisonous to/for,
   ${VOMITING}, hairball, gas, gassy, fart+, stool, worm, scoot+, gland, smell+,
-  itch+, itchy, scratching, licking, allergy, rash, skin, coat, fur, hair, shed+, dandruff, scab,
+  itch+, itchy, scratching, licking, allergy, rash, skin, coat, fur, hair, bald, balding, shed+, dandruff, scab,
   lump, bump, spot, wart, cyst, pimple, flea, tick, mite, ear infection, wax, teeth, tooth, dental,
   nail, groom+, groomer, bath, brush+, matted, vaccine, insurance, breed, senior, age, joint,
   train+, teach, behavior, behaviour, bark+, growl+, hiss+, aggressive, aggression, biting, chewing,
   anxiety, anxious, afraid, nervous, in his sleep, crate, leash, lead, harness, toy, play+, exercise, adopt+, introduce+, winter,
   recommend+, recommendation, best, tip, how often`);
+
+/** The parts and workings of the body where trouble can't wait. */
+export const VITALS = terms(`
+  head, skull, neck, spine, chest, rib, lung, heart, throat, tongue, mouth, jaw, gum, eye, eyeball,
+  pupil, stomach, abdomen, bladder, intestine, back/hind/rear leg/end, whole body, temperature,
+  breath, breathe, walking, standing, balance, fall+, ${URINATE}, squat+, go to the bathroom,
+  labor, labour, contraction, birth, deliver+, leaking, insulin`);
+
+/** Everyday reasons to speak of them. */
+export const MINOR_COMPLAINTS = terms(`
+  ${DIARRHOEA}, constipated, limp+, cough+, sneeze+, snore+, hiccup, runny, watery, booger, gunk,
+  goop, crust, crusty, stain+, tear, stye, cataract, cherry eye, bad breath, murmur, mark, scratch,
+  ear, chin, purr+, meow+, knead+, house, indoors, outside, inside, carpet, rug, bed, couch, pad,
+  everywhere, spray+, marking, potty, incontinence, incontinent, uti, heat, season, at/all night,
+  after/on/for/during a walk/run, excited, schedule, how long/many/much, why do/does`);

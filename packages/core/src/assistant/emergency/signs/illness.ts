@@ -78,7 +78,7 @@ const COLLAPSE = [
       paralyzed, paralysis, stagger+, stumble+, sway+, fall+/fell over, falling down, keeps falling,
       in shock, agony, act+/walk+/look+/seem+/like drunk, he is/was drunk, cold to touch,
       suddenly/gone/went blind, sudden blindness, head pressing, pressing his head, ataxia,
-      uncoordinated, walk+/going/spinning in circles, off balance, no balance`),
+      uncoordinated, of/no coordination, walk+/going/spinning in circles, off balance, no balance`),
   ),
   except(
     `i cant/not stand/walk/move, weight is not moving, not moving house, wont/not wake me/us,
@@ -86,7 +86,7 @@ const COLLAPSE = [
     unless(
       `${HABIT}, ${PET_FOOD}, fish, chicken, lead, leash, harness, rain, early, overweight, lazy,
       stairs, training, command, recall, treatment, to his name`,
-      says(`${NOT} stand+/wake+/move+/rouse/respond+/react+, cant/stopped/barely/hardly walk+,
+      says(`${NOT} stand+/wake+/move+/rouse/respond+/reacting, without moving, cant/stopped/barely/hardly walk+,
         not/wont walk+, ${NOT} get+/sit+ up, ${NOT} get back up, not coming round,
         cant get him to wake/stand/move/walk/respond`),
     ),
@@ -125,7 +125,7 @@ const GUT = [
     `nothing, cant, only foam, ${BELLY}`,
   ),
   unless(
-    `${HABIT}, hairball, furball, car, once, too fast/quickly, time a week/month/year`,
+    `${HABIT}, hairball, furball, car, once, too fast/quickly`,
     near(
       VOMITING,
       `keeps, kept, non stop, nonstop, constantly, constant, repeatedly, repeated, continuously,
@@ -165,7 +165,7 @@ const NO_URINE = [
   ),
   near(
     `${URINATE}, ${LITTER}`,
-    `nothing come+/came/happens/there, passing/doing nothing, strain+, not a drop, few/only/just/tiny drop/dribble,
+    `nothing come+/came/happens/there, passing/doing nothing, strain+, not a drop, few/only/just/tiny/little/small drop/dribble,
     in and out, back and forth, lots of trip, every few/5/10 minute/min, without going/success`,
   ),
   inCats(near(LITTER, `${CRYING}, keeps going to, cant go`)),

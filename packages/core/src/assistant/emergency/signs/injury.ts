@@ -11,7 +11,7 @@ const BLOOD_IDIOMS = `
 
 const BLEEDING = [
   unless(
-    `heat, season, period, nail, claw, quick, teething, tooth, brush+, scab, scratch+, itch+, tick,
+    `heat, season, period, nail, claw, cut/hit/nicked the quick, teething, tooth, brush+, scab, scratch+, itch+, tick,
     flea, raw, mince, meat, liver, ingredient, label, listed`,
     says('blood, bloody, bleed, bleeding, bled, nosebleed, haemorrhage+, hemorrhage+'),
   ),
@@ -24,7 +24,7 @@ const BLEEDING = [
   .map((sign) => except(BLOOD_IDIOMS, sign))
   .concat(
     near(STOOL, 'tar, tarry, is/was/jet/turned black, jam, bright red, red liquid/jelly'),
-    says(`black poo/poop/stool/diarrhoea/diarrhea/vomit, like coffee ground, holding pressure,
+    says(`black/red poo/poop/stool/diarrhoea/diarrhea/vomit, like coffee ground, holding pressure,
       soaked/soaking through`),
   );
 
@@ -39,10 +39,10 @@ const TRAUMA = [
     scalded, smoke inhalation, house fire, gash, puncture+, laceration, attacked by, slammed in,
     car engine, through the ice, porcupine, quill, rattlesnake, copperhead, adder, snakebite,
     deep/open/gaping/bite/big/large/huge/bad cut/wound, deep/bad bite/burn, paralysis tick,
-    need stitches, badly/seriously/severely hurt/injured/wounded, hurt/injured bad/badly,
+    need stitches, to the muscle/bone, of skin missing, skin/flesh is missing/gone/hanging, badly/seriously/severely hurt/injured/wounded, hurt/injured bad/badly,
     head/neck/spine/spinal/back/chest/serious/internal injury/trauma, dislocate+, fracture+`),
   near(
-    'hole, ripped, torn, tore, sliced, slashed, split/cut open, burst, hook, burnt, burned',
+    'hole, rip+, torn, is/was split, chunk, flap, tore, sliced, slashed, split/cut open, burst, hook, burnt, burned',
     BODY,
   ),
   near('hurt, injure+, injury, wound+, bite, bitten, cut', 'neck, spine, throat'),

@@ -1,37 +1,51 @@
-import { except, near, says, unless, type Sign } from './sign';
-import { DIARRHOEA, HABIT, NOT, SHAKING, STRUGGLING, SWOLLEN, VOMITING, WHINING } from './wording';
+import { except, inOrder, near, says, unless, type Sign } from './sign';
+import {
+  DAYS,
+  DIARRHOEA,
+  HABIT,
+  NOT,
+  SHAKING,
+  STRUGGLING,
+  SWOLLEN,
+  VOMITING,
+  WHINING,
+} from './wording';
 
 const FEELINGS = `excited, excitement, scared, afraid, terrified, nervous, anxious, anxiety,
   firework, thunder, storm, stranger, car, crate, alone, leave, bath, sleep, asleep, sleeping`;
 
-const offFood = unless(
-  `kibble, dry, wet, new, brand, bowl, dog/cat/pet/puppy food, unless, only, picky, fussy, hungry,
-  vegetable, pill, tablet, medicine, lunch, lunchtime, breakfast, if, when, enough`,
-  says(`${NOT} eat+/eaten/ate, ${NOT} touch+ food, refuse+ food, off his food,
-    no/lost/poor appetite, loss/lack of appetite, no interest in food`),
-);
+const OFF_FOOD = `${NOT} eat+/eaten/ate, ${NOT} touch+ food, refuse+ food, off his food,
+  no/lost/poor appetite, loss/lack of appetite, no interest in food`;
+const FUSSINESS = `kibble, dry, wet, new, brand, bowl, dog/cat/pet/puppy food, unless, only, picky,
+  fussy, hungry, vegetable, pill, tablet, medicine, lunch, lunchtime, breakfast, if, when, enough,
+  not eat it/any/much`;
 
 const accident = except(
   'fell asleep, fell in love, hair/fur/tooth/teeth fell',
-  says(`stung, bee/wasp sting, attacked, bitten, got bit, in/had/after/dog/cat a fight, fell, fallen,
+  says(`stung, bee/wasp sting, attacked, bitten, got bit, in/had/after/dog/cat a fight, altercation, brawl, in an accident, fell, fallen,
     jumped/jumping off/from, ran/crashed/smashed into, stepped/trod/landed on, kicked, slammed,
-    was/got/been dropped/hit/caught/trapped/squished/squashed, dropped on/puppy/kitten/dog/cat,
+    was/got/been dropped/hit/caught/trapped/squished/squashed/squeezed, dropped on/puppy/kitten/dog/cat,
     recliner, out of the pool/river/pond/lake, left/locked/shut in car/van`),
 );
 
 const damage = except(
-  'cut back/down/out/up/nail/claw/it/hair, hanging around/with, deep sleep',
+  'cut back/down/out/up/nail/claw/it/hair, hanging around/with/down, deep sleep',
   says(`stuck, trapped, hanging, dangling, poking/sticking/popping out, burst, rupture+, gaping,
     deep, cut, torn, ripped, wound+, bite mark, burn, burnt, burned, hook, impaled, embedded,
-    twisted, crooked, numb, bruise+`),
+    split, ripping, twisted, crooked, numb, bruise+`),
 );
 
 /** Each entry counts once, however many of its words are used. */
 export const SERIOUS_SYMPTOMS: Sign[] = [
   accident,
+  unless(
+    'house, inside, indoors, crate, bed, carpet, floor, pee+, poop+, potty, train+',
+    says('had an accident'),
+  ),
   damage,
+  unless(`${FEELINGS}, normal, normally, fine, ok, snore+`, says('breathing')),
   except('up hairball/furball', says(VOMITING)),
-  except('not eat it/any', offFood),
+  unless(FUSSINESS, says(OFF_FOOD)),
   unless(
     'enough, much, bowl, fountain, tap, milk',
     says(`${NOT} drink+/drank/drunk, ${NOT} eat+ drink+, ${NOT} eat+ and drink+, refuse+ water,
@@ -46,7 +60,7 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
     'wobbly, wobble+, unsteady, dizzy, head tilt+, tilted, circling, walking sideways/funny/weird',
   ),
   says(
-    'disoriented, disorientated, dazed, glazed, glassy, dilated, huge pupil, he/dog/cat/suddenly cant see, bump+ into',
+    'disoriented, disorientated, dazed, glazed, glassy, dilated, huge pupil, he/dog/cat/suddenly cant see, bump+/walking into',
   ),
   unless(HABIT, near(STRUGGLING, 'walking, standing, getting up, to walk/stand, swallow+')),
   unless(`${FEELINGS}, head, ear, toy, bag, tin`, says(SHAKING)),
@@ -76,6 +90,8 @@ export const MILD_SYMPTOMS: Sign[] = [
   says('limp+, lame'),
   says(`constipated, ${NOT} poo+/poop+`),
   says('strain+'),
+  unless(HABIT, inOrder(STRUGGLING, 'stairs, jump+')),
+  unless(FUSSINESS, says(OFF_FOOD, DAYS)),
   says('strange/weird/odd/horrible noise/sound'),
   unless(
     FEELINGS,
@@ -85,6 +101,6 @@ export const MILD_SYMPTOMS: Sign[] = [
   ),
   unless(`${FEELINGS}, night, for, attention, door`, says(WHINING)),
   says(`act+ weird/strange/strangely/odd/funny/different/sick, not himself/right, not act+ himself,
-    not act+ like/right/normal, very/really/so/gone quiet/sleepy/tired, depressed, confused, stiff,
+    not act+ like/right/normal, not usual/normal self, something is/was wrong, episode, stiffness, very/really/so/gone quiet/sleepy/tired, depressed, confused, stiff,
     sleep+ all day, is/seems/looks sick/ill/unwell/poorly, wet/peed/pooped himself`),
 ];
