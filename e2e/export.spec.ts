@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { namedFood } from '@pfs/core/food/food';
 import { dayOf, DAY_MS } from '@pfs/core/values/days';
 import { seedAccount } from '@pfs/dev-server/demo/seed-demo';
 import { sampleMeal, samplePet } from '../packages/core/test/sample-records';
@@ -16,7 +17,7 @@ async function signInWithRecords(page, server, { pro }) {
   const petId = randomUUID();
   const record = (type, fields) => ({ type, id: randomUUID(), fields });
   const care = (days, detail) => record('care', { petId, at: daysAgo(days), detail });
-  const cheese = { name: 'Cheddar', scanId: null, grams: 12, kcalPerKg: null, ingredients: [] };
+  const cheese = { ...namedFood('Cheddar'), grams: 12, kcalPerKg: null };
   const reaction = { kind: 'vomiting', severity: 2 };
 
   await seedAccount(server.context, email, [

@@ -1,6 +1,7 @@
 import { readBarcode } from '@pfs/core/food/barcode';
 import { judgeFood } from '@pfs/core/food/verdict';
 import { expect, test } from 'vitest';
+import { foodWith } from '../../packages/core/test/sample-foods';
 import { productOf, SAMPLE_PRODUCTS } from './products';
 
 test.each([
@@ -13,14 +14,8 @@ test.each([
   ['salmonKibble', 'cat', 'suitable'],
 ])('%s can be scanned, and for a %s that is sensitive to chicken is %s', (key, species, level) => {
   const sample = SAMPLE_PRODUCTS[key];
-  const evidence = {
-    product: productOf(sample),
-    origin: 'label-text',
-    listing: null,
-    confirmed: false,
-  };
   const pet = { species, sensitivities: ['chicken'], birthDate: '2020-03-01' };
 
   expect(readBarcode(sample.barcode)).toEqual({ ok: true, barcode: sample.barcode });
-  expect(judgeFood(evidence, pet, '2027-01-07').level).toBe(level);
+  expect(judgeFood(foodWith(productOf(sample)), pet, '2027-01-07').level).toBe(level);
 });

@@ -1,21 +1,13 @@
-import { BLANK_PRODUCT, type Product } from '@pfs/core/food/product';
-import { newScan } from '@pfs/core/reading/scan/scan';
+import type { Product } from '@pfs/core/food/product';
 import { seedAccount } from '@pfs/dev-server/demo/seed-demo';
 import { newRecord, type NewRecord } from '@pfs/dev-server/demo/timeline';
 import type { DevServer } from '@pfs/dev-server/start-dev-server';
 import { expect, type Page } from '@playwright/test';
+import { scanWith } from '../../packages/core/test/sample-foods';
 import { newEmail, signIn } from './account';
 
 export function savedScan(product: Partial<Product>) {
-  return newRecord(
-    'scan',
-    newScan({
-      createdAt: Date.now(),
-      petIds: [],
-      saved: true,
-      product: { ...BLANK_PRODUCT, ...product },
-    }),
-  );
+  return newRecord('scan', scanWith(product, { createdAt: Date.now(), saved: true }));
 }
 
 /** A new owner with Pro, on the Pets tab of a household that holds `records`. Gives their address. */

@@ -4,6 +4,8 @@ import { lookUpProduct } from '@pfs/core/api/catalogue';
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
 import { readLabel } from '@pfs/core/reading/label/read-label';
 import type { Path } from '@pfs/core/reading/photo/geometry';
+import { labelOf } from '@pfs/core/reading/scan/label';
+import { photoIdsIn } from '@pfs/core/reading/scan/scan';
 import { onTestFinished, vi } from 'vitest';
 import type { ScanInput } from '../src/data/scans/queue-entry';
 import { createScanQueue } from '../src/data/scans/scan-queue';
@@ -104,7 +106,15 @@ export async function openScanner({ storage = memoryStorage(), online: startsOnl
       return added.id;
     },
     /** Everything here runs on promises, so one turn of the event loop lets it all settle. */
-    stateOf: (id: string) => setImmediate().then(() => loadScan(data, id)),
+    async stateOf(id: string) {
+      await setImmediate();
+      const { queued, record, shown } = await loadScan(data, id);
+      return {
+        queued,
+        record: record && { ...record, ...labelOf(record), photoIds: photoIdsIn(record) },
+        food: shown?.food ?? null,
+      };
+    },
     async quit() {
       stop();
       await data.close();

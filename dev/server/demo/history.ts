@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { addTypedLabel } from '@pfs/core/reading/scan/add-source';
+import { correctFields } from '@pfs/core/reading/scan/corrections';
 import { newScan } from '@pfs/core/reading/scan/scan';
 import type { Species } from '@pfs/core/values/species';
-import { productOf, SAMPLE_PRODUCTS, type SampleProduct } from '../../samples/products';
+import { SAMPLE_PRODUCTS, type SampleProduct } from '../../samples/products';
 import { catStory, dogStory } from './stories';
 import { newRecord, pastDay, type NewRecord } from './timeline';
 
@@ -26,17 +28,12 @@ export function generateHistory({ now, timeZone, ...size }: HistoryOptions): New
   });
 
   function savedScan(sample: SampleProduct, madeFor: Species, daysAgo: number) {
-    return newRecord(
-      'scan',
-      newScan({
-        createdAt: ago(daysAgo).around(16),
-        petIds: pets.filter(({ species }) => species === madeFor).map(({ petId }) => petId),
-        barcode: sample.barcode,
-        product: productOf(sample),
-        labelTexts: [sample.label],
-        saved: true,
-      }),
-    );
+    const { name, brand, barcode, label } = sample;
+    const createdAt = ago(daysAgo).around(16).at;
+    const petIds = pets.filter(({ species }) => species === madeFor).map(({ petId }) => petId);
+    const blank = newScan({ createdAt, petIds, barcode, saved: true });
+    const typed = addTypedLabel(blank, label, { id: randomUUID(), at: createdAt });
+    return newRecord('scan', correctFields(typed, { name, brand }));
   }
 
   const scans = {

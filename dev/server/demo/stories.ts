@@ -1,10 +1,12 @@
 import type { CareDetail } from '@pfs/core/diary/care/care';
 import type { Meal, MealFood } from '@pfs/core/diary/feeding/meal';
 import { blankPlan, newMainFood } from '@pfs/core/diary/feeding/plan';
-import { copyOfFood } from '@pfs/core/diary/feeding/usual-meal';
 import { DEFAULT_TRIAL_DAYS } from '@pfs/core/diary/trial/records';
+import { namedFood } from '@pfs/core/food/food';
 import type { Pet } from '@pfs/core/pets/pet';
+import { foodOfScan } from '@pfs/core/reading/scan/label';
 import { addMonths } from '@pfs/core/values/days';
+import type { Moment } from '@pfs/core/values/moment';
 import { newRecord, type NewRecord, type PastDay } from './timeline';
 
 interface Setting {
@@ -28,19 +30,21 @@ const ADULT = {
 } satisfies Partial<Pet>;
 
 function served({ id, fields }: NewRecord<'scan'>, grams: number): MealFood {
-  return { ...copyOfFood(fields.product, id), grams };
+  const food = foodOfScan(id, fields);
+  return { ...food, grams, kcalPerKg: food.product.kcalPerKg };
 }
 
 function planned({ id, fields }: NewRecord<'scan'>) {
-  return { scanId: id, product: fields.product, kcalPerKg: null };
+  return { ...foodOfScan(id, fields), kcalPerKg: null };
 }
 
 function recorder({ petId, ago }: Setting) {
-  const care = (at: number, detail: CareDetail) => newRecord('care', { petId, at, detail });
+  const care = (moment: Moment, detail: CareDetail) =>
+    newRecord('care', { petId, ...moment, detail });
   return {
     care,
-    meal: (at: number, foods: MealFood[], observed?: Partial<Meal>) =>
-      newRecord('meal', { petId, at, foods, reaction: null, note: null, ...observed }),
+    meal: (moment: Moment, foods: MealFood[], observed?: Partial<Meal>) =>
+      newRecord('meal', { petId, ...moment, foods, reaction: null, note: null, ...observed }),
     vaccination: (name: string, daysAgo: number, lastsMonths: number) => {
       const { day, around } = ago(daysAgo);
       return care(around(12), {
@@ -78,7 +82,7 @@ function dogDay(setting: Setting, { daysAgo, day, around }: PastDay): NewRecord[
   };
   const minutes = 30 + ((daysAgo * 3) % 7) * 5;
   const score = 5 + Math.round((3 * daysAgo) / TRIAL_BEGAN_DAYS_AGO);
-  const cheese = { name: 'Cheese', scanId: null, grams: 15, kcalPerKg: null, ingredients: [] };
+  const cheese = { ...namedFood('Cheese'), grams: 15, kcalPerKg: null };
   return [
     meal(around(7), bowl),
     care(around(8), { kind: 'walk', minutes, distanceKm: Math.round(minutes * 0.8) / 10 }),
@@ -112,9 +116,10 @@ export function dogStory(setting: Setting): NewRecord[] {
     newRecord('plan', { ...blankPlan(petId), mainFood: newMainFood(planned(trialFood)) }, petId),
     newRecord('trial', {
       petId,
+      createdAt: ago(TRIAL_BEGAN_DAYS_AGO).around(0).at,
       startDay: ago(TRIAL_BEGAN_DAYS_AGO).day,
       lengthDays: DEFAULT_TRIAL_DAYS,
-      foods: [copyOfFood(trialFood.fields.product, trialFood.id)],
+      foods: [foodOfScan(trialFood.id, trialFood.fields)],
       endedAt: null,
     }),
     vaccination('DHPP', 420, 36),

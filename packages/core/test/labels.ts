@@ -1,5 +1,6 @@
 import { judgeFood } from '../src/food/verdict';
 import { readLabel } from '../src/reading/label/read-label';
+import { foodWith } from './sample-foods';
 
 export const US_LABEL = `INGREDIENTS: Lamb, Lamb Broth, Brown Rice, Dried Beet Pulp, Salmon Oil (Preserved
 With Mixed Tocopherols), Minerals [Zinc Sulfate, Copper Sulfate], Taurine. K204518
@@ -13,9 +14,5 @@ AAFCO Cat Food Nutrient Profiles for all life stages.`;
 export function levelFor(tag, text, options) {
   const product = { ...readLabel(text, options), proteinPct: 25, kcalPerKg: 3600 };
   const pet = { species: 'dog', sensitivities: [tag], birthDate: '2020-01-01' };
-  return judgeFood(
-    { product, origin: 'label-text', listing: null, confirmed: false },
-    pet,
-    '2027-01-01',
-  ).level;
+  return judgeFood(foodWith(product), pet, '2027-01-01').level;
 }

@@ -1,5 +1,6 @@
 import type { Meal } from '../src/diary/feeding/meal';
 import type { Pet } from '../src/pets/pet';
+import { foodWith } from './sample-foods';
 
 export function samplePet(overrides: Partial<Pet> = {}): Pet {
   return {
@@ -24,7 +25,8 @@ export function sampleMeal(petId: string, overrides: Partial<Meal> = {}): Meal {
   return {
     petId,
     at: Date.parse('2027-01-07T08:00Z'),
-    foods: [{ name: 'Salmon kibble', scanId: null, grams: 30, kcalPerKg: 3800, ingredients }],
+    utcOffsetMinutes: null,
+    foods: [{ ...foodWith({ name: 'Salmon kibble', ingredients }), grams: 30, kcalPerKg: 3800 }],
     reaction: null,
     note: null,
     ...overrides,

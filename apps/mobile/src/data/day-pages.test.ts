@@ -1,43 +1,51 @@
 import { randomUUID } from 'node:crypto';
-import { dayOf, HOUR_MS } from '@pfs/core/values/days';
+import { HOUR_MS } from '@pfs/core/values/days';
+import { loggedDay } from '@pfs/core/values/moment';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../packages/core/test/sample-records';
 import { add } from '../../test/edit-records';
 import { openTestData } from '../../test/test-data';
-import { loadDayPage } from './day-pages';
+import { LAST_DAY, loadDayPage } from './day-pages';
 
 const timeZone = 'Pacific/Auckland';
 
 test('pages hold every meal once, newest first, and never split a day', async () => {
   const data = await openTestData();
   const crowdedTimes = fc.array(
-    fc.nat(30).map((slot) => Date.parse('2027-01-01') + slot * 5 * HOUR_MS),
+    fc.record({
+      at: fc.nat(30).map((slot) => Date.parse('2027-01-01') + slot * 5 * HOUR_MS),
+      utcOffsetMinutes: fc.constantFrom(null, -600, 0, 780),
+    }),
     { minLength: 40, maxLength: 130, size: 'max' },
   );
   await fc.assert(
     fc.asyncProperty(crowdedTimes, async (times) => {
       const petId = await add(data, 'pet', samplePet());
       await data.records.write(
-        times.map((at) => ({
+        times.map((moment) => ({
           action: 'create',
           type: 'meal',
           id: randomUUID(),
-          fields: sampleMeal(petId, { at }),
+          fields: sampleMeal(petId, moment),
         })),
       );
 
-      const pages = [await loadDayPage(data.records, 'meal', { petId, timeZone })];
+      const pages = [
+        await loadDayPage(data.records, 'meal', { petId, timeZone, lastDay: LAST_DAY }),
+      ];
       for (const { next } of pages) {
         if (next !== null)
-          pages.push(await loadDayPage(data.records, 'meal', { petId, timeZone, to: next }));
+          pages.push(await loadDayPage(data.records, 'meal', { petId, timeZone, lastDay: next }));
       }
 
       const days = pages.flatMap(({ items }) => [
-        ...new Set(items.map(({ at }) => dayOf(at, timeZone))),
+        ...new Set(items.map((meal) => loggedDay(meal, timeZone))),
       ]);
       expect(pages.flatMap(({ items }) => items)).toEqual(
-        await data.records.list('meal', { petId }),
+        (await data.records.list('meal', { petId })).sort((one, other) =>
+          loggedDay(other, timeZone).localeCompare(loggedDay(one, timeZone)),
+        ),
       );
       expect(days).toEqual([...new Set(days)]);
     }),

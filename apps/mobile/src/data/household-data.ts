@@ -1,3 +1,5 @@
+import type { Menu } from '@pfs/core/diary/history/menus';
+import type { Food } from '@pfs/core/food/food';
 import type { Fields, RecordType, Stored } from '@pfs/core/sync/record-types';
 import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
@@ -18,11 +20,14 @@ export type WriteOutcome = 'saved' | 'pro-needed' | 'gone' | 'storage-failed';
 
 /** Records in the order of their own time (a meal's, a scan's), newest first by default. */
 export interface RecordQuery {
+  id?: string;
   /** For scans, any of the pets that it was made for. */
   petId?: string;
   /** A care record's kind, `saved` for saved scans, `reaction` for meals with one. */
   kind?: string;
   barcode?: string;
+  /** Only records that hold this scan's food. */
+  scanId?: string;
   /** A record that has a day and no time counts as that day's midnight in UTC. */
   from?: number;
   /** Exclusive. */
@@ -33,23 +38,30 @@ export interface RecordQuery {
   limit?: number;
 }
 
-export interface Tally<T extends RecordType> {
-  /** Any one of the records that have the value. */
-  record: Stored<T>;
+/** A scan as lists show it. */
+export type ScannedFood = Food &
+  Pick<Stored<'scan'>, 'id' | 'createdAt' | 'petIds' | 'saved' | 'syncState'>;
+
+/** Records that a newer app wrote, and this one can't read in full. */
+export interface NewerRecords {
   count: number;
-  firstAt: number;
-  lastAt: number;
+  hiddenPets: number;
 }
 
-export interface Records {
+export interface RecordReads {
   get: <T extends RecordType>(type: T, id: string) => Promise<Stored<T> | null>;
   list: <T extends RecordType>(type: T, query?: RecordQuery) => Promise<Stored<T>[]>;
-  /** One entry for each distinct value of a field, without reading every record. */
-  tally: <T extends RecordType>(
-    type: T,
-    field: keyof Fields<T> & string,
-    query?: Omit<RecordQuery, 'limit'>,
-  ) => Promise<Tally<T>[]>;
+  /** A pet's meals grouped by their foods, without reading every one. */
+  menus: (query: { petId: string } & Pick<RecordQuery, 'from' | 'to'>) => Promise<Menu[]>;
+  foods: (query?: RecordQuery) => Promise<ScannedFood[]>;
+  /** Null once the scan is deleted. */
+  food: (scanId: string) => Promise<Food | null>;
+  /** Copies from a draft or a past meal, as they would be if served now. */
+  currentFoods: <Held extends Food>(copies: readonly Held[]) => Promise<Held[]>;
+  newer: () => Promise<NewerRecords>;
+}
+
+export interface Records extends RecordReads {
   /** The one write path: all the changes and their outbox entries commit together, or none do. */
   write: (changes: Change[]) => Promise<WriteOutcome>;
   /** A delete is held back for a few seconds. False once it has become final. */
@@ -109,9 +121,7 @@ export interface Sync {
   deleteCloudCopy: () => Promise<ApiResult<true>>;
 }
 
-/** What a live query depends on. `photo` is the arrival of one that couldn't be had earlier. */
-export type Topic = RecordType | 'photo' | LocalCollection<unknown>;
-
+/** A topic is a record type, a collection's name, or `photo` for the arrival of one. */
 export type Announce = (topicNames: string[]) => void;
 
 /** One user's copy of one household, on this device. */

@@ -6,6 +6,7 @@ import { createLocalStore } from './database/local-store';
 import type { Announce, HouseholdData } from './household-data';
 import { createPhotos } from './photos/photos';
 import { openEarlierCopies } from './records/earlier-copies';
+import { indexNewerRecords } from './records/newer-records';
 import { createRecords } from './records/records';
 import { EVERY_RECORD_TYPE } from './records/topics';
 import { takeOverStore } from './session/take-over-store';
@@ -48,12 +49,19 @@ async function assemble(
   options: HouseholdDataOptions & { copy: HouseholdCopy; photoFolder: PhotoFolder },
 ): Promise<HouseholdData> {
   const { copy } = options;
+  // With the disk full they stay as they are, and the app says that some records can't be read.
+  await indexNewerRecords(copy).catch(() => undefined);
   const { announce, onChange } = createChangeFeed();
   const local = createLocalStore(copy.query, announce);
   const photos = createPhotos({ ...options, announce });
   const backup = await loadBackupSetting({ ...options, local });
   const sync = await startSync({ ...options, backup, photos, announce });
-  const records = createRecords({ ...options, announce, onOutboxChange: sync.onOutboxChange });
+  const records = createRecords({
+    ...options,
+    announce,
+    onChange,
+    onOutboxChange: sync.onOutboxChange,
+  });
   const earlierCopies = await openEarlierCopies({
     ...options,
     local,

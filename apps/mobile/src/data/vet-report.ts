@@ -1,9 +1,8 @@
 import { careDay } from '@pfs/core/diary/care/care';
 import { vetReport, type Period, type VetReport } from '@pfs/core/reports/vet-report';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { dayOf } from '@pfs/core/values/days';
+import { loggedDay } from '@pfs/core/values/moment';
 import type { Day } from '@pfs/core/values/schemas';
-import { loadCurrentLabels } from './feeding/current-labels';
 import { loadPlan } from './feeding/plans';
 import type { Records } from './household-data';
 import { loadTrialTimelines } from './trial/trials';
@@ -21,9 +20,7 @@ export async function loadVetReport(
     loadPlan(records, pet, today),
     loadTrialTimelines(records, pet.id, [firstDay, lastDay], today, timeZone),
   ]);
-  const eaten = meals.flatMap(({ foods }) => foods);
-  const currentLabels = await loadCurrentLabels(records, eaten);
-  return vetReport({ ...subject, plan, trials }, { meals, care, currentLabels }, timeZone);
+  return vetReport({ ...subject, plan, trials }, { meals, care }, timeZone);
 }
 
 export async function loadFirstLoggedDay(
@@ -37,7 +34,7 @@ export async function loadFirstLoggedDay(
     records.list('care', query),
   ]);
   const days = [
-    ...meals.map(({ at }) => dayOf(at, timeZone)),
+    ...meals.map((meal) => loggedDay(meal, timeZone)),
     ...care.map((record) => careDay(record, timeZone)),
   ];
   return days.sort()[0] ?? null;

@@ -1,8 +1,10 @@
-import { typedFood, type ChosenFood, type FoodEntry } from '@pfs/core/diary/feeding/entries';
+import type { FoodEntry } from '@pfs/core/diary/feeding/entries';
 import { MEAL_GRAMS } from '@pfs/core/diary/feeding/meal';
 import { energyDoubt, type EnergyDoubt } from '@pfs/core/diary/feeding/plausibility';
 import { readEnergy, type TypedEnergy } from '@pfs/core/food/energy-units';
+import type { Food } from '@pfs/core/food/food';
 import { MAX_PRODUCT_NAME_LENGTH, type Product } from '@pfs/core/food/product';
+import { foodNamed } from '@pfs/core/food/same-food';
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Unit } from '@pfs/core/values/units';
 import { z } from 'zod';
@@ -33,7 +35,7 @@ export function amountField(unit: Unit) {
 }
 
 export const foodFields = z.object({
-  chosen: z.custom<ChosenFood | null>(),
+  chosen: z.custom<Food | null>(),
   name: z
     .string()
     .trim()
@@ -43,9 +45,11 @@ export const foodFields = z.object({
 });
 
 /** `kcalPerKg` is what the owner typed, if anything. */
-export function enteredFood({ chosen, name, energy }: z.output<typeof foodFields>) {
-  const { scanId, product } = chosen ?? typedFood(name);
-  return { scanId, product, kcalPerKg: energy };
+export function enteredFood(
+  { chosen, name, energy }: z.output<typeof foodFields>,
+  known: readonly Food[],
+) {
+  return { ...(chosen ?? foodNamed(name, known)), kcalPerKg: energy };
 }
 
 const ENERGY_DOUBTS: Record<EnergyDoubt, string> = {

@@ -1,19 +1,24 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { loadDayPage } from '../data/day-pages';
+import { LAST_DAY, loadDayPage } from '../data/day-pages';
 import { useData } from './use-data';
 import { useFormats } from './use-formats';
-import { liveOn } from './use-live-query';
+import { liveData } from './use-live-query';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 /** A pet's meals or care records, newest first, read a page at a time. */
 export function useDayPages<Type extends 'meal' | 'care'>(type: Type, petId: string) {
-  const { records } = useData();
+  const data = useData();
   const { timeZone } = useFormats();
   const query = useInfiniteQuery({
-    ...liveOn([type]),
     queryKey: ['day-pages', type, petId, timeZone],
-    queryFn: ({ pageParam: to }) => loadDayPage(records, type, { petId, to, timeZone }),
-    initialPageParam: Number.MAX_SAFE_INTEGER,
+    queryFn: (context) =>
+      loadDayPage(liveData(data, context).records, type, {
+        petId,
+        lastDay: context.pageParam,
+        timeZone,
+      }),
+    staleTime: Infinity,
+    initialPageParam: LAST_DAY,
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });

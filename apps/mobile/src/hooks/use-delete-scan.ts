@@ -1,11 +1,14 @@
+import { changesBeforeDeleting } from '../data/scans/scan-records';
 import { useDialog } from '../ui/dialog';
 import { useData } from './use-data';
+import { usePlatform } from './use-platform';
 import { useScanQueue } from './use-scan-queue';
 import { useWrite } from './use-write';
 
 /** A finished scan goes at once, with Undo. An unfinished one can't come back, so it asks first. */
 export function useDeleteScan(): (scanId: string) => Promise<boolean> {
   const { records } = useData();
+  const { clock } = usePlatform();
   const queue = useScanQueue();
   const dialog = useDialog();
   const { removeWithUndo } = useWrite();
@@ -23,6 +26,8 @@ export function useDeleteScan(): (scanId: string) => Promise<boolean> {
     if (!(await isFinished()) && !(await agreesToDelete())) return false;
     await queue.discard(scanId);
     // It may have finished while the question was open.
-    return (await isFinished()) ? removeWithUndo('scan', scanId, 'Scan deleted') : true;
+    if (!(await isFinished())) return true;
+    const kept = await changesBeforeDeleting(records, scanId, clock.now());
+    return removeWithUndo('scan', scanId, 'Scan deleted', kept);
   };
 }

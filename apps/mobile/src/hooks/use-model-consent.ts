@@ -22,7 +22,6 @@ export function useModelConsent(use: ModelUse) {
   const dialog = useDialog();
   const { data: answer = null } = useLiveQuery({
     key: ['model-consent', use],
-    topics: [MODEL_CONSENT],
     load: () => local.get(MODEL_CONSENT, use),
   });
 

@@ -3,7 +3,6 @@ import { useLiveQuery } from './use-live-query';
 export function usePhotoUri(photoId: string | null): string | undefined {
   return useLiveQuery({
     key: ['photo', photoId],
-    topics: ['photo'],
     load: async ({ photos }) => (photoId === null ? null : photos.open(photoId)),
   }).data?.uri;
 }

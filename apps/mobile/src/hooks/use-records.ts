@@ -5,7 +5,6 @@ import { useLiveQuery } from './use-live-query';
 export function useRecord<T extends RecordType>(type: T, id: string | undefined) {
   return useLiveQuery({
     key: ['record', type, id],
-    topics: [type],
     load: async ({ records }) => (id === undefined ? null : records.get(type, id)),
   });
 }
@@ -13,8 +12,27 @@ export function useRecord<T extends RecordType>(type: T, id: string | undefined)
 export function usePets() {
   return useLiveQuery({
     key: ['pets'],
-    topics: ['pet'],
     load: async ({ records }) =>
       (await records.list('pet')).sort((one, other) => one.name.localeCompare(other.name)),
+  });
+}
+
+export function useSavedFoods() {
+  return useLiveQuery({
+    key: ['saved-foods'],
+    load: ({ records }) => records.foods({ kind: 'saved' }),
+  });
+}
+
+export function useNewerRecords() {
+  return useLiveQuery({ key: ['newer-records'], load: ({ records }) => records.newer() }).data;
+}
+
+/** Null once the scan is deleted, or when there is no id. */
+export function useScannedFood(id: string | undefined) {
+  return useLiveQuery({
+    key: ['scanned-food', id],
+    load: async ({ records }) =>
+      id === undefined ? null : ((await records.foods({ id }))[0] ?? null),
   });
 }

@@ -28,7 +28,6 @@ export function ScanQueueProvider({ children }: { children: ReactNode }) {
 export function useScanState(id: string) {
   return useLiveQuery({
     key: ['scan-state', id],
-    topics: ['scan', QUEUED_SCANS],
     load: (data) => loadScan(data, id),
   });
 }
@@ -36,7 +35,6 @@ export function useScanState(id: string) {
 export function useQueuedScans() {
   return useLiveQuery({
     key: ['queued-scans'],
-    topics: [QUEUED_SCANS],
     load: async ({ local }) =>
       (await local.list(QUEUED_SCANS)).sort(
         (one, other) => other.scan.createdAt - one.scan.createdAt,

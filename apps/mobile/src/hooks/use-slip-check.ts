@@ -1,6 +1,5 @@
-import { copyOfFood } from '@pfs/core/diary/feeding/usual-meal';
-import type { TrialFood } from '@pfs/core/diary/trial/records';
-import type { Product } from '@pfs/core/food/product';
+import type { Food } from '@pfs/core/food/food';
+import { momentAt, type Moment } from '@pfs/core/values/moment';
 import { loadAllowedFoods, loadSlipFoods } from '../data/trial/trials';
 import { foodListText, NOT_IN_TRIAL } from '../text/trial';
 import { useDialog } from '../ui/dialog';
@@ -17,11 +16,11 @@ export function useSlipCheck() {
 
   return async (
     pet: { id: string; name: string },
-    { at, foods }: { at: number; foods: readonly TrialFood[] },
+    meal: Moment & { foods: readonly Food[] },
   ): Promise<boolean> => {
-    const outside = await loadSlipFoods(records, { petId: pet.id, at, foods }, timeZone);
+    const outside = await loadSlipFoods(records, { ...meal, petId: pet.id }, timeZone);
     if (outside.length === 0) return true;
-    const allowed = foodListText(await loadAllowedFoods(records, pet.id, at, timeZone));
+    const allowed = foodListText(await loadAllowedFoods(records, pet.id, meal, timeZone));
     return dialog.confirm({
       title: NOT_IN_TRIAL,
       message: `${pet.name}’s food trial allows only ${allowed}, so don’t feed ${foodListText(outside)}. If it has been eaten already, log it: the vet needs to know.`,
@@ -31,14 +30,14 @@ export function useSlipCheck() {
 }
 
 /** Whether feeding a scanned food now would break the pet's trial. */
-export function useOutsideTrial(petId: string, scan: { id: string; product: Product }): boolean {
+export function useOutsideTrial(petId: string, food: Food): boolean {
   const { clock } = usePlatform();
   const { timeZone } = useFormats();
-  const foods = [copyOfFood(scan.product, scan.id)];
+  const foods = [food];
   const { data: outside = [] } = useLiveQuery({
     key: ['outside-trial', petId, foods, useToday(), timeZone],
-    topics: ['trial', 'challenge'],
-    load: ({ records }) => loadSlipFoods(records, { petId, at: clock.now(), foods }, timeZone),
+    load: ({ records }) =>
+      loadSlipFoods(records, { petId, ...momentAt(clock.now(), timeZone), foods }, timeZone),
   });
   return outside.length > 0;
 }

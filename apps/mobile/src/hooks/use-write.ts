@@ -21,11 +21,16 @@ export function useWrite() {
 
   const write = async (changes: Change[]) => wasSaved(await records.write(changes));
 
-  async function removeWithUndo(type: RecordType, id: string, message: string): Promise<boolean> {
+  async function removeWithUndo(
+    type: RecordType,
+    id: string,
+    message: string,
+    alongWith: Change[] = [],
+  ): Promise<boolean> {
     async function undo() {
       if (!(await records.undoDelete(type, id))) showToast('Too late to undo');
     }
-    const removed = await write([{ action: 'delete', type, id }]);
+    const removed = await write([...alongWith, { action: 'delete', type, id }]);
     if (removed) showToast(message, { label: 'Undo', onPress: undo });
     return removed;
   }

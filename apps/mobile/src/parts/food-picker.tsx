@@ -1,11 +1,11 @@
-import type { ChosenFood, FoodEntry } from '@pfs/core/diary/feeding/entries';
+import type { FoodEntry } from '@pfs/core/diary/feeding/entries';
+import { keyOfFood, type Food } from '@pfs/core/food/food';
 import { foodName } from '@pfs/core/food/food-name';
 import { MAX_PRODUCT_NAME_LENGTH } from '@pfs/core/food/product';
 import type { Species } from '@pfs/core/values/species';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
-import { useLiveQuery } from '../hooks/use-live-query';
 import { kcalPerKgText } from '../text/feeding';
 import { SPECIES_NAMES } from '../text/pets';
 import { Button } from '../ui/button';
@@ -20,46 +20,33 @@ interface FoodChoiceProps {
   /** The form's field that holds a `FoodEntry`. */
   name: string;
   species: Species;
-  /** Offered before the saved scans. */
-  familiar?: ChosenFood[];
+  /** What is offered, and what a typed name may turn out to be. */
+  known: readonly Food[];
   /** Null when the owner wants another food. Nothing typed for the old food may carry over. */
-  entryFor: (food: ChosenFood | null) => FoodEntry;
+  entryFor: (food: Food | null) => FoodEntry;
 }
 
-function useSuggestions(typed: string, species: Species, familiar: ChosenFood[]): ChosenFood[] {
-  const { data: saved = [] } = useLiveQuery({
-    key: ['saved-foods'],
-    topics: ['scan'],
-    load: async ({ records }) =>
-      (await records.list('scan', { kind: 'saved' })).map(({ id, product }) => ({
-        scanId: id,
-        product,
-      })),
-  });
-  const current = familiar.map(
-    (food) => saved.find(({ scanId }) => scanId === food.scanId) ?? food,
-  );
+function suggestionsFor(typed: string, species: Species, known: readonly Food[]): Food[] {
   const words = typed.toLowerCase().split(/\s+/);
-  const matches = [...new Set([...current, ...saved])].filter(({ product }) =>
+  const matches = known.filter(({ product }) =>
     words.every((word) => foodName(product).toLowerCase().includes(word)),
   );
-  const rank = ({ product }: ChosenFood) =>
-    Number(![species, 'both', null].includes(product.species));
+  const rank = ({ product }: Food) => Number(![species, 'both', null].includes(product.species));
   return matches.sort((first, second) => rank(first) - rank(second));
 }
 
-function foodDetail({ product: { species, kcalPerKg } }: ChosenFood): string {
+function foodDetail({ product: { species, kcalPerKg } }: Food): string {
   const energy = kcalPerKg === null ? 'Calories not listed' : kcalPerKgText(kcalPerKg);
   return species === 'dog' || species === 'cat'
     ? `${SPECIES_NAMES[species]} food · ${energy}`
     : energy;
 }
 
-function FoodSearch({ name, species, familiar = [], entryFor }: FoodChoiceProps) {
+function FoodSearch({ name, species, known, entryFor }: FoodChoiceProps) {
   const { value, readOnly, change } = useFormField<FoodEntry>(name);
   const [openedName] = useState(value.name);
   const isSearching = !readOnly && (value.name === '' || value.name !== openedName);
-  const suggestions = useSuggestions(value.name, species, familiar);
+  const suggestions = suggestionsFor(value.name, species, known);
   return (
     <Column gap="sm">
       <FormText
@@ -72,7 +59,7 @@ function FoodSearch({ name, species, familiar = [], entryFor }: FoodChoiceProps)
         <RowGroup>
           {suggestions.slice(0, MOST_SUGGESTIONS).map((food) => (
             <ListRow
-              key={food.scanId ?? food.product.name}
+              key={keyOfFood(food)}
               icon={food.scanId === null ? RotateCcw : ScanLine}
               title={foodName(food.product)}
               detail={foodDetail(food)}

@@ -1,34 +1,34 @@
-import type { ChosenFood } from '@pfs/core/diary/feeding/entries';
-import { reasonsToAvoid } from '@pfs/core/diary/feeding/reasons-to-avoid';
+import type { Food } from '@pfs/core/food/food';
 import { foodName } from '@pfs/core/food/food-name';
+import { isRisk } from '@pfs/core/food/reasons';
+import { judgeFood } from '@pfs/core/food/verdict';
 import type { Pet } from '@pfs/core/pets/pet';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import { useToday } from '../hooks/use-formats';
-import { useRecord } from '../hooks/use-records';
 import { reasonText } from '../text/verdicts';
 import { Badge } from '../ui/chip';
 import { Notice } from '../ui/notice';
 
-interface AvoidNoticeProps {
-  food: ChosenFood;
+interface FoodWarningProps {
+  food: Food;
   pet: Pet;
-  /** Leaves out the reasons. */
+  /** Shows only an Avoid, without its reasons. */
   brief?: boolean;
 }
 
-export function AvoidNotice({ food, pet, brief }: AvoidNoticeProps) {
-  const { data: scan = null } = useRecord('scan', food.scanId ?? undefined);
-  const reasons = reasonsToAvoid(food.product, scan, pet, useToday());
-  if (reasons.length === 0) return null;
+/** The risks in a food that is planned or being logged. Missing figures are left to its scan. */
+export function FoodWarning({ food, pet, brief }: FoodWarningProps) {
+  const { level, reasons } = judgeFood(food, pet, useToday());
+  const isAvoid = level === 'avoid';
+  const shown = reasons.filter((reason) => (isAvoid ? reason.level === 'avoid' : isRisk(reason)));
+  if (shown.length === 0) return null;
 
-  const title = `Avoid for ${pet.name}: ${foodName(food.product)}`;
-  if (brief) return <Badge tone="danger" icon={OctagonX} label={title} />;
-  return (
-    <Notice
-      tone="danger"
-      icon={OctagonX}
-      title={title}
-      message={reasons.map((reason) => reasonText(reason)).join('\n')}
-    />
+  const title = `${isAvoid ? 'Avoid' : 'Caution'} for ${pet.name}: ${foodName(food.product)}`;
+  if (brief) return isAvoid && <Badge tone="danger" icon={OctagonX} label={title} />;
+  const message = shown.map((reason) => reasonText(reason)).join('\n');
+  return isAvoid ? (
+    <Notice tone="danger" icon={OctagonX} title={title} message={message} />
+  ) : (
+    <Notice tone="warning" title={title} message={message} />
   );
 }

@@ -13,7 +13,6 @@ export function LocaleScope({ children }: { children: ReactNode }) {
   const { locale } = usePlatform();
   const units = useLiveQuery({
     key: ['units'],
-    topics: [UNIT_PREFERENCE],
     load: ({ local }) => loadUnitSystem(local, locale),
   });
   return (

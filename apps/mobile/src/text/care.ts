@@ -1,7 +1,7 @@
 import type { CareDetail, CareKind } from '@pfs/core/diary/care/care';
 import type { NextDose } from '@pfs/core/diary/care/vaccinations';
 import { FAST_LOSS_PCT_PER_WEEK, type WeightTrend } from '@pfs/core/diary/care/weight-trend';
-import { dayOf } from '@pfs/core/values/days';
+import { loggedDay } from '@pfs/core/values/moment';
 import type { Formats } from './formats';
 import { countOf } from './grammar';
 
@@ -45,7 +45,7 @@ export function weightTrendText(
   formats: Formats,
 ): string {
   const weight = formats.bodyWeight(latest.weightKg);
-  const firstDate = formats.date(dayOf(first.at, formats.timeZone));
+  const firstDate = formats.loggedDate(first);
   if (weight === formats.bodyWeight(first.weightKg))
     return `${weight}, the same as on ${firstDate}.`;
   const change = `${changeKg > 0 ? 'up' : 'down'} ${formats.bodyWeight(Math.abs(changeKg))}`;
@@ -58,8 +58,8 @@ export function fastLossText(
 ): string | null {
   if (fallingFastSince === null) return null;
   const [from, to] = [fallingFastSince, latest].map(
-    ({ weightKg, at }) =>
-      `${formats.bodyWeight(weightKg)} on ${formats.shortDate(dayOf(at, formats.timeZone))}`,
+    ({ weightKg, ...moment }) =>
+      `${formats.bodyWeight(weightKg)} on ${formats.shortDate(loggedDay(moment, formats.timeZone))}`,
   );
   return `Weight fell from ${from} to ${to}, faster than ${FAST_LOSS_PCT_PER_WEEK}% a week.`;
 }

@@ -1,6 +1,8 @@
 import { mealKcal, type Intake } from '@pfs/core/diary/feeding/intake';
 import type { Meal, MealFood, Reaction } from '@pfs/core/diary/feeding/meal';
 import { servingGramsOf, type Portion } from '@pfs/core/diary/feeding/portions';
+import type { Food } from '@pfs/core/food/food';
+import { foodName } from '@pfs/core/food/food-name';
 import type { Formats } from './formats';
 import { countOf } from './grammar';
 
@@ -51,8 +53,8 @@ export function mealKcalText(meal: Pick<Meal, 'foods'>): string {
   return meal.foods.some(({ kcalPerKg }) => kcalPerKg !== null) ? 'partly counted' : 'not counted';
 }
 
-export function foodNamesText(foods: Pick<MealFood, 'name'>[]): string {
-  return foods.map(({ name }) => name).join(' + ');
+export function foodNamesText(foods: Food[]): string {
+  return foods.map(({ product }) => foodName(product)).join(' + ') || 'No food';
 }
 
 export function amountsText(foods: Pick<MealFood, 'grams'>[], formats: Formats): string {

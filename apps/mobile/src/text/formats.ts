@@ -1,4 +1,5 @@
-import { daysBetween } from '@pfs/core/values/days';
+import { daysBetween, MINUTE_MS } from '@pfs/core/values/days';
+import { loggedDay, type Moment } from '@pfs/core/values/moment';
 import type { Day } from '@pfs/core/values/schemas';
 import { toShown, UNITS, type Unit, type UnitSystem } from '@pfs/core/values/units';
 
@@ -17,6 +18,12 @@ export function createFormats({ locale, timeZone, unitSystem }: FormatOptions) {
     hour: 'numeric',
     minute: '2-digit',
     timeZone,
+  });
+
+  const wallClock = new Intl.DateTimeFormat(locale, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
   });
 
   function dayFormat(options: Intl.DateTimeFormatOptions) {
@@ -45,6 +52,12 @@ export function createFormats({ locale, timeZone, unitSystem }: FormatOptions) {
     food: (grams: number) => amount(grams, units.food),
     distance: (km: number) => amount(km, units.distance),
     time: (instant: number) => clockTime.format(instant),
+    /** By the clock that it was logged on. */
+    loggedTime: ({ at, utcOffsetMinutes }: Moment) =>
+      utcOffsetMinutes === null
+        ? clockTime.format(at)
+        : wallClock.format(at + utcOffsetMinutes * MINUTE_MS),
+    loggedDate: (moment: Moment) => date(loggedDay(moment, timeZone)),
     date,
     shortDate: dayFormat({ day: 'numeric', month: 'short' }),
     weekday: dayFormat({ weekday: 'short' }),

@@ -1,23 +1,18 @@
 import type { EatenSources } from '@pfs/core/diary/history/eaten-sources';
 import type { MealCount } from '@pfs/core/diary/history/menus';
 import type { NewFood } from '@pfs/core/diary/history/new-foods';
-import { dayOf } from '@pfs/core/values/days';
 import type { Formats } from './formats';
 import { capitalised, countOf, listOf } from './grammar';
 
-export function dateAt(instant: number, formats: Formats): string {
-  return formats.date(dayOf(instant, formats.timeZone));
-}
-
-export function mealCountText({ mealCount, firstAt, lastAt }: MealCount, formats: Formats): string {
-  const dates = new Set([dateAt(firstAt, formats), dateAt(lastAt, formats)]);
+export function mealCountText({ mealCount, first, last }: MealCount, formats: Formats): string {
+  const dates = new Set([first, last].map(formats.loggedDate));
   return `${countOf(mealCount, 'meal')} · ${[...dates].join(' to ')}`;
 }
 
 export function newFoodText(food: NewFood, formats: Formats): string {
-  const { previouslyAt } = food;
+  const { previously } = food;
   const before =
-    previouslyAt === null ? '' : ` · before that, last on ${dateAt(previouslyAt, formats)}`;
+    previously === null ? '' : ` · before that, last on ${formats.loggedDate(previously)}`;
   return mealCountText(food, formats) + before;
 }
 
@@ -31,9 +26,17 @@ export function gapsText({
   return gaps.join(' ') || 'No meal had unknown or vague ingredients.';
 }
 
+/** Never speaks for the foods or meals that couldn't be checked. */
+export function notListedText(noun: string, uncheckedCount: number): string {
+  return uncheckedCount === 0
+    ? `Not listed in any ${noun}`
+    : `Not found, but ${countOf(uncheckedCount, noun)} couldn’t be checked`;
+}
+
 /** Proteins that as many meals may have hidden share a line. The least doubtful come first. */
 export function neverLoggedLines({
   neverLogged,
+  unknownMealCount,
 }: EatenSources): { names: string; doubt: string }[] {
   const counts = [...new Set(neverLogged.map(({ mayHideCount }) => mayHideCount))];
   return counts
@@ -44,8 +47,8 @@ export function neverLoggedLines({
         names: capitalised(listOf(proteins.map(({ name }) => name))),
         doubt:
           count === 0
-            ? 'Not listed in any meal'
-            : `Not listed, but may have been in ${countOf(count, 'meal')} with a vague or since corrected label`,
+            ? notListedText('meal', unknownMealCount)
+            : `Not listed, but may have been in ${countOf(count, 'meal')} with a vague or disputed label`,
       };
     });
 }

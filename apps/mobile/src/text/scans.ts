@@ -1,5 +1,6 @@
 import { foodName } from '@pfs/core/food/food-name';
-import type { Product } from '@pfs/core/food/product';
+import type { Product, Serving } from '@pfs/core/food/product';
+import { labelOf } from '@pfs/core/reading/scan/label';
 import {
   isProvisional,
   type QueuedScan,
@@ -8,6 +9,7 @@ import {
   type ScanStep,
 } from '@pfs/core/reading/scan/queued-scan';
 import { forEachNutrient, NUTRIENTS } from '@pfs/core/vocabulary/pack/nutrients';
+import type { Formats } from './formats';
 
 export const SCAN_DISCLAIMER =
   'Based on the listed data. Not a guarantee of safety or complete nutrition, and not vet advice.';
@@ -19,6 +21,10 @@ export const FIELD_NAMES = {
   kcalPerKg: 'Calories (kcal/kg)',
   ...forEachNutrient((nutrient) => NUTRIENTS[nutrient].title),
 };
+
+export function servingName({ unit, grams }: Serving, formats: Formats): string {
+  return grams === null ? unit : `${formats.food(grams)} ${unit}`;
+}
 
 export const FOOD_KINDS: Record<NonNullable<Product['species']>, string> = {
   dog: 'Dog food',
@@ -48,6 +54,8 @@ function failureText(failure: ScanFailure, mode: ScanMode): string {
       return mode === 'barcode'
         ? 'No barcode or text found in that photo. Move closer and hold still.'
         : 'No text found in that photo. Fill the frame with the ingredient list.';
+    case 'another-food':
+      return 'The new photo’s barcode, species, list or figures don’t match the rest.';
     case 'unreadable':
       return "Couldn't read the label — retake in better light";
     case 'no-engine':
@@ -72,7 +80,7 @@ export function queuedText({ status, failure, step, mode }: QueuedScan): string 
 
 export function queuedName(queued: QueuedScan): string {
   const { scan, mode } = queued;
-  if (isProvisional(queued)) return foodName(scan.product);
+  if (isProvisional(queued)) return foodName(labelOf(scan).product);
   if (scan.barcode) return `Barcode ${scan.barcode}`;
   return mode === 'food' ? 'Food photo' : 'Label photo';
 }

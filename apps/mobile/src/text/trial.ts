@@ -1,11 +1,8 @@
 import { lastEliminationDay, type TrialStage } from '@pfs/core/diary/trial/diet';
-import {
-  CHALLENGE_DAYS,
-  MAX_ITCH_SCORE,
-  type Trial,
-  type TrialFood,
-} from '@pfs/core/diary/trial/records';
+import { CHALLENGE_DAYS, MAX_ITCH_SCORE, type Trial } from '@pfs/core/diary/trial/records';
 import type { ChallengeResult, TrialTimeline } from '@pfs/core/diary/trial/timeline';
+import type { Food } from '@pfs/core/food/food';
+import { foodName } from '@pfs/core/food/food-name';
 import { dayOf } from '@pfs/core/values/days';
 import type { Formats } from './formats';
 import { countOf, listOf } from './grammar';
@@ -15,8 +12,8 @@ export const NOT_IN_TRIAL = 'Not in the trial';
 export const TRIAL_DISCLAIMER =
   'Counts and dates only. They don’t show a cause or give a diagnosis: go through them with your vet.';
 
-export function foodListText(foods: readonly TrialFood[]): string {
-  return listOf(foods.map(({ name }) => name));
+export function foodListText(foods: readonly Food[]): string {
+  return listOf(foods.map(({ product }) => foodName(product))) || 'no food';
 }
 
 export function stageText(stage: TrialStage): string {

@@ -26,11 +26,11 @@ test.each([
     'Lists chicken: “Chicken Fat”. Vets prescribe some hydrolysed diets, so ask yours.',
   ],
   [
-    { ...LISTS, position: null, inOtherEntry: true },
+    { ...LISTS, position: null, from: 'other-entry' },
     'Another catalogue entry lists chicken: “Chicken Fat”',
   ],
   [
-    { code: 'wrong-species', madeFor: 'dog', inOtherEntry: true },
+    { code: 'wrong-species', madeFor: 'dog', from: 'other-entry' },
     'Another catalogue entry says it is made for dogs',
   ],
   [

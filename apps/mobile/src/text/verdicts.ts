@@ -1,6 +1,7 @@
 import type { Finding } from '@pfs/core/food/findings';
-import type { Gap, Note, Reason } from '@pfs/core/food/verdict';
-import { listOf } from './grammar';
+import type { Gap, Reason } from '@pfs/core/food/reasons';
+import type { Note } from '@pfs/core/food/verdict';
+import { isNotFood } from '@pfs/core/vocabulary/tag-kinds';
 
 /** A sentence in three parts, of which the middle one is shown in bold. */
 export interface Wording {
@@ -28,6 +29,17 @@ const GAPS: Record<Gap, Wording> = {
     'This list comes from ',
     'one outside source',
     '. Check that it matches the pack.',
+  ),
+  'in-store-barcode': sentence(
+    'Shops give ',
+    'barcodes like this',
+    ' to different foods. Check that the list matches the pack.',
+  ),
+  'needs-update': sentence('', 'Update the app', ' to check this in full'),
+  'not-for-growth': sentence(
+    'Made for ',
+    'adults',
+    '. A growing, pregnant or nursing pet needs food for growth.',
   ),
   'species-unknown': sentence('The label doesn’t say if this is ', 'cat food'),
   'no-taurine': sentence('', 'Taurine', ', which cats need, is not listed'),
@@ -76,18 +88,27 @@ function wordCause(reason: Reason): Wording {
       return sentence('The pack names ', reason.food, ` outside its list: “${reason.quote}”`);
     case 'unknown-ingredient':
       return sentence('The app ', 'doesn’t know', ` “${reason.quote}”, so check what it is`);
-    case 'untranslated-tag':
-      return sentence('The list isn’t in English, so ', reason.word, ' may go by another name');
+    case 'unknown-tag':
+      return sentence(
+        'The app doesn’t know ',
+        reason.tag,
+        ', so it may be listed under another name',
+      );
     default:
       return GAPS[reason.code];
   }
 }
 
+const OTHERS = {
+  'other-entry': 'Another catalogue entry',
+  'other-source': 'Another source for this food',
+};
+
 export function wordReason(reason: Reason): Wording {
   const wording = wordCause(reason);
-  if (!reason.inOtherEntry) return wording;
+  if (!reason.from) return wording;
   const verb = reason.code === 'wrong-species' ? 'says it is ' : '';
-  return { ...wording, before: `Another catalogue entry ${verb}${wording.before.toLowerCase()}` };
+  return { ...wording, before: `${OTHERS[reason.from]} ${verb}${wording.before.toLowerCase()}` };
 }
 
 export function reasonText(reason: Reason): string {
@@ -97,18 +118,14 @@ export function reasonText(reason: Reason): string {
 
 export function noteText(note: Note): string {
   switch (note.code) {
+    case 'relative':
+      return `“${note.quote}” is closely related to ${note.tag}, and some pets react to both.`;
     case 'complementary':
       return 'A complementary food: it isn’t enough as the whole diet.';
-    case 'adult-food-for-young':
-      return 'Made for adults. A pet under a year old needs food for growth.';
-    case 'word-only':
-      return note.alsoChecked.length > 0
-        ? `“${note.word}” isn’t a food the app knows, so it was checked as that word and as ${listOf(note.alsoChecked)}.`
-        : `“${note.word}” isn’t a food the app knows, so only that word was checked.`;
   }
 }
 
 /** Says what was looked for. It never says "free of": packs can hold what they don't list. */
 export function suitableText(sensitivities: readonly string[]): string {
-  return `Not listed: ${[...sensitivities, 'known toxins'].join(', ')}.`;
+  return `Not listed: ${[...sensitivities.filter((tag) => !isNotFood(tag)), 'known toxins'].join(', ')}.`;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { removeMember } from '@pfs/core/api/households';
 import { photoPath } from '@pfs/core/api/sync';
+import { RECORD_FORMAT } from '@pfs/core/sync/synced-record';
 import { afterAll, expect, test } from 'vitest';
 import { productOf, SAMPLE_PRODUCTS } from '../../../../dev/samples/products';
 import { addPetWithPhoto, TINY_JPEG } from '../../test/pet-with-photo';
@@ -78,6 +79,7 @@ const ROUTES = {
     { ...members('ok'), outsider: 'not-a-member' },
     (home) => ({
       householdId: home.id,
+      format: RECORD_FORMAT,
       cursor: null,
       edits: [{ type: 'pet', id: home.petId, authorId: null, cells: null }],
     }),

@@ -1,6 +1,7 @@
 import { getProfile, updateAccount } from '@pfs/core/api/account';
 import { renameHousehold } from '@pfs/core/api/households';
 import { checkHealth } from '@pfs/core/api/monitoring';
+import { RECORD_FORMAT } from '@pfs/core/sync/synced-record';
 import pg from 'pg';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { addPetWithPhoto } from '../../test/pet-with-photo';
@@ -45,7 +46,7 @@ test.each(['PATCH /api/household', 'POST /api/sync'])(
 
 test('a large reply is compressed, and no reply is cached', async () => {
   for (let count = 0; count < 3; count++) await addPetWithPhoto(server, owner, 'ł'.repeat(400));
-  const pull = { householdId: owner.householdId, cursor: null, edits: [] };
+  const pull = { format: RECORD_FORMAT, householdId: owner.householdId, cursor: null, edits: [] };
   const response = await send('POST /api/sync', JSON.stringify(pull));
   expect(Object.fromEntries(response.headers)).toMatchObject({
     'content-encoding': 'gzip',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byKey, syncedRecordSchema } from '../sync/synced-record';
+import { byKey, RECORD_FORMAT, syncedRecordSchema } from '../sync/synced-record';
 import { idSchema, instantSchema } from '../values/schemas';
 import { emptySchema, type Route } from './route';
 
@@ -27,6 +27,7 @@ const receiptSchema = z.string().max(150);
 
 const pageSchema = z.object({
   status: z.literal('page'),
+  format: z.literal(RECORD_FORMAT),
   serverTime: instantSchema,
   pro: z.boolean(),
   /** What changed after the cursor, and the server's copy of each accepted edit. */
@@ -47,6 +48,10 @@ export const syncRecords = {
   path: '/api/sync',
   access: 'member',
   input: z.object({
+    format: z.literal(
+      RECORD_FORMAT,
+      'Update the app to keep syncing. Your changes wait on this device.',
+    ),
     /** Checked against the session, so that one household's edits never land in the next. */
     householdId: idSchema,
     cursor: cursorSchema.nullable(),

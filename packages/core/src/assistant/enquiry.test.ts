@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { foodWith } from '../../test/sample-foods';
 import { sampleMeal, samplePet } from '../../test/sample-records';
 import { askAssistant } from '../api/assistant';
 import { HOUR_MS, MINUTE_MS } from '../values/days';
@@ -25,7 +26,9 @@ const enquire = (circumstances) =>
 
 test('holds the profile and the last ten meals, and no name or note', () => {
   const reaction = { kind: 'itching', severity: 2 };
-  const foods = [{ name: 'Stew', grams: 90, scanId: null, kcalPerKg: 900, ingredients: ['lamb'] }];
+  const foods = [
+    { ...foodWith({ name: 'Stew', ingredients: ['lamb'] }), grams: 90, kcalPerKg: 900 },
+  ];
   const meals = Array.from({ length: 12 }, (_, hours) => ({
     ...sampleMeal(),
     at: now - hours * HOUR_MS,

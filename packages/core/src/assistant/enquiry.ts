@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { MAX_FOODS_PER_MEAL, mealFoodSchema, mealSchema, type Meal } from '../diary/feeding/meal';
-import { productSchema, type Product } from '../food/product';
+import type { Food } from '../food/food';
+import { foodName } from '../food/food-name';
+import { productSchema } from '../food/product';
 import { petSchema, type Pet } from '../pets/pet';
 import { dayOf, HOUR_MS, wholeMonthsBetween } from '../values/days';
 import { chatSchema, MAX_QUESTION_LENGTH, type ChatMessage } from './chat';
@@ -10,7 +12,9 @@ export const MESSAGES_IN_CONTEXT = 6;
 
 const recentMealSchema = z.object({
   hoursAgo: z.int().min(0),
-  foods: z.array(mealFoodSchema.pick({ name: true, grams: true })).max(MAX_FOODS_PER_MEAL),
+  foods: z
+    .array(z.object({ name: productSchema.shape.name.unwrap(), grams: mealFoodSchema.shape.grams }))
+    .max(MAX_FOODS_PER_MEAL),
   reaction: mealSchema.shape.reaction,
 });
 
@@ -36,7 +40,7 @@ interface Circumstances {
   /** Newest first, like `messages`. */
   meals: Meal[];
   messages: ChatMessage[];
-  scannedFood: Product | null;
+  scannedFood: Food | null;
   now: number;
   timeZone: string;
 }
@@ -53,7 +57,7 @@ export function enquiryOf(
     .reverse();
   const recentMeals = meals.slice(0, MEALS_IN_CONTEXT).map(({ at, foods, reaction }) => ({
     hoursAgo: Math.max(0, Math.round((now - at) / HOUR_MS)),
-    foods: foods.map(({ name, grams }) => ({ name, grams })),
+    foods: foods.map(({ product, grams }) => ({ name: foodName(product), grams })),
     reaction,
   }));
 
@@ -67,7 +71,14 @@ export function enquiryOf(
       weightKg: pet.weightKg,
       sensitivities: pet.sensitivities,
       recentMeals,
-      scannedFood,
+      scannedFood: scannedFood && {
+        ...scannedFood.product,
+        alsoListed: [
+          ...scannedFood.product.alsoListed,
+          ...scannedFood.otherLists,
+          ...scannedFood.disputed,
+        ],
+      },
     },
   };
 }

@@ -1,6 +1,8 @@
 import type { Pet } from '../pets/pet';
 import type { Day } from '../values/schemas';
-import { judgeFood, type Evidence, type Verdict, type VerdictLevel } from './verdict';
+import type { Food } from './food';
+import { topicOf, type Reason } from './reasons';
+import { judgeFood, type Verdict, type VerdictLevel } from './verdict';
 
 export type KnownPet = Pet & { id: string };
 
@@ -20,9 +22,25 @@ export function chosenPets(
   return chosen.length > 0 ? chosen : pets;
 }
 
-export function judgeForPets(scan: Evidence, pets: readonly KnownPet[], today: Day): PetVerdict[] {
+export function judgeForPets(food: Food, pets: readonly KnownPet[], today: Day): PetVerdict[] {
   const rank = ({ verdict }: PetVerdict) => SHOWN_ORDER.indexOf(verdict.level);
   return pets
-    .map((pet) => ({ pet, verdict: judgeFood(scan, pet, today) }))
+    .map((pet) => ({ pet, verdict: judgeFood(food, pet, today) }))
     .sort((one, other) => rank(one) - rank(other));
+}
+
+/** The Avoids that a change to a food would lift, for the owner to hear of first. */
+export function liftedAvoids(
+  { before, after }: { before: Food; after: Food },
+  pets: readonly KnownPet[],
+  today: Day,
+): { pet: KnownPet; reason: Reason }[] {
+  return pets.flatMap((pet) => {
+    const avoids = (food: Food) =>
+      judgeFood(food, pet, today).reasons.filter(({ level }) => level === 'avoid');
+    const remaining = avoids(after).map(topicOf);
+    return avoids(before)
+      .filter((reason) => !remaining.includes(topicOf(reason)))
+      .map((reason) => ({ pet, reason }));
+  });
 }

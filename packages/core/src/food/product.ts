@@ -70,3 +70,14 @@ export const BLANK_PRODUCT: Product = {
   lifeStage: null,
   doubts: [],
 };
+
+export function allListed({
+  ingredients,
+  alsoListed,
+}: Pick<Product, 'ingredients' | 'alsoListed'>): string[] {
+  return [...ingredients, ...alsoListed];
+}
+
+export function hasIngredients({ product }: { product: Product }): boolean {
+  return product.ingredients.length > 0;
+}

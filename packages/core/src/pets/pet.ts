@@ -16,6 +16,7 @@ export const petSchema = z.object({
   sex: z.enum(['female', 'male']),
   neutered: z.boolean(),
   breeding: z.enum(['none', 'pregnant', 'nursing']),
+  /** As read, the newest weighing. The stored figure counts only while there is none. */
   weightKg: weightKgSchema,
   activity: z.enum(['low', 'normal', 'high']),
   bodyScore: z.int().min(1).max(9),

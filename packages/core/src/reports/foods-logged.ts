@@ -1,11 +1,14 @@
 import type { MealDay } from '../diary/feeding/intake';
 import type { Meal } from '../diary/feeding/meal';
-import { addCounts, type MealCount } from '../diary/history/menus';
+import { addCounts, oneMeal, type MealCount } from '../diary/history/menus';
+import type { Food } from '../food/food';
+import { foodName } from '../food/food-name';
+import { allListed } from '../food/product';
 import type { Day } from '../values/schemas';
 
 export interface LoggedFood extends MealCount {
   name: string;
-  ingredients: string[];
+  food: Food;
   totalGrams: number;
   days: Set<Day>;
 }
@@ -14,17 +17,18 @@ export interface LoggedFood extends MealCount {
 export function foodsLogged(journal: MealDay<Meal>[]): LoggedFood[] {
   const logged = new Map<string, LoggedFood>();
   for (const { day, meals } of journal) {
-    for (const { at, foods } of meals) {
+    for (const meal of meals) {
       const counted = new Set<string>();
-      for (const { name, ingredients, grams } of foods) {
+      for (const { grams, ...food } of meal.foods) {
+        const [name, ingredients] = [foodName(food.product), allListed(food.product)];
         const key = JSON.stringify([name.toLowerCase(), ingredients]);
         const soFar = logged.get(key);
         logged.set(key, {
           name,
-          ingredients,
+          food,
           totalGrams: (soFar?.totalGrams ?? 0) + grams,
           days: (soFar?.days ?? new Set<Day>()).add(day),
-          ...addCounts(soFar, { mealCount: counted.has(key) ? 0 : 1, firstAt: at, lastAt: at }),
+          ...addCounts(soFar, { ...oneMeal(meal), mealCount: counted.has(key) ? 0 : 1 }),
         });
         counted.add(key);
       }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { foodWith } from '../../test/sample-foods';
 import { sampleMeal } from '../../test/sample-records';
 import { careCsv, mealsCsv } from './spreadsheets';
 
@@ -18,8 +19,8 @@ const mealRows = (fields) =>
 
 test('a mixed meal has a row for each food, and unknown calories stay blank', () => {
   const foods = [
-    { name: 'Pâté', grams: 85, kcalPerKg: 850, ingredients: ['duck', 'rice'] },
-    { name: 'Leftovers', grams: 20, kcalPerKg: null, ingredients: [] },
+    { ...foodWith({ name: 'Pâté', ingredients: ['duck', 'rice'] }), grams: 85, kcalPerKg: 850 },
+    { ...foodWith({ name: 'Leftovers', ingredients: [] }), grams: 20, kcalPerKg: null },
   ];
   expect(mealRows({ foods, reaction: { kind: 'itching', severity: 2 } })).toMatchObject([
     {
@@ -52,8 +53,12 @@ test('any note comes back whole, in its own cell', () => {
 
 test('with a decimal comma, cells are split by semicolons', () => {
   const care = [
-    { at, detail: { kind: 'weight', weightKg: 4.2184 } },
-    { at, detail: { kind: 'vaccination', name: 'Rabies', givenOn: '2027-01-08', dueOn: null } },
+    { at, utcOffsetMinutes: null, detail: { kind: 'weight', weightKg: 4.2184 } },
+    {
+      at,
+      utcOffsetMinutes: null,
+      detail: { kind: 'vaccination', name: 'Rabies', givenOn: '2027-01-08', dueOn: null },
+    },
   ];
   expect(careCsv(care, { ...OPTIONS, decimalComma: true }).split('\r\n')).toEqual([
     '\ufeffpet;date;time;type;minutes;distance_km;weight_kg;vaccine;due_date;logged_by',

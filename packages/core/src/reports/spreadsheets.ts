@@ -2,8 +2,11 @@ import Papa from 'papaparse';
 import { careDay, type Care, type CareDetail } from '../diary/care/care';
 import { totalKcal } from '../diary/feeding/intake';
 import type { Meal } from '../diary/feeding/meal';
-import { dayOf, timeOf } from '../values/days';
+import { foodName } from '../food/food-name';
+import { allListed } from '../food/product';
+import { timeOf } from '../values/days';
 import type { Kept } from '../values/kept';
+import { loggedDay, loggedZone } from '../values/moment';
 
 interface SpreadsheetOptions {
   petName: (petId: string) => string;
@@ -70,16 +73,16 @@ export function mealsCsv(
   meals: Kept<Meal>[],
   { petName, authorName, timeZone, decimalComma }: SpreadsheetOptions,
 ): string {
-  const rows = meals.flatMap(({ id, petId, authorId, at, foods, reaction, note }) =>
+  const rows = meals.flatMap(({ id, petId, authorId, foods, reaction, note, ...moment }) =>
     foods.map((food, index) => ({
       pet: petName(petId),
-      date: dayOf(at, timeZone),
-      time: timeOf(at, timeZone),
-      food: food.name,
+      date: loggedDay(moment, timeZone),
+      time: timeOf(moment.at, loggedZone(moment, timeZone)),
+      food: foodName(food.product),
       grams: food.grams,
       kcal: totalKcal([food]),
       ...(index === 0 && { reaction: reaction?.kind, severity: reaction?.severity, note }),
-      ingredients: food.ingredients.join(', '),
+      ingredients: allListed(food.product).join(', '),
       logged_by: authorName(authorId),
       meal_id: id,
     })),
@@ -106,7 +109,7 @@ export function careCsv(
     pet: petName(record.petId),
     date: careDay(record, timeZone),
     type: record.detail.kind,
-    ...careCells(record.detail, timeOf(record.at, timeZone)),
+    ...careCells(record.detail, timeOf(record.at, loggedZone(record, timeZone))),
     logged_by: authorName(record.authorId),
   }));
   return toCsv(CARE_COLUMNS, rows, decimalComma);

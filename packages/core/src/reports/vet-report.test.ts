@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { foodWith } from '../../test/sample-foods';
 import { sampleMeal, samplePet } from '../../test/sample-records';
 import { HOUR_MS } from '../values/days';
 import { runsOf } from './runs';
@@ -8,15 +9,18 @@ import { vetReport } from './vet-report';
 const JANUARY = { firstDay: '2027-01-01', lastDay: '2027-01-07', today: '2027-01-20' };
 
 const food = (name, grams = 100, ingredients = []) => ({
-  name,
+  ...foodWith({ name, ingredients }),
   grams,
-  ingredients,
-  scanId: null,
   kcalPerKg: null,
 });
 const meal = (time, foods, reaction = null) =>
   sampleMeal('pet', { at: new Date(time).getTime(), foods, reaction });
-const careRecord = (time, detail) => ({ petId: 'pet', at: Date.parse(time), detail });
+const careRecord = (time, detail) => ({
+  petId: 'pet',
+  at: Date.parse(time),
+  utcOffsetMinutes: null,
+  detail,
+});
 const weighing = (time, weightKg) => careRecord(time, { kind: 'weight', weightKg });
 
 function reportOf({ meals = [], care = [] }, timeZone = 'UTC') {
@@ -56,7 +60,7 @@ test('a changed recipe is another food, and two helpings are one meal', () => {
   ];
   expect(reportOf({ meals }).foods).toMatchObject([
     { totalGrams: 100, mealCount: 1 },
-    { totalGrams: 90, ingredients: ['lamb', 'chicken'] },
+    { totalGrams: 90, food: { product: { ingredients: ['lamb', 'chicken'] } } },
   ]);
 });
 

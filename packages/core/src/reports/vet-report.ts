@@ -1,16 +1,16 @@
 import { careDay, type Care } from '../diary/care/care';
 import { nextDoses, type NextDose } from '../diary/care/vaccinations';
 import { weighingsOf, type Weighing } from '../diary/care/weight-trend';
-import { mealsByDay, spanOfDays, type MealDay } from '../diary/feeding/intake';
+import { mealsByDay, type MealDay } from '../diary/feeding/intake';
 import type { Meal, Reaction } from '../diary/feeding/meal';
 import type { ResolvedPlan } from '../diary/feeding/portions';
 import { eatenSources, type EatenSources } from '../diary/history/eaten-sources';
-import { menusOf, withCurrentLabels } from '../diary/history/menus';
+import { menusOf } from '../diary/history/menus';
 import { flareWindowStart, newFoods, type NewFood } from '../diary/history/new-foods';
 import type { TrialTimeline } from '../diary/trial/timeline';
-import type { Product } from '../food/product';
 import type { Pet } from '../pets/pet';
 import { addDays, daysBetween } from '../values/days';
+import { loggedDay, type Moment } from '../values/moment';
 import type { Day } from '../values/schemas';
 import { foodsLogged, type LoggedFood } from './foods-logged';
 
@@ -31,7 +31,6 @@ interface Subject extends Period {
 /** All that was ever logged for the pet, oldest first: the past decides what is new or due. */
 interface PetRecords {
   meals: Meal[];
-  currentLabels?: ReadonlyMap<string, Product>;
   care: Care[];
 }
 
@@ -69,15 +68,16 @@ function daysOf({ firstDay, lastDay }: Period): Day[] {
 
 export function vetReport(
   subject: Subject,
-  { meals, care, currentLabels = new Map() }: PetRecords,
+  { meals, care }: PetRecords,
   timeZone: string,
 ): VetReport {
   const { pet, firstDay, lastDay, today } = subject;
-  const { from, to } = spanOfDays(firstDay, lastDay, timeZone);
-  const mealsSoFar = meals.filter(({ at }) => at < to);
+  const isBefore = (moment: Moment) => loggedDay(moment, timeZone) < firstDay;
+  const isNotAfter = (moment: Moment) => loggedDay(moment, timeZone) <= lastDay;
+  const mealsSoFar = meals.filter(isNotAfter);
 
   const journal = mealsByDay(
-    mealsSoFar.filter(({ at }) => at >= from),
+    mealsSoFar.filter((meal) => !isBefore(meal)),
     timeZone,
   );
   const careLog = care
@@ -87,8 +87,8 @@ export function vetReport(
     eaten.flatMap(({ at, reaction }) => (reaction ? [{ ...reaction, day, at }] : [])),
   );
 
-  const weighings = weighingsOf(care).filter(({ at }) => at < to);
-  const lastWeighingBefore = weighings.findLastIndex(({ at }) => at < from);
+  const weighings = weighingsOf(care).filter(isNotAfter);
+  const lastWeighingBefore = weighings.findLastIndex(isBefore);
 
   const mealDays = new Set(journal.map(({ day }) => day));
   const careDays = new Set(careLog.map(({ day }) => day));
@@ -108,6 +108,6 @@ export function vetReport(
     nextDoses: nextDoses(care, today),
     daysWithNothing: daysWithoutMeals.filter((day) => !careDays.has(day)),
     daysWithCareOnly: daysWithoutMeals.filter((day) => careDays.has(day)),
-    eaten: eatenSources(withCurrentLabels(menusOf(mealsSoFar), currentLabels), pet.species),
+    eaten: eatenSources(menusOf(mealsSoFar), pet.species),
   };
 }

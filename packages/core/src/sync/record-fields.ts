@@ -1,5 +1,5 @@
-import { petSchema } from '../pets/pet';
-import { isSameValue, type Cells } from './cells';
+import { differences, type CellLayout, type Values } from './cell-layouts';
+import type { Cells } from './cells';
 import {
   isRecordType,
   RECORD_TYPES,
@@ -7,55 +7,89 @@ import {
   type RecordIndex,
   type RecordType,
 } from './record-types';
+import { stampEdit } from './stamps';
 
-/**
- * Each sensitivity is a field of its own, holding the tag or null. As one list, a member's offline
- * edit would erase the allergy that another has just added.
- */
-const TAG_PREFIX = 'sensitivity:';
+function layoutsOf(type: RecordType): Partial<Record<string, CellLayout<unknown>>> {
+  return RECORD_TYPES[type].cells ?? {};
+}
 
 /** Throws on fields that break the type's schema: forms check them first. */
-export function toValues<T extends RecordType>(
-  type: T,
-  fields: Fields<T>,
-): Record<string, unknown> {
-  if (type !== 'pet') return RECORD_TYPES[type].schema.parse(fields);
-  const { sensitivities, ...rest } = petSchema.parse(fields);
-  const tags = sensitivities.map((tag) => [TAG_PREFIX + tag.toLowerCase(), tag] as const);
-  return { ...rest, ...Object.fromEntries(tags) };
+function checked<T extends RecordType>(type: T, fields: Fields<T>): Values {
+  return RECORD_TYPES[type].schema.parse(fields);
+}
+
+function joined(parts: Values[]): Values {
+  return Object.fromEntries(parts.flatMap((values) => Object.entries(values)));
+}
+
+export function toValues<T extends RecordType>(type: T, fields: Fields<T>): Values {
+  return joined(
+    Object.entries(checked(type, fields)).map(
+      ([field, value]) => layoutsOf(type)[field]?.create(value, field) ?? { [field]: value },
+    ),
+  );
 }
 
 export function changedValues<T extends RecordType>(
   type: T,
   before: Fields<T>,
   after: Partial<Fields<T>>,
-): Record<string, unknown> {
-  const old = toValues(type, before);
-  const removed = Object.fromEntries(Object.keys(old).map((name) => [name, null]));
-  const values = { ...removed, ...toValues(type, { ...before, ...after }) };
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => !isSameValue(value, old[name])),
+): Values {
+  const old = checked(type, before);
+  return joined(
+    Object.entries(checked(type, { ...before, ...after })).map(
+      ([field, value]) =>
+        layoutsOf(type)[field]?.change(old[field], value, field) ??
+        differences({ [field]: old[field] }, { [field]: value }),
+    ),
   );
 }
 
-/** Null when the cells are no valid record to this version of the app. */
-export function toFields<T extends RecordType>(type: T, cells: Cells): Fields<T> | null {
-  const values: Record<string, unknown> = {};
-  const sensitivities: unknown[] = [];
+/** The fields that the cells spell, not yet checked against the schema. */
+export function rawFields(type: RecordType, cells: Cells): Values {
+  const fields: Values = {};
+  const further = new Map<string, Map<string, unknown>>();
   for (const [name, [, value]] of Object.entries(cells)) {
-    if (!name.startsWith(TAG_PREFIX)) values[name] = value;
-    else if (value !== null) sensitivities.push(value);
+    const colon = name.indexOf(':');
+    if (colon === -1) {
+      if (isCellOf(type, name)) fields[name] = value;
+      continue;
+    }
+    const prefix = name.slice(0, colon);
+    further.set(
+      prefix,
+      (further.get(prefix) ?? new Map<string, unknown>()).set(name.slice(colon + 1), value),
+    );
   }
-  if (type === 'pet') values.sensitivities = sensitivities;
-  return RECORD_TYPES[type].schema.safeParse(values).data ?? null;
+  for (const [field, layout] of Object.entries(layoutsOf(type))) {
+    if (layout) fields[field] = layout.read(fields[field], further.get(layout.prefix) ?? new Map());
+  }
+  return fields;
 }
 
-export function isFieldOf(type: RecordType, name: string): boolean {
-  if (name.startsWith(TAG_PREFIX)) return type === 'pet';
-  return name !== 'sensitivities' && Object.hasOwn(RECORD_TYPES[type].schema.shape, name);
+/** Null when the cells are no valid record to this version. */
+export function toFields<T extends RecordType>(type: T, cells: Cells): Fields<T> | null {
+  return RECORD_TYPES[type].schema.safeParse(rawFields(type, cells)).data ?? null;
 }
 
-/** Null for a deleted record, and for one that this version of the app can't read. */
+/** What a record becomes when an edit that was made against an older state of it is saved. */
+export function withChange<T extends RecordType>(
+  type: T,
+  current: Fields<T>,
+  { before, after }: { before: Fields<T>; after: Fields<T> },
+): Fields<T> {
+  const values = { ...toValues(type, current), ...changedValues(type, before, after) };
+  return RECORD_TYPES[type].schema.parse(rawFields(type, stampEdit({}, values, 0)));
+}
+
+export function isCellOf(type: RecordType, name: string): boolean {
+  return (
+    Object.hasOwn(RECORD_TYPES[type].schema.shape, name) ||
+    Object.values(layoutsOf(type)).some((layout) => name.startsWith(`${layout?.prefix}:`))
+  );
+}
+
+/** Null for a deleted record, and for one that this version can't read. */
 export function indexOf(type: string, cells: Cells | null): RecordIndex | null {
   return cells && isRecordType(type) ? readIndex(type, cells) : null;
 }

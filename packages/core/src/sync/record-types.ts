@@ -1,17 +1,21 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { chatSchema } from '../assistant/chat';
 import { careSchema } from '../diary/care/care';
-import { mealSchema } from '../diary/feeding/meal';
-import { planSchema } from '../diary/feeding/plan';
+import { mealSchema, type MealFood } from '../diary/feeding/meal';
+import { planSchema, type FixedFood, type MainFood } from '../diary/feeding/plan';
 import { challengeSchema, itchScoreSchema, trialSchema } from '../diary/trial/records';
+import { keptFoodSchema } from '../food/current-food';
+import { foodSchema, keyOfFood, packFood, type Food } from '../food/food';
 import { petSchema } from '../pets/pet';
 import { vetSchema } from '../pets/vet';
-import { scanSchema } from '../reading/scan/scan';
+import { photoIdsIn, scanSchema } from '../reading/scan/scan';
 import type { Kept } from '../values/kept';
+import { keyedItem, keyedList, set, type CellLayout, type ItemOptions } from './cell-layouts';
 
 interface Schemas {
   pet: typeof petSchema;
   scan: typeof scanSchema;
+  keptFood: typeof keptFoodSchema;
   plan: typeof planSchema;
   meal: typeof mealSchema;
   care: typeof careSchema;
@@ -48,29 +52,93 @@ interface Definition<T extends RecordType> {
   belongsTo: 'household' | 'author' | 'private';
   /** Can be saved and backed up without Pro. */
   free?: true;
+  /** The fields that are more than one cell. */
+  cells?: { [Field in keyof Fields<T>]?: CellLayout<Fields<T>[Field]> };
+  /** What to show, by its path, in place of a value that only a newer app knows. */
+  standIns?: Record<string, unknown>;
+  /** For a record that holds copies of foods, which are brought up to date whenever it is read. */
+  foods?: {
+    /** What was eaten keeps its recipe. */
+    tense: 'eaten' | 'current';
+    map: (fields: Fields<T>, update: <Held extends Food>(food: Held) => Held) => Partial<Fields<T>>;
+  };
   index: (fields: Fields<T>) => RecordIndex;
+}
+
+const itself = (id: string) => id;
+const idOf = ({ id }: { id: string }) => id;
+
+const foodKeySchema = z.object({
+  scanId: foodSchema.shape.scanId,
+  product: foodSchema.shape.product.pick({ name: true, ingredients: true }),
+});
+
+function foodWith<Held extends Food>(...parts: (keyof Held & string)[]): ItemOptions<Held> {
+  function keyOf(stored: unknown): string {
+    const { data } = foodKeySchema.safeParse(stored);
+    return data ? keyOfFood(data) : '';
+  }
+  return { keyOf, parts, pack: packFood };
 }
 
 export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
   pet: {
     schema: petSchema,
     belongsTo: 'household',
+    cells: { sensitivities: set('sensitivity', (tag: string) => tag.toLowerCase()) },
+    standIns: { sex: 'female', breeding: 'none', activity: 'normal', bodyScore: 5, mealsPerDay: 2 },
     index: ({ photoId }) => ({ photoIds: photoId ? [photoId] : [] }),
   },
   scan: {
     schema: scanSchema,
     belongsTo: 'author',
-    index: ({ createdAt, saved, barcode, photoIds }) => ({
-      time: createdAt,
-      kind: saved ? 'saved' : null,
-      barcode,
-      photoIds,
+    cells: {
+      petIds: set('pet', itself),
+      sources: set('source', idOf),
+      removedSourceIds: set('removed', itself),
+      corrections: set('correction', ({ field }: { field: string }) => field),
+      listEdits: set('edit', idOf),
+    },
+    index: (scan) => ({
+      time: scan.createdAt,
+      kind: scan.saved ? 'saved' : null,
+      barcode: scan.barcode,
+      photoIds: photoIdsIn(scan),
     }),
   },
-  plan: { schema: planSchema, belongsTo: 'household', index: ({ petId }) => ({ petId }) },
+  keptFood: {
+    schema: keptFoodSchema,
+    belongsTo: 'household',
+    // Deleting a scan writes one, and deleting is free.
+    free: true,
+    cells: { versions: set('version', idOf) },
+    index: () => ({}),
+  },
+  plan: {
+    schema: planSchema,
+    belongsTo: 'household',
+    cells: {
+      mainFood: keyedItem('main', foodWith<MainFood>('kcalPerKg', 'acceptsEstimate', 'amount')),
+      fixedFoods: keyedList(
+        'fixed',
+        foodWith<FixedFood>('kcalPerKg', 'acceptsEstimate', 'servingsPerDay', 'servingGrams'),
+      ),
+    },
+    foods: {
+      tense: 'current',
+      map: ({ mainFood, fixedFoods }, update) => ({
+        mainFood: mainFood && update(mainFood),
+        fixedFoods: fixedFoods.map(update),
+      }),
+    },
+    index: ({ petId }) => ({ petId }),
+  },
   meal: {
     schema: mealSchema,
     belongsTo: 'author',
+    cells: { foods: keyedList('food', foodWith<MealFood>('grams', 'kcalPerKg')) },
+    standIns: { 'reaction.kind': 'other', 'reaction.severity': 3 },
+    foods: { tense: 'eaten', map: ({ foods }, update) => ({ foods: foods.map(update) }) },
     index: ({ petId, at, reaction }) => ({ petId, time: at, kind: reaction && 'reaction' }),
   },
   care: {
@@ -86,6 +154,8 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
   trial: {
     schema: trialSchema,
     belongsTo: 'household',
+    cells: { foods: keyedList('food', foodWith<Food>()) },
+    foods: { tense: 'current', map: ({ foods }, update) => ({ foods: foods.map(update) }) },
     index: ({ petId, startDay }) => ({ petId, time: Date.parse(startDay) }),
   },
   itchScore: {
@@ -96,6 +166,7 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
   challenge: {
     schema: challengeSchema,
     belongsTo: 'household',
+    foods: { tense: 'current', map: ({ food }, update) => ({ food: update(food) }) },
     index: ({ petId, startDay }) => ({ petId, time: Date.parse(startDay) }),
   },
   vet: { schema: vetSchema, belongsTo: 'household', free: true, index: () => ({}) },
@@ -103,4 +174,13 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
 
 export function isRecordType(name: string): name is RecordType {
   return Object.hasOwn(RECORD_TYPES, name);
+}
+
+export function foodsHeldBy<T extends RecordType>(type: T, fields: Fields<T>): Food[] {
+  const held: Food[] = [];
+  RECORD_TYPES[type].foods?.map(fields, (food) => {
+    held.push(food);
+    return food;
+  });
+  return held;
 }

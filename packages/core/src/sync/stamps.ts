@@ -7,12 +7,15 @@ export function latestStamp(cells: Cells | null): number {
   return Object.values(cells ?? {}).reduce((latest, [stamp]) => Math.max(latest, stamp), 0);
 }
 
+export function isBlank(value: unknown): boolean {
+  return value === null || value === false || isSameValue(value, []);
+}
+
 /**
  * A field left blank is no choice yet, so it gets the lowest stamp. When two members each start a
  * pet's plan, the later one's blanks then can't erase what the other chose.
  */
 export function stampNew(cells: Cells, values: Record<string, unknown>, now: number): Cells {
-  const isBlank = (value: unknown) => value === null || value === false || isSameValue(value, []);
   const unchosen = mapToCells(values, (value) => [0, value]);
   const chosen = Object.entries(values).filter(([, value]) => !isBlank(value));
   return stampEdit({ ...unchosen, ...cells }, Object.fromEntries(chosen), now);

@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { idSchema } from '../values/schemas';
 import { cellsSchema } from './cells';
 
-/** Of a record's cells as JSON. A scan of six full labels takes about a third of it. */
+/** The shape of records' cells. Devices and server must agree on it before they sync. */
+export const RECORD_FORMAT = 2;
+
+/** Of a record's cells as JSON. A scan of six photos takes about a tenth of it. */
 export const MAX_RECORD_CHARS = 500_000;
 
 /** A record as it travels, in either direction. */

@@ -7,4 +7,6 @@ export type Kept<Fields> = Fields & {
   authorId: string | null;
   updatedAt: number;
   syncState: SyncState;
+  /** A newer version of the app wrote something in it that this one can't read. */
+  needsUpdate: boolean;
 };

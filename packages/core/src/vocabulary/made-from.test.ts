@@ -21,7 +21,13 @@ test('names each protein and grain once, in English', () => {
 test('quotes the terms whose source is not given', () => {
   expect(sourcesOf(['Meat and animal derivatives (4% lamb)', 'Cereals', 'Minerals'])).toEqual({
     proteins: ['lamb'],
-    grains: [],
+    grains: ['grains'],
     vague: ['Meat and animal derivatives (4% lamb)', 'Cereals'],
   });
+});
+
+test('a group is a source too', () => {
+  expect(sourcesOf(['Ocean whitefish', 'fish meal', 'poultry fat', 'brown rice']).proteins).toEqual(
+    ['white fish', 'fish', 'poultry'],
+  );
 });

@@ -1,6 +1,6 @@
-import { mentionsIn } from './mentions';
+import { isPresent, mentionsIn, type Mention } from './mentions';
 import { splitNames } from './terms/term';
-import { couldHide, isWithin, termOf } from './terms/terms';
+import { couldHide, FOODS, isWithin, termOf } from './terms/terms';
 import { stemOf } from './words/lexicon';
 
 /** What a food is made from. Proteins and grains are names that work as sensitivity tags. */
@@ -20,11 +20,18 @@ function nameOf(id: string, printed: string): string {
   return splitNames(en).find((name) => stemOf(name) === stemOf(printed)) ?? printed;
 }
 
+/** "Poultry" and "cereals" were eaten too, though they don't say of what kind. "Meat" says too little. */
+function namesSource(mention: Mention): boolean {
+  return isPresent(mention) && mention.id in FOODS && termOf(mention.id).kind !== 'part';
+}
+
 export function sourcesOf(ingredients: readonly string[]): Sources {
   const mentions = ingredients.flatMap(mentionsIn);
   const namedWithin = (groups: string[]) =>
     mentions
-      .filter(({ id, status }) => status === 'named' && groups.some((group) => isWithin(id, group)))
+      .filter(
+        (mention) => namesSource(mention) && groups.some((group) => isWithin(mention.id, group)),
+      )
       .map(({ id, token }) => nameOf(id, token.word));
   const vague = mentions
     .filter(({ status }) => status === 'vague')

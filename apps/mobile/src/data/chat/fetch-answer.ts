@@ -25,9 +25,9 @@ export async function fetchAnswer(
   { records, api, clock, newId }: AnswerOptions,
   { id, petId, at, text, scanId, notAnEmergency }: OpenQuestion & { petId: string },
 ): Promise<Outcome> {
-  const [pets, scan, meals, messages] = await Promise.all([
+  const [pets, scannedFood, meals, messages] = await Promise.all([
     records.list('pet'),
-    scanId === null ? null : records.get('scan', scanId),
+    scanId === null ? null : records.food(scanId),
     records.list('meal', { petId, limit: MEALS_IN_CONTEXT }),
     records.list('chat', { petId, limit: MESSAGES_IN_CONTEXT }),
   ]);
@@ -39,7 +39,7 @@ export async function fetchAnswer(
     pet,
     meals,
     messages,
-    scannedFood: scan?.product ?? null,
+    scannedFood,
     ...when,
   });
   const namedPets = petsNamedIn(text, pets).map(({ name, species }) => ({ name, species }));

@@ -1,8 +1,10 @@
 import type { Database } from '../../ports/storage';
-import { inTransaction } from './connection';
+import { inTransaction, type Query } from './connection';
+
+export type Migration = string | ((query: Query) => Promise<void>);
 
 /** Throws, and changes nothing, if the database can't be read or a newer app wrote it. */
-export async function migrate(database: Database, migrations: string[]): Promise<void> {
+export async function migrate(database: Database, migrations: Migration[]): Promise<void> {
   const [row] = await database.query<{ user_version: number }>('pragma user_version', []);
   const version = row?.user_version ?? 0;
   if (version > migrations.length) {
@@ -11,7 +13,11 @@ export async function migrate(database: Database, migrations: string[]): Promise
   if (version === migrations.length) return;
 
   await inTransaction(database, async () => {
-    for (const migration of migrations.slice(version)) await database.script(migration);
+    for (const migration of migrations.slice(version)) {
+      await (typeof migration === 'string'
+        ? database.script(migration)
+        : migration(database.query));
+    }
     await database.script(`pragma user_version = ${migrations.length}`);
   });
 }

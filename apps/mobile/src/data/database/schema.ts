@@ -1,5 +1,8 @@
+import type { Migration } from './migrate';
+import { upgradeFormat1 } from './upgrade-format-1';
+
 /** A database's `user_version` counts the steps that it has had. Only append to a released list. */
-export const MIGRATIONS = [
+export const MIGRATIONS: Migration[] = [
   `
   create table households (
     key integer primary key,
@@ -55,4 +58,18 @@ export const MIGRATIONS = [
     primary key (collection, key)
   ) strict;
   `,
+  `
+  alter table records add column menu text;
+  -- How much of the row this version can read. Any but 'whole' is indexed again at each start.
+  alter table records add column readable text not null default 'none';
+  -- A scan's derived food, and the edition of the reader that derived it.
+  alter table records add column food text;
+  alter table records add column food_edition text;
+
+  create index records_by_menu on records (household, type, pet_id, menu, time, deleted)
+    where deleted = 0 and menu is not null;
+  create index records_of_newer_apps on records (household, type, id)
+    where readable <> 'whole' and cells is not null;
+  `,
+  upgradeFormat1,
 ];

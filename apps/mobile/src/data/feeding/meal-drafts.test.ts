@@ -15,7 +15,7 @@ async function withDraft() {
     scanId: null,
     savedAt: 0,
     entry: {
-      when: { day: '', time: '07:40', openedAt: 0 },
+      when: { day: '', time: '07:40', openedAt: 0, utcOffsetMinutes: 60 },
       unitSystem: 'us',
       foods: [foodEntryOf(null, '5,')],
       reaction: null,

@@ -1,8 +1,8 @@
-import { mealEntrySchema } from '@pfs/core/diary/feeding/entries';
+import { mealEntrySchema, withKnownEnergy } from '@pfs/core/diary/feeding/entries';
 import { DAY_MS } from '@pfs/core/values/days';
 import { idSchema, instantSchema } from '@pfs/core/values/schemas';
 import { z } from 'zod';
-import type { HouseholdData, LocalCollection, LocalStore } from '../household-data';
+import type { HouseholdData, LocalCollection, LocalStore, Records } from '../household-data';
 
 const KEPT_FOR_MS = 7 * DAY_MS;
 
@@ -30,6 +30,19 @@ export function discardMealDraft(local: LocalStore, mealId: string): Promise<voi
   return local.remove(MEAL_DRAFTS, mealId);
 }
 
+/** A label may have been corrected since the draft was left. */
+async function withCurrentFoods(records: Records, draft: MealDraft): Promise<MealDraft> {
+  const foods = await Promise.all(
+    draft.entry.foods.map(async (food) => {
+      const [current] = await records.currentFoods(
+        food.chosen ? [{ ...food.chosen, kcalPerKg: food.chosen.product.kcalPerKg }] : [],
+      );
+      return { ...food, chosen: current ? withKnownEnergy(current) : null };
+    }),
+  );
+  return { ...draft, entry: { ...draft.entry, foods } };
+}
+
 /** Also discards any pet's drafts that are over a week old or already saved. */
 export async function loadMealDrafts(
   { local, records }: HouseholdData,
@@ -41,7 +54,7 @@ export async function loadMealDrafts(
     const isSpent =
       now - draft.savedAt > KEPT_FOR_MS || (await records.get('meal', draft.mealId)) !== null;
     if (isSpent) await discardMealDraft(local, draft.mealId);
-    else if (draft.petId === petId) drafts.push(draft);
+    else if (draft.petId === petId) drafts.push(await withCurrentFoods(records, draft));
   }
   return drafts;
 }

@@ -1,14 +1,15 @@
 import { doubleFedIds } from '@pfs/core/diary/feeding/intake';
-import { BLANK_PRODUCT } from '@pfs/core/food/product';
-import { newScan } from '@pfs/core/reading/scan/scan';
 import { MINUTE_MS } from '@pfs/core/values/days';
-import { expect, test } from 'vitest';
+import { momentAt } from '@pfs/core/values/moment';
+import { describe, expect, test } from 'vitest';
+import { scanWith } from '../../../../../packages/core/test/sample-foods';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
-import { add } from '../../../test/edit-records';
+import { mending, setting } from '../../../../../packages/core/test/scan-steps';
+import { add, editScan, removeScan } from '../../../test/edit-records';
 import { serverForThisFile, sharedHousehold } from '../../../test/shared-household';
 import { openTestData } from '../../../test/test-data';
 import { syncInTurn } from '../../../test/test-device';
-import { findRecentMeal, loadFeedingToday } from './meals';
+import { findRecentMeal, loadFeedingToday, loadMealDays } from './meals';
 
 const server = await serverForThisFile();
 const at = Date.parse('2027-01-08T02:30Z');
@@ -46,15 +47,40 @@ test('when two members each log breakfast, both are kept and flagged', async () 
   expect(doubleFedIds(await second.records.list('meal', { petId }))).toEqual(new Set(ids));
 });
 
-test('repeating a meal takes its scan as since corrected', async () => {
-  const { records, pet } = await fedOnce();
-  const product = { ...BLANK_PRODUCT, name: 'Kibble', kcalPerKg: 3800, ingredients: ['Salmon'] };
-  const scanId = await add({ records }, 'scan', newScan({ createdAt: 0, petIds: [], product }));
-  const misread = { name: 'Kibble', scanId, grams: 30, kcalPerKg: 380, ingredients: ['Salt'] };
-  await add({ records }, 'meal', sampleMeal(pet.id, { at: at + 1, foods: [misread] }));
+test('a dinner logged in Los Angeles stays on its day in London', async () => {
+  const data = await openTestData();
+  const petId = await add(data, 'pet', samplePet());
+  await add(data, 'meal', sampleMeal(petId, momentAt(at, 'America/Los_Angeles')));
+  expect(
+    await loadMealDays(data.records, petId, ['2027-01-01', '2027-01-07'], 'Europe/London'),
+  ).toMatchObject([{ day: '2027-01-07' }]);
+  expect(
+    await loadMealDays(data.records, petId, ['2027-01-08', '2027-01-08'], 'Europe/London'),
+  ).toEqual([]);
+});
 
-  expect(await loadFeedingToday(records, pet, '2027-01-08', 'UTC')).toMatchObject({
-    lastMeal: { foods: [misread] },
-    usual: [{ grams: 30, kcalPerKg: 3800, ingredients: ['Salmon'] }],
-  });
+describe.each([
+  ['a misreading', '', ['Salmon']],
+  ['a new recipe', 'second', ['Salt']],
+])('a scan whose list is edited as %s', (_case, recipe, eaten) => {
+  test.each(['kept', 'deleted'])(
+    'and then %s is served as it is now, and leaves logged calories alone',
+    async (fate) => {
+      const { records, pet } = await fedOnce();
+      const data = { records };
+      const scanId = await add(data, 'scan', scanWith({ kcalPerKg: 380, ingredients: ['Salt'] }));
+      const foods = [{ ...(await records.food(scanId)), grams: 30, kcalPerKg: 380 }];
+      await add(data, 'meal', sampleMeal(pet.id, { at: at + 1, foods }));
+      await editScan(data, scanId, (seen) => ({
+        ...mending('Salt', 'Salmon')(setting({ kcalPerKg: 3800 })(seen)),
+        recipe,
+      }));
+      if (fate === 'deleted') await removeScan(data, scanId);
+
+      expect(await loadFeedingToday(records, pet, '2027-01-08', 'UTC')).toMatchObject({
+        lastMeal: { foods: [{ kcalPerKg: 380, product: { ingredients: eaten }, otherLists: [] }] },
+        usual: [{ grams: 30, kcalPerKg: 3800, product: { ingredients: ['Salmon'] } }],
+      });
+    },
+  );
 });

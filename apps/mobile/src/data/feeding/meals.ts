@@ -2,22 +2,16 @@ import {
   intakeOf,
   mealsByDay,
   SAME_FEED_MS,
-  spanOfDays,
   type Intake,
   type MealDay,
 } from '@pfs/core/diary/feeding/intake';
 import type { Meal, MealFood } from '@pfs/core/diary/feeding/meal';
 import type { ResolvedPlan } from '@pfs/core/diary/feeding/portions';
-import {
-  copyOfFood,
-  distinctFoods,
-  usualMeal,
-  type FeedingHabits,
-} from '@pfs/core/diary/feeding/usual-meal';
+import { distinctFoods, usualMeal, type FeedingHabits } from '@pfs/core/diary/feeding/usual-meal';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
+import { loadDays } from '../day-pages';
 import type { Records } from '../household-data';
-import { loadCurrentLabels } from './current-labels';
 import { loadPlan } from './plans';
 
 export interface FeedingToday {
@@ -27,16 +21,15 @@ export interface FeedingToday {
   usual: MealFood[] | null;
 }
 
-/** A meal's own copies are history. Repeating them would carry a misread label on for ever. */
-async function withCurrentLabels(records: Records, meal: Meal | null): Promise<Meal | null> {
-  if (meal === null) return null;
-  const labels = await loadCurrentLabels(records, meal.foods);
-  const foods = meal.foods.map((food) => {
-    const label = food.scanId === null ? undefined : labels.get(food.scanId);
-    if (!label) return food;
-    return { ...food, ...copyOfFood(label, food.scanId, label.kcalPerKg ?? food.kcalPerKg) };
-  });
-  return { ...meal, foods };
+/** Served again, a food has its newest recipe and calories. */
+async function atPresent(records: Records, eaten: MealFood[]): Promise<MealFood[]> {
+  return (await records.currentFoods(eaten)).map((food) =>
+    food.scanId === null ? food : { ...food, kcalPerKg: food.product.kcalPerKg ?? food.kcalPerKg },
+  );
+}
+
+async function servedAgain(records: Records, meal: Meal | null): Promise<Meal | null> {
+  return meal && { ...meal, foods: await atPresent(records, meal.foods) };
 }
 
 export async function loadFeedingToday(
@@ -47,21 +40,21 @@ export async function loadFeedingToday(
 ): Promise<FeedingToday> {
   const [plan, meals, [lastMeal = null]] = await Promise.all([
     loadPlan(records, pet, today),
-    records.list('meal', { petId: pet.id, ...spanOfDays(today, today, timeZone) }),
+    loadDays(records, 'meal', { petId: pet.id, days: [today, today], timeZone }),
     records.list('meal', { petId: pet.id, limit: 1 }),
   ]);
-  const usual = usualMeal(plan, await withCurrentLabels(records, lastMeal));
+  const usual = usualMeal(plan, await servedAgain(records, lastMeal));
   return { plan, intake: intakeOf(meals), lastMeal, usual };
 }
 
 export async function loadMealDays(
   records: Records,
   petId: string,
-  [first, last]: [Day, Day],
+  days: [Day, Day],
   timeZone: string,
 ): Promise<MealDay<Stored<'meal'>>[]> {
-  const span = spanOfDays(first, last, timeZone);
-  return mealsByDay(await records.list('meal', { petId, ...span, oldestFirst: true }), timeZone);
+  const newestFirst = await loadDays(records, 'meal', { petId, days, timeZone });
+  return mealsByDay(newestFirst.reverse(), timeZone);
 }
 
 /** Looks ahead as well, since another member's clock may run fast. */
@@ -89,7 +82,7 @@ export async function loadFeedingHabits(
   return {
     plan,
     mealsPerDay: pet.mealsPerDay,
-    recentFoods: distinctFoods(meals),
-    lastMeal: await withCurrentLabels(records, meals[0] ?? null),
+    recentFoods: await atPresent(records, distinctFoods(meals)),
+    lastMeal: await servedAgain(records, meals[0] ?? null),
   };
 }

@@ -1,111 +1,92 @@
-import type { Plan } from '@pfs/core/diary/feeding/plan';
-import { BLANK_PRODUCT } from '@pfs/core/food/product';
-import { newScan } from '@pfs/core/reading/scan/scan';
 import { expect, test } from 'vitest';
-import { DOG, mainFood } from '../../../../../packages/core/test/sample-plans';
-import { sampleMeal } from '../../../../../packages/core/test/sample-records';
-import { add, remove } from '../../../test/edit-records';
+import { mainFood } from '../../../../../packages/core/test/sample-plans';
+import { editPlan } from '../../../test/edit-records';
 import { serverForThisFile, sharedHousehold } from '../../../test/shared-household';
-import { openTestData } from '../../../test/test-data';
 import { syncInTurn } from '../../../test/test-device';
-import type { HouseholdData } from '../household-data';
-import { loadFeedingToday } from './meals';
-import { loadPlan, planCorrectionChanges, planEditChange } from './plans';
+import { loadPlan } from './plans';
 
-const TODAY = '2027-01-07';
-const lamb = { ...BLANK_PRODUCT, name: 'Lamb', kcalPerKg: 3500, ingredients: ['Lamb'] };
 const server = await serverForThisFile();
 
-async function planOf({ records }: HouseholdData, petId: string) {
-  return loadPlan(records, (await records.get('pet', petId))!, TODAY);
-}
-
-async function editPlan(data: HouseholdData, petId: string, edit: Partial<Plan>) {
-  const { choices } = await planOf(data, petId);
-  expect(await data.records.write([await planEditChange(data.records, choices, edit)])).toBe(
-    'saved',
-  );
-}
-
-async function planLamb(data: HouseholdData, petId: string) {
-  const scanId = await add(data, 'scan', newScan({ createdAt: 0, petIds: [petId], product: lamb }));
-  await editPlan(data, petId, { mainFood: mainFood(lamb, scanId) });
-  return scanId;
-}
-
-async function correct({ records }: HouseholdData, id: string, kcalPerKg: number) {
-  const product = { ...lamb, kcalPerKg, ingredients: ['Lamb', 'Chicken fat'] };
-  const before = (await records.get('scan', id))!;
-  await records.write([
-    { action: 'update', type: 'scan', id, before, after: { product } },
-    ...(await planCorrectionChanges(records, id, product)),
-  ]);
-  return product;
-}
-
-test('a corrected, then deleted, scan changes the plan and never the meals already logged', async () => {
-  const data = await openTestData();
-  const petId = await add(data, 'pet', DOG);
-  const scanId = await planLamb(data, petId);
-  const today = async () =>
-    loadFeedingToday(data.records, (await data.records.get('pet', petId))!, TODAY, 'UTC');
-  await add(
-    data,
-    'meal',
-    sampleMeal(petId, { foods: [{ ...(await today()).usual![0]!, grams: 100 }] }),
-  );
-
-  const expected = {
-    usual: [{ grams: 132.375, kcalPerKg: 4000, ingredients: ['Lamb', 'Chicken fat'] }],
-    intake: { kcal: 350 },
-    lastMeal: { foods: [{ ingredients: ['Lamb'] }] },
-  };
-  await correct(data, scanId, 4000);
-  expect(await today()).toMatchObject(expected);
-  await remove(data, 'scan', scanId);
-  expect(await today()).toMatchObject(expected);
+const wet = mainFood({ name: 'Pâté', kcalPerKg: 900 });
+const kibble = mainFood({ kcalPerKg: 4100 });
+const fixed = (name) => ({
+  ...mainFood({ name, kcalPerKg: 1000 }),
+  servingsPerDay: 1,
+  servingGrams: 10,
+});
+const adding =
+  (name) =>
+  ({ fixedFoods }) => ({ fixedFoods: [...fixedFoods, fixed(name)] });
+const weighingOut = (plan) => ({
+  mainFood: { ...plan.mainFood, amount: { per: 'meal', grams: 140 } },
+});
+const doublingPouch = ({ fixedFoods }) => ({
+  fixedFoods: fixedFoods.map((food) =>
+    food.product.name === 'Pouch' ? { ...food, servingsPerDay: 2 } : food,
+  ),
 });
 
-test('a food that is chosen again forgets the corrections from its first time', async () => {
-  const data = await openTestData();
-  const petId = await add(data, 'pet', DOG);
-  const scanId = await planLamb(data, petId);
-  await correct(data, scanId, 3600);
-  await editPlan(data, petId, { mainFood: null });
-  await editPlan(data, petId, { mainFood: mainFood(await correct(data, scanId, 3700), scanId) });
-  await remove(data, 'scan', scanId);
-  expect((await planOf(data, petId)).main?.kcalPerKg).toBe(3700);
+/** Gives each food's name and grams a day, once two members' edits have met, in both orders. */
+async function merged(start, ...edits) {
+  const results = [];
+  for (const [earlier, later] of [edits, edits.toReversed()]) {
+    const { first, second, petId } = await sharedHousehold(server);
+    if (start) await editPlan(first, petId, () => start);
+    await syncInTurn(first, second);
+    await editPlan(first, petId, earlier);
+    await server.advanceClock(1000);
+    await editPlan(second, petId, later);
+    await syncInTurn(first, second, first);
+    const { portions } = await loadPlan(
+      first.records,
+      await first.records.get('pet', petId),
+      '2027-01-07',
+    );
+    results.push(
+      Object.fromEntries(portions.map(({ name, gramsPerDay }) => [name, Math.round(gramsPerDay)])),
+    );
+  }
+  expect(results[1]).toEqual(results[0]);
+  return results[0];
+}
+
+test('two members who each start a plan get one plan with both choices', async () => {
+  expect(
+    await merged(
+      null,
+      () => ({ mainFood: kibble }),
+      () => ({ kcalTarget: 205 }),
+    ),
+  ).toEqual({ Kibble: 50 });
+  expect(await merged(null, adding('Chew'), adding('Pouch'))).toEqual({ Chew: 10, Pouch: 10 });
 });
 
-test('two members who each start a plan offline get one plan with both choices', async () => {
-  const { first, second, petId } = await sharedHousehold(server);
-  await planLamb(first, petId);
-  await editPlan(second, petId, { kcalTarget: 210 });
-  await syncInTurn(first, second, first);
-  expect(await planOf(first, petId)).toMatchObject({ kcalTarget: 210, main: { gramsPerDay: 60 } });
+test('one member’s grams of wet food neither land on the kibble that another chose nor undo the choice', async () => {
+  expect(await merged({ mainFood: wet }, weighingOut, () => ({ mainFood: kibble }))).toEqual({
+    Kibble: 60,
+  });
 });
 
-test('one member’s grams of wet food never land on the kibble that another chose', async () => {
-  const { first, second, petId } = await sharedHousehold(server);
-  const wet = mainFood({ name: 'Pâté', kcalPerKg: 900 });
-  await editPlan(first, petId, { mainFood: wet });
-  await syncInTurn(first, second);
-
-  await editPlan(first, petId, { mainFood: { ...wet, amount: { per: 'meal', grams: 140 } } });
-  server.advanceClock(1000);
-  await editPlan(second, petId, { mainFood: mainFood({ kcalPerKg: 4100 }) });
-  await syncInTurn(first, second, first);
-  expect((await planOf(first, petId)).main).toMatchObject({ name: 'Kibble', gramsPerMeal: 30 });
+test('removing or adding one food survives an edit of another', async () => {
+  const start = { fixedFoods: [fixed('Chew'), fixed('Pouch')] };
+  const removingChew = ({ fixedFoods }) => ({ fixedFoods: fixedFoods.slice(1) });
+  expect(await merged(start, removingChew, doublingPouch)).toEqual({ Pouch: 20 });
+  expect(await merged(start, adding('Treat'), doublingPouch)).toEqual({
+    Chew: 10,
+    Pouch: 20,
+    Treat: 10,
+  });
 });
 
-test('correcting a scan offline does not undo another member’s change of food', async () => {
-  const { first, second, petId } = await sharedHousehold(server);
-  const scanId = await planLamb(first, petId);
-  await syncInTurn(first, second);
-
-  await editPlan(second, petId, { mainFood: mainFood({ name: 'Venison' }) });
-  server.advanceClock(1000);
-  await correct(first, scanId, 4000);
-  await syncInTurn(second, first);
-  expect((await planOf(first, petId)).main?.name).toBe('Venison');
+test('a food that is chosen again starts without its old amount', async () => {
+  const { first, petId } = await sharedHousehold(server);
+  for (const edit of [
+    () => ({ mainFood: wet }),
+    weighingOut,
+    () => ({ mainFood: kibble }),
+    () => ({ mainFood: wet }),
+  ]) {
+    await editPlan(first, petId, edit);
+  }
+  expect((await first.records.get('plan', petId)).mainFood).toEqual(wet);
 });

@@ -1,4 +1,5 @@
 import { deleteAccount, requestDeletionCode } from '@pfs/core/api/account';
+import { addPhoto, NO_PRINT } from '@pfs/core/reading/scan/add-source';
 import { newScan } from '@pfs/core/reading/scan/scan';
 import { backUpHousehold } from '@pfs/server/test/household-backup';
 import { ok } from '@pfs/server/test/test-server';
@@ -59,7 +60,11 @@ it('removes a photo only when no record, draft or open form holds it', async () 
   const [deleted, saved, drafted, inForm] = await Promise.all(
     [1, 2, 3, 4].map(() => data.photos.keep(SAMPLE_PHOTO)),
   );
-  const scanOf = (photoIds) => newScan({ createdAt: 1, petIds: [], photoIds });
+  const scanOf = (photoIds) =>
+    photoIds.reduce(
+      (scan, photoId) => addPhoto(scan, { photoId, print: NO_PRINT, showsFood: false }, 1),
+      newScan({ createdAt: 1, petIds: [] }),
+    );
   const scanId = await add(data, 'scan', scanOf([deleted, saved]));
   await add(data, 'scan', scanOf([saved]));
   await data.local.put({ name: 'drafts', schema: z.array(z.string()) }, 'draft', [drafted]);

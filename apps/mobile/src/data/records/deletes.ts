@@ -4,7 +4,7 @@ import { HAS_LISTED_KEY, keysParameter } from './record-rows';
 
 const IS_HELD = 'deleted = 1 and cells is not null';
 const TOMBSTONE = `state = 'waiting', deleted = 1, updated_at = 0, pet_id = null, kind = null,
-  time = 0, barcode = null, photo_ids = null, cells = null`;
+  time = 0, barcode = null, photo_ids = null, cells = null, menu = null, food = null`;
 
 /** Hides the records. Nothing is sent or lost until the delete is made final. */
 export async function holdDeletes({ query, household }: Rows, keys: RecordKey[]): Promise<void> {

@@ -1,9 +1,10 @@
-import { toFields } from '@pfs/core/sync/record-fields';
+import { readRecord } from '@pfs/core/sync/newer-records';
 import type { RecordType, Stored } from '@pfs/core/sync/record-types';
 import { latestStamp } from '@pfs/core/sync/stamps';
+import type { SyncState } from '@pfs/core/values/kept';
 import type { SqlValue } from '../../ports/storage';
 import type { Rows } from '../database/household-copy';
-import type { RecordQuery, Tally } from '../household-data';
+import type { RecordQuery } from '../household-data';
 import {
   fromRow,
   RECORD_COLUMNS,
@@ -16,20 +17,22 @@ import {
 const IS_VISIBLE = `deleted = 0 and (pet_id is null or pet_id not in (
   select id from records where household = ?1 and type = 'pet' and deleted <> 0))`;
 
-const SCAN_IS_FOR_PET = `? in (select value from json_each(cells, '$.petIds[1]'))`;
+const SCAN_IS_FOR_PET = `cells ->> ('$."pet:' || ? || '"[1]') is not null`;
 
 type Condition = [clause: string, ...parameters: SqlValue[]];
 
-function filterOf(
+export function filterOf(
   type: RecordType,
   query: RecordQuery,
 ): { filter: string; parameters: SqlValue[] } {
-  const { petId, kind, barcode, from, to, after, oldestFirst } = query;
+  const { id, petId, kind, barcode, scanId, from, to, after, oldestFirst } = query;
   const conditions: (Condition | false)[] = [
     ['type = ?', type],
+    id !== undefined && ['id = ?', id],
     petId !== undefined && [type === 'scan' ? SCAN_IS_FOR_PET : 'pet_id = ?', petId],
     kind !== undefined && ['kind = ?', kind],
     barcode !== undefined && ['barcode = ?', barcode],
+    scanId !== undefined && ['menu is not null and instr(menu, ?)', scanId],
     from !== undefined && ['time >= ?', from],
     to !== undefined && ['time < ?', to],
     after !== undefined && [`(time, id) ${oldestFirst ? '>' : '<'} (?, ?)`, after.time, after.id],
@@ -41,11 +44,21 @@ function filterOf(
   };
 }
 
-function toStored<T extends RecordType>(type: T, record: LocalRecord): Stored<T> | null {
+export function syncStateOf(state: LocalRecord['state']): SyncState {
+  return state === 'synced' || state === 'waiting' ? state : 'refused';
+}
+
+export function toStored<T extends RecordType>(type: T, record: LocalRecord): Stored<T> | null {
   const { id, authorId, state, cells } = record;
-  const fields = cells && toFields(type, cells);
-  const syncState = state === 'synced' || state === 'waiting' ? state : 'refused';
-  return fields && { ...fields, id, authorId, updatedAt: latestStamp(cells), syncState };
+  const read = cells && readRecord(type, cells);
+  if (read === null) return null;
+  const marks = { id, authorId, updatedAt: latestStamp(cells), syncState: syncStateOf(state) };
+  return { ...read.fields, ...marks, needsUpdate: read.needsUpdate };
+}
+
+export function orderOf({ oldestFirst, limit = -1 }: RecordQuery): string {
+  const direction = oldestFirst ? 'asc' : 'desc';
+  return `order by time ${direction}, id ${direction} limit ${limit}`;
 }
 
 export async function getRecord<T extends RecordType>(
@@ -63,31 +76,31 @@ export async function listRecords<T extends RecordType>(
   query: RecordQuery = {},
 ): Promise<Stored<T>[]> {
   const { filter, parameters } = filterOf(type, query);
-  const direction = query.oldestFirst ? 'asc' : 'desc';
-  const records = await selectRecords(
-    rows,
-    `${filter} order by time ${direction}, id ${direction} limit ?`,
-    [...parameters, query.limit ?? -1],
-  );
+  const records = await selectRecords(rows, `${filter} ${orderOf(query)}`, parameters);
   return records.map((record) => toStored(type, record)).filter((stored) => stored !== null);
 }
 
-export async function tallyRecords<T extends RecordType>(
-  rows: Rows,
-  type: T,
-  field: string,
-  query: RecordQuery = {},
-): Promise<Tally<T>[]> {
-  const { filter, parameters } = filterOf(type, query);
-  const groups = await rows.query<RecordRow & Omit<Tally<T>, 'record'>>(
-    `select ${RECORD_COLUMNS}, count, firstAt, lastAt from (
-       select rowid as sample, count(*) as count, min(time) as firstAt, max(time) as lastAt
-       from records where household = ? and ${filter} group by cells -> ?
-     ) cross join records on records.rowid = sample`,
-    [rows.household, ...parameters, `$.${field}[1]`],
-  );
-  return groups.flatMap(({ count, firstAt, lastAt, ...row }) => {
-    const record = toStored(type, fromRow(row));
-    return record ? [{ record, count, firstAt, lastAt }] : [];
+interface MealTally {
+  first: Stored<'meal'>;
+  last: Stored<'meal'>;
+  count: number;
+}
+
+export async function tallyMeals(rows: Rows, query: RecordQuery): Promise<MealTally[]> {
+  const { filter, parameters } = filterOf('meal', query);
+  // Beside a lone min or max, SQLite takes the other columns from the row that has it.
+  const ends = (end: 'min' | 'max') =>
+    rows.query<RecordRow & { count: number; menu: string }>(
+      `select ${RECORD_COLUMNS}, menu, count from (
+         select rowid as sample, count(*) as count, ${end}(time) from records indexed by records_by_menu
+         where household = ? and menu is not null and ${filter} group by menu
+       ) cross join records on records.rowid = sample`,
+      [rows.household, ...parameters],
+    );
+  const [firsts, lasts] = await Promise.all([ends('min'), ends('max')]);
+  const lastByMenu = new Map(lasts.map((row) => [row.menu, toStored('meal', fromRow(row))]));
+  return firsts.flatMap((row) => {
+    const [first, last] = [toStored('meal', fromRow(row)), lastByMenu.get(row.menu)];
+    return first && last ? [{ first, last, count: row.count }] : [];
   });
 }

@@ -1,6 +1,14 @@
 import type { RefusedEdit } from '@pfs/core/api/sync';
+import { menuKey } from '@pfs/core/food/food';
 import type { Cells } from '@pfs/core/sync/cells';
-import { indexOf } from '@pfs/core/sync/record-fields';
+import { readRecord } from '@pfs/core/sync/newer-records';
+import {
+  foodsHeldBy,
+  isRecordType,
+  RECORD_TYPES,
+  type RecordIndex,
+  type RecordType,
+} from '@pfs/core/sync/record-types';
 import { latestStamp } from '@pfs/core/sync/stamps';
 import { byKey, type RecordKey, type SyncedRecord } from '@pfs/core/sync/synced-record';
 import type { SqlValue } from '../../ports/storage';
@@ -43,8 +51,22 @@ export async function findRecords(
   return byKey(await selectRecords(rows, HAS_LISTED_KEY, [keysParameter(keys)]));
 }
 
+type Description = RecordIndex & { menu: string | undefined; readable: 'whole' | 'part' };
+
+function describe<T extends RecordType>(type: T, cells: Cells): Description | null {
+  const read = readRecord(type, cells);
+  if (read === null) return null;
+  const { index, foods } = RECORD_TYPES[type];
+  return {
+    ...index(read.fields),
+    menu: foods && menuKey(foodsHeldBy(type, read.fields)),
+    readable: read.needsUpdate ? 'part' : 'whole',
+  };
+}
+
 function toColumns({ type, id, authorId, state, cells }: LocalRecord): SqlValue[] {
-  const { petId, kind, time, barcode, photoIds } = indexOf(type, cells) ?? {};
+  const { petId, kind, time, barcode, photoIds, menu, readable } =
+    (cells && isRecordType(type) ? describe(type, cells) : null) ?? {};
   return [
     type,
     id,
@@ -58,6 +80,8 @@ function toColumns({ type, id, authorId, state, cells }: LocalRecord): SqlValue[
     barcode ?? null,
     photoIds?.length ? JSON.stringify(photoIds) : null,
     cells && JSON.stringify(cells),
+    menu ?? null,
+    readable ?? 'none',
   ];
 }
 
@@ -69,15 +93,18 @@ export async function saveRecords(
   if (records.length === 0) return;
   await query(
     `insert into records (household, type, id, author_id, state, deleted, updated_at,
-                          pet_id, kind, time, barcode, photo_ids, cells)
+                          pet_id, kind, time, barcode, photo_ids, cells, menu, readable)
      select ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-            value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11
+            value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11,
+            value ->> 12, value ->> 13
      from json_each(?) where true
      on conflict do update set
        author_id = excluded.author_id, state = excluded.state,
        deleted = max(deleted, excluded.deleted), updated_at = excluded.updated_at,
        pet_id = excluded.pet_id, kind = excluded.kind, time = excluded.time,
-       barcode = excluded.barcode, photo_ids = excluded.photo_ids, cells = excluded.cells`,
+       barcode = excluded.barcode, photo_ids = excluded.photo_ids, cells = excluded.cells,
+       menu = excluded.menu, readable = excluded.readable,
+       food = iif(cells = excluded.cells, food, null)`,
     [household, JSON.stringify(records.map(toColumns))],
   );
 }

@@ -1,10 +1,10 @@
 import { keyOf, type RecordKey } from '@pfs/core/sync/synced-record';
 import type { Clock, Signal } from '../../ports/device';
 import type { HouseholdCopy } from '../database/household-copy';
-import type { Announce, Records } from '../household-data';
+import type { Announce, HouseholdData, Records } from '../household-data';
 import { readProgress } from '../sync/progress';
 import { listHeldDeletes, makeDeletesFinal, undoHeldDelete } from './deletes';
-import { getRecord, listRecords, tallyRecords } from './read-records';
+import { createRecordReads } from './record-reads';
 import { topicsOf } from './topics';
 import { applyWrite, checkChanges, needsPro, type Write } from './write-records';
 
@@ -17,6 +17,7 @@ interface RecordsOptions {
   clock: Clock;
   pro: Signal;
   announce: Announce;
+  onChange: HouseholdData['onChange'];
   onOutboxChange: () => Promise<void>;
 }
 
@@ -50,9 +51,7 @@ export function createRecords(options: RecordsOptions): OwnedRecords {
   }
 
   return {
-    get: (type, id) => getRecord(copy, type, id),
-    list: (type, query) => listRecords(copy, type, query),
-    tally: (type, field, query) => tallyRecords(copy, type, field, query),
+    ...createRecordReads(copy, options.onChange),
     async write(changes) {
       const write = checkChanges(changes);
       if (needsPro(write) && !pro.get()) return 'pro-needed';

@@ -39,11 +39,9 @@ export function checkChanges(changes: Change[]): Write {
   };
 }
 
-/** A delete never needs Pro, nor do the updates that it causes, such as to a pet's weight. */
-export function needsPro({ edits, deletes }: Write): boolean {
-  return edits.some(
-    ({ type, isNew }) => !RECORD_TYPES[type].free && (isNew || deletes.length === 0),
-  );
+/** A delete never needs Pro. */
+export function needsPro({ edits }: Write): boolean {
+  return edits.some(({ type }) => !RECORD_TYPES[type].free);
 }
 
 function petOf({ type, cells }: LocalRecord): RecordKey[] {

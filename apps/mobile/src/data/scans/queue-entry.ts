@@ -1,8 +1,8 @@
+import { addPhoto, addTypedLabel, NO_PRINT } from '@pfs/core/reading/scan/add-source';
 import { photoIdsOf, type QueuedScan, type ScanMode } from '@pfs/core/reading/scan/queued-scan';
-import { addTypedLabel } from '@pfs/core/reading/scan/readings';
 import { MAX_PHOTOS_PER_SCAN } from '@pfs/core/reading/scan/scan';
 import type { Photo } from '../../ports/imaging';
-import type { Photos } from '../household-data';
+import type { ScanServices } from './step';
 
 /** A barcode is in its canonical form. */
 export type ScanInput =
@@ -12,17 +12,23 @@ type SoFar = Pick<QueuedScan, 'id' | 'scan' | 'unreadPhotoIds'>;
 
 /** Photos are copied to lasting storage first, so that an entry never names one that is gone. */
 export async function createEntry(
-  photos: Photos,
+  { data: { photos }, clock, newId }: ScanServices,
   soFar: SoFar,
   input: ScanInput,
 ): Promise<QueuedScan | 'too-many-photos'> {
-  const started = { ...soFar, status: 'processing' as const, failure: null };
+  const started = { ...soFar, status: 'processing' as const, failure: null, isOneFood: false };
   if ('barcode' in input) {
     const scan = { ...soFar.scan, barcode: input.barcode };
-    return { ...started, mode: 'barcode', step: 'recall-barcode', scan };
+    return { ...started, mode: 'barcode', step: 'look-up', scan };
   }
   if ('text' in input) {
-    const scan = addTypedLabel({ ...soFar.scan, photoIds: photoIdsOf(soFar) }, input.text);
+    // Photos that couldn't be read are kept, to check the typing against.
+    const withPhotos = soFar.unreadPhotoIds.reduce(
+      (scan, photoId) =>
+        addPhoto(scan, { photoId, print: NO_PRINT, showsFood: false }, clock.now()),
+      soFar.scan,
+    );
+    const scan = addTypedLabel(withPhotos, input.text, { id: newId(), at: clock.now() });
     return { ...started, mode: 'label', step: 'parse-label', scan, unreadPhotoIds: [] };
   }
 

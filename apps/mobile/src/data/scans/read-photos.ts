@@ -1,8 +1,12 @@
 import { readBarcode } from '@pfs/core/food/barcode';
-import { printOfPhoto } from '@pfs/core/reading/photo/read-photos';
-import type { ScanMode } from '@pfs/core/reading/scan/queued-scan';
-import { addPhotoTexts } from '@pfs/core/reading/scan/readings';
-import { hasIngredients, type Scan } from '@pfs/core/reading/scan/scan';
+import { hasIngredients } from '@pfs/core/food/product';
+import type { PhotoPrint } from '@pfs/core/reading/photo/photo-print';
+import { printOfPhoto, readPhotos } from '@pfs/core/reading/photo/read-photos';
+import { addPhoto, NO_PRINT, withGathered } from '@pfs/core/reading/scan/add-source';
+import { looksLikeAnotherFood } from '@pfs/core/reading/scan/another-food';
+import { labelOf } from '@pfs/core/reading/scan/label';
+import type { QueuedScan } from '@pfs/core/reading/scan/queued-scan';
+import type { Scan } from '@pfs/core/reading/scan/scan';
 import pLimit from 'p-limit';
 import type { Photo } from '../../ports/imaging';
 import {
@@ -18,29 +22,43 @@ import {
 const WORD = /\p{L}{3}/u;
 
 interface PhotoContent {
-  text: string;
+  photoId: string;
+  print: PhotoPrint;
   barcode: string | null;
 }
 
-/** What the photos hold decides, not the mode: people pick a label while Barcode is selected. */
-function outcomeOf(before: Scan, contents: PhotoContent[], mode: ScanMode): StepOutcome {
-  const texts = contents.map(({ text }) => text).filter((text) => WORD.test(text));
-  const seenBarcode = contents.find(({ barcode }) => barcode !== null)?.barcode;
-  const scan = { ...addPhotoTexts(before, texts), barcode: seenBarcode ?? before.barcode };
+function showsAnotherFood(scan: Scan, { print, barcode }: PhotoContent): boolean {
+  if (barcode !== null && scan.barcode !== null) return barcode !== scan.barcode;
+  return (
+    scan.sources.length > 0 && looksLikeAnotherFood(labelOf(scan).product, readPhotos([print]))
+  );
+}
 
-  // A picture of a barcode often catches the edge of the list, and a scrap shouldn't beat the catalogue.
-  const isScrap = mode === 'barcode' && !hasIngredients(before) && scan.product.doubts.length > 0;
-  if (seenBarcode && (isScrap || !hasIngredients(scan))) {
-    return { status: 'next', step: 'recall-barcode', scan };
+/** What the photos hold decides, not the mode: people pick a label while Barcode is selected. */
+function outcomeOf(
+  { mode, isOneFood }: QueuedScan,
+  before: Scan,
+  contents: PhotoContent[],
+  now: number,
+): StepOutcome {
+  let scan = before;
+  for (const content of contents) {
+    if (!isOneFood && showsAnotherFood(scan, content)) return failed('another-food');
+    const { barcode, ...photo } = content;
+    scan = {
+      ...addPhoto(scan, { ...photo, showsFood: mode === 'food' }, now),
+      barcode: scan.barcode ?? barcode,
+    };
   }
-  if (mode === 'food' && !hasIngredients(scan)) {
-    return { status: 'next', step: 'recognise-food', scan: { ...scan, origin: 'food-photo' } };
-  }
-  if (texts.length === 0 && !seenBarcode) return failed('no-text');
+  const showsBarcode = contents.some(({ barcode }) => barcode !== null);
+  if (showsBarcode) return { status: 'next', step: 'recall-barcode', scan };
+  if (mode === 'food' && !hasIngredients(labelOf(scan)))
+    return { status: 'next', step: 'recognise-food', scan };
+  if (contents.every(({ print }) => print === NO_PRINT)) return failed('no-text');
   return { status: 'next', step: 'parse-label', scan };
 }
 
-export function createPhotoReader({ data, ocr, barcodeReader, online }: ScanServices): Step {
+export function createPhotoReader({ data, ocr, barcodeReader, online, clock }: ScanServices): Step {
   /** A label can still be read when the browser can't load its barcode reader. */
   async function barcodeIn(photo: Photo): Promise<string | null> {
     const code = await barcodeReader.read(photo).catch(() => null);
@@ -48,20 +66,22 @@ export function createPhotoReader({ data, ocr, barcodeReader, online }: ScanServ
     return reading?.ok ? reading.barcode : null;
   }
 
-  async function textIn(
+  async function printIn(
     photo: Photo,
     { signal, onProgress }: StepControls,
-  ): Promise<string | null> {
+  ): Promise<PhotoPrint | null> {
     const deadline = new AbortController();
     const stop = () => deadline.abort();
     const timer = setTimeout(stop, SCAN_TIMEOUT_MS);
     signal.addEventListener('abort', stop);
     const lines = await ocr.read(photo, { signal: deadline.signal, onProgress }).catch(() => null);
     clearTimeout(timer);
-    return lines && printOfPhoto(lines).text;
+    const print = lines && printOfPhoto(lines);
+    return print && (WORD.test(print.text) ? print : NO_PRINT);
   }
 
-  const readAll: Step = async ({ id, mode, scan, unreadPhotoIds }, { signal, onProgress }) => {
+  const readAll: Step = async (queued, { signal, onProgress }) => {
+    const { id, scan, unreadPhotoIds } = queued;
     const contents: PhotoContent[] = [];
     const report = (fraction: number) =>
       onProgress((contents.length + fraction) / unreadPhotoIds.length);
@@ -69,15 +89,14 @@ export function createPhotoReader({ data, ocr, barcodeReader, online }: ScanServ
       const photo = await data.photos.open(photoId);
       if (signal.aborted) return failed('cancelled');
       report(0);
-      const text = photo && (await textIn(photo, { signal, onProgress: report }));
-      if (photo === null || text === null) return failed('unreadable');
-      contents.push({ text, barcode: await barcodeIn(photo) });
+      const print = photo && (await printIn(photo, { signal, onProgress: report }));
+      if (photo === null || print === null) return failed('unreadable');
+      contents.push({ photoId, print, barcode: await barcodeIn(photo) });
     }
 
     // A finished scan may have been corrected while its added photos were being read.
-    const before = (await data.records.get('scan', id)) ?? scan;
-    const photoIds = [...before.photoIds, ...unreadPhotoIds];
-    return outcomeOf({ ...before, photoIds }, contents, mode);
+    const record = await data.records.get('scan', id);
+    return outcomeOf(queued, record ? withGathered(record, scan) : scan, contents, clock.now());
   };
 
   const inTurn = pLimit(1);

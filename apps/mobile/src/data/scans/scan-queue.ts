@@ -1,10 +1,10 @@
-import { isOwnKnowledge } from '@pfs/core/reading/scan/corrections';
 import { isProvisional, photoIdsOf, type QueuedScan } from '@pfs/core/reading/scan/queued-scan';
-import { newScan } from '@pfs/core/reading/scan/scan';
+import { newScan, photoIdsIn } from '@pfs/core/reading/scan/scan';
 import type { Unsubscribe } from '../../ports/device';
 import type { WriteOutcome } from '../household-data';
 import { createEntry, type ScanInput } from './queue-entry';
-import { findByBarcode, loadScan, QUEUED_SCANS, scanUpdateChanges } from './scan-records';
+import { findScanId } from './rescan';
+import { loadScan, QUEUED_SCANS } from './scan-records';
 import { createScanRunner, type ScanEvents } from './scan-runner';
 import type { ScanServices } from './step';
 
@@ -19,14 +19,14 @@ export interface ScanRequest {
 }
 
 export type AddOutcome =
-  /** `known`: the household has its own scan of this barcode, and that is the answer. */
+  /** `known`: the household has a scan of this barcode, which can be shown at once. */
   { status: 'queued' | 'known'; id: string } | { status: 'too-many-photos' | 'storage-failed' };
 
 export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDone']) {
   const { data, online, clock, newId } = services;
   const listeners = new Set<ScanEvents['onReading']>();
   const runner = createScanRunner(services, {
-    onReading: (id) => listeners.forEach((listener) => listener(id)),
+    onReading: (...ids) => listeners.forEach((listener) => listener(...ids)),
     onDone,
   });
 
@@ -34,20 +34,12 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
     await Promise.all(photoIds.map((photoId) => data.photos.discard(photoId)));
   }
 
-  async function reopenOwnScan(barcode: string, petIds: string[]): Promise<AddOutcome | null> {
-    const own = await findByBarcode(data.records, barcode);
-    if (own === null || !isOwnKnowledge(own)) return null;
-    const after = { ...own, petIds: [...new Set([...own.petIds, ...petIds])] };
-    await data.records.write(await scanUpdateChanges(data.records, own, after));
-    return { status: 'known', id: own.id };
-  }
-
   async function storeEntry(id: string, { input, petIds }: ScanRequest): Promise<AddOutcome> {
-    const { queued, scan: reading } = await loadScan(data, id);
-    const scan = reading ?? newScan({ createdAt: clock.now(), ...queued?.scan, petIds });
+    const { queued, shown } = await loadScan(data, id);
+    const scan = shown?.scan ?? newScan({ createdAt: clock.now(), ...queued?.scan, petIds });
     const isRetake = queued?.status === 'failed' && 'photos' in input;
     const unreadPhotoIds = isRetake ? [] : (queued?.unreadPhotoIds ?? []);
-    const entry = await createEntry(data.photos, { id, scan, unreadPhotoIds }, input);
+    const entry = await createEntry(services, { id, scan, unreadPhotoIds }, input);
     if (entry === 'too-many-photos') return { status: entry };
 
     await runner.store(entry);
@@ -57,8 +49,11 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
 
   async function enqueue(request: ScanRequest): Promise<AddOutcome> {
     const { input, petIds, scanId: id = newId() } = request;
-    const known = 'barcode' in input && (await reopenOwnScan(input.barcode, petIds));
-    if (known) return known;
+    const knownId = 'barcode' in input && (await findScanId(data.records, input.barcode));
+    if (knownId) {
+      await runner.rescan(knownId, newScan({ createdAt: clock.now(), petIds }));
+      return { status: 'known', id: knownId };
+    }
 
     const outcome = await runner.interrupt(id, () => storeEntry(id, request));
     void runner.run(id);
@@ -83,7 +78,7 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
     };
   }
 
-  function restate(id: string, state: Pick<QueuedScan, 'status' | 'failure'>): Promise<void> {
+  function restate(id: string, state: Partial<QueuedScan>): Promise<void> {
     return runner.interrupt(id, async () => {
       const queued = await data.local.get(QUEUED_SCANS, id);
       if (queued) await runner.store({ ...queued, ...state });
@@ -106,8 +101,27 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
     if (queued === null) return;
     await data.local.remove(QUEUED_SCANS, id);
     await discardPhotos(
-      photoIdsOf(queued).filter((photoId) => !record?.photoIds.includes(photoId)),
+      photoIdsOf(queued).filter((photoId) => !(record && photoIdsIn(record).includes(photoId))),
     );
+  }
+
+  /** Gives each photo that looked like another food a scan of its own, and returns the last one's id. */
+  async function separate(id: string): Promise<string | null> {
+    const queued = await data.local.get(QUEUED_SCANS, id);
+    if (queued === null) return null;
+    const scan = newScan({ createdAt: clock.now(), petIds: queued.scan.petIds });
+    const entries = queued.unreadPhotoIds.map((photoId): QueuedScan => ({
+      ...queued,
+      id: newId(),
+      scan,
+      status: 'draft',
+      failure: null,
+      unreadPhotoIds: [photoId],
+    }));
+    for (const entry of entries) await runner.store(entry);
+    await data.local.remove(QUEUED_SCANS, id);
+    for (const entry of entries) void runner.run(entry.id);
+    return entries.at(-1)?.id ?? null;
   }
 
   return {
@@ -117,6 +131,9 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
       enqueue(request).catch((): AddOutcome => ({ status: 'storage-failed' })),
     retry: (id: string) =>
       restate(id, { status: 'draft', failure: null }).then(() => runner.run(id)),
+    join: (id: string) =>
+      restate(id, { status: 'draft', failure: null, isOneFood: true }).then(() => runner.run(id)),
+    separate: (id: string) => runner.interrupt(id, () => separate(id)),
     cancel: (id: string) => restate(id, { status: 'failed', failure: { code: 'cancelled' } }),
     accept: (id: string) => accept(id).catch((): WriteOutcome => 'storage-failed'),
     discard: (id: string) => runner.interrupt(id, () => discard(id)),

@@ -1,64 +1,129 @@
-import { isOwnKnowledge } from '@pfs/core/reading/scan/corrections';
+import { alsoChecking, withVersion } from '@pfs/core/food/current-food';
+import type { Food } from '@pfs/core/food/food';
+import { withGathered } from '@pfs/core/reading/scan/add-source';
+import { foodOfScan } from '@pfs/core/reading/scan/label';
 import {
   isProvisional,
   queuedScanSchema,
   type QueuedScan,
 } from '@pfs/core/reading/scan/queued-scan';
-import { hasIngredients, type Scan } from '@pfs/core/reading/scan/scan';
-import type { Stored } from '@pfs/core/sync/record-types';
-import { planCorrectionChanges } from '../feeding/plans';
-import type {
-  Change,
-  HouseholdData,
-  LocalCollection,
-  Records,
-  WriteOutcome,
-} from '../household-data';
+import { evidenceOf, type Scan } from '@pfs/core/reading/scan/scan';
+import { isSameValue } from '@pfs/core/sync/cells';
+import { withChange } from '@pfs/core/sync/record-fields';
+import { RECORD_TYPES, type RecordType, type Stored } from '@pfs/core/sync/record-types';
+import type { Change, HouseholdData, LocalCollection, Records } from '../household-data';
+import { EVERY_RECORD_TYPE } from '../records/topics';
 
 export const QUEUED_SCANS: LocalCollection<QueuedScan> = {
   name: 'queued-scans',
   schema: queuedScanSchema,
 };
 
-/** A scan is a record once it is done. It is also queued while an added photo is being read. */
+/** A scan on the screen: its record, or its provisional reading. */
+export interface ShownScan {
+  scanId: string;
+  scan: Scan;
+  food: Food;
+}
+
+/** A scan is a record once it is done. It is also queued while something is being added to it. */
 export interface ScanState {
   queued: QueuedScan | null;
   record: Stored<'scan'> | null;
   /** The best reading so far, if there is one. */
-  scan: Scan | null;
+  shown: ShownScan | null;
 }
 
-export async function loadScan({ local, records }: HouseholdData, id: string): Promise<ScanState> {
+/** The food that a scan would give if it were saved like this. */
+export async function foodIfSaved(records: Records, scanId: string, scan: Scan): Promise<Food> {
+  const sameBarcode =
+    scan.barcode === null ? [] : await records.foods({ barcode: scan.barcode, oldestFirst: true });
+  return alsoChecking(
+    foodOfScan(scanId, scan),
+    sameBarcode.filter(({ id }) => id !== scanId),
+  );
+}
+
+export async function loadScan(
+  { local, records }: HouseholdData,
+  scanId: string,
+): Promise<ScanState> {
   // In this order a scan that finishes between the two reads is found by the second.
-  const queued = await local.get(QUEUED_SCANS, id);
-  const record = await records.get('scan', id);
-  return { queued, record, scan: queued && isProvisional(queued) ? queued.scan : record };
+  const queued = await local.get(QUEUED_SCANS, scanId);
+  const record = await records.get('scan', scanId);
+  const gathered = queued && isProvisional(queued) ? queued.scan : null;
+  const scan = record && gathered ? withGathered(record, gathered) : (record ?? gathered);
+  return {
+    queued,
+    record,
+    shown: scan && { scanId, scan, food: await foodIfSaved(records, scanId, scan) },
+  };
 }
 
-/** The newest scan that the household made its own, or else its newest copy from the catalogue. */
-export async function findByBarcode(
+async function keepChanges(
   records: Records,
-  barcode: string | null,
-): Promise<Stored<'scan'> | null> {
-  if (barcode === null) return null;
-  const scans = await records.list('scan', { barcode });
-  const copies = scans.filter((scan) => scan.origin === 'catalogue' && hasIngredients(scan));
-  return scans.find(isOwnKnowledge) ?? copies[0] ?? null;
-}
-
-export async function scanUpdateChanges(
-  records: Records,
-  before: Stored<'scan'>,
-  after: Scan,
+  id: string,
+  states: Scan[],
+  now: number,
 ): Promise<Change[]> {
-  const update: Change = { action: 'update', type: 'scan', id: before.id, before, after };
-  if (after.product === before.product) return [update];
-  return [update, ...(await planCorrectionChanges(records, before.id, after.product))];
+  const before = (await records.get('keptFood', id)) ?? { versions: [] };
+  const versions = states
+    .map((scan) => ({ at: now, evidence: evidenceOf(scan), food: foodOfScan(id, scan) }))
+    .reduce(withVersion, before.versions);
+  return [
+    { action: 'create', type: 'keptFood', id, fields: { versions } },
+    { action: 'update', type: 'keptFood', id, before, after: { versions } },
+  ];
 }
 
-export async function writeScan(records: Records, id: string, scan: Scan): Promise<WriteOutcome> {
-  const record = await records.get('scan', id);
-  if (record === null) return records.write([{ action: 'create', type: 'scan', id, fields: scan }]);
-  const after = { ...scan, saved: record.saved, petIds: record.petIds };
-  return records.write(await scanUpdateChanges(records, record, after));
+/**
+ * `before` is the scan as its editor saw it. A changed food is also kept apart, since another
+ * member, out of reach, may be deleting the scan or putting its old label in a plan.
+ */
+export async function scanChanges(
+  records: Records,
+  { id, before, after }: { id: string; before: Scan; after: Scan },
+  now: number,
+): Promise<Change[]> {
+  const update: Change = { action: 'update', type: 'scan', id, before, after };
+  const current = (await records.get('scan', id)) ?? before;
+  const edited = withChange('scan', current, { before, after });
+  const isSameEvidence = evidenceOf(current).length === evidenceOf(edited).length;
+  if (isSameEvidence && isSameValue(foodOfScan(id, current), foodOfScan(id, edited)))
+    return [update];
+
+  const states = edited.recipe === current.recipe ? [edited] : [current, edited];
+  return [update, ...(await keepChanges(records, id, states, now))];
+}
+
+export async function isHeldBy(
+  records: Records,
+  type: RecordType,
+  scanId: string,
+): Promise<boolean> {
+  return (await records.list(type, { scanId, limit: 1 })).length > 0;
+}
+
+/** Plans, meals and trials that hold the food go on with its label as it last was. */
+export async function changesBeforeDeleting(
+  records: Records,
+  id: string,
+  now: number,
+): Promise<Change[]> {
+  const scan = await records.get('scan', id);
+  const holders = EVERY_RECORD_TYPE.filter((type) => RECORD_TYPES[type].foods);
+  const uses = await Promise.all(holders.map((type) => isHeldBy(records, type, id)));
+  return scan && uses.includes(true) ? keepChanges(records, id, [scan], now) : [];
+}
+
+export async function gatheredChanges(
+  records: Records,
+  id: string,
+  gathered: Scan,
+  now: number,
+): Promise<Change[]> {
+  const before = await records.get('scan', id);
+  return before
+    ? scanChanges(records, { id, before, after: withGathered(before, gathered) }, now)
+    : [{ action: 'create', type: 'scan', id, fields: gathered }];
 }

@@ -1,23 +1,23 @@
-import { isOwnKnowledge } from '@pfs/core/reading/scan/corrections';
 import {
   isProvisional,
+  photoIdsOf,
   type QueuedScan,
   type ScanMode,
   type ScanStep,
 } from '@pfs/core/reading/scan/queued-scan';
-import { addKnownFood } from '@pfs/core/reading/scan/readings';
 import type { Scan } from '@pfs/core/reading/scan/scan';
 import { createStore } from 'zustand/vanilla';
 import type { WriteOutcome } from '../household-data';
 import { createPhotoReader } from './read-photos';
-import { findByBarcode, QUEUED_SCANS, writeScan } from './scan-records';
+import { recallBarcode, rescanEntry } from './rescan';
+import { gatheredChanges, loadScan, QUEUED_SCANS } from './scan-records';
 import { createScanTurns } from './scan-turns';
 import { createServerSteps } from './server-steps';
 import { failed, type ScanServices, type Step, type StepOutcome } from './step';
 
 export interface ScanEvents {
   /** The scan has verdicts to show, provisional or final. */
-  onReading: (id: string) => void;
+  onReading: (id: string, startedAs?: string) => void;
   onDone: (mode: ScanMode) => void;
 }
 
@@ -28,16 +28,7 @@ function whenAborted(signal: AbortSignal): Promise<null> {
 function createSteps(services: ScanServices): Record<ScanStep, Step> {
   return {
     'read-photos': createPhotoReader(services),
-    'recall-barcode': async ({ scan }) => {
-      const earlier = await findByBarcode(services.data.records, scan.barcode);
-      if (earlier === null) return { status: 'next', step: 'look-up', scan };
-
-      const { origin, product, listing, corrected, confirmed } = earlier;
-      const copy = addKnownFood(scan, { origin, product, listing, corrected, confirmed });
-      return isOwnKnowledge(earlier)
-        ? { status: 'done', scan: copy }
-        : { status: 'next', step: 'look-up', scan: copy };
-    },
+    'recall-barcode': (queued) => recallBarcode(services.data.records, queued),
     ...createServerSteps(services),
   };
 }
@@ -57,7 +48,9 @@ export function createScanRunner(services: ScanServices, events: ScanEvents) {
 
   /** The record is written first, so that a crash in between repeats a scan and never loses it. */
   async function finish(queued: QueuedScan, scan: Scan): Promise<WriteOutcome> {
-    const outcome = await writeScan(records, queued.id, scan);
+    const outcome = await records.write(
+      await gatheredChanges(records, queued.id, scan, services.clock.now()),
+    );
     if (outcome === 'pro-needed' || outcome === 'storage-failed') {
       await store({ ...queued, status: 'failed', failure: { code: outcome } });
     } else {
@@ -65,6 +58,16 @@ export function createScanRunner(services: ScanServices, events: ScanEvents) {
     }
     if (outcome === 'saved') events.onDone(queued.mode);
     return outcome;
+  }
+
+  /** Asks the catalogue again about a scan that the household has, since others may have added to it. */
+  async function rescan(id: string, gathered: Scan): Promise<void> {
+    await turns.interrupt(id, async () => {
+      await store(rescanEntry(await loadScan(services.data, id), id, gathered));
+      // Lists show the added pets and photo without waiting for a connection.
+      await records.write(await gatheredChanges(records, id, gathered, services.clock.now()));
+    });
+    void run(id);
   }
 
   /** Gives the scan back while it has another step to take. */
@@ -79,7 +82,12 @@ export function createScanRunner(services: ScanServices, events: ScanEvents) {
       if (isProvisional(next) && !isProvisional(queued)) events.onReading(queued.id);
       return next;
     }
-    if (outcome.status === 'done') {
+    if (outcome.status === 'belongs-to') {
+      await rescan(outcome.scanId, outcome.scan);
+      await local.remove(QUEUED_SCANS, queued.id);
+      await Promise.all(photoIdsOf(queued).map(services.data.photos.discard));
+      events.onReading(outcome.scanId, queued.id);
+    } else if (outcome.status === 'done') {
       const written = await finish(queued, outcome.scan);
       if (written === 'saved' && !isProvisional(queued)) events.onReading(queued.id);
     } else {
@@ -122,5 +130,13 @@ export function createScanRunner(services: ScanServices, events: ScanEvents) {
     );
   }
 
-  return { progress, store, finish, run, interrupt: turns.interrupt, haltAll: turns.abortAll };
+  return {
+    progress,
+    store,
+    finish,
+    run,
+    rescan,
+    interrupt: turns.interrupt,
+    haltAll: turns.abortAll,
+  };
 }

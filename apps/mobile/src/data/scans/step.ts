@@ -17,6 +17,8 @@ export interface ScanServices extends Pick<
 
 export type StepOutcome =
   | { status: 'next'; step: ScanStep; scan: Scan }
+  /** The household has a scan of this barcode, and what was read belongs to that one. */
+  | { status: 'belongs-to'; scanId: string; scan: Scan }
   | { status: 'done'; scan: Scan }
   | { status: 'draft' }
   | { status: 'failed'; failure: ScanFailure };

@@ -1,5 +1,6 @@
 import { syncRecords, type SyncReply, type SyncRequest } from '@pfs/core/api/sync';
 import { isSameValue } from '@pfs/core/sync/cells';
+import { RECORD_FORMAT } from '@pfs/core/sync/synced-record';
 import type { ApiResult } from '../../ports/api';
 import type { Rows } from '../database/household-copy';
 import type { Announce } from '../household-data';
@@ -43,7 +44,12 @@ async function exchangePages(
     if (last?.reply.status === 'page' && !last.reply.more && edits.length === 0) {
       return { ok: true, value: last.reply };
     }
-    const request = { householdId, cursor: (await readProgress(copy)).cursor, edits };
+    const request: SyncRequest = {
+      format: RECORD_FORMAT,
+      householdId,
+      cursor: (await readProgress(copy)).cursor,
+      edits,
+    };
     if (signal.aborted) return CANCELLED;
     if (isSameValue(request, last?.request)) return STUCK;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { namedFood } from '@pfs/core/food/food';
 import { expect, test } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
-import { typedFood } from '../../../../../packages/core/test/trial-records';
 import { add } from '../../../test/edit-records';
 import { openTestData } from '../../../test/test-data';
 import { testSignal } from '../../../test/test-signal';
@@ -15,13 +15,20 @@ async function petWithTwoTrials() {
   const data = await openTestData({ pro });
   const petId = await add(data, 'pet', samplePet());
   const addTrial = (food, startDay, endedAt) =>
-    add(data, 'trial', { petId, startDay, lengthDays: 56, foods: [typedFood(food)], endedAt });
+    add(data, 'trial', {
+      petId,
+      createdAt: Date.parse(startDay),
+      startDay,
+      lengthDays: 56,
+      foods: [namedFood(food)],
+      endedAt,
+    });
   await addTrial('Rabbit', '2027-01-01', Date.parse('2027-03-20T12:00Z'));
   await addTrial('Venison', '2027-06-01', null);
   await add(data, 'challenge', {
     petId,
     startDay: '2027-03-01',
-    food: typedFood('Egg'),
+    food: namedFood('Egg'),
     stoppedAt: null,
     kept: true,
   });
@@ -37,9 +44,13 @@ test.each([
   ['2027-06-02', ['Rabbit', 'Egg']],
 ])('a meal on %s is checked against the trial of its own time', async (day, outside) => {
   const { records, petId } = await petWithTwoTrials();
-  const foods = ['Rabbit', 'Venison', 'Egg'].map(typedFood);
-  const slip = await loadSlipFoods(records, { petId, at: Date.parse(day), foods }, 'UTC');
-  expect(slip.map(({ name }) => name)).toEqual(outside);
+  const foods = ['Rabbit', 'Venison', 'Egg'].map(namedFood);
+  const slip = await loadSlipFoods(
+    records,
+    { petId, at: Date.parse(day), utcOffsetMinutes: 0, foods },
+    'UTC',
+  );
+  expect(slip.map(({ product }) => product.name)).toEqual(outside);
 });
 
 test.each(['Pacific/Auckland', 'Pacific/Honolulu'])(
@@ -91,7 +102,7 @@ test('the new foods before a reaction include its own meal, and none after it', 
     Later: '2027-01-20T08:01Z',
   };
   for (const [name, time] of Object.entries(meals)) {
-    const foods = [{ ...typedFood(name), grams: 10, kcalPerKg: null }];
+    const foods = [{ ...namedFood(name), grams: 10, kcalPerKg: null }];
     await add(data, 'meal', sampleMeal(petId, { at: Date.parse(time), foods }));
   }
   expect(

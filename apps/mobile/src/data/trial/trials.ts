@@ -1,25 +1,25 @@
 import {
   allowedFoods,
   dietOf,
+  foodsInDiet,
   foodsOutsideDiet,
   stageOf,
   trialCovers,
   type TrialStage,
 } from '@pfs/core/diary/trial/diet';
-import type { TrialFood } from '@pfs/core/diary/trial/records';
 import {
   latestScoreByDay,
   trialTimeline,
   type StoredDiet,
   type TrialTimeline,
 } from '@pfs/core/diary/trial/timeline';
+import type { Food } from '@pfs/core/food/food';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { dayOf, startOfDay } from '@pfs/core/values/days';
+import { momentAt, widestSpanOf, type Moment } from '@pfs/core/values/moment';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Change, Records } from '../household-data';
 import { loadScores } from './scores';
-
-export const TRIAL_TOPICS = ['trial', 'challenge', 'itchScore'] as const;
 
 async function loadDiet(
   records: Records,
@@ -35,6 +35,17 @@ export async function loadOpenTrial(
 ): Promise<Stored<'trial'> | null> {
   const trials = await records.list('trial', { petId });
   return trials.find(({ endedAt }) => endedAt === null) ?? null;
+}
+
+/** The open trial's own foods, and those brought back that are still being fed. */
+export async function loadFoodsInTrial(
+  records: Records,
+  petId: string,
+  today: Day,
+  timeZone: string,
+): Promise<Food[]> {
+  const trial = await loadOpenTrial(records, petId);
+  return trial ? foodsInDiet(await loadDiet(records, trial, timeZone), today) : [];
 }
 
 export interface TrialToday {
@@ -66,7 +77,11 @@ export async function loadTrialTimeline(
   const [diet, scores, meals] = await Promise.all([
     loadDiet(records, trial, timeZone),
     loadScores(records, petId, startDay, endedAt === null ? today : dayOf(endedAt, timeZone)),
-    records.list('meal', { petId, from: startOfDay(startDay, timeZone), to: endedAt ?? undefined }),
+    records.list('meal', {
+      petId,
+      from: widestSpanOf(startDay, startDay).from,
+      to: endedAt ?? undefined,
+    }),
   ]);
   return trialTimeline({ ...diet, scores, meals }, today, timeZone);
 }
@@ -88,9 +103,9 @@ export async function loadTrialTimelines(
   );
 }
 
-async function loadDietAt(records: Records, petId: string, at: number, timeZone: string) {
+async function loadDietAt(records: Records, petId: string, moment: Moment, timeZone: string) {
   const trials = await records.list('trial', { petId });
-  const trial = trials.find((candidate) => trialCovers(candidate, at, timeZone));
+  const trial = trials.find((candidate) => trialCovers(candidate, moment, timeZone));
   return trial ? loadDiet(records, trial, timeZone) : null;
 }
 
@@ -98,20 +113,20 @@ async function loadDietAt(records: Records, petId: string, at: number, timeZone:
 export async function loadAllowedFoods(
   records: Records,
   petId: string,
-  at: number,
+  moment: Moment,
   timeZone: string,
-): Promise<TrialFood[]> {
-  const diet = await loadDietAt(records, petId, at, timeZone);
-  return diet ? allowedFoods(diet, at, timeZone) : [];
+): Promise<Food[]> {
+  const diet = await loadDietAt(records, petId, moment, timeZone);
+  return diet ? allowedFoods(diet, moment, timeZone) : [];
 }
 
 /** The foods that would make a meal a slip, in the trial of its own time. */
 export async function loadSlipFoods(
   records: Records,
-  meal: { petId: string; at: number; foods: readonly TrialFood[] },
+  meal: Moment & { petId: string; foods: readonly Food[] },
   timeZone: string,
-): Promise<TrialFood[]> {
-  const diet = await loadDietAt(records, meal.petId, meal.at, timeZone);
+): Promise<Food[]> {
+  const diet = await loadDietAt(records, meal.petId, meal, timeZone);
   return diet ? foodsOutsideDiet(diet, meal, timeZone) : [];
 }
 
@@ -124,7 +139,9 @@ export async function trialDeletionChanges(
   const query = { petId: trial.petId };
   const others = (await records.list('trial', query)).filter(({ id }) => id !== trial.id);
   const isLeftOver = (day: Day) =>
-    !others.some((other) => trialCovers(other, startOfDay(day, timeZone), timeZone));
+    !others.some((other) =>
+      trialCovers(other, momentAt(startOfDay(day, timeZone), timeZone), timeZone),
+    );
 
   const scores = (await records.list('itchScore', query)).filter(({ day }) => isLeftOver(day));
   const challenges = (await records.list('challenge', query)).filter(({ startDay }) =>

@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { draftOf } from '../../data/chat/chat-state';
 import { useToday } from '../../hooks/use-formats';
-import { useRecord } from '../../hooks/use-records';
+import { useScannedFood } from '../../hooks/use-records';
 import { IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Note, Text } from '../../ui/text';
@@ -17,7 +17,7 @@ import { useChat } from './use-chat';
 export function ScanInQuestion({ pet }: { pet: Stored<'pet'> }) {
   const chat = useChat();
   const scanId = useStore(chat.store, (state) => draftOf(state, pet.id).scanId);
-  const scan = useRecord('scan', scanId ?? undefined).data;
+  const scan = useScannedFood(scanId ?? undefined).data;
   const today = useToday();
   const verdict = useMemo(() => scan && judgeFood(scan, pet, today), [scan, pet, today]);
   if (!scan || !verdict) return null;

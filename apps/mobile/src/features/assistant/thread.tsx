@@ -39,7 +39,6 @@ export function Thread({ pet, above, below }: ThreadProps) {
   const [limit, setLimit] = useState(MESSAGES_PER_PAGE);
   const thread = useLiveQuery({
     key: ['chat', petId, limit],
-    topics: ['chat'],
     keepPrevious: true,
     load: async ({ records }) =>
       petId ? (await records.list('chat', { petId, limit })).reverse() : [],

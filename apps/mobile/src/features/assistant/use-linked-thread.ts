@@ -4,7 +4,7 @@ import type { Stored } from '@pfs/core/sync/record-types';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useRecord } from '../../hooks/use-records';
+import { useScannedFood } from '../../hooks/use-records';
 import type { TabRoutes } from '../../routes';
 import { useChat } from './use-chat';
 
@@ -15,7 +15,7 @@ export function useLinkedThread(current: Stored<'pet'> | undefined, pets: Stored
   const chat = useChat();
   const navigation = useNavigation<Props['navigation']>();
   const { petId, scanId } = useRoute<Props['route']>().params ?? {};
-  const scan = useRecord('scan', scanId).data;
+  const scan = useScannedFood(scanId).data;
 
   const follow = useEffectEvent(() => {
     const candidates = chosenPets(scan?.petIds ?? [], current ? [current, ...pets] : pets);

@@ -1,4 +1,5 @@
 import type { CareDetail, CareKind } from '@pfs/core/diary/care/care';
+import { momentAt } from '@pfs/core/values/moment';
 import { expect, test } from 'vitest';
 import { createFormats } from '../../text/formats';
 import { CARE_FORM_SCHEMAS, careEntryOf, withUntouchedValues, type CareEntry } from './care-entry';
@@ -13,7 +14,7 @@ function submit(
   formats = metric,
   opened: CareDetail | null = null,
 ) {
-  const entry = { ...careEntryOf(NOW, opened, formats), ...typed };
+  const entry = { ...careEntryOf(momentAt(NOW, 'UTC'), opened, formats), ...typed };
   const { data, error } = CARE_FORM_SCHEMAS[kind](formats, () => NOW).safeParse(entry);
   return data ? withUntouchedValues(data.detail, entry, opened, formats) : error.issues[0]?.message;
 }
@@ -25,7 +26,7 @@ test.each(['4,5', '4.5', ' 4,50 KG'])('a weight typed as "%s" is 4.5 kg', (weigh
 test('9.3 lb is stored unrounded and opens as 9.3 lb again', () => {
   const saved = submit('weight', { weight: '9.3' }, us) as CareDetail;
   expect(saved).toMatchObject({ weightKg: expect.closeTo(4.2184, 4) });
-  expect(careEntryOf(NOW, saved, us).weight).toBe('9.3');
+  expect(careEntryOf(momentAt(NOW, 'UTC'), saved, us).weight).toBe('9.3');
   expect(submit('weight', {}, metric, saved)).toEqual(saved);
 });
 

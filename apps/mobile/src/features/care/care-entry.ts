@@ -8,6 +8,7 @@ import {
 } from '@pfs/core/diary/care/care';
 import { WEIGHT_KG } from '@pfs/core/pets/pet';
 import { dayOf, instantOf } from '@pfs/core/values/days';
+import { momentAt, type Moment } from '@pfs/core/values/moment';
 import { z } from 'zod';
 import { fixedUnit, numberField, optionalNumberField } from '../../fields/number-field';
 import { dayField, whenField, whenOf, type When } from '../../fields/when-field';
@@ -41,8 +42,12 @@ function detailFields(detail: CareDetail, { typed, units }: Formats): Partial<Ca
   }
 }
 
-export function careEntryOf(at: number, detail: CareDetail | null, formats: Formats): CareEntry {
-  const when = whenOf(at, formats.timeZone);
+export function careEntryOf(
+  moment: Moment,
+  detail: CareDetail | null,
+  formats: Formats,
+): CareEntry {
+  const when = whenOf(moment, formats.timeZone);
   const blank = {
     when,
     minutes: '',
@@ -84,7 +89,7 @@ function walkSchema({ timeZone, units }: Formats, now: () => number) {
       when: whenField(timeZone, now),
     })
     .transform(({ when, minutes, distance }): TypedCare => ({
-      at: when,
+      ...when,
       detail: { kind: 'walk', minutes, distanceKm: distance },
     }));
 }
@@ -100,7 +105,7 @@ function weightSchema({ timeZone, units }: Formats, now: () => number) {
       when: whenField(timeZone, now),
     })
     .transform(({ when, weight }): TypedCare => ({
-      at: when,
+      ...when,
       detail: { kind: 'weight', weightKg: weight },
     }));
 }
@@ -127,7 +132,7 @@ function vaccinationSchema({ timeZone }: Formats, now: () => number) {
       message: 'Must be after the date given',
     })
     .transform((dose): TypedCare => ({
-      at: Math.min(now(), instantOf(dose.givenOn, '12:00', timeZone)),
+      ...momentAt(Math.min(now(), instantOf(dose.givenOn, '12:00', timeZone)), timeZone),
       detail: { kind: 'vaccination', ...dose },
     }));
 }

@@ -1,5 +1,6 @@
 import type { CareDetail, CareKind } from '@pfs/core/diary/care/care';
 import type { Stored } from '@pfs/core/sync/record-types';
+import { momentAt } from '@pfs/core/values/moment';
 import { useNavigation } from '@react-navigation/native';
 import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { loadCareHabits, type CareHabits } from '../../data/care/care-log';
@@ -50,14 +51,16 @@ function OpenCareForm({
     weight: { kind: 'weight', weightKg: pet.weightKg },
     vaccination: null,
   };
-  const [opened] = useState(() => care ?? { at: clock.now(), detail: lastEntries[kind] });
+  const [opened] = useState(
+    () => care ?? { ...momentAt(clock.now(), formats.timeZone), detail: lastEntries[kind] },
+  );
 
   const form = useForm({
-    initialValues: careEntryOf(opened.at, opened.detail, formats),
+    initialValues: careEntryOf(opened, opened.detail, formats),
     schema: useMemo(() => CARE_FORM_SCHEMAS[kind](formats, clock.now), [kind, formats, clock]),
     async onSubmit(typed, { values }) {
       const detail = withUntouchedValues(typed.detail, values, opened.detail, formats);
-      leaveIf(await save({ petId: pet.id, at: typed.at, detail }));
+      leaveIf(await save({ ...typed, petId: pet.id, detail }));
     },
   });
   const release = useLeaveGuard(form.dirty);

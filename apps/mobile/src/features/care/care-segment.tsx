@@ -35,7 +35,6 @@ export function CareSegment({ pet }: { pet: Stored<'pet'> }) {
   const { gated } = useProGate();
   const overview = useLiveQuery({
     key: ['care-overview', pet.id, today],
-    topics: ['care'],
     load: async ({ records }) => ({
       weighings: await loadRecentWeighings(records, pet.id),
       doses: await loadNextDoses(records, pet.id, today),
@@ -98,7 +97,7 @@ function CareLog({ petId, children }: { petId: string; children: ReactNode }) {
 }
 
 function CareRow({
-  care: { id, petId, at, detail, authorId, syncState },
+  care: { id, petId, detail, authorId, syncState, ...moment },
 }: {
   care: Stored<'care'>;
 }) {
@@ -110,7 +109,7 @@ function CareRow({
     <LogRow
       icon={CARE_ICONS[kind]}
       title={`${CARE_NAMES[kind]} · ${careDetailText(detail, formats)}`}
-      detail={`${kind === 'vaccination' ? 'Logged' : formats.time(at)} by ${author}`}
+      detail={`${kind === 'vaccination' ? 'Logged' : formats.loggedTime(moment)} by ${author}`}
       syncState={syncState}
       onPress={() => navigation.navigate('LogEntry', { petId, kind, recordId: id })}
     />

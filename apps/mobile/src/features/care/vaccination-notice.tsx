@@ -44,7 +44,6 @@ export function VaccinationNotice({ pet }: { pet: Stored<'pet'> }) {
   const formats = useFormats();
   const { data: doses = [] } = useLiveQuery({
     key: ['next-doses', pet.id, today],
-    topics: ['care'],
     load: ({ records }) => loadNextDoses(records, pet.id, today),
   });
   return doses.map(

@@ -1,5 +1,5 @@
 import { weightTrend, type Weighing } from '@pfs/core/diary/care/weight-trend';
-import { dayOf } from '@pfs/core/values/days';
+import { loggedDay } from '@pfs/core/values/moment';
 import { toShown } from '@pfs/core/values/units';
 import { useFormats } from '../../hooks/use-formats';
 import { fastLossText, weightTrendText } from '../../text/care';
@@ -19,11 +19,16 @@ export function WeightCard({ weighings }: { weighings: Weighing[] }) {
   const xRange: Plot['xRange'] = [trend.first.at, trend.latest.at];
   const plot: Plot = {
     xRange,
-    xTicks: [...new Set(xRange)].map((at) => ({
+    xTicks: weighings
+      .filter((_, index) => index === 0 || index === weighings.length - 1)
+      .map((end) => ({
+        x: end.at,
+        label: formats.shortDate(loggedDay(end, formats.timeZone)),
+      })),
+    line: weighings.map(({ at, weightKg }) => ({
       x: at,
-      label: formats.shortDate(dayOf(at, formats.timeZone)),
+      y: toShown(weightKg, unit),
     })),
-    line: weighings.map(({ at, weightKg }) => ({ x: at, y: toShown(weightKg, unit) })),
   };
   return (
     <>

@@ -1,5 +1,7 @@
 import type { Profile } from '@pfs/core/api/account';
+import { exportedRecord } from '@pfs/core/sync/exported-record';
 import { isRecordType, RECORD_TYPES } from '@pfs/core/sync/record-types';
+import { RECORD_FORMAT } from '@pfs/core/sync/synced-record';
 import { MEAL_DRAFTS } from '../../data/feeding/meal-drafts';
 import type { HouseholdData } from '../../data/household-data';
 import { QUEUED_SCANS } from '../../data/scans/scan-records';
@@ -22,10 +24,16 @@ export async function everythingAsJson({
 }: ExportSource): Promise<string> {
   const types = Object.keys(RECORD_TYPES).filter(isRecordType);
   const lists = await Promise.all(
-    types.map(async (type) => [type, await records.list(type, OLDEST_FIRST)] as const),
+    types.map(
+      async (type) =>
+        [
+          type,
+          (await records.list(type, OLDEST_FIRST)).map((record) => exportedRecord(type, record)),
+        ] as const,
+    ),
   );
   const everything = {
-    version: 1,
+    version: RECORD_FORMAT,
     exportedAt: now,
     user,
     // The invite code is left out: whoever is sent this file could join with it.

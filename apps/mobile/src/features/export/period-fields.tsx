@@ -36,7 +36,6 @@ export function PeriodFields({ form, petId }: { form: FormState<Period>; petId: 
   const today = useToday();
   const { data: firstLoggedDay } = useLiveQuery({
     key: ['first-logged-day', petId, timeZone],
-    topics: ['meal', 'care'],
     load: ({ records }) => loadFirstLoggedDay(records, petId, timeZone),
   });
 

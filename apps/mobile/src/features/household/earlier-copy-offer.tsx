@@ -22,7 +22,6 @@ export function EarlierCopyOffer({ canPostpone = false }: { canPostpone?: boolea
   const [carrying, setCarrying] = useState(false);
   const { data: offer } = useLiveQuery({
     key: ['earlier-copy', household.id],
-    topics: ['pet', postponed],
     load: async () => ({
       pets: listOf(await earlierCopies.petNames()),
       isPostponed: await local.get(postponed, household.id),

@@ -5,7 +5,6 @@ import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { usePlatform } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
-import { foodNamesText } from '../../text/feeding';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { momentText } from './journal-text';
 
@@ -17,7 +16,6 @@ export function DraftRows({ petId }: { petId: string }) {
   const formats = useFormats();
   const { data: drafts = [] } = useLiveQuery({
     key: ['meal-drafts', petId, today],
-    topics: [MEAL_DRAFTS],
     load: (data) => loadMealDrafts(data, petId, clock.now()),
   });
   if (drafts.length === 0) return null;
@@ -29,7 +27,7 @@ export function DraftRows({ petId }: { petId: string }) {
           key={mealId}
           icon={PencilLine}
           title="Resume draft"
-          detail={`${foodNamesText(entry.foods.filter(({ name }) => name)) || 'Meal'} · ${momentText(savedAt, today, formats)}`}
+          detail={`${entry.foods.flatMap(({ name }) => name || []).join(' + ') || 'Meal'} · ${momentText(savedAt, today, formats)}`}
           {...gated(() => navigation.navigate('LogEntry', { petId, ...(scanId && { scanId }) }))}
         />
       ))}

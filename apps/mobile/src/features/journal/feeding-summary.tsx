@@ -1,6 +1,6 @@
-import { chosenFoodOf } from '@pfs/core/diary/feeding/entries';
 import type { MealFood } from '@pfs/core/diary/feeding/meal';
-import { areSameFoods, weighedOut } from '@pfs/core/diary/feeding/usual-meal';
+import { weighedOut } from '@pfs/core/diary/feeding/usual-meal';
+import { areSameFoods } from '@pfs/core/food/same-food';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
@@ -13,7 +13,7 @@ import { useLiveQuery } from '../../hooks/use-live-query';
 import { useOnline } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useAuthorName, useProfile } from '../../hooks/use-session';
-import { AvoidNotice } from '../../parts/food-warning';
+import { FoodWarning } from '../../parts/food-warning';
 import { amountsText, foodNamesText } from '../../text/feeding';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -31,7 +31,6 @@ export function FeedingSummary({ pet }: { pet: Stored<'pet'> }) {
   const { timeZone } = useFormats();
   const query = useLiveQuery({
     key: ['feeding-today', pet, today, timeZone],
-    topics: ['meal', 'plan', 'scan'],
     load: ({ records }) => loadFeedingToday(records, pet, today, timeZone),
     keepPrevious: true,
   });
@@ -63,7 +62,7 @@ function Summary({ pet, plan, intake, lastMeal, usual }: FeedingToday & { pet: S
       {lastMeal?.syncState === 'refused' && <SyncMark state="refused" />}
       <LastSynced />
       {usual?.map((food, index) => (
-        <AvoidNotice key={index} brief food={chosenFoodOf(food)} pet={pet} />
+        <FoodWarning key={index} brief food={food} pet={pet} />
       ))}
       <Row gap="sm" stacks align="stretch">
         <Button
@@ -119,7 +118,7 @@ function LastFed({ meal }: { meal: Stored<'meal'> | null }) {
   if (meal === null) return <Note>No meals logged yet</Note>;
   return (
     <Note numberOfLines={3}>
-      Last fed {momentText(meal.at, today, formats)} by {authorName(meal.authorId)} ·{' '}
+      Last fed {momentText(meal, today, formats)} by {authorName(meal.authorId)} ·{' '}
       {foodNamesText(meal.foods)}
     </Note>
   );

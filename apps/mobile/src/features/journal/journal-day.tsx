@@ -31,7 +31,7 @@ function MealRow({ meal, doubleFed }: { meal: Stored<'meal'>; doubleFed: boolean
   const navigation = useNavigation();
   const formats = useFormats();
   const authorName = useAuthorName();
-  const { id, petId, at, foods, reaction, note, authorId, syncState } = meal;
+  const { id, petId, foods, reaction, note, authorId, syncState } = meal;
   const warnings = [
     reaction && { icon: TriangleAlert, label: reactionText(reaction) },
     doubleFed ? { icon: Copy, label: 'Fed twice? Two people logged a meal' } : null,
@@ -41,7 +41,7 @@ function MealRow({ meal, doubleFed }: { meal: Stored<'meal'>; doubleFed: boolean
     <LogRow
       title={foodNamesText(foods)}
       detail={[
-        `${formats.time(at)} by ${authorName(authorId)}`,
+        `${formats.loggedTime(meal)} by ${authorName(authorId)}`,
         amountsText(foods, formats),
         mealKcalText(meal),
       ].join(' · ')}

@@ -1,16 +1,17 @@
 import { averageKcal, type MealDay } from '@pfs/core/diary/feeding/intake';
 import type { Meal } from '@pfs/core/diary/feeding/meal';
-import { dayOf } from '@pfs/core/values/days';
+import { loggedDay, type Moment } from '@pfs/core/values/moment';
 import type { Day } from '@pfs/core/values/schemas';
 import { intakeText, kcalText, uncountedText } from '../../text/feeding';
 import type { Formats } from '../../text/formats';
 import { countOf } from '../../text/grammar';
 
 /** The time alone if it is today. */
-export function momentText(at: number, today: Day, formats: Formats): string {
-  const day = dayOf(at, formats.timeZone);
-  if (day === today) return formats.time(at);
-  return `${formats.relativeDay(day, today).replace('Yesterday', 'yesterday')} at ${formats.time(at)}`;
+export function momentText(when: Moment | number, today: Day, formats: Formats): string {
+  const moment = typeof when === 'number' ? { at: when, utcOffsetMinutes: null } : when;
+  const day = loggedDay(moment, formats.timeZone);
+  if (day === today) return formats.loggedTime(moment);
+  return `${formats.relativeDay(day, today).replace('Yesterday', 'yesterday')} at ${formats.loggedTime(moment)}`;
 }
 
 export function weekSummary(days: MealDay<Meal>[], kcalTarget: number | null, today: Day): string {

@@ -1,11 +1,12 @@
 import { foodEntryOf, type MealEntry } from '@pfs/core/diary/feeding/entries';
 import { intakeOf } from '@pfs/core/diary/feeding/intake';
 import { expect, test } from 'vitest';
+import { foodWith } from '../../../../../packages/core/test/sample-foods';
 import { mainFood, resolved, twoPouches } from '../../../../../packages/core/test/sample-plans';
 import { sampleMeal } from '../../../../../packages/core/test/sample-records';
 import { intakeText } from '../../text/feeding';
 import { createFormats } from '../../text/formats';
-import { mealFormSchema, newMealEntry, savedMealEntry } from './meal-entry';
+import { mealFormSchema, newMealEntry, savedMealEntry, withUntouchedValues } from './meal-entry';
 
 /** In the hour that London repeats when its clocks go back. */
 const NOW = Date.parse('2026-10-25T01:30:42Z');
@@ -15,15 +16,19 @@ const meal = sampleMeal('pet', {
   reaction: { kind: 'itching', severity: 2 },
   note: 'Ears',
 });
+const SAVED = foodWith({ name: 'Duck Pâté', ingredients: ['Duck'], kcalPerKg: 900 });
 const opened = savedMealEntry(meal, formats);
 
 function submit(typed: Partial<MealEntry>) {
   const entry = { ...opened, ...typed };
-  const { data, error } = mealFormSchema(entry.unitSystem, formats.timeZone, () => NOW).safeParse(
-    entry,
-  );
+  const { data, error } = mealFormSchema(entry.unitSystem, formats.timeZone, () => NOW, [
+    SAVED,
+  ]).safeParse(entry);
   return {
-    saved: sampleMeal('pet', data?.meal ?? { foods: [] }),
+    saved: sampleMeal(
+      'pet',
+      data ? withUntouchedValues(data, entry, { meal, entry: opened }).meal : { foods: [] },
+    ),
     faults: error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`),
   };
 }
@@ -59,13 +64,27 @@ test('free text is not counted until it is given its calories', () => {
   expect(intakeText(intakeOf([uncounted]))).toBe('1 meal not counted');
 });
 
+test('the typed name of a saved food logs that food', () => {
+  const { saved } = submit({ foods: [{ ...foodEntryOf(null, '80'), name: 'duck pate' }] });
+  expect(saved.foods).toEqual([{ ...SAVED, grams: 80, kcalPerKg: 900 }]);
+});
+
+test('a meal from abroad opens, and is edited, by that place’s clock', () => {
+  const { when } = savedMealEntry({ ...meal, utcOffsetMinutes: -420 }, formats);
+  expect(when).toMatchObject({ day: '2026-10-24', time: '18:30' });
+  expect(submit({ when: { ...when, time: '17:00' } }).saved).toMatchObject({
+    at: Date.parse('2026-10-25T00:00Z'),
+    utcOffsetMinutes: -420,
+  });
+});
+
 test('a draft typed in ounces is still read in ounces', () => {
   const { saved } = submit({ unitSystem: 'us', foods: [{ ...opened.foods[0]!, amount: '3,5' }] });
   expect(saved.foods[0]?.grams).toBeCloseTo(99.22);
 });
 
 test('a time rounded up by a few minutes means now', () => {
-  expect(submit({ when: { day: '2026-10-24', time: '18:05', openedAt: NOW } }).saved.at).toBe(
+  expect(submit({ when: { ...opened.when, day: '2026-10-24', time: '18:05' } }).saved.at).toBe(
     Date.parse('2026-10-24T17:05Z'),
   );
   const schema = mealFormSchema('metric', 'UTC', () => NOW);

@@ -1,7 +1,6 @@
 import {
-  chosenFoodOf,
+  withKnownEnergy,
   foodEntryOf,
-  type ChosenFood,
   type FoodEntry,
   type MealEntry,
 } from '@pfs/core/diary/feeding/entries';
@@ -12,57 +11,74 @@ import {
   type MealFood,
 } from '@pfs/core/diary/feeding/meal';
 import {
-  copyOfFood,
   startingFoods,
   suggestServing,
   type FeedingHabits,
 } from '@pfs/core/diary/feeding/usual-meal';
+import type { Food } from '@pfs/core/food/food';
+import { isSameValue } from '@pfs/core/sync/cells';
+import { momentAt, type Moment } from '@pfs/core/values/moment';
 import { UNITS, type UnitSystem } from '@pfs/core/values/units';
 import { z } from 'zod';
 import { amountField, enteredFood, foodFields } from '../../fields/food-field';
 import { whenField, whenOf } from '../../fields/when-field';
 import type { Formats } from '../../text/formats';
 
-function servedEntry(food: ChosenFood, grams: number | null, formats: Formats): FoodEntry {
+function servedEntry(food: Food, grams: number | null, formats: Formats): FoodEntry {
   return foodEntryOf(food, formats.typed(grams, formats.units.food));
 }
 
-function blankEntry(at: number, foods: FoodEntry[], { timeZone, unitSystem }: Formats): MealEntry {
-  return { when: whenOf(at, timeZone), unitSystem, foods, reaction: null, severity: 1, note: '' };
+function blankEntry(
+  moment: Moment,
+  foods: FoodEntry[],
+  { timeZone, unitSystem }: Formats,
+): MealEntry {
+  return {
+    when: whenOf(moment, timeZone),
+    unitSystem,
+    foods,
+    reaction: null,
+    severity: 1,
+    note: '',
+  };
 }
 
 export function newMealEntry(
   habits: FeedingHabits,
-  scanned: ChosenFood | null,
+  scanned: Food | null,
   now: number,
   formats: Formats,
 ): MealEntry {
+  const moment = momentAt(now, formats.timeZone);
   if (scanned) {
     const { food, grams } = suggestServing(scanned, habits, { alone: true });
-    return blankEntry(now, [servedEntry(food, grams, formats)], formats);
+    return blankEntry(moment, [servedEntry(food, grams, formats)], formats);
   }
   const usual = startingFoods(habits).map((food) =>
-    servedEntry(chosenFoodOf(food), food.grams, formats),
+    servedEntry(withKnownEnergy(food), food.grams, formats),
   );
-  const planned = habits.plan.portions.map(({ scanId, product, kcalPerKg, gramsPerMeal }) =>
-    servedEntry({ scanId, product: { ...product, kcalPerKg } }, gramsPerMeal, formats),
+  const planned = habits.plan.portions.map((portion) =>
+    servedEntry(withKnownEnergy(portion), portion.gramsPerMeal, formats),
   );
   const foods = usual.length > 0 ? usual : planned;
-  return blankEntry(now, foods.length > 0 ? foods : [foodEntryOf(null)], formats);
+  return blankEntry(moment, foods.length > 0 ? foods : [foodEntryOf(null)], formats);
 }
 
 /** Free text opens as it was typed, so that its name can be put right. */
 function savedFoodEntry(food: MealFood, formats: Formats): FoodEntry {
-  const entry = servedEntry(chosenFoodOf(food), food.grams, formats);
-  if (food.scanId !== null || food.ingredients.length > 0) return entry;
+  const entry = servedEntry(withKnownEnergy(food), food.grams, formats);
+  if (food.origin !== 'name') return entry;
   const typed = food.kcalPerKg === null ? '' : formats.number(food.kcalPerKg);
   return { ...entry, chosen: null, energy: { ...entry.energy, typed } };
 }
 
-export function savedMealEntry({ at, foods, reaction, note }: Meal, formats: Formats): MealEntry {
+export function savedMealEntry(
+  { foods, reaction, note, ...moment }: Meal,
+  formats: Formats,
+): MealEntry {
   return {
     ...blankEntry(
-      at,
+      moment,
       foods.map((food) => savedFoodEntry(food, formats)),
       formats,
     ),
@@ -71,7 +87,12 @@ export function savedMealEntry({ at, foods, reaction, note }: Meal, formats: For
   };
 }
 
-export function mealFormSchema(unitSystem: UnitSystem, timeZone: string, now: () => number) {
+export function mealFormSchema(
+  unitSystem: UnitSystem,
+  timeZone: string,
+  now: () => number,
+  known: readonly Food[] = [],
+) {
   return z
     .object({
       when: whenField(timeZone, now),
@@ -81,12 +102,12 @@ export function mealFormSchema(unitSystem: UnitSystem, timeZone: string, now: ()
       note: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
     })
     .transform(({ when, foods, reaction, severity, note }) => {
-      const entered = foods.map((food) => ({ ...enteredFood(food), grams: food.amount }));
+      const entered = foods.map((food) => ({ ...enteredFood(food, known), grams: food.amount }));
       const meal: Omit<Meal, 'petId'> = {
-        at: when,
-        foods: entered.map(({ product, scanId, kcalPerKg, grams }) => ({
-          ...copyOfFood(product, scanId, kcalPerKg ?? product.kcalPerKg),
-          grams,
+        ...when,
+        foods: entered.map((food) => ({
+          ...food,
+          kcalPerKg: food.kcalPerKg ?? food.product.kcalPerKg,
         })),
         reaction: reaction && { kind: reaction, severity },
         note: note || null,
@@ -96,3 +117,16 @@ export function mealFormSchema(unitSystem: UnitSystem, timeZone: string, now: ()
 }
 
 export type TypedMeal = z.output<ReturnType<typeof mealFormSchema>>;
+
+/** Fields show rounded amounts, which must not replace the stored ones unless they were retyped. */
+export function withUntouchedValues(
+  typed: TypedMeal,
+  values: MealEntry,
+  opened: { meal: Meal; entry: MealEntry } | null,
+): TypedMeal {
+  const foods = typed.meal.foods.map((food, index) => {
+    const place = opened?.entry.foods.findIndex((shown) => isSameValue(shown, values.foods[index]));
+    return opened?.meal.foods[place ?? -1] ?? food;
+  });
+  return { ...typed, meal: { ...typed.meal, foods } };
+}

@@ -1,11 +1,8 @@
-import {
-  foodEntryOf,
-  typedFood,
-  type ChosenFood,
-  type FoodEntry,
-} from '@pfs/core/diary/feeding/entries';
+import { foodEntryOf, type FoodEntry } from '@pfs/core/diary/feeding/entries';
 import { MAX_FOODS_PER_MEAL } from '@pfs/core/diary/feeding/meal';
 import { suggestServing, type FeedingHabits } from '@pfs/core/diary/feeding/usual-meal';
+import type { Food } from '@pfs/core/food/food';
+import { foodNamed } from '@pfs/core/food/same-food';
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Unit } from '@pfs/core/values/units';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,7 +10,7 @@ import { useState } from 'react';
 import { FormEnergy } from '../../fields/form-energy';
 import { useFormats } from '../../hooks/use-formats';
 import { FormFood } from '../../parts/food-picker';
-import { AvoidNotice } from '../../parts/food-warning';
+import { FoodWarning } from '../../parts/food-warning';
 import { Button } from '../../ui/button';
 import { FormNumber, useFormField } from '../../ui/form/form';
 import { Card, Row } from '../../ui/layout';
@@ -21,7 +18,7 @@ import { Card, Row } from '../../ui/layout';
 interface MealFoodsProps {
   pet: Pet;
   habits: FeedingHabits;
-  familiar: ChosenFood[];
+  known: Food[];
   unit: Unit;
 }
 
@@ -56,15 +53,15 @@ interface FoodCardProps extends MealFoodsProps {
   onRemove: (() => void) | null;
 }
 
-function FoodCard({ name, pet, habits, familiar, unit, onRemove }: FoodCardProps) {
+function FoodCard({ name, pet, habits, known, unit, onRemove }: FoodCardProps) {
   const formats = useFormats();
   const { value: entry, readOnly } = useFormField<FoodEntry>(name);
   const [editsEnergy, setEditsEnergy] = useState(entry.energy.typed !== '');
-  const food = entry.chosen ?? typedFood(entry.name);
+  const food = entry.chosen ?? foodNamed(entry.name, known);
   const isCounted = food.product.kcalPerKg !== null;
   const showsEnergy = editsEnergy || entry.energy.typed !== '' || (!isCounted && entry.name !== '');
 
-  function entryFor(chosen: ChosenFood | null): FoodEntry {
+  function entryFor(chosen: Food | null): FoodEntry {
     if (chosen === null) return foodEntryOf(null);
     const serving = suggestServing(chosen, habits, { alone: onRemove === null });
     return foodEntryOf(serving.food, entry.amount || formats.typed(serving.grams, unit));
@@ -72,8 +69,8 @@ function FoodCard({ name, pet, habits, familiar, unit, onRemove }: FoodCardProps
 
   return (
     <Card>
-      <FormFood name={name} species={pet.species} familiar={familiar} entryFor={entryFor} />
-      <AvoidNotice food={food} pet={pet} />
+      <FormFood name={name} species={pet.species} known={known} entryFor={entryFor} />
+      <FoodWarning food={food} pet={pet} />
       <FormNumber name={`${name}.amount`} label="Amount" unit={unit.symbol} />
       {showsEnergy && (
         <FormEnergy

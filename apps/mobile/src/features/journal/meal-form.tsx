@@ -1,6 +1,7 @@
-import type { ChosenFood } from '@pfs/core/diary/feeding/entries';
-import { familiarFoods, type FeedingHabits } from '@pfs/core/diary/feeding/usual-meal';
+import { foodsToOffer, type FeedingHabits } from '@pfs/core/diary/feeding/usual-meal';
+import type { Food } from '@pfs/core/food/food';
 import type { Stored } from '@pfs/core/sync/record-types';
+import { momentAt } from '@pfs/core/values/moment';
 import { UNITS } from '@pfs/core/values/units';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -22,7 +23,7 @@ import { Notice } from '../../ui/notice';
 import { Loaded } from '../../ui/states';
 import { Note } from '../../ui/text';
 import { momentText } from './journal-text';
-import { mealFormSchema, newMealEntry, savedMealEntry } from './meal-entry';
+import { mealFormSchema, newMealEntry, savedMealEntry, withUntouchedValues } from './meal-entry';
 import { MealFoods } from './meal-foods';
 import { ReactionFields } from './reaction-fields';
 import { useDraftAutosave } from './use-draft-autosave';
@@ -45,15 +46,19 @@ export function MealForm(props: MealFormProps) {
   const query = useOpeningQuery(['meal-form'], async (data) => {
     const drafts = meal ? [] : await loadMealDrafts(data, pet.id, clock.now());
     const draft = drafts.find((other) => other.scanId === scanId) ?? null;
-    const scan = scanId === null ? null : await data.records.get('scan', scanId);
     const habits = await loadFeedingHabits(data.records, pet, today);
-    const trialFoods = await loadAllowedFoods(data.records, pet.id, clock.now(), clock.timeZone());
+    const trialFoods = await loadAllowedFoods(
+      data.records,
+      pet.id,
+      momentAt(clock.now(), clock.timeZone()),
+      clock.timeZone(),
+    );
     return {
       mealId: meal?.id ?? draft?.mealId ?? newId(),
       draft,
-      scanned: scan && { scanId: scan.id, product: scan.product },
+      scanned: scanId === null ? null : await data.records.food(scanId),
       habits,
-      familiar: familiarFoods(habits, trialFoods),
+      known: foodsToOffer(habits, trialFoods, await data.records.foods({ kind: 'saved' })),
     };
   });
   return (
@@ -73,13 +78,22 @@ export function MealForm(props: MealFormProps) {
 interface OpenMealFormProps extends MealFormProps {
   mealId: string;
   draft: MealDraft | null;
-  scanned: ChosenFood | null;
+  scanned: Food | null;
   habits: FeedingHabits;
-  familiar: ChosenFood[];
+  known: Food[];
   onDiscarded: () => void;
 }
 
-function useMealForm({ pet, meal, mealId, scanId, draft, scanned, habits }: OpenMealFormProps) {
+function useMealForm({
+  pet,
+  meal,
+  mealId,
+  scanId,
+  draft,
+  scanned,
+  habits,
+  known,
+}: OpenMealFormProps) {
   const navigation = useNavigation();
   const formats = useFormats();
   const { clock } = usePlatform();
@@ -94,11 +108,12 @@ function useMealForm({ pet, meal, mealId, scanId, draft, scanned, habits }: Open
   const form = useForm({
     initialValues,
     schema: useMemo(
-      () => mealFormSchema(initialValues.unitSystem, formats.timeZone, clock.now),
-      [initialValues, formats, clock],
+      () => mealFormSchema(initialValues.unitSystem, formats.timeZone, clock.now, known),
+      [initialValues, formats, clock, known],
     ),
     async onSubmit(typed, { values }) {
-      if (!(await save(typed, { foodsTouched: values.foods !== initialValues.foods }))) return;
+      if (!(await save(withUntouchedValues(typed, values, meal && { meal, entry: initialValues }))))
+        return;
       void endDraft();
       leave();
     },
@@ -123,7 +138,7 @@ function useMealForm({ pet, meal, mealId, scanId, draft, scanned, habits }: Open
 }
 
 function OpenMealForm(props: OpenMealFormProps) {
-  const { pet, meal, draft, habits, familiar, onDiscarded, children } = props;
+  const { pet, meal, draft, habits, known, onDiscarded, children } = props;
   const { form, remove, endDraft } = useMealForm(props);
   const formats = useFormats();
   const today = useToday();
@@ -149,7 +164,7 @@ function OpenMealForm(props: OpenMealFormProps) {
       )}
       {meal && (
         <Note numberOfLines={2}>
-          {foodNamesText(meal.foods)} · {momentText(meal.at, today, formats)}
+          {foodNamesText(meal.foods)} · {momentText(meal, today, formats)}
         </Note>
       )}
       {/* A saved meal is most often opened to add a reaction. */}
@@ -157,7 +172,7 @@ function OpenMealForm(props: OpenMealFormProps) {
       <MealFoods
         pet={pet}
         habits={habits}
-        familiar={familiar}
+        known={known}
         unit={UNITS[form.values.unitSystem].food}
       />
       <FormWhen name="when" today={today} />

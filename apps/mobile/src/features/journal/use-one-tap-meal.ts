@@ -1,5 +1,6 @@
 import type { Meal, MealFood } from '@pfs/core/diary/feeding/meal';
 import type { Stored } from '@pfs/core/sync/record-types';
+import { momentAt } from '@pfs/core/values/moment';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { findRecentMeal } from '../../data/feeding/meals';
@@ -36,14 +37,20 @@ export function useOneTapMeal(pet: Stored<'pet'>) {
     if (recent === null) return true;
     return dialog.confirm({
       title: `${pet.name} has just been fed`,
-      message: `${amountsText(recent.foods, formats)} was logged at ${formats.time(recent.at)} by ${authorName(recent.authorId)}.`,
+      message: `${amountsText(recent.foods, formats)} was logged at ${formats.loggedTime(recent)} by ${authorName(recent.authorId)}.`,
       confirmLabel: 'Log another meal',
     });
   }
 
   async function save(foods: MealFood[]) {
     const id = newId();
-    const fields = { petId: pet.id, at: clock.now(), foods, reaction: null, note: null };
+    const fields = {
+      petId: pet.id,
+      ...momentAt(clock.now(), formats.timeZone),
+      foods,
+      reaction: null,
+      note: null,
+    };
     if (!(await confirmNotJustFed()) || !(await confirmFoods(pet, fields))) return;
     if (!(await write([{ action: 'create', type: 'meal', id, fields }]))) return;
     haptics.success();

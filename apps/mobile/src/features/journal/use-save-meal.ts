@@ -29,15 +29,11 @@ export function useSaveMeal(pet: Stored<'pet'>, id: string, opened: Meal | null)
     );
   }
 
-  return async function save(
-    typed: TypedMeal,
-    { foodsTouched }: { foodsTouched: boolean },
-  ): Promise<boolean> {
-    // The fields show rounded amounts, which must not replace the stored ones.
-    const keptFoods = foodsTouched ? undefined : opened?.foods;
-    if (!keptFoods && !(await areFoodsMeant(typed))) return false;
+  return async function save(typed: TypedMeal): Promise<boolean> {
+    const hasNewFoods = typed.meal.foods.some((food) => !opened?.foods.includes(food));
+    if (hasNewFoods && !(await areFoodsMeant(typed))) return false;
 
-    const fields = { ...typed.meal, petId: pet.id, foods: keptFoods ?? typed.meal.foods };
+    const fields = { ...typed.meal, petId: pet.id };
     const change: Change = opened
       ? { action: 'update', type: 'meal', id, before: opened, after: fields }
       : { action: 'create', type: 'meal', id, fields };

@@ -18,7 +18,6 @@ export function useWeek(pet: Stored<'pet'>) {
   const firstDay = addDays(today, 1 - DAYS);
   return useLiveQuery({
     key: ['feeding-week', pet, today, timeZone],
-    topics: ['meal', 'plan', 'scan'],
     load: async ({ records }) => ({
       firstDay,
       days: await loadMealDays(records, pet.id, [firstDay, today], timeZone),

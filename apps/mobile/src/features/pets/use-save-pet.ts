@@ -1,6 +1,6 @@
 import { isUnusualWeight, type Pet } from '@pfs/core/pets/pet';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { weightLogChange } from '../../data/care/pet-weight';
+import { momentAt } from '@pfs/core/values/moment';
 import type { Change } from '../../data/household-data';
 import { useData } from '../../hooks/use-data';
 import { useFormats } from '../../hooks/use-formats';
@@ -29,10 +29,18 @@ export function useSavePet(opened: Stored<'pet'> | null) {
   function changesFor(pet: Pet): Change[] {
     const id = opened?.id ?? newId();
     const profile: Change = opened
-      ? { action: 'update', type: 'pet', id, before: opened, after: pet }
+      ? {
+          action: 'update',
+          type: 'pet',
+          id,
+          before: opened,
+          after: { ...pet, weightKg: opened.weightKg },
+        }
       : { action: 'create', type: 'pet', id, fields: pet };
     if (pet.weightKg === opened?.weightKg) return [profile];
-    return [profile, weightLogChange(id, pet.weightKg, clock.now(), newId())];
+    const detail = { kind: 'weight', weightKg: pet.weightKg } as const;
+    const weighing = { petId: id, ...momentAt(clock.now(), formats.timeZone), detail };
+    return [profile, { action: 'create', type: 'care', id: newId(), fields: weighing }];
   }
 
   return async function save(pet: Pet, newPhoto: Photo | null): Promise<boolean> {

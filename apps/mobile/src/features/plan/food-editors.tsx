@@ -1,18 +1,14 @@
-import {
-  foodEntryOf,
-  typedFood,
-  type ChosenFood,
-  type FoodEntry,
-} from '@pfs/core/diary/feeding/entries';
+import { foodEntryOf, type FoodEntry } from '@pfs/core/diary/feeding/entries';
 import {
   newMainFood,
   SERVINGS_PER_DAY,
   type FixedFood,
   type PlanFood,
 } from '@pfs/core/diary/feeding/plan';
-import { servingGramsOf, type Portion } from '@pfs/core/diary/feeding/portions';
-import { copyOfFood, isSameFood } from '@pfs/core/diary/feeding/usual-meal';
+import { servingGramsOf } from '@pfs/core/diary/feeding/portions';
+import type { Food } from '@pfs/core/food/food';
 import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
+import { foodNamed, isSameFood } from '@pfs/core/food/same-food';
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Unit } from '@pfs/core/values/units';
 import type { ReactNode } from 'react';
@@ -27,8 +23,9 @@ import {
 import { FormEnergy } from '../../fields/form-energy';
 import { fixedUnit, numberField } from '../../fields/number-field';
 import { useFormats } from '../../hooks/use-formats';
+import { useSavedFoods } from '../../hooks/use-records';
 import { FormFood } from '../../parts/food-picker';
-import { AvoidNotice } from '../../parts/food-warning';
+import { FoodWarning } from '../../parts/food-warning';
 import { kcalPerKgText } from '../../text/feeding';
 import { Button } from '../../ui/button';
 import { FormNumber, useFormField } from '../../ui/form/form';
@@ -38,15 +35,8 @@ import type { EditorProps } from './plan-props';
 
 const SERVINGS = fixedUnit('', 2);
 
-function plannedEntry(
-  portion: Portion | null | undefined,
-  food: PlanFood | null | undefined,
-  amount = '',
-): FoodEntry {
-  const entry = foodEntryOf(
-    portion ? { scanId: portion.scanId, product: portion.product } : null,
-    amount,
-  );
+function plannedEntry(food: PlanFood | null | undefined, amount = ''): FoodEntry {
+  const entry = foodEntryOf(food ?? null, amount);
   return { ...entry, energy: { ...entry.energy, typed: String(food?.kcalPerKg ?? '') } };
 }
 
@@ -56,18 +46,19 @@ function PlanFoodFields({
   children,
 }: {
   pet: Pet;
-  energyHint: (food: ChosenFood) => string | undefined;
+  energyHint: (food: Food) => string | undefined;
   children?: ReactNode;
 }) {
   const formats = useFormats();
+  const known = useSavedFoods().data ?? [];
   const { value: entry } = useFormField<FoodEntry>('food');
-  const food = entry.chosen ?? typedFood(entry.name);
+  const food = entry.chosen ?? foodNamed(entry.name, known);
   const { kcalPerKg } = food.product;
   const hint =
     kcalPerKg === null
       ? energyHint(food)
       : `Leave empty to use the label’s ${kcalPerKgText(kcalPerKg)}`;
-  const entryFor = (chosen: ChosenFood | null) =>
+  const entryFor = (chosen: Food | null) =>
     foodEntryOf(
       chosen,
       formats.typed(chosen && servingGramsOf(chosen.product, null), formats.units.food),
@@ -75,8 +66,8 @@ function PlanFoodFields({
 
   return (
     <>
-      <FormFood name="food" species={pet.species} entryFor={entryFor} />
-      <AvoidNotice food={food} pet={pet} />
+      <FormFood name="food" species={pet.species} known={known} entryFor={entryFor} />
+      <FoodWarning food={food} pet={pet} />
       {entry.name !== '' && (
         <>
           {children}
@@ -87,19 +78,21 @@ function PlanFoodFields({
   );
 }
 
-const mainFoodSchema = z.object({ food: foodFields }).transform(({ food }) => enteredFood(food));
-
 export function MainFoodEditor({ pet, plan: { main, choices }, save, onClose }: EditorProps) {
+  const known = useSavedFoods().data ?? [];
+  const mainFoodSchema = z
+    .object({ food: foodFields })
+    .transform(({ food }) => enteredFood(food, known));
+
   function saveFood(food: z.output<typeof mainFoodSchema>) {
-    const kept =
-      main && isSameFood(main, copyOfFood(food.product, food.scanId)) && choices.mainFood;
+    const kept = main && isSameFood(main, food) && choices.mainFood;
     return save({ mainFood: kept ? { ...kept, ...food } : newMainFood(food) });
   }
 
   return (
     <EditForm
       title="Main food"
-      initialValues={{ food: plannedEntry(main, choices.mainFood) }}
+      initialValues={{ food: plannedEntry(choices.mainFood) }}
       schema={mainFoodSchema}
       doubtOf={(food) => energyDoubtText(food, pet)}
       onSave={saveFood}
@@ -111,7 +104,7 @@ export function MainFoodEditor({ pet, plan: { main, choices }, save, onClose }: 
   );
 }
 
-function fixedFoodSchema({ species }: Pet, unit: Unit) {
+function fixedFoodSchema({ species }: Pet, unit: Unit, known: readonly Food[]) {
   return z
     .object({
       food: foodFields.extend({ amount: amountField(unit) }),
@@ -122,7 +115,7 @@ function fixedFoodSchema({ species }: Pet, unit: Unit) {
       }),
     })
     .transform(({ food, servings }, context): FixedFood => {
-      const entered = enteredFood(food);
+      const entered = enteredFood(food, known);
       if (
         (entered.kcalPerKg ??
           entered.product.kcalPerKg ??
@@ -152,12 +145,13 @@ export function FixedFoodEditor({
 }: EditorProps & { index: number }) {
   const formats = useFormats();
   const unit = formats.units.food;
+  const known = useSavedFoods().data ?? [];
   const { fixedFoods } = plan.choices;
   const opened = fixedFoods[index];
   const replaceWith = (...foods: FixedFood[]) =>
     save({ fixedFoods: [...fixedFoods.slice(0, index), ...foods, ...fixedFoods.slice(index + 1)] });
 
-  function energyHint({ product }: ChosenFood): string | undefined {
+  function energyHint({ product }: Food): string | undefined {
     const estimate = estimateKcalPerKg(product, pet.species);
     return estimate === null
       ? undefined
@@ -168,14 +162,10 @@ export function FixedFoodEditor({
     <EditForm
       title="Food in a fixed amount"
       initialValues={{
-        food: plannedEntry(
-          plan.fixed[index],
-          opened,
-          formats.typed(opened?.servingGrams ?? null, unit),
-        ),
+        food: plannedEntry(opened, formats.typed(opened?.servingGrams ?? null, unit)),
         servings: formats.typed(opened?.servingsPerDay ?? 1, SERVINGS),
       }}
-      schema={fixedFoodSchema(pet, unit)}
+      schema={fixedFoodSchema(pet, unit, known)}
       doubtOf={(food) => energyDoubtText(food, pet)}
       onSave={replaceWith}
       onClose={onClose}

@@ -3,8 +3,7 @@ import type { ResolvedPlan } from '@pfs/core/diary/feeding/portions';
 import type { Stored } from '@pfs/core/sync/record-types';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { loadPlan, planEditChange } from '../../data/feeding/plans';
-import { useData } from '../../hooks/use-data';
+import { loadPlan, planChanges } from '../../data/feeding/plans';
 import { useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -27,7 +26,6 @@ export function PlanSegment({ pet }: { pet: Stored<'pet'> }) {
   const today = useToday();
   const query = useLiveQuery({
     key: ['resolved-plan', pet, today],
-    topics: ['plan', 'scan'],
     load: ({ records }) => loadPlan(records, pet, today),
     keepPrevious: true,
   });
@@ -35,14 +33,12 @@ export function PlanSegment({ pet }: { pet: Stored<'pet'> }) {
 }
 
 function PlanPage({ pet, plan }: { pet: Stored<'pet'>; plan: ResolvedPlan }) {
-  const { records } = useData();
   const { write } = useWrite();
   const { data: stored } = useRecord('plan', pet.id);
   // An editor keeps the plan that it opened with, or a sync could put its grams on another food.
   const [editor, setEditor] = useState<(PlanProps & { editing: Editing }) | null>(null);
 
-  const save = async (edit: Partial<Plan>) =>
-    write([await planEditChange(records, plan.choices, edit)]);
+  const save = (edit: Partial<Plan>) => write(planChanges(plan.choices, edit));
   const props: SectionProps = {
     pet,
     plan,

@@ -1,6 +1,7 @@
-import { foodEntryOf, typedFood } from '@pfs/core/diary/feeding/entries';
+import { foodEntryOf } from '@pfs/core/diary/feeding/entries';
 import { KCAL_TARGET, newMainFood } from '@pfs/core/diary/feeding/plan';
 import { isUnusualMeal, isUnusualTarget } from '@pfs/core/diary/feeding/plausibility';
+import { namedFood } from '@pfs/core/food/food';
 import { z } from 'zod';
 import {
   amountField,
@@ -21,7 +22,7 @@ import { amountLabel } from './plan-text';
 const KCAL = fixedUnit('kcal');
 
 /** Lets an owner give calories or an amount without naming the food first. */
-const UNNAMED_FOOD = newMainFood({ ...typedFood('Usual food'), kcalPerKg: null });
+const UNNAMED_FOOD = newMainFood({ ...namedFood('Usual food'), kcalPerKg: null });
 
 const targetSchema = z.object({
   target: numberField({ range: KCAL_TARGET, unit: KCAL, missing: 'Enter the calories for a day' }),

@@ -26,7 +26,6 @@ import { useNotificationAccess } from './use-notification-access';
 export function RemindersScreen() {
   const stored = useLiveQuery({
     key: ['reminder-settings'],
-    topics: [REMINDER_SETTINGS],
     load: ({ local }) => loadReminderSettings(local),
   });
   return (

@@ -8,7 +8,6 @@ export function useAgenda(): Agenda | undefined {
   const { timeZone } = useFormats();
   return useLiveQuery({
     key: ['agenda', today, timeZone],
-    topics: [REMINDER_SETTINGS, 'pet', 'meal', 'care', 'trial', 'itchScore'],
     load: (data) => loadAgenda(data, today, timeZone),
   }).data;
 }

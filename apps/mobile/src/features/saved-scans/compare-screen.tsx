@@ -1,9 +1,9 @@
 import { COMPARED_SCANS } from '@pfs/core/food/compare';
 import { foodName } from '@pfs/core/food/food-name';
-import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Columns from 'lucide-react-native/icons/columns-3';
 import { StyleSheet } from 'react-native';
+import type { ScannedFood } from '../../data/household-data';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import type { ScreenProps } from '../../routes';
 import { SCAN_DISCLAIMER } from '../../text/scans';
@@ -16,7 +16,7 @@ import { size, space, useLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { NutrientRows, PetRows } from './comparison';
 
-function PinnedNames({ scans }: { scans: Stored<'scan'>[] }) {
+function PinnedNames({ scans }: { scans: ScannedFood[] }) {
   const navigation = useNavigation();
   if (useLargeText()) return null;
   return (
@@ -49,9 +49,7 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>) {
   const ids = [...new Set(route.params.scanIds.split(','))].slice(0, COMPARED_SCANS.max);
   const query = useLiveQuery({
     key: ['compared-scans', ids],
-    topics: ['scan'],
-    load: async ({ records }) =>
-      (await Promise.all(ids.map((id) => records.get('scan', id)))).filter((scan) => scan !== null),
+    load: async ({ records }) => (await Promise.all(ids.map((id) => records.foods({ id })))).flat(),
   });
 
   return (

@@ -6,10 +6,11 @@ import {
   type ComparedRow,
 } from '@pfs/core/food/compare';
 import { foodName } from '@pfs/core/food/food-name';
+import { isWhollyKnown } from '@pfs/core/food/list-reasons';
 import { chosenPets } from '@pfs/core/food/pet-verdicts';
 import { judgeFood, type Verdict } from '@pfs/core/food/verdict';
-import type { Scan } from '@pfs/core/reading/scan/scan';
 import { useState } from 'react';
+import type { ScannedFood } from '../../data/household-data';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { usePets } from '../../hooks/use-records';
 import type { Formats } from '../../text/formats';
@@ -31,11 +32,11 @@ const GAPS = { 'not-listed': NOT_LISTED, 'needs-moisture': 'Moisture not listed'
 
 const noteCell = (spoken: string): Cell => ({ spoken, content: <Note>{spoken}</Note> });
 const vary = (values: string[]) => new Set(values).size > 1;
-const namesOf = (scans: Scan[]) => scans.map(({ product }) => foodName(product));
+const namesOf = (scans: ScannedFood[]) => scans.map(({ product }) => foodName(product));
 
 /** A reason that quotes an ingredient is left to the row of flagged ingredients. */
 function verdictCell({ level, reasons: [reason] }: Verdict): Cell {
-  const why = reason && !('position' in reason && !reason.inOtherEntry) ? reasonText(reason) : null;
+  const why = reason && !('position' in reason && !reason.from) ? reasonText(reason) : null;
   return {
     spoken: why ? `${VERDICT_NAMES[level]}, ${why}` : VERDICT_NAMES[level],
     content: (
@@ -51,19 +52,25 @@ function verdictCell({ level, reasons: [reason] }: Verdict): Cell {
   };
 }
 
-function flaggedCell({ reasons, findings }: Verdict): Cell {
+function flaggedCell(food: ScannedFood, { reasons, findings }: Verdict): Cell {
   const hasNoList = reasons.some(({ code }) => code === 'no-ingredients');
-  const quotes = [...new Set(findings.map(({ quote }) => capitalised(quote)))].join(', ');
-  if (quotes === '') return noteCell(hasNoList ? 'No ingredient list' : 'None listed');
+  const quoted = [...findings, ...reasons.filter((reason) => 'quote' in reason)];
+  const quotes = [...new Set(quoted.map(({ quote }) => capitalised(quote)))].join(', ');
+  if (quotes === '' && hasNoList) return noteCell('No ingredient list');
+  if (quotes === '') return noteCell(isWhollyKnown(food) ? 'None listed' : 'None in what was read');
   return { spoken: quotes, content: <Text variant="secondary">{quotes}</Text> };
 }
 
-export function PetRows({ scans }: { scans: Scan[] }) {
+export function PetRows({ scans }: { scans: ScannedFood[] }) {
   const today = useToday();
   const petIds = scans.flatMap((scan) => scan.petIds);
   const judged = chosenPets(petIds, usePets().data ?? []).map((pet) => {
     const verdicts = scans.map((scan) => judgeFood(scan, pet, today));
-    return { pet, verdicts, flagged: verdicts.map(flaggedCell) };
+    return {
+      pet,
+      verdicts,
+      flagged: scans.map((scan) => flaggedCell(scan, judgeFood(scan, pet, today))),
+    };
   });
   return (
     <>
@@ -108,7 +115,7 @@ function amountCell(amount: Amount, { nutrient, highest }: ComparedRow, formats:
   };
 }
 
-export function NutrientRows({ scans }: { scans: Scan[] }) {
+export function NutrientRows({ scans }: { scans: ScannedFood[] }) {
   const formats = useFormats();
   const [basis, setBasis] = useState<Basis>('as-fed');
   const products = scans.map(({ product }) => product);

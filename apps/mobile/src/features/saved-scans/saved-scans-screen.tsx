@@ -1,14 +1,14 @@
 import { COMPARED_SCANS } from '@pfs/core/food/compare';
 import { foodName } from '@pfs/core/food/food-name';
 import { chosenPets } from '@pfs/core/food/pet-verdicts';
-import type { Stored } from '@pfs/core/sync/record-types';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import type { ScannedFood } from '../../data/household-data';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
-import { usePets } from '../../hooks/use-records';
+import { usePets, useSavedFoods } from '../../hooks/use-records';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/form/text-field';
@@ -21,10 +21,9 @@ import { CheckMark } from '../../ui/toggle-row';
 import { Touchable } from '../../ui/touchable';
 import { QueuedRow, ScanRow } from './scan-row';
 import { useScanSections } from './use-scan-sections';
-import { useSavedScans } from './use-scans';
 
 interface CompareBoxProps {
-  scan: Stored<'scan'>;
+  scan: ScannedFood;
   tickedIds: string[];
   onChange: (tickedIds: string[]) => void;
 }
@@ -70,7 +69,7 @@ export function SavedScansScreen({ navigation }: ScreenProps<'SavedScans'>) {
   const { gated } = useProGate();
   const refreshControl = usePullToRefresh();
   const { data: pets = [] } = usePets();
-  const { data: saved = [] } = useSavedScans();
+  const { data: saved = [] } = useSavedFoods();
   const [search, setSearch] = useState('');
   const [everTickedIds, setTickedIds] = useState<string[]>([]);
   const { query, isEmpty, showMore } = useScanSections(useDeferredValue(search));

@@ -1,12 +1,12 @@
 import { foodName } from '@pfs/core/food/food-name';
 import { judgeForPets, type KnownPet } from '@pfs/core/food/pet-verdicts';
 import type { QueuedScan } from '@pfs/core/reading/scan/queued-scan';
-import type { Stored } from '@pfs/core/sync/record-types';
 import { dayOf } from '@pfs/core/values/days';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ScannedFood } from '../../data/household-data';
 import { useDeleteScan } from '../../hooks/use-delete-scan';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { FOOD_KINDS, queuedName, queuedText, STATUS_NAMES } from '../../text/scans';
@@ -60,7 +60,7 @@ function RowFrame({ scanId, name, detail, summary, checkbox, children }: RowFram
 }
 
 interface ScanRowProps {
-  scan: Stored<'scan'>;
+  scan: ScannedFood;
   pets: readonly KnownPet[];
   checkbox?: ReactNode;
 }

@@ -1,19 +1,21 @@
+import { labelOf } from '@pfs/core/reading/scan/label';
 import type { QueuedScan } from '@pfs/core/reading/scan/queued-scan';
 import { scanMatcher } from '@pfs/core/reading/scan/search';
-import type { Stored } from '@pfs/core/sync/record-types';
 import { useMemo, useState } from 'react';
+import type { ScannedFood } from '../../data/household-data';
+import { useSavedFoods } from '../../hooks/use-records';
 import { useQueuedScans } from '../../hooks/use-scan-queue';
-import { useLatestScans, useSavedScans } from './use-scans';
+import { useLatestScans } from './use-scans';
 
 interface ScanSection {
   key: string;
-  data: (QueuedScan | Stored<'scan'>)[];
+  data: (QueuedScan | ScannedFood)[];
 }
 
 /** Every scan on this device is in one of the sections, so that none is out of reach. */
 export function useScanSections(search: string) {
   const queued = useQueuedScans();
-  const saved = useSavedScans();
+  const saved = useSavedFoods();
   // A further page might hold only saved scans and add no row, so the list's end loads them all.
   const [reachedEnd, setReachedEnd] = useState(false);
   const { query: latest } = useLatestScans({ unpaged: reachedEnd || search !== '' });
@@ -23,7 +25,7 @@ export function useScanSections(search: string) {
     if (!queued.data || !saved.data || !latest.data) return undefined;
     const matches = scanMatcher(search);
     const all: ScanSection[] = [
-      { key: 'Not finished', data: queued.data.filter(({ scan }) => matches(scan)) },
+      { key: 'Not finished', data: queued.data.filter(({ scan }) => matches(labelOf(scan))) },
       { key: 'Saved', data: saved.data.filter(matches) },
       {
         key: 'Recent, not saved',

@@ -2,18 +2,19 @@ import { chosenPets } from '@pfs/core/food/pet-verdicts';
 import { useNavigation } from '@react-navigation/native';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Trash from 'lucide-react-native/icons/trash';
+import type { ShownScan } from '../../data/scans/scan-records';
 import { useDeleteScan } from '../../hooks/use-delete-scan';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { usePets } from '../../hooks/use-records';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
-import type { ShownScan } from './shown-scan';
 import { useScanEdits } from './use-scan-edits';
 
-export function ActionBar({ scanId, scan }: ShownScan) {
+export function ActionBar(shown: ShownScan) {
+  const { scanId, scan } = shown;
   const navigation = useNavigation();
   const { isPro, gated } = useProGate();
-  const { accept, edit } = useScanEdits(scanId);
+  const { accept, edit } = useScanEdits(shown);
   const [firstPet, ...otherPets] = chosenPets(scan.petIds, usePets().data ?? []);
   const petId = otherPets.length === 0 ? firstPet?.id : undefined;
 

@@ -1,21 +1,21 @@
 import { missingFields } from '@pfs/core/food/missing-fields';
 import type { Product } from '@pfs/core/food/product';
-import { MAIN_NUTRIENTS } from '@pfs/core/vocabulary/pack/nutrients';
+import { MAIN_NUTRIENTS, NUTRIENT_FIELDS, NUTRIENTS } from '@pfs/core/vocabulary/pack/nutrients';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import type { ShownScan } from '../../data/scans/scan-records';
 import { useFormats } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
-import { FIELD_NAMES, NOT_LISTED } from '../../text/scans';
+import { FIELD_NAMES, NOT_LISTED, servingName } from '../../text/scans';
 import { Button } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import type { ShownScan } from './shown-scan';
 
-export function MissingData({ scanId, scan }: ShownScan) {
+export function MissingData({ scanId, food }: ShownScan) {
   const navigation = useNavigation();
   const { gated } = useProGate();
-  const fields = missingFields(scan.product);
+  const fields = missingFields(food.product);
   if (fields.length === 0) return null;
   return (
     <Card gap="none" style={styles.missing}>
@@ -35,36 +35,50 @@ export function MissingData({ scanId, scan }: ShownScan) {
   );
 }
 
-function Figure({ name, value, unit = '' }: { name: string; value: number | null; unit?: string }) {
-  const formats = useFormats();
+const BOUND_WORDS = { min: 'at least ', max: 'at most ' };
+
+function Figure({ name, value }: { name: string; value: string | false }) {
   return (
     <Row accessible role="listitem" gap="xs" wrap spread>
       <Text>{name}</Text>
-      {value === null ? (
-        <Text color="textMuted">{NOT_LISTED}</Text>
+      {value ? (
+        <Text variant="bodyStrong">{value}</Text>
       ) : (
-        <Text variant="bodyStrong">{formats.number(value, 2) + unit}</Text>
+        <Text color="textMuted">{NOT_LISTED}</Text>
       )}
     </Row>
   );
 }
 
 export function Analysis({ product }: { product: Product }) {
-  const {
-    kcalPerKg,
-    servings: [serving],
-  } = product;
+  const formats = useFormats();
+  const { kcalPerKg, servings, bounds } = product;
   return (
     <Card>
       <Heading>Guaranteed analysis</Heading>
       <Column role="list" aria-label="Guaranteed analysis" gap="sm">
-        {MAIN_NUTRIENTS.map((field) => (
-          <Figure key={field} name={FIELD_NAMES[field]} value={product[field]} unit="%" />
+        {NUTRIENT_FIELDS.map((nutrient) => {
+          const [pct, bound] = [product[nutrient], bounds[nutrient]];
+          const value =
+            pct !== null &&
+            `${bound ? BOUND_WORDS[bound] : ''}${formats.number(pct, NUTRIENTS[nutrient].decimals + 1)}%`;
+          return (
+            (value || MAIN_NUTRIENTS.includes(nutrient)) && (
+              <Figure key={nutrient} name={FIELD_NAMES[nutrient]} value={value} />
+            )
+          );
+        })}
+        <Figure
+          name="Calories"
+          value={kcalPerKg !== null && `${formats.number(kcalPerKg, 2)} kcal/kg`}
+        />
+        {servings.map((serving, index) => (
+          <Figure
+            key={index}
+            name={`Calories per ${servingName(serving, formats)}`}
+            value={serving.kcal !== null && `${formats.number(serving.kcal, 2)} kcal`}
+          />
         ))}
-        <Figure name="Calories" value={kcalPerKg} unit=" kcal/kg" />
-        {serving && (
-          <Figure name={`Calories per ${serving.unit}`} value={serving.kcal} unit=" kcal" />
-        )}
       </Column>
     </Card>
   );

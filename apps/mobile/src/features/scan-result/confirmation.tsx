@@ -1,7 +1,10 @@
 import { confirmProduct } from '@pfs/core/api/catalogue';
+import { hasIngredients } from '@pfs/core/food/product';
 import { confirmScan } from '@pfs/core/reading/scan/corrections';
-import { hasIngredients } from '@pfs/core/reading/scan/scan';
+import { labelOf } from '@pfs/core/reading/scan/label';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ShownScan } from '../../data/scans/scan-records';
+import { usePlatform } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useRequest } from '../../hooks/use-request';
 import { useApi } from '../../hooks/use-session';
@@ -10,24 +13,24 @@ import { FailureNotice } from '../../ui/failure-notice';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Heading, Note } from '../../ui/text';
-import type { ShownScan } from './shown-scan';
 import { useScanEdits } from './use-scan-edits';
 
-export function Confirmation({ scanId, scan }: ShownScan) {
+export function Confirmation(shown: ShownScan) {
+  const { scan, food } = shown;
+  const { clock } = usePlatform();
   const api = useApi();
-  const { edit } = useScanEdits(scanId);
+  const { edit } = useScanEdits(shown);
   const { gated } = useProGate();
   const { busy, failure, track } = useRequest();
-  const { barcode, product } = scan;
-  if (barcode === null || !hasIngredients(scan) || scan.origin === 'food-photo') return null;
+  const { barcode, product, confirmed } = labelOf(scan);
+  if (barcode === null || !hasIngredients(food) || food.origin === 'food-photo') return null;
 
   const confirm = async () => {
     const answer = await track(api.call(confirmProduct, { barcode, product }));
-    // The owner vouched for the fields on the screen, whatever has arrived since.
-    if (answer) await edit((current) => confirmScan({ ...current, product }, answer.listing));
+    if (answer) await edit((seen) => confirmScan(seen, answer.listing, clock.now()));
   };
 
-  if (scan.confirmed) {
+  if (confirmed) {
     return (
       <Notice
         icon={BadgeCheck}

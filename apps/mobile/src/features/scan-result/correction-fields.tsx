@@ -1,8 +1,15 @@
 import { ENERGY_UNITS } from '@pfs/core/food/energy-units';
-import type { Scan } from '@pfs/core/reading/scan/scan';
-import { MAIN_NUTRIENTS } from '@pfs/core/vocabulary/pack/nutrients';
+import type { Label } from '@pfs/core/reading/scan/label';
+import {
+  MAIN_NUTRIENTS,
+  NUTRIENT_FIELDS,
+  type Nutrient,
+} from '@pfs/core/vocabulary/pack/nutrients';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FIELD_NAMES, NOT_LISTED } from '../../text/scans';
+import { useFormats } from '../../hooks/use-formats';
+import { FIELD_NAMES, NOT_LISTED, servingName } from '../../text/scans';
+import { Button } from '../../ui/button';
 import { FormChoice, FormNumber, FormText, useFormField } from '../../ui/form/form';
 import { Row } from '../../ui/layout';
 import { RowGroup } from '../../ui/list-row';
@@ -24,13 +31,45 @@ function FormCheckbox({ name, ...words }: { name: string; label: string; detail?
   );
 }
 
+const MINOR_NUTRIENTS = NUTRIENT_FIELDS.filter((nutrient) => !MAIN_NUTRIENTS.includes(nutrient));
+
+function Percentages({
+  nutrients,
+  focused,
+}: {
+  nutrients: Nutrient[];
+  focused: string | undefined;
+}) {
+  return (
+    <Row wrap align="flex-start">
+      {nutrients.map((name) => (
+        <View key={name} style={styles.percent}>
+          <FormNumber
+            name={name}
+            autoFocus={name === focused}
+            label={FIELD_NAMES[name]}
+            unit="%"
+            placeholder={NOT_LISTED}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
 /** `focused` is the field that "Add" was tapped for. */
-export function CorrectionFields({ scan, focused }: { scan: Scan; focused: string | undefined }) {
-  const {
-    doubts,
-    namedElsewhere,
-    servings: [serving],
-  } = scan.product;
+export function CorrectionFields({
+  label,
+  focused,
+}: {
+  label: Label;
+  focused: string | undefined;
+}) {
+  const formats = useFormats();
+  const { doubts, namedElsewhere, servings } = label.product;
+  const [showsMinor, setShowsMinor] = useState(
+    MINOR_NUTRIENTS.some((nutrient) => nutrient === focused || label.product[nutrient] !== null),
+  );
   const field = (name: string) => ({ name, autoFocus: name === focused });
   return (
     <>
@@ -59,18 +98,16 @@ export function CorrectionFields({ scan, focused }: { scan: Scan; focused: strin
       />
       <FormCheckbox name="taurine" label="The label lists taurine" />
       <FormChoice name="species" label="Made for" options={SPECIES_OPTIONS} />
-      <Row wrap align="flex-start">
-        {MAIN_NUTRIENTS.map((name) => (
-          <View key={name} style={styles.percent}>
-            <FormNumber
-              {...field(name)}
-              label={FIELD_NAMES[name]}
-              unit="%"
-              placeholder={NOT_LISTED}
-            />
-          </View>
-        ))}
-      </Row>
+      <Percentages nutrients={MAIN_NUTRIENTS} focused={focused} />
+      {showsMinor ? (
+        <Percentages nutrients={MINOR_NUTRIENTS} focused={focused} />
+      ) : (
+        <Button
+          label="Add minerals and fatty acids"
+          variant="plain"
+          onPress={() => setShowsMinor(true)}
+        />
+      )}
       <FormNumber
         {...field('kcalPerKg')}
         name="kcalPerKg.typed"
@@ -78,16 +115,17 @@ export function CorrectionFields({ scan, focused }: { scan: Scan; focused: strin
         placeholder={NOT_LISTED}
       />
       <FormChoice name="kcalPerKg.unit" label="Calories are given in" options={ENERGY_OPTIONS} />
-      {serving && (
+      {servings.map((serving, index) => (
         <FormNumber
-          name="servingKcal"
-          label={`One ${serving.unit}`}
+          key={index}
+          name={`servings.${index}`}
+          label={`One ${servingName(serving, formats)}`}
           unit="kcal"
           placeholder={NOT_LISTED}
         />
-      )}
+      ))}
       <FormText name="brand" label="Brand" />
-      {scan.origin !== 'catalogue' && (
+      {label.origin !== 'catalogue' && (
         <FormText
           name="barcode"
           label="Barcode"

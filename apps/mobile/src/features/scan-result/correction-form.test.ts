@@ -1,6 +1,9 @@
-import { BLANK_PRODUCT } from '@pfs/core/food/product';
-import { newScan, type Scan } from '@pfs/core/reading/scan/scan';
+import { randomUUID } from 'node:crypto';
+import { labelOf } from '@pfs/core/reading/scan/label';
+import { withChange } from '@pfs/core/sync/record-fields';
 import { expect, test } from 'vitest';
+import { scanWith } from '../../../../../packages/core/test/sample-foods';
+import { adding, confirming } from '../../../../../packages/core/test/scan-steps';
 import { createFormats } from '../../text/formats';
 import {
   applyCorrection,
@@ -9,30 +12,28 @@ import {
   type TypedCorrection,
 } from './correction-form';
 
-const scan = newScan({
-  createdAt: 0,
-  petIds: [],
-  confirmed: true,
-  product: {
-    ...BLANK_PRODUCT,
+const scan = confirming()(
+  scanWith({
     ingredients: ['larnb', 'cereals (rice, oats)'],
     proteinPct: 7.9,
     kcalPerKg: 3704.6,
     doubts: ['cut-off'],
-  },
-});
+  }),
+);
 const opened = typedCorrectionOf(
-  scan,
+  labelOf(scan),
   createFormats({ locale: 'de-DE', timeZone: 'UTC', unitSystem: 'metric' }),
 );
 
-function save(edits: Partial<TypedCorrection>, current: Scan = scan) {
+function save(edits: Partial<TypedCorrection>, current = scan) {
   const typed = { ...opened, ...edits };
-  return applyCorrection(current, { opened, typed, correction: correctionSchema.parse(typed) });
+  const form = { opened, typed, correction: correctionSchema.parse(typed) };
+  const after = applyCorrection(scan, form, () => ({ id: randomUUID(), at: 0 }));
+  return labelOf(withChange('scan', current, { before: scan, after }));
 }
 
 test('an untouched form changes nothing', () => {
-  expect(save({})).toEqual(scan);
+  expect(save({})).toEqual({ ...labelOf(scan), confirmed: true });
 });
 
 test('figures are read as people type them, and an emptied one is not listed', () => {
@@ -54,11 +55,8 @@ test('fixing one word leaves a cut-off list in doubt, until the owner says it is
 });
 
 test('a form left open does not undo another member’s correction', () => {
-  const current = { ...scan, product: { ...scan.product, ingredients: ['lamb', 'chicken'] } };
-  expect(save({ name: 'Supper' }, current).product).toMatchObject({
-    name: 'Supper',
-    ingredients: ['lamb', 'chicken'],
-  });
+  const { product } = save({ ingredients: 'lamb', wholeList: true }, adding('chicken')(scan));
+  expect(product).toMatchObject({ ingredients: ['lamb', 'chicken'], doubts: ['cut-off'] });
 });
 
 test('an added barcode takes its canonical form and needs confirming', () => {
@@ -70,6 +68,8 @@ test('an added barcode takes its canonical form and needs confirming', () => {
 
 test.each([
   [{ proteinPct: '260' }, 'Must be between 0 and 100'],
+  [{ proteinPct: '73', moisturePct: '78' }, 'add up to 151%'],
+  [{ phosphorusPct: '9', ashPct: '2' }, 'more than the ash'],
   [{ barcode: '042563008124' }, 'check digit'],
   [{ ingredients: 'a'.repeat(20_001) }, 'at most 20000 characters'],
 ])('bad input is refused with its cause (%#)', (edits, message) => {

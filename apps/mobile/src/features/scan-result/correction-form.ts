@@ -1,3 +1,4 @@
+import { whyImpossible } from '@pfs/core/food/analysis';
 import { barcodeSchema } from '@pfs/core/food/barcode';
 import {
   MAX_LABEL_TEXT_LENGTH,
@@ -6,15 +7,16 @@ import {
   type Product,
 } from '@pfs/core/food/product';
 import { readCorrectedIngredients } from '@pfs/core/reading/label/read-label';
-import { correctScan } from '@pfs/core/reading/scan/corrections';
-import type { Scan } from '@pfs/core/reading/scan/scan';
-import { forEachNutrient, NUTRIENT_FIELDS } from '@pfs/core/vocabulary/pack/nutrients';
+import { correctFields, correctList, vouchForWholeList } from '@pfs/core/reading/scan/corrections';
+import { labelOf, type Label } from '@pfs/core/reading/scan/label';
+import { CORRECTABLE_FIELDS, type Mark, type Scan } from '@pfs/core/reading/scan/scan';
+import { forEachNutrient, NUTRIENTS } from '@pfs/core/vocabulary/pack/nutrients';
 import { z } from 'zod';
 import { energyField } from '../../fields/food-field';
 import { fixedUnit, optionalNumberField } from '../../fields/number-field';
 import type { Formats } from '../../text/formats';
 
-const PERCENT = fixedUnit('%', 2);
+const PERCENT = fixedUnit('%', 3);
 const KCAL = fixedUnit('kcal');
 
 const textField = (maxLength: number) =>
@@ -22,7 +24,7 @@ const textField = (maxLength: number) =>
 const nameField = textField(MAX_PRODUCT_NAME_LENGTH).transform((name) => name || null);
 const percentField = optionalNumberField({ range: { min: 0, max: 100 }, unit: PERCENT });
 
-export const correctionSchema = z.object({
+const fieldsSchema = z.object({
   name: nameField,
   brand: nameField,
   species: productSchema.shape.species,
@@ -32,18 +34,36 @@ export const correctionSchema = z.object({
   taurine: z.boolean(),
   ...forEachNutrient(() => percentField),
   kcalPerKg: energyField,
-  servingKcal: optionalNumberField({ range: { min: 1, max: 3000 }, unit: KCAL }),
+  servings: z.array(optionalNumberField({ range: { min: 1, max: 3000 }, unit: KCAL })),
   barcode: z
     .string()
     .transform((typed) => typed.trim() || null)
     .pipe(barcodeSchema.nullable()),
 });
 
+function impossibleText(why: NonNullable<ReturnType<typeof whyImpossible>>): string {
+  switch (why.code) {
+    case 'more-than-any-food':
+      return `No food has more than ${why.mostPct}%`;
+    case 'parts-over-whole':
+      return `These add up to ${Math.round(why.totalPct)}%`;
+    case 'more-than-its-whole':
+      return `Can’t be more than the ${NUTRIENTS[why.whole].title.toLowerCase()}`;
+  }
+}
+
+export const correctionSchema = fieldsSchema.superRefine((fields, context) => {
+  const why = whyImpossible(fields);
+  why?.nutrients.forEach((nutrient) =>
+    context.addIssue({ code: 'custom', path: [nutrient], message: impossibleText(why) }),
+  );
+});
+
 export type TypedCorrection = z.input<typeof correctionSchema>;
 export type Correction = z.output<typeof correctionSchema>;
 
 export function typedCorrectionOf(
-  { product, barcode }: Scan,
+  { product, barcode }: Label,
   formats: Pick<Formats, 'typed'>,
 ): TypedCorrection {
   return {
@@ -56,19 +76,9 @@ export function typedCorrectionOf(
     taurine: product.taurine,
     ...forEachNutrient((nutrient) => formats.typed(product[nutrient], PERCENT)),
     kcalPerKg: { typed: formats.typed(product.kcalPerKg, KCAL), unit: 'kcal/kg' },
-    servingKcal: formats.typed(product.servings[0]?.kcal ?? null, KCAL),
+    servings: product.servings.map(({ kcal }) => formats.typed(kcal, KCAL)),
     barcode: barcode ?? '',
   };
-}
-
-/** Fixing one word doesn't make a cut-off list whole, so doubts stay until the owner says it is. */
-function listChanges(
-  { doubts }: Product,
-  { ingredients, wholeList }: Correction,
-): Partial<Product> {
-  const list = readCorrectedIngredients(ingredients);
-  if (wholeList) return { ...list, namedElsewhere: [] };
-  return { ...list, doubts: [...new Set([...doubts, ...list.doubts])] };
 }
 
 interface FinishedForm {
@@ -77,23 +87,33 @@ interface FinishedForm {
   correction: Correction;
 }
 
-/** Applies only the fields that were changed in the form. */
-export function applyCorrection(scan: Scan, { opened, typed, correction }: FinishedForm): Scan {
-  const changed = (...fields: (keyof TypedCorrection)[]) =>
-    fields.some((field) => JSON.stringify(typed[field]) !== JSON.stringify(opened[field]));
-  const plainFields = (
-    ['name', 'brand', 'species', 'taurine', 'kcalPerKg', ...NUTRIENT_FIELDS] as const
-  ).filter((field) => changed(field));
-  const [serving] = scan.product.servings;
-  const { servingKcal, alsoListed, barcode } = correction;
+function isChanged({ opened, typed }: FinishedForm, field: keyof TypedCorrection): boolean {
+  return JSON.stringify(typed[field]) !== JSON.stringify(opened[field]);
+}
 
-  const corrected = correctScan(scan, {
-    ...Object.fromEntries(plainFields.map((field) => [field, correction[field]])),
-    ...(changed('ingredients', 'wholeList') && listChanges(scan.product, correction)),
-    ...(changed('alsoListed') && { alsoListed: readCorrectedIngredients(alsoListed).ingredients }),
-    ...(changed('servingKcal') && {
-      servings: serving && servingKcal ? [{ ...serving, kcal: servingKcal }] : [],
-    }),
-  });
-  return changed('barcode') ? { ...corrected, barcode, confirmed: false } : corrected;
+/** A mended digit is still the pack's least or most, so bounds carry over. */
+export function changedFields(product: Product, form: FinishedForm): Partial<Product> {
+  const { correction } = form;
+  const servings = product.servings
+    .map((serving, index) => ({ ...serving, kcal: correction.servings[index] ?? null }))
+    .filter(({ kcal, grams }) => kcal !== null || grams !== null);
+  const values = { ...correction, servings };
+  const changed = CORRECTABLE_FIELDS.filter((field) => isChanged(form, field));
+  return {
+    ...Object.fromEntries(changed.map((field) => [field, values[field]])),
+    bounds: product.bounds,
+  };
+}
+
+/** Applies only what was changed in the form. */
+export function applyCorrection(seen: Scan, form: FinishedForm, newMark: () => Mark): Scan {
+  const { correction } = form;
+  const { product } = labelOf(seen);
+  const lists = (['ingredients', 'alsoListed'] as const)
+    .filter((list) => isChanged(form, list))
+    .map((list) => [list, readCorrectedIngredients(correction[list]).ingredients] as const);
+
+  let scan = correctFields({ ...seen, barcode: correction.barcode }, changedFields(product, form));
+  if (lists.length > 0) scan = correctList(scan, Object.fromEntries(lists), newMark());
+  return correction.wholeList ? vouchForWholeList(scan, product.namedElsewhere, newMark()) : scan;
 }

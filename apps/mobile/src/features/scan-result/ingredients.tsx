@@ -1,16 +1,17 @@
 import { worstFinding, type Finding } from '@pfs/core/food/findings';
 import type { PetVerdict } from '@pfs/core/food/pet-verdicts';
-import { hasIngredients, MAX_PHOTOS_PER_SCAN } from '@pfs/core/reading/scan/scan';
+import { hasIngredients } from '@pfs/core/food/product';
+import { MAX_PHOTOS_PER_SCAN, photoIdsIn } from '@pfs/core/reading/scan/scan';
 import { useNavigation } from '@react-navigation/native';
 import Image from 'lucide-react-native/icons/image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { StyleSheet } from 'react-native';
+import type { ShownScan } from '../../data/scans/scan-records';
 import { capitalised, listOf } from '../../text/grammar';
 import { Button } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
 import { Heading, Note, Text } from '../../ui/text';
 import { space, useColors } from '../../ui/theme';
-import type { ShownScan } from './shown-scan';
 import { usePhotographLabel } from './use-photograph-label';
 
 type Flag = Finding & { petName: string };
@@ -99,12 +100,12 @@ function AlsoListed({ entries, flags }: { entries: string[]; flags: Flag[] }) {
   );
 }
 
-function PhotoActions({ scanId, scan }: ShownScan) {
+function PhotoActions({ scanId, scan, food }: ShownScan) {
   const navigation = useNavigation();
   const photographLabel = usePhotographLabel(scanId);
-  const photoCount = scan.photoIds.length;
+  const photoCount = photoIdsIn(scan).length;
   const takesMore =
-    hasIngredients(scan) && scan.origin !== 'food-photo' && photoCount < MAX_PHOTOS_PER_SCAN;
+    hasIngredients(food) && food.origin !== 'food-photo' && photoCount < MAX_PHOTOS_PER_SCAN;
   return (
     <>
       {photoCount > 0 && (
@@ -128,7 +129,7 @@ function PhotoActions({ scanId, scan }: ShownScan) {
 }
 
 export function Ingredients({ verdicts, ...shown }: ShownScan & { verdicts: PetVerdict[] }) {
-  const { ingredients, alsoListed } = shown.scan.product;
+  const { ingredients, alsoListed, namedElsewhere } = shown.food.product;
   const flags = verdicts.flatMap(flagsOf);
   const flagsAt = (position: number | null) => flags.filter((flag) => flag.position === position);
   return (
@@ -149,6 +150,9 @@ export function Ingredients({ verdicts, ...shown }: ShownScan & { verdicts: PetV
         </Column>
       )}
       <AlsoListed entries={alsoListed} flags={flagsAt(null)} />
+      {namedElsewhere.length > 0 && (
+        <Note>Named outside the list: {namedElsewhere.join('; ')}</Note>
+      )}
       <PhotoActions {...shown} />
     </Card>
   );

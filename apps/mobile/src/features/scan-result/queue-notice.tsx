@@ -2,6 +2,7 @@ import { isProvisional, type QueuedScan } from '@pfs/core/reading/scan/queued-sc
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useScanQueue } from '../../hooks/use-scan-queue';
+import { AnotherFoodQuestion } from '../../parts/another-food-question';
 import { queuedText } from '../../text/scans';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
@@ -21,6 +22,7 @@ export function QueueNotice({
   const photographLabel = usePhotographLabel(id);
   const message = queuedText(queued);
 
+  if (queued.failure?.code === 'another-food') return <AnotherFoodQuestion queued={queued} />;
   if (status === 'draft') return <Notice icon={CloudOff} message={message} />;
   // The server's check usually takes a moment, and a notice that brief would only shake the page.
   const isAlmostDone = isProvisional(queued) || (addsToRecord && queued.step !== 'read-photos');
@@ -41,7 +43,7 @@ export function QueueNotice({
         <Button label="Retry" variant="secondary" grow {...gated(() => queue.retry(id))} />
         {addsToRecord && (
           <Button
-            label="Discard the new photo"
+            label={queued.mode === 'barcode' ? 'Dismiss' : 'Discard the new photo'}
             variant="plain"
             grow
             onPress={() => queue.discard(id)}

@@ -1,9 +1,10 @@
 import { chosenPets, judgeForPets } from '@pfs/core/food/pet-verdicts';
-import { hasIngredients, type Scan } from '@pfs/core/reading/scan/scan';
+import { hasIngredients } from '@pfs/core/food/product';
 import type { Stored } from '@pfs/core/sync/record-types';
 import Camera from 'lucide-react-native/icons/camera';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState } from 'react';
+import type { ShownScan } from '../../data/scans/scan-records';
 import { useToday } from '../../hooks/use-formats';
 import { usePets } from '../../hooks/use-records';
 import { listOf } from '../../text/grammar';
@@ -15,42 +16,42 @@ import { Analysis, MissingData } from './analysis';
 import { Confirmation } from './confirmation';
 import { Ingredients } from './ingredients';
 import { SourceCredit, SourceLine } from './source';
+import { SourceList } from './source-list';
 import { SpeciesQuestion } from './species-question';
 import { usePhotographLabel } from './use-photograph-label';
 import { Verdicts } from './verdicts';
 
 interface ReadingProps {
-  scanId: string;
-  scan: Scan;
+  shown: ShownScan;
   standing: Stored<'scan'>['syncState'] | 'provisional';
 }
 
-export function Reading({ scanId, scan, standing }: ReadingProps) {
+export function Reading({ shown, standing }: ReadingProps) {
+  const { scanId, scan, food } = shown;
   const today = useToday();
   const { data: pets } = usePets();
   const photographLabel = usePhotographLabel(scanId);
   const [forAllPets, setForAllPets] = useState(false);
   const verdicts = useMemo(
-    () => pets && judgeForPets(scan, forAllPets ? pets : chosenPets(scan.petIds, pets), today),
-    [scan, pets, forAllPets, today],
+    () => pets && judgeForPets(food, forAllPets ? pets : chosenPets(scan.petIds, pets), today),
+    [scan, food, pets, forAllPets, today],
   );
   if (!pets || !verdicts) return null;
 
   const otherNames = pets
     .filter((pet) => !verdicts.some((shown) => shown.pet === pet))
     .map(({ name }) => name);
-  const shown = { scanId, scan };
   return (
     <>
       <Row gap="sm" stacks spread>
         <SourceLine scan={scan} />
         {standing === 'provisional' && <Badge label="Provisional" icon={Clock} />}
       </Row>
-      {scan.product.species === null && hasIngredients(scan) && scan.origin !== 'food-photo' && (
-        <SpeciesQuestion scanId={scanId} />
+      {food.product.species === null && hasIngredients(food) && food.origin !== 'food-photo' && (
+        <SpeciesQuestion {...shown} />
       )}
       <Verdicts {...shown} verdicts={verdicts} />
-      {(!hasIngredients(scan) || scan.origin === 'food-photo') && (
+      {(!hasIngredients(food) || food.origin === 'food-photo') && (
         <Button label="Photograph the label" icon={Camera} {...photographLabel} />
       )}
       {otherNames.length > 0 && (
@@ -62,8 +63,9 @@ export function Reading({ scanId, scan, standing }: ReadingProps) {
       )}
       <MissingData {...shown} />
       <Ingredients {...shown} verdicts={verdicts} />
-      <Analysis product={scan.product} />
+      <Analysis product={food.product} />
       <Confirmation {...shown} />
+      <SourceList {...shown} />
       <SourceCredit scan={scan} />
       {standing !== 'provisional' && <SyncMark state={standing} />}
     </>

@@ -1,9 +1,11 @@
 import type { Product } from '@pfs/core/food/product';
-import type { Scan } from '@pfs/core/reading/scan/scan';
+import { labelOf } from '@pfs/core/reading/scan/label';
+import { photoIdsIn } from '@pfs/core/reading/scan/scan';
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ShownScan } from '../../data/scans/scan-records';
 import { energyDoubtText } from '../../fields/food-field';
 import { useFormats } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
@@ -21,13 +23,13 @@ import { space } from '../../ui/theme';
 import { CorrectionFields } from './correction-fields';
 import {
   applyCorrection,
+  changedFields,
   correctionSchema,
   typedCorrectionOf,
   type Correction,
   type TypedCorrection,
 } from './correction-form';
 import { PhotoViewer } from './photo-viewer';
-import type { ShownScan } from './shown-scan';
 import { useScanEdits } from './use-scan-edits';
 
 const ENERGY_QUERY = {
@@ -43,13 +45,17 @@ function newEnergyDoubt(before: Product, product: Product): string | null {
   return energyDoubtText({ product, kcalPerKg }, { species: species === 'cat' ? 'cat' : 'dog' });
 }
 
-function CorrectionForm({ scanId, scan, focused }: ShownScan & { focused: string | undefined }) {
+function CorrectionForm({ shown, focused }: { shown: ShownScan; focused: string | undefined }) {
+  // What syncs in while the form is open hasn't been seen, so nothing here may vouch for it.
+  const [seen] = useState(shown);
+  const label = labelOf(seen.scan);
+  const photoIds = photoIdsIn(seen.scan);
   const navigation = useNavigation();
   const formats = useFormats();
   const dialog = useDialog();
   const { isPro, gated } = useProGate();
-  const { edit } = useScanEdits(scanId);
-  const [opened] = useState(() => typedCorrectionOf(scan, formats));
+  const { edit } = useScanEdits(seen);
+  const [opened] = useState(() => typedCorrectionOf(label, formats));
   const form = useForm({
     initialValues: opened,
     schema: correctionSchema,
@@ -58,24 +64,27 @@ function CorrectionForm({ scanId, scan, focused }: ShownScan & { focused: string
   const allowLeaving = useLeaveGuard(form.dirty);
 
   async function save(correction: Correction, typed: TypedCorrection): Promise<void> {
-    const correct = (current: Scan) => applyCorrection(current, { opened, typed, correction });
-    const doubt = newEnergyDoubt(scan.product, correct(scan).product);
+    const finished = { opened, typed, correction };
+    const doubt = newEnergyDoubt(label.product, {
+      ...label.product,
+      ...changedFields(label.product, finished),
+    });
     if (doubt && !(await dialog.confirm({ ...ENERGY_QUERY, message: doubt }))) return;
-    if (!(await edit(correct))) return;
+    if (!(await edit((scan, newMark) => applyCorrection(scan, finished, newMark)))) return;
     allowLeaving();
     navigation.goBack();
   }
 
   return (
     <>
-      {scan.photoIds.length > 0 && (
+      {photoIds.length > 0 && (
         <View style={styles.photo}>
-          <PhotoViewer photoIds={scan.photoIds} />
+          <PhotoViewer photoIds={photoIds} />
         </View>
       )}
       <PageScroll>
         <Form form={form} readOnly={!isPro}>
-          <CorrectionFields scan={scan} focused={focused} />
+          <CorrectionFields label={label} focused={focused} />
         </Form>
       </PageScroll>
       <Footer>
@@ -91,9 +100,9 @@ export function ScanCorrectionScreen({ route }: ScreenProps<'ScanCorrection'>) {
   return (
     <Screen title="Correct the reading" scrolls={false}>
       <Loaded query={state}>
-        {({ scan }) =>
-          scan ? (
-            <CorrectionForm scanId={scanId} scan={scan} focused={field} />
+        {({ shown }) =>
+          shown ? (
+            <CorrectionForm shown={shown} focused={field} />
           ) : (
             <EmptyState icon={SearchX} title="This scan has been deleted" />
           )

@@ -19,19 +19,19 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<'ScanResult'
   const { scanId } = route.params;
   const state = useScanState(scanId);
   const { withPro } = useProGate();
-  const { scan, queued } = state.data ?? {};
+  const { shown, queued } = state.data ?? {};
   const untitled = queued ? queuedName(queued) : 'Scan result';
 
   // With large text the buttons stack, and fixed they would cover half the screen.
   const actionsScroll = useLargeText();
-  const actionBar = scan && <ActionBar scanId={scanId} scan={scan} />;
+  const actionBar = shown && <ActionBar {...shown} />;
 
   const correct = () => withPro(() => navigation.navigate('ScanCorrection', { scanId }));
 
   return (
     <Screen
-      title={scan ? foodName(scan.product) : untitled}
-      actions={scan && <IconButton label="Correct this scan" icon={Pencil} onPress={correct} />}
+      title={shown ? foodName(shown.food.product) : untitled}
+      actions={shown && <IconButton label="Correct this scan" icon={Pencil} onPress={correct} />}
       footer={!actionsScroll && actionBar}
     >
       <Loaded query={state}>
@@ -39,16 +39,15 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<'ScanResult'
           record || queued ? (
             <>
               {queued && <QueueNotice queued={queued} addsToRecord={record !== null} />}
-              {scan && (
+              {shown && (
                 <Reading
-                  scanId={scanId}
-                  scan={scan}
+                  shown={shown}
                   standing={
                     record && !(queued && isProvisional(queued)) ? record.syncState : 'provisional'
                   }
                 />
               )}
-              {!scan && queued && <PhotoViewer photoIds={photoIdsOf(queued)} />}
+              {!shown && queued && <PhotoViewer photoIds={photoIdsOf(queued)} />}
               {actionsScroll && actionBar}
               <DeleteScan scanId={scanId} />
             </>

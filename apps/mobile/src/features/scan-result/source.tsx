@@ -1,5 +1,8 @@
+import type { Food } from '@pfs/core/food/food';
 import { openPetFoodFactsUrl, type Listing } from '@pfs/core/food/listing';
-import type { Scan } from '@pfs/core/reading/scan/scan';
+import { isCorrected } from '@pfs/core/reading/scan/corrections';
+import { labelOf } from '@pfs/core/reading/scan/label';
+import { photoIdsIn, sourcesOfKind, type Scan } from '@pfs/core/reading/scan/scan';
 import { dayOf } from '@pfs/core/values/days';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Image, StyleSheet } from 'react-native';
@@ -15,14 +18,15 @@ import { Touchable } from '../../ui/touchable';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-const ORIGINS: Record<Scan['origin'], string> = {
+const ORIGINS: Record<Food['origin'], string> = {
   catalogue: 'From the catalogue',
   'label-photo': 'Read from your label photo',
   'label-text': 'Read from typed text',
   'food-photo': 'From a photo of the food',
+  name: 'Known only by its name',
 };
 
-const LISTERS: Record<Listing['source'], string> = {
+export const LISTERS: Record<Listing['source'], string> = {
   'own-household': 'Catalogue entry by your household',
   'other-household': 'Catalogue entry by another household',
   'open-pet-food-facts': 'From Open Pet Food Facts',
@@ -30,15 +34,15 @@ const LISTERS: Record<Listing['source'], string> = {
 
 export function SourceLine({ scan }: { scan: Scan }) {
   const formats = useFormats();
-  const photoUri = usePhotoUri(scan.photoIds[0] ?? null);
-  const { product, origin, createdAt, corrected } = scan;
-  const listing = origin === 'catalogue' ? scan.listing : null;
-  const day = listing ? listing.enteredOn : dayOf(createdAt, formats.timeZone);
+  const photoUri = usePhotoUri(photoIdsIn(scan)[0] ?? null);
+  const { product, origin, entry } = labelOf(scan);
+  const listing = entry?.listing;
+  const day = listing ? listing.enteredOn : dayOf(scan.createdAt, formats.timeZone);
   const parts = [
     product.species && FOOD_KINDS[product.species],
     listing ? LISTERS[listing.source] : ORIGINS[origin],
     day ? formats.date(day).replaceAll(' ', NO_BREAK_SPACE) : 'Date unknown',
-    corrected.some((field) => field !== 'species') && 'Corrected',
+    isCorrected(scan) && 'Corrected',
   ];
   return (
     <Row grow>
@@ -55,8 +59,12 @@ export function SourceLine({ scan }: { scan: Scan }) {
   );
 }
 
-export function SourceCredit({ scan: { listing, barcode } }: { scan: Scan }) {
-  if (listing?.source !== 'open-pet-food-facts' || barcode === null) return null;
+export function SourceCredit({ scan }: { scan: Scan }) {
+  const { barcode } = scan;
+  const isOwed = sourcesOfKind(scan, 'catalogue').some(
+    ({ listing }) => listing.source === 'open-pet-food-facts',
+  );
+  if (!isOwed || barcode === null) return null;
   const credit = 'Data from Open Pet Food Facts (ODbL)';
   return (
     <Touchable

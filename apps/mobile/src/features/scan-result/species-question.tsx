@@ -1,6 +1,7 @@
-import { correctScan } from '@pfs/core/reading/scan/corrections';
+import { correctFields } from '@pfs/core/reading/scan/corrections';
 import { speciesSchema, type Species } from '@pfs/core/values/species';
 import { StyleSheet } from 'react-native';
+import type { ShownScan } from '../../data/scans/scan-records';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { SPECIES_NAMES } from '../../text/pets';
 import { FOOD_KINDS } from '../../text/scans';
@@ -10,10 +11,11 @@ import { Heading } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useScanEdits } from './use-scan-edits';
 
-export function SpeciesQuestion({ scanId }: { scanId: string }) {
-  const { edit } = useScanEdits(scanId);
+export function SpeciesQuestion(shown: ShownScan) {
+  const { edit } = useScanEdits(shown);
   const { gated } = useProGate();
-  const answer = (species: Species) => gated(() => edit((scan) => correctScan(scan, { species })));
+  const answer = (species: Species) =>
+    gated(() => edit((scan) => correctFields(scan, { species })));
   return (
     <Card style={styles.card}>
       <Row gap="sm" wrap spread>

@@ -1,8 +1,11 @@
 import type { PetVerdict } from '@pfs/core/food/pet-verdicts';
-import type { Reason } from '@pfs/core/food/verdict';
+import type { Reason } from '@pfs/core/food/reasons';
 import { Fragment } from 'react';
+import type { ShownScan } from '../../data/scans/scan-records';
+import { useNewerRecords } from '../../hooks/use-records';
 import { useOutsideTrial } from '../../hooks/use-slip-check';
 import { PetAvatar } from '../../parts/pet-avatar';
+import { countOf } from '../../text/grammar';
 import { SCAN_DISCLAIMER } from '../../text/scans';
 import { NOT_IN_TRIAL } from '../../text/trial';
 import { VERDICT_NAMES } from '../../text/verdict-levels';
@@ -11,7 +14,6 @@ import { Badge } from '../../ui/chip';
 import { Card, Column, Divider, Row } from '../../ui/layout';
 import { Note, Text } from '../../ui/text';
 import { VerdictChip } from '../../ui/verdict-chip';
-import type { ShownScan } from './shown-scan';
 
 function ReasonLine({ reason }: { reason: Reason }) {
   const { before, bold, after } = wordReason(reason);
@@ -33,8 +35,8 @@ function asSentence(reason: Reason): string {
   return reasonText(reason).replace(/\.?$/, '.');
 }
 
-function PetRow({ pet, verdict, scanId, scan }: PetVerdict & ShownScan) {
-  const outsideTrial = useOutsideTrial(pet.id, { id: scanId, product: scan.product });
+function PetRow({ pet, verdict, food }: PetVerdict & ShownScan) {
+  const outsideTrial = useOutsideTrial(pet.id, food);
   const { level, reasons, notes } = verdict;
   const main = reasons.filter(isMainReason);
   // A gap in the data adds nothing to an Avoid.
@@ -70,6 +72,7 @@ function PetRow({ pet, verdict, scanId, scan }: PetVerdict & ShownScan) {
 }
 
 export function Verdicts({ verdicts, ...shown }: ShownScan & { verdicts: PetVerdict[] }) {
+  const { hiddenPets = 0 } = useNewerRecords() ?? {};
   return (
     <Card>
       {verdicts.map((petVerdict, index) => (
@@ -78,7 +81,12 @@ export function Verdicts({ verdicts, ...shown }: ShownScan & { verdicts: PetVerd
           <PetRow {...petVerdict} {...shown} />
         </Fragment>
       ))}
-      {verdicts.length === 0 && <Text>Add a pet to see a verdict.</Text>}
+      {hiddenPets > 0 && (
+        <Text color="warning">
+          {countOf(hiddenPets, 'pet')} can’t be checked until you update the app.
+        </Text>
+      )}
+      {verdicts.length + hiddenPets === 0 && <Text>Add a pet to see a verdict.</Text>}
       <Note>{SCAN_DISCLAIMER}</Note>
     </Card>
   );

@@ -23,10 +23,6 @@ const LOOSE_FOOD_NOTE =
   'Loose food can’t show its ingredients. For a full verdict, photograph the label.';
 
 function Status({ latest, route }: { latest: QueuedScan | null; route: ScanRoute }) {
-  if (route.scanId)
-    return (
-      <AddingCard scanId={route.scanId} onCancel={() => route.change({ scanId: undefined })} />
-    );
   if (latest?.status === 'processing') return <ReadingCard queued={latest} />;
   if (latest?.status === 'failed') {
     return (
@@ -52,7 +48,7 @@ export function Scanner({ route }: { route: ScanRoute }) {
   const navigation = useNavigation();
   const { isPro, withPro } = useProGate();
   const camera = useCamera(isPro, route.mode);
-  const { latest, targetId, problem, setProblem, start, pickPhotos, changeMode } =
+  const { latest, targetId, problem, setProblem, start, stopAdding, pickPhotos, changeMode } =
     useScanner(route);
   const viewfinder = useRef<ViewfinderHandle>(null);
   const page = useRef<ScrollView>(null);
@@ -104,7 +100,11 @@ export function Scanner({ route }: { route: ScanRoute }) {
           )}
         </Stage>
         {problem ? <Notice tone="danger" message={problem} /> : null}
-        <Status latest={latest} route={route} />
+        {route.scanId ? (
+          <AddingCard scanId={route.scanId} onCancel={stopAdding} />
+        ) : (
+          <Status latest={latest} route={route} />
+        )}
         {mode === 'food' && latest === null && <Notice message={LOOSE_FOOD_NOTE} />}
       </ScrollView>
       <Footer>

@@ -9,6 +9,7 @@ import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useQueuedScans, useScanQueue, useScanState } from '../../hooks/use-scan-queue';
+import { AnotherFoodQuestion } from '../../parts/another-food-question';
 import { countOf } from '../../text/grammar';
 import { queuedText } from '../../text/scans';
 import { Button } from '../../ui/button';
@@ -50,6 +51,7 @@ export function FailureCard({ queued, onPhotograph }: FailureCardProps) {
   const { gated } = useProGate();
   const { id, failure, scan, step, mode } = queued;
 
+  if (failure?.code === 'another-food') return <AnotherFoodQuestion queued={queued} />;
   if (failure?.code === 'not-found') {
     return (
       <Notice
@@ -79,11 +81,11 @@ export function FailureCard({ queued, onPhotograph }: FailureCardProps) {
 }
 
 /** Says which scan the next photo joins. */
-export function AddingCard({ scanId, onCancel }: { scanId: string; onCancel: () => void }) {
-  const { scan, queued } = useScanState(scanId).data ?? {};
+export function AddingCard({ scanId, onCancel }: { scanId: string; onCancel: () => unknown }) {
+  const { shown, queued } = useScanState(scanId).data ?? {};
 
   function subject(): string {
-    if (scan) return `Adding a photo to ${foodName(scan.product)}`;
+    if (shown) return `Adding a photo to ${foodName(shown.food.product)}`;
     return queued?.scan.barcode
       ? `Adding the label for barcode ${queued.scan.barcode}`
       : 'The next photo replaces the last one';

@@ -19,7 +19,6 @@ export function useChosenPets() {
   const { data: pets = [] } = usePets();
   const { data: untickedIds = [] } = useLiveQuery({
     key: ['unticked-pets'],
-    topics: [UNTICKED_PETS],
     load: async (data) => (await data.local.get(UNTICKED_PETS, KEY)) ?? [],
   });
   const allExcept = (ids: readonly string[]) =>

@@ -30,12 +30,17 @@ export function useScanner(route: ScanRoute) {
 
   const openResult = (scanId: string) => navigation.navigate('ScanResult', { scanId });
 
-  const showReading = useEffectEvent((id: string) => {
+  const showReading = useEffectEvent((id: string, startedAs: string = id) => {
     if (!navigation.isFocused()) return;
-    if (id === awaitedId.current) openResult(id);
+    if (startedAs === awaitedId.current) openResult(id);
     else showToast('An earlier scan is ready', { label: 'Open', onPress: () => openResult(id) });
   });
-  useEffect(() => queue.onReading((id) => showReading(id)), [queue]);
+  useEffect(() => queue.onReading((id, startedAs) => showReading(id, startedAs)), [queue]);
+
+  async function dropUnknownBarcode() {
+    if (latest?.failure?.code === 'not-found' && photoIdsOf(latest).length === 0)
+      await queue.discard(latest.id);
+  }
 
   async function start(input: ScanInput) {
     setProblem(null);
@@ -46,8 +51,14 @@ export function useScanner(route: ScanRoute) {
     route.change({ scanId: undefined });
     if (added.status === 'known') openResult(added.id);
 
-    const leftUnknownBarcode = latest?.failure?.code === 'not-found' && latest.id !== added.id;
-    if (leftUnknownBarcode && photoIdsOf(latest).length === 0) await queue.discard(latest.id);
+    if (latest?.id !== added.id) await dropUnknownBarcode();
+  }
+
+  /** The next label is another food's, and must not take this scan's barcode. */
+  async function stopAdding() {
+    route.change({ scanId: undefined });
+    setLatestId(undefined);
+    await dropUnknownBarcode();
   }
 
   async function pickPhotos() {
@@ -61,5 +72,5 @@ export function useScanner(route: ScanRoute) {
     route.change({ mode, scanId: mode === 'label' ? targetId : undefined });
   }
 
-  return { latest, targetId, problem, setProblem, start, pickPhotos, changeMode };
+  return { latest, targetId, problem, setProblem, start, stopAdding, pickPhotos, changeMode };
 }

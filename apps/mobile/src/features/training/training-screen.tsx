@@ -34,7 +34,6 @@ export function TrainingScreen() {
   const petId = (pets.find(({ id }) => id === chosenId) ?? pets[0])?.id;
   const history = useLiveQuery({
     key: ['training-history'],
-    topics: [TRAINING_HISTORY],
     load: ({ local }) => loadTrainingHistory(local),
   });
 

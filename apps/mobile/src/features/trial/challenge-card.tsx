@@ -1,5 +1,6 @@
 import type { Challenge } from '@pfs/core/diary/trial/records';
 import type { ChallengeResult } from '@pfs/core/diary/trial/timeline';
+import { foodName } from '@pfs/core/food/food-name';
 import Trash from 'lucide-react-native/icons/trash';
 import { useFormats } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
@@ -34,22 +35,25 @@ export function ChallengeCard({
     const stoppedAt = clock.now();
     if (!(await update({ stoppedAt }))) return;
     const undo = () => update({ stoppedAt: null }, { ...challenge, stoppedAt });
-    showToast(`${food.name} is out of the trial again`, { label: 'Undo', onPress: undo });
+    showToast(`${foodName(food.product)} is out of the trial again`, {
+      label: 'Undo',
+      onPress: undo,
+    });
   }
 
   return (
     <Card>
       <Row align="flex-start">
         <Column gap="xs" grow>
-          <Heading level={3}>{food.name}</Heading>
+          <Heading level={3}>{foodName(food.product)}</Heading>
           <Note>{challengeText(result, formats)}</Note>
           <SyncMark state={challenge.syncState} />
         </Column>
         <IconButton
-          label={`Delete ${food.name}`}
+          label={`Delete ${foodName(food.product)}`}
           icon={Trash}
           color="textMuted"
-          onPress={() => removeWithUndo('challenge', id, `${food.name} deleted`)}
+          onPress={() => removeWithUndo('challenge', id, `${foodName(food.product)} deleted`)}
         />
       </Row>
       {status === 'watching' && (
@@ -59,7 +63,7 @@ export function ChallengeCard({
         <Chip
           role="checkbox"
           label="Keep in the diet"
-          spokenLabel={`Keep in the diet: ${food.name}`}
+          spokenLabel={`Keep in the diet: ${foodName(food.product)}`}
           selected={kept}
           onPress={() => withPro(() => update({ kept: !kept }))}
         />

@@ -1,5 +1,5 @@
-import { copyOfFood } from '@pfs/core/diary/feeding/usual-meal';
-import type { TrialFood } from '@pfs/core/diary/trial/records';
+import { keyOfFood, type Food } from '@pfs/core/food/food';
+import { foodName } from '@pfs/core/food/food-name';
 import { MAX_PRODUCT_NAME_LENGTH } from '@pfs/core/food/product';
 import { judgeFood } from '@pfs/core/food/verdict';
 import type { Stored } from '@pfs/core/sync/record-types';
@@ -7,7 +7,7 @@ import { wordsOf } from '@pfs/core/vocabulary/words/search-words';
 import { useFormikContext } from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
 import { useToday } from '../../hooks/use-formats';
-import { useLiveQuery } from '../../hooks/use-live-query';
+import { useSavedFoods } from '../../hooks/use-records';
 import { countOf } from '../../text/grammar';
 import { reasonText } from '../../text/verdicts';
 import { Button } from '../../ui/button';
@@ -19,41 +19,21 @@ import { withTypedFood } from './forms';
 
 const MAX_OFFERED = 6;
 
-interface Option {
-  food: TrialFood;
-  scan?: Stored<'scan'>;
-}
-
-const keyOf = ({ scanId, name }: TrialFood) => scanId ?? name;
-const isAmong = (foods: TrialFood[], food: TrialFood) => foods.map(keyOf).includes(keyOf(food));
-
-function useSavedOptions(): Option[] {
-  const { data = [] } = useLiveQuery({
-    key: ['trial-food-options'],
-    topics: ['scan'],
-    load: async ({ records }) =>
-      (await records.list('scan', { kind: 'saved' })).map((scan) => {
-        const { kcalPerKg, ...food } = copyOfFood(scan.product, scan.id);
-        return { food, scan };
-      }),
-  });
-  return data;
-}
+const isTicked = (foods: Food[], food: Food) => foods.map(keyOfFood).includes(keyOfFood(food));
 
 /** Every chosen food, and the newest few saved ones that match what has been typed. */
-function visibleOptions(saved: Option[], chosen: TrialFood[], typed: string) {
+function visibleOptions(saved: Food[], chosen: Food[], typed: string) {
   const wanted = wordsOf(typed);
-  const matching = saved.filter(({ food }) => {
-    const name = wordsOf(food.name).join(' ');
+  const matching = saved.filter(({ product }) => {
+    const name = wordsOf(foodName(product)).join(' ');
     return wanted.every((word) => name.includes(word));
   });
   const offered = matching.slice(0, MAX_OFFERED);
-  const savedFoods = saved.map(({ food }) => food);
-  const options: Option[] = [
-    ...chosen.filter((food) => !isAmong(savedFoods, food)).map((food) => ({ food })),
-    ...saved.filter((option) => offered.includes(option) || isAmong(chosen, option.food)),
+  const options = [
+    ...chosen.filter((food) => !isTicked(saved, food)),
+    ...saved.filter((food) => offered.includes(food) || isTicked(chosen, food)),
   ];
-  return { options, hiddenCount: matching.filter((option) => !options.includes(option)).length };
+  return { options, hiddenCount: matching.filter((food) => !options.includes(food)).length };
 }
 
 interface FoodChoiceProps {
@@ -66,22 +46,22 @@ interface FoodChoiceProps {
 export function FoodChoice({ pet, label, several = false }: FoodChoiceProps) {
   const today = useToday();
   const { setValues } = useFormikContext<object>();
-  const chosen = useFormField<TrialFood[]>('foods');
+  const chosen = useFormField<Food[]>('foods');
   const typed = useFormField<string>('typedFood');
-  const saved = useSavedOptions();
+  const saved = useSavedFoods().data ?? [];
   const { options, hiddenCount } = visibleOptions(saved, chosen.value, typed.value);
 
-  function choose(foods: TrialFood[]) {
+  function choose(foods: Food[]) {
     void setValues((values) => ({ ...values, foods, typedFood: '' }));
   }
 
-  function toggle(food: TrialFood, on: boolean) {
+  function toggle(food: Food, on: boolean) {
     if (on) choose(several ? [...chosen.value, food] : [food]);
-    else chosen.change(chosen.value.filter((other) => keyOf(other) !== keyOf(food)));
+    else chosen.change(chosen.value.filter((other) => keyOfFood(other) !== keyOfFood(food)));
   }
 
-  function warningFor({ scan }: Option): string | undefined {
-    const [gravest] = scan ? judgeFood(scan, pet, today).reasons : [];
+  function warningFor(food: Food): string | undefined {
+    const [gravest] = judgeFood(food, pet, today).reasons;
     return gravest?.level === 'avoid' ? `Avoid · ${reasonText(gravest)}` : undefined;
   }
 
@@ -98,19 +78,19 @@ export function FoodChoice({ pet, label, several = false }: FoodChoiceProps) {
           label="Add, and type another"
           icon={Plus}
           variant="secondary"
-          onPress={() => choose(withTypedFood(chosen.value, typed.value))}
+          onPress={() => choose(withTypedFood(chosen.value, typed.value, saved))}
         />
       )}
       {options.length > 0 && (
         <RowGroup>
-          {options.map((option) => (
+          {options.map((food) => (
             <ToggleRow
-              key={keyOf(option.food)}
+              key={keyOfFood(food)}
               as="checkbox"
-              label={option.food.name}
-              detail={warningFor(option)}
-              value={isAmong(chosen.value, option.food)}
-              onChange={(on) => toggle(option.food, on)}
+              label={foodName(food.product)}
+              detail={warningFor(food)}
+              value={isTicked(chosen.value, food)}
+              onChange={(on) => toggle(food, on)}
             />
           ))}
         </RowGroup>

@@ -5,7 +5,6 @@ import {
 } from '@pfs/core/diary/history/eaten-sources';
 import { useNavigation } from '@react-navigation/native';
 import Drumstick from 'lucide-react-native/icons/drumstick';
-import { loadAllMenus } from '../../data/trial/history';
 import { useFormats } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
 import type { ScreenProps } from '../../routes';
@@ -26,9 +25,8 @@ export function FoodHistoryScreen({ route: { params } }: ScreenProps<'FoodHistor
       title="Foods eaten"
       query={{
         key: ['eaten-sources'],
-        topics: ['meal', 'scan'],
         load: async (records, pet) =>
-          eatenSources(await loadAllMenus(records, pet.id), pet.species),
+          eatenSources(await records.menus({ petId: pet.id }), pet.species),
       }}
     >
       {(pet, eaten) => (
@@ -46,6 +44,10 @@ function FoodHistory({ petId, eaten }: { petId: string; eaten: EatenSources }) {
   const { gated } = useProGate();
   const neverLogged = neverLoggedLines(eaten);
 
+  const none =
+    eaten.unknownMealCount + eaten.vagueMealCount > 0
+      ? 'None named in what is known'
+      : 'None listed';
   if (!eaten.total) {
     const addMeal = () => navigation.navigate('LogEntry', { petId, kind: 'meal' });
     return (
@@ -63,8 +65,8 @@ function FoodHistory({ petId, eaten }: { petId: string; eaten: EatenSources }) {
         <Text variant="bodyStrong">{mealCountText(eaten.total, formats)}</Text>
         <Note>{gapsText(eaten)}</Note>
       </Card>
-      <Sources title="Proteins" sources={eaten.proteins} />
-      <Sources title="Grains" sources={eaten.grains} />
+      <Sources title="Proteins" sources={eaten.proteins} none={none} />
+      <Sources title="Grains" sources={eaten.grains} none={none} />
       {neverLogged.length > 0 && (
         <Section title="Common proteins never logged">
           <RowGroup>
@@ -79,7 +81,15 @@ function FoodHistory({ petId, eaten }: { petId: string; eaten: EatenSources }) {
   );
 }
 
-function Sources({ title, sources }: { title: string; sources: EatenSource[] }) {
+function Sources({
+  title,
+  sources,
+  none,
+}: {
+  title: string;
+  none: string;
+  sources: EatenSource[];
+}) {
   const formats = useFormats();
   return (
     <Section title={title}>
@@ -91,7 +101,7 @@ function Sources({ title, sources }: { title: string; sources: EatenSource[] }) 
             detail={mealCountText(source, formats)}
           />
         ))}
-        {sources.length === 0 && <ListRow title="None listed" />}
+        {sources.length === 0 && <ListRow title={none} />}
       </RowGroup>
     </Section>
   );

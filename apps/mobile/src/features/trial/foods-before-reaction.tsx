@@ -12,7 +12,6 @@ export function FoodsBeforeReaction({ meal }: { meal: { petId: string; at: numbe
   const formats = useFormats();
   const query = useLiveQuery({
     key: ['foods-before-reaction', meal.petId, meal.at, formats.timeZone],
-    topics: ['meal'],
     load: ({ records }) => loadFoodsBeforeReaction(records, meal, formats.timeZone),
   });
   return (

@@ -1,10 +1,6 @@
-import {
-  MAX_TRIAL_FOODS,
-  TRIAL_DAYS,
-  trialSchema,
-  type TrialFood,
-} from '@pfs/core/diary/trial/records';
-import { isSameFood } from '@pfs/core/diary/trial/same-food';
+import { MAX_TRIAL_FOODS, TRIAL_DAYS, trialSchema } from '@pfs/core/diary/trial/records';
+import type { Food } from '@pfs/core/food/food';
+import { foodNamed, isAmong } from '@pfs/core/food/same-food';
 import type { Day } from '@pfs/core/values/schemas';
 import { z } from 'zod';
 import { fixedUnit, numberField } from '../../fields/number-field';
@@ -12,10 +8,10 @@ import type { Formats } from '../../text/formats';
 
 const foodFields = { foods: z.array(trialSchema.shape.foods.element), typedFood: z.string() };
 
-export function withTypedFood(foods: TrialFood[], typed: string): TrialFood[] {
-  const food = { name: typed.trim(), scanId: null, ingredients: [] };
-  const isNew = food.name !== '' && !foods.some((other) => isSameFood(food, other));
-  return isNew ? [...foods, food] : foods;
+export function withTypedFood(foods: Food[], typed: string, saved: readonly Food[]): Food[] {
+  if (typed.trim() === '') return foods;
+  const food = foodNamed(typed.trim(), saved);
+  return isAmong(foods, food) ? foods : [...foods, food];
 }
 
 function refuseFoods(context: z.RefinementCtx, message: string): never {
@@ -33,7 +29,7 @@ function dayField([first, last]: [Day, Day], formats: Formats) {
 }
 
 /** A name that was typed but not yet added counts as chosen. */
-export function trialFormSchema(startDays: [Day, Day], formats: Formats) {
+export function trialFormSchema(startDays: [Day, Day], formats: Formats, saved: readonly Food[]) {
   return z
     .object({
       ...foodFields,
@@ -46,7 +42,7 @@ export function trialFormSchema(startDays: [Day, Day], formats: Formats) {
       }),
     })
     .transform(({ typedFood, ...trial }, context) => {
-      const foods = withTypedFood(trial.foods, typedFood);
+      const foods = withTypedFood(trial.foods, typedFood, saved);
       if (foods.length === 0) return refuseFoods(context, 'Name at least one food');
       if (foods.length > MAX_TRIAL_FOODS) {
         return refuseFoods(context, `A trial can allow at most ${MAX_TRIAL_FOODS} foods`);
@@ -55,11 +51,15 @@ export function trialFormSchema(startDays: [Day, Day], formats: Formats) {
     });
 }
 
-export function challengeFormSchema(startDays: [Day, Day], formats: Formats) {
+export function challengeFormSchema(
+  startDays: [Day, Day],
+  formats: Formats,
+  saved: readonly Food[],
+) {
   return z
     .object({ ...foodFields, startDay: dayField(startDays, formats) })
     .transform(({ foods, typedFood, startDay }, context) => {
-      const [food, another] = withTypedFood(foods, typedFood);
+      const [food, another] = withTypedFood(foods, typedFood, saved);
       if (!food) return refuseFoods(context, 'Name the food');
       if (another) return refuseFoods(context, 'One food at a time: clear this name, or the tick');
       return { food, startDay };

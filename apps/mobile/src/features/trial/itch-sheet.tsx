@@ -38,7 +38,6 @@ export function ItchSheet({ pet, days, onClose }: ItchSheetProps) {
   const [day, setDay] = useState(lastDay);
   const { data: scores } = useLiveQuery({
     key: ['itch-scores', pet.id, days],
-    topics: ['itchScore'],
     load: async () => latestScoreByDay(await loadScores(records, pet.id, ...days)),
   });
   const current = scores?.get(day);

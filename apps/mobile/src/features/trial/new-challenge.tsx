@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
+import { useSavedFoods } from '../../hooks/use-records';
 import { useWrite } from '../../hooks/use-write';
 import { Button } from '../../ui/button';
 import { Form, FormMoment } from '../../ui/form/form';
@@ -23,7 +24,11 @@ export function NewChallenge({ pet, timeline }: { pet: Stored<'pet'>; timeline: 
   const [open, setOpen] = useState(false);
   const form = useForm({
     initialValues: { foods: [], typedFood: '', startDay: today },
-    schema: challengeFormSchema([firstFreeDay(timeline), today], useFormats()),
+    schema: challengeFormSchema(
+      [firstFreeDay(timeline), today],
+      useFormats(),
+      useSavedFoods().data ?? [],
+    ),
     async onSubmit(choices) {
       setOpen(false);
       const fields = { ...choices, petId: pet.id, stoppedAt: null, kept: false };

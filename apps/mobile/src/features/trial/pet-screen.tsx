@@ -1,6 +1,6 @@
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { ReactNode } from 'react';
-import type { Records, Topic } from '../../data/household-data';
+import type { Records } from '../../data/household-data';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { WithPet } from '../../parts/with-pet';
 import { Screen } from '../../ui/screen';
@@ -10,7 +10,6 @@ interface PetScreenProps<Data> {
   title: string;
   query: {
     key: unknown[];
-    topics: Topic[];
     load: (records: Records, pet: Stored<'pet'>) => Promise<Data>;
   };
   children: (pet: Stored<'pet'>, data: Data) => ReactNode;
@@ -31,7 +30,6 @@ function WithRecords<Data>({
 }: PetScreenProps<Data> & { pet: Stored<'pet'> }) {
   const loaded = useLiveQuery({
     key: [...query.key, pet],
-    topics: query.topics,
     // The key changes at midnight, and when the pet does, which must not close an open form.
     keepPrevious: true,
     load: ({ records }) => query.load(records, pet),

@@ -1,5 +1,5 @@
-import { copyOfFood } from '@pfs/core/diary/feeding/usual-meal';
 import type { Stored } from '@pfs/core/sync/record-types';
+import { momentAt } from '@pfs/core/values/moment';
 import { loadPlan } from '../../data/feeding/plans';
 import { loadSlipFoods } from '../../data/trial/trials';
 import { useFormats, useToday } from '../../hooks/use-formats';
@@ -16,11 +16,13 @@ export function PlanWarning({ pet }: { pet: Stored<'pet'> }) {
   const today = useToday();
   const { data: outside = [] } = useLiveQuery({
     key: ['plan-outside-trial', pet.id, today, timeZone],
-    topics: ['trial', 'challenge', 'plan', 'scan'],
     async load({ records }) {
       const { portions } = await loadPlan(records, pet, today);
-      const foods = portions.map(({ product, scanId }) => copyOfFood(product, scanId));
-      return loadSlipFoods(records, { petId: pet.id, at: clock.now(), foods }, timeZone);
+      return loadSlipFoods(
+        records,
+        { petId: pet.id, ...momentAt(clock.now(), timeZone), foods: portions },
+        timeZone,
+      );
     },
   });
   if (outside.length === 0) return null;

@@ -1,13 +1,15 @@
 import type { FoodUse, MatchedFood, Recheck } from '@pfs/core/diary/history/recheck';
+import { keyOfFood } from '@pfs/core/food/food';
+import { foodName } from '@pfs/core/food/food-name';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import { loadRechecks } from '../../data/trial/history';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import type { ScreenProps } from '../../routes';
 import { capitalised, countOf } from '../../text/grammar';
-import { dateAt } from '../../text/history';
+import { notListedText } from '../../text/history';
 import { TRIAL_DISCLAIMER } from '../../text/trial';
-import { noteText, reasonText } from '../../text/verdicts';
+import { reasonText } from '../../text/verdicts';
 import { Button } from '../../ui/button';
 import { ListRow, RowGroup, Section } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
@@ -18,7 +20,7 @@ import { PetScreen } from './pet-screen';
 
 const USE_NAMES: Record<FoodUse, string> = {
   planned: 'In the plan',
-  'in-trial': 'In the trial',
+  inTrial: 'In the trial',
   saved: 'Saved',
 };
 
@@ -31,14 +33,14 @@ function tagsToCheck({ sensitivities }: Stored<'pet'>, tagsJson: string | undefi
 export function SensitivityCheckScreen({ route, navigation }: ScreenProps<'SensitivityCheck'>) {
   const { petId, tags } = route.params;
   const today = useToday();
+  const { timeZone } = useFormats();
   return (
     <PetScreen
       petId={petId}
       title="Foods re-checked"
       query={{
-        key: ['rechecks', tags, today],
-        topics: ['scan', 'plan', 'meal', 'trial'],
-        load: (records, pet) => loadRechecks(records, pet, tagsToCheck(pet, tags), today),
+        key: ['rechecks', tags, today, timeZone],
+        load: (records, pet) => loadRechecks(records, pet, tagsToCheck(pet, tags), today, timeZone),
       }}
     >
       {(pet, rechecks) => (
@@ -59,52 +61,55 @@ export function SensitivityCheckScreen({ route, navigation }: ScreenProps<'Sensi
 
 function TagCheck({ pet, recheck }: { pet: Stored<'pet'>; recheck: Recheck }) {
   const formats = useFormats();
-  const { tag, foods, lastEaten, uncheckedCount, correctedMealCount, notes } = recheck;
+  const { tag, foods, lastEaten, uncheckedCount, uncheckedMealCount } = recheck;
   const planned = foods.find(({ uses }) => uses.includes('planned'));
   return (
     <>
-      {planned && <PlanNotice pet={pet} planned={planned} />}
+      {planned && <PlanNotice pet={pet} tag={tag} planned={planned} />}
       <Section title={`${capitalised(tag)} in saved and planned foods`}>
         <RowGroup>
           {foods.map((matched) => (
-            <FoodRow key={matched.food.scanId ?? matched.food.name} {...matched} />
+            <FoodRow key={keyOfFood(matched.food)} {...matched} />
           ))}
-          {foods.length === 0 && <ListRow title="Not listed in any saved or planned food" />}
+          {foods.length === 0 && (
+            <ListRow title={notListedText('saved or planned food', uncheckedCount)} />
+          )}
         </RowGroup>
-        {notes.length > 0 && <Note>{notes.map(noteText).join(' ')}</Note>}
-        {uncheckedCount > 0 && (
-          <Note>
-            {countOf(uncheckedCount, 'food')} couldn’t be checked, for lack of a full ingredient
-            list.
-          </Note>
-        )}
+        {foods.length > 0 && <Unchecked count={uncheckedCount} noun="other food" />}
       </Section>
       <Section title={`${capitalised(tag)} in the journal`}>
         <RowGroup>
-          {lastEaten.map(({ at, foodName, match }) => (
+          {lastEaten.map(({ moment, food, match }) => (
             <ListRow
               key={match.code}
-              title={`${match.code === 'lists' ? 'Last eaten' : 'May have been eaten'} on ${dateAt(at, formats)}`}
-              detail={`${foodName} · ${reasonText(match)}`}
+              title={`${match.code === 'lists' ? 'Last eaten' : 'May have been eaten'} on ${formats.loggedDate(moment)}`}
+              detail={`${foodName(food.product)} · ${reasonText(match)}`}
             />
           ))}
-          {lastEaten.length === 0 && <ListRow title="Not listed in any logged meal" />}
+          {lastEaten.length === 0 && (
+            <ListRow title={notListedText('logged meal', uncheckedMealCount)} />
+          )}
         </RowGroup>
-        {correctedMealCount > 0 && (
-          <Note>
-            It may have been in {countOf(correctedMealCount, 'meal')} whose label has since been
-            corrected.
-          </Note>
-        )}
+        {lastEaten.length > 0 && <Unchecked count={uncheckedMealCount} noun="other meal" />}
       </Section>
     </>
   );
 }
 
+function Unchecked({ count, noun }: { count: number; noun: string }) {
+  return (
+    count > 0 && (
+      <Note>{countOf(count, noun)} couldn’t be checked, for lack of a full ingredient list.</Note>
+    )
+  );
+}
+
 function PlanNotice({
   pet,
+  tag,
   planned: { food, match },
 }: {
+  tag: string;
   pet: Stored<'pet'>;
   planned: MatchedFood;
 }) {
@@ -112,19 +117,19 @@ function PlanNotice({
   return (
     <Notice
       tone={isListed ? 'danger' : 'warning'}
-      message={`${pet.name}’s plan has ${food.name}, which ${isListed ? 'lists' : 'may hide'} ${match.tag}.`}
+      message={`${pet.name}’s plan has ${foodName(food.product)}, which ${isListed ? 'lists' : 'may hide'} ${tag}.`}
     >
       <ChangePlanButton petId={pet.id} />
     </Notice>
   );
 }
 
-function FoodRow({ food: { name, scanId }, uses, match }: MatchedFood) {
+function FoodRow({ food: { product, scanId }, uses, match }: MatchedFood) {
   const navigation = useNavigation();
   const canOpen = scanId !== null && uses.includes('saved');
   return (
     <ListRow
-      title={name}
+      title={foodName(product)}
       detail={`${reasonText(match)}\n${uses.map((use) => USE_NAMES[use]).join(' · ')}`}
       onPress={canOpen ? () => navigation.navigate('ScanResult', { scanId }) : undefined}
     />

@@ -3,7 +3,7 @@ import type { Stored } from '@pfs/core/sync/record-types';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState } from 'react';
 import type { Records } from '../../data/household-data';
-import { loadTrialTimeline, TRIAL_TOPICS } from '../../data/trial/trials';
+import { loadTrialTimeline } from '../../data/trial/trials';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
 import type { ScreenProps } from '../../routes';
@@ -50,7 +50,7 @@ export function TrialScreen({ route, navigation }: ScreenProps<'Trial'>) {
     <PetScreen
       petId={petId}
       title="Food trial"
-      query={{ key: ['trial', pickedId, today, timeZone], topics: [...TRIAL_TOPICS, 'meal'], load }}
+      query={{ key: ['trial', pickedId, today, timeZone], load }}
     >
       {(pet, { trials, timeline }) => (
         <Screen

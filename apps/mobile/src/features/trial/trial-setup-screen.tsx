@@ -1,13 +1,13 @@
-import { DEFAULT_TRIAL_DAYS, TRIAL_DAYS } from '@pfs/core/diary/trial/records';
+import { nextTrialAt, possibleStartDays } from '@pfs/core/diary/trial/diet';
+import { DEFAULT_TRIAL_DAYS } from '@pfs/core/diary/trial/records';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { addDays, dayOf } from '@pfs/core/values/days';
-import type { Day } from '@pfs/core/values/schemas';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { usePlatform } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
+import { useSavedFoods } from '../../hooks/use-records';
 import { useWrite } from '../../hooks/use-write';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
@@ -27,7 +27,6 @@ export function TrialSetupScreen({ route: { params } }: ScreenProps<'TrialSetup'
       title="Food trial"
       query={{
         key: ['trial-setup'],
-        topics: ['trial'],
         load: (records, pet) => records.list('trial', { petId: pet.id }),
       }}
     >
@@ -36,16 +35,9 @@ export function TrialSetupScreen({ route: { params } }: ScreenProps<'TrialSetup'
   );
 }
 
-/** Within a year of `usualDay`, which catches a mistyped year, and not during an earlier trial. */
-function possibleStartDays(usualDay: Day, trials: Stored<'trial'>[], timeZone: string): [Day, Day] {
-  const lastEnd = dayOf(Math.max(0, ...trials.map(({ endedAt }) => endedAt ?? 0)), timeZone);
-  const yearBefore = addDays(usualDay, -TRIAL_DAYS.max);
-  return [lastEnd > yearBefore ? lastEnd : yearBefore, addDays(usualDay, TRIAL_DAYS.max)];
-}
-
 function TrialForm({ pet, trials }: { pet: Stored<'pet'>; trials: Stored<'trial'>[] }) {
   const navigation = useNavigation();
-  const { newId } = usePlatform();
+  const { newId, clock } = usePlatform();
   const formats = useFormats();
   const today = useToday();
   const { write } = useWrite();
@@ -55,9 +47,18 @@ function TrialForm({ pet, trials }: { pet: Stored<'pet'>; trials: Stored<'trial'
 
   const form = useForm({
     initialValues: { foods, typedFood: '', startDay, lengthDays: String(lengthDays) },
-    schema: trialFormSchema(possibleStartDays(startDay, trials, formats.timeZone), formats),
+    schema: trialFormSchema(
+      possibleStartDays(startDay, trials, formats.timeZone),
+      formats,
+      useSavedFoods().data ?? [],
+    ),
     async onSubmit(choices) {
-      const fields = { ...choices, petId: pet.id, endedAt: null };
+      const fields = {
+        ...choices,
+        petId: pet.id,
+        createdAt: nextTrialAt(trials, clock.now()),
+        endedAt: null,
+      };
       const saved = await write([
         edited
           ? { action: 'update', type: 'trial', id: edited.id, before: edited, after: choices }

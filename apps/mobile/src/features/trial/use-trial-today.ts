@@ -1,4 +1,4 @@
-import { loadTrialToday, TRIAL_TOPICS, type TrialToday } from '../../data/trial/trials';
+import { loadTrialToday, type TrialToday } from '../../data/trial/trials';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 
@@ -7,7 +7,6 @@ export function useTrialToday(petId: string): TrialToday | null {
   const { timeZone } = useFormats();
   const { data = null } = useLiveQuery({
     key: ['trial-today', petId, today, timeZone],
-    topics: [...TRIAL_TOPICS],
     load: ({ records }) => loadTrialToday(records, petId, today, timeZone),
   });
   return data;

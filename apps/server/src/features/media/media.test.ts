@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_PHOTO_BYTES, photoPath, syncRecords } from '@pfs/core/api/sync';
+import { RECORD_FORMAT } from '@pfs/core/sync/synced-record';
 import sharp from 'sharp';
 import { afterAll, expect, it, vi } from 'vitest';
 import { samplePet } from '../../../../../packages/core/test/sample-records';
@@ -99,7 +100,14 @@ it("hides a deleted record's photo at once, and removes it even if one sweep fai
   const [deleted, kept] = [await petWithPortrait(), await petWithPortrait()];
   for (const { api, path } of [deleted, kept]) await ok(api.putJpeg(path, jpeg));
   const { api, householdId, pet, path } = deleted;
-  await ok(api.call(syncRecords, { householdId, cursor: null, edits: [{ ...pet, cells: null }] }));
+  await ok(
+    api.call(syncRecords, {
+      format: RECORD_FORMAT,
+      householdId,
+      cursor: null,
+      edits: [{ ...pet, cells: null }],
+    }),
+  );
   expect(await api.getBytes(path)).toMatchObject({ code: 'not-found' });
 
   vi.spyOn(server.context.mediaStore, 'remove').mockRejectedValueOnce(new Error('EROFS'));

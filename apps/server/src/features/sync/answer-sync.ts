@@ -1,6 +1,6 @@
 import type { SyncReply, SyncRequest } from '@pfs/core/api/sync';
 import { isAhead, latestStamp } from '@pfs/core/sync/stamps';
-import { byKey } from '@pfs/core/sync/synced-record';
+import { byKey, RECORD_FORMAT } from '@pfs/core/sync/synced-record';
 import { admit, signedOut, type Member } from '../../http/access';
 import type { Context } from '../../http/context';
 import { Refused } from '../../http/refusal';
@@ -61,6 +61,7 @@ async function tryAnswer(
   const unheardCommits = { after: cursor?.commit ?? 0, upTo: state.head?.number ?? 0 };
   return {
     status: 'page',
+    format: RECORD_FORMAT,
     serverTime,
     pro: caller.entitled,
     records: [...byKey([...accepted, ...records]).values()],

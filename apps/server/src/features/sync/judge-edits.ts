@@ -1,6 +1,6 @@
 import type { RefusedEdit } from '@pfs/core/api/sync';
 import { mergeCells, type Cells } from '@pfs/core/sync/cells';
-import { indexOf, isFieldOf } from '@pfs/core/sync/record-fields';
+import { indexOf, isCellOf } from '@pfs/core/sync/record-fields';
 import { isRecordType, RECORD_TYPES, type RecordType } from '@pfs/core/sync/record-types';
 import { MAX_RECORD_CHARS, type SyncedRecord } from '@pfs/core/sync/synced-record';
 import type { Member } from '../../http/access';
@@ -27,7 +27,7 @@ function asNewRecord(type: RecordType, edit: SyncedRecord, target: Target, userI
 }
 
 function fitsType(type: RecordType, cells: Cells): boolean {
-  const namesAreKnown = Object.keys(cells).every((name) => isFieldOf(type, name));
+  const namesAreKnown = Object.keys(cells).every((name) => isCellOf(type, name));
   return namesAreKnown && JSON.stringify(cells).length <= MAX_RECORD_CHARS;
 }
 

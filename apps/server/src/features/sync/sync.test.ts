@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deleteCloudCopy, syncRecords } from '@pfs/core/api/sync';
 import { newScan } from '@pfs/core/reading/scan/scan';
+import { RECORD_FORMAT } from '@pfs/core/sync/synced-record';
 import { afterAll, expect, it, vi } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
 import { stamped } from '../../../test/seed-records';
@@ -13,7 +14,7 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 const call = ({ api, householdId }, edits = [], cursor = null) =>
-  api.call(syncRecords, { householdId, cursor, edits });
+  api.call(syncRecords, { format: RECORD_FORMAT, householdId, cursor, edits });
 const sync = (...request) => ok(call(...request));
 const recordBy = (author, type, fields) =>
   stamped({ type, id: randomUUID(), authorId: author.id, fields }, server.clock.now());
@@ -161,9 +162,9 @@ it("keeps a record's first author", async () => {
 
 it('keeps a reply to a few megabytes, however large the records', async () => {
   const owner = await server.signUpOwner();
-  const labelTexts = Array(20).fill('x'.repeat(20_000));
+  const arrangement = Array(200).fill('x'.repeat(2000));
   const scans = Array.from({ length: 20 }, () =>
-    recordBy(owner, 'scan', newScan({ createdAt: 1, petIds: [], labelTexts })),
+    recordBy(owner, 'scan', newScan({ createdAt: 1, petIds: [], arrangement })),
   );
   let cursor = null;
   for (const scan of scans) ({ cursor } = await sync(owner, [scan], cursor));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { weightKgSchema } from '../../pets/pet';
-import { dayOf } from '../../values/days';
-import { daySchema, idSchema, instantSchema, type Day } from '../../values/schemas';
+import { loggedDay, momentSchema } from '../../values/moment';
+import { daySchema, idSchema, type Day } from '../../values/schemas';
 
 export const WALK_MINUTES = { min: 1, max: 1440 };
 export const WALK_KM = { min: 0.01, max: 200 };
@@ -25,13 +25,12 @@ const careDetailSchema = z.discriminatedUnion('kind', [
 export type CareDetail = z.infer<typeof careDetailSchema>;
 export type CareKind = CareDetail['kind'];
 
-export const careSchema = z.object({
+export const careSchema = momentSchema.extend({
   petId: idSchema,
-  at: instantSchema,
   detail: careDetailSchema,
 });
 export type Care = z.infer<typeof careSchema>;
 
-export function careDay({ at, detail }: Care, timeZone: string): Day {
-  return detail.kind === 'vaccination' ? detail.givenOn : dayOf(at, timeZone);
+export function careDay(care: Care, timeZone: string): Day {
+  return care.detail.kind === 'vaccination' ? care.detail.givenOn : loggedDay(care, timeZone);
 }

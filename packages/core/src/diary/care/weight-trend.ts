@@ -1,11 +1,11 @@
 import { DAY_MS } from '../../values/days';
+import type { Moment } from '../../values/moment';
 import type { Care } from './care';
 
 const WEEK_MS = 7 * DAY_MS;
 export const FAST_LOSS_PCT_PER_WEEK = 2;
 
-export interface Weighing {
-  at: number;
+export interface Weighing extends Moment {
   weightKg: number;
 }
 
@@ -20,8 +20,8 @@ export interface WeightTrend {
 /** Oldest first. */
 export function weighingsOf(care: Care[]): Weighing[] {
   return care
-    .flatMap(({ at, detail }) =>
-      detail.kind === 'weight' ? [{ at, weightKg: detail.weightKg }] : [],
+    .flatMap(({ at, utcOffsetMinutes, detail }) =>
+      detail.kind === 'weight' ? [{ at, utcOffsetMinutes, weightKg: detail.weightKg }] : [],
     )
     .sort((first, second) => first.at - second.at);
 }

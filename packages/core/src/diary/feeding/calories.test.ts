@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { samplePet } from '../../../test/sample-records';
+import { needsGrowthFood } from '../../pets/life-stage';
 import type { Pet } from '../../pets/pet';
-import { estimateCalories, needsGrowthFood } from './calories';
+import { estimateCalories } from './calories';
 
 const kcalFor = (pet: Partial<Pet>) =>
   estimateCalories(samplePet(pet), '2027-01-07')?.kcalPerDay ?? null;

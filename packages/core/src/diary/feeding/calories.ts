@@ -1,3 +1,4 @@
+import { ADULT_FROM_MONTHS, isBreeding } from '../../pets/life-stage';
 import type { Pet } from '../../pets/pet';
 import { wholeMonthsBetween } from '../../values/days';
 import type { Day } from '../../values/schemas';
@@ -16,7 +17,6 @@ export interface CalorieEstimate {
 
 type Factors = Omit<CalorieEstimate, 'restingKcal' | 'kcalPerDay'>;
 
-const ADULT_FROM_MONTHS = 12;
 const FASTEST_GROWTH_MONTHS = 4;
 const OVERWEIGHT_FROM_SCORE = 7;
 const OVERWEIGHT_FACTOR = 0.8;
@@ -26,15 +26,6 @@ const DOG_ACTIVITY_ADJUSTMENTS = { low: -0.2, normal: 0, high: 0.4 };
 
 export function restingKcalOf(weightKg: number): number {
   return 70 * weightKg ** 0.75;
-}
-
-/** Checks sex and neutering too, since two members' edits can leave the fields at odds. */
-export function isBreeding(pet: Pet): boolean {
-  return pet.breeding !== 'none' && pet.sex === 'female' && !pet.neutered;
-}
-
-export function needsGrowthFood(pet: Pet, today: Day): boolean {
-  return isBreeding(pet) || wholeMonthsBetween(pet.birthDate, today) < ADULT_FROM_MONTHS;
 }
 
 function growthFactors({ species }: Pet, ageMonths: number): Factors {

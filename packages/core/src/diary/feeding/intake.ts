@@ -1,5 +1,6 @@
-import { addDays, dayOf, MINUTE_MS, startOfDay } from '../../values/days';
+import { MINUTE_MS } from '../../values/days';
 import { groupByDay } from '../../values/group-by-day';
+import { loggedDay } from '../../values/moment';
 import type { Day } from '../../values/schemas';
 import type { Meal } from './meal';
 
@@ -50,16 +51,11 @@ export function mealsByDay<Logged extends Meal>(
   meals: Logged[],
   timeZone: string,
 ): MealDay<Logged>[] {
-  return groupByDay(meals, ({ at }) => dayOf(at, timeZone)).map(([day, eaten]) => ({
+  return groupByDay(meals, (meal) => loggedDay(meal, timeZone)).map(([day, eaten]) => ({
     day,
     meals: eaten,
     intake: intakeOf(eaten),
   }));
-}
-
-/** From the start of `first` up to, but not including, the start of the day after `last`. */
-export function spanOfDays(first: Day, last: Day, timeZone: string): { from: number; to: number } {
-  return { from: startOfDay(first, timeZone), to: startOfDay(addDays(last, 1), timeZone) };
 }
 
 /** Leaves out today, which isn't over, and days with unknown calories, which would read low. */

@@ -1,19 +1,17 @@
 import { z } from 'zod';
-import { ingredientListSchema, MAX_PRODUCT_NAME_LENGTH, productSchema } from '../../food/product';
-import { idSchema, instantSchema } from '../../values/schemas';
+import { foodSchema } from '../../food/food';
+import { productSchema } from '../../food/product';
+import { momentSchema } from '../../values/moment';
+import { idSchema } from '../../values/schemas';
 
 export const MEAL_GRAMS = { min: 1, max: 5000 };
 export const MAX_FOODS_PER_MEAL = 8;
 export const MAX_NOTE_LENGTH = 1000;
 
-/** A copy made when the meal was logged, so that changing or deleting a scan leaves history alone. */
-export const mealFoodSchema = z.object({
-  name: z.string().trim().min(1).max(MAX_PRODUCT_NAME_LENGTH),
-  scanId: idSchema.nullable(),
+export const mealFoodSchema = foodSchema.extend({
   grams: z.number().min(MEAL_GRAMS.min).max(MEAL_GRAMS.max),
+  /** As logged. A later correction of the label leaves it alone. */
   kcalPerKg: productSchema.shape.kcalPerKg,
-  /** Everything that the label listed, additives included. Empty when unknown. */
-  ingredients: z.array(ingredientListSchema.element).max(1000),
 });
 export type MealFood = z.infer<typeof mealFoodSchema>;
 
@@ -23,10 +21,10 @@ export const reactionSchema = z.object({
 });
 export type Reaction = z.infer<typeof reactionSchema>;
 
-export const mealSchema = z.object({
+export const mealSchema = momentSchema.extend({
   petId: idSchema,
-  at: instantSchema,
-  foods: z.array(mealFoodSchema).min(1).max(MAX_FOODS_PER_MEAL),
+  // The form limits the count. A limit here would reject the merge of two members' edits.
+  foods: z.array(mealFoodSchema),
   reaction: reactionSchema.nullable(),
   note: z.string().min(1).max(MAX_NOTE_LENGTH).nullable(),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { KCAL_PER_KG } from '../../food/energy-units';
-import { productSchema } from '../../food/product';
+import { foodSchema } from '../../food/food';
 import { idSchema } from '../../values/schemas';
 import { MEAL_GRAMS } from './meal';
 
@@ -10,10 +10,7 @@ export const SERVINGS_PER_DAY = { min: 0.1, max: 20 };
 
 const gramsSchema = z.number().min(MEAL_GRAMS.min).max(MEAL_GRAMS.max);
 
-const planFoodSchema = z.object({
-  scanId: idSchema.nullable(),
-  /** The label when the food was chosen. A food that was typed in has only a name. */
-  product: productSchema,
+const planFoodSchema = foodSchema.extend({
   /** The owner's own figure, in place of the label's. */
   kcalPerKg: z.number().min(KCAL_PER_KG.min).max(KCAL_PER_KG.max).nullable(),
   /** Whether an estimate from the analysis may stand in while the label gives no calories. */
@@ -33,24 +30,14 @@ const fixedFoodSchema = planFoodSchema.extend({
 });
 export type FixedFood = z.infer<typeof fixedFoodSchema>;
 
-/**
- * Only the owner's choices: every figure is derived by `resolvePlan`. A food and its overrides are
- * one field, so that no merge can put one food's grams on another.
- */
+/** Only the owner's choices: every figure is derived by `resolvePlan`. */
 export const planSchema = z.object({
   petId: idSchema,
   kcalTarget: z.number().min(KCAL_TARGET.min).max(KCAL_TARGET.max).nullable(),
   /** Fills what the fixed foods and treats leave of the target. */
   mainFood: mainFoodSchema.nullable(),
-  fixedFoods: z.array(fixedFoodSchema).max(MAX_FIXED_FOODS),
+  fixedFoods: z.array(fixedFoodSchema),
   treats: z.boolean(),
-  /**
-   * Labels as last corrected, for when their scans are deleted. They stand apart from the foods so
-   * that a correction can't overwrite another member's change of food.
-   */
-  corrections: z
-    .array(z.object({ scanId: idSchema, product: productSchema }))
-    .max(MAX_FIXED_FOODS + 1),
 });
 export type Plan = z.infer<typeof planSchema>;
 
@@ -61,7 +48,6 @@ export function blankPlan(petId: string): Plan {
     mainFood: null,
     fixedFoods: [],
     treats: false,
-    corrections: [],
   };
 }
 

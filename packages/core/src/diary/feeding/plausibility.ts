@@ -1,8 +1,9 @@
 import { estimateKcalPerKg } from '../../food/food-energy';
 import type { Product } from '../../food/product';
+import { isBreeding } from '../../pets/life-stage';
 import { isUnusualWeight, type Pet } from '../../pets/pet';
 import type { Range } from '../../values/typed-number';
-import { isBreeding, restingKcalOf } from './calories';
+import { restingKcalOf } from './calories';
 import { totalKcal } from './intake';
 import type { MealFood } from './meal';
 

@@ -1,3 +1,4 @@
+import type { Food } from '../../food/food';
 import { estimateKcalPerKg } from '../../food/food-energy';
 import { foodName } from '../../food/food-name';
 import type { Product } from '../../food/product';
@@ -9,10 +10,8 @@ import type { MainFood, Plan, PlanFood } from './plan';
 
 export const TREAT_SHARE = 0.1;
 
-interface ResolvedFood {
+interface ResolvedFood extends Food {
   name: string;
-  scanId: string | null;
-  product: Product;
   kcalPerKg: number | null;
   energySource: 'owner' | 'label' | 'estimate' | 'unknown';
 }
@@ -42,19 +41,11 @@ interface PlanInputs {
   plan: Plan;
   pet: Pet;
   today: Day;
-  /** The plan's scans that still exist, by id. */
-  labels: ReadonlyMap<string, Product>;
-}
-
-function currentLabel({ scanId, product }: PlanFood, { plan, labels }: PlanInputs): Product {
-  if (scanId === null) return product;
-  const correction = plan.corrections.find((corrected) => corrected.scanId === scanId);
-  return labels.get(scanId) ?? correction?.product ?? product;
 }
 
 function resolveFood(food: PlanFood, inputs: PlanInputs): ResolvedFood {
-  const product = currentLabel(food, inputs);
-  const named = { name: foodName(product), scanId: food.scanId, product };
+  const { product } = food;
+  const named = { ...food, name: foodName(product) };
   if (food.kcalPerKg !== null)
     return { ...named, kcalPerKg: food.kcalPerKg, energySource: 'owner' };
   if (product.kcalPerKg !== null) {

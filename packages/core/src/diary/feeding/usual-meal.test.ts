@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { mainFood, resolved, twoPouches } from '../../../test/sample-plans';
 import { sampleMeal } from '../../../test/sample-records';
+import { namedFood } from '../../food/food';
 import { toShown, toStored, UNITS } from '../../values/units';
 import { mealSchema } from './meal';
-import { familiarFoods, startingFoods, suggestServing, usualMeal, weighedOut } from './usual-meal';
+import { foodsToOffer, startingFoods, suggestServing, usualMeal, weighedOut } from './usual-meal';
 
 const kibble = mainFood({ kcalPerKg: 3500, ingredients: ['Lamb'], alsoListed: ['Taurine'] });
 const lastMeal = sampleMeal('pet');
@@ -17,9 +18,9 @@ const habits = {
 
 test('one tap logs each planned food’s share of the day, with its own copy of the label', () => {
   const plan = resolved({ mainFood: kibble, fixedFoods: [twoPouches(850)] });
-  expect(weighedOut(usualMeal(plan, lastMeal)!, UNITS.metric.food)).toEqual([
-    { name: 'Kibble', scanId: null, grams: 131, kcalPerKg: 3500, ingredients: ['Lamb', 'Taurine'] },
-    { name: 'Pouch', scanId: null, grams: 85, kcalPerKg: 850, ingredients: [] },
+  expect(weighedOut(usualMeal(plan, lastMeal)!, UNITS.metric.food)).toMatchObject([
+    { product: kibble.product, grams: 131, kcalPerKg: 3500 },
+    { product: { name: 'Pouch' }, grams: 85, kcalPerKg: 850 },
   ]);
 });
 
@@ -67,9 +68,11 @@ test('whatever the plan, the usual meal can be stored', () => {
 
 test('a new entry takes its amount from the last meal only if that was the usual food', () => {
   const smaller = sampleMeal('pet', {
-    foods: [{ ...lastMeal.foods[0]!, name: 'kibble', grams: 120 }],
+    foods: [{ ...namedFood('kibble'), kcalPerKg: null, grams: 120 }],
   });
-  expect(startingFoods(habits)).toMatchObject([{ name: 'Kibble', grams: expect.closeTo(151.29) }]);
+  expect(startingFoods(habits)).toMatchObject([
+    { product: kibble.product, grams: expect.closeTo(151.29) },
+  ]);
   expect(startingFoods({ ...habits, lastMeal: smaller })).toMatchObject([
     { kcalPerKg: 3500, grams: 120 },
   ]);
@@ -90,15 +93,12 @@ test.each([
 });
 
 test('a trial’s foods are offered once each, with the calories last logged', () => {
-  const trialFoods = ['salmon kibble', 'Boiled horse'].map((name) => ({
-    name,
-    scanId: null,
-    ingredients: [],
-  }));
+  const trialFoods = ['salmon kibble', 'Boiled horse'].map(namedFood);
   expect(
-    familiarFoods(habits, trialFoods).map(({ product }) => [product.name, product.kcalPerKg]),
+    foodsToOffer(habits, trialFoods, []).map(({ product }) => [product.name, product.kcalPerKg]),
   ).toEqual([
     ['Boiled horse', null],
+    ['Kibble', 3500],
     ['Salmon kibble', 3800],
   ]);
 });

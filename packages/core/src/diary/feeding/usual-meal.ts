@@ -1,39 +1,18 @@
-import { foodName } from '../../food/food-name';
+import { foodSchema, keyOfFood, type Food } from '../../food/food';
 import type { Product } from '../../food/product';
+import { areSameFoods, isAmong, isSameFood } from '../../food/same-food';
+import { uniqueBy, uniqueWith } from '../../values/lists';
 import { toShown, toStored, type Unit } from '../../values/units';
-import { chosenFoodOf, type ChosenFood } from './entries';
+import { withKnownEnergy } from './entries';
 import { MEAL_GRAMS, type Meal, type MealFood } from './meal';
 import type { ResolvedPlan } from './portions';
-
-type FoodCopy = Omit<MealFood, 'grams'>;
-type NamedFood = Pick<MealFood, 'name' | 'scanId'>;
-
-export function copyOfFood(
-  product: Product,
-  scanId: string | null,
-  kcalPerKg = product.kcalPerKg,
-): FoodCopy {
-  const ingredients = [...product.ingredients, ...product.alsoListed];
-  return { name: foodName(product), scanId, kcalPerKg, ingredients };
-}
-
-export function isSameFood(first: NamedFood, second: NamedFood): boolean {
-  if (first.scanId !== null || second.scanId !== null) return first.scanId === second.scanId;
-  return first.name.toLowerCase() === second.name.toLowerCase();
-}
-
-export function areSameFoods(first: NamedFood[], second: NamedFood[]): boolean {
-  const isIn = (foods: NamedFood[]) => (food: NamedFood) =>
-    foods.some((other) => isSameFood(food, other));
-  return first.every(isIn(second)) && second.every(isIn(first));
-}
 
 /** Null unless every amount is known: part of a meal must not be logged as the whole. */
 function plannedMeal({ portions }: ResolvedPlan): MealFood[] | null {
   const foods: MealFood[] = [];
-  for (const { product, scanId, kcalPerKg, gramsPerMeal: grams } of portions) {
+  for (const { kcalPerKg, gramsPerMeal: grams, ...portion } of portions) {
     if (grams === null || grams > MEAL_GRAMS.max) return null;
-    if (grams >= MEAL_GRAMS.min) foods.push({ ...copyOfFood(product, scanId, kcalPerKg), grams });
+    if (grams >= MEAL_GRAMS.min) foods.push({ ...foodSchema.parse(portion), kcalPerKg, grams });
   }
   return foods.length > 0 ? foods : null;
 }
@@ -73,21 +52,21 @@ export function startingFoods({ plan, lastMeal }: FeedingHabits): MealFood[] {
 
 /** Each food once, as it was last eaten. Takes meals newest first. */
 export function distinctFoods(meals: Meal[]): MealFood[] {
-  const foods = meals.flatMap((meal) => meal.foods);
-  return foods.filter(
-    (food, index) => foods.findIndex((other) => isSameFood(other, food)) === index,
+  return uniqueWith(
+    meals.flatMap((meal) => meal.foods),
+    isSameFood,
   );
 }
 
 /** A trial's foods come first until they have been logged: retyped differently, one would be a slip. */
-export function familiarFoods(
-  { recentFoods }: FeedingHabits,
-  trialFoods: Omit<FoodCopy, 'kcalPerKg'>[],
-): ChosenFood[] {
-  const notYetEaten = trialFoods
-    .filter((food) => !recentFoods.some((eaten) => isSameFood(eaten, food)))
-    .map((food) => ({ ...food, kcalPerKg: null }));
-  return [...notYetEaten, ...recentFoods].map(chosenFoodOf);
+export function foodsToOffer(
+  { recentFoods, plan }: FeedingHabits,
+  trialFoods: Food[],
+  saved: Food[],
+): Food[] {
+  const fed = [...plan.portions, ...recentFoods].map(withKnownEnergy);
+  const foods = [...trialFoods.filter((food) => !isAmong(fed, food)), ...fed, ...saved];
+  return uniqueBy(foods, keyOfFood);
 }
 
 function wholeMealGrams(
@@ -104,16 +83,17 @@ function wholeMealGrams(
  * given a whole meal's calories if it is `alone` in the bowl.
  */
 export function suggestServing(
-  { scanId, product }: ChosenFood,
+  food: Food,
   habits: FeedingHabits,
   { alone }: { alone: boolean },
-): { food: ChosenFood; grams: number | null } {
-  const isThisFood = (food: NamedFood) => isSameFood(food, { scanId, name: foodName(product) });
+): { food: Food; grams: number | null } {
+  const { product } = food;
+  const isThisFood = (other: Food) => isSameFood(other, food);
   const planned = habits.plan.portions.find(isThisFood);
   const eaten = habits.recentFoods.find(isThisFood);
 
   const kcalPerKg = planned?.kcalPerKg ?? product.kcalPerKg ?? eaten?.kcalPerKg ?? null;
   const grams =
     planned?.gramsPerMeal ?? eaten?.grams ?? (alone ? wholeMealGrams(product, habits) : null);
-  return { food: { scanId, product: { ...product, kcalPerKg } }, grams };
+  return { food: withKnownEnergy({ ...food, kcalPerKg }), grams };
 }

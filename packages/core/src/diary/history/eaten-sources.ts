@@ -1,7 +1,8 @@
-import { findInIngredients } from '../../food/findings';
+import { isWhollyKnown, knownContents } from '../../food/list-reasons';
+import { checkTag, type TagCheck } from '../../food/verdict';
 import type { Species } from '../../values/species';
 import { sourcesOf } from '../../vocabulary/made-from';
-import { addCounts, knownContents, type MealCount, type Menu } from './menus';
+import { addCounts, mealsIn, type MealCount, type Menu } from './menus';
 
 /** The usual allergens, and the proteins that trial diets are most often made from. */
 const COMMON_PROTEINS = [
@@ -34,6 +35,7 @@ export interface EatenSources {
   grains: EatenSource[];
   /** Common proteins that no meal names, each with the number of meals that may have hidden it. */
   neverLogged: { name: string; mayHideCount: number }[];
+  /** Meals with a food whose list is missing, partial or doubted. */
   unknownMealCount: number;
   vagueMealCount: number;
 }
@@ -51,35 +53,28 @@ function tally<Read extends Menu>(menus: Read[], namesIn: (menu: Read) => string
     );
 }
 
-function mealsIn(menus: Menu[]): number {
-  return menus.reduce((total, { mealCount }) => total + mealCount, 0);
+/** Another source's word makes it possible that a protein was eaten, but not certain. */
+function certaintyOf(check: TagCheck): 'listed' | 'possible' | null {
+  if (typeof check === 'string') return null;
+  return check.code === 'lists' && !check.from ? 'listed' : 'possible';
 }
 
 export function eatenSources(menus: readonly Menu[], species: Species): EatenSources {
-  const proteinsIn = (contents: string[]) =>
-    findInIngredients(contents, { species, sensitivities: COMMON_PROTEINS }).filter(
-      (finding) => finding.code !== 'toxic',
-    );
-  const read = menus.map((menu) => {
-    const contents = menu.foods.flatMap(knownContents);
-    const findings = proteinsIn(contents);
-    const listed = findings.filter(({ code }) => code === 'lists');
-    const possible = [...findings, ...proteinsIn(menu.listedNow ?? [])];
-    return { ...menu, ...sourcesOf(contents), listed, possible };
+  const read = menus.map((menu) => ({ ...menu, ...sourcesOf(menu.foods.flatMap(knownContents)) }));
+  const neverLogged = COMMON_PROTEINS.flatMap((name) => {
+    const certaintiesIn = ({ foods }: Menu) =>
+      foods.map((food) => certaintyOf(checkTag(food, name, species)));
+    const holding = menus.filter((menu) => certaintiesIn(menu).some(Boolean));
+    const isLogged = holding.some((menu) => certaintiesIn(menu).includes('listed'));
+    return isLogged ? [] : [{ name, mayHideCount: mealsIn(holding) }];
   });
-  const menusWith = (certainty: 'listed' | 'possible', protein: string) =>
-    read.filter((menu) => menu[certainty].some(({ tag }) => tag === protein));
 
   return {
     total: menus.reduce<MealCount | undefined>(addCounts, undefined) ?? null,
     proteins: tally(read, ({ proteins }) => proteins),
     grains: tally(read, ({ grains }) => grains),
-    neverLogged: COMMON_PROTEINS.filter((name) => menusWith('listed', name).length === 0).map(
-      (name) => ({ name, mayHideCount: mealsIn(menusWith('possible', name)) }),
-    ),
-    unknownMealCount: mealsIn(
-      read.filter(({ foods }) => foods.some(({ ingredients }) => ingredients.length === 0)),
-    ),
+    neverLogged,
+    unknownMealCount: mealsIn(menus.filter(({ foods }) => !foods.every(isWhollyKnown))),
     vagueMealCount: mealsIn(read.filter(({ vague }) => vague.length > 0)),
   };
 }

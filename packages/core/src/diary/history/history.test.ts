@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { mealAt, scannedFood, typedFood, VENISON } from '../../../test/trial-records';
-import { BLANK_PRODUCT } from '../../food/product';
+import { mealAt, scannedFood, VENISON } from '../../../test/trial-records';
+import { namedFood } from '../../food/food';
 import { eatenSources } from './eaten-sources';
 import { menusOf } from './menus';
 import { flareWindowStart, newFoods } from './new-foods';
@@ -15,12 +15,13 @@ const meals = [
   mealAt('2027-01-05', [CHICKEN, SALMON]),
   mealAt('2027-01-07', [CHICKEN]),
   mealAt('2027-01-09', [VAGUE]),
-  mealAt('2027-01-10', [typedFood('A bit of cheese')]),
+  mealAt('2027-01-10', [namedFood('A bit of cheese')]),
 ];
+const on = (day) => ({ at: Date.parse(day), utcOffsetMinutes: null });
 const span = (mealCount, first, last = first) => ({
   mealCount,
-  firstAt: Date.parse(first),
-  lastAt: Date.parse(last),
+  first: on(first),
+  last: on(last),
 });
 
 describe('what a pet has eaten', () => {
@@ -48,8 +49,16 @@ describe('what a pet has eaten', () => {
     expect(eaten.neverLogged).toContainEqual({ name: 'soy', mayHideCount: 0 });
   });
 
+  test('takes no protein from a brand', () => {
+    const brands = ['Iams', 'Chappie', 'Blue Buffalo'].map((name) => mealAt(0, [namedFood(name)]));
+    expect(eatenSources(menusOf(brands), 'dog')).toMatchObject({
+      proteins: [],
+      unknownMealCount: 3,
+    });
+  });
+
   test('grouping meals changes no count or date', () => {
-    const foods = fc.subarray([CHICKEN, SALMON, VAGUE, VENISON, typedFood('Egg')], {
+    const foods = fc.subarray([CHICKEN, SALMON, VAGUE, VENISON, namedFood('Egg')], {
       minLength: 1,
     });
     const meal = fc.tuple(fc.nat(), foods).map((fields) => mealAt(...fields));
@@ -63,30 +72,18 @@ describe('what a pet has eaten', () => {
 });
 
 describe('a new sensitivity', () => {
-  const productOf = ({ name, ingredients }, doubts = []) => ({
-    ...BLANK_PRODUCT,
-    name,
-    ingredients,
-    doubts,
-  });
-  const saved = (food, fields = {}) => ({
-    id: food.scanId,
-    product: productOf(food),
-    listing: null,
-    ...fields,
-  });
   const nothing = { planned: [], inTrial: [], saved: [], menus: [] };
 
   test('finds the planned and saved foods that list it or may hide it', () => {
     const { foods } = recheck('chicken', 'dog', {
       ...nothing,
-      planned: [{ scanId: CHICKEN.scanId, product: productOf(CHICKEN) }],
-      inTrial: [typedFood('Boiled chicken')],
-      saved: [VAGUE, SALMON, CHICKEN].map((food) => saved(food)),
+      planned: [CHICKEN],
+      inTrial: [namedFood('Boiled chicken')],
+      saved: [VAGUE, SALMON, CHICKEN],
     });
-    expect(foods.map(({ food, uses, match }) => [food.name, uses, match.code])).toEqual([
+    expect(foods.map(({ food, uses, match }) => [food.product.name, uses, match.code])).toEqual([
       ['Chicken kibble', ['planned', 'saved'], 'lists'],
-      ['Boiled chicken', ['in-trial'], 'lists'],
+      ['Boiled chicken', ['inTrial'], 'lists'],
       ['Chunks', ['saved'], 'may-hide'],
     ]);
   });
@@ -95,28 +92,50 @@ describe('a new sensitivity', () => {
     const lastEaten = (logged) =>
       recheck('chicken', 'dog', { ...nothing, menus: menusOf(logged) }).lastEaten;
     expect(lastEaten(meals)).toMatchObject([
-      { at: Date.parse('2027-01-07'), foodName: 'Chicken kibble', match: { code: 'lists' } },
-      { at: Date.parse('2027-01-09'), foodName: 'Chunks', match: { code: 'may-hide' } },
+      { moment: on('2027-01-07'), food: CHICKEN, match: { code: 'lists' } },
+      { moment: on('2027-01-09'), food: VAGUE, match: { code: 'may-hide' } },
     ]);
     expect(lastEaten([...meals, mealAt('2027-02-01', [VAGUE, CHICKEN])])).toMatchObject([
-      { foodName: 'Chicken kibble' },
+      { food: CHICKEN },
     ]);
   });
 
   test('checks the catalogue entries that disagree with a saved scan', () => {
-    const disputed = saved(VENISON, { listing: { disagreeing: [productOf(CHICKEN)] } });
+    const disputed = { ...VENISON, disputed: ['Chicken meal'] };
     expect(recheck('chicken', 'dog', { ...nothing, saved: [disputed] }).foods).toHaveLength(1);
   });
 
-  test('says when only the word itself could be looked for', () => {
-    expect(recheck('zorblax', 'dog', nothing).notes).toMatchObject([{ word: 'zorblax' }]);
-    expect(recheck('chicken', 'dog', nothing).notes).toEqual([]);
+  test('counts foods and meals without a whole list as unchecked, not as clear', () => {
+    const cutOff = { ...VENISON, product: { ...VENISON.product, doubts: ['cut-off'] } };
+    const known = {
+      ...nothing,
+      inTrial: [namedFood('Vet diet')],
+      saved: [cutOff, SALMON],
+      menus: menusOf(meals),
+    };
+    expect(recheck('soy', 'dog', known)).toMatchObject({
+      foods: [],
+      uncheckedCount: 2,
+      lastEaten: [],
+      uncheckedMealCount: 1,
+    });
+    expect(recheck('zorblax', 'dog', known)).toMatchObject({
+      uncheckedCount: 3,
+      uncheckedMealCount: 5,
+    });
   });
 
-  test('counts foods without a whole list as unchecked, not as clear', () => {
-    const cutOff = saved(VENISON, { product: productOf(VENISON, ['cut-off']) });
-    const known = { ...nothing, inTrial: [typedFood('Vet diet')], saved: [cutOff, saved(SALMON)] };
-    expect(recheck('chicken', 'dog', known)).toMatchObject({ foods: [], uncheckedCount: 2 });
+  test('says the same of a food whether it is saved or eaten', () => {
+    const bites = scannedFood('Cheese Bites', ['Cereals', 'Derivatives of vegetable origin']);
+    const { foods, lastEaten } = recheck('dairy', 'dog', {
+      ...nothing,
+      saved: [bites],
+      menus: menusOf([mealAt('2027-01-01', [bites])]),
+    });
+    expect([...foods, ...lastEaten].map(({ match }) => match.code)).toEqual([
+      'named-elsewhere',
+      'named-elsewhere',
+    ]);
   });
 });
 
@@ -130,12 +149,12 @@ describe('foods that were new before a reaction', () => {
     const earlier = [mealAt('2027-01-01', [CHICKEN, VENISON]), mealAt('2027-03-01', [VENISON])];
     const recent = [
       mealAt('2027-03-08', [{ ...VENISON, scanId: 'the next bag' }, CHICKEN]),
-      mealAt('2027-03-10', [typedFood('Cheese')]),
-      mealAt('2027-03-12', [VENISON, typedFood('cheese')]),
+      mealAt('2027-03-10', [namedFood('Cheese')]),
+      mealAt('2027-03-12', [VENISON, namedFood('cheese')]),
     ];
     expect(newFoods(menusOf(recent), menusOf(earlier))).toEqual([
-      { name: 'Cheese', previouslyAt: null, ...span(2, '2027-03-10', '2027-03-12') },
-      { name: 'Chicken kibble', previouslyAt: Date.parse('2027-01-01'), ...span(1, '2027-03-08') },
+      { name: 'Cheese', previously: null, ...span(2, '2027-03-10', '2027-03-12') },
+      { name: 'Chicken kibble', previously: on('2027-01-01'), ...span(1, '2027-03-08') },
     ]);
   });
 });

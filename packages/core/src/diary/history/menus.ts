@@ -1,56 +1,42 @@
-import type { Product } from '../../food/product';
+import { menuKey, type Food } from '../../food/food';
+import { momentOf, type Moment } from '../../values/moment';
 import type { Meal } from '../feeding/meal';
-import type { TrialFood } from '../trial/records';
 
 export interface MealCount {
   mealCount: number;
-  firstAt: number;
-  lastAt: number;
+  first: Moment;
+  last: Moment;
 }
 
 /** All the meals that held the same foods. Years of meals come down to a few of these. */
 export interface Menu extends MealCount {
-  foods: readonly TrialFood[];
-  /** What their scans list now. A meal's own copy may have been made from a misread label. */
-  listedNow?: string[];
+  foods: readonly Food[];
 }
 
-export function addCounts(first: MealCount | undefined, second: MealCount): MealCount {
+export function oneMeal(meal: Moment): MealCount {
+  return { mealCount: 1, first: momentOf(meal), last: momentOf(meal) };
+}
+
+export function addCounts(
+  soFar: MealCount | undefined,
+  { mealCount, first, last }: MealCount,
+): MealCount {
   return {
-    mealCount: (first?.mealCount ?? 0) + second.mealCount,
-    firstAt: Math.min(first?.firstAt ?? Infinity, second.firstAt),
-    lastAt: Math.max(first?.lastAt ?? 0, second.lastAt),
+    mealCount: (soFar?.mealCount ?? 0) + mealCount,
+    first: soFar && soFar.first.at <= first.at ? soFar.first : first,
+    last: soFar && soFar.last.at >= last.at ? soFar.last : last,
   };
 }
 
-/** Joins menus that differ only in their amounts. */
-export function mergeMenus(menus: readonly Menu[]): Menu[] {
-  const merged = new Map<string, Menu>();
-  for (const menu of menus) {
-    const key = JSON.stringify(menu.foods, ['name', 'scanId', 'ingredients']);
-    merged.set(key, { foods: menu.foods, ...addCounts(merged.get(key), menu) });
+export function mealsIn(menus: readonly Menu[]): number {
+  return menus.reduce((total, { mealCount }) => total + mealCount, 0);
+}
+
+export function menusOf(meals: readonly (Moment & Pick<Meal, 'foods'>)[]): Menu[] {
+  const menus = new Map<string, Menu>();
+  for (const meal of meals) {
+    const key = menuKey(meal.foods);
+    menus.set(key, { foods: meal.foods, ...addCounts(menus.get(key), oneMeal(meal)) });
   }
-  return [...merged.values()];
-}
-
-export function menusOf(meals: readonly Pick<Meal, 'at' | 'foods'>[]): Menu[] {
-  return mergeMenus(
-    meals.map(({ at, foods }) => ({ foods, mealCount: 1, firstAt: at, lastAt: at })),
-  );
-}
-
-export function withCurrentLabels(
-  menus: Menu[],
-  productsByScanId: ReadonlyMap<string | null, Product>,
-): Menu[] {
-  function listedNowIn({ scanId }: TrialFood): string[] {
-    const product = productsByScanId.get(scanId);
-    return product ? [...product.ingredients, ...product.alsoListed] : [];
-  }
-  return menus.map((menu) => ({ ...menu, listedNow: menu.foods.flatMap(listedNowIn) }));
-}
-
-/** A typed food has no list, but a name such as "boiled chicken" still says what it was. */
-export function knownContents({ name, ingredients }: TrialFood): string[] {
-  return ingredients.length > 0 ? ingredients : [name];
+  return [...menus.values()];
 }

@@ -1,6 +1,9 @@
+import type { Food } from '../../food/food';
+import { foodName } from '../../food/food-name';
+import { isAmong, isSameFood } from '../../food/same-food';
 import { addDays, DAY_MS, dayOf, startOfDay } from '../../values/days';
-import type { TrialFood } from '../trial/records';
-import { isSameFood } from '../trial/same-food';
+import { uniqueWith } from '../../values/lists';
+import type { Moment } from '../../values/moment';
 import { addCounts, type MealCount, type Menu } from './menus';
 
 /** Nine flares in ten come within this many days of the food, and few on the day itself. */
@@ -10,29 +13,30 @@ const LONG_BREAK_MS = 28 * DAY_MS;
 export interface NewFood extends MealCount {
   name: string;
   /** Set for a food that came back after four weeks or more, as it does after a trial. */
-  previouslyAt: number | null;
+  previously: Moment | null;
 }
 
 export function flareWindowStart(reactionAt: number, timeZone: string): number {
   return startOfDay(addDays(dayOf(reactionAt, timeZone), -FLARE_WINDOW_DAYS), timeZone);
 }
 
-function countMealsOf(food: TrialFood, menus: readonly Menu[]): MealCount | undefined {
+function countMealsOf(food: Food, menus: readonly Menu[]): MealCount | undefined {
   return menus
-    .filter(({ foods }) => foods.some((other) => isSameFood(food, other)))
+    .filter(({ foods }) => isAmong(foods, food))
     .reduce<MealCount | undefined>(addCounts, undefined);
 }
 
 /** The foods of `recent` meals that `earlier` ones lacked, the newest first. */
 export function newFoods(recent: readonly Menu[], earlier: readonly Menu[]): NewFood[] {
-  return recent
-    .flatMap(({ foods }) => foods)
-    .filter((food, index, foods) => foods.findIndex((other) => isSameFood(food, other)) === index)
+  return uniqueWith(
+    recent.flatMap(({ foods }) => foods),
+    isSameFood,
+  )
     .flatMap((food) => {
       const count = countMealsOf(food, recent);
-      const previouslyAt = countMealsOf(food, earlier)?.lastAt ?? null;
-      const isNew = count && count.firstAt - (previouslyAt ?? -Infinity) >= LONG_BREAK_MS;
-      return isNew ? [{ name: food.name, previouslyAt, ...count }] : [];
+      const previously = countMealsOf(food, earlier)?.last ?? null;
+      const isNew = count && count.first.at - (previously?.at ?? -Infinity) >= LONG_BREAK_MS;
+      return isNew ? [{ name: foodName(food.product), previously, ...count }] : [];
     })
-    .sort((first, second) => second.firstAt - first.firstAt);
+    .sort((one, other) => other.first.at - one.first.at);
 }

@@ -1,7 +1,11 @@
+import type { Food } from '../../food/food';
+import { foodName } from '../../food/food-name';
+import { isAmong } from '../../food/same-food';
 import { addDays, dayOf, daysBetween } from '../../values/days';
+import type { Kept } from '../../values/kept';
+import { loggedDay, type Moment } from '../../values/moment';
 import type { Day } from '../../values/schemas';
-import { CHALLENGE_DAYS, type Challenge, type Trial, type TrialFood } from './records';
-import { isSameFood } from './same-food';
+import { CHALLENGE_DAYS, TRIAL_DAYS, type Challenge, type Trial } from './records';
 
 /** A trial with its challenges, oldest first: all that decides what the pet may eat. */
 export interface Diet<T extends Trial = Trial, C extends Challenge = Challenge> {
@@ -57,7 +61,7 @@ export function stageOf({ trial, challenges }: Diet, today: Day): TrialStage {
     return {
       kind: 'challenge',
       dayNumber: dayNumberOf(watched, today),
-      foodName: watched.food.name,
+      foodName: foodName(watched.food.product),
     };
   }
   return dayNumber <= trial.lengthDays
@@ -65,26 +69,59 @@ export function stageOf({ trial, challenges }: Diet, today: Day): TrialStage {
     : { kind: 'between-challenges' };
 }
 
-export function trialCovers(trial: Trial, at: number, timeZone: string): boolean {
-  return at < (trial.endedAt ?? Infinity) && dayOf(at, timeZone) >= trial.startDay;
+export function trialCovers(trial: Trial, moment: Moment, timeZone: string): boolean {
+  return moment.at < (trial.endedAt ?? Infinity) && loggedDay(moment, timeZone) >= trial.startDay;
 }
 
-export function allowedFoods(diet: Diet, at: number, timeZone: string): TrialFood[] {
-  const day = dayOf(at, timeZone);
+export function allowedFoods(diet: Diet, moment: Moment, timeZone: string): Food[] {
+  const day = loggedDay(moment, timeZone);
   const broughtBack = diet.challenges.filter((challenge) => {
-    if (day < challenge.startDay || at > (challenge.stoppedAt ?? Infinity)) return false;
+    if (day < challenge.startDay || moment.at > (challenge.stoppedAt ?? Infinity)) return false;
     return challenge.kept || dayNumberOf(challenge, day) <= CHALLENGE_DAYS;
   });
   return [...diet.trial.foods, ...broughtBack.map(({ food }) => food)];
 }
 
+export function foodsInDiet({ trial, challenges }: Diet, today: Day): Food[] {
+  const isFed = (challenge: Challenge) =>
+    isWatchedOn(challenge, today) || (challenge.kept && challenge.stoppedAt === null);
+  return [...trial.foods, ...challenges.filter(isFed).map(({ food }) => food)];
+}
+
 /** The foods that make a meal a slip. */
 export function foodsOutsideDiet(
   diet: Diet,
-  meal: { at: number; foods: readonly TrialFood[] },
+  meal: Moment & { foods: readonly Food[] },
   timeZone: string,
-): TrialFood[] {
-  if (!trialCovers(diet.trial, meal.at, timeZone)) return [];
-  const allowed = allowedFoods(diet, meal.at, timeZone);
-  return meal.foods.filter((food) => !allowed.some((other) => isSameFood(food, other)));
+): Food[] {
+  if (!trialCovers(diet.trial, meal, timeZone)) return [];
+  const allowed = allowedFoods(diet, meal, timeZone);
+  return meal.foods.filter((food) => !isAmong(allowed, food));
+}
+
+/** A pet has one trial at a time. Of two that members started apart, the later ends the earlier. */
+export function endOfTrial(trial: Kept<Trial>, petsTrials: readonly Kept<Trial>[]): number | null {
+  const isLater = ({ createdAt, id }: Kept<Trial>) =>
+    createdAt > trial.createdAt || (createdAt === trial.createdAt && id > trial.id);
+  const ends = petsTrials.filter(isLater).map(({ createdAt }) => createdAt);
+  return ends.length > 0 ? Math.min(trial.endedAt ?? Infinity, ...ends) : trial.endedAt;
+}
+
+/** A new trial comes after the pet's others, however slow this device's clock is. */
+export function nextTrialAt(petsTrials: readonly Trial[], now: number): number {
+  return Math.max(
+    now,
+    ...petsTrials.map(({ createdAt, endedAt }) => Math.max(createdAt + 1, endedAt ?? 0)),
+  );
+}
+
+/** Within a year of `usualDay`, which catches a mistyped year, and not during an earlier trial. */
+export function possibleStartDays(
+  usualDay: Day,
+  trials: readonly Trial[],
+  timeZone: string,
+): [Day, Day] {
+  const lastEnd = dayOf(Math.max(0, ...trials.map(({ endedAt }) => endedAt ?? 0)), timeZone);
+  const yearBefore = addDays(usualDay, -TRIAL_DAYS.max);
+  return [lastEnd > yearBefore ? lastEnd : yearBefore, addDays(usualDay, TRIAL_DAYS.max)];
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { foodSchema } from '../../food/food';
 import { daySchema, idSchema, instantSchema } from '../../values/schemas';
-import { mealSchema } from '../feeding/meal';
 
 export const DEFAULT_TRIAL_DAYS = 56;
 export const TRIAL_DAYS = { min: 7, max: 365 };
@@ -8,19 +8,12 @@ export const CHALLENGE_DAYS = 14;
 export const MAX_ITCH_SCORE = 10;
 export const MAX_TRIAL_FOODS = 10;
 
-/** A copy, so that deleting a scan doesn't turn past meals into slips. Free text has only a name. */
-const trialFoodSchema = mealSchema.shape.foods.element.pick({
-  name: true,
-  scanId: true,
-  ingredients: true,
-});
-export type TrialFood = z.infer<typeof trialFoodSchema>;
-
 export const trialSchema = z.object({
   petId: idSchema,
+  createdAt: instantSchema,
   startDay: daySchema,
   lengthDays: z.int().min(TRIAL_DAYS.min).max(TRIAL_DAYS.max),
-  foods: z.array(trialFoodSchema).min(1).max(MAX_TRIAL_FOODS),
+  foods: z.array(foodSchema),
   /** The diet holds past `lengthDays`, while foods are brought back, until the owner ends it. */
   endedAt: instantSchema.nullable(),
 });
@@ -38,7 +31,7 @@ export type ItchScore = z.infer<typeof itchScoreSchema>;
 export const challengeSchema = z.object({
   petId: idSchema,
   startDay: daySchema,
-  food: trialFoodSchema,
+  food: foodSchema,
   stoppedAt: instantSchema.nullable(),
   /** The food stays in the diet after its watch. */
   kept: z.boolean(),

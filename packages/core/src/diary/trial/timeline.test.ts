@@ -1,13 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  challengeWith,
-  mealAt,
-  scoreOn,
-  trialWith,
-  typedFood,
-  VENISON,
-} from '../../../test/trial-records';
+import { challengeWith, mealAt, scoreOn, trialWith, VENISON } from '../../../test/trial-records';
+import { namedFood } from '../../food/food';
 import { firstFreeDay, trialTimeline } from './timeline';
 
 const ZONE = 'America/Los_Angeles';
@@ -27,9 +21,9 @@ const records = {
     scoreOn('2027-05-01', 9),
   ],
   meals: [
-    mealAt('2027-03-01T02:00Z', [typedFood('Old food')], itching),
-    mealAt('2027-03-13T02:30Z', [VENISON, typedFood('Cheese')]),
-    mealAt('2027-04-29T15:00Z', [VENISON, typedFood('Beef')], itching),
+    mealAt('2027-03-01T02:00Z', [namedFood('Old food')], itching),
+    mealAt('2027-03-13T02:30Z', [VENISON, namedFood('Cheese')]),
+    mealAt('2027-04-29T15:00Z', [VENISON, namedFood('Beef')], itching),
   ],
 };
 

@@ -1,5 +1,7 @@
+import { foodName } from '../../food/food-name';
 import { addDays, dayOf } from '../../values/days';
 import type { Kept } from '../../values/kept';
+import { loggedDay } from '../../values/moment';
 import type { Day } from '../../values/schemas';
 import type { Meal, Reaction } from '../feeding/meal';
 import {
@@ -101,14 +103,16 @@ export function trialTimeline(records: TrialRecords, today: Day, timeZone: strin
     .map(({ day, score }) => ({ ...onDay(day), score }))
     .sort((first, second) => first.dayNumber - second.dayNumber);
   const meals = records.meals
-    .filter(({ at }) => trialCovers(trial, at, timeZone))
+    .filter((meal) => trialCovers(trial, meal, timeZone))
     .sort((first, second) => first.at - second.at)
-    .map((meal) => ({ ...onDay(dayOf(meal.at, timeZone)), meal }));
+    .map((meal) => ({ ...onDay(loggedDay(meal, timeZone)), meal }));
   const reactions = meals.flatMap((entry) =>
     entry.meal.reaction ? [{ ...entry, reaction: entry.meal.reaction }] : [],
   );
   const slips = meals.flatMap((entry) => {
-    const foodNames = foodsOutsideDiet(records, entry.meal, timeZone).map(({ name }) => name);
+    const foodNames = foodsOutsideDiet(records, entry.meal, timeZone).map(({ product }) =>
+      foodName(product),
+    );
     return foodNames.length > 0 ? [{ ...entry, foodNames }] : [];
   });
   const challenges = records.challenges.map((challenge) =>

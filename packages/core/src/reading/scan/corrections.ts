@@ -1,29 +1,91 @@
 import type { Listing } from '../../food/listing';
-import { productSchema, type Product } from '../../food/product';
-import { hasIngredients, type Scan } from './scan';
+import { allListed, type Product } from '../../food/product';
+import { addCatalogueEntry } from './add-source';
+import { holding, listFingerprint, without } from './item-lists';
+import { confirmationOf, labelOf } from './label';
+import { CORRECTABLE_FIELDS, markAfter, type CorrectableField, type Mark, type Scan } from './scan';
 
-/** A confirmation was of the earlier fields, so a correction needs a new one. */
-export function correctScan(scan: Scan, changes: Partial<Product>): Scan {
-  const changed = productSchema.keyof().options.filter((field) => field in changes);
-  if (changed.length === 0) return scan;
-  const isFirstList = changed.includes('ingredients') && !hasIngredients(scan);
+// Each function takes the scan as its owner saw it, since that is all they can vouch for.
+
+function seenIn({ sources, listEdits }: Scan): string[] {
+  return [...sources, ...listEdits].map(({ id }) => id);
+}
+
+/** A corrected figure is typical, unless `changes.bounds` has a bound for it. */
+export function correctFields(
+  scan: Scan,
+  changes: Partial<Pick<Product, CorrectableField | 'bounds'>>,
+): Scan {
+  const bounds: Partial<Record<CorrectableField, 'min' | 'max'>> = changes.bounds ?? {};
+  const made = CORRECTABLE_FIELDS.filter((field) => field in changes).map((field) => ({
+    field,
+    value: changes[field],
+    bound: bounds[field] ?? null,
+    seen: seenIn(scan),
+  }));
   return {
     ...scan,
-    origin: isFirstList ? 'label-text' : scan.origin,
-    product: { ...scan.product, ...changes },
-    corrected: [...new Set([...scan.corrected, ...changed])],
-    confirmed: false,
+    corrections: [...scan.corrections.filter(({ field }) => !(field in changes)), ...made],
   };
 }
 
-/** A copy keeps its first source, which is owed its credit, and learns which entries disagree. */
-export function confirmScan(scan: Scan, ownEntry: Listing): Scan {
-  const listing = { ...(scan.listing ?? ownEntry), disagreeing: ownEntry.disagreeing };
-  return { ...scan, listing, confirmed: true };
+/** Kept as what was added and removed, so that another photo can still mend the rest. */
+export function correctList(
+  scan: Scan,
+  typed: Partial<Pick<Product, 'ingredients' | 'alsoListed'>>,
+  mark: Mark,
+): Scan {
+  const shown = labelOf(scan).product;
+  const { ingredients = shown.ingredients, alsoListed = shown.alsoListed } = typed;
+  const removed = [
+    ...without(shown.ingredients, ingredients),
+    ...without(shown.alsoListed, alsoListed),
+  ];
+  const added = {
+    ingredients: without(ingredients, without(shown.ingredients, removed)),
+    alsoListed: without(alsoListed, without(shown.alsoListed, removed)),
+  };
+  const edit = { ...markAfter(scan, mark), added, removed, seen: seenIn(scan) };
+  return { ...scan, listEdits: [...scan.listEdits, edit], arrangement: ingredients };
 }
 
-/** The household has read, corrected or confirmed this food, so it outranks the catalogue. */
-export function isOwnKnowledge({ origin, corrected, confirmed, product }: Scan): boolean {
-  const fromLabel = origin === 'label-photo' || origin === 'label-text';
-  return product.ingredients.length > 0 && (fromLabel || confirmed || corrected.length > 0);
+/** "This is the whole list" also answers for the foods that the pack was seen to name outside it. */
+export function vouchForWholeList(scan: Scan, namedElsewhere: string[], mark: Mark): Scan {
+  const { product } = labelOf(scan);
+  const edit = {
+    ...markAfter(scan, mark),
+    added: { ingredients: [], alsoListed: [] },
+    removed: without(namedElsewhere, allListed(product)),
+    seen: seenIn(scan),
+  };
+  return { ...scan, listEdits: [...scan.listEdits, edit], wholeList: listFingerprint(product) };
+}
+
+/** `listing` is the catalogue's answer to the confirmation, with the entries that disagree. */
+export function confirmScan(scan: Scan, listing: Listing, at: number): Scan {
+  const { product } = labelOf(scan);
+  return {
+    ...addCatalogueEntry(scan, { product, listing }, at),
+    confirmation: confirmationOf(scan, product.ingredients),
+  };
+}
+
+export function removeSource(scan: Scan, sourceId: string): Scan {
+  return {
+    ...scan,
+    sources: scan.sources.filter(({ id }) => id !== sourceId),
+    removedSourceIds: [...scan.removedSourceIds, sourceId],
+  };
+}
+
+/** Whether an edit changes a known list, and so bears on the meals already logged. */
+export function changesContents(before: Scan, after: Scan): boolean {
+  const [old, edited] = [allListed(labelOf(before).product), allListed(labelOf(after).product)];
+  return old.length > 0 && !(old.every(holding(edited)) && edited.every(holding(old)));
+}
+
+export function isCorrected({ corrections, listEdits }: Scan): boolean {
+  return (
+    listEdits.length > 0 || corrections.some(({ field }) => field !== 'species' && field !== 'name')
+  );
 }

@@ -1,84 +1,74 @@
-import { productSchema, type Product } from '../../food/product';
+import { addingTo, keyOfItem } from '../../food/coverage';
+import { allListed, productSchema, type Product } from '../../food/product';
+import { oldestFirst } from '../../values/lists';
 import { readLabel } from '../label/read-label';
 import { readPhotos } from '../photo/read-photos';
-import { hasIngredients, type Scan } from './scan';
+import { sourcesOfKind, type Scan, type Source, type SourceOf } from './scan';
 
-const readPhotoTexts = (texts: string[]) =>
-  readPhotos(texts.map((text) => ({ text, gaps: [], headlines: [] })));
-
-function pick(product: Product, fields: readonly (keyof Product)[]): Partial<Product> {
-  return Object.fromEntries(fields.map((field) => [field, product[field]]));
+/** What one source says, or all the photos read as one. */
+export interface Reading {
+  source: Source;
+  product: Product;
+  /** The ids of the sources that print an item of it. */
+  witnessesOf: (item: string) => string[];
+  /** One photo of several. It is checked, but their joint reading is the one shown. */
+  isPart: boolean;
 }
 
-/** A list is taken whole, with its doubts: a mix of two lists would be nobody's recipe. */
-function fillGaps(product: Product, other: Product): Product {
-  const gaps = productSchema.keyof().options.filter((field) => product[field] === null);
-  const filled = { ...product, ...pick(other, gaps) };
-  if (product.ingredients.length > 0 || other.ingredients.length === 0) return filled;
+/** A better reader may find more in an old text. What was first read stays as it was. */
+function withRereading(first: Product, fresh: Product): Product {
+  const gaps = productSchema.keyof().options.filter((field) => first[field] === null);
+  const list = first.ingredients.length > 0 || fresh.ingredients.length === 0 ? first : fresh;
+  const known = [...list.ingredients, ...first.alsoListed];
   return {
-    ...filled,
-    ingredients: other.ingredients,
-    doubts: other.doubts,
-    alsoListed: [...new Set([...other.alsoListed, ...product.alsoListed])],
-    namedElsewhere: [...new Set([...other.namedElsewhere, ...product.namedElsewhere])],
-    taurine: other.taurine || product.taurine,
+    ...first,
+    ...Object.fromEntries(gaps.map((field) => [field, fresh[field]])),
+    bounds: { ...fresh.bounds, ...first.bounds },
+    ingredients: list.ingredients,
+    doubts: list.doubts,
+    alsoListed: [...first.alsoListed, ...addingTo(known, allListed(fresh))],
+    namedElsewhere: [
+      ...first.namedElsewhere,
+      ...addingTo([...known, ...first.namedElsewhere], fresh.namedElsewhere),
+    ],
   };
 }
 
-function allListed({ ingredients, alsoListed }: Product): string[] {
-  return [...ingredients, ...alsoListed];
+function productOf(source: Source): Product {
+  if (source.kind === 'catalogue' || source.kind === 'model' || source.settled)
+    return source.product;
+  return withRereading(
+    source.product,
+    source.kind === 'typed' ? readLabel(source.text) : readPhotos([source.print]),
+  );
 }
 
-/** A list from the pack in hand replaces a copied one, unless it may be incomplete. */
-function withReading(scan: Scan, reading: Product, origin: Scan['origin']): Scan {
-  const isCopy =
-    scan.origin === 'catalogue' || (scan.origin !== 'food-photo' && scan.labelTexts.length === 0);
-  const isWeakerList = isCopy && reading.doubts.length > 0;
-  const keepsList = hasIngredients(scan) && (reading.ingredients.length === 0 || isWeakerList);
-  const product = fillGaps(keepsList ? { ...reading, ingredients: [] } : reading, scan.product);
-  return { ...scan, ...(!keepsList && { origin, listing: null }), product, confirmed: false };
+function jointReading(photos: SourceOf<'photo'>[], first: Source): Reading {
+  const fresh = readPhotos(photos.map(({ print }) => print));
+  const earlierIds = photos.slice(0, -1).map(({ id }) => id);
+  const joined = photos.at(-1)?.joined;
+  return {
+    source: first,
+    product:
+      joined?.sourceIds.join() === earlierIds.join() ? withRereading(joined.product, fresh) : fresh,
+    witnessesOf: (item) =>
+      photos
+        .filter(({ print }) => keyOfItem(print.text).includes(keyOfItem(item)))
+        .map(({ id }) => id),
+    isPart: false,
+  };
 }
 
-/** Whatever a reading lists is checked, even where the product keeps another list. */
-function alsoChecking(product: Product, listed: string[]): Product {
-  const held = new Set(allListed(product));
-  const others = listed.filter((ingredient) => !held.has(ingredient));
-  return { ...product, alsoListed: [...product.alsoListed, ...others] };
+/** Oldest first. */
+export function readingsOf(scan: Scan): Reading[] {
+  const photos = sourcesOfKind(scan, 'photo').filter(({ settled }) => !settled);
+  return oldestFirst(scan.sources).flatMap((source) => {
+    const isPart = photos.length > 1 && source.kind === 'photo' && !source.settled;
+    const own = { source, product: productOf(source), witnessesOf: () => [source.id], isPart };
+    return isPart && source === photos[0] ? [jointReading(photos, source), own] : [own];
+  });
 }
 
-export function addTypedLabel(scan: Scan, text: string): Scan {
-  const reading = readLabel(text);
-  const read = withReading(scan, reading, 'label-text');
-  return { ...read, labelTexts: [text], product: alsoChecking(read.product, allListed(reading)) };
-}
-
-/**
- * Reads the new photos together with the earlier ones. The owner's corrections stand, but a
- * list that is kept must not hide an ingredient that only a new photo shows.
- */
-export function addPhotoTexts(scan: Scan, texts: readonly string[]): Scan {
-  const labelTexts = [...scan.labelTexts, ...texts];
-  const reading = readPhotoTexts(labelTexts);
-  const read = withReading(scan, reading, 'label-photo');
-  const product = { ...read.product, ...pick(scan.product, scan.corrected) };
-
-  const seen = new Set(allListed(readPhotoTexts(scan.labelTexts)));
-  const unseen = allListed(reading).filter((ingredient) => !seen.has(ingredient));
-  return { ...read, labelTexts, product: alsoChecking(product, unseen) };
-}
-
-/** Takes what is known of the scan's barcode. Any part of a list beside it is still checked. */
-export function addKnownFood(
-  scan: Scan,
-  known: Pick<Scan, 'origin' | 'product'> & Partial<Scan>,
-): Scan {
-  const copy = { ...scan, ...known };
-  const showsList = readPhotoTexts(scan.labelTexts).ingredients.length > 0;
-  return showsList ? addPhotoTexts({ ...copy, labelTexts: [] }, scan.labelTexts) : copy;
-}
-
-/** The server only fills gaps in the device's reading, so it can never lift an Avoid. */
-export function addServerReading(scan: Scan, reading: Product): Scan {
-  const product = { ...fillGaps(scan.product, reading), ...pick(scan.product, scan.corrected) };
-  return { ...scan, product };
+export function isFromPack({ source }: Reading): boolean {
+  return source.kind === 'photo' || source.kind === 'typed';
 }

@@ -1,11 +1,8 @@
 import { expect, test } from 'vitest';
 import { BLANK_PRODUCT } from '../../food/product';
-import { newScan } from './scan';
 import { scanMatcher } from './search';
 
-const scan = newScan({
-  createdAt: 0,
-  petIds: [],
+const scan = {
   barcode: '0042100005264',
   product: {
     ...BLANK_PRODUCT,
@@ -13,7 +10,7 @@ const scan = newScan({
     name: 'Pâté Royale',
     ingredients: ['Duck liver', 'peas'],
   },
-});
+};
 
 test.each([
   '',

@@ -1,10 +1,10 @@
 import { readBarcode } from '../../food/barcode';
+import type { Food } from '../../food/food';
 import { foodName } from '../../food/food-name';
 import { wordsOf } from '../../vocabulary/words/search-words';
-import type { Scan } from './scan';
 
 /** Each searched word must begin a word of the food's name, ingredients or barcode. */
-export function scanMatcher(search: string): (scan: Scan) => boolean {
+export function scanMatcher(search: string): (food: Pick<Food, 'product' | 'barcode'>) => boolean {
   const searched = wordsOf(search);
   if (searched.length === 0) return () => true;
 

@@ -3,7 +3,6 @@ import { addDays, daysBetween } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { toShown } from '@pfs/core/values/units';
 import type { Formats } from '../../../text/formats';
-import { dateAt } from '../../../text/history';
 import type { ChartMarkers, Plot } from '../../../ui/chart/plot';
 
 const MOST_FOOD_LANES = 6;
@@ -15,7 +14,7 @@ export function weightPlot({ weighings }: VetReport, formats: Formats): Plot | n
   if (!first || !latest) return null;
   return {
     xRange: [first.at, latest.at],
-    xTicks: [first, latest].map(({ at }) => ({ x: at, label: dateAt(at, formats) })),
+    xTicks: [first, latest].map((end) => ({ x: end.at, label: formats.loggedDate(end) })),
     line: weighings.map(({ at, weightKg }) => ({
       x: at,
       y: toShown(weightKg, formats.units.bodyWeight),
@@ -28,7 +27,7 @@ function foodLanes({ foods }: VetReport): { name: string; days: Iterable<Day> }[
   if (foods.length <= MOST_FOOD_LANES) return foods;
   const rare = new Set(
     [...foods]
-      .sort((first, second) => second.mealCount - first.mealCount || second.lastAt - first.lastAt)
+      .sort((first, second) => second.mealCount - first.mealCount || second.last.at - first.last.at)
       .slice(MOST_FOOD_LANES - 1),
   );
   const days = [...rare].flatMap((food) => [...food.days]).sort();

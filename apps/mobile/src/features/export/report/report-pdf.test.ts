@@ -1,3 +1,4 @@
+import { namedFood } from '@pfs/core/food/food';
 import { DAY_MS } from '@pfs/core/values/days';
 import { getDocumentProxy } from 'unpdf';
 import { expect, test } from 'vitest';
@@ -67,11 +68,9 @@ test('a busy history has its whole summary on page one, and every meal after it'
     at: daysAgo(index * 2),
     foods: [
       {
-        name: `${'Hearty '.repeat(25)}recipe ${index}`,
-        scanId: null,
+        ...namedFood(`${'Hearty '.repeat(25)}recipe ${index}`),
         grams: 50,
         kcalPerKg: 900,
-        ingredients: [],
       },
     ],
     reaction: { kind: 'diarrhoea', severity: 2 },

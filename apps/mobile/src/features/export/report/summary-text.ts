@@ -10,7 +10,6 @@ import { fastLossText, nextDoseText, weightTrendText } from '../../../text/care'
 import { kcalPerKgText, kcalText, REACTION_NAMES, reactionText } from '../../../text/feeding';
 import type { Formats } from '../../../text/formats';
 import { capitalised, countOf, listOf } from '../../../text/grammar';
-import { dateAt } from '../../../text/history';
 import { ageText, SPECIES_NAMES } from '../../../text/pets';
 import { TEXT } from '../pdf/styles';
 import type { Paragraph } from '../pdf/text-blocks';
@@ -86,7 +85,7 @@ export function weightText({ weighings }: VetReport, formats: Formats): Paragrap
   if (!first) return absent('No weight logged.');
   const trend = weightTrend(weighings);
   if (!trend) {
-    return [{ text: `${formats.bodyWeight(first.weightKg)} on ${dateAt(first.at, formats)}.` }];
+    return [{ text: `${formats.bodyWeight(first.weightKg)} on ${formats.loggedDate(first)}.` }];
   }
 
   const change = { text: weightTrendText(trend, formats) };
@@ -106,8 +105,8 @@ export function reactionCountText({ reactions, journal }: VetReport): Paragraph[
   return [{ text: `${reactions.length} in ${meals}: ${counts.join(', ')}.`, style: TEXT.strong }];
 }
 
-function newFoodText({ name, firstAt, previouslyAt }: NewFood, formats: Formats): string {
-  return `${name} (${previouslyAt === null ? 'first logged' : 'back on'} ${dateAt(firstAt, formats)})`;
+function newFoodText({ name, first, previously }: NewFood, formats: Formats): string {
+  return `${name} (${previously === null ? 'first logged' : 'back on'} ${formats.loggedDate(first)})`;
 }
 
 export function latestReactionsText(

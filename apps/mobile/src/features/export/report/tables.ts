@@ -1,5 +1,9 @@
 import type { MealDay } from '@pfs/core/diary/feeding/intake';
 import type { Meal } from '@pfs/core/diary/feeding/meal';
+import type { Food } from '@pfs/core/food/food';
+import { foodName } from '@pfs/core/food/food-name';
+import { isWhollyKnown } from '@pfs/core/food/list-reasons';
+import { allListed } from '@pfs/core/food/product';
 import type { VetReport } from '@pfs/core/reports/vet-report';
 import { CARE_NAMES, careDetailText } from '../../../text/care';
 import { intakeText, mealKcalText, reactionText } from '../../../text/feeding';
@@ -10,6 +14,19 @@ import { TEXT } from '../pdf/styles';
 import type { Cell, Table } from '../pdf/table';
 
 const cells = (...texts: string[]): Cell[] => texts.map((text) => ({ text }));
+
+function contentsText(food: Food): string {
+  const { product, otherLists, disputed } = food;
+  const listed = allListed(product).join(', ');
+  const others = [...product.namedElsewhere, ...otherLists, ...disputed].join(', ');
+  return [
+    listed || 'Ingredients unknown',
+    listed && !isWhollyKnown(food) && 'This list may be incomplete or misread',
+    others && `Also named on the pack or by another source: ${others}`,
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
 
 export function foodsTable({ foods }: VetReport, formats: Formats): Table {
   return {
@@ -28,7 +45,7 @@ export function foodsTable({ foods }: VetReport, formats: Formats): Table {
       ],
       [
         {
-          text: food.ingredients.join(', ') || 'Ingredients unknown',
+          text: contentsText(food.food),
           style: TEXT.muted,
           fillsRow: true,
         },
@@ -53,11 +70,11 @@ export function sourcesTable({ eaten }: VetReport, formats: Formats): Table {
   };
 }
 
-function mealRows({ at, foods, reaction, note }: Meal, formats: Formats): Cell[][] {
+function mealRows({ foods, reaction, note, ...moment }: Meal, formats: Formats): Cell[][] {
   const rows = foods.map((food, index) =>
     cells(
-      index === 0 ? formats.time(at) : '',
-      food.name,
+      index === 0 ? formats.loggedTime(moment) : '',
+      foodName(food.product),
       formats.food(food.grams),
       mealKcalText({ foods: [food] }),
     ),
@@ -101,8 +118,8 @@ export function careTable({ careLog }: VetReport, formats: Formats): Table {
       { title: 'Record', widthPct: 16 },
       { title: 'Details', widthPct: 58 },
     ],
-    groups: careLog.map(({ day, at, detail }) => {
-      const time = detail.kind === 'vaccination' ? '' : formats.time(at);
+    groups: careLog.map(({ day, detail, ...moment }) => {
+      const time = detail.kind === 'vaccination' ? '' : formats.loggedTime(moment);
       return [
         cells(formats.date(day), time, CARE_NAMES[detail.kind], careDetailText(detail, formats)),
       ];

@@ -1,8 +1,15 @@
 import type { TrialTimeline } from '@pfs/core/diary/trial/timeline';
+import { foodName } from '@pfs/core/food/food-name';
 import { reactionText } from '../../../text/feeding';
 import type { Formats } from '../../../text/formats';
 import { listOf } from '../../../text/grammar';
-import { challengeText, stageText, trialDatesText, trialSummaryText } from '../../../text/trial';
+import {
+  challengeText,
+  foodListText,
+  stageText,
+  trialDatesText,
+  trialSummaryText,
+} from '../../../text/trial';
 import { trialPlot } from '../../../ui/chart/trial-plot';
 import { drawChart } from '../pdf/chart';
 import type { Paper } from '../pdf/paper';
@@ -23,7 +30,7 @@ function eventsTable({ slips, reactions, challenges }: TrialTimeline, formats: F
     ...challenges.map((result) => ({
       ...result,
       name: 'Food brought back',
-      details: `${result.challenge.food.name}. ${challengeText(result, formats)}`,
+      details: `${foodName(result.challenge.food.product)}. ${challengeText(result, formats)}`,
     })),
     ...slips.map((slip) => ({ ...slip, name: 'Slip', details: listOf(slip.foodNames) })),
     ...reactions.map((entry) => ({
@@ -50,7 +57,7 @@ export function printTrial(paper: Paper, timeline: TrialTimeline, formats: Forma
   printHeading(paper, 'Food trial', ROOM_FOR_CHART);
   printParagraphs(paper, [
     trialHeadline(timeline, formats),
-    { text: `Allowed: ${listOf(timeline.trial.foods.map(({ name }) => name))}.` },
+    { text: `Allowed: ${foodListText(timeline.trial.foods)}.` },
     { text: trialSummaryText(timeline) },
   ]);
   drawChart(paper, trialPlot(timeline), {
