@@ -85,6 +85,10 @@ export function boxAround(points: Point[]): Box {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
+export function cornersOf({ x, y, width, height }: Box): Point[] {
+  return [x, x + width].flatMap((side) => [y, y + height].map((level) => ({ x: side, y: level })));
+}
+
 /** The direction in which most of the paths' length runs, between -90° and 90°. */
 export function mainAxis(paths: Path[]): number {
   // Doubling the angles makes opposite directions add up, where they would cancel.
