@@ -1,4 +1,6 @@
 import { mapPath, type Point, slicePath } from '../src/reading/photo/geometry';
+import { inReadingOrder } from '../src/reading/photo/reading-order';
+import { textOf } from '../src/reading/photo/runs';
 import type { TextLine } from '../src/reading/photo/text-line';
 
 export const LINE_HEIGHT = 24;
@@ -34,4 +36,10 @@ export function setColumn(texts: string[], x = 0, firstRow = 0): TextLine[] {
 
 export function warp(lines: TextLine[], move: (point: Point) => Point): TextLine[] {
   return lines.map((line) => ({ ...line, path: mapPath(line.path, move) }));
+}
+
+export function paragraphsOf(lines: TextLine[]): string[][] {
+  return inReadingOrder(lines).flatMap(({ paragraphs }) =>
+    paragraphs.map((rows) => rows.map(textOf)),
+  );
 }

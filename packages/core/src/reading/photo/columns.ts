@@ -5,6 +5,7 @@ import { leastBy, median, sum } from './statistics';
 /** Distances are in line heights. */
 const ALIGNED_WITHIN = 0.5;
 const STRAIGHT_WITHIN = 0.25;
+const RULED_WITHIN = 0.17;
 const NARROW_GUTTER = 1.2;
 const NEXT_ROW = { nearest: 0.5, furthest: 3 };
 
@@ -14,6 +15,9 @@ const NEXT_ROW = { nearest: 0.5, furthest: 3 };
  */
 const EVIDENCE = { ordinarySpace: 0.5, wideSpace: 1, plainGap: 2, toCut: 8 };
 const MIN_RUNS_IN_COLUMN = 3;
+const MIN_RULED_ROWS = 8;
+/** A row's first words line up by chance, since they start from the same margin. */
+const WORDS_NEAR_MARGIN = 4;
 
 interface Page {
   runs: Run[];
@@ -99,11 +103,20 @@ function followEdge(page: Page, start: Point, height: number, direction: 1 | -1)
   };
 }
 
+function inLine(words: Word[], within: number): Word[] {
+  return words.filter(
+    ({ left }, index) => Math.abs(left - (words[index - 1]?.left ?? left)) <= within,
+  );
+}
+
 /** A column's edge is straight, where a streak of glare wanders from word to word. */
 function evidenceInLine(words: Word[], height: number, { evidenceOf }: Page): number {
-  const isInLine = (word: Word, index: number) =>
-    Math.abs(word.left - (words[index - 1] ?? word).left) <= STRAIGHT_WITHIN * height;
-  return sum(words.filter(isInLine).map(evidenceOf));
+  return sum(inLine(words, STRAIGHT_WITHIN * height).map(evidenceOf));
+}
+
+/** A gutter no wider than a space shows only in how exactly its edge runs down a whole paragraph. */
+function isRuled(words: Word[], height: number): boolean {
+  return inLine(words, RULED_WITHIN * height).length >= MIN_RULED_ROWS;
 }
 
 function columnThrough(page: Page, run: Run, word: Word): Word[] {
@@ -115,6 +128,8 @@ function columnThrough(page: Page, run: Run, word: Word): Word[] {
 
   // With whole lines above and below it, a short gap is glare or loose spacing in one paragraph.
   const isEnclosed = above.endsAtWholeLine && below.endsAtWholeLine;
+  if (page.evidenceOf(word) < EVIDENCE.wideSpace)
+    return !isEnclosed && isRuled(words, run.height) ? words : [];
   const needed = EVIDENCE.toCut + (isEnclosed ? EVIDENCE.plainGap : 0);
   if (evidenceInLine(words, run.height, page) < needed) {
     return !isEnclosed && afterGaps.length >= MIN_RUNS_IN_COLUMN ? afterGaps : [];
@@ -128,8 +143,9 @@ export function findColumnStarts(runs: Run[]): Set<Word> {
   const page = { runs, evidenceOf: weighSpaces(runs) };
   const starts = new Set<Word>();
   for (const run of runs) {
-    for (const word of run.words) {
-      if (starts.has(word) || page.evidenceOf(word) < EVIDENCE.wideSpace) continue;
+    for (const [index, word] of run.words.entries()) {
+      const mayStart = index >= WORDS_NEAR_MARGIN || page.evidenceOf(word) >= EVIDENCE.wideSpace;
+      if (starts.has(word) || !mayStart) continue;
       for (const start of columnThrough(page, run, word)) starts.add(start);
     }
   }

@@ -1,5 +1,6 @@
+import { hasGap } from './gap-marks';
 import { leastBy } from './statistics';
-import { type Stitch, stitchLines } from './stitch-lines';
+import { type Stitch, stitchLines, toLine } from './stitch-lines';
 
 /** Two lines that are one, with the best series of such pairs above them. */
 interface Pairing extends Stitch {
@@ -19,9 +20,10 @@ function bestOf(...pairings: (Pairing | null | undefined)[]): Pairing | null {
 /** Pairs lines in their order so that the most letters are shared, as a diff does. */
 function bestPairing(first: string[], second: string[]): Pairing | null {
   let bestAbove: (Pairing | null)[] = [];
-  first.forEach((firstLine, firstIndex) => {
+  const secondLines = second.map(toLine);
+  first.map(toLine).forEach((firstLine, firstIndex) => {
     let best: Pairing | null = null;
-    bestAbove = second.map((secondLine, secondIndex) => {
+    bestAbove = secondLines.map((secondLine, secondIndex) => {
       const stitch = stitchLines(firstLine, secondLine);
       const previous = bestAbove[secondIndex - 1] ?? null;
       const totalShared = (previous?.totalShared ?? 0) + (stitch?.sharedLetters ?? 0);
@@ -33,6 +35,11 @@ function bestPairing(first: string[], second: string[]): Pairing | null {
   return bestAbove[second.length - 1] ?? null;
 }
 
+/** What is left of a row that the photo's edge ran through. */
+function isScrap(line: string): boolean {
+  return line.split(' ').every(hasGap);
+}
+
 /** Rows whose halves share too little to be stitched keep both halves, the left one first. */
 function interleave(
   first: string[],
@@ -42,11 +49,12 @@ function interleave(
 ): string[] {
   const rowCount = Math.max(first.length, second.length);
   const sides = shift < 0 ? [second, first] : [first, second];
-  return Array.from({ length: rowCount }, (_, row) =>
-    sides.flatMap(
+  return Array.from({ length: rowCount }, (_, row) => {
+    const halves = sides.flatMap(
       (lines) => lines[alignedAt === 'top' ? row : row - rowCount + lines.length] ?? [],
-    ),
-  ).flat();
+    );
+    return halves.every(isScrap) ? halves : halves.filter((half) => !isScrap(half));
+  }).flat();
 }
 
 function mergePair(first: string[], second: string[]): string[] | null {
@@ -70,7 +78,7 @@ function mergePair(first: string[], second: string[]): string[] | null {
 }
 
 /** Adds a further photo's paragraphs, stitching each into those that show the same print. */
-export function mergeParagraphs(known: string[][], further: string[][]): string[][] {
+function mergeParagraphs(known: string[][], further: string[][]): string[][] {
   let merged = known;
   const unseen: string[][] = [];
   for (const paragraph of further) {
@@ -86,4 +94,20 @@ export function mergeParagraphs(known: string[][], further: string[][]): string[
       .filter((earlier) => earlier === grown || !absorbed.includes(earlier));
   }
   return [...merged, ...unseen];
+}
+
+function toParagraphs(text: string): string[][] {
+  return text
+    .split('\n\n')
+    .filter((paragraph) => paragraph !== '')
+    .map((paragraph) => paragraph.split('\n'));
+}
+
+/** Makes one text of several photos of a label, with print that they share only once. */
+export function mergePhotoTexts(texts: string[]): string {
+  return texts
+    .map(toParagraphs)
+    .reduce(mergeParagraphs, [])
+    .map((lines) => lines.join('\n'))
+    .join('\n\n');
 }

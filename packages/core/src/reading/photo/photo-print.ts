@@ -14,15 +14,22 @@ const placeSchema = z.object({
   height: fractionSchema,
 });
 
+/** Where print seems covered or out of sight. */
+const gapSchema = z.object({
+  sign: z.enum(['hole', 'edge', 'short-row']),
+  /** An index into the photo's text. */
+  at: z.int().min(0).max(MAX_LABEL_TEXT_LENGTH),
+  /** How much of the text from there on was only partly seen. */
+  length: z.int().min(0).max(MAX_LABEL_TEXT_LENGTH),
+  place: placeSchema,
+});
+export type GapSign = z.infer<typeof gapSchema>['sign'];
+
 /** All that a scan keeps of what one photo shows. A new field needs a default. */
 export const photoPrintSchema = z.object({
   /** In reading order, with an empty line between paragraphs. */
   text: z.string().max(MAX_LABEL_TEXT_LENGTH),
-  /** Where print seems covered or out of sight. `at` is an index into `text`. */
-  gaps: z
-    .array(z.object({ at: z.int().min(0).max(MAX_LABEL_TEXT_LENGTH), place: placeSchema }))
-    .max(MAX_GAPS)
-    .default([]),
+  gaps: z.array(gapSchema).max(MAX_GAPS).default([]),
   /** The largest print, in reading order. `size` is a fraction of the very largest. */
   headlines: z
     .array(z.object({ text: z.string().max(MAX_PRODUCT_NAME_LENGTH), size: fractionSchema }))

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { findInIngredients, worstFinding } from '../../food/findings';
-import { MAX_LABEL_TEXT_LENGTH, productSchema } from '../../food/product';
-import { mergePhotoTexts, readPhotos, textOfPhoto } from './read-photos';
+import { productSchema } from '../../food/product';
+import { mergePhotoTexts } from './merge-paragraphs';
+import { photoPrintSchema } from './photo-print';
+import { printOfPhoto } from './print-of-photo';
+import { readPhotos } from './read-photos';
 
-const readPhotoTexts = (texts) => readPhotos(texts.map((text) => ({ text })));
+const readPhotoTexts = (texts) => readPhotos(texts.map((text) => photoPrintSchema.parse({ text })));
 
 const LINES = [
   'Ingredients: turkey broth, turkey, pork liver, brown rice,',
@@ -64,10 +67,11 @@ describe('merging', () => {
     expect(mergePhotoTexts([parts[0], '', parts[1]])).toBe(parts.join('\n\n'));
   });
 
-  test('the text stays within what the label reader takes', () => {
-    expect(mergePhotoTexts(['a'.repeat(15_000), 'b'.repeat(15_000)])).toHaveLength(
-      MAX_LABEL_TEXT_LENGTH,
-    );
+  test('a comma or bracket that only one photo caught is kept', () => {
+    const printed = 'minerals (zinc sulfate, iron sulfate), salt';
+    const readings = [printed.replace('(', ''), printed.replace('),', '')];
+    expect(mergePhotoTexts(readings)).toBe(printed);
+    expect(mergePhotoTexts(readings.toReversed())).toBe(printed);
   });
 });
 
@@ -90,8 +94,14 @@ describe('reading', () => {
     );
   });
 
+  test('photos with more text than the label reader takes are still read', () => {
+    expect(readPhotoTexts([LABEL, 'a'.repeat(15_000), 'b'.repeat(15_000)]).proteinPct).toBe(9.5);
+  });
+
   test('a photo with no text has no ingredients', () => {
-    expect(readPhotoTexts([textOfPhoto([])]).ingredients).toEqual([]);
+    expect(readPhotos([printOfPhoto({ width: 800, height: 600, lines: [] })]).ingredients).toEqual(
+      [],
+    );
   });
 
   test('any texts give a valid product', () => {

@@ -1,37 +1,61 @@
 import { MAX_INGREDIENTS, MAX_LABEL_TEXT_LENGTH, type Product } from '../../food/product';
 import { mentionsIn } from '../../vocabulary/mentions';
 import { readLabel } from '../label/read-label';
-import { mergeParagraphs } from './merge-paragraphs';
+import { markGaps, markOf, withoutMarks } from './gap-marks';
+import type { Box } from './geometry';
+import { lettersOf, longestBlock } from './letters';
+import { mergePhotoTexts } from './merge-paragraphs';
+import { isFront } from './pack-side';
 import type { PhotoPrint } from './photo-print';
-import { inReadingOrder } from './reading-order';
-import type { PhotoLines, TextLine } from './text-line';
+import { proposeName } from './propose-name';
 
-function toText(paragraphs: string[][]): string {
-  return paragraphs
-    .map((lines) => lines.join('\n'))
-    .join('\n\n')
-    .slice(0, MAX_LABEL_TEXT_LENGTH);
+export { mergePhotoTexts } from './merge-paragraphs';
+export { printOfPhoto } from './print-of-photo';
+
+/** The label reader mends letters, so its list is not quite as long as the printed one. */
+const MENDED_LETTERS = 3;
+const MOST_FLAVOURS = 4;
+
+function read(text: string): Product {
+  return readLabel(withoutMarks(text).slice(0, MAX_LABEL_TEXT_LENGTH), { fromPhoto: true });
 }
 
-function toParagraphs(text: string): string[][] {
-  return text
-    .split('\n\n')
-    .filter((paragraph) => paragraph !== '')
-    .map((paragraph) => paragraph.split('\n'));
+/** The print that the ingredients were read from: well inside its ends, and just beyond them. */
+function printedList(text: string, ingredients: string[]) {
+  if (ingredients.length === 0) return { inside: '', around: '' };
+  const { letters, indices } = lettersOf(text);
+  const listed = lettersOf(ingredients.join()).letters;
+  const block = longestBlock(letters, listed);
+  const indexOf = (letter: number) =>
+    indices[Math.max(0, block.first - block.second + letter)] ?? text.length;
+  const [start, end] = [indexOf(MENDED_LETTERS), indexOf(listed.length - 1 - MENDED_LETTERS)];
+  const rowEnd = `${text}\n`.indexOf('\n', indexOf(listed.length - MENDED_LETTERS));
+  return {
+    inside: text.slice(start, end),
+    around: text.slice(
+      Math.max(text.lastIndexOf('\n', start), indexOf(-MENDED_LETTERS) - MENDED_LETTERS, 0),
+      Math.min(rowEnd, indexOf(listed.length + MENDED_LETTERS)),
+    ),
+  };
 }
 
-/** The print of one photo in reading order, with an empty line between paragraphs. */
-export function textOfPhoto(lines: TextLine[]): string {
-  return toText(inReadingOrder(lines.filter(({ text }) => text.trim() !== '')));
+function readTogether(prints: readonly PhotoPrint[]): { product: Product; missing: Box[][] } {
+  const allGaps = prints.flatMap(({ gaps }) => gaps);
+  const text = mergePhotoTexts(prints.map((print) => markGaps(print, allGaps)));
+  const product = read(text);
+  const { inside, around } = printedList(text, product.ingredients);
+  // A list's heading and its last row end short with nothing lost.
+  const missing = prints.map(({ gaps }, photo) =>
+    gaps
+      .filter((gap) => (gap.sign === 'short-row' ? inside : around).includes(markOf(gap, allGaps)))
+      .map(({ place }) => place),
+  );
+  return { product, missing };
 }
 
-export function printOfPhoto({ lines }: PhotoLines): PhotoPrint {
-  return { text: textOfPhoto(lines), gaps: [], headlines: [] };
-}
-
-/** Makes one text of several photos of a label, with print that they share only once. */
-export function mergePhotoTexts(texts: string[]): string {
-  return toText(texts.map(toParagraphs).reduce(mergeParagraphs, []));
+/** For each photo, the places in the list that it misses and that no other photo shows. */
+export function missingPlaces(prints: readonly PhotoPrint[]): Box[][] {
+  return readTogether(prints).missing;
 }
 
 function itemsOf({ ingredients, alsoListed }: Product): string[] {
@@ -43,18 +67,38 @@ function meaningsOf(item: string): string[] {
 }
 
 /** However the merge went, a food that any one of the photos lists is in the reading. */
-export function readPhotos(prints: readonly PhotoPrint[]): Product {
-  const texts = prints.map(({ text }) => text);
-  const read = (text: string) => readLabel(text, { fromPhoto: true });
-  const product = read(mergePhotoTexts(texts));
-  if (texts.length < 2) return product;
-
-  const covered = new Set(itemsOf(product).flatMap(meaningsOf));
-  const alsoListed = [...product.alsoListed];
-  for (const item of texts.map(read).flatMap(itemsOf)) {
+function alsoListedIn(prints: readonly PhotoPrint[], merged: Product): string[] {
+  if (prints.length < 2) return merged.alsoListed;
+  const covered = new Set(itemsOf(merged).flatMap(meaningsOf));
+  const alsoListed = [...merged.alsoListed];
+  for (const item of prints.flatMap(({ text }) => itemsOf(read(text)))) {
     const missing = meaningsOf(item).filter((meaning) => !covered.has(meaning));
     if (missing.length > 0) alsoListed.push(item);
     for (const meaning of missing) covered.add(meaning);
   }
-  return { ...product, alsoListed: alsoListed.slice(0, MAX_INGREDIENTS) };
+  return alsoListed.slice(0, MAX_INGREDIENTS);
+}
+
+export function readPhotos(prints: readonly PhotoPrint[]): Product {
+  const { product, missing } = readTogether(prints);
+  const { name, brand } = proposeName(prints);
+  const named = {
+    ...product,
+    name: product.name ?? name,
+    brand,
+    alsoListed: alsoListedIn(prints, product),
+  };
+
+  // The flavours on the front are checked, but they are no list.
+  if (prints.every(isFront) && product.ingredients.length <= MOST_FLAVOURS) {
+    return {
+      ...named,
+      ingredients: [],
+      alsoListed: itemsOf(named).slice(0, MAX_INGREDIENTS),
+      doubts: [],
+    };
+  }
+  return missing.flat().length > 0
+    ? { ...named, doubts: ['missing-print', ...product.doubts] }
+    : named;
 }

@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { setColumn, setLine, warp } from '../../../test/typeset';
+import { paragraphsOf, setColumn, setLine, warp } from '../../../test/typeset';
 import { rotate } from './geometry';
-import { inReadingOrder } from './reading-order';
 
 const LIST = [
   'Ingredients: lamb, brown rice,',
@@ -22,19 +21,27 @@ const twoColumns = [...setColumn(LIST), ...setColumn(FRENCH, 360)];
 
 describe('columns', () => {
   test('one is read to its end before the next', () => {
-    expect(inReadingOrder(twoColumns)).toEqual([LIST, FRENCH]);
+    expect(paragraphsOf(twoColumns)).toEqual([LIST, FRENCH]);
   });
 
   test('a heading over both comes first, and a footer under both last', () => {
     const heading = 'A complete food for adult dogs of every breed, made with lamb';
     const footer = 'Keep in a cool dry place, and always give your dog fresh water';
     const lines = [setLine(footer, 0, 7), ...twoColumns, setLine(heading, 0, -1)];
-    expect(inReadingOrder(lines).flat()).toEqual([heading, ...LIST, ...FRENCH, footer]);
+    expect(paragraphsOf(lines).flat()).toEqual([heading, ...LIST, ...FRENCH, footer]);
   });
 
   test('lines that the recogniser read across a narrow gutter are cut there', () => {
     const lines = LIST.map((text, row) => setLine(`${text}\t${FRENCH[row]}`, 0, row, 300));
-    expect(inReadingOrder(lines)).toEqual([LIST, FRENCH]);
+    expect(paragraphsOf(lines)).toEqual([LIST, FRENCH]);
+  });
+
+  test('a gutter no wider than a space is known by its long straight edge', () => {
+    const texts = Array.from({ length: 9 }, (_, row) =>
+      row % 2 ? 'egg, salmon, pea, barley, kelp,' : 'turkey, rye, millet, oats, cod,',
+    );
+    const lines = texts.map((text, row) => setLine(`${text} agneau,`, 0, row));
+    expect(paragraphsOf(lines)).toEqual([texts, texts.map(() => 'agneau,')]);
   });
 
   test('ordinary spaces that happen to line up are no gutter', () => {
@@ -47,7 +54,7 @@ describe('columns', () => {
       'kale, hake, bran,',
       'milk, mint.',
     ];
-    expect(inReadingOrder(setColumn(texts))).toEqual([texts]);
+    expect(paragraphsOf(setColumn(texts))).toEqual([texts]);
   });
 });
 
@@ -59,7 +66,7 @@ describe('rows', () => {
       ...setColumn(['pulp, salmon', 'minerals,', 'carrots and'], 170, 1),
       setLine(LIST[4], 0, 4),
     ];
-    expect(inReadingOrder(lines)).toEqual([
+    expect(paragraphsOf(lines)).toEqual([
       [
         LIST[0],
         'oats, dried pulp, salmon',
@@ -76,7 +83,7 @@ describe('rows', () => {
       setLine('dried carrots,', 0, row),
       setLine('beef liver,', 150 + 9 * (row % 2), row),
     ]);
-    expect(inReadingOrder([setLine(LIST[0], 0, 0), ...halves, setLine(LIST[4], 0, 7)])).toEqual([
+    expect(paragraphsOf([setLine(LIST[0], 0, 0), ...halves, setLine(LIST[4], 0, 7)])).toEqual([
       [LIST[0], ...rows.map(() => 'dried carrots, beef liver,'), LIST[4]],
     ]);
   });
@@ -84,10 +91,31 @@ describe('rows', () => {
   test('a table beside the list keeps each figure with its name', () => {
     const names = setColumn(['Crude protein', 'Fat', 'Crude fibre', 'Moisture'], 360);
     const figures = setColumn(['26.0% min', '14 %', '3,5% max', '10%'], 700);
-    expect(inReadingOrder([...figures, ...names, ...setColumn(LIST)])).toEqual([
+    expect(paragraphsOf([...figures, ...names, ...setColumn(LIST)])).toEqual([
       LIST,
       ['Crude protein 26.0% min', 'Fat 14 %', 'Crude fibre 3,5% max', 'Moisture 10%'],
     ]);
+  });
+
+  test('a table seen at an angle keeps each figure with its name, though its rows fan out', () => {
+    const names = [
+      'Crude protein',
+      'Fat content',
+      'Crude fibre',
+      'Crude ash',
+      'Moisture',
+      'Calcium',
+    ];
+    const table = [
+      ...setColumn(names),
+      ...setColumn(
+        names.map((_, row) => `${row}.5%`),
+        600,
+      ),
+    ];
+    const below = [8, 14, 20].flatMap((row) => setColumn(LIST, 0, row));
+    const fanned = warp([...table, ...below], ({ x, y }) => ({ x, y: (y - 400) * (1 + x / 8000) }));
+    expect(paragraphsOf(fanned)[0]).toEqual(names.map((name, row) => `${name} ${row}.5%`));
   });
 
   test('a table with its names along the top keeps each figure under its name', () => {
@@ -96,32 +124,29 @@ describe('rows', () => {
       ['Fat', '14%'],
       ['Fibre', '3%'],
     ];
-    expect(inReadingOrder(cells.flatMap((cell, index) => setColumn(cell, 200 * index)))).toEqual(
+    expect(paragraphsOf(cells.flatMap((cell, index) => setColumn(cell, 200 * index)))).toEqual(
       cells,
     );
   });
 
   test('a weight printed beside the list is not taken into it', () => {
-    expect(inReadingOrder([...setColumn(LIST), setLine('400 g', 500, 1)])).toEqual([
-      LIST,
-      ['400 g'],
-    ]);
+    expect(paragraphsOf([...setColumn(LIST), setLine('400 g', 500, 1)])).toEqual([LIST, ['400 g']]);
   });
 
   test('a line that was not seen leaves a break', () => {
     const closeSet = warp(setColumn(LIST), ({ x, y }) => ({ x, y: y * 0.9 }));
-    expect(inReadingOrder(closeSet.toSpliced(2, 1))).toEqual([LIST.slice(0, 2), LIST.slice(3)]);
+    expect(paragraphsOf(closeSet.toSpliced(2, 1))).toEqual([LIST.slice(0, 2), LIST.slice(3)]);
   });
 });
 
 test('lines that sag round a tin by more than their height keep their order', () => {
   const curved = warp(twoColumns, ({ x, y }) => ({ x, y: y - (x - 300) ** 2 / 1500 }));
-  expect(inReadingOrder(curved)).toEqual([LIST, FRENCH]);
+  expect(paragraphsOf(curved)).toEqual([LIST, FRENCH]);
 });
 
 test('print that runs up the side of the pack comes after the rest', () => {
   const side = warp([setLine('Batch 42', -100, -1)], (point) => rotate(point, -Math.PI / 2));
-  expect(inReadingOrder([...side, ...setColumn(LIST)])).toEqual([LIST, ['Batch 42']]);
+  expect(paragraphsOf([...side, ...setColumn(LIST)])).toEqual([LIST, ['Batch 42']]);
 });
 
 test('the order is the same at any angle, whatever order the lines come in', () => {
@@ -129,7 +154,7 @@ test('the order is the same at any angle, whatever order the lines come in', () 
   fc.assert(
     fc.property(shuffled, fc.integer({ min: 0, max: 359 }), (lines, degrees) => {
       const turned = warp(lines, (point) => rotate(point, (degrees * Math.PI) / 180));
-      expect(inReadingOrder(turned)).toEqual([LIST, FRENCH]);
+      expect(paragraphsOf(turned)).toEqual([LIST, FRENCH]);
     }),
   );
 });
@@ -149,7 +174,7 @@ test('every word comes out once, however the lines lie', () => {
   const wordsOf = (texts) => texts.flatMap((text) => text.split(' ')).sort();
   fc.assert(
     fc.property(fc.array(anyLine, { maxLength: 30, size: 'max' }), (lines) => {
-      expect(wordsOf(inReadingOrder(lines).flat())).toEqual(wordsOf(lines.map(({ text }) => text)));
+      expect(wordsOf(paragraphsOf(lines).flat())).toEqual(wordsOf(lines.map(({ text }) => text)));
     }),
   );
 });
@@ -162,7 +187,7 @@ test('a ragged paragraph is never cut', () => {
   fc.assert(
     fc.property(fc.array(line, { minLength: 1, maxLength: 25, size: 'max' }), (rows) => {
       const texts = rows.map((words) => words.join(' '));
-      expect(inReadingOrder(setColumn(texts))).toEqual([texts]);
+      expect(paragraphsOf(setColumn(texts))).toEqual([texts]);
     }),
   );
 });

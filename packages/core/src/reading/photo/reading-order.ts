@@ -6,6 +6,12 @@ import type { TextLine } from './text-line';
 
 type Paragraph = [Run, ...Run[]];
 
+/** The print that runs one way in a photo, turned back by `angle` to be level. */
+export interface Page {
+  angle: number;
+  paragraphs: Run[][];
+}
+
 /** Distances are in line heights. */
 const LINE_STEP = { least: 0.4, most: 1.9 };
 const MAX_TIMES_USUAL_STEP = 1.7;
@@ -64,10 +70,10 @@ function breakAtGaps(rows: Run[]): Run[][] {
   return starts.map((start, index) => rows.slice(start, starts[index + 1]));
 }
 
-/** The lines of each paragraph, as a person would read them. */
-export function inReadingOrder(lines: TextLine[]): string[][] {
-  return levelPages(lines)
-    .flatMap((page) => orderParagraphs(formParagraphs(formRows(page))))
-    .flatMap(breakAtGaps)
-    .map((paragraph) => paragraph.map(textOf));
+/** The rows of each paragraph, as a person would read them. */
+export function inReadingOrder(lines: TextLine[]): Page[] {
+  return levelPages(lines).map(({ angle, runs }) => ({
+    angle,
+    paragraphs: orderParagraphs(formParagraphs(formRows(runs))).flatMap(breakAtGaps),
+  }));
 }

@@ -1,13 +1,16 @@
 import { linkChains } from './chains';
 import { findColumnStarts, splitAtColumns } from './columns';
+import type { Point } from './geometry';
 import { drop, levelAt, overlap, type Run, textOf, type Word } from './runs';
-import { leastBy, median } from './statistics';
+import { leastBy, median, sum } from './statistics';
 
 /** Distances are in line heights. */
 const SAME_ROW_WITHIN = 0.4;
 const MAX_OVERLAP = 1.5;
 const WORD_GAP = 1.5;
 const NEXT_ROW_WITHIN = 1.7;
+const NEXT_FIGURE_WITHIN = 3;
+const GUIDE_WITHIN = 5;
 const GLARE_ROWS = 8;
 
 const MAX_WORDS_IN_NAME = 5;
@@ -32,6 +35,20 @@ function neighboursOf(run: Run, runs: Run[], withinRows: number): Run[] {
   );
 }
 
+/** Seen at an angle, a pack's rows fan out, so only the print round a place tells its slope. */
+function slopeAround({ x, y }: Point, runs: Run[]): number {
+  const pulls = runs.map((run) => {
+    const length = run.right - run.left;
+    const aside = Math.max(0, run.left - x, x - run.right) * MAX_SLOPE;
+    const weight = length / (run.height ** 2 + aside ** 2 + (levelAt(run, x) - y) ** 2);
+    return {
+      along: weight * length,
+      down: weight * (levelAt(run, run.right) - levelAt(run, run.left)),
+    };
+  });
+  return sum(pulls.map(({ down }) => down)) / sum(pulls.map(({ along }) => along));
+}
+
 /** How far the print falls between two places, going by the nearest run that spans most of them. */
 function fallBetween(left: Run, right: Run, runs: Run[]): number {
   const gap = right.left - left.right;
@@ -40,7 +57,10 @@ function fallBetween(left: Run, right: Run, runs: Run[]): number {
     (run) => spanned(run) > 0.7 * gap && run.right - run.left > 5 * run.height,
   );
   const guide = leastBy(guides, (run) => Math.abs(drop(left, run)));
-  if (!guide || gap < left.height) return 0;
+  if (gap < left.height) return 0;
+  if (!guide || Math.abs(drop(left, guide)) > GUIDE_WITHIN * left.height) {
+    return gap * slopeAround({ x: left.right + gap / 2, y: levelAt(left, left.right) }, runs);
+  }
   return ((levelAt(guide, right.left) - levelAt(guide, left.right)) * gap) / spanned(guide);
 }
 
@@ -70,7 +90,11 @@ function isTableRow(left: Run, right: Run, runs: Run[]): boolean {
   const neighbours = neighboursOf(right, runs, NEXT_ROW_WITHIN);
   if (neighbours.some(isFigure)) return true;
   if (isFigure(left)) return neighbours.length === 0;
-  return left.words.length <= MAX_WORDS_IN_NAME && !textOf(left).includes(', ');
+  if (textOf(left).includes(', ')) return false;
+  return (
+    left.words.length <= MAX_WORDS_IN_NAME ||
+    neighboursOf(right, runs, NEXT_FIGURE_WITHIN).some(isFigure)
+  );
 }
 
 /** Whether whole lines pass over the gap between two runs, as in a paragraph that glare crosses. */

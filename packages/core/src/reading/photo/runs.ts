@@ -26,7 +26,7 @@ export interface Run {
   spine: Point[];
 }
 
-export function textOf({ words }: Run): string {
+export function textOf({ words }: Pick<Run, 'words'>): string {
   return words.map(({ text }) => text).join(' ');
 }
 
@@ -77,7 +77,7 @@ function meanHeading(lines: TextLine[]): number {
 }
 
 /** Groups lines by the way they run, the most print first, and turns each group level. */
-export function levelPages(lines: TextLine[]): Run[][] {
+export function levelPages(lines: TextLine[]): { angle: number; runs: Run[] }[] {
   if (lines.length === 0) return [];
   const measured = lines.map((line) => ({
     line,
@@ -95,7 +95,7 @@ export function levelPages(lines: TextLine[]): Run[][] {
   const page = new Set(near(largest?.angle ?? 0).map(({ line }) => line));
   const angle = meanHeading([...page]);
   return [
-    [...page].map((line) => toRun(line, angle)),
+    { angle, runs: [...page].map((line) => toRun(line, angle)) },
     ...levelPages(lines.filter((line) => !page.has(line))),
   ];
 }

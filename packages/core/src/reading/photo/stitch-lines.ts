@@ -1,4 +1,11 @@
 import { distance } from 'fastest-levenshtein';
+import { GAP_MARK, hasGap, LOSS_MARK, withoutMarks } from './gap-marks';
+import { type Block, type Letters, lettersOf, longestBlock } from './letters';
+import { sum } from './statistics';
+
+export interface Line extends Letters {
+  text: string;
+}
 
 /** One line of print, put together from two photos of it. */
 export interface Stitch {
@@ -8,58 +15,115 @@ export interface Stitch {
   shift: number;
 }
 
+/** What one photo has between two letters that both photos show, or beyond the outermost. */
+interface Stretch {
+  text: string;
+  letters: string;
+  /** How far it is from the nearest gap or end of its line, where a photo is at its worst. */
+  clearance: number;
+}
+
 const ANCHOR_LETTERS = 7;
+const BLOCK_LETTERS = 3;
 const MAX_SLIPS_PER_LETTER = 0.15;
 /** A letter cut by the edge of a photo is read as anything. */
 const EDGE_SLIPS = 2;
-const LETTER = /[0-9A-Za-zÀ-ÿ]/g;
 
-function lettersOf(line: string): string {
-  return (line.match(LETTER) ?? []).join('').toLowerCase();
+/** A loss counts as a letter, so that no shared block runs across it. */
+export function toLine(text: string): Line {
+  return { text, ...lettersOf(text, LOSS_MARK) };
 }
 
-function cutAtLetter(line: string, letterIndex: number) {
-  const cut = [...line.matchAll(LETTER)][letterIndex]?.index;
-  return { before: line.slice(0, cut), after: line.slice(cut) };
+/** Pairs the letters of the longest block, and then of those on each side of it, as a diff does. */
+function pairLetters(
+  first: string,
+  second: string,
+  from = { first: 0, second: 0 },
+): Omit<Block, 'length'>[] {
+  const block = longestBlock(first, second);
+  if (block.length < BLOCK_LETTERS) return [];
+  const pairAt = (step: number) => ({
+    first: from.first + block.first + step,
+    second: from.second + block.second + step,
+  });
+  return [
+    ...pairLetters(first.slice(0, block.first), second.slice(0, block.second), from),
+    ...Array.from({ length: block.length }, (_, step) => pairAt(step)),
+    ...pairLetters(
+      first.slice(block.first + block.length),
+      second.slice(block.second + block.length),
+      pairAt(block.length),
+    ),
+  ];
 }
 
-function longer(first: string, second: string): string {
-  return second.length > first.length ? second : first;
+function stretchOf({ text, letters, indices }: Line, after = -1, before = letters.length): Stretch {
+  const [start, end] = [(indices[after] ?? -1) + 1, indices[before] ?? text.length];
+  const flaws = [0, text.length, ...[...text.matchAll(GAP_MARK)].map(({ index }) => index)];
+  return {
+    text: text.slice(start, end),
+    letters: withoutMarks(letters.slice(after + 1, before)),
+    clearance: Math.min(...flaws.map((flaw) => Math.abs(flaw - start))),
+  };
 }
 
-/** Null unless the two read alike wherever they overlap. */
-export function stitchLines(first: string, second: string): Stitch | null {
-  const [firstLetters, secondLetters] = [lettersOf(first), lettersOf(second)];
-  if (firstLetters === secondLetters) {
-    return { text: longer(first, second), sharedLetters: firstLetters.length, shift: 0 };
+/** Letters that only one photo has are no slips where the other has a gap, or has ended. */
+function slipsIn([first, second]: [Stretch, Stretch], place: 'start' | 'inside' | 'end'): number {
+  if (place === 'inside') {
+    return hasGap(first.text + second.text) ? 0 : distance(first.letters, second.letters);
   }
+  const shared = Math.min(first.letters.length, second.letters.length);
+  const nearest = ({ letters }: Stretch) =>
+    place === 'start' ? letters.slice(letters.length - shared) : letters.slice(0, shared);
+  return distance(nearest(first), nearest(second));
+}
 
-  const anchorsByShift = new Map<number, number[]>();
-  for (let anchor = 0; anchor + ANCHOR_LETTERS <= secondLetters.length; anchor++) {
-    const found = firstLetters.lastIndexOf(secondLetters.slice(anchor, anchor + ANCHOR_LETTERS));
-    if (found >= 0)
-      anchorsByShift.set(found - anchor, [...(anchorsByShift.get(found - anchor) ?? []), anchor]);
-  }
+function betterOf([first, second]: [Stretch, Stretch]): string {
+  const moreLetters = second.letters.length - first.letters.length;
+  const moreLoss = Number(LOSS_MARK.test(second.text)) - Number(LOSS_MARK.test(first.text));
+  const lead =
+    (Math.abs(moreLetters) > EDGE_SLIPS ? moreLetters : 0) ||
+    // Only letters mend a loss: the other photo may have the same one, unnoticed.
+    (moreLoss && (moreLetters || moreLoss)) ||
+    Number(hasGap(first.text)) - Number(hasGap(second.text)) ||
+    // Recognisers drop letters, commas and brackets far more often than they invent them.
+    withoutMarks(second.text).length - withoutMarks(first.text).length ||
+    second.clearance - first.clearance;
+  return lead > 0 ? second.text : first.text;
+}
 
-  for (const [shift, anchors] of [...anchorsByShift].sort(
-    ([, some], [, others]) => others.length - some.length,
-  )) {
-    const start = Math.max(0, shift);
-    const end = Math.min(firstLetters.length, shift + secondLetters.length);
-    const slips = distance(
-      firstLetters.slice(start, end),
-      secondLetters.slice(start - shift, end - shift),
-    );
-    if (slips > EDGE_SLIPS + (end - start - ANCHOR_LETTERS) * MAX_SLIPS_PER_LETTER) continue;
+/** Null unless the two read alike wherever both show print. */
+export function stitchLines(first: Line, second: Line): Stitch | null {
+  const anchor = longestBlock(first.letters, second.letters);
+  if (
+    anchor.length < ANCHOR_LETTERS &&
+    withoutMarks(first.letters) !== withoutMarks(second.letters)
+  )
+    return null;
 
-    // Joins in the middle, since each photo is worst at its edge.
-    const joint = anchors[anchors.length >> 1] ?? 0;
-    const [ofFirst, ofSecond] = [cutAtLetter(first, joint + shift), cutAtLetter(second, joint)];
-    return {
-      text: longer(ofFirst.before, ofSecond.before) + longer(ofFirst.after, ofSecond.after),
-      sharedLetters: end - start - slips,
-      shift,
-    };
-  }
-  return null;
+  const pairs = pairLetters(first.letters, second.letters);
+  const stretches = [...pairs, undefined].map((pair, index): [Stretch, Stretch] => [
+    stretchOf(first, pairs[index - 1]?.first, pair?.first),
+    stretchOf(second, pairs[index - 1]?.second, pair?.second),
+  ]);
+  const placeOf = (index: number) =>
+    index === 0 ? 'start' : index < pairs.length ? 'inside' : 'end';
+  const slips = sum(stretches.map((stretch, index) => slipsIn(stretch, placeOf(index))));
+  if (slips > EDGE_SLIPS + (pairs.length - ANCHOR_LETTERS) * MAX_SLIPS_PER_LETTER) return null;
+
+  const sharedSigns = pairs.map((pair, index) => {
+    const [ofFirst, ofSecond] = stretches[index] ?? [];
+    const isSecondClearer = (ofSecond?.clearance ?? 0) > (ofFirst?.clearance ?? 0);
+    const [{ text, indices }, letter] = isSecondClearer
+      ? [second, pair.second]
+      : [first, pair.first];
+    return text.charAt(indices[letter] ?? 0);
+  });
+  return {
+    text: stretches
+      .map((stretch, index) => betterOf(stretch) + (sharedSigns[index] ?? ''))
+      .join(''),
+    sharedLetters: pairs.length - slips,
+    shift: anchor.first - anchor.second,
+  };
 }

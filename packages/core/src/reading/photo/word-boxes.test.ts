@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { setColumn } from '../../../test/typeset';
-import { boxAround, rotate } from './geometry';
-import { textOfPhoto } from './read-photos';
+import { paragraphsOf, setColumn } from '../../../test/typeset';
+import { boxAround, cornersOf, rotate } from './geometry';
 import { linesFromWords } from './word-boxes';
 
 const LIST = ['Ingredients: duck, sweet potato,', 'peas, duck fat, dried apple,', 'minerals.'];
@@ -22,19 +21,30 @@ test("a phone's upright word boxes give the same text at any angle", () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 359 }), (degrees) => {
       const words = printed.map((line) => uprightBoxes(line, (degrees * Math.PI) / 180));
-      expect(textOfPhoto(linesFromWords(words))).toBe(`${LIST.join('\n')}\n\n${ADVICE.join('\n')}`);
+      expect(paragraphsOf(linesFromWords(words))).toEqual([LIST, ADVICE]);
     }),
   );
 });
 
-test("words that were all given their line's box keep their order", () => {
-  const words = LIST.map((line, row) =>
-    line.split(' ').map((text) => ({
-      text,
-      boundingBox: { x: 0, y: 24 * row, width: 10 * line.length, height: 20 },
-    })),
+test("words that were all given their line's box keep their order, also at a tilt", () => {
+  const texts = [
+    LIST.join(' '),
+    ADVICE.join(' '),
+    'Protein 9%,',
+    `${ADVICE[0]} ${LIST[1]}`,
+    'salt.',
+  ];
+  const anyOrder = fc.shuffledSubarray(texts, { minLength: 3 });
+  fc.assert(
+    fc.property(anyOrder, fc.integer({ min: -200, max: 200 }), (rows, tenths) => {
+      const words = setColumn(rows).map((line) => {
+        const boxed = uprightBoxes(line, (tenths * Math.PI) / 1800);
+        const boundingBox = boxAround(boxed.flatMap((word) => cornersOf(word.boundingBox)));
+        return boxed.map(({ text }) => ({ text, boundingBox }));
+      });
+      expect(paragraphsOf(linesFromWords(words))).toEqual([rows]);
+    }),
   );
-  expect(textOfPhoto(linesFromWords(words))).toBe(LIST.join('\n'));
 });
 
 test('a photo without words gives no lines', () => {

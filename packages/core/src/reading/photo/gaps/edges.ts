@@ -1,0 +1,69 @@
+import { tokenize } from '../../../vocabulary/words/tokens';
+import { opensList } from '../pack-side';
+import { type Run, textOf, type Word } from '../runs';
+import { letterWidthOf } from '../type-size';
+import { type Gap, gapAtEnd, gapAtStart, gapOver, listsSeveralItems } from './gap';
+
+/** How far inside the picture a row is at `x`, in pixels. */
+export type Depth = (row: Run, x: number) => number;
+
+/** In line heights. */
+const EDGE_WITHIN = { along: 0.4, across: 0.2 };
+/** Not every word at the frame need be known, since a whole one can be misread too. */
+const CLOSE_FRAME = { fewestRows: 3, wholeShare: 0.85 };
+/** In the paragraph's usual letter width. */
+const FADED_WIDTH = { outermost: 0.6, next: 0.8 };
+/** A tin squeezes every row, so a lone narrow word in a long paragraph means nothing. */
+const FADED_SHARE = 0.2;
+
+function startsWhole(row: Run): boolean {
+  const text = textOf(row);
+  return (
+    /^(?:[([]|[A-Z][a-z]{2})/.test(text) || opensList(text) || tokenize(text)[0]?.match === 'exact'
+  );
+}
+
+function endsWhole(row: Run): boolean {
+  const text = textOf(row);
+  return /[,;.)]$/.test(text) || (/\w\w$/.test(text) && tokenize(text).at(-1)?.match === 'exact');
+}
+
+/** An edge that touches several rows of a list and breaks no words is only a close frame. */
+function unlessFramed(rows: Run[], isWhole: (row: Run) => boolean): Run[] {
+  const listing = rows.filter(listsSeveralItems);
+  const needed = Math.max(CLOSE_FRAME.fewestRows - 1, CLOSE_FRAME.wholeShare * listing.length);
+  return listing.filter(isWhole).length > needed ? [] : rows;
+}
+
+/** Where rows run out of the picture, or its edge slices their letters. */
+export function gapsAtEdges(paragraph: Run[], depthOf: Depth): Gap[] {
+  const reach = (row: Run) => EDGE_WITHIN.along * row.height;
+  const atLeft = paragraph.filter((row) => depthOf(row, row.left - reach(row)) < 0);
+  const atRight = paragraph.filter((row) => depthOf(row, row.right + reach(row)) < 0);
+  const slicedIn = (row: Run) =>
+    row.words.filter(
+      ({ left, right }) => depthOf(row, (left + right) / 2) < EDGE_WITHIN.across * row.height,
+    );
+  return [
+    ...unlessFramed(atLeft, startsWhole).map((row) => gapAtStart('edge', row, row.height)),
+    ...unlessFramed(atRight, endsWhole).map((row) => gapAtEnd('edge', row, row.height)),
+    ...paragraph.flatMap((row) => gapOver('edge', row, slicedIn(row))),
+  ];
+}
+
+/** Letters grow narrow before they go out of sight round a tin. */
+export function gapsRoundTin(paragraph: Run[], letter: number): Gap[] {
+  function fading(inwards: (row: Run) => Word[]): Run[] {
+    const rows = paragraph.filter((row) => {
+      const [outermost = 1, next = 1] = inwards(row)
+        .filter(({ text }) => /\S{4}/.test(text))
+        .map((word) => letterWidthOf([word]) / letter);
+      return outermost < FADED_WIDTH.outermost && next < FADED_WIDTH.next;
+    });
+    return rows.length >= FADED_SHARE * paragraph.length ? rows : [];
+  }
+  return [
+    ...fading(({ words }) => words).map((row) => gapAtStart('edge', row, row.height)),
+    ...fading(({ words }) => [...words].reverse()).map((row) => gapAtEnd('edge', row, row.height)),
+  ];
+}

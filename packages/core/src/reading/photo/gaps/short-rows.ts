@@ -1,0 +1,88 @@
+import { type Run, textOf } from '../runs';
+import { median } from '../statistics';
+import { letterWidthOf, widthInLetters } from '../type-size';
+import { type Gap, gapAtEnd, gapAtStart, listsSeveralItems } from './gap';
+import { findMargin } from './margins';
+
+interface Setting {
+  paragraph: Run[];
+  /** The rows above and below, also those of other paragraphs. */
+  column: Run[];
+  /** The width of a common small letter. */
+  letter: number;
+}
+
+/** In common small letters. */
+const LEAST_LOSS = 2.2;
+const SPARE_ROOM = 1.5;
+const RAGGED_BY = 6;
+const JUSTIFIED = { rows: 6, stretch: 0.25 };
+
+const FEWEST_ON_MARGIN = 3;
+/** A figure may be tied to the word after it: "4% lamb". */
+const FIRST_WORD = /^(?:[\d.,]+ ?% )?(?:\d,\d|[^\s,;])*[,;]?/;
+
+function goesOn(row: Run): boolean {
+  return !/[.:!]\W?$/.test(textOf(row));
+}
+
+function usualSpaceIn({ words }: Run): number {
+  const spaces = words.slice(1).map(({ left }, index) => left - (words[index]?.right ?? left));
+  return median(spaces) / letterWidthOf(words);
+}
+
+/** A few ragged rows can end in line by chance, but their spaces are then all alike. */
+function showsJustifying(onMargin: Run[], column: Run[]): boolean {
+  const spaces = column.filter(({ words }) => words.length > 3).map(usualSpaceIn);
+  return (
+    onMargin.length >= JUSTIFIED.rows ||
+    Math.max(...spaces) - Math.min(...spaces) > JUSTIFIED.stretch
+  );
+}
+
+/** A typesetter fills a justified row, and ends a ragged one only when the next word won't fit. */
+function unusedRoom(row: Run, next: Run, { paragraph, column, letter }: Setting): number {
+  const right = findMargin(column, 'right');
+  const running = column.filter(
+    (other) => other !== row && paragraph.includes(other) && listsSeveralItems(other),
+  );
+  const isJustified =
+    right.rows.length > 1 &&
+    showsJustifying(right.rows, column) &&
+    running.every(
+      (other) => right.rows.includes(other) || other === paragraph.at(-1) || !goesOn(other),
+    );
+  if (isJustified) return -right.offsetOf(row) > LEAST_LOSS * letter ? -right.offsetOf(row) : 0;
+
+  const furthest = Math.max(...[row, ...running].map(right.offsetOf)) + RAGGED_BY * letter;
+  const margin = Math.max(...column.map(right.offsetOf).filter((offset) => offset <= furthest));
+  const room = margin - right.offsetOf(row);
+  const needed = widthInLetters(FIRST_WORD.exec(textOf(next))?.[0] ?? '') + SPARE_ROOM;
+  return room > needed * letter ? room : 0;
+}
+
+/** Where a row starts later or ends sooner than the rows round it would have it. */
+export function gapsAtMargins(row: Run, setting: Setting): Gap[] {
+  const { paragraph, column, letter } = setting;
+  const support = (rows: Run[]) =>
+    rows.length + rows.filter((other) => paragraph.includes(other)).length;
+  const [left, middle] = [findMargin(column, 'left'), findMargin(column, 'middle')];
+
+  if (support(middle.rows) > support(left.rows) && middle.rows.length >= FEWEST_ON_MARGIN) {
+    const lost = 2 * middle.offsetOf(row);
+    if (Math.abs(lost) < LEAST_LOSS * letter) return [];
+    return [lost > 0 ? gapAtStart('hole', row, lost) : gapAtEnd('hole', row, -lost)];
+  }
+
+  const index = paragraph.indexOf(row);
+  const next = paragraph[index + 1];
+  const isWrapped =
+    !textOf(row).endsWith(':') &&
+    paragraph.slice(Math.max(0, index - 1), index + 2).some(listsSeveralItems);
+  const indent = left.rows.length * 2 >= column.length ? left.offsetOf(row) : 0;
+  const room = next && isWrapped ? unusedRoom(row, next, setting) : 0;
+  return [
+    ...(indent > LEAST_LOSS * letter ? [gapAtStart('hole', row, indent)] : []),
+    ...(room > 0 ? [gapAtEnd('short-row', row, room)] : []),
+  ];
+}
