@@ -9,6 +9,7 @@ export type Depth = (row: Run, x: number) => number;
 
 /** In line heights. */
 const EDGE_WITHIN = { along: 0.4, across: 0.2 };
+const UNDER_HEADING_WITHIN = 0.7;
 /** Not every word at the frame need be known, since a whole one can be misread too. */
 const CLOSE_FRAME = { fewestRows: 3, wholeShare: 0.85 };
 /** In the paragraph's usual letter width. */
@@ -16,11 +17,10 @@ const FADED_WIDTH = { outermost: 0.6, next: 0.8 };
 /** A tin squeezes every row, so a lone narrow word in a long paragraph means nothing. */
 const FADED_SHARE = 0.2;
 
-function startsWhole(row: Run): boolean {
-  const text = textOf(row);
-  return (
-    /^(?:[([]|[A-Z][a-z]{2})/.test(text) || opensList(text) || tokenize(text)[0]?.match === 'exact'
-  );
+/** A row that starts where the list's whole heading does has lost nothing. */
+function unlessUnderHeading(rows: Run[]): Run[] {
+  const margin = rows.find((row) => opensList(textOf(row)))?.left ?? -Infinity;
+  return rows.filter(({ left, height }) => Math.abs(left - margin) > UNDER_HEADING_WITHIN * height);
 }
 
 function endsWhole(row: Run): boolean {
@@ -29,10 +29,10 @@ function endsWhole(row: Run): boolean {
 }
 
 /** An edge that touches several rows of a list and breaks no words is only a close frame. */
-function unlessFramed(rows: Run[], isWhole: (row: Run) => boolean): Run[] {
+function unlessFramed(rows: Run[]): Run[] {
   const listing = rows.filter(listsSeveralItems);
   const needed = Math.max(CLOSE_FRAME.fewestRows - 1, CLOSE_FRAME.wholeShare * listing.length);
-  return listing.filter(isWhole).length > needed ? [] : rows;
+  return listing.filter(endsWhole).length > needed ? [] : rows;
 }
 
 /** Where rows run out of the picture, or its edge slices their letters. */
@@ -45,8 +45,8 @@ export function gapsAtEdges(paragraph: Run[], depthOf: Depth): Gap[] {
       ({ left, right }) => depthOf(row, (left + right) / 2) < EDGE_WITHIN.across * row.height,
     );
   return [
-    ...unlessFramed(atLeft, startsWhole).map((row) => gapAtStart('edge', row, row.height)),
-    ...unlessFramed(atRight, endsWhole).map((row) => gapAtEnd('edge', row, row.height)),
+    ...unlessUnderHeading(atLeft).map((row) => gapAtStart('edge', row, row.height)),
+    ...unlessFramed(atRight).map((row) => gapAtEnd('edge', row, row.height)),
     ...paragraph.flatMap((row) => gapOver('edge', row, slicedIn(row))),
   ];
 }

@@ -16,7 +16,7 @@ interface Margin {
 const KEEPS_WITHIN = 0.35;
 const MAX_LEAN = 0.2;
 /** Any two rows are in line, so a leaning margin must explain more rows than an upright one. */
-const COST_OF_LEANING = 1.5;
+const COST_OF_LEANING = 2;
 
 function sideOf(row: Run, side: Side): Point {
   const x = side === 'middle' ? (row.left + row.right) / 2 : row[side];

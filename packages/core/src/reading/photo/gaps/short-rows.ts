@@ -16,11 +16,11 @@ interface Setting {
 const LEAST_LOSS = 2.2;
 const SPARE_ROOM = 1.5;
 const RAGGED_BY = 6;
-const JUSTIFIED = { rows: 6, stretch: 0.25 };
 
 const FEWEST_ON_MARGIN = 3;
-/** A figure may be tied to the word after it: "4% lamb". */
-const FIRST_WORD = /^(?:[\d.,]+ ?% )?(?:\d,\d|[^\s,;])*[,;]?/;
+const JUSTIFIED = { rows: 6, stretch: 0.25, strayShare: 0.25 };
+/** Designers keep "4% lamb" and "(from fish)" on one row. */
+const FIRST_WORD = /^\([^)]{0,20}\)|^(?:[\d.,]+ ?% )?(?:\d,\d|[^\s,;])*[,;]?/;
 
 function goesOn(row: Run): boolean {
   return !/[.:!]\W?$/.test(textOf(row));
@@ -32,7 +32,9 @@ function usualSpaceIn({ words }: Run): number {
 }
 
 /** A few ragged rows can end in line by chance, but their spaces are then all alike. */
-function showsJustifying(onMargin: Run[], column: Run[]): boolean {
+function isJustified(onMargin: Run[], wrapped: Run[], column: Run[]): boolean {
+  const strays = wrapped.filter((row) => !onMargin.includes(row));
+  if (onMargin.length < 2 || strays.length > JUSTIFIED.strayShare * wrapped.length) return false;
   const spaces = column.filter(({ words }) => words.length > 3).map(usualSpaceIn);
   return (
     onMargin.length >= JUSTIFIED.rows ||
@@ -42,21 +44,18 @@ function showsJustifying(onMargin: Run[], column: Run[]): boolean {
 
 /** A typesetter fills a justified row, and ends a ragged one only when the next word won't fit. */
 function unusedRoom(row: Run, next: Run, { paragraph, column, letter }: Setting): number {
-  const right = findMargin(column, 'right');
   const running = column.filter(
     (other) => other !== row && paragraph.includes(other) && listsSeveralItems(other),
   );
-  const isJustified =
-    right.rows.length > 1 &&
-    showsJustifying(right.rows, column) &&
-    running.every(
-      (other) => right.rows.includes(other) || other === paragraph.at(-1) || !goesOn(other),
-    );
-  if (isJustified) return -right.offsetOf(row) > LEAST_LOSS * letter ? -right.offsetOf(row) : 0;
+  const wrapped = running.filter((other) => other !== paragraph.at(-1) && goesOn(other));
+  const right = findMargin(column, 'right');
+  const shortBy = -right.offsetOf(row);
+  if (shortBy > LEAST_LOSS * letter && isJustified(right.rows, wrapped, column)) return shortBy;
 
   const furthest = Math.max(...[row, ...running].map(right.offsetOf)) + RAGGED_BY * letter;
-  const margin = Math.max(...column.map(right.offsetOf).filter((offset) => offset <= furthest));
-  const room = margin - right.offsetOf(row);
+  const room =
+    Math.max(...column.map(right.offsetOf).filter((reach) => reach <= furthest)) -
+    right.offsetOf(row);
   const needed = widthInLetters(FIRST_WORD.exec(textOf(next))?.[0] ?? '') + SPARE_ROOM;
   return room > needed * letter ? room : 0;
 }
