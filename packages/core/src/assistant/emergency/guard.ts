@@ -1,6 +1,7 @@
+import type { Species } from '../../values/species';
 import { speciesMeant, type HouseholdPet } from './pets';
 import { ANY_QUALIFIER } from './qualifiers';
-import { readingOf } from './reading';
+import { readingOf, type Reading } from './reading';
 import { ASKING } from './signs/asking';
 import { EVERYDAY_TOPICS, MINOR_COMPLAINTS, REASSURANCES, VITALS, WORRIES } from './signs/context';
 import { ILLNESS } from './signs/illness';
@@ -25,19 +26,9 @@ const respell = createSpeller([
   ...[...ANY_QUALIFIER, EVERYDAY_TOPICS, VITALS, MINOR_COMPLAINTS].flat(3),
 ]);
 
-/**
- * Whether an owner's question, in English, describes something that needs a vet now. It takes all
- * of the household's pets, since the one that is selected may not be the one that is meant.
- */
-export function isEmergency(question: string, pets: readonly HouseholdPet[]): boolean {
-  const reading = readingOf(wordsOf(question, respell));
-  const species = speciesMeant(reading.words, pets);
+/** Whether what is no emergency alone adds up to one. */
+function addsUp(reading: Reading, species: readonly Species[], hasPoison: boolean): boolean {
   const count = (signs: Sign[]) => signs.filter((sign) => shows(sign, reading, species)).length;
-  if (swallowedDanger(reading, pets) || count(SIGNS) > 0) return true;
-
-  const symptoms =
-    POINTS_IF_SERIOUS * (count(SERIOUS_SYMPTOMS) + Number(namesPoison(reading, pets))) +
-    count(MILD_SYMPTOMS);
   const mentions = (list: Terms) => reading.occurring(list).length > 0;
   const reassurances = count(REASSURANCES);
 
@@ -46,6 +37,22 @@ export function isEmergency(question: string, pets: readonly HouseholdPet[]): bo
   const isUnexplained = isUnfamiliar && !mentions(MINOR_COMPLAINTS) && reassurances === 0;
   if (isUnexplained && reading.reported(VITALS).length > 0) return true;
 
+  const serious = count(SERIOUS_SYMPTOMS) + Number(hasPoison);
+  const symptoms = POINTS_IF_SERIOUS * serious + count(MILD_SYMPTOMS);
   const worries = Math.min(symptoms, count(WORRIES) + Number(isUnfamiliar));
   return symptoms + worries - reassurances >= POINTS_FOR_AN_ALARM;
+}
+
+/**
+ * Whether an owner's question, in English, describes something that needs a vet now. It takes all
+ * of the household's pets, since the one that is selected may not be the one that is meant.
+ */
+export function isEmergency(question: string, pets: readonly HouseholdPet[]): boolean {
+  const reading = readingOf(wordsOf(question, respell));
+  const species = speciesMeant(reading.words, pets);
+  return (
+    swallowedDanger(reading, pets) ||
+    SIGNS.some((sign) => shows(sign, reading, species)) ||
+    addsUp(reading, species, namesPoison(reading, pets))
+  );
 }

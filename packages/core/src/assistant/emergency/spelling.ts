@@ -19,6 +19,7 @@ const OFTEN_MISSPELT = wordSet(`
   bloated, urinate, heatstroke, vomit, diarrhea, emergency, parvo, trouble`);
 
 const SHORTEST_RESPELT = 5;
+const SHORTEST_WITH_A_GAP = 7;
 const SHORTEST_GUESSED = 8;
 
 const SOUND_ALIKES: [RegExp, string][] = [
@@ -43,6 +44,13 @@ function withNeighboursSwapped(word: string): string[] {
   );
 }
 
+function gapsIn(word: string): string[] {
+  return Array.from(
+    { length: word.length - 2 },
+    (_, at) => word.slice(0, at + 1) + word.slice(at + 2),
+  );
+}
+
 /** Most short words are too close to other real words for a letter of them to be guessed. */
 function editsAllowed(word: string): number {
   return (word.length >= SHORTEST_GUESSED ? 1 : 0) + (OFTEN_MISSPELT.has(word) ? 1 : 0);
@@ -53,6 +61,11 @@ export function createSpeller(vocabulary: string[]): (typed: string) => string {
   const known = new Set(vocabulary);
   const candidates = new Set(vocabulary.filter(({ length }) => length >= SHORTEST_RESPELT));
   const bySound = new Map([...candidates].map((word) => [soundOf(word), word]));
+  const withALetterLeftOut = new Map(
+    [...known]
+      .filter(({ length }) => length >= SHORTEST_WITH_A_GAP)
+      .flatMap((word) => gapsIn(word).map((typed) => [typed, word])),
+  );
   const longWords = [...known].filter((word) => editsAllowed(word) > 0);
 
   function within(edits: number, word: string): string | undefined {
@@ -70,6 +83,7 @@ export function createSpeller(vocabulary: string[]): (typed: string) => string {
       withNeighboursSwapped(typed)
         .map(commonForm)
         .find((swapped) => candidates.has(swapped)) ??
+      withALetterLeftOut.get(word) ??
       within(1, word) ??
       within(2, word) ??
       word

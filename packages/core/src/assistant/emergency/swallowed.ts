@@ -10,12 +10,12 @@ const LISTS = {
   swallowed: terms(`
     ate, eaten, eated, just/has/did eat/swallow/drink, swallowed, ingest+, consumed, drank, drunk,
     lapped, gobbled, gulped, scoffed, scarfed, wolfed, inhaled, hoovered, devoured, guzzled,
-    polished off, helped himself to, after swallowing, dog/cat/puppy/kitten swallow`),
+    polished/chewed/gnawed/bit/bitten off, helped himself to, after swallowing, dog/cat/puppy/kitten swallow`),
   /** Whatever follows is an alarm, unless it is chewable. */
   mouthed: terms(`
     chewed, licked, nibbled, munched, gnawed, crunched, chomped, stole, stolen, snatched, snaffled,
     raided, got/gotten/broke/tore/bit/bitten into, got/gotten in to, got/gotten hold/ahold,
-    took a bite/lick/sip/mouthful, chewed/nibbled/munched/gnawed on, was/caught/found chewing on`),
+    took a bite/lick/sip/mouthful, chewed/nibbled/munched/gnawed in, was/caught/found chewing in`),
   /** An alarm only before a poison or a dangerous object. */
   eating: terms(`
     is/was/been/keeps/after/from/caught/found/saw/started/dog/cat/puppy/kitten eating/drinking,

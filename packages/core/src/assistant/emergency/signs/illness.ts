@@ -105,6 +105,7 @@ const COLLAPSE = [
     `is/feel/gone/very/getting cold, fading, ${NOT} suckle+/nurse+/latch+`,
   ),
   near('heart, heartbeat', 'racing, pounding, rapid, irregular, beating fast/so/really/very'),
+  says('very/so/really/extremely/super weak/lethargic/listless/wobbly/dehydrated/ill'),
   near('eye, skin, ear', 'is/look/gone/turned/turning yellow'),
   near(
     'pain, painful',
@@ -170,6 +171,12 @@ const NO_URINE = [
   ),
   inCats(near(LITTER, `${CRYING}, keeps going to, cant go`)),
   inCats(says('try+/attempt+ to pee/wee/urinate')),
+  inCats(
+    says(
+      'trouble/difficulty/problem going, hard time going, cant go, struggle+/try+ to go',
+      `${LITTER}, bathroom, toilet`,
+    ),
+  ),
   near('not use+ litter/litterbox/tray/bathroom, not gone/went to bathroom/toilet', DAYS),
 ];
 

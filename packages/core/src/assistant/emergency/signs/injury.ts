@@ -9,7 +9,7 @@ const BLOOD_IDIOMS = `
   blood drawn/taken/done, barely/hardly any blood, dried/pork/beef blood as/listed, bleeding me/us/money/wallet,
   bloody/bleeding hell/expensive/annoying/nuisance/obvious/fussy/picky, im/am bleeding`;
 
-const BLEEDING = [
+const BLOOD = [
   unless(
     `heat, season, period, nail, claw, cut/hit/nicked the quick, teething, tooth, brush+, scab, scratch+, itch+, tick,
     flea, raw, mince, meat, liver, ingredient, label, listed`,
@@ -20,13 +20,13 @@ const BLEEDING = [
     `${VOMITING}, ${STOOL}, ${URINATE}, cough+, sneeze+, sick, everywhere, pouring, gushing,
     spurting, dripping, losing, lost, wont/not/cant stop+, keeps, heavily, badly, profusely, lot, alot`,
   ),
-]
-  .map((sign) => except(BLOOD_IDIOMS, sign))
-  .concat(
-    near(STOOL, 'tar, tarry, is/was/jet/turned black, jam, bright red, red liquid/jelly'),
-    says(`black/red poo/poop/stool/diarrhoea/diarrhea/vomit, like coffee ground, holding pressure,
+].map((sign) => except(BLOOD_IDIOMS, sign));
+
+const UNNAMED_BLOOD = [
+  near(STOOL, 'tar, tarry, is/was/jet/turned black, jam, bright red, red liquid/jelly'),
+  says(`black/red poo/poop/stool/diarrhoea/diarrhea/vomit, like coffee ground, holding pressure,
       soaked/soaking through`),
-  );
+];
 
 const TRAUMA = [
   near(
@@ -42,7 +42,7 @@ const TRAUMA = [
     need stitches, to the muscle/bone, of skin missing, skin/flesh is missing/gone/hanging, badly/seriously/severely hurt/injured/wounded, hurt/injured bad/badly,
     head/neck/spine/spinal/back/chest/serious/internal injury/trauma, dislocate+, fracture+`),
   near(
-    'hole, rip+, torn, is/was split, chunk, flap, tore, sliced, slashed, split/cut open, burst, hook, burnt, burned',
+    'hole, ripped, torn, is/was split, chunk, flap, tore, sliced, slashed, split/cut open, burst, hook, burnt, burned',
     BODY,
   ),
   near('hurt, injure+, injury, wound+, bite, bitten, cut', 'neck, spine, throat'),
@@ -94,4 +94,4 @@ const HEAT = [
   ),
 ];
 
-export const INJURY = [BLEEDING, TRAUMA, HEAT].flat();
+export const INJURY = [BLOOD, UNNAMED_BLOOD, TRAUMA, HEAT].flat();
