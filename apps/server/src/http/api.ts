@@ -17,7 +17,7 @@ import { createHeavyLane, type HandOver } from './heavy-lane';
 import { createFloodLimit } from './rate-limit';
 import { bodyBytesOf, inputOf, readBody } from './read-input';
 import { sendJson } from './send-json';
-import { sessionIdIn } from './session-token';
+import { createTokenReader } from './session-token';
 
 const SLOW_MS = 1000;
 /** Enough for a sync of a few meals. */
@@ -82,6 +82,7 @@ export function createApi(
 ): Api {
   const { clock, keys, log, pool } = context;
   const limitFlood = createFloodLimit(requestsPerMinute);
+  const sessionIdIn = createTokenReader(keys);
   const heavyLane = createHeavyLane(handOver);
   const heavyReads = new Semaphore(HEAVY_READS_AT_ONCE);
   const endpoints: Endpoint[] = [];
@@ -103,7 +104,7 @@ export function createApi(
 
   async function sessionIdOf(request: Request): Promise<string> {
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    const sessionId = sessionIdIn(keys, token, clock.now());
+    const sessionId = sessionIdIn(token, clock.now());
     await limitFlood(sessionId ?? clientNetwork(request));
     if (sessionId === null) throw signedOut();
     return sessionId;

@@ -1,7 +1,10 @@
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 import type { Keys } from './keys';
 
 const AUDIENCE = 'pet-food-scanner';
+/** A device sends the same token every minute, and checking it costs as much as a query. */
+const REMEMBERED_TOKENS = 30_000;
 
 interface Claims {
   sid: string;
@@ -20,16 +23,31 @@ export function signSessionToken(keys: Keys, claims: Claims, expiresAt: number):
   });
 }
 
-/** The session that a genuine, unexpired token names. That session may since have ended. */
-export function sessionIdIn(keys: Keys, token: string, now: number): string | null {
+interface Verified {
+  sessionId: string;
+  expiresAt: number;
+}
+
+function verify(keys: Keys, token: string): Verified | undefined {
   try {
     const claims = jwt.verify(token, keys.tokens, {
       algorithms: ['HS256'],
       audience: AUDIENCE,
-      clockTimestamp: toSeconds(now),
+      ignoreExpiration: true,
     });
-    return typeof claims === 'object' && typeof claims.sid === 'string' ? claims.sid : null;
+    if (typeof claims !== 'object' || typeof claims.sid !== 'string') return undefined;
+    return { sessionId: claims.sid, expiresAt: (claims.exp ?? 0) * 1000 };
   } catch {
-    return null;
+    return undefined;
   }
+}
+
+/** It gives the session that a genuine, unexpired token names. That session may since have ended. */
+export function createTokenReader(keys: Keys): (token: string, now: number) => string | null {
+  const genuine = new LRUCache<string, Verified>({ max: REMEMBERED_TOKENS });
+  return (token, now) => {
+    let verified = genuine.get(token);
+    if (!verified) genuine.set(token, (verified = verify(keys, token)));
+    return verified && verified.expiresAt > now ? verified.sessionId : null;
+  };
 }
