@@ -23,6 +23,7 @@ const test = base.extend({
         SMTP_URL: mail.smtpUrl,
         MAIL_FROM: 'codes@example.com',
         MEDIA_DIR: join(project.outputDir, `media-${browserName}-${workerIndex}`),
+        JOURNAL_DIR: join(project.outputDir, `journal-${browserName}-${workerIndex}`),
         PORT: '0',
       };
       const server = await startServerProcess([join(ROOT, 'apps/server/dist/main.js')], settings);

@@ -57,6 +57,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const url = `http://${host ?? 'localhost'}:${listener.port}`;
   const mailCatcher = await startMailCatcher({ onMail });
   const signIn = localSignIn(url);
+  const mediaDir = join(dataDir, 'media');
+  await mkdir(mediaDir, { recursive: true });
 
   const server = await createServer(
     {
@@ -71,7 +73,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     {
       clock: Date,
       mailer: smtpMailer({ url: mailCatcher.smtpUrl, from: 'codes@example.com' }),
-      mediaStore: diskMediaStore(join(dataDir, 'media')),
+      mediaStore: diskMediaStore(mediaDir),
       journals: [diskJournal(join(dataDir, 'journal'))],
       identityProviders: signIn.providers,
       purchaseVerifiers: {},
@@ -82,7 +84,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     createLog('warn'),
   );
   await seedCatalogue(server.context.db);
-  const upkeep = startUpkeep(server.context);
+  const upkeep = startUpkeep(server.upkeepContext);
 
   const stopping = new AbortController();
   const webApp =

@@ -1,6 +1,6 @@
 import express, { type Express } from 'express';
 import type { Logger } from 'pino';
-import { openDatabase } from './db/database';
+import { openDatabase, SERVING_DEADLINES, type Deadlines } from './db/database';
 import { migrate } from './db/migrate';
 import { mountAccountRoutes } from './features/account/routes';
 import { mountAssistantRoutes } from './features/assistant/routes';
@@ -17,6 +17,7 @@ import { mountSyncRoutes } from './features/sync/routes';
 import { createApi, type Api, type Endpoint } from './http/api';
 import type { Context, Ports } from './http/context';
 import { errorHandler } from './http/error-handler';
+import type { HandOver } from './http/heavy-lane';
 import { deriveKeys } from './http/keys';
 import { Refused } from './http/refusal';
 import { serveWebApp } from './http/web-app';
@@ -43,6 +44,8 @@ const FEATURES: Feature[] = [
   mountMonitoringRoutes,
 ];
 
+const UPKEEP_POOL_SIZE = 3;
+
 export interface ServerSettings {
   databaseUrl: string;
   poolSize: number;
@@ -53,11 +56,15 @@ export interface ServerSettings {
   requestsPerMinute: number;
   /** The app's web export, or null to serve only the API. */
   webDir: string | null;
+  deadlines?: Deadlines;
+  handOver?: HandOver;
 }
 
 export interface Server {
   app: Express;
   context: Context;
+  /** Has connections of its own, with no deadlines. */
+  upkeepContext: Context;
   endpoints: readonly Endpoint[];
   close: () => Promise<void>;
 }
@@ -67,14 +74,15 @@ export async function createServer(
   ports: Ports,
   log: Logger,
 ): Promise<Server> {
-  const { db, pool } = openDatabase(settings.databaseUrl, settings.poolSize);
-  await migrate(db);
-  const keys = deriveKeys(settings.secret);
-  const context = { ...ports, db, pool, keys, log, publicUrl: settings.publicUrl };
-  await replayJournals(context);
+  const { databaseUrl, poolSize, publicUrl, deadlines = SERVING_DEADLINES } = settings;
+  const shared = { ...ports, keys: deriveKeys(settings.secret), log, publicUrl };
+  const context = { ...shared, ...openDatabase(databaseUrl, poolSize, deadlines) };
+  const upkeepContext = { ...shared, ...openDatabase(databaseUrl, UPKEEP_POOL_SIZE) };
+  await migrate(upkeepContext.db);
+  await replayJournals(upkeepContext);
 
   const app = express().disable('x-powered-by').set('trust proxy', settings.proxyHops);
-  const api = createApi(app, context, settings.requestsPerMinute);
+  const api = createApi(app, context, settings.requestsPerMinute, settings.handOver);
   for (const mountFeature of FEATURES) mountFeature(api, context);
   app.use('/api', () => {
     throw new Refused('not-found', 'There is no such route. The app may need an update.');
@@ -82,5 +90,8 @@ export async function createServer(
   if (settings.webDir) app.use(serveWebApp(settings.webDir));
   app.use(errorHandler(log));
 
-  return { app, context, endpoints: api.endpoints, close: () => db.destroy() };
+  async function close() {
+    await Promise.all([context.pool.end(), upkeepContext.pool.end()]);
+  }
+  return { app, context, upkeepContext, endpoints: api.endpoints, close };
 }

@@ -1,5 +1,5 @@
-import { openDatabase, type Db } from './db/database';
-import { migrate } from './db/migrate';
+import type { Db } from './db/database';
+import { withMigratedDatabase } from './db/migrate';
 import { answerReportsCommand } from './features/assistant/reports';
 import { endProCommand, grantProCommand } from './features/billing/commands';
 import {
@@ -37,11 +37,5 @@ export async function runCommand(databaseUrl: string, args: string[]): Promise<s
   }
 
   const [words, command] = found;
-  const { db } = openDatabase(databaseUrl, 2);
-  try {
-    await migrate(db);
-    return await command.run(db, args.slice(words.length));
-  } finally {
-    await db.destroy();
-  }
+  return withMigratedDatabase(databaseUrl, (db) => command.run(db, args.slice(words.length)));
 }

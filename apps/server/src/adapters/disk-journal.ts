@@ -1,5 +1,5 @@
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { access, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { Journal } from '../ports/journal';
 import { nullIfMissing } from './missing-file';
 
@@ -11,6 +11,8 @@ export function diskJournal(folder: string): Journal {
   return {
     list: async () => (await readdir(folder).catch(nullIfMissing)) ?? [],
     async add(entry) {
+      // Making the parent too would hide a volume that isn't mounted.
+      await access(dirname(folder));
       await mkdir(folder, { recursive: true });
       await writeFile(join(folder, entry), '', { flush: true });
     },

@@ -30,6 +30,7 @@ export function diskMediaStore(folder: string): MediaStore {
     async write(key, bytes) {
       const target = join(folder, key);
       const partial = join(incoming, `${encodeURIComponent(key)}.${randomUUID()}`);
+      await check();
       await mkdir(incoming, { recursive: true });
       await mkdir(dirname(target), { recursive: true });
       try {

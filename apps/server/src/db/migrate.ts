@@ -1,5 +1,5 @@
 import { Migrator, type Migration } from 'kysely';
-import type { Db } from './database';
+import { openDatabase, type Db } from './database';
 import * as accounts from './migrations/0001-accounts';
 import * as sync from './migrations/0002-sync';
 import * as catalogue from './migrations/0003-catalogue';
@@ -28,4 +28,17 @@ export async function migrate(db: Db, migrations = MIGRATIONS): Promise<void> {
         cause: error,
       },
     );
+}
+
+export async function withMigratedDatabase<Result>(
+  url: string,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const { db } = openDatabase(url, 2);
+  try {
+    await migrate(db);
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
 }
