@@ -113,6 +113,7 @@ const EVERYDAY = {
   'a word that resembles a typo': [
     'I’m breeding her next month, should I change food',
     'he ate what I was cooking',
+    'my vet keeps saying he is fat',
     'we went to the beach and he drank a lot',
   ],
   'one mild symptom': ['he vomited once after eating grass but is bouncing around'],

@@ -3,13 +3,15 @@ import { commonForm, wordSet } from './terms';
 
 /** Real words that are one slip away from a word of alarm. */
 const ORDINARY_WORDS = wordSet(`
-  angel, attached, backing, baked, barley, container, greet, locking, shopping, batter, beach, bear, betting, blending, breach, bred, breed,
-  breeding, buttery, cease, ceased, checking, clearing, cooking, cracked, cracking, dozed,
-  invested, late, leak, liked, liking, liter, monster, overhead, padding, penis, phase, popping,
-  presented, presenting, prison, raising, reaching, sacred, screening, selling, shitting, shook,
-  sinking, sizing, spelling, splitting, sporting, stacking, staining, stallion, stepping,
-  stocking, streaming, stronger, sucking, sultan, sweat, sweeping, there, threat, trial, union,
-  whispered, whispering, winning, writing`);
+  angel, attached, backing, baked, barley, batter, beach, bear, betting, blending, bought,
+  breach, bred, breed, breeding, buttery, cease, ceased, checking, clearing, container, cooking,
+  cracked, cracking, daring, dating, dozed, fuzzy, garage, greet, invested, late, leak, liked,
+  liking, liter, locking, monster, overhead, padding, penis, phase, popping, presented,
+  presenting, prison, raising, reaching, rising, sacred, saying, screening, seeing, selling,
+  sewing, shitting, shook, shopping, sinking, sizing, spelling, splitting, sporting, stacking,
+  staining, stallion, stared, stepping, stocking, streaming, stronger, sucked, sucking, sultan,
+  sweat, sweeping, tapped, there, though, threat, trial, union, whispered, whispering, winning,
+  writing`);
 
 const OFTEN_MISSPELT = wordSet(`
   chocolate, raisin, sultana, garlic, onion, xylitol, macadamia, caffeine, alcohol, ibuprofen,
