@@ -186,6 +186,8 @@ test('account deletion clears the device, and leaves the other member only the p
   expect(await storedBytes(page)).not.toMatch(/Biscuit|Lamb stew|JFIF/);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(email);
   await refresh(member);
+  await expect(member.getByText(/You’re now its owner.*1 record that they had/)).toBeVisible();
+  await expect(petCard(member, 'Biscuit')).toContainText('20 kg');
   await expect(petCard(member, 'Biscuit')).not.toContainText('Lamb stew');
   await expect(petCard(member, 'Biscuit').locator('img')).toHaveCount(0);
 });

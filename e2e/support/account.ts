@@ -5,11 +5,13 @@ export function newEmail(role = 'owner') {
   return `${role}-${randomUUID().slice(0, 8)}@example.com`;
 }
 
+/** Newest first. */
+export async function mailTo(page: Page, email: string) {
+  return (await (await page.request.get('/dev/mail', { params: { to: email } })).json()).messages;
+}
+
 export async function emailedCode(page: Page, email: string): Promise<string> {
-  const { messages } = await (
-    await page.request.get('/dev/mail', { params: { to: email } })
-  ).json();
-  return messages[0].text.match(/\b\d{6}\b/)[0];
+  return (await mailTo(page, email))[0].text.match(/\b\d{6}\b/)[0];
 }
 
 /** The app learns of it on its next start, refresh or refused request. */

@@ -33,7 +33,7 @@ export function screenVisits(records) {
     { path: 'settings/household', shows: /Members/ },
     { path: 'settings/reminders', shows: /Vaccinations/ },
     { path: 'settings/vet', shows: /Phone number/ },
-    { path: 'settings/delete-account', shows: /code/ },
+    { path: 'settings/delete-account', shows: /code to confirm|Couldn’t check/ },
     { path: 'export/pdf', shows: /Everything/ },
     { path: 'export/data', shows: /JSON/ },
   ];

@@ -6,9 +6,9 @@ import { createApi } from '../src/data/api-client';
 import { openHouseholdData } from '../src/data/open-household-data';
 import { createApp } from '../src/shell/create-app';
 // The app loads this later, when compiling it would use up a test's time to wait.
-import '../src/shell/household-app';
+import '../src/shell/signed-in-app';
 import { memoryStorage } from './memory-storage';
-import { memoryVault, sampleProfile } from './sample-session';
+import { memoryNotes, memoryVault, sampleProfile } from './sample-session';
 import { testSignal } from './test-signal';
 
 export const PHONE_NOW = Date.parse('2027-01-07T12:00Z');
@@ -27,10 +27,11 @@ function offlinePhone() {
     foreground: testSignal(true),
     storage: memoryStorage(),
     sessionVault: memoryVault(),
+    deviceNotes: memoryNotes(),
     haptics: { tap: nothing, success: nothing },
     lifecycle: { onUncaughtError: () => nothing, warnBeforeClosing: null },
     billing: { getOffer: async () => ({ status: 'available', pricePerMonth: '£2.99' }) },
-    authBrowser: { resume: async () => null },
+    authBrowser: { resume: async () => null, takeEmailedLink: () => null },
     camera: { requestAccess: async () => 'granted', openSettings: null, Viewfinder: () => null },
     ocr: { prepare: async () => true },
     documents: { delivery: 'share' },

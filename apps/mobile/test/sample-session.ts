@@ -15,10 +15,18 @@ export function sampleProfile() {
       ownerId: user.id,
       members: [{ id: user.id, displayName: user.displayName, joinedAt: 0 }],
       invite: null,
+      hasCloudCopy: false,
+      erasedRecords: 0,
     },
+    removedFrom: null,
     entitlement: { active: true, expiresAt: null, source: 'operator' },
     services: { assistant: true, labelModel: false, monitoring: false },
   };
+}
+
+export function memoryNotes() {
+  const notes = new Map();
+  return { getItem: (key) => notes.get(key) ?? null, setItem: (key, text) => notes.set(key, text) };
 }
 
 export function memoryVault(saved = null) {

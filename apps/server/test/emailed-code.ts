@@ -10,7 +10,8 @@ export function lastCodeFor({ mail }: TestServer, email: string): string {
 export async function deleteAccountOf(
   server: TestServer,
   { api, email }: Pick<TestUser, 'api' | 'email'>,
+  { leaveRecords = false } = {},
 ) {
   const { requestId } = await ok(api.call(requestDeletionCode, {}));
-  await ok(api.call(deleteAccount, { requestId, code: lastCodeFor(server, email) }));
+  await ok(api.call(deleteAccount, { requestId, code: lastCodeFor(server, email), leaveRecords }));
 }

@@ -6,6 +6,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ApiResult } from '../ports/api';
 import type { Unsubscribe } from '../ports/device';
 import type { Photo } from '../ports/imaging';
+import type { Fetched } from './photos/photos';
 import type { EarlierCopies } from './records/earlier-copies';
 
 /** An update carries only the fields that differ between `before`, as the user saw it, and `after`. */
@@ -114,11 +115,16 @@ export interface Sync {
   status: StoreApi<SyncStatus>;
   /** For when the user asks. Other syncs start by themselves. */
   run: () => Promise<void>;
+  /**
+   * Makes the status true as of now: it syncs records or, with backup off, only asks whether the
+   * server still has what it had.
+   */
+  check: () => Promise<ApiResult<SyncStatus>>;
   setBackup: (on: boolean) => Promise<void>;
   /** Gets every record and photo that only the server has, even with backup off. Sends nothing. */
-  fetchEverything: () => Promise<ApiResult<true>>;
+  fetchEverything: () => Promise<ApiResult<Fetched>>;
   /** Fetches everything first, and leaves backup off. */
-  deleteCloudCopy: () => Promise<ApiResult<true>>;
+  deleteCloudCopy: () => Promise<ApiResult<Fetched>>;
 }
 
 /** A topic is a record type, a collection's name, or `photo` for the arrival of one. */

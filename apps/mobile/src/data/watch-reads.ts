@@ -29,6 +29,10 @@ export function watchReads(data: HouseholdData, topics: Set<string>): HouseholdD
       list: (collection) => reading([collection.name], () => local.list(collection)),
     },
     photos: { ...photos, open: (photoId) => reading(['photo'], () => photos.open(photoId)) },
-    earlierCopies: { ...earlierCopies, petNames: () => reading(['pet'], earlierCopies.petNames) },
+    earlierCopies: {
+      ...earlierCopies,
+      held: () => reading(['pet', 'scan'], earlierCopies.held),
+      toBring: () => reading(['pet', 'scan'], earlierCopies.toBring),
+    },
   };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Platform } from '../ports/platform';
 import { authBrowser } from './accounts/auth-browser';
 import { billing } from './accounts/billing';
+import { deviceNotes } from './device/device-notes';
 import { haptics } from './device/haptics';
 import { lifecycle } from './device/lifecycle';
 import { deviceLocale, deviceTimeZone } from './device/region';
@@ -29,6 +30,7 @@ export function createPlatform(): Platform {
     haptics,
     lifecycle,
     sessionVault,
+    deviceNotes,
     storage,
     billing,
     authBrowser,

@@ -23,4 +23,6 @@ export interface AuthBrowser {
   signIn: (api: Api, provider: SocialProvider) => Promise<ApiResult<SocialOutcome>>;
   /** The outcome of the sign-in that this page load returned from, if any. It is given once. */
   resume: (api: Api) => Promise<ApiResult<SocialOutcome> | null>;
+  /** The emailed sign-in link that opened this page, if any. It is given once. */
+  takeEmailedLink: () => string | null;
 }

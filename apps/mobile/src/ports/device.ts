@@ -18,6 +18,12 @@ export interface SessionVault {
   clear: () => Promise<void>;
 }
 
+/** Small values that belong to the device, and outlast a sign-out. Both throw if storage does. */
+export interface DeviceNotes {
+  getItem: (key: string) => string | null;
+  setItem: (key: string, value: string) => void;
+}
+
 export interface Haptics {
   tap: () => void;
   success: () => void;

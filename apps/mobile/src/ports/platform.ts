@@ -1,5 +1,5 @@
 import type { AuthBrowser, Billing } from './accounts';
-import type { Clock, Haptics, Lifecycle, SessionVault, Signal } from './device';
+import type { Clock, DeviceNotes, Haptics, Lifecycle, SessionVault, Signal } from './device';
 import type { Documents } from './documents';
 import type { BarcodeReader, Camera, Gallery, Ocr } from './imaging';
 import type { Notifications } from './notifications';
@@ -18,6 +18,7 @@ export interface Platform {
   haptics: Haptics;
   lifecycle: Lifecycle;
   sessionVault: SessionVault;
+  deviceNotes: DeviceNotes;
   storage: Storage;
   billing: Billing;
   authBrowser: AuthBrowser;

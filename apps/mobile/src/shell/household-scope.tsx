@@ -5,6 +5,8 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 import type { HouseholdData } from '../data/household-data';
 import { DataContext } from '../hooks/use-data';
 import { keepQueriesLive } from '../hooks/use-live-query';
+import { useSession } from '../hooks/use-session';
+import { Button } from '../ui/button';
 import { Loading } from '../ui/states';
 import { Interruption } from './interruption';
 import { LocaleScope } from './locale-scope';
@@ -19,6 +21,7 @@ export function HouseholdScope({
   children: ReactNode;
 }) {
   const { opened, retry } = useOpenedHousehold(householdId);
+  const { signOut } = useSession();
   switch (opened.status) {
     case 'opening':
       return <Loading label="Opening your records" />;
@@ -37,6 +40,7 @@ export function HouseholdScope({
           title="Couldn’t open your records"
           detail="They haven’t been changed. Check that this device has free space and that the app is up to date."
           action={{ label: 'Try again', onPress: retry }}
+          footer={<Button label="Sign out" variant="plain" onPress={signOut} />}
         />
       );
     case 'open':

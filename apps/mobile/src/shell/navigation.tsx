@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { createStore } from 'zustand/vanilla';
 import { GatedActionContext, type GatedAction } from '../hooks/use-pro-gate';
 import { APP_NAME } from '../text/app';
@@ -31,18 +31,23 @@ function pageTitle(options?: { title?: string }): string {
   return options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME;
 }
 
-export function Navigation() {
+/** `home` takes the tabs' place for a user in no household, to whom no link applies. */
+export function Navigation({ home }: { home?: ReactNode }) {
   const colors = useColors();
   const [gatedAction] = useState(() => createStore<GatedAction>(() => ({ resume: null })));
   return (
     <GatedActionContext value={gatedAction}>
       <NavigationContainer
-        linking={LINKING}
+        linking={home ? undefined : LINKING}
         theme={themeOf(colors)}
         documentTitle={{ formatter: pageTitle }}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-          <Stack.Screen name="Tabs" component={Tabs} />
+          {home ? (
+            <Stack.Screen name="Account">{() => home}</Stack.Screen>
+          ) : (
+            <Stack.Screen name="Tabs" component={Tabs} />
+          )}
           {SCREENS.map(([name, { component }]) => (
             // `StackScreens` has already matched each component to its route.
             <Stack.Screen key={name} name={name} component={component as ComponentType} />

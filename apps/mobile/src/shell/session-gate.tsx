@@ -1,6 +1,7 @@
 import type { Profile } from '@pfs/core/api/account';
 import { useQuery } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { FirstHouseholdScreen } from '../features/sign-in/first-household-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
@@ -20,28 +21,30 @@ export function SessionGate() {
   });
 
   if (!account) return isPending ? <Loading /> : <SignInScreen />;
+  const { user, household } = account.profile;
   return (
     <AccountContext value={account}>
-      <SignedIn {...account.profile} />
+      <SignedIn key={`${user.id} ${household?.id}`} household={household} />
     </AccountContext>
   );
 }
 
-function SignedIn({ user, household }: Profile) {
+function SignedIn({ household }: Pick<Profile, 'household'>) {
+  const [showsAccount, setShowsAccount] = useState(false);
   // A first visit needs only sign-in, so a browser fetches the rest of the app here.
   const {
     data: app,
     isError,
     refetch,
   } = useQuery({
-    queryKey: ['household-app'],
-    queryFn: () => import('./household-app'),
+    queryKey: ['signed-in-app'],
+    queryFn: () => import('./signed-in-app'),
     staleTime: Infinity,
   });
 
-  if (!household) return <FirstHouseholdScreen />;
-  if (app)
-    return <app.HouseholdApp key={`${user.id} ${household.id}`} householdId={household.id} />;
+  if (!household && !showsAccount)
+    return <FirstHouseholdScreen onOpenAccount={() => setShowsAccount(true)} />;
+  if (app) return <app.SignedInApp onCloseAccount={() => setShowsAccount(false)} />;
   if (!isError) return <Loading />;
   return (
     <Interruption

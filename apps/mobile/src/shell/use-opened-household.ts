@@ -3,15 +3,19 @@ import type { HouseholdData } from '../data/household-data';
 import { openHouseholdData } from '../data/open-household-data';
 import { usePlatform } from '../hooks/use-platform';
 import { useApi, useProfile, useSession } from '../hooks/use-session';
+import type { Signal } from '../ports/device';
 
 type Opened =
   { status: 'opening' | 'in-another-tab' | 'failed' } | { status: 'open'; data: HouseholdData };
 
+/** The copy of a household that the user has left has nothing to sync with. */
+const NEVER: Signal = { get: () => false, subscribe: () => () => undefined };
+
 export function useOpenedHousehold(householdId: string) {
   const platform = usePlatform();
-  const { pro } = useSession();
+  const { pro, keptStores } = useSession();
   const api = useApi();
-  const { user } = useProfile();
+  const { user, household } = useProfile();
   const [opened, setOpened] = useState<Opened>({ status: 'opening' });
   const [attempt, setAttempt] = useState(0);
 
@@ -22,6 +26,8 @@ export function useOpenedHousehold(householdId: string) {
       pro,
       householdId,
       userId: user.id,
+      store: keptStores.find(user).store,
+      online: household ? platform.online : NEVER,
       backupDefault: user.backupOn,
       onWaitingForOtherTab: () => setOpened({ status: 'in-another-tab' }),
     }),

@@ -6,6 +6,7 @@ import * as catalogue from './migrations/0003-catalogue';
 import * as restores from './migrations/0004-restores';
 import * as answerReports from './migrations/0005-answer-reports';
 import * as catalogueIndex from './migrations/0006-catalogue-index';
+import * as departures from './migrations/0007-departures';
 import { certificateAdvice } from './tls';
 
 export const MIGRATIONS: Record<string, Migration> = {
@@ -15,6 +16,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0004-restores': restores,
   '0005-answer-reports': answerReports,
   '0006-catalogue-index': catalogueIndex,
+  '0007-departures': departures,
 };
 
 /** One transaction under an advisory lock, so servers that start together migrate once. */

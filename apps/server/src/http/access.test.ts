@@ -47,6 +47,8 @@ const ROUTES = {
   'GET /api/auth/options': [anyone('ok')],
   'POST /api/auth/codes': [anyone('ok'), () => ({ email: 'guest@example.com' })],
   'POST /api/auth/session': [anyone('invalid'), () => wrongCode],
+  'POST /api/auth/link': [anyone('invalid'), () => ({ link: '' })],
+  'POST /api/auth/sign-outs': [anyone('ok'), () => ({ unsignedToken: '' })],
   'PATCH /api/auth/session': [users('ok')],
   'DELETE /api/auth/session': [users('ok')],
   'POST /api/auth/social/start': [
@@ -58,6 +60,7 @@ const ROUTES = {
   'POST /api/auth/social/finish': [anyone('invalid'), () => ({ code: 'code', secret: 'secret' })],
   'GET /api/account': [users('ok')],
   'PATCH /api/account': [users('ok'), (home) => ({ id: home.ownerId, displayName: 'Renamed' })],
+  'GET /api/account/deletion': [users('ok')],
   'POST /api/account/deletion-code': [users('ok')],
   'POST /api/account/deletion': [users('invalid'), () => wrongCode],
   'GET /api/billing/entitlement': [users('ok')],
@@ -69,6 +72,11 @@ const ROUTES = {
   'POST /api/household': [users('ok'), (home) => ({ id: home.id, name: 'New' })],
   'PATCH /api/household': [members('ok'), (home) => ({ id: home.id, name: 'Renamed' })],
   'POST /api/household/invite': [pro('ok')],
+  'DELETE /api/household/invite': [members('ok')],
+  'GET /api/earlier-households/:householdId/deletes': [
+    users('ok'),
+    (home) => ({ householdId: home.id }),
+  ],
   'POST /api/household/membership': [users('not-found'), () => ({ code: '000000' })],
   'DELETE /api/household/membership': [members('ok')],
   'DELETE /api/household/members/:userId': [

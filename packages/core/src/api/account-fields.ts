@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const CODE_DIGITS = 6;
+export const CODE_LIFE_MINUTES = 10;
 export const INVITE_CODE_LENGTH = 6;
 
 /** No 0, 1, I, L or O, which look alike. */

@@ -3,6 +3,7 @@ import { idSchema } from '../values/schemas';
 import { profileSchema } from './account';
 import { emailedCodeSchema, emailSchema } from './account-fields';
 import { emptySchema, type Route } from './route';
+import { signInLinkSchema } from './sign-in-link';
 
 export const socialProviderSchema = z.enum(['google', 'apple']);
 export type SocialProvider = z.infer<typeof socialProviderSchema>;
@@ -34,6 +35,15 @@ export const signInWithCode = {
   output: signedInSchema,
 } satisfies Route;
 
+/** The email's link is too long to guess, so nobody's wrong codes block it. */
+export const signInWithLink = {
+  method: 'POST',
+  path: '/api/auth/link',
+  access: 'public',
+  input: z.object({ link: signInLinkSchema }),
+  output: signedInSchema,
+} satisfies Route;
+
 /** Extends the session. The earlier token keeps working, so a lost reply signs nobody out. */
 export const refreshSession = {
   method: 'PATCH',
@@ -48,6 +58,18 @@ export const signOut = {
   path: '/api/auth/session',
   access: 'user',
   input: emptySchema,
+  output: emptySchema,
+} satisfies Route;
+
+/**
+ * Finishes a sign-out that was made offline. Until then the device keeps the token without its
+ * signature, which names the session and opens nothing.
+ */
+export const signOutLate = {
+  method: 'POST',
+  path: '/api/auth/sign-outs',
+  access: 'public',
+  input: z.object({ unsignedToken: z.string().max(1000) }),
   output: emptySchema,
 } satisfies Route;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../values/schemas';
-import { profileSchema } from './account';
+import { profileSchema, rosterSchema } from './account';
 import { displayNameSchema, householdNameSchema, inviteCodeSchema } from './account-fields';
 import { emptySchema, type Route } from './route';
 
@@ -32,12 +32,24 @@ export const createInvite = {
   output: profileSchema,
 } satisfies Route;
 
+export const cancelInvite = {
+  method: 'DELETE',
+  path: '/api/household/invite',
+  access: 'member',
+  input: emptySchema,
+  output: profileSchema,
+} satisfies Route;
+
 /** Turns backup on. A user who is in another household leaves it in the same step. */
 export const joinHousehold = {
   method: 'POST',
   path: '/api/household/membership',
   access: 'user',
-  input: z.object({ code: inviteCodeSchema, displayName: displayNameSchema.optional() }),
+  input: z.object({
+    code: inviteCodeSchema,
+    displayName: displayNameSchema.optional(),
+    shown: rosterSchema.optional(),
+  }),
   output: profileSchema,
 } satisfies Route;
 
@@ -46,7 +58,7 @@ export const leaveHousehold = {
   method: 'DELETE',
   path: '/api/household/membership',
   access: 'member',
-  input: emptySchema,
+  input: z.object({ shown: rosterSchema.optional() }),
   output: profileSchema,
 } satisfies Route;
 
@@ -57,4 +69,13 @@ export const removeMember = {
   access: 'member',
   input: z.object({ userId: idSchema.toLowerCase() }),
   output: profileSchema,
+} satisfies Route;
+
+/** What had been deleted in a household when the user left it, each as `type/id`. */
+export const getEarlierDeletes = {
+  method: 'GET',
+  path: '/api/earlier-households/:householdId/deletes',
+  access: 'user',
+  input: z.object({ householdId: idSchema }),
+  output: z.object({ keys: z.array(z.string()) }),
 } satisfies Route;

@@ -1,8 +1,13 @@
-import { createInvite, joinHousehold } from '@pfs/core/api/households';
+import {
+  createHousehold,
+  createInvite,
+  joinHousehold,
+  leaveHousehold,
+} from '@pfs/core/api/households';
 import { ok } from '@pfs/server/test/test-server';
 import { expect, it } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
-import { add, edit } from '../../../test/edit-records';
+import { add, edit, remove } from '../../../test/edit-records';
 import { SAMPLE_PHOTO } from '../../../test/sample-photo';
 import { serverForThisFile, sharedHousehold } from '../../../test/shared-household';
 import { openDevice, syncInTurn } from '../../../test/test-device';
@@ -40,7 +45,7 @@ it('brings pets, their history and photos into a new household, merging none by 
   expect(await device.records.list('pet')).toHaveLength(2);
   expect(await hostDevice.records.list('meal')).toMatchObject([{ authorId: member.id }]);
   expect(await hostDevice.photos.open(photoId)).not.toBeNull();
-  expect(await device.earlierCopies.petNames()).toEqual([]);
+  expect(await device.earlierCopies.held()).toEqual({ petNames: [], savedScans: 0 });
 });
 
 it('sends nothing of an earlier household until asked', async () => {
@@ -52,7 +57,7 @@ it('sends nothing of an earlier household until asked', async () => {
 
   expect(await device.records.list('pet')).toHaveLength(1);
   expect(await hostDevice.records.list('pet')).toHaveLength(1);
-  expect((await device.earlierCopies.petNames()).sort()).toEqual(['Miso', 'Tofu']);
+  expect((await device.earlierCopies.held()).petNames.sort()).toEqual(['Miso', 'Tofu']);
 
   await device.earlierCopies.carryIn();
   await syncInTurn(device, hostDevice);
@@ -64,7 +69,7 @@ it("discards an earlier copy and nothing of the household's own", async () => {
   await syncInTurn(device);
   await device.earlierCopies.discard();
 
-  expect(await device.earlierCopies.petNames()).toEqual([]);
+  expect(await device.earlierCopies.held()).toEqual({ petNames: [], savedScans: 0 });
   expect(await device.records.list('pet')).toHaveLength(1);
 });
 
@@ -79,4 +84,33 @@ it('keeps what it brings into a household without Pro, until Pro returns', async
   await syncInTurn(device, hostDevice);
   expect(await hostDevice.records.list('meal')).toHaveLength(1);
   expect(await hostDevice.photos.open(photoId)).not.toBeNull();
+});
+
+it('revives nothing that was deleted while a second device was away', async () => {
+  const owner = await server.signUpOwner();
+  const [phone, tablet] = [await openDevice(server, owner), await openDevice(server, owner)];
+  const [petId, gonePetId] = [
+    await add(phone, 'pet', samplePet()),
+    await add(phone, 'pet', samplePet()),
+  ];
+  const goneMealId = await add(phone, 'meal', sampleMeal(petId));
+  await syncInTurn(phone, tablet);
+  const unsentId = await add(tablet, 'meal', sampleMeal(petId));
+  await add(tablet, 'meal', sampleMeal(gonePetId));
+  await tablet.close();
+
+  await remove(phone, 'meal', goneMealId);
+  await remove(phone, 'pet', gonePetId);
+  await syncInTurn(phone);
+  await ok(owner.api.call(leaveHousehold, {}));
+  const { household } = await ok(owner.api.call(createHousehold, { name: 'New flat' }));
+
+  const device = await openDevice(
+    server,
+    { ...owner, householdId: household.id },
+    { storage: tablet.storage },
+  );
+  await ok(device.earlierCopies.carryIn());
+  expect(await device.records.list('pet')).toMatchObject([{ id: petId }]);
+  expect(await device.records.list('meal')).toMatchObject([{ id: unsentId }]);
 });

@@ -3,7 +3,8 @@ import type { Unsubscribe } from '../../ports/device';
 import type { Platform } from '../../ports/platform';
 import type { Session } from './session';
 
-const REFRESH_EVERY_MS = 5 * MINUTE_MS;
+/** As often as records sync, so that a new member's name comes with their first meal. */
+const REFRESH_EVERY_MS = MINUTE_MS;
 
 /** Asks for the profile again on foreground, on reconnect, and now and then while in use. */
 export function keepSessionFresh(
@@ -12,13 +13,16 @@ export function keepSessionFresh(
 ): Unsubscribe {
   async function ask() {
     const { account } = session.store.getState();
-    if (!account || !online.get() || !foreground.get()) return;
+    if (!online.get() || !foreground.get()) return;
+    void session.retrySignOuts();
+    if (!account) return;
     // This hands the server a payment that went through while the app was away.
     if (!account.profile.entitlement.active) await billing.getEntitlement(account.api);
     await session.refresh();
   }
 
   const refresh = () => void ask().then(session.recheckPro);
+  void session.retrySignOuts();
   const timer = setInterval(refresh, REFRESH_EVERY_MS);
   const subscriptions = [
     online.subscribe(refresh),

@@ -1,7 +1,7 @@
 import { getProfile } from '@pfs/core/api/account';
 import { DAY_MS, HOUR_MS } from '@pfs/core/values/days';
 import { expect, test } from 'vitest';
-import { memoryVault, sampleProfile } from '../../../test/sample-session';
+import { memoryNotes, memoryVault, sampleProfile } from '../../../test/sample-session';
 import { createSession } from './session';
 
 const START = Date.UTC(2027, 0, 7);
@@ -12,6 +12,7 @@ function heldSession({ sessionVault = memoryVault(), now = START } = {}) {
   const session = createSession({
     serverUrl: '',
     sessionVault,
+    deviceNotes: memoryNotes(),
     clock: { now: () => now },
     fetch: (_url, { headers }) => new Promise((answer) => requests.push({ headers, answer })),
   });

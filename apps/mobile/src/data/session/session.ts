@@ -1,5 +1,5 @@
 import { getProfile, profileSchema, type Profile } from '@pfs/core/api/account';
-import { refreshSession, signOut, type SignedIn } from '@pfs/core/api/auth';
+import { refreshSession, type SignedIn } from '@pfs/core/api/auth';
 import { reportEvent, type MonitoringEvent } from '@pfs/core/api/monitoring';
 import type { Refusal } from '@pfs/core/api/route';
 import { z } from 'zod';
@@ -8,7 +8,10 @@ import type { Api } from '../../ports/api';
 import type { Signal } from '../../ports/device';
 import type { Platform } from '../../ports/platform';
 import { createApi } from '../api-client';
+import { createAwaitedCode } from './awaited-code';
 import { isEntitled } from './cached-entitlement';
+import { createKeptStores } from './kept-stores';
+import { createSignOuts } from './sign-outs';
 
 const cacheSchema = z.object({ profile: profileSchema, fetchedAt: z.number() });
 
@@ -25,19 +28,24 @@ interface SessionState {
   expired: boolean;
 }
 
-export function createSession({
-  serverUrl,
-  fetch,
-  clock,
-  sessionVault,
-  storage,
-}: Pick<Platform, 'serverUrl' | 'fetch' | 'clock' | 'sessionVault' | 'storage'>) {
+export function createSession(
+  platform: Pick<
+    Platform,
+    'serverUrl' | 'fetch' | 'clock' | 'sessionVault' | 'deviceNotes' | 'storage'
+  >,
+) {
+  const { serverUrl, fetch, clock, sessionVault, deviceNotes } = platform;
+  const publicApi = createApi({ serverUrl, fetch, token: () => null });
+  const keptStores = createKeptStores(platform);
+  const signOuts = createSignOuts(deviceNotes, publicApi);
+  const awaitedCode = createAwaitedCode(platform);
   const store = createStore<SessionState>(() => ({ account: null, isPro: false, expired: false }));
   const current = () => store.getState().account;
 
   function show(account: Account | null) {
     const isPro =
       account !== null && isEntitled(account.profile.entitlement, account.fetchedAt, clock.now());
+    if (account) keptStores.remember(account.profile);
     store.setState({ account, isPro });
   }
 
@@ -57,9 +65,9 @@ export function createSession({
 
   /** The account was deleted on another device. */
   async function eraseDeletedAccount() {
-    const userId = current()?.profile.user.id;
+    const user = current()?.profile.user;
     await end({ expired: false });
-    if (userId) await storage.erase({ serverUrl, userId });
+    if (user) await keptStores.erase(user);
   }
 
   function apiFor(token: string): Api {
@@ -68,7 +76,7 @@ export function createSession({
       if (!isCurrent()) return;
       if (code === 'signed-out') void end({ expired: true });
       if (code === 'account-deleted') void eraseDeletedAccount();
-      if (code === 'pro-needed' || code === 'not-a-member') void refresh();
+      if (code === 'pro-needed' || code === 'not-a-member' || code === 'conflict') void refresh();
     }
     const api = createApi({
       serverUrl,
@@ -111,7 +119,10 @@ export function createSession({
     pro,
     refresh,
     setProfile,
-    publicApi: createApi({ serverUrl, fetch, token: () => null }),
+    publicApi,
+    keptStores,
+    awaitedCode,
+    retrySignOuts: signOuts.retry,
 
     /** Opens the cached session without waiting for the network. */
     restore: async () => {
@@ -126,14 +137,17 @@ export function createSession({
       void extend(account);
     },
 
-    start: ({ token, profile }: SignedIn) =>
-      keep({ token, profile, fetchedAt: clock.now(), api: apiFor(token) }),
+    start: ({ token, profile }: SignedIn) => {
+      awaitedCode.set(null);
+      keep({ token, profile, fetchedAt: clock.now(), api: apiFor(token) });
+    },
 
     /** Lets the cached entitlement run out. */
     recheckPro: () => show(current()),
 
     signOut: async () => {
-      void current()?.api.call(signOut, {});
+      const account = current();
+      if (account) void signOuts.send(account);
       await end({ expired: false });
     },
 

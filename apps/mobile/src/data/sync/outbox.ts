@@ -62,10 +62,13 @@ type UnsentCounts = Pick<SyncStatus, 'waiting' | 'refused' | 'rejected'>;
 export async function countUnsent({ query, household }: Rows): Promise<UnsentCounts> {
   const count = (table: string, condition: string) =>
     `(select count(*) from (select 1 from ${table} where household = ?1 and ${condition} limit ?2))`;
+  // A kept food is the app's own bookkeeping for a deleted scan, which is counted.
+  const records = (state: LocalRecord['state']) =>
+    count('records', `${hasState(state)} and type <> 'keptFood'`);
   const [counts] = await query<UnsentCounts>(
-    `select min(?2, ${count('records', hasState('waiting'))} + ${count('uploads', 'true')}) as waiting,
-            ${count('records', hasState('pro-needed'))} as refused,
-            ${count('records', hasState('rejected'))} as rejected`,
+    `select min(?2, ${records('waiting')} + ${count('uploads', 'true')}) as waiting,
+            ${records('pro-needed')} as refused,
+            ${records('rejected')} as rejected`,
     [household, MAX_COUNTED],
   );
   if (!counts) throw new Error('The outbox could not be counted.');

@@ -1,4 +1,5 @@
-import { deleteCloudCopy } from '@pfs/core/api/sync';
+import { deleteCloudCopy, syncRecords } from '@pfs/core/api/sync';
+import { RECORD_FORMAT } from '@pfs/core/sync/synced-record';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { ApiFailure, ApiResult } from '../../ports/api';
@@ -99,10 +100,35 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
     return failure === null;
   }
 
+  async function askAfterCloudCopy(): Promise<ApiFailure | null> {
+    const { cursor } = await readProgress(copy);
+    if (!cursor) return null;
+    const reply = await api.call(syncRecords, {
+      format: RECORD_FORMAT,
+      householdId,
+      cursor,
+      edits: [],
+    });
+    if (!reply.ok) return reply;
+    if (reply.value.status !== 'page') await copy.transaction(offerEverythingAgain);
+    return null;
+  }
+
+  async function check(): Promise<ApiResult<SyncStatus>> {
+    const failure = await (backup.isOn() ? transfer(requests.signal) : askAfterCloudCopy());
+    await refreshStatus();
+    return failure ? { ...failure, ok: false } : { ok: true, value: status.getState() };
+  }
+
   async function fetchEverything(): Promise<ApiResult<Fetched>> {
     const { signal } = requests;
     const result = await exchangeRecords(options, { push: false, signal, announce, onRestore });
-    return result.ok ? photos.downloadAll() : result;
+    if (!result.ok) return result;
+    // Another device may have backed up again since the copy was deleted.
+    if (result.value.status === 'erased') return forgetCloudCopy().then(fetchEverything);
+    await saveLastSynced(copy, clock.now());
+    await refreshStatus();
+    return photos.downloadAll();
   }
 
   async function eraseCloudCopy(): Promise<ApiResult<Fetched>> {
@@ -114,9 +140,8 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
     return fetched;
   }
 
-  async function onRequest(task: () => Promise<ApiResult<Fetched>>): Promise<ApiResult<true>> {
-    const result = await inTurn(task).catch(() => ({ ...STORAGE_FAILURE, ok: false as const }));
-    return result.ok ? { ok: true, value: true } : result;
+  function onRequest<Value>(task: () => Promise<ApiResult<Value>>): Promise<ApiResult<Value>> {
+    return inTurn(task).catch(() => ({ ...STORAGE_FAILURE, ok: false }));
   }
 
   // The server may have been updated since it rejected them.
@@ -141,6 +166,7 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
       status.setState({ backupOn: on });
       scheduler.afterEdit();
     },
+    check: () => onRequest(check),
     fetchEverything: () => onRequest(fetchEverything),
     deleteCloudCopy: () => onRequest(eraseCloudCopy),
     async onOutboxChange() {

@@ -1,39 +1,19 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useData } from '../../hooks/use-data';
-import { useRequest } from '../../hooks/use-request';
-import { useDialog } from '../../ui/dialog';
 import { FailureNotice } from '../../ui/failure-notice';
 import { ListRow, RowGroup, Section } from '../../ui/list-row';
-import { showToast } from '../../ui/toast';
 import { BackupToggle } from './backup-toggle';
 import { SyncNotices } from './sync-notices';
-import { useHousehold } from './use-household';
+import { useCloudCopyDeletion, useCloudCopyFetch } from './use-cloud-copy';
+import { useFreshHousehold } from './use-household';
 import { useSyncProgress, useSyncStatus } from './use-sync-status';
-
-function useCloudCopyDeletion() {
-  const { sync } = useData();
-  const dialog = useDialog();
-  const { track, busy, failure } = useRequest();
-
-  async function start() {
-    const agreed = await dialog.confirm({
-      title: 'Delete the cloud copy?',
-      message:
-        'This device first fetches anything it lacks. Then your records and photos leave the server, so they can’t be recovered if you lose your devices.',
-      confirmLabel: 'Delete from the server',
-      danger: true,
-    });
-    if (agreed && (await track(sync.deleteCloudCopy()))) showToast('Cloud copy deleted');
-  }
-
-  return { start, busy, failure };
-}
 
 export function BackupSection() {
   const { backupOn } = useSyncStatus();
   const { summary, syncNow } = useSyncProgress();
-  const isAlone = useHousehold().members.length === 1;
+  const { members, hasCloudCopy } = useFreshHousehold();
+  const fetching = useCloudCopyFetch();
   const deletion = useCloudCopyDeletion();
 
   return (
@@ -49,7 +29,16 @@ export function BackupSection() {
             onPress={syncNow}
           />
         )}
-        {!backupOn && isAlone && (
+        {hasCloudCopy && !backupOn && (
+          <ListRow
+            icon={CloudDownload}
+            title="Fetch cloud copy"
+            detail={fetching.busy ? 'Fetching…' : 'Gets what this device lacks, and sends nothing'}
+            trailing={false}
+            onPress={fetching.start}
+          />
+        )}
+        {hasCloudCopy && members.length === 1 && (
           <ListRow
             danger
             icon={CloudOff}
@@ -59,11 +48,9 @@ export function BackupSection() {
           />
         )}
       </RowGroup>
-      {backupOn ? (
-        <SyncNotices />
-      ) : (
-        <FailureNotice failure={deletion.failure} onRetry={deletion.start} />
-      )}
+      {backupOn && <SyncNotices />}
+      <FailureNotice failure={fetching.failure} onRetry={fetching.start} />
+      <FailureNotice failure={deletion.failure} onRetry={deletion.start} />
     </Section>
   );
 }

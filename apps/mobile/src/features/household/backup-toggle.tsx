@@ -3,9 +3,12 @@ import { useProGate } from '../../hooks/use-pro-gate';
 import { STORAGE_FAILED } from '../../text/saving';
 import { showToast } from '../../ui/toast';
 import { ToggleRow } from '../../ui/toggle-row';
-import { useSyncStatus } from './use-sync-status';
+import { useHousehold } from './use-household';
+import { useSyncStatus, useSyncThenRefresh } from './use-sync-status';
 
-function describe(backupOn: boolean, isPro: boolean): string {
+function describe(backupOn: boolean, isPro: boolean, hasInvite: boolean): string {
+  if (!backupOn && hasInvite)
+    return 'Off. New records stay on this device. Your household’s invite code still works.';
   if (!backupOn) return 'Off. New records stay on this device, and sharing is disabled.';
   return isPro
     ? 'Records and photos are kept on the server and shared with your household.'
@@ -15,12 +18,15 @@ function describe(backupOn: boolean, isPro: boolean): string {
 export function BackupToggle() {
   const { sync } = useData();
   const { backupOn } = useSyncStatus();
+  const { invite } = useHousehold();
   const { isPro, withPro } = useProGate();
-  const setBackup = (on: boolean) => sync.setBackup(on).catch(() => showToast(STORAGE_FAILED));
+  const syncThenRefresh = useSyncThenRefresh();
+  const setBackup = (on: boolean) =>
+    sync.setBackup(on).then(syncThenRefresh, () => showToast(STORAGE_FAILED));
   return (
     <ToggleRow
       label="Cloud backup"
-      detail={describe(backupOn, isPro)}
+      detail={describe(backupOn, isPro, invite !== null)}
       value={backupOn && isPro}
       onChange={(on) => withPro(() => setBackup(on))}
     />

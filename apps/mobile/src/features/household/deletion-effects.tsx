@@ -1,23 +1,46 @@
-import type { Entitlement } from '@pfs/core/api/account';
+import type { DeletionPreview, Entitlement, Losses } from '@pfs/core/api/account';
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
-import { useProfile } from '../../hooks/use-session';
+import { useSession } from '../../hooks/use-session';
+import { countOf, listOf } from '../../text/grammar';
 import { Card } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
+import { ToggleRow } from '../../ui/toggle-row';
 import { fateOf } from './household-text';
-import { useHousehold } from './use-household';
 
 const STORES: Partial<Record<Entitlement['source'], string>> = {
   'app-store': 'the App Store',
   'play-store': 'Google Play',
 };
 
-export function DeletionEffects() {
+function lossesInWords({ meals, entries, scans, photos }: Losses): string {
+  const counts = [
+    [meals, 'meal', 'meals'],
+    [entries, 'care or health entry', 'care and health entries'],
+    [scans, 'scan', 'scans'],
+    [photos, 'photo', 'photos'],
+  ] as const;
+  return listOf(
+    counts.filter(([count]) => count > 0).map(([count, one, many]) => countOf(count, one, many)),
+  );
+}
+
+interface DeletionEffectsProps extends DeletionPreview {
+  leaveRecords: boolean;
+  onLeaveRecords: (leave: boolean) => void;
+}
+
+export function DeletionEffects({
+  profile,
+  losses,
+  leaveRecords,
+  onLeaveRecords,
+}: DeletionEffectsProps) {
   const navigation = useNavigation();
-  const profile = useProfile();
-  const household = useHousehold();
+  const hasCopy = useSession().keptStores.find(profile.user).lastHousehold !== null;
+  const lost = lossesInWords(leaveRecords ? { ...losses, meals: 0, entries: 0 } : losses);
   const store = STORES[profile.entitlement.source];
 
   return (
@@ -32,25 +55,43 @@ export function DeletionEffects() {
       <Card gap="sm">
         <Heading>Deleted for good</Heading>
         <Text>Your account, scans, photos and chat, and everything on this device.</Text>
-        <Text>
-          Every meal, walk, weight, itch score and vaccination that you logged, in any household.
-        </Text>
+        {!leaveRecords && (
+          <Text>The meals, vaccinations and other care that you logged, in any household.</Text>
+        )}
       </Card>
       <Card gap="sm">
-        <Heading>Your household</Heading>
-        <Text>{fateOf(household, profile)}</Text>
+        <Heading>Other people</Heading>
+        {profile.household && <Text>{fateOf(profile.household, profile)}</Text>}
+        {lost !== '' && <Text variant="bodyStrong">People you have shared with lose {lost}.</Text>}
+        {!leaveRecords && (
+          <Text>
+            Anyone who left with a copy loses what you logged too. Each pet’s newest weight stays,
+            under no name.
+          </Text>
+        )}
       </Card>
+      <RowGroup>
+        <ToggleRow
+          as="checkbox"
+          label="Leave the pets’ meals and care with them"
+          detail="Under no name, with any notes that you wrote"
+          value={leaveRecords}
+          onChange={onLeaveRecords}
+        />
+      </RowGroup>
       <Card gap="sm">
         <Heading>The food catalogue</Heading>
         <Text>Labels that you confirmed stay in it, with no link to you.</Text>
       </Card>
-      <RowGroup>
-        <ListRow
-          icon={Download}
-          title="Export a copy first"
-          onPress={() => navigation.navigate('DataExport')}
-        />
-      </RowGroup>
+      {hasCopy && (
+        <RowGroup>
+          <ListRow
+            icon={Download}
+            title="Export a copy first"
+            onPress={() => navigation.navigate('DataExport')}
+          />
+        </RowGroup>
+      )}
     </>
   );
 }

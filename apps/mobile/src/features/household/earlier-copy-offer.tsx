@@ -1,15 +1,17 @@
-import { useState } from 'react';
 import { z } from 'zod';
 import { useData } from '../../hooks/use-data';
 import { useLiveQuery } from '../../hooks/use-live-query';
-import { listOf } from '../../text/grammar';
+import { useRequest } from '../../hooks/use-request';
 import { STORAGE_FAILED } from '../../text/saving';
 import { Button } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
+import { FailureNotice } from '../../ui/failure-notice';
 import { Card, Row } from '../../ui/layout';
 import { Heading, Note } from '../../ui/text';
 import { showToast } from '../../ui/toast';
+import { belongingsInWords, OTHERS_MAY_ERASE } from './household-text';
 import { useHousehold } from './use-household';
+import { useSyncStatus, useSyncThenRefresh } from './use-sync-status';
 
 /** By the id of the household in which the offer was put off. */
 const postponed = { name: 'earlier-copy-postponed', schema: z.boolean() };
@@ -19,15 +21,17 @@ export function EarlierCopyOffer({ canPostpone = false }: { canPostpone?: boolea
   const { earlierCopies, local } = useData();
   const household = useHousehold();
   const dialog = useDialog();
-  const [carrying, setCarrying] = useState(false);
+  const { backupOn } = useSyncStatus();
+  const syncThenRefresh = useSyncThenRefresh();
+  const { track, busy, failure } = useRequest();
   const { data: offer } = useLiveQuery({
     key: ['earlier-copy', household.id],
-    load: async () => ({
-      pets: listOf(await earlierCopies.petNames()),
-      isPostponed: await local.get(postponed, household.id),
+    load: async (data) => ({
+      belongings: belongingsInWords(await data.earlierCopies.held()),
+      isPostponed: await data.local.get(postponed, household.id),
     }),
   });
-  if (!offer?.pets || (canPostpone && offer.isPostponed)) return null;
+  if (!offer?.belongings || (canPostpone && offer.isPostponed)) return null;
 
   const tell = (work: Promise<void>, done: string) =>
     work.then(
@@ -36,9 +40,9 @@ export function EarlierCopyOffer({ canPostpone = false }: { canPostpone?: boolea
     );
 
   async function carryIn() {
-    setCarrying(true);
-    await tell(earlierCopies.carryIn(), `Added to ${household.name}`);
-    setCarrying(false);
+    if (!(await track(earlierCopies.carryIn()))) return;
+    showToast(`Added to ${household.name}`);
+    await syncThenRefresh();
   }
 
   async function discard() {
@@ -58,11 +62,15 @@ export function EarlierCopyOffer({ canPostpone = false }: { canPostpone?: boolea
     <Card>
       <Heading>From your earlier household</Heading>
       <Note>
-        This device still has the records of {offer.pets}. Bringing them in shares them with
-        everyone in {household.name}.
+        This device still has {offer.belongings}.{' '}
+        {backupOn
+          ? `Bringing them in backs them up, and shares them with everyone in ${household.name}.`
+          : 'They stay on this device while backup is off.'}{' '}
+        {OTHERS_MAY_ERASE}
       </Note>
+      <FailureNotice failure={failure} />
       <Row wrap>
-        <Button label="Bring them in" variant="secondary" grow busy={carrying} onPress={carryIn} />
+        <Button label="Bring them in" variant="secondary" grow busy={busy} onPress={carryIn} />
         {canPostpone ? (
           <Button label="Not now" variant="plain" onPress={postpone} />
         ) : (

@@ -1,8 +1,7 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import HousePlus from 'lucide-react-native/icons/house-plus';
-import { useEffect, useState } from 'react';
-import { usePets } from '../../hooks/use-records';
-import { useSession } from '../../hooks/use-session';
+import { useState } from 'react';
+import { useLiveQuery } from '../../hooks/use-live-query';
 import { FailureNotice } from '../../ui/failure-notice';
 import { ListRow, RowGroup, Section } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
@@ -12,11 +11,10 @@ import { JoinForm } from './join-form';
 import { Members } from './members';
 import { NamesForm } from './names-form';
 import { useDeparture } from './use-departure';
+import { useFreshHousehold } from './use-household';
 
 export function HouseholdScreen() {
-  const session = useSession();
-  useEffect(() => void session.refresh(), [session]);
-
+  useFreshHousehold();
   return (
     <Screen title="Household">
       <EarlierCopyOffer />
@@ -33,12 +31,15 @@ export function HouseholdScreen() {
 }
 
 function WaysOut() {
-  const { data: pets } = usePets();
+  const { data: toBring } = useLiveQuery({
+    key: ['to-bring'],
+    load: ({ earlierCopies }) => earlierCopies.toBring(),
+  });
   const { leave, busy, failure } = useDeparture();
   const [joining, setJoining] = useState(false);
 
-  if (joining && pets) {
-    return <JoinForm petNames={pets.map(({ name }) => name)} onCancel={() => setJoining(false)} />;
+  if (joining && toBring) {
+    return <JoinForm toBring={toBring} onCancel={() => setJoining(false)} />;
   }
   return (
     <>
@@ -48,7 +49,8 @@ function WaysOut() {
         <ListRow
           danger
           icon={DoorOpen}
-          title={busy ? 'Leaving…' : 'Leave household'}
+          title="Leave household"
+          detail={busy ? 'Syncing first…' : undefined}
           onPress={busy ? undefined : leave}
         />
       </RowGroup>

@@ -1,9 +1,25 @@
 import type { Household, Profile } from '@pfs/core/api/account';
-import { MAX_COUNTED } from '../../data/household-data';
-import { countOf } from '../../text/grammar';
+import { MAX_COUNTED, type SyncStatus } from '../../data/household-data';
+import type { Belongings } from '../../data/records/earlier-copies';
+import { countOf, listOf } from '../../text/grammar';
 
-export function countOfChanges(count: number): string {
+/** The one count that screens show: whatever the server lacks, for any reason. Empty for none. */
+export function unsentChanges({ waiting, refused, rejected }: SyncStatus): string {
+  const count = waiting + refused + rejected;
+  if (count === 0) return '';
   return count < MAX_COUNTED ? countOf(count, 'change') : `${MAX_COUNTED}+ changes`;
+}
+
+/** Empty for none. */
+export function belongingsInWords({ petNames, savedScans }: Belongings): string {
+  return listOf([
+    ...(savedScans > 0 ? [countOf(savedScans, 'saved scan')] : []),
+    ...(petNames.length > 0 ? [`the records of ${listOf(petNames)}`] : []),
+  ]);
+}
+
+export function sentences(...parts: (string | false)[]): string {
+  return parts.filter(Boolean).join(' ');
 }
 
 /** What becomes of the household when this user goes. */
@@ -17,8 +33,24 @@ export function fateOf({ name, ownerId, members }: Household, { user, entitlemen
   return `${staying} ${heir.displayName} becomes its owner${lossOfPro}.`;
 }
 
-export function leavingWarning(household: Household, profile: Profile): string {
-  const losesPro = profile.entitlement.source === 'household-owner';
-  const fate = fateOf(household, profile);
-  return losesPro ? `${fate} Its owner’s Pro will no longer cover you.` : fate;
+export const OTHERS_MAY_ERASE =
+  'If someone else deletes their account, what they logged goes with it, unless they choose to leave it.';
+
+export function leavingWarning(
+  household: Household,
+  profile: Profile,
+  { status, withRecords }: { status: SyncStatus; withRecords: boolean },
+): string {
+  const unsent = household.members.length > 1 && unsentChanges(status);
+  return sentences(
+    fateOf(household, profile),
+    profile.entitlement.source === 'household-owner' &&
+      profile.entitlement.active &&
+      'Its owner’s Pro will no longer cover you.',
+    unsent && `The others will never get ${unsent} that this device hasn’t sent.`,
+    withRecords
+      ? 'A copy of the records goes with you.'
+      : 'This device keeps a copy of the records, which you can bring into another household.',
+    household.members.length > 1 && OTHERS_MAY_ERASE,
+  );
 }

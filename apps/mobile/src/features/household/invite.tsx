@@ -1,5 +1,10 @@
 import { updateAccount, type Household } from '@pfs/core/api/account';
-import { createInvite, INVITE_LIFE_HOURS, MAX_MEMBERS } from '@pfs/core/api/households';
+import {
+  cancelInvite,
+  createInvite,
+  INVITE_LIFE_HOURS,
+  MAX_MEMBERS,
+} from '@pfs/core/api/households';
 import ShareIcon from 'lucide-react-native/icons/share';
 import { Platform, Share, StyleSheet } from 'react-native';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -11,6 +16,7 @@ import { Card, Column } from '../../ui/layout';
 import { RowGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Note, Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
 import { BackupToggle } from './backup-toggle';
 import { useHousehold, useProfileChange } from './use-household';
 import { useSyncStatus } from './use-sync-status';
@@ -22,15 +28,16 @@ export function Invite() {
   const { backupOn } = useSyncStatus();
   const { gated } = useProGate();
   const { send, busy, failure } = useProfileChange();
+  const isFull = members.length >= MAX_MEMBERS;
 
-  if (!backupOn) {
+  if (!invite && !backupOn) {
     return (
       <RowGroup>
         <BackupToggle />
       </RowGroup>
     );
   }
-  if (members.length >= MAX_MEMBERS) {
+  if (!invite && isFull) {
     return <Notice message={`A household has at most ${MAX_MEMBERS} members.`} />;
   }
 
@@ -40,6 +47,10 @@ export function Invite() {
     return updated.ok ? api.call(createInvite, {}) : updated;
   }
   const makeCode = () => send(requestCode());
+
+  async function cancel() {
+    if (await send(api.call(cancelInvite, {}))) showToast('That code no longer works');
+  }
 
   return (
     <Card>
@@ -51,13 +62,16 @@ export function Invite() {
           hours.
         </Note>
       )}
-      <Button
-        label={invite ? 'Replace code' : 'Create invite code'}
-        variant={invite ? 'plain' : 'primary'}
-        busy={busy}
-        {...gated(makeCode)}
-      />
-      <FailureNotice failure={failure} onRetry={makeCode} />
+      {backupOn && !isFull && (
+        <Button
+          label={invite ? 'Replace code' : 'Create invite code'}
+          variant={invite ? 'plain' : 'primary'}
+          busy={busy}
+          {...gated(makeCode)}
+        />
+      )}
+      {invite && <Button label="Cancel code" variant="plain" disabled={busy} onPress={cancel} />}
+      <FailureNotice failure={failure} />
     </Card>
   );
 }

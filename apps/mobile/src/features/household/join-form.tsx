@@ -1,30 +1,26 @@
 import { inviteCodeSchema } from '@pfs/core/api/account-fields';
 import { z } from 'zod';
+import type { Belongings } from '../../data/records/earlier-copies';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
-import { listOf } from '../../text/grammar';
 import { Button } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
 import { Form, FormChoice, FormText } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
 import { Card } from '../../ui/layout';
 import { Heading } from '../../ui/text';
+import { belongingsInWords } from './household-text';
 import { useDeparture } from './use-departure';
 
 const schema = z.object({
   code: inviteCodeSchema,
-  withPets: z.boolean('Choose whether your pets come too.'),
+  withRecords: z.boolean('Choose whether your records come too.'),
 });
 
-const PET_CHOICES = [
-  { value: true, label: 'With my pets' },
-  { value: false, label: 'Without them' },
-];
-
-export function JoinForm({ petNames, onCancel }: { petNames: string[]; onCancel: () => void }) {
+export function JoinForm({ toBring, onCancel }: { toBring: Belongings; onCancel: () => void }) {
   const { join, busy, failure } = useDeparture();
-  const hasPets = petNames.length > 0;
+  const belongings = belongingsInWords(toBring);
   const form = useForm({
-    initialValues: { code: '', withPets: hasPets ? null : false },
+    initialValues: { code: '', withRecords: belongings ? null : false },
     schema,
     onSubmit: join,
   });
@@ -43,12 +39,18 @@ export function JoinForm({ petNames, onCancel }: { petNames: string[]; onCancel:
           autoCorrect={false}
           onSubmitEditing={() => void form.submit()}
         />
-        {hasPets && (
+        {belongings !== '' && (
           <FormChoice
-            name="withPets"
+            name="withRecords"
             label="Join"
-            hint={`If you bring ${listOf(petNames)}, everyone there sees their records.`}
-            options={PET_CHOICES}
+            hint={`If you bring ${belongings}, everyone there sees what you bring.`}
+            options={[
+              {
+                value: true,
+                label: toBring.petNames.length > 0 ? 'With my pets' : 'With my scans',
+              },
+              { value: false, label: 'Without them' },
+            ]}
           />
         )}
       </Form>

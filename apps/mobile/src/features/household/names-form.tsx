@@ -1,6 +1,7 @@
 import { updateAccount } from '@pfs/core/api/account';
 import { displayNameSchema, householdNameSchema } from '@pfs/core/api/account-fields';
 import { renameHousehold } from '@pfs/core/api/households';
+import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { useApi, useProfile } from '../../hooks/use-session';
@@ -19,6 +20,7 @@ export function NamesForm() {
   const { user } = useProfile();
   const household = useHousehold();
   const { send, busy, failure } = useProfileChange();
+  const saved = { name: household.name, displayName: user.displayName };
 
   /** An untouched name isn't sent: another member may have changed it since the form opened. */
   async function save({ name, displayName }: z.infer<typeof schema>, nameBefore: string) {
@@ -27,7 +29,7 @@ export function NamesForm() {
   }
 
   const form = useForm({
-    initialValues: { name: household.name, displayName: user.displayName },
+    initialValues: saved,
     schema,
     async onSubmit(values, { resetForm }): Promise<void> {
       if (!(await send(save(values, form.initialValues.name)))) return;
@@ -36,6 +38,9 @@ export function NamesForm() {
     },
   });
   useLeaveGuard(form.dirty);
+
+  const showSavedNames = useEffectEvent(() => form.dirty || form.resetForm({ values: saved }));
+  useEffect(() => void showSavedNames(), [saved.name, saved.displayName, form.dirty]);
   const submit = () => void form.submit();
 
   return (

@@ -1,55 +1,75 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import type { SyncStatus } from '../../data/household-data';
 import { useData } from '../../hooks/use-data';
 import { useProfile, useSession } from '../../hooks/use-session';
 import { listOf } from '../../text/grammar';
 import { useDialog } from '../../ui/dialog';
 import { ListRow } from '../../ui/list-row';
-import { countOfChanges } from './household-text';
+import { belongingsInWords, sentences, unsentChanges } from './household-text';
+import { useBackupCheck } from './use-backup-check';
 import { useEraseDevice } from './use-erase-device';
 
-/** A request that hangs must not keep someone signed in. */
-const LAST_SYNC_WAIT_MS = 5000;
+interface Stakes {
+  isChecked: boolean;
+  unsent: string;
+  earlier: string;
+}
 
-function costOfErasing({ waiting, refused, rejected }: SyncStatus, earlierPets: string[]): string {
-  const unsent = waiting + refused + rejected;
+function costOfErasing({ isChecked, unsent, earlier }: Stakes): string {
   const deviceOnly = listOf([
     'drafts',
     'queued scans',
     'training history',
-    ...earlierPets.map((name) => `the records of ${name} from your earlier household`),
+    ...(earlier ? [`${earlier} from your earlier household`] : []),
   ]);
-  return unsent === 0
-    ? `This household’s records are backed up. Erasing loses ${deviceOnly}.`
-    : `Erasing loses ${countOfChanges(unsent)} not yet backed up, along with ${deviceOnly}. Records that you keep are here when you sign in again.`;
+  if (isChecked && !unsent)
+    return `This household’s records are backed up. Erasing loses ${deviceOnly}.`;
+  return sentences(
+    !isChecked && 'The cloud copy couldn’t be checked, so this device may have the only one.',
+    unsent
+      ? `Erasing loses ${unsent} not yet backed up, along with ${deviceOnly}.`
+      : `Erasing loses ${deviceOnly} in any case.`,
+    'Records that you keep are here when you sign in again.',
+  );
 }
 
 export function SignOutRow() {
   const session = useSession();
   const dialog = useDialog();
   const { user } = useProfile();
-  const { records, sync, earlierCopies } = useData();
+  const { sync, earlierCopies } = useData();
+  const checkBackup = useBackupCheck();
   const eraseDevice = useEraseDevice();
-  const [syncing, setSyncing] = useState(false);
+  const [checking, setChecking] = useState(false);
 
-  async function signOut() {
-    if (syncing) return;
-    setSyncing(true);
-    await Promise.race([
-      records.settleDeletes().then(sync.run, sync.run),
-      new Promise((resolve) => setTimeout(resolve, LAST_SYNC_WAIT_MS)),
-    ]);
-    setSyncing(false);
+  async function readStakes(): Promise<Stakes> {
+    setChecking(true);
+    const { ok: isChecked } = await checkBackup();
+    setChecking(false);
+    const earlier = belongingsInWords(await earlierCopies.held());
+    return { isChecked, unsent: unsentChanges(sync.status.getState()), earlier };
+  }
 
+  async function ask(stakes: Stakes): Promise<'keep' | 'erase' | null> {
     const choice = await dialog.choose({
       title: 'Keep your records on this device?',
-      message: costOfErasing(sync.status.getState(), await earlierCopies.petNames()),
+      message: costOfErasing(stakes),
       choices: [
         { value: 'keep', label: 'Keep and sign out' },
         { value: 'erase', label: 'Erase and sign out', variant: 'danger' },
       ],
     });
+    if (choice !== 'erase' || !stakes.isChecked) return choice;
+
+    // The cloud copy may have been deleted while the question was open.
+    const now = await readStakes();
+    const isNoWorse = now.isChecked && (!now.unsent || now.unsent === stakes.unsent);
+    return isNoWorse ? choice : ask(now);
+  }
+
+  async function signOut() {
+    if (checking) return;
+    const choice = await ask(await readStakes());
     if (choice) await session.signOut();
     if (choice === 'erase') await eraseDevice('Erased from this device');
   }
@@ -58,7 +78,7 @@ export function SignOutRow() {
     <ListRow
       icon={LogOut}
       title="Sign out"
-      detail={syncing ? 'Syncing…' : user.email}
+      detail={checking ? 'Checking your backup…' : user.email}
       onPress={signOut}
     />
   );

@@ -5,7 +5,6 @@ import { useSession } from '../../hooks/use-session';
 import { PRO_NEEDED } from '../../text/saving';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { countOfChanges } from './household-text';
 import { useSyncStatus } from './use-sync-status';
 
 export function SyncNotices() {
@@ -13,11 +12,11 @@ export function SyncNotices() {
   const online = useOnline();
   return (
     <>
-      {refused > 0 && <RefusedNotice count={refused} />}
+      {refused > 0 && <RefusedNotice />}
       {rejected > 0 && (
         <Notice
           tone="warning"
-          title={`${countOfChanges(rejected)} kept on this device only`}
+          title="Some changes are on this device only"
           message="The server is out of date, or your household’s space on it is full. The app tries again each time it starts."
         />
       )}
@@ -32,7 +31,7 @@ export function SyncNotices() {
   );
 }
 
-function RefusedNotice({ count }: { count: number }) {
+function RefusedNotice() {
   const navigation = useNavigation();
   const session = useSession();
 
@@ -43,7 +42,7 @@ function RefusedNotice({ count }: { count: number }) {
     <Notice
       tone="warning"
       title={PRO_NEEDED}
-      message={`This device keeps ${countOfChanges(count)} to send when Pro is active again.`}
+      message="This device keeps them, and sends them when Pro is active again."
     >
       <Button
         label="Renew Pro"

@@ -1,21 +1,14 @@
-import { useData } from '../../hooks/use-data';
-import { usePlatform } from '../../hooks/use-platform';
-import { useProfile } from '../../hooks/use-session';
+import { useProfile, useSession } from '../../hooks/use-session';
 import { showToast } from '../../ui/toast';
 
-/** Erases this account's records and photos. End the session first, so that no screen reads them. */
+/** Erases this account's records and photos. End the session first, which closes them. */
 export function useEraseDevice(): (doneMessage: string) => Promise<void> {
-  const data = useData();
-  const { storage, serverUrl } = usePlatform();
+  const { keptStores } = useSession();
   const { user } = useProfile();
 
-  return async (doneMessage) => {
-    try {
-      await data.close();
-      await storage.erase({ serverUrl, userId: user.id });
-      showToast(doneMessage);
-    } catch {
-      showToast('Couldn’t erase this device’s copy. Clearing the app’s data will.');
-    }
-  };
+  return (doneMessage) =>
+    keptStores.erase(user).then(
+      () => showToast(doneMessage),
+      () => showToast('Couldn’t erase this device’s copy. Clearing the app’s data will.'),
+    );
 }

@@ -5,6 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useEffect } from 'react';
+import { useBackupOn } from '../../hooks/use-backup-on';
 import { usePlatform } from '../../hooks/use-platform';
 import { useGatedAction, useProGate } from '../../hooks/use-pro-gate';
 import { useProfile, useSession } from '../../hooks/use-session';
@@ -19,7 +20,12 @@ import { Screen } from '../../ui/screen';
 import { Heading, Note } from '../../ui/text';
 import { useBilling } from './use-billing';
 
-const BENEFITS = [
+const BACKUP_TERMS = {
+  on: 'Cloud backup turns on when Pro starts, and you can turn it off in Settings',
+  off: 'You turned cloud backup off. With Pro you can turn it on again in Settings',
+};
+
+const benefits = (backupOn: boolean) => [
   {
     icon: ScanBarcode,
     title: 'Scan barcodes and labels',
@@ -33,7 +39,7 @@ const BENEFITS = [
   {
     icon: Cloud,
     title: 'Backup and sharing',
-    detail: 'Cloud backup turns on when Pro starts, and you can turn it off in Settings',
+    detail: BACKUP_TERMS[backupOn ? 'on' : 'off'],
   },
   { icon: MessageCircle, title: 'Assistant', detail: 'Answers about food and feeding' },
   { icon: FileText, title: 'PDF report', detail: 'A history to take to your vet' },
@@ -44,6 +50,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
   const gatedAction = useGatedAction();
   const { isPro } = useProGate();
   const { entitlement } = useProfile();
+  const backupOn = useBackupOn();
 
   useEffect(() => {
     session.report({ event: 'paywall_shown' });
@@ -69,7 +76,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
         />
       )}
       <RowGroup>
-        {BENEFITS.map((benefit) => (
+        {benefits(backupOn).map((benefit) => (
           <ListRow key={benefit.title} {...benefit} />
         ))}
       </RowGroup>

@@ -1,9 +1,12 @@
+import { CODE_LIFE_MINUTES } from '@pfs/core/api/account-fields';
 import { requestSignInCode, signInWithCode } from '@pfs/core/api/auth';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import type { SentCode } from '../../data/session/awaited-code';
 import { useRequest } from '../../hooks/use-request';
 import { useSession } from '../../hooks/use-session';
+import { ResendButton } from '../../parts/resend-button';
 import { Button, IconButton } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
 import { Form, FormEmailedCode } from '../../ui/form/form';
@@ -11,11 +14,7 @@ import { useForm } from '../../ui/form/use-form';
 import { Page } from '../../ui/page';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
-
-export interface SentCode {
-  email: string;
-  requestId: string;
-}
+import { PasteLink } from './emailed-link';
 
 interface CodeStepProps {
   sent: SentCode;
@@ -38,6 +37,7 @@ function useAndroidBack(onBack: () => void) {
 export function CodeStep({ sent: { email, requestId }, onResent, onBack }: CodeStepProps) {
   const session = useSession();
   const { track, busy, failure } = useRequest();
+  const resending = useRequest();
   const form = useForm({
     initialValues: { code: '' },
     schema: signInWithCode.input.pick({ code: true }),
@@ -49,7 +49,7 @@ export function CodeStep({ sent: { email, requestId }, onResent, onBack }: CodeS
   useAndroidBack(onBack);
 
   async function resend() {
-    const reply = await track(session.publicApi.call(requestSignInCode, { email }));
+    const reply = await resending.track(session.publicApi.call(requestSignInCode, { email }));
     if (!reply) return;
     onResent({ email, ...reply });
     showToast('A new code is on its way');
@@ -61,14 +61,17 @@ export function CodeStep({ sent: { email, requestId }, onResent, onBack }: CodeS
       leading={<IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
     >
       <Text>
-        We sent a code to <Text variant="bodyStrong">{email}</Text>. It works for 10 minutes.
+        We sent a code to <Text variant="bodyStrong">{email}</Text>. It works for{' '}
+        {CODE_LIFE_MINUTES} minutes.
       </Text>
       <Form form={form}>
         <FormEmailedCode onSubmitEditing={() => void form.submit()} />
       </Form>
       <Button label="Sign in" busy={busy} onPress={form.submit} />
       <FailureNotice failure={failure} onRetry={form.submit} />
-      <Button label="Send a new code" variant="plain" onPress={resend} />
+      <ResendButton requestId={requestId} busy={resending.busy} onPress={resend} />
+      <FailureNotice failure={resending.failure} />
+      {[failure?.code, resending.failure?.code].includes('rate-limited') && <PasteLink />}
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import Dog from 'lucide-react-native/icons/dog';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import type { SentCode } from '../../data/session/awaited-code';
 import { useRequest } from '../../hooks/use-request';
 import { useSession } from '../../hooks/use-session';
 import { APP_NAME, GENERAL_DISCLAIMER } from '../../text/app';
@@ -18,7 +19,7 @@ import { Notice } from '../../ui/notice';
 import { Page } from '../../ui/page';
 import { Note, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import type { SentCode } from './code-step';
+import { PasteLink } from './emailed-link';
 import { SocialSignIn } from './social-sign-in';
 
 interface EmailStepProps {
@@ -63,6 +64,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
       </Form>
       <Button label="Send code" busy={busy} onPress={form.submit} />
       <FailureNotice failure={failure} onRetry={form.submit} />
+      {failure?.code === 'rate-limited' && <PasteLink />}
       <SocialSignIn onCodeSent={onSent} />
       <Column grow />
       <Note>{GENERAL_DISCLAIMER}</Note>

@@ -4,6 +4,7 @@ import {
   inviteCodeSchema,
 } from '@pfs/core/api/account-fields';
 import { createHousehold, joinHousehold } from '@pfs/core/api/households';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { z } from 'zod';
 import { useRequest } from '../../hooks/use-request';
 import { useApi, useProfile, useSession } from '../../hooks/use-session';
@@ -11,6 +12,8 @@ import { Button } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
 import { Form, FormText } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
+import { ListRow, RowGroup } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
 import { Page } from '../../ui/page';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
@@ -25,7 +28,26 @@ const schema = z.discriminatedUnion('way', [
   z.object({ way: z.literal('join'), displayName: displayNameSchema, code: inviteCodeSchema }),
 ]);
 
-export function FirstHouseholdScreen() {
+function WhatHappened() {
+  const { user, removedFrom } = useProfile();
+  const { lastHousehold } = useSession().keptStores.find(user);
+  if (!removedFrom && !lastHousehold) return null;
+  return (
+    <Notice
+      tone="accent"
+      title={
+        removedFrom ? `The owner of ${removedFrom} removed you` : 'You’re no longer in a household'
+      }
+      message={
+        lastHousehold
+          ? `This device still has its copy of ${lastHousehold.name}. Create or join a household to bring it in, or export or erase it below.`
+          : 'Create a household of your own, or join one with a new code.'
+      }
+    />
+  );
+}
+
+export function FirstHouseholdScreen({ onOpenAccount }: { onOpenAccount: () => void }) {
   const session = useSession();
   const api = useApi();
   const { user } = useProfile();
@@ -37,7 +59,7 @@ export function FirstHouseholdScreen() {
       const profile = await track(
         chosen.way === 'create'
           ? api.call(createHousehold, chosen)
-          : api.call(joinHousehold, chosen),
+          : api.call(joinHousehold, { ...chosen, shown: null }),
       );
       if (profile) session.setProfile(profile);
     },
@@ -58,6 +80,7 @@ export function FirstHouseholdScreen() {
 
   return (
     <Page title="Your household" footer={footer}>
+      <WhatHappened />
       <Text>A household holds your pets. Everyone in it sees the same meals and care.</Text>
       <Segmented
         as="tab"
@@ -89,6 +112,9 @@ export function FirstHouseholdScreen() {
         />
       </Form>
       <FailureNotice failure={failure} onRetry={submit} />
+      <RowGroup>
+        <ListRow icon={UserRound} title="Your account and data" onPress={onOpenAccount} />
+      </RowGroup>
     </Page>
   );
 }

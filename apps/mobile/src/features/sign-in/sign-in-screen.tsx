@@ -1,17 +1,24 @@
 import { useState } from 'react';
-import { CodeStep, type SentCode } from './code-step';
+import type { SentCode } from '../../data/session/awaited-code';
+import { usePlatform } from '../../hooks/use-platform';
+import { useSession } from '../../hooks/use-session';
+import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
+import { OpenedLink } from './emailed-link';
 
 export function SignInScreen() {
-  const [sent, setSent] = useState<SentCode | null>(null);
-  const [changingEmail, setChangingEmail] = useState(false);
+  const { awaitedCode } = useSession();
+  const [link, setLink] = useState(usePlatform().authBrowser.takeEmailedLink);
+  const [sent, setSent] = useState(awaitedCode.get);
+  const [lastEmail, setLastEmail] = useState('');
 
-  function awaitCode(code: SentCode) {
+  function awaitCode(code: SentCode | null) {
+    setLastEmail(sent?.email ?? '');
+    awaitedCode.set(code);
     setSent(code);
-    setChangingEmail(false);
   }
 
-  if (!sent || changingEmail)
-    return <EmailStep initialEmail={sent?.email ?? ''} onSent={awaitCode} />;
-  return <CodeStep sent={sent} onResent={awaitCode} onBack={() => setChangingEmail(true)} />;
+  if (link) return <OpenedLink link={link} onCancel={() => setLink(null)} />;
+  if (!sent) return <EmailStep initialEmail={lastEmail} onSent={awaitCode} />;
+  return <CodeStep sent={sent} onResent={awaitCode} onBack={() => awaitCode(null)} />;
 }

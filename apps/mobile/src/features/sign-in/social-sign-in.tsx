@@ -1,12 +1,12 @@
 import { getSignInOptions, type SocialOutcome } from '@pfs/core/api/auth';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import type { SentCode } from '../../data/session/awaited-code';
 import { useOnline, usePlatform } from '../../hooks/use-platform';
 import { useRequest } from '../../hooks/use-request';
 import { useSession } from '../../hooks/use-session';
 import type { ApiResult } from '../../ports/api';
 import { FailureNotice } from '../../ui/failure-notice';
-import type { SentCode } from './code-step';
 import { ProviderButton } from './provider-button';
 
 /** Offers the providers that the server is set up for. */

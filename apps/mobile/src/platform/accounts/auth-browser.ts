@@ -15,4 +15,5 @@ export const authBrowser: AuthBrowser = {
   },
 
   resume: () => Promise.resolve(null),
+  takeEmailedLink: () => null,
 };

@@ -1,18 +1,20 @@
 import { SOCIAL_RETURN_MARK, startSocialSignIn } from '@pfs/core/api/auth';
+import { SIGN_IN_LINK_MARK } from '@pfs/core/api/sign-in-link';
 import type { AuthBrowser } from '../../ports/accounts';
 import { finishFromReturn, SIGN_IN_CANCELLED } from './social-return';
 
 const SECRET_KEY = 'social-sign-in-secret';
 
 /** Taken as the app loads, before navigation rewrites the address. */
-function takeReturn(): string | null {
-  const { hash, pathname } = location;
-  if (!hash.startsWith(SOCIAL_RETURN_MARK)) return null;
-  history.replaceState(null, '', pathname);
+function takeFragment(mark: string): string | null {
+  const { hash } = location;
+  if (!hash.startsWith(mark)) return null;
+  history.replaceState(null, '', '/');
   return hash;
 }
 
-let unusedReturn = takeReturn();
+let unusedReturn = takeFragment(SOCIAL_RETURN_MARK);
+let unusedLink = takeFragment(SIGN_IN_LINK_MARK);
 
 /** The whole page goes to the provider, since our opener policy cuts a popup off. */
 export const authBrowser: AuthBrowser = {
@@ -35,5 +37,11 @@ export const authBrowser: AuthBrowser = {
     const secret = sessionStorage.getItem(SECRET_KEY);
     sessionStorage.removeItem(SECRET_KEY);
     return finishFromReturn(api, returned, secret);
+  },
+
+  takeEmailedLink() {
+    const link = unusedLink;
+    unusedLink = null;
+    return link;
   },
 };

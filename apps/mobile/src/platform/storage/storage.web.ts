@@ -1,6 +1,6 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
 import { browserPhotoFolder, unlessMissing } from './browser-photo-folder';
 import { oneAtATime } from './one-at-a-time';
+import { makeRoomFor, removeDatabase } from './parked-databases';
 import { openSqlite, storeNameOf } from './sqlite';
 
 const LOCK_NAME = 'pet-food-scanner-storage';
@@ -30,6 +30,7 @@ export const storage = oneAtATime({
     const name = await storeNameOf(owner);
     const root = await navigator.storage.getDirectory();
     const photos = await root.getDirectoryHandle(name, { create: true });
+    await makeRoomFor(photos, root);
     const database = await openSqlite(`${name}.db`);
     // A browser's cost is in the number of file calls more than in their size.
     await database.script('pragma page_size = 32768');
@@ -39,7 +40,7 @@ export const storage = oneAtATime({
     await claimForThisTab();
     const name = await storeNameOf(owner);
     const root = await navigator.storage.getDirectory();
-    await deleteDatabaseAsync(`${name}.db`);
+    await removeDatabase(name);
     await unlessMissing(root.removeEntry(name, { recursive: true }));
   },
 });

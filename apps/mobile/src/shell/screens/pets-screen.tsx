@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { VaccinationNotice } from '../../features/care/vaccination-notice';
 import { EarlierCopyOffer } from '../../features/household/earlier-copy-offer';
+import { NewsNotice } from '../../features/household/news-notice';
 import { SyncStatusLine } from '../../features/household/sync-status-line';
 import { FeedingSummary } from '../../features/journal/feeding-summary';
 import { PetCard } from '../../features/pets/pet-card';
@@ -45,6 +46,7 @@ export function PetsScreen() {
 
   return (
     <Screen title="Pets" actions={actions} refreshControl={refreshControl}>
+      <NewsNotice />
       <EarlierCopyOffer canPostpone />
       <Loaded query={pets}>{(all) => (all.length === 0 ? noPets : <PetList pets={all} />)}</Loaded>
       <SyncStatusLine />

@@ -22,6 +22,7 @@ export interface AccountTables {
     email: string;
     displayName: string;
     backupOn: Generated<boolean>;
+    removedFrom: string | null;
     createdAt: number;
   };
   sessions: { id: Generated<string>; userId: string; expiresAt: number };
@@ -34,6 +35,8 @@ export interface AccountTables {
     codeDigest: string;
     tries: Generated<number>;
     identityToLink: SocialIdentity | null;
+    /** The email's link outlasts its code. */
+    codeExpiresAt: number;
     expiresAt: number;
   };
   socialIdentities: SocialIdentity & { userId: string };
@@ -58,6 +61,13 @@ export interface AccountTables {
     ownerId: string;
     inviteCode: string | null;
     inviteExpiresAt: number | null;
+    erasedRecords: Generated<number>;
+  };
+  earlierDeletes: {
+    userId: string;
+    number: Generated<number>;
+    householdId: string;
+    keys: string[];
   };
   memberships: {
     userId: string;

@@ -7,8 +7,10 @@ import { readUser } from './users';
 export async function readProfile(context: Context, userId: string): Promise<Profile> {
   const { db, clock, models, monitor } = context;
   const now = clock.now();
+  const { removedFrom, ...user } = await readUser(db, userId);
   return {
-    user: await readUser(db, userId),
+    user,
+    removedFrom,
     household: await readHouseholdOf(db, userId, now),
     entitlement: await readEntitlement(db, userId, now),
     services: {

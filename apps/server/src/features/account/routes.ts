@@ -1,6 +1,7 @@
 import {
   deleteAccount,
   getProfile,
+  previewDeletion,
   requestDeletionCode,
   updateAccount,
 } from '@pfs/core/api/account';
@@ -9,7 +10,10 @@ import { clientNetwork } from '../../http/client-network';
 import type { Context } from '../../http/context';
 import { Refused } from '../../http/refusal';
 import { redeemCode, sendCode } from '../auth/emailed-codes';
-import { eraseAccount } from './deletion';
+import { checkShown } from '../households/confirmations';
+import { endInvite } from '../households/invites';
+import { countLosses } from '../sync/erasure-losses';
+import { eraseAccount, readDeletionFacts } from './deletion';
 import { readProfile } from './profile';
 import { readUser, updateUser } from './users';
 
@@ -18,10 +22,16 @@ export function mountAccountRoutes(api: Api, context: Context): void {
 
   api.mount(getProfile, ({ caller }) => readProfile(context, caller.userId));
 
-  api.mount(updateAccount, async ({ input, caller }) => {
-    await updateUser(db, caller.userId, input);
-    return readProfile(context, caller.userId);
+  api.mount(updateAccount, async ({ input, caller: { userId, householdId } }) => {
+    await updateUser(db, userId, input);
+    if (input.backupOn === false && householdId) await endInvite(db, { userId, householdId });
+    return readProfile(context, userId);
   });
+
+  api.mount(previewDeletion, async ({ caller }) => ({
+    profile: await readProfile(context, caller.userId),
+    losses: await countLosses(db, caller.userId),
+  }));
 
   api.mount(requestDeletionCode, async ({ caller, request }) => {
     const { email } = await readUser(db, caller.userId);
@@ -30,9 +40,11 @@ export function mountAccountRoutes(api: Api, context: Context): void {
 
   api.mount(deleteAccount, async ({ input, caller }) => {
     const { email } = await readUser(db, caller.userId);
+    // Also before the code is used up, so that it still works once the user has looked again.
+    await checkShown(input.shown, () => readDeletionFacts(db, caller.userId));
     const proven = await redeemCode(context, { ...input, purpose: 'deletion' });
     if (proven.email !== email) throw new Refused('forbidden', 'That code is for another account.');
-    await eraseAccount(context, caller.userId);
+    await eraseAccount(context, caller.userId, input);
     return {};
   });
 }

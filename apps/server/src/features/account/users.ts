@@ -19,10 +19,13 @@ export async function findOrCreateUser(db: Db, email: string, now: number): Prom
   return id;
 }
 
-export function readUser(db: Db, userId: string): Promise<Profile['user']> {
+export function readUser(
+  db: Db,
+  userId: string,
+): Promise<Profile['user'] & Pick<Profile, 'removedFrom'>> {
   return db
     .selectFrom('users')
-    .select(['id', 'email', 'displayName', 'backupOn'])
+    .select(['id', 'email', 'displayName', 'backupOn', 'removedFrom'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(signedOut);
 }
@@ -30,7 +33,7 @@ export function readUser(db: Db, userId: string): Promise<Profile['user']> {
 export async function updateUser(
   db: Db,
   userId: string,
-  changes: { displayName?: string; backupOn?: boolean },
+  changes: { displayName?: string; backupOn?: boolean; removedFrom?: null },
 ): Promise<void> {
   if (Object.values(changes).every((value) => value === undefined)) return;
   await db.updateTable('users').set(changes).where('id', '=', userId).execute();

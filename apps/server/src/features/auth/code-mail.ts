@@ -1,7 +1,6 @@
+import { CODE_LIFE_MINUTES } from '@pfs/core/api/account-fields';
 import type { Tables } from '../../db/database';
 import type { Mail } from '../../ports/mailer';
-
-export const CODE_LIFE_MINUTES = 10;
 
 export type CodePurpose = Tables['emailedCodes']['purpose'];
 
@@ -18,7 +17,10 @@ const WORDING: Record<CodePurpose, { name: string; action: string; otherwise: st
   },
 };
 
-export function codeMail(to: string, purpose: CodePurpose, code: string): Mail {
+const ABOUT_THE_LINK =
+  'If the app says that there have been too many codes, copy this link into it, or open it to sign in with your browser. It works for an hour:';
+
+export function codeMail(to: string, purpose: CodePurpose, code: string, link: string): Mail {
   const { name, action, otherwise } = WORDING[purpose];
   return {
     to,
@@ -27,6 +29,7 @@ export function codeMail(to: string, purpose: CodePurpose, code: string): Mail {
       `Enter this code in Pet Food Scanner to ${action}:`,
       code,
       `It works once, for ${CODE_LIFE_MINUTES} minutes. If you didn’t ask for it, ${otherwise}.`,
+      ...(purpose === 'sign-in' ? [ABOUT_THE_LINK, link] : []),
     ].join('\n\n'),
   };
 }

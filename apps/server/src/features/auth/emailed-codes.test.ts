@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getProfile } from '@pfs/core/api/account';
-import { requestSignInCode, signInWithCode } from '@pfs/core/api/auth';
+import { requestSignInCode, signInWithCode, signInWithLink } from '@pfs/core/api/auth';
 import { DAY_MS, MINUTE_MS } from '@pfs/core/values/days';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { deleteAccountOf, lastCodeFor } from '../../../test/emailed-code';
@@ -15,10 +15,16 @@ const times = (count, action) =>
 const askFor = (email) => server.client().call(requestSignInCode, { email });
 const enter = ({ requestId, code }) => server.client().call(signInWithCode, { requestId, code });
 const enterWrong = (sent) => enter({ ...sent, code: sent.code === '111111' ? '222222' : '111111' });
+const follow = (link) => server.client().call(signInWithLink, { link });
 
 async function sendCode(email = newAddress()) {
   const { requestId } = await ok(askFor(email));
-  return { email, requestId, code: lastCodeFor(server, email) };
+  return {
+    email,
+    requestId,
+    code: lastCodeFor(server, email),
+    link: /^http.*/m.exec(server.mail[0].text)[0],
+  };
 }
 
 test('an address is one account however it is typed', async () => {
@@ -88,6 +94,35 @@ test('ten misses across codes stop sign-in for a day, but not sessions or deleti
   expect((await enter(await sendCode(user.email))).ok).toBe(true);
 });
 
+test('whatever a stranger asks for or guesses, the link in the newest email signs in, once', async () => {
+  const email = newAddress();
+  let sent;
+  for (let count = 0; count < 10; count++) {
+    sent = await sendCode(email);
+    await times(5, () => enterWrong(sent));
+  }
+  await server.advanceClock(59 * MINUTE_MS);
+  expect((await askFor(email)).code).toBe('rate-limited');
+
+  const wrapped = ` <${sent.link.replace(/.{72}/, '$&\r\n')}>`;
+  expect((await ok(follow(wrapped))).profile.user.email).toBe(email);
+  expect((await follow(sent.link)).code).toBe('invalid');
+});
+
+test('a link opens no other address, needs its own key, and lasts an hour', async () => {
+  const [own, target] = [await sendCode(), await sendCode()];
+  const forged = [
+    own.link.replace(own.email, target.email),
+    target.link.slice(0, -43) + own.link.slice(-43),
+  ];
+  for (const link of forged) expect((await follow(link)).code).toBe('invalid');
+  expect((await follow(own.link.slice(0, -1))).message).toBe(
+    'Paste the whole link from the email.',
+  );
+  await server.advanceClock(60 * MINUTE_MS);
+  expect((await follow(own.link)).code).toBe('invalid');
+});
+
 test('signing in correctly is never counted as a miss', async () => {
   const email = newAddress();
   for (let count = 0; count < 12; count++) {
@@ -114,7 +149,7 @@ test('the reply and the email are alike for known and unknown addresses', async 
   for (const email of [known.email, newAddress()]) {
     expect(await askFor(email)).toEqual({ ok: true, value: { requestId: expect.any(String) } });
   }
-  const [first, second] = server.mail.map(({ text }) => text.replace(/\d{6}/, ''));
+  const [first, second] = server.mail.map(({ text }) => text.replace(/\d{6}|#.*/g, ''));
   expect(first).toBe(second);
 });
 

@@ -1,12 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { CODE_DIGITS } from '@pfs/core/api/account-fields';
+import { CODE_DIGITS, CODE_LIFE_MINUTES } from '@pfs/core/api/account-fields';
+import { signInLink, type SignInLink } from '@pfs/core/api/sign-in-link';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
 import type { SocialIdentity } from '../../db/tables/accounts';
 import type { Context } from '../../http/context';
-import { digest } from '../../http/keys';
+import { digest, type Keys } from '../../http/keys';
 import { refund, spend, type RateLimit } from '../../http/rate-limit';
 import { Refused } from '../../http/refusal';
-import { CODE_LIFE_MINUTES, codeMail, type CodePurpose } from './code-mail';
+import { codeMail, type CodePurpose } from './code-mail';
 
 const TRIES_PER_CODE = 5;
 
@@ -26,6 +27,9 @@ const MISSES_PER_ADDRESS: RateLimit = {
   message: 'Too many wrong codes for this address.',
 };
 
+/** So that when a stranger has used up an address's emails, its owner has a link that works. */
+const LINK_LIFE_MS = CODES_PER_ADDRESS.perMs;
+
 interface CodeRequest {
   email: string;
   purpose: CodePurpose;
@@ -36,26 +40,31 @@ interface CodeRequest {
 /** Limits are kept apart by purpose, so that a stranger's sign-in tries cannot block a deletion. */
 const limitKey = (purpose: CodePurpose, email: string) => `${purpose} ${email}`;
 
+const linkKey = (keys: Keys, requestId: string, email: string) =>
+  digest(keys, 'link', requestId, email);
+
 /** Never looks at the accounts, so its answer cannot tell whether an address has one. */
 export async function sendCode(
   context: Context,
   { email, purpose, network, identityToLink }: CodeRequest,
 ): Promise<{ requestId: string }> {
-  const { db, clock, keys, mailer } = context;
+  const { db, clock, keys, mailer, publicUrl } = context;
   await spend(context, CODES_PER_NETWORK, network);
   await spend(context, CODES_PER_ADDRESS, limitKey(purpose, email));
 
   const id = randomUUID();
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   const codeDigest = digest(keys, id, email, code);
-  const expiresAt = clock.now() + CODE_LIFE_MINUTES * MINUTE_MS;
+  const codeExpiresAt = clock.now() + CODE_LIFE_MINUTES * MINUTE_MS;
+  const expiresAt = clock.now() + LINK_LIFE_MS;
+  const link = signInLink(publicUrl, { requestId: id, key: linkKey(keys, id, email), email });
   await db
     .insertInto('emailedCodes')
-    .values({ id, email, purpose, codeDigest, identityToLink, expiresAt })
+    .values({ id, email, purpose, codeDigest, identityToLink, codeExpiresAt, expiresAt })
     .execute();
 
   try {
-    await mailer.send(codeMail(email, purpose, code));
+    await mailer.send(codeMail(email, purpose, code, link));
   } catch (cause) {
     await refund(context, CODES_PER_ADDRESS, limitKey(purpose, email));
     const message = 'We couldn’t send the email. Check the address, or try again in a moment.';
@@ -79,7 +88,7 @@ export async function redeemCode(
     .where('id', '=', requestId)
     .where('purpose', '=', purpose)
     .where('tries', '<', TRIES_PER_CODE)
-    .where('expiresAt', '>', clock.now())
+    .where('codeExpiresAt', '>', clock.now())
     .returning(['email', 'codeDigest'])
     .executeTakeFirstOrThrow(deadCode);
 
@@ -94,4 +103,21 @@ export async function redeemCode(
     .where('id', '=', requestId)
     .returning(['email', 'identityToLink'])
     .executeTakeFirstOrThrow(deadCode);
+}
+
+/** A stranger may have asked for the email, so a link never ties a social identity to the account. */
+export async function redeemLink(
+  { db, clock, keys }: Context,
+  { requestId, key, email }: SignInLink,
+): Promise<void> {
+  const deadLink = () => new Refused('invalid', 'That link no longer works. Try the newest email.');
+  // Digests of both, so that the time that comparing takes gives nothing away.
+  if (digest(keys, key) !== digest(keys, linkKey(keys, requestId, email))) throw deadLink();
+  await db
+    .deleteFrom('emailedCodes')
+    .where('id', '=', requestId)
+    .where('purpose', '=', 'sign-in')
+    .where('expiresAt', '>', clock.now())
+    .returning('id')
+    .executeTakeFirstOrThrow(deadLink);
 }

@@ -4,7 +4,9 @@ import {
   refreshSession,
   requestSignInCode,
   signInWithCode,
+  signInWithLink,
   signOut,
+  signOutLate,
   socialProviderSchema,
   startSocialSignIn,
 } from '@pfs/core/api/auth';
@@ -15,8 +17,8 @@ import { clientNetwork } from '../../http/client-network';
 import type { Context } from '../../http/context';
 import { spend, type RateLimit } from '../../http/rate-limit';
 import { readBytes } from '../../http/read-input';
-import { redeemCode, sendCode } from './emailed-codes';
-import { endSession, extendSession } from './sessions';
+import { redeemCode, redeemLink, sendCode } from './emailed-codes';
+import { endSession, extendSession, sessionIdClaimedBy } from './sessions';
 import { signIn, signInSocially } from './sign-in';
 import { endFlow, redeemReturnCode, SOCIAL_CALLBACK_PATH, startFlow } from './social-flow';
 
@@ -36,10 +38,21 @@ export function mountAuthRoutes(api: Api, context: Context): void {
     signIn(context, await redeemCode(context, { ...input, purpose: 'sign-in' })),
   );
 
+  api.mount(signInWithLink, async ({ input: { link } }) => {
+    await redeemLink(context, link);
+    return signIn(context, { email: link.email, identityToLink: null });
+  });
+
   api.mount(refreshSession, ({ caller }) => extendSession(context, caller));
 
   api.mount(signOut, async ({ caller }) => {
     await endSession(context.db, caller.sessionId);
+    return {};
+  });
+
+  api.mount(signOutLate, async ({ input }) => {
+    const sessionId = sessionIdClaimedBy(input.unsignedToken);
+    if (sessionId) await endSession(context.db, sessionId);
     return {};
   });
 }

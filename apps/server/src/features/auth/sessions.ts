@@ -1,5 +1,7 @@
 import type { SignedIn } from '@pfs/core/api/auth';
 import { DAY_MS } from '@pfs/core/values/days';
+import { idSchema } from '@pfs/core/values/schemas';
+import jwt from 'jsonwebtoken';
 import type { Db } from '../../db/database';
 import type { Caller } from '../../http/access';
 import type { Context } from '../../http/context';
@@ -59,4 +61,13 @@ export async function markSessionsErased(transaction: Db, userId: string): Promi
   const columns = ['id', 'expiresAt'] as const;
   const sessions = transaction.selectFrom('sessions').select(columns).where('userId', '=', userId);
   await transaction.insertInto('erasedSessions').columns(columns).expression(sessions).execute();
+}
+
+/** Proves nothing but that the sender knows the session's id, which only its token holds. */
+export function sessionIdClaimedBy(token: string): string | null {
+  try {
+    return idSchema.parse(jwt.decode(token, { json: true })?.sid);
+  } catch {
+    return null;
+  }
 }

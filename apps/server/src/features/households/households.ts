@@ -1,5 +1,5 @@
 import type { Household } from '@pfs/core/api/account';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { Db, Tables } from '../../db/database';
 import { notAMember, type Member } from '../../http/access';
 import { recordRevocation } from '../revocations/record';
@@ -24,6 +24,9 @@ export function membersOf(db: Db, householdId: string): Promise<Household['membe
     .execute();
 }
 
+const HAS_CLOUD_COPY = sql<boolean>`exists (
+  select from records where records.household_id = households.id and cells is not null)`;
+
 export async function readHouseholdOf(
   db: Db,
   userId: string,
@@ -33,6 +36,7 @@ export async function readHouseholdOf(
     .selectFrom('households')
     .innerJoin('memberships', 'memberships.householdId', 'households.id')
     .select(['id', 'name', 'ownerId', 'inviteCode as code', 'inviteExpiresAt as expiresAt'])
+    .select(['erasedRecords', HAS_CLOUD_COPY.as('hasCloudCopy')])
     .where('userId', '=', userId)
     .executeTakeFirst();
   if (!row) return null;

@@ -45,6 +45,12 @@ export async function renewInvite(db: Db, member: Member, now: number): Promise<
   }
 }
 
+export function endInvite(db: Db, member: Pick<Member, 'userId' | 'householdId'>): Promise<void> {
+  return changeHousehold(db, member, (transaction) =>
+    updateHousehold(transaction, member.householdId, NO_INVITE),
+  );
+}
+
 export async function findInvitingHousehold(
   context: Context,
   { code, userId, network }: { code: string; userId: string; network: string },

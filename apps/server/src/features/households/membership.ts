@@ -1,9 +1,12 @@
+import type { Roster } from '@pfs/core/api/account';
 import { MAX_MEMBERS } from '@pfs/core/api/households';
 import type { Db } from '../../db/database';
 import type { Member } from '../../http/access';
 import { Refused } from '../../http/refusal';
 import { lockUser, updateUser } from '../account/users';
 import { recordRevocation } from '../revocations/record';
+import { checkShown, readRoster } from './confirmations';
+import { keepDeletesFor } from './earlier-deletes';
 import {
   changeHousehold,
   householdIdOf,
@@ -18,6 +21,12 @@ interface Newcomer {
   displayName?: string;
 }
 
+interface Guest extends Newcomer {
+  householdId: string;
+  code: string;
+  shown?: Roster;
+}
+
 export function foundHousehold(
   db: Db,
   { userId, displayName, name }: Newcomer & { name: string },
@@ -25,7 +34,7 @@ export function foundHousehold(
 ): Promise<string> {
   return db.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
-    await updateUser(transaction, userId, { displayName });
+    await updateUser(transaction, userId, { displayName, removedFrom: null });
     // A request repeated after a lost reply finds the household that it made.
     const existingId = await householdIdOf(transaction, userId);
     if (existingId) return existingId;
@@ -45,7 +54,7 @@ export function foundHousehold(
 
 export function acceptInvite(
   db: Db,
-  { userId, displayName, householdId, code }: Newcomer & { householdId: string; code: string },
+  { userId, displayName, householdId, code, shown }: Guest,
   now: number,
 ): Promise<void> {
   return db.transaction().execute(async (transaction) => {
@@ -54,13 +63,13 @@ export function acceptInvite(
     const locked = await lockHouseholds(transaction, [householdId, formerId ?? householdId]);
     if (locked.find(({ id }) => id === householdId)?.inviteCode !== code) throw deadInvite();
 
-    await updateUser(transaction, userId, { displayName, backupOn: true });
+    await updateUser(transaction, userId, { displayName, backupOn: true, removedFrom: null });
     if (formerId === householdId) return;
 
     if ((await membersOf(transaction, householdId)).length >= MAX_MEMBERS) {
       throw new Refused('conflict', `That household is full: it has ${MAX_MEMBERS} members.`);
     }
-    await leaveAnyHousehold(transaction, userId);
+    await leaveAnyHousehold(transaction, userId, shown);
     await transaction
       .insertInto('memberships')
       .values({ userId, householdId, joinedAt: now })
@@ -71,16 +80,22 @@ export function acceptInvite(
 async function endMembership(transaction: Db, householdId: string, userId: string) {
   if ((await householdIdOf(transaction, userId)) !== householdId) return false;
   await recordRevocation(transaction, 'membership', userId);
+  await keepDeletesFor(transaction, userId, householdId);
   await transaction.deleteFrom('memberships').where('userId', '=', userId).execute();
   return true;
 }
 
-export async function leaveAnyHousehold(transaction: Db, userId: string): Promise<void> {
+export async function leaveAnyHousehold(
+  transaction: Db,
+  userId: string,
+  shown?: Roster,
+): Promise<void> {
   await lockUser(transaction, userId);
   const householdId = await householdIdOf(transaction, userId);
+  const [household] = householdId ? await lockHouseholds(transaction, [householdId]) : [];
+  await checkShown(shown, () => readRoster(transaction, userId));
   if (!householdId) return;
 
-  const [household] = await lockHouseholds(transaction, [householdId]);
   await endMembership(transaction, householdId, userId);
   if (household?.ownerId !== userId) return;
 
@@ -89,8 +104,8 @@ export async function leaveAnyHousehold(transaction: Db, userId: string): Promis
   else await transaction.deleteFrom('households').where('id', '=', householdId).execute();
 }
 
-export function expelMember(db: Db, caller: Member, userId: string): Promise<void> {
-  return changeHousehold(db, caller, async (transaction, role) => {
+export async function expelMember(db: Db, caller: Member, userId: string): Promise<void> {
+  await changeHousehold(db, caller, async (transaction, role) => {
     if (role !== 'owner') {
       throw new Refused('forbidden', 'Only the household’s owner can remove a member.');
     }
@@ -103,4 +118,7 @@ export function expelMember(db: Db, caller: Member, userId: string): Promise<voi
     // The removed member knows the code.
     await updateHousehold(transaction, caller.householdId, NO_INVITE);
   });
+  // After the commit, since a user's lock is never taken under a household's.
+  const name = db.selectFrom('households').select('name').where('id', '=', caller.householdId);
+  await db.updateTable('users').set({ removedFrom: name }).where('id', '=', userId).execute();
 }

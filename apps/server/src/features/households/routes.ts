@@ -1,6 +1,8 @@
 import {
+  cancelInvite,
   createHousehold,
   createInvite,
+  getEarlierDeletes,
   joinHousehold,
   leaveHousehold,
   removeMember,
@@ -12,8 +14,9 @@ import type { Context } from '../../http/context';
 import { Refused } from '../../http/refusal';
 import { readProfile } from '../account/profile';
 import { readUser } from '../account/users';
+import { readEarlierDeletes } from './earlier-deletes';
 import { changeHousehold, updateHousehold } from './households';
-import { findInvitingHousehold, renewInvite } from './invites';
+import { endInvite, findInvitingHousehold, renewInvite } from './invites';
 import { acceptInvite, expelMember, foundHousehold, leaveAnyHousehold } from './membership';
 import { tidyPhotos } from './tidy-photos';
 
@@ -39,6 +42,11 @@ export function mountHouseholdRoutes(api: Api, context: Context): void {
     return readProfile(context, caller.userId);
   });
 
+  api.mount(cancelInvite, async ({ caller }) => {
+    await endInvite(db, caller);
+    return readProfile(context, caller.userId);
+  });
+
   api.mount(joinHousehold, async ({ input, caller, request }) => {
     const { userId, householdId: formerId } = caller;
     const guess = { code: input.code, userId, network: clientNetwork(request) };
@@ -48,11 +56,17 @@ export function mountHouseholdRoutes(api: Api, context: Context): void {
     return readProfile(context, userId);
   });
 
-  api.mount(leaveHousehold, async ({ caller: { userId, householdId } }) => {
-    await db.transaction().execute((transaction) => leaveAnyHousehold(transaction, userId));
+  api.mount(leaveHousehold, async ({ input, caller: { userId, householdId } }) => {
+    await db
+      .transaction()
+      .execute((transaction) => leaveAnyHousehold(transaction, userId, input.shown));
     await tidyPhotos(context, [householdId]);
     return readProfile(context, userId);
   });
+
+  api.mount(getEarlierDeletes, async ({ input, caller }) => ({
+    keys: await readEarlierDeletes(db, caller.userId, input.householdId),
+  }));
 
   api.mount(removeMember, async ({ input, caller }) => {
     await expelMember(db, caller, input.userId);

@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useData } from './use-data';
+
+export function useBackupOn(): boolean {
+  return useStore(useData().sync.status, ({ backupOn }) => backupOn);
+}

@@ -1,0 +1,41 @@
+import type { Losses } from '@pfs/core/api/account';
+import { RECORD_TYPES } from '@pfs/core/sync/record-types';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/database';
+
+export const TYPES_THAT_STAY = Object.entries(RECORD_TYPES)
+  .filter(([, { belongsTo }]) => belongsTo === 'household')
+  .map(([type]) => type);
+
+/** Of `records`: the user's own, which others can see. */
+export function isSharedBy(userId: string) {
+  return sql`author_id = ${userId} and cells is not null and not private and type <> all(${TYPES_THAT_STAY})`;
+}
+
+/**
+ * A pet's weight is its newest weighing, so that one stays whoever logged it. The cells are matched
+ * as text: PostgreSQL's JSON refuses a NUL, with which one member could block another's deletion.
+ */
+export function isNewestWeighingIn(householdIds: RawBuilder<unknown> | string) {
+  return sql`(household_id, type, id) in (
+    select distinct on (household_id, pet_id) household_id, type, id from records
+    where household_id in (${householdIds}) and type = 'care' and cells like '%"kind":"weight"%'
+    order by household_id, pet_id,
+      substring(cells from '"at":\\[\\d+,(\\d{1,16})\\]')::bigint desc nulls last, id desc)`;
+}
+
+/** A record that has been brought into several households counts once. */
+export async function countLosses(db: Db, userId: string): Promise<Losses> {
+  const othersSeeIt = sql`household_id in (select household_id from memberships where user_id <> ${userId})`;
+  const writtenIn = sql`select household_id from records where author_id = ${userId}`;
+  const counts = sql<Losses>`(
+    select count(*) filter (where type = 'meal') as meals,
+           count(*) filter (where type <> 'meal' and pet_id is not null) as entries,
+           count(*) filter (where pet_id is null) as scans,
+           (select count(distinct id) from media where uploader_id = ${userId} and ${othersSeeIt}) as photos
+    from (
+      select distinct type, id, pet_id from records
+      where ${isSharedBy(userId)} and ${othersSeeIt} and not ${isNewestWeighingIn(writtenIn)}
+    ) as lost)`;
+  return db.selectFrom(counts.as('counts')).selectAll().executeTakeFirstOrThrow();
+}
