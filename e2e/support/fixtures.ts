@@ -47,11 +47,17 @@ interface Fixtures {
   newDevice: (options?: BrowserContextOptions) => Promise<Page>;
 }
 
+interface WorkerFixtures {
+  database: { create: typeof createScratchDatabase };
+  server: DevServer;
+}
+
 /** Runs against the real server and a database of its own. Any console error or outside request fails a test. */
-export const test = base.extend<Fixtures, { server: DevServer }>({
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  database: [{ create: createScratchDatabase }, { scope: 'worker', option: true }],
   server: [
-    async ({ browserName }, provide) => {
-      const database = await createScratchDatabase();
+    async ({ browserName, database: { create } }, provide) => {
+      const database = await create();
       const dataDir = await mkdtemp(join(tmpdir(), `pfs-${browserName}-`));
       const server = await startDevServer({
         databaseUrl: database.url,

@@ -1,4 +1,6 @@
+import { RECORD_TYPES } from '@pfs/core/sync/record-types';
 import { expect } from 'vitest';
+import { memberKeysOf } from './record-samples';
 
 interface FieldWrite {
   value: unknown;
@@ -9,10 +11,11 @@ interface FieldWrite {
 }
 
 interface History {
+  type: string;
   petId: string;
   authorId: string;
   deleted: boolean;
-  tags: Set<string>;
+  members: Set<string>;
   fields: Map<string, FieldWrite[]>;
 }
 
@@ -29,8 +32,15 @@ export function expectedRecords() {
   return {
     of: (id: string) => histories.get(id),
 
-    created(id: string, petId: string, authorId: string) {
-      histories.set(id, { petId, authorId, deleted: false, tags: new Set(), fields: new Map() });
+    created(type: string, id: string, record, authorId: string) {
+      histories.set(id, {
+        type,
+        petId: record.petId ?? id,
+        authorId,
+        deleted: false,
+        members: new Set(memberKeysOf(type, record)),
+        fields: new Map(),
+      });
     },
 
     wrote(id: string, field: string, write: FieldWrite) {
@@ -38,16 +48,19 @@ export function expectedRecords() {
       fields.set(field, [...(fields.get(field) ?? []), write]);
     },
 
-    check(records) {
+    check(records, readerId: string) {
       const living = [...histories].filter(
-        ([, { deleted, petId }]) => !deleted && !histories.get(petId).deleted,
+        ([, { type, deleted, petId, authorId }]) =>
+          !deleted &&
+          !histories.get(petId).deleted &&
+          (RECORD_TYPES[type].belongsTo !== 'private' || authorId === readerId),
       );
       expect(records.map(({ id }) => id).sort()).toEqual(living.map(([id]) => id).sort());
 
       for (const record of records) {
-        const { authorId, tags, fields } = histories.get(record.id);
+        const { type, authorId, members, fields } = histories.get(record.id);
         expect(record).toMatchObject({ authorId, syncState: 'synced' });
-        expect(new Set(record.sensitivities)).toEqual(tags);
+        expect(new Set(memberKeysOf(type, record))).toEqual(members);
         for (const [field, writes] of fields) {
           expect(possibleValues(writes)).toContain(record[field]);
         }

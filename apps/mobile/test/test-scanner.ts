@@ -35,6 +35,18 @@ const barcodeReader: BarcodeReader = {
   },
 };
 
+async function printIn(photo: Photo) {
+  const { text } = shownIn(photo);
+  const path: Path = [
+    { x: 100, y: 100 },
+    { x: 600, y: 100 },
+  ];
+  return { width: 700, height: 200, lines: text ? [{ text, height: 20, path }] : [] };
+}
+
+/** They read the pictures that `photoShowing` makes. */
+export const RECOGNISERS = { barcodeReader, ocr: { prepare: async () => true, read: printIn } };
+
 function wait(ms: number, signal: AbortSignal) {
   return new Promise((resolve, reject) => {
     setTimeout(resolve, ms);
@@ -68,12 +80,7 @@ export async function openScanner({ storage = memoryStorage(), online: startsOnl
     prepare: vi.fn<Ocr['prepare']>(async () => true),
     read: vi.fn<Ocr['read']>(async (photo, { signal }) => {
       if (scanner.readingMs > 0) await wait(scanner.readingMs, signal);
-      const { text } = shownIn(photo);
-      const path: Path = [
-        { x: 100, y: 100 },
-        { x: 600, y: 100 },
-      ];
-      return { width: 700, height: 200, lines: text ? [{ text, height: 20, path }] : [] };
+      return printIn(photo);
     }),
   };
 

@@ -1,5 +1,5 @@
 import { foodWordsIn } from '../vocabulary/food-words';
-import { holdsUnknownFood, isRecognised, isUnknownFood } from '../vocabulary/mentions';
+import { holdsUnknownFood, isRecognised } from '../vocabulary/mentions';
 import { meaningOfTag } from '../vocabulary/sensitivity-tags';
 import { isNotFood } from '../vocabulary/tag-kinds';
 import { keyOfItem } from './coverage';
@@ -7,8 +7,6 @@ import { findInIngredients, subjectOf, type Eater, type Finding } from './findin
 import type { Food } from './food';
 import { allListed, hasIngredients, type Product } from './product';
 import { cautionFor, type Reason } from './reasons';
-
-const MAIN_INGREDIENT_COUNT = 10;
 
 function findOutsideList(items: readonly string[], pet: Eater): Finding[] {
   return findInIngredients(items, pet).map((finding) => ({ ...finding, position: null }));
@@ -71,9 +69,7 @@ function unknownTags({ sensitivities }: Eater): Reason[] {
 
 /** An ingredient that the vocabulary lacks could be another name for a sensitivity. */
 function unknownItemsIn({ ingredients }: Product): string[] {
-  return ingredients.filter((item, index) =>
-    (index < MAIN_INGREDIENT_COUNT ? holdsUnknownFood : isUnknownFood)(item),
-  );
+  return ingredients.filter(holdsUnknownFood);
 }
 
 export function hasReadableList({ product }: Food): boolean {

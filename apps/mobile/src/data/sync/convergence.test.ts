@@ -1,11 +1,13 @@
+import { RECORD_TYPES } from '@pfs/core/sync/record-types';
 import { backUpHousehold } from '@pfs/server/test/household-backup';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
 import { add, edit, remove } from '../../../test/edit-records';
 import { expectedRecords } from '../../../test/expected-records';
+import { memberKeysOf, RECORD_SAMPLES } from '../../../test/record-samples';
 import { serverForThisFile } from '../../../test/shared-household';
 import { NETWORKS, openDevice, syncInTurn } from '../../../test/test-device';
+import { EVERY_RECORD_TYPE } from '../records/topics';
 
 const RUNS = Number(process.env.SYNC_RUNS ?? 15);
 const YEAR_MS = 365 * 86_400_000;
@@ -24,10 +26,11 @@ async function createWorld() {
 }
 
 /** Ids follow the steps, so that a seed replays exactly. */
-async function create(world, { device, member }, type, fields) {
+async function create(world, { device, member }, type, petId?) {
+  const fields = RECORD_SAMPLES[type].create(petId);
   const id = `00000000-0000-4000-8000-${String(++world.serial).padStart(12, '0')}`;
   await add(device, type, fields, id);
-  world.expected.created(id, fields.petId ?? id, member.id);
+  world.expected.created(type, id, fields, member.id);
 }
 
 /** Acts on one of the records that the phone shows, if it shows any. */
@@ -36,11 +39,34 @@ const onOne = (type, act) => async (world, phone, choice) => {
   if (records.length > 0) await act(world, phone, records[choice % records.length]);
 };
 
-const editing = (type, field, valueOf) =>
+/** Takes the step on a type that it suits, each in turn as `choice` grows. */
+const onAnyType = (suits, step) => (world, phone, choice) => {
+  const types = EVERY_RECORD_TYPE.filter((type) => suits(RECORD_SAMPLES[type], type));
+  return step(types[choice % types.length])(world, phone, Math.floor(choice / types.length));
+};
+
+const creating = (type) => onOne('pet', (world, phone, pet) => create(world, phone, type, pet.id));
+
+const editing = (type) =>
   onOne(type, async (world, { device, wellTimed }, record) => {
-    const value = valueOf(++world.serial);
+    const [[field, value]] = Object.entries(RECORD_SAMPLES[type].edit(++world.serial));
     await edit(device, type, record.id, { [field]: value });
     world.expected.wrote(record.id, field, { value, replaced: record[field], wellTimed });
+  });
+
+const addingMember = (type) =>
+  onOne(type, async (world, { device }, record) => {
+    const { field, make } = RECORD_SAMPLES[type].members;
+    const key = `Member ${++world.serial}`;
+    await edit(device, type, record.id, { [field]: [...record[field], make(key)] });
+    world.expected.of(record.id).members.add(key);
+  });
+
+const removingMember = (type) =>
+  onOne(type, async (world, { device }, record) => {
+    const { field } = RECORD_SAMPLES[type].members;
+    await edit(device, type, record.id, { [field]: record[field].slice(1) });
+    world.expected.of(record.id).members.delete(memberKeysOf(type, record)[0]);
   });
 
 const deleting = (type) =>
@@ -57,34 +83,16 @@ const syncing = (network) => async (_world, phone) => {
   if (!phone.device.status().failure) phone.wellTimed = true;
 };
 
-const renamePet = editing('pet', 'name', (serial) => `Name ${serial}`);
+const renamePet = editing('pet');
 
 /** Each step, and how often it is taken. A phone is offline between its syncs. */
 const STEPS = {
-  addPet: [1, (world, phone) => create(world, phone, 'pet', samplePet())],
-  logMeal: [
-    4,
-    onOne('pet', (world, phone, pet) => create(world, phone, 'meal', sampleMeal(pet.id))),
-  ],
-  renamePet: [5, renamePet],
-  weighPet: [3, editing('pet', 'weightKg', (serial) => 5 + serial / 10)],
-  noteMeal: [3, editing('meal', 'note', (serial) => `Note ${serial}`)],
-  addSensitivity: [
-    4,
-    onOne('pet', async (world, { device }, { id, sensitivities }) => {
-      const tag = `Tag ${++world.serial}`;
-      await edit(device, 'pet', id, { sensitivities: [...sensitivities, tag] });
-      world.expected.of(id).tags.add(tag);
-    }),
-  ],
-  removeSensitivity: [
-    1,
-    onOne('pet', async (world, { device }, { id, sensitivities: [tag, ...rest] }) => {
-      await edit(device, 'pet', id, { sensitivities: rest });
-      world.expected.of(id).tags.delete(tag);
-    }),
-  ],
-  deleteMeal: [2, deleting('meal')],
+  create: [5, onAnyType(() => true, creating)],
+  edit: [8, onAnyType((sample) => sample.edit, editing)],
+  renamePet: [4, renamePet],
+  addMember: [6, onAnyType((sample) => sample.members, addingMember)],
+  removeMember: [3, onAnyType((sample) => sample.members, removingMember)],
+  delete: [2, onAnyType((_sample, type) => type !== 'pet', deleting)],
   deletePet: [1, deleting('pet')],
   sync: [10, syncing(NETWORKS.working)],
   dropRequest: [1, syncing(NETWORKS.down)],
@@ -142,15 +150,26 @@ const steps = fc.array(
   { maxLength: 120, size: 'max' },
 );
 
-async function recordsOn({ records }) {
-  return [...(await records.list('pet')), ...(await records.list('meal'))];
+/** The members of a set may be in any order. */
+async function recordsOn({ records }, types = EVERY_RECORD_TYPE) {
+  const lists = await Promise.all(types.map((type) => records.list(type)));
+  return types.flatMap((type, index) => {
+    const { field, keyOf } = RECORD_SAMPLES[type].members ?? {};
+    const sorted = (record) => ({
+      ...record,
+      [field]: record[field].toSorted((one, other) => keyOf(one).localeCompare(keyOf(other))),
+    });
+    return field ? lists[index].map(sorted) : lists[index];
+  });
 }
+
+const SHARED_TYPES = EVERY_RECORD_TYPE.filter((type) => RECORD_TYPES[type].belongsTo !== 'private');
 
 async function endsInAgreement(script) {
   const world = await createWorld();
   const devices = () => world.phones.map(({ device }) => device);
-  await create(world, world.phones[0], 'pet', samplePet());
-  await create(world, world.phones[0], 'pet', samplePet());
+  await create(world, world.phones[0], 'pet');
+  for (const type of EVERY_RECORD_TYPE) await creating(type)(world, world.phones[0], 0);
   await syncInTurn(...devices());
 
   try {
@@ -162,12 +181,15 @@ async function endsInAgreement(script) {
 
     await server.setPro(world.owner, true);
     await syncInTurn(...devices());
-    world.phones.push({ device: await openDevice(server, world.owner) });
+    world.phones.push({ member: world.owner, device: await openDevice(server, world.owner) });
     await syncInTurn(...devices());
 
-    const [records, ...others] = await Promise.all(devices().map(recordsOn));
+    const [records, ...others] = await Promise.all(
+      devices().map((device) => recordsOn(device, SHARED_TYPES)),
+    );
     expect(others).toEqual([records, records, records]);
-    world.expected.check(records);
+    for (const { device, member } of world.phones)
+      world.expected.check(await recordsOn(device), member.id);
     const isFromTheFuture = ({ updatedAt }) => updatedAt > server.clock.now() + 1000;
     expect(records.filter(isFromTheFuture)).toEqual([]);
   } finally {
@@ -176,7 +198,7 @@ async function endsInAgreement(script) {
 }
 
 it(
-  'three phones and a new one agree, with no edit or sensitivity lost and no delete undone',
+  'three phones and a new one agree on every type of record, with no edit or member lost and no delete undone',
   { timeout: 60_000 + RUNS * 5000 },
   () => fc.assert(fc.asyncProperty(steps, endsInAgreement), { numRuns: RUNS, unbiased: true }),
 );
