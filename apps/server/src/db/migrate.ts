@@ -7,6 +7,7 @@ import * as restores from './migrations/0004-restores';
 import * as answerReports from './migrations/0005-answer-reports';
 import * as catalogueIndex from './migrations/0006-catalogue-index';
 import * as departures from './migrations/0007-departures';
+import * as recordFormat2 from './migrations/0008-record-format-2';
 import { certificateAdvice } from './tls';
 
 export const MIGRATIONS: Record<string, Migration> = {
@@ -17,6 +18,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005-answer-reports': answerReports,
   '0006-catalogue-index': catalogueIndex,
   '0007-departures': departures,
+  '0008-record-format-2': recordFormat2,
 };
 
 /** One transaction under an advisory lock, so servers that start together migrate once. */
