@@ -113,6 +113,10 @@ const ROUTES = {
     pro('ok'),
     () => ({ jpegBase64: Buffer.from(TINY_JPEG).toString('base64'), modelConsent: true }),
   ],
+  'POST /api/assistant/reports': [
+    members('ok'),
+    () => ({ answerId: randomUUID(), reason: 'wrong', question: 'Why?', answer: 'Because.' }),
+  ],
   'POST /api/assistant/questions': [
     pro('unavailable'),
     () => ({ question: 'How much should she eat?', earlier: [], pet }),

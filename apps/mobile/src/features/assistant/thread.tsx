@@ -14,7 +14,7 @@ import { Loaded } from '../../ui/states';
 import { space } from '../../ui/theme';
 import { Introduction } from './introduction';
 import { Message, OpenTurn } from './messages';
-import { turnsOf } from './turns';
+import { isAlarm, turnsOf } from './turns';
 import { useChat } from './use-chat';
 
 const MESSAGES_PER_PAGE = 30;
@@ -35,7 +35,7 @@ export function Thread({ pet, above, below }: ThreadProps) {
   );
   const awaitedIds = useStore(chat.store, (state) => state.awaitedIds);
   const scroller = useRef<ScrollView>(null);
-  const revealed = useRef<string>(undefined);
+  const revealed = useRef(new Set<string>());
   const [limit, setLimit] = useState(MESSAGES_PER_PAGE);
   const thread = useLiveQuery({
     key: ['chat', petId, limit],
@@ -46,8 +46,8 @@ export function Thread({ pet, above, below }: ThreadProps) {
 
   /** Once for each turn, and to its top: the end would hide the start of a long reply. */
   function reveal(key: string, { nativeEvent }: LayoutChangeEvent) {
-    if (revealed.current === key) return;
-    revealed.current = key;
+    if (revealed.current.has(key)) return;
+    revealed.current.add(key);
     scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.sm, animated: false });
   }
 
@@ -68,7 +68,9 @@ export function Thread({ pet, above, below }: ThreadProps) {
         {turns.map((turn) => (
           <Column
             key={turn.key}
-            onLayout={(event) => turn === turns.at(-1) && reveal(turn.key, event)}
+            onLayout={(event) =>
+              (turn === turns.at(-1) || isAlarm(turn)) && reveal(turn.key, event)
+            }
           >
             {'question' in turn ? (
               <OpenTurn question={turn.question} awaited={turn.awaited} pet={pet} />

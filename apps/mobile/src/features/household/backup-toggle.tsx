@@ -12,7 +12,7 @@ function describe(backupOn: boolean, isPro: boolean, hasInvite: boolean): string
   if (!backupOn) return 'Off. New records stay on this device, and sharing is disabled.';
   return isPro
     ? 'Records and photos are kept on the server and shared with your household.'
-    : 'Paused until Pro is active. You still get your records, and deletes still go through.';
+    : 'Paused until Pro is active. You still get your records, and deletes and your vet’s number still go through.';
 }
 
 export function BackupToggle() {

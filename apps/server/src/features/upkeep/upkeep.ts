@@ -18,6 +18,7 @@ const EXPIRING_TABLES = [
   'erasedSessions',
   'revocationJobs',
   'revocations',
+  'answerReports',
 ] as const;
 
 async function removeExpiredRows({ db, clock }: Context): Promise<void> {
