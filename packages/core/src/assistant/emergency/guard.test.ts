@@ -94,6 +94,10 @@ const EVERYDAY = {
   'a general question': [
     'is chocolate really that bad for dogs',
     'what are the signs of bloat',
+    'And can he have raisins?',
+    'What about grapes?',
+    'Is garlic ok?',
+    'he has a sensitive stomach',
     'can raw feeding cause seizures',
     'what should i do if he ever eats grapes',
   ],

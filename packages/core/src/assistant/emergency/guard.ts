@@ -9,13 +9,16 @@ import { INJURY } from './signs/injury';
 import { POISONING } from './signs/poisoning';
 import { shows, wordsOfSign, type Sign } from './signs/sign';
 import { MILD_SYMPTOMS, SERIOUS_SYMPTOMS } from './signs/symptoms';
+import { PET } from './signs/wording';
 import { createSpeller } from './spelling';
 import { namesPoison, swallowedDanger, SWALLOWING_WORDS } from './swallowed';
-import type { Terms } from './terms';
+import { terms, type Terms } from './terms';
 import { wordsOf } from './words';
 
 /** Any one of these is an emergency. */
 const SIGNS = [...ASKING, ...POISONING, ...ILLNESS, ...INJURY];
+
+const ANY_PET = terms(PET);
 
 const POINTS_IF_SERIOUS = 2;
 const POINTS_FOR_AN_ALARM = 3;
@@ -37,8 +40,10 @@ function addsUp(reading: Reading, species: readonly Species[], hasPoison: boolea
   const isUnexplained = isUnfamiliar && !mentions(MINOR_COMPLAINTS) && reassurances === 0;
   if (isUnexplained && reading.reported(VITALS).length > 0) return true;
 
-  const serious = count(SERIOUS_SYMPTOMS) + Number(hasPoison);
-  const symptoms = POINTS_IF_SERIOUS * serious + count(MILD_SYMPTOMS);
+  const shown = POINTS_IF_SERIOUS * count(SERIOUS_SYMPTOMS) + count(MILD_SYMPTOMS);
+  // "Is garlic OK?" names a poison, but no pet that had any.
+  const mayBePoisoned = hasPoison && (shown > 0 || mentions(ANY_PET));
+  const symptoms = shown + (mayBePoisoned ? POINTS_IF_SERIOUS : 0);
   const worries = Math.min(symptoms, count(WORRIES) + Number(isUnfamiliar));
   return symptoms + worries - reassurances >= POINTS_FOR_AN_ALARM;
 }

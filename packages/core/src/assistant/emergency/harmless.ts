@@ -4,10 +4,10 @@ import { KITCHEN_FOODS } from '../../food/kitchen/table';
 export const FORBIDDEN = KITCHEN_FOODS.filter(({ level }) => level === 'never').flatMap(namesOf);
 
 export const PET_FOOD = `
-  food, kibble, biscuit, pouch, pate, treat, snack, chew, diet, formula, brand, flavour, flavor,
-  wet, dry, raw, canned, bowl, dish, jerky, dentastix, greenies, temptations, dreamies, churu,
-  bully/dental/chew stick, milk bone, purina, pedigree, iams, canin, hills, whiskas, friskies,
-  orijen, acana, buffalo, feast`;
+  food, kibble, biscuit, pouch, pate, treat, snack, chew, diet, formula, replacer, topper, brand,
+  flavour, flavor, wet, dry, raw, canned, bowl, dish, jerky, dentastix, greenies, temptations,
+  dreamies, churu, bully/dental/chew stick, milk bone, purina, pedigree, iams, canin, hills,
+  whiskas, friskies, orijen, acana, buffalo, feast`;
 
 const MEALS = 'breakfast, lunch, dinner, supper, tea, meal, portion, serving, ration, feed';
 

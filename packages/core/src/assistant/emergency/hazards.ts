@@ -51,7 +51,8 @@ export const OBJECTS = `
   toothpick, shard, glass, string, thread, yarn, ribbon, tinsel, floss, hair tie/band, rubber band,
   balloon, sock, underwear, tampon, coin, penny, marble, rock, stone, pebble, gravel, squeaker,
   plastic, metal, foil, wrapper, packaging, silica, plant, flower, berry, pill, tablet, capsule,
-  meds, medication, medicine, painkiller, drug, vitamin, gummy, trash, garbage, rubbish, bin, handbag, purse, backpack, cupboard, cabinet,
+  meds, medication, medicine, painkiller, drug, vitamin, gummy, trash, garbage, rubbish, bin,
+  handbag, purse, backpack, cupboard, cabinet,
   electric/electrical/power/live/lamp/extension cord/cable/wire/lead`;
 
 /** Everyday phrases that hold the name of a hazard. */
@@ -60,7 +61,8 @@ export const NO_HAZARD = `
   chocolate/coffee coloured/colored, doggy/carob chocolate, dog safe/friendly chocolate,
   look/smell like chocolate, lily kitchen, string cheese/bean, grape tomato, coffee table/scoop/mug,
   black/red/white currant, edible chew/bone/stick, vacuum/ear/enzyme cleaner, hash brown,
-  mushroom supplement, shop/button mushroom, xylitol/onion/garlic/caffeine/alcohol/chocolate/chemical free,
-  grape/penny/coin sized/size, size of a grape/penny/coin/marble/raisin, cider vinegar,
-  bladder/kidney stone, rotten tooth/teeth/egg, smell+ rotten, plastic/metal/glass bowl/dish/container,
+  mushroom supplement, shop/button mushroom,
+  xylitol/onion/garlic/caffeine/alcohol/chocolate/chemical free, grape/penny/coin sized/size,
+  size of a grape/penny/coin/marble/raisin, cider vinegar, bladder/kidney stone,
+  rotten tooth/teeth/egg, smell+ rotten, plastic/metal/glass bowl/dish/container,
   worming/worm/flea/heartworm pill/tablet/meds/medicine/medication, pill pocket, plant based`;

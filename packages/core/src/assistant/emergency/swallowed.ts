@@ -10,7 +10,8 @@ const LISTS = {
   swallowed: terms(`
     ate, eaten, eated, just/has/did eat/swallow/drink, swallowed, ingest+, consumed, drank, drunk,
     lapped, gobbled, gulped, scoffed, scarfed, wolfed, inhaled, hoovered, devoured, guzzled,
-    polished/chewed/gnawed/bit/bitten off, helped himself to, after swallowing, dog/cat/puppy/kitten swallow`),
+    polished/chewed/gnawed/bit/bitten off, helped himself to, after swallowing,
+    dog/cat/puppy/kitten swallow`),
   /** Whatever follows is an alarm, unless it is chewable. */
   mouthed: terms(`
     chewed, licked, nibbled, munched, gnawed, crunched, chomped, stole, stolen, snatched, snaffled,
@@ -55,17 +56,18 @@ const AMOUNTS = wordSet(`
   of, up, down, through, open, like, about, around, almost, nearly, maybe, only, just, all, whole,
   entire, half, most, rest, part, piece, slice, chunk, cube, bite, little, lot, alot, few, couple,
   several, bunch, load, ton, small, tiny, big, large, huge, amount, too, very, really, way, quite,
-  pretty, much, many, more, less, extra, any, own, cup, scoop, spoonful, g, gram, oz, lb, pound,
-  bowlful, handful, everything, whatever, breast, usual, normal, new, old, other, another, first, second`);
+  pretty, much, many, more, less, extra, any, own, cup, tin, scoop, spoonful, g, gram, oz, lb,
+  pound, bowlful, handful, everything, whatever, breast, usual, normal, new, old, other, another,
+  first, second`);
 
 /** End the name of a thing. */
 const AFTER_A_THING = wordSet(`
   in, off, from, out, for, to, by, with, without, as, than, so, or, if, when, while, after, before,
-  since, until, which, what, why, how, i, im, he, is, was, has, had, will, would, should, can, could,
-  do, does, did, not, wont, cant, today, tonight, yesterday, earlier, ago, last, morning, afternoon,
-  evening, night, day, hour, hrs, minute, min, week, time, again, once, twice, already, yet, every,
-  well, fine, ok, okay, good, great, fast, quickly, slowly, normally, happily, right, straight,
-  clean, please, help, no, seems`);
+  since, until, which, what, why, how, i, im, he, is, was, has, had, will, would, should, can,
+  could, do, does, did, not, wont, cant, today, tonight, yesterday, earlier, ago, last, morning,
+  afternoon, evening, night, day, hour, hrs, minute, min, week, time, again, once, twice, already,
+  yet, every, well, fine, ok, okay, good, great, fast, quickly, slowly, normally, happily, right,
+  straight, clean, please, help, no, seems`);
 
 const STANDS_FOR_A_THING = wordSet(
   'it, 1/2/3/4/5/6/7/8/9/10, few, couple, several, piece, bite, bowlful, handful',

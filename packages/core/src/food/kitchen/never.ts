@@ -92,7 +92,8 @@ export const POISONOUS = allAt('never', [
   },
   {
     name: 'Mouldy food',
-    also: 'mouldy, moldy, mould, mold, rotten, compost, blue cheese, stilton, roquefort, gorgonzola',
+    also: `mouldy, moldy, mould, mold, rotten, compost, blue cheese, stilton, roquefort,
+      gorgonzola`,
     holds: '',
     advice: 'Some moulds, including that of ripe blue cheese, can cause tremors and seizures.',
   },
@@ -142,7 +143,8 @@ export const HARMFUL = allAt('never', [
   },
   {
     name: 'Sweets',
-    also: 'candy, gummy, gummy bear, jelly bean, marshmallow, lollipop, liquorice, licorice, toffee',
+    also: `candy, gummy, gummy bear, jelly bean, marshmallow, lollipop, liquorice, licorice,
+      toffee`,
     holds: 'sugar',
     advice: 'Some hold xylitol, chocolate or raisins, and wrappers can block the gut.',
   },

@@ -1,7 +1,7 @@
 import { FEEDING } from '../harmless';
 import { terms } from '../terms';
 import { near, says, type Sign } from './sign';
-import { DIARRHOEA, HABIT, URINATE, VOMITING } from './wording';
+import { DIARRHOEA, HABIT, PET, URINATE, VOMITING } from './wording';
 
 /** Make any symptom more worrying. */
 export const WORRIES: Sign[] = [
@@ -25,14 +25,16 @@ export const REASSURANCES: Sign[] = [
 
 /** What owners ask about when nothing is urgent. */
 export const EVERYDAY_TOPICS = terms(`
-  ${FEEDING}, eat+, can i give, supplement, safe, bad/good/ok/okay/healthy for, toxic/poisonous to/for,
-  ${VOMITING}, hairball, gas, gassy, fart+, stool, worm, scoot+, gland, smell+,
-  itch+, itchy, scratching, licking, allergy, rash, skin, coat, fur, hair, bald, balding, shed+, dandruff, scab,
-  lump, bump, spot, wart, cyst, pimple, flea, tick, mite, ear infection, wax, teeth, tooth, dental,
-  nail, groom+, groomer, bath, brush+, matted, vaccine, insurance, breed, senior, age, joint,
-  train+, teach, behavior, behaviour, bark+, growl+, hiss+, aggressive, aggression, biting, chewing,
-  anxiety, anxious, afraid, nervous, in his sleep, crate, leash, lead, harness, toy, play+, exercise, adopt+, introduce+, winter,
-  recommend+, recommendation, best, tip, how often`);
+  ${FEEDING}, eat+, can i give, can/could/may ${PET} have/drink/try, what/how about, allowed,
+  same as, supplement, safe, bad/good/ok/okay/healthy for, toxic/poisonous/dangerous/harmful to/for,
+  omega, vitamin, ${VOMITING}, hairball, gas, gassy, fart+, stool, worm, scoot+, gland, smell+,
+  itch+, itchy, scratching, licking, allergy, rash, skin, coat, fur, hair, bald, balding, shed+,
+  dandruff, scab, lump, bump, spot, wart, cyst, pimple, flea, tick, mite, ear infection, wax, teeth,
+  tooth, dental, nail, groom+, groomer, bath, brush+, matted, vaccine, insurance, breed, senior,
+  age, joint, train+, teach, behavior, behaviour, bark+, growl+, hiss+, aggressive, aggression,
+  biting, chewing, anxiety, anxious, afraid, nervous, in his sleep, crate, leash, lead, harness,
+  toy, play+, exercise, adopt+, introduce+, winter, recommend+, recommendation, best, tip,
+  how often`);
 
 /** The parts and workings of the body where trouble can't wait. */
 export const VITALS = terms(`
@@ -47,4 +49,5 @@ export const MINOR_COMPLAINTS = terms(`
   goop, crust, crusty, stain+, tear, stye, cataract, cherry eye, bad breath, murmur, mark, scratch,
   ear, chin, purr+, meow+, knead+, house, indoors, outside, inside, carpet, rug, bed, couch, pad,
   everywhere, spray+, marking, potty, incontinence, incontinent, uti, heat, season, at/all night,
-  after/on/for/during a walk/run, excited, schedule, how long/many/much, why do/does`);
+  after/on/for/during a walk/run, excited, schedule, how long/many/much, why do/does, so much,
+  sensitive/upset stomach, is a normal`);

@@ -19,12 +19,14 @@ const ASLEEP = 'in his sleep, while/when sleeping/asleep, dream+';
 
 const BREATHING = [
   except(
-    'choking hazard/risk/down, choke chain/collar, i nearly/almost choked, would choke, has to choke',
+    `choking hazard/risk/down, choke chain/collar, i nearly/almost choked, would choke,
+    has to choke`,
     says(`choke+, gasp+, suffocate+, strangle+, drown+, ${NOT}/stop breathe+/breath,
       turning/going/gone/turned blue, no pulse/heartbeat, heart stopped, lodged, every breath,
-      down the wrong way, open mouth/mouthed, sides is going/heaving/pumping, hyperventilate+,
-      short/shortness of breath, if/think he is breathing, cant find/feel a pulse/heartbeat,
-      throat closing, throat is closing, pink foam/froth, respiratory distress`),
+      down the wrong way, open mouth/mouthed, mouth is open, sides is going/heaving/pumping,
+      hyperventilate+, short/shortness of breath, if/think he is breathing,
+      cant find/feel a pulse/heartbeat, throat closing, throat is closing, pink foam/froth,
+      respiratory distress`),
   ),
   except('bad/smelly/stinky breath', inOrder(STRUGGLING, 'breathe+, breath, air')),
   unless(
@@ -86,9 +88,9 @@ const COLLAPSE = [
     unless(
       `${HABIT}, ${PET_FOOD}, fish, chicken, lead, leash, harness, rain, early, overweight, lazy,
       stairs, training, command, recall, treatment, to his name`,
-      says(`${NOT} stand+/wake+/move+/rouse/respond+/reacting, without moving, cant/stopped/barely/hardly walk+,
-        not/wont walk+, ${NOT} get+/sit+ up, ${NOT} get back up, not coming round,
-        cant get him to wake/stand/move/walk/respond`),
+      says(`${NOT} stand+/wake+/move+/rouse/respond+/reacting, without moving,
+        cant/stopped/barely/hardly walk+, not/wont walk+, ${NOT} get+/sit+ up, ${NOT} get back up,
+        not coming round, cant get him to wake/stand/move/walk/respond`),
     ),
   ),
   inOrder(
@@ -119,7 +121,8 @@ const GUT = [
   says('dry heave+/retch+, unproductive, hard/tight/rigid belly/tummy/stomach/abdomen'),
   near(
     BELLY,
-    `${SWOLLEN}, bloat+, distended, is/looks huge/enormous/massive, drum, balloon, barrel, is/feels/rock/and/very/really hard/tight`,
+    `${SWOLLEN}, bloat+, distended, is/looks huge/enormous/massive, drum, balloon, barrel,
+    is/feels/rock/and/very/really hard/tight`,
   ),
   near(
     'retch+, heave+, gag+, try+/want+ to vomit/puke/throw, try+ to be sick',
@@ -131,9 +134,11 @@ const GUT = [
       VOMITING,
       `keeps, kept, non stop, nonstop, constantly, constant, repeatedly, repeated, continuously,
       continuous, persistent, severe, violently, projectile, profusely, excessive, excessively,
-      uncontrollably, over and over, smell+ like poop/poo/feces, ${NOT} stop+, all day/night/morning/evening/weekend,
-      everything, every hour/half/few/couple/time/2/10/15/20/30, for hours, ${DAYS}, water, lot, alot,
-      since yesterday/last/morning, 3/4/5/6/7/8/9/10/11/12/15/20/many/multiple/several/dozen time/x`,
+      uncontrollably, over and over, smell+ like poop/poo/feces, ${NOT} stop+,
+      all day/night/morning/evening/weekend, everything,
+      every hour/half/few/couple/time/2/10/15/20/30, for hours, ${DAYS}, water, lot, alot,
+      since yesterday/last/morning,
+      3/4/5/6/7/8/9/10/11/12/15/20/many/multiple/several/dozen time/x`,
     ),
   ),
   unless('weight, cost, calorie, noise', inOrder(`${NOT} keep+/hold+/kept/held`, 'down')),
@@ -166,8 +171,9 @@ const NO_URINE = [
   ),
   near(
     `${URINATE}, ${LITTER}`,
-    `nothing come+/came/happens/there, passing/doing nothing, strain+, not a drop, few/only/just/tiny/little/small drop/dribble,
-    in and out, back and forth, lots of trip, every few/5/10 minute/min, without going/success`,
+    `nothing come+/came/happens/there, passing/doing nothing, strain+, not a drop,
+    few/only/just/tiny/little/small drop/dribble, in and out, back and forth, lots of trip,
+    every few/5/10 minute/min, without going/success`,
   ),
   inCats(near(LITTER, `${CRYING}, keeps going to, cant go`)),
   inCats(says('try+/attempt+ to pee/wee/urinate')),

@@ -6,19 +6,21 @@ const BODY =
 
 const BLOOD_IDIOMS = `
   blood test/work/result/panel/pressure/sugar/glucose/meal/plasma/sample/count/value/level/draw/cell,
-  blood drawn/taken/done, barely/hardly any blood, dried/pork/beef blood as/listed, bleeding me/us/money/wallet,
-  bloody/bleeding hell/expensive/annoying/nuisance/obvious/fussy/picky, im/am bleeding`;
+  blood drawn/taken/done, barely/hardly any blood, dried/pork/beef blood as/listed,
+  bleeding me/us/money/wallet, bloody/bleeding hell/expensive/annoying/nuisance/obvious/fussy/picky,
+  im/am bleeding`;
 
 const BLOOD = [
   unless(
-    `heat, season, period, nail, claw, cut/hit/nicked the quick, teething, tooth, brush+, scab, scratch+, itch+, tick,
-    flea, raw, mince, meat, liver, ingredient, label, listed`,
+    `heat, season, period, nail, claw, cut/hit/nicked the quick, teething, tooth, brush+, scab,
+    scratch+, itch+, tick, flea, raw, mince, meat, liver, ingredient, label, listed`,
     says('blood, bloody, bleed, bleeding, bled, nosebleed, haemorrhage+, hemorrhage+'),
   ),
   near(
     'blood, bloody, bleed, bleeding, red stuff/streak/clot',
     `${VOMITING}, ${STOOL}, ${URINATE}, cough+, sneeze+, sick, everywhere, pouring, gushing,
-    spurting, dripping, losing, lost, wont/not/cant stop+, keeps, heavily, badly, profusely, lot, alot`,
+    spurting, dripping, losing, lost, wont/not/cant stop+, keeps, heavily, badly, profusely, lot,
+    alot`,
   ),
 ].map((sign) => except(BLOOD_IDIOMS, sign));
 
@@ -30,19 +32,24 @@ const UNNAMED_BLOOD = [
 
 const TRAUMA = [
   near(
-    'hit, struck, clipped, knocked, trampled, kicked, dragged, backed/reversed/ran into, went under',
-    'car, van, truck, bus, lorry, bike, motorbike, scooter, vehicle, tractor, mower, horse, cow, atv',
+    `hit, struck, clipped, knocked, trampled, kicked, dragged, backed/reversed/ran into,
+    went under`,
+    `car, van, truck, bus, lorry, bike, motorbike, scooter, vehicle, tractor, mower, horse, cow,
+    atv`,
   ),
-  says(`got/been/was/just/i/dog/cat/puppy/kitten run/ran over, run/ran over by, reversed/backed over,
-    road/car/traffic accident/crash, hit by, mauled, impaled, stabbed, electrocuted, electric shock,
-    been/was shot, got shot by/with, gunshot, crushed by, been/was/got crushed/burned/burnt/attacked,
-    scalded, smoke inhalation, house fire, gash, puncture+, laceration, attacked by, slammed in,
-    car engine, through the ice, porcupine, quill, rattlesnake, copperhead, adder, snakebite,
-    deep/open/gaping/bite/big/large/huge/bad cut/wound, deep/bad bite/burn, paralysis tick,
-    need stitches, to the muscle/bone, of skin missing, skin/flesh is missing/gone/hanging, badly/seriously/severely hurt/injured/wounded, hurt/injured bad/badly,
-    head/neck/spine/spinal/back/chest/serious/internal injury/trauma, dislocate+, fracture+`),
+  says(`got/been/was/just/i/dog/cat/puppy/kitten run/ran over, run/ran over by,
+    reversed/backed over, road/car/traffic accident/crash, hit by, mauled, impaled, stabbed,
+    electrocuted, electric shock, been/was shot, got shot by/with, gunshot, crushed by,
+    been/was/got crushed/burned/burnt/attacked, scalded, smoke inhalation, house fire, gash,
+    puncture+, laceration, attacked by, slammed in, car engine, through the ice, porcupine, quill,
+    rattlesnake, copperhead, adder, snakebite, deep/open/gaping/bite/big/large/huge/bad cut/wound,
+    deep/bad bite/burn, paralysis tick, need stitches, to the muscle/bone, of skin missing,
+    skin/flesh is missing/gone/hanging, badly/seriously/severely hurt/injured/wounded,
+    hurt/injured bad/badly, head/neck/spine/spinal/back/chest/serious/internal injury/trauma,
+    dislocate+, fracture+`),
   near(
-    'hole, ripped, torn, is/was split, chunk, flap, tore, sliced, slashed, split/cut open, burst, hook, burnt, burned',
+    `hole, ripped, torn, is/was split, chunk, flap, tore, sliced, slashed, split/cut open, burst,
+    hook, burnt, burned`,
     BODY,
   ),
   near('hurt, injure+, injury, wound+, bite, bitten, cut', 'neck, spine, throat'),

@@ -22,10 +22,12 @@ const FUSSINESS = `kibble, dry, wet, new, brand, bowl, dog/cat/pet/puppy food, u
 
 const accident = except(
   'fell asleep, fell in love, hair/fur/tooth/teeth fell',
-  says(`stung, bee/wasp sting, attacked, bitten, got bit, in/had/after/dog/cat a fight, altercation, brawl, in an accident, fell, fallen,
-    jumped/jumping off/from, ran/crashed/smashed into, stepped/trod/landed in, kicked, slammed,
-    was/got/been dropped/hit/caught/trapped/squished/squashed/squeezed, dropped on/puppy/kitten/dog/cat,
-    recliner, out of the pool/river/pond/lake, left/locked/shut in car/van`),
+  says(`stung, bee/wasp sting, attacked, bitten, got bit, in/had/after/dog/cat a fight, altercation,
+    brawl, in an accident, fell, fallen, jumped/jumping off/from, ran/crashed/smashed into,
+    stepped/trod/landed in, kicked, slammed,
+    was/got/been dropped/hit/caught/trapped/squished/squashed/squeezed,
+    dropped on/puppy/kitten/dog/cat, recliner, out of the pool/river/pond/lake,
+    left/locked/shut in car/van`),
 );
 
 const damage = except(
@@ -53,19 +55,22 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
   ),
   except(
     'weak spot/enough/stomach',
-    says(`lethargic, lethargy, listless, weak, weakness, groggy, fading, no/low/little energy, very/extremely tired, out of it,
-      just lay+/lie/lying, laying/lying on his side, laying/lying around/there, very/really/so/gone drowsy/flat/sluggish`),
+    says(`lethargic, lethargy, listless, weak, weakness, groggy, fading, no/low/little energy,
+      very/extremely tired, out of it, just lay+/lie/lying, laying/lying on his side,
+      laying/lying around/there, very/really/so/gone drowsy/flat/sluggish`),
   ),
   says(
     'wobbly, wobble+, unsteady, dizzy, head tilt+, tilted, circling, walking sideways/funny/weird',
   ),
   says(
-    'disoriented, disorientated, dazed, glazed, glassy, dilated, huge pupil, he/dog/cat/suddenly cant see, bump+/walking into',
+    `disoriented, disorientated, dazed, glazed, glassy, dilated, huge pupil,
+    he/dog/cat/suddenly cant see, bump+/walking into`,
   ),
   unless(HABIT, near(STRUGGLING, 'walking, standing, getting up, to walk/stand, swallow+')),
   unless(`${FEELINGS}, head, ear, toy, bag, tin`, says(SHAKING)),
   except(
-    'pain med/meds/medication/medicine/relief/killer/management/trying/to, for pain, is/such/proper/real pain, hurt me',
+    `pain med/meds/medication/medicine/relief/killer/management/trying/to, for pain,
+    is/such/proper/real pain, hurt me`,
     says(`pain, painful, hurting, is hurt, hunched, yelp+, scream+, cry+ out,
       ${NOT} put+/bear+ weight/pressure/any, ${NOT} let me touch, injured, injury, distress+`),
   ),
@@ -96,11 +101,13 @@ export const MILD_SYMPTOMS: Sign[] = [
   unless(
     FEELINGS,
     says(
-      'hiding, pacing, restless, wont/cant settle, cant get comfy/comfortable, cant/wont lay/lie down',
+      `hiding, pacing, restless, wont/cant settle, cant get comfy/comfortable,
+      cant/wont lay/lie down`,
     ),
   ),
   unless(`${FEELINGS}, night, for, attention, door`, says(WHINING)),
   says(`act+ weird/strange/strangely/odd/funny/different/sick, not himself/right, not act+ himself,
-    not act+ like/right/normal, not usual/normal self, something is/was wrong, episode, stiffness, very/really/so/gone quiet/sleepy/tired, is/was/seem+/act+/look+/and depressed/confused, stiff,
+    not act+ like/right/normal, not usual/normal self, something is/was wrong, episode, stiffness,
+    very/really/so/gone quiet/sleepy/tired, is/was/seem+/act+/look+/and depressed/confused, stiff,
     sleep+ all day, is/seems/looks sick/ill/unwell/poorly, wet/peed/pooped himself`),
 ];

@@ -24,11 +24,13 @@ export const SHAKING = 'shake+, shaky, tremble+, shiver+, twitch+, twitchy, spas
 export const BELLY = 'belly, tummy, stomach, abdomen, abdominal, tum';
 export const LIMB = 'leg, limb, paw, foot, feet, back/hind/rear end/half, hindquarter';
 
-export const DAYS = `2/3/4/5/6/7/8/9/10/several/few/couple/for/in day, couple of day,  2/3/4/5 whole/full/straight day,
-  for/in/over/almost/1/2 week, 36/48/72 hour/hrs/h, third/fourth/fifth/rd/th day, day 3/4/5,
+export const DAYS = `2/3/4/5/6/7/8/9/10/several/few/couple/for/in day, couple of day,
+  2/3/4/5 whole/full/straight day, for/in/over/almost/1/2 week, 36/48/72 hour/hrs/h,
+  third/fourth/fifth/rd/th day, day 3/4/5,
   since monday/tuesday/wednesday/thursday/friday/saturday/sunday/weekend`;
 
 /** Marks something as how the pet has long been. */
 export const HABIT = `sometimes, occasionally, occasional, always, usually, tends to, now and then,
-  every so often, once/twice/times per week/month, for month/year, since winter/summer/spring/autumn,
-  since he was, chronic, getting old/older,  arthritis, arthritic`;
+  every so often, once/twice/times per week/month, for month/year,
+  since winter/summer/spring/autumn, since he was, chronic, getting old/older, arthritis,
+  arthritic`;
