@@ -12,6 +12,9 @@ const RESTART_MS = 1000;
 /** Past this the worker ends and is replaced, before the machine runs short for the main process. */
 const HEAP_FLAGS = ['--max-old-space-size=192', '--max-semi-space-size=8'];
 
+/** Otherwise glibc keeps what each large body and photo took, hundreds of megabytes in all. */
+const ALLOCATOR = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '65536' };
+
 export const isWorker = process.argv.includes(WORKER_ARGUMENT);
 
 /** In the worker: reports its port, and resolves when the main process has no more use for it. */
@@ -24,7 +27,10 @@ export async function serveMainProcess(port: number): Promise<void> {
 }
 
 function launch(entry: string) {
-  const child = fork(entry, [WORKER_ARGUMENT], { execArgv: [...process.execArgv, ...HEAP_FLAGS] });
+  const child = fork(entry, [WORKER_ARGUMENT], {
+    execArgv: [...process.execArgv, ...HEAP_FLAGS],
+    env: { ...ALLOCATOR, ...process.env },
+  });
   const exited = once(child, 'exit').catch(() => undefined);
   const listening = new Promise<number>((resolve) => child.once('message', resolve));
   return { child, exited, port: Promise.race([listening, exited.then(() => null)]) };

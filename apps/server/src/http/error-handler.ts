@@ -2,6 +2,7 @@ import type { Refusal } from '@pfs/core/api/route';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isOutage } from '../db/failures';
+import { discardRest } from './pace';
 import { Refused } from './refusal';
 import { sendJson } from './send-json';
 
@@ -36,7 +37,7 @@ function toRefusal(error: unknown): Refused {
 }
 
 export function errorHandler(log: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, _next) => {
+  return (error: unknown, request, response, _next) => {
     const { code, message, details } = toRefusal(error);
     const status = STATUSES[code];
     // The declared path, never the requested one, which may hold a barcode or a code.
@@ -48,6 +49,7 @@ export function errorHandler(log: Logger): ErrorRequestHandler {
       response.destroy();
       return;
     }
+    discardRest(request);
     if (details.retryAfterSeconds) response.setHeader('Retry-After', details.retryAfterSeconds);
     sendJson(response, status, { code, message } satisfies Refusal);
   };

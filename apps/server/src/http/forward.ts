@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request as send, type IncomingMessage } from 'node:http';
 import { pipeline } from 'node:stream/promises';
 import type { Request, Response } from 'express';
+import { discardRest, paced } from './pace';
 
 /** Passes a request to the server on this machine's `port`, and streams its reply back. */
 export async function forward(port: number, request: Request, response: Response): Promise<void> {
@@ -18,13 +19,13 @@ export async function forward(port: number, request: Request, response: Response
   outgoing.on('error', () => undefined);
   response.once('close', () => outgoing.destroy());
   if (Buffer.isBuffer(request.body)) outgoing.end(request.body);
-  else request.pipe(outgoing);
+  else paced(request).pipe(outgoing);
 
   try {
     const [reply] = (await once(outgoing, 'response')) as [IncomingMessage];
     const { connection, 'keep-alive': keepAlive, ...replyHeaders } = reply.headers;
     await pipeline(reply, response.writeHead(reply.statusCode ?? 500, replyHeaders));
   } finally {
-    request.unpipe(outgoing).resume();
+    discardRest(request);
   }
 }

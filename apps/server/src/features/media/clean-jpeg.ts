@@ -8,8 +8,9 @@ const MAX_MEGAPIXELS = { baseline: 40, progressive: 13 };
 const MAX_SIDE_PIXELS = 3000;
 const MAX_SECONDS = 20;
 
-// Each photo is read once, so a cache would only hold memory.
+// Each photo is read once, so a cache would only hold memory. So would each further thread.
 sharp.cache(false);
+sharp.concurrency(1);
 
 const oneAtATime = new Mutex();
 
