@@ -47,8 +47,7 @@ export async function signUp(page: Page, { pro = true } = {}) {
 }
 
 /** A new user who joins on the first-run screen. Gives their email address. */
-export async function joinWithCode(page: Page, inviteCode: string) {
-  const email = newEmail('member');
+export async function joinWithCode(page: Page, inviteCode: string, email = newEmail('member')) {
   await signIn(page, email);
   await page.getByRole('tab', { name: 'Join with a code' }).click();
   await page.getByRole('textbox', { name: 'Invite code' }).fill(inviteCode);
