@@ -18,9 +18,9 @@ export function useLinkedThread(current: Stored<'pet'> | undefined, pets: Stored
   const scan = useScannedFood(scanId).data;
 
   const follow = useEffectEvent(() => {
-    const candidates = chosenPets(scan?.petIds ?? [], current ? [current, ...pets] : pets);
-    const pet =
-      pets.find(({ id }) => id === petId) ?? petForFood(scan?.product?.species ?? null, candidates);
+    const all = current ? [current, ...pets] : pets;
+    const linked = chosenPets(petId ? [petId] : (scan?.petIds ?? []), all);
+    const pet = petForFood(scan?.product?.species ?? null, [...linked, ...all]);
     chat.editDraft(pet?.id ?? null, scan ? { scanId: scan.id } : {});
     navigation.setParams({ petId: undefined, scanId: undefined });
   });
