@@ -1,6 +1,7 @@
 import type { Db } from './db/database';
 import { withMigratedDatabase } from './db/migrate';
 import { answerReportsCommand } from './features/assistant/reports';
+import { endReviewerCommand, startReviewerCommand } from './features/auth/reviewers';
 import { endProCommand, grantProCommand } from './features/billing/commands';
 import {
   closeReportsCommand,
@@ -19,6 +20,8 @@ interface Command {
 const COMMANDS: [words: string[], Command][] = [
   [['pro', 'grant'], grantProCommand],
   [['pro', 'end'], endProCommand],
+  [['reviewer', 'start'], startReviewerCommand],
+  [['reviewer', 'end'], endReviewerCommand],
   [['catalogue-import'], importCommand],
   [['catalogue-entries'], entriesCommand],
   [['catalogue-withdraw'], withdrawCommand],

@@ -8,6 +8,7 @@ import * as answerReports from './migrations/0005-answer-reports';
 import * as catalogueIndex from './migrations/0006-catalogue-index';
 import * as departures from './migrations/0007-departures';
 import * as recordFormat2 from './migrations/0008-record-format-2';
+import * as stores from './migrations/0009-stores';
 import { certificateAdvice } from './tls';
 
 export const MIGRATIONS: Record<string, Migration> = {
@@ -19,6 +20,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0006-catalogue-index': catalogueIndex,
   '0007-departures': departures,
   '0008-record-format-2': recordFormat2,
+  '0009-stores': stores,
 };
 
 /** One transaction under an advisory lock, so servers that start together migrate once. */

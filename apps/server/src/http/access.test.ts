@@ -64,6 +64,7 @@ const ROUTES = {
   'POST /api/account/deletion-code': [users('ok')],
   'POST /api/account/deletion': [users('invalid'), () => wrongCode],
   'GET /api/billing/entitlement': [users('ok')],
+  'POST /api/billing/notifications/:store': [anyone('unavailable'), () => ({ store: 'app-store' })],
   'POST /api/billing/purchases': [
     users('unavailable'),
     () => ({ store: 'app-store', purchaseToken: 'token' }),

@@ -8,14 +8,27 @@ export interface Subscription {
   inGoodStanding: boolean;
   /** The end of the paid period, or of the grace period after it. */
   expiresAt: number;
+  /** Paused, or not yet paid for: it may come to life however long ago it expired. */
+  dormant?: boolean;
+  /** The reference of the subscription that this one takes over from. */
+  replaces?: string;
   /** Present while the store is waiting to hear that the purchase was honoured. */
   acknowledge?: () => Promise<void>;
 }
 
-/** Calls reject when the store cannot be asked. */
+export interface StoreNotification {
+  body: object;
+  authorization: string | undefined;
+}
+
+/** What claims to come from a store doesn't bear its signature. */
+export class NotFromStore extends Error {}
+
+/** Calls reject with `NotFromStore`, or with another error when the store cannot be asked. */
 export interface PurchaseVerifier {
-  /** The reference that the app's purchase token claims to have. It proves nothing. */
-  referenceIn: (purchaseToken: string) => string | null;
+  referenceIn: (purchaseToken: string) => Promise<string>;
+  /** Null when it is about no subscription, as a test notification is. */
+  referenceInNotification: (notification: StoreNotification) => Promise<string | null>;
   /** Null when the store knows no such subscription to Pro. */
   lookUp: (reference: string) => Promise<Subscription | null>;
 }

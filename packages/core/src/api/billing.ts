@@ -24,3 +24,13 @@ export const recordPurchase = {
   input: z.object({ store: storeSchema, purchaseToken: z.string().min(1).max(16_000) }),
   output: profileSchema,
 } satisfies Route;
+
+/** Called by a store, with a body of its own that it has signed. */
+export const notifyOfPurchase = {
+  method: 'POST',
+  path: '/api/billing/notifications/:store',
+  access: 'public',
+  maxBodyBytes: 65_536,
+  input: z.looseObject({ store: storeSchema }),
+  output: emptySchema,
+} satisfies Route;

@@ -1,16 +1,27 @@
 import type { KeyObject } from 'node:crypto';
+import { APIError } from '@apple/app-store-server-library';
 import { PRO_PRODUCT_ID } from '@pfs/core/api/billing';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
 import type { PurchaseVerifier, Subscription } from '../../ports/purchase-verifier';
-import { askStore, isUnauthorised } from './store-request';
+import { APPLE_ROOT, appleSignatures, payloadOf } from './apple-signatures';
+import { askStore, StoreError } from './store-request';
 
-const HOSTS = {
+const APPLE = {
+  root: APPLE_ROOT,
   production: 'https://api.storekit.apple.com',
   sandbox: 'https://api.storekit-sandbox.apple.com',
 };
 const ACTIVE = 1;
 const IN_GRACE_PERIOD = 4;
+
+const NO_SUCH_PURCHASE: unknown[] = [
+  APIError.INVALID_TRANSACTION_ID,
+  APIError.INVALID_ORIGINAL_TRANSACTION_ID,
+  APIError.ACCOUNT_NOT_FOUND,
+  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND,
+  APIError.TRANSACTION_ID_NOT_FOUND,
+];
 
 interface AppStoreCredentials {
   bundleId: string;
@@ -19,19 +30,15 @@ interface AppStoreCredentials {
   privateKey: KeyObject;
 }
 
-/** Signatures go unchecked: what we act on comes from Apple itself, over TLS. */
-function payloadOf(signed: unknown): unknown {
-  try {
-    return jwt.decode(String(signed), { json: true });
-  } catch {
-    return null;
-  }
-}
+const referenceSchema = z.string().regex(/^\d{1,30}$/);
 
+const notificationSchema = z.object({ signedPayload: z.string().catch('') });
+
+/** The server API's replies come from Apple itself, over TLS, so their signatures add nothing. */
 const transactionSchema = z.preprocess(
   payloadOf,
   z.object({
-    originalTransactionId: z.string().regex(/^\d{1,30}$/),
+    originalTransactionId: referenceSchema,
     productId: z.string(),
     expiresDate: z.number(),
     appAccountToken: z.string().optional(),
@@ -63,8 +70,9 @@ function toSubscription(latest: z.infer<typeof statusSchema>): Subscription {
 }
 
 /** Asks the App Store Server API's "Get All Subscription Statuses". */
-export function appStore(credentials: AppStoreCredentials, hosts = HOSTS): PurchaseVerifier {
+export function appStore(credentials: AppStoreCredentials, apple = APPLE): PurchaseVerifier {
   const { bundleId, issuerId, keyId, privateKey } = credentials;
+  const verified = appleSignatures(apple.root, bundleId);
 
   async function lookUpAt(host: string, reference: string): Promise<Subscription | null> {
     const token = jwt.sign({ bid: bundleId }, privateKey, {
@@ -76,7 +84,7 @@ export function appStore(credentials: AppStoreCredentials, hosts = HOSTS): Purch
     });
     const reply = await askStore(`${host}/inApps/v1/subscriptions/${reference}`, {
       headers: { Authorization: `Bearer ${token}` },
-      absent: [400, 404],
+      isAbsent: ({ code }) => NO_SUCH_PURCHASE.includes(code),
     });
     const subscriptions = (statusesSchema.parse(reply)?.data ?? [])
       .flatMap((group) => group.lastTransactions)
@@ -85,17 +93,32 @@ export function appStore(credentials: AppStoreCredentials, hosts = HOSTS): Purch
     return subscriptions.find((subscription) => subscription.reference === reference) ?? null;
   }
 
+  async function referenceIn(signed: string): Promise<string> {
+    const transaction = await verified(signed, (verifier) =>
+      verifier.verifyAndDecodeTransaction(signed),
+    );
+    return referenceSchema.parse(transaction.originalTransactionId);
+  }
+
   return {
-    referenceIn: (purchaseToken) =>
-      transactionSchema.safeParse(purchaseToken).data?.originalTransactionId ?? null,
+    referenceIn,
+
+    async referenceInNotification({ body }) {
+      const { signedPayload } = notificationSchema.parse(body);
+      const { data } = await verified(signedPayload, (verifier) =>
+        verifier.verifyAndDecodeNotification(signedPayload),
+      );
+      return data?.signedTransactionInfo ? referenceIn(data.signedTransactionInfo) : null;
+    },
 
     // App Review and TestFlight buy in the sandbox.
     lookUp: (reference) =>
-      lookUpAt(hosts.production, reference).then(
-        (subscription) => subscription ?? lookUpAt(hosts.sandbox, reference),
+      lookUpAt(apple.production, reference).then(
+        (subscription) => subscription ?? lookUpAt(apple.sandbox, reference),
         async (error: unknown) => {
-          // Production answers 401 until the app's first release.
-          const tested = isUnauthorised(error) && (await lookUpAt(hosts.sandbox, reference));
+          // Production doesn't know the app until its first release.
+          const unreleased = error instanceof StoreError && [401, 404].includes(error.status ?? 0);
+          const tested = unreleased && (await lookUpAt(apple.sandbox, reference));
           if (!tested) throw error;
           return tested;
         },

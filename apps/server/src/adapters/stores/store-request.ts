@@ -1,23 +1,40 @@
+import { z } from 'zod';
+
 const DEADLINE_MS = 6000;
 
-class StoreError extends Error {
-  constructor(readonly status: number) {
-    super(`The store answered ${status}.`);
+export class StoreError extends Error {
+  constructor(
+    readonly code: string | number | undefined,
+    readonly status?: number,
+  ) {
+    super('The store refused.');
   }
 }
 
-/** Gives the reply's JSON, or null for one of the `absent` statuses. Any other failure rejects. */
-export async function askStore(
-  url: string,
-  { absent = [], ...request }: RequestInit & { absent?: number[] },
-): Promise<unknown> {
-  const response = await fetch(url, { ...request, signal: AbortSignal.timeout(DEADLINE_MS) });
-  const text = await response.text();
-  if (absent.includes(response.status)) return null;
-  if (!response.ok) throw new StoreError(response.status);
-  return JSON.parse(text || '{}');
+/** Where Apple, Google's token service and Google Play each name the cause. */
+const errorCodeSchema = z.union([
+  z.object({ errorCode: z.number() }).transform(({ errorCode }) => errorCode),
+  z.object({ error: z.string() }).transform(({ error }) => error),
+  z
+    .object({ error: z.object({ errors: z.array(z.object({ reason: z.string() })) }) })
+    .transform(({ error }) => error.errors[0]?.reason),
+]);
+
+interface StoreRequest extends RequestInit {
+  /** Tells "no such purchase" from the faults that share its status. */
+  isAbsent?: (error: StoreError) => boolean;
 }
 
-export function isUnauthorised(error: unknown): boolean {
-  return error instanceof StoreError && error.status === 401;
+/** Gives the reply's JSON, or null if the purchase is absent. Any other failure rejects. */
+export async function askStore(
+  url: string,
+  { isAbsent, ...request }: StoreRequest,
+): Promise<unknown> {
+  const response = await fetch(url, { ...request, signal: AbortSignal.timeout(DEADLINE_MS) });
+  if (response.ok) return JSON.parse((await response.text()) || '{}');
+
+  const body: unknown = await response.json().catch(() => null);
+  const error = new StoreError(errorCodeSchema.safeParse(body).data, response.status);
+  if (isAbsent?.(error)) return null;
+  throw error;
 }

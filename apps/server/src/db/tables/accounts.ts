@@ -82,7 +82,11 @@ export interface AccountTables {
     userId: string;
     expiresAt: number;
     nextCheckAt: number | null;
+    /** Another subscription has taken over from this one. */
+    replaced: Generated<boolean>;
   };
+  /** The code is not a digest, since the operator's commands don't have the server's secret. */
+  reviewers: { email: string; code: string };
   /** Deleted accounts' grants that their provider has yet to revoke. */
   revocationJobs: {
     sealedRefreshToken: string;

@@ -1,5 +1,5 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import { CODE_DIGITS, CODE_LIFE_MINUTES } from '@pfs/core/api/account-fields';
+import { randomUUID } from 'node:crypto';
+import { CODE_LIFE_MINUTES } from '@pfs/core/api/account-fields';
 import { signInLink, type SignInLink } from '@pfs/core/api/sign-in-link';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
 import type { SocialIdentity } from '../../db/tables/accounts';
@@ -8,6 +8,7 @@ import { digest, type Keys } from '../../http/keys';
 import { refund, spend, type RateLimit } from '../../http/rate-limit';
 import { Refused } from '../../http/refusal';
 import { codeMail, type CodePurpose } from './code-mail';
+import { randomCode, reviewerCodeOf } from './reviewers';
 
 const TRIES_PER_CODE = 5;
 
@@ -53,7 +54,8 @@ export async function sendCode(
   await spend(context, CODES_PER_ADDRESS, limitKey(purpose, email));
 
   const id = randomUUID();
-  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  const reviewerCode = await reviewerCodeOf(db, email);
+  const code = reviewerCode ?? randomCode();
   const codeDigest = digest(keys, id, email, code);
   const codeExpiresAt = clock.now() + CODE_LIFE_MINUTES * MINUTE_MS;
   const expiresAt = clock.now() + LINK_LIFE_MS;
@@ -64,7 +66,7 @@ export async function sendCode(
     .execute();
 
   try {
-    await mailer.send(codeMail(email, purpose, code, link));
+    if (!reviewerCode) await mailer.send(codeMail(email, purpose, code, link));
   } catch (cause) {
     await refund(context, CODES_PER_ADDRESS, limitKey(purpose, email));
     const message = 'We couldn’t send the email. Check the address, or try again in a moment.';

@@ -1,29 +1,17 @@
 import type { Store } from '@pfs/core/api/billing';
-import { DAY_MS, MINUTE_MS } from '@pfs/core/values/days';
-import { idSchema } from '@pfs/core/values/schemas';
+import { MINUTE_MS } from '@pfs/core/values/days';
 import type { Db } from '../../db/database';
 import type { Context } from '../../http/context';
 import { Refused } from '../../http/refusal';
-import type { PurchaseVerifier, Subscription } from '../../ports/purchase-verifier';
+import {
+  NotFromStore,
+  type PurchaseVerifier,
+  type StoreNotification,
+  type Subscription,
+} from '../../ports/purchase-verifier';
+import { saveSubscription } from './save-subscription';
 
-/** A renewal that is heard of before the expiry leaves no gap in Pro. */
-const EARLY_CHECK_MS = 10 * MINUTE_MS;
-/** How long the stores keep retrying a failed payment. */
-const BILLING_RETRY_MS = 60 * DAY_MS;
 const STORE_RETRY_MS = 5 * MINUTE_MS;
-
-/** Daily, just before the expiry and at it; then at doubling intervals of up to a day. */
-function nextCheckAt(expiresAt: number, now: number): number | null {
-  if (now < expiresAt - EARLY_CHECK_MS) return Math.min(now + DAY_MS, expiresAt - EARLY_CHECK_MS);
-  if (now < expiresAt) return expiresAt;
-  const lapsedMs = now - expiresAt;
-  return lapsedMs > BILLING_RETRY_MS ? null : now + Math.min(lapsedMs + MINUTE_MS, DAY_MS);
-}
-
-function storeUnavailable(cause?: unknown): Refused {
-  const message = 'We couldn’t check that with the store. Tap Restore in a moment.';
-  return new Refused('unavailable', message, { cause });
-}
 
 function verifierOf(context: Context, store: Store): PurchaseVerifier {
   const verifier = context.purchaseVerifiers[store];
@@ -31,41 +19,24 @@ function verifierOf(context: Context, store: Store): PurchaseVerifier {
   return verifier;
 }
 
-async function existingUserId(db: Db, id: string | null): Promise<string | undefined> {
-  if (!idSchema.safeParse(id).success) return undefined;
-  const user = await db.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst();
-  return user?.id;
-}
-
-/**
- * Gives the user who now holds the subscription. That is the buyer whom the store names, or, if
- * there is no such account, whoever claimed it first.
- */
-async function saveSubscription(
-  { db, clock, log }: Context,
-  { store, claimantId }: { store: Store; claimantId: string },
-  subscription: Subscription,
-): Promise<string> {
-  const { reference, inGoodStanding, acknowledge } = subscription;
-  const now = clock.now();
-  const expiresAt = inGoodStanding ? subscription.expiresAt : Math.min(subscription.expiresAt, now);
-  const standing = { expiresAt, nextCheckAt: nextCheckAt(expiresAt, now) };
-  const buyerId = await existingUserId(db, subscription.buyerId);
-
-  const { userId } = await db
-    .insertInto('entitlements')
-    .values({ source: store, reference, userId: buyerId ?? claimantId, ...standing })
-    .onConflict((conflict) =>
-      conflict.columns(['source', 'reference']).doUpdateSet({ userId: buyerId, ...standing }),
-    )
-    .returning('userId')
-    .executeTakeFirstOrThrow();
-
-  // Tomorrow's check tries again, well inside the three days that Google allows.
-  await acknowledge?.().catch((error: unknown) =>
-    log.warn({ err: error }, 'acknowledgement failed'),
-  );
-  return userId;
+/** A token or a notification only names a subscription. What it is worth is asked of the store. */
+async function lookUp(
+  context: Context,
+  store: Store,
+  referenceOf: (verifier: PurchaseVerifier) => Promise<string | null>,
+): Promise<Subscription | null> {
+  const verifier = verifierOf(context, store);
+  try {
+    const reference = await referenceOf(verifier);
+    return reference === null ? null : await verifier.lookUp(reference);
+  } catch (cause) {
+    if (cause instanceof NotFromStore) {
+      context.log.warn({ store, err: cause }, 'not from the store');
+      throw new Refused('forbidden', 'That purchase doesn’t come from the store.');
+    }
+    const message = 'We couldn’t check that with the store. Tap Restore in a moment.';
+    throw new Refused('unavailable', message, { cause });
+  }
 }
 
 export async function claimPurchase(
@@ -73,20 +44,31 @@ export async function claimPurchase(
   userId: string,
   { store, purchaseToken }: { store: Store; purchaseToken: string },
 ): Promise<void> {
-  const verifier = verifierOf(context, store);
-  const reference = verifier.referenceIn(purchaseToken);
-  const subscription =
-    reference !== null &&
-    (await verifier.lookUp(reference).catch((cause) => Promise.reject(storeUnavailable(cause))));
+  const subscription = await lookUp(context, store, (verifier) =>
+    verifier.referenceIn(purchaseToken),
+  );
   if (!subscription) throw new Refused('not-found', 'The store has no record of that purchase.');
 
-  const holderId = await saveSubscription(context, { store, claimantId: userId }, subscription);
-  if (holderId !== userId) {
+  const held = await saveSubscription(context, { store, claimantId: userId }, subscription);
+  if (held?.userId !== userId) {
     throw new Refused('conflict', 'That subscription belongs to another account. Sign in with it.');
   }
-  if (!subscription.inGoodStanding || subscription.expiresAt <= context.clock.now()) {
+  if (held.expiresAt <= context.clock.now()) {
     throw new Refused('not-found', 'The store says that this subscription isn’t active.');
   }
+}
+
+/** A refusal makes the store send it again. */
+export async function takeNotification(
+  context: Context,
+  store: Store,
+  notification: StoreNotification,
+): Promise<void> {
+  const subscription = await lookUp(context, store, (verifier) =>
+    verifier.referenceInNotification(notification),
+  );
+  if (subscription) await saveSubscription(context, { store }, subscription);
+  context.log.info({ store, aboutPro: subscription !== null }, 'store notification taken');
 }
 
 /** Putting its check off is what keeps other servers away from it, and what retries a failure. */
@@ -104,7 +86,7 @@ function takeDueSubscription(db: Db, now: number) {
     .updateTable('entitlements')
     .set({ nextCheckAt: now + STORE_RETRY_MS })
     .where((where) => where(where.refTuple('source', 'reference'), '=', due))
-    .returning(['source as store', 'reference', 'userId as claimantId', 'expiresAt'])
+    .returning(['source as store', 'reference', 'expiresAt'])
     .$narrowType<{ store: Store }>()
     .executeTakeFirst();
 }
