@@ -1,6 +1,6 @@
 import type { Day } from '../values/schemas';
 import type { ListedProduct, Listing } from './listing';
-import { BLANK_PRODUCT, type Product } from './product';
+import { allListed, BLANK_PRODUCT, type Product } from './product';
 
 /** One version of what a barcode holds. */
 export interface Candidate {
@@ -32,8 +32,6 @@ function bestFirst(first: Candidate, second: Candidate): number {
 function contradicts({ recipe, product: { species } }: Candidate, shown: Candidate): boolean {
   return recipe !== shown.recipe || (species !== null && species !== shown.product.species);
 }
-
-const allListed = ({ ingredients, alsoListed }: Product) => [...ingredients, ...alsoListed];
 
 /**
  * Any number of rival lists as one product for each species, holding only the ingredients that

@@ -12,6 +12,8 @@ test.each([
   [{ kcalPerKg: 900 }, 'wet'],
   [{ name: 'Émincés en gelée' }, 'wet'],
   [{ name: 'Croquettes au saumon' }, 'dry'],
+  [{ proteinPct: 14, ingredients: ['Tuna', 'broth', 'rice'] }, 'treat'],
+  [{ proteinPct: 26, ingredients: ['Tuna', 'rice'], doubts: ['cut-off'] }, 'dry'],
   [soldBy('can'), 'wet'],
   [{ ...soldBy('piece'), moisturePct: 18 }, 'treat'],
   [{ name: 'Dental Sticks', proteinPct: 8 }, 'treat'],
@@ -20,6 +22,6 @@ test.each([
   [{ moisturePct: 9, proteinPct: 40, ingredients: ['Lamb lung'] }, 'treat'],
   [{ name: 'Jerky bites', moisturePct: 14, proteinPct: 38, completeness: 'complete' }, 'dry'],
 ])('a food with %j is %s', (fields, kind) => {
-  const ingredients = ['Lamb', 'rice', 'lamb fat', 'minerals'];
+  const ingredients = ['Lamb', 'rice', 'peas', 'lamb fat', 'minerals'];
   expect(foodKind({ ...BLANK_PRODUCT, ingredients, ...fields })).toBe(kind);
 });

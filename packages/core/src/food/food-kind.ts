@@ -1,19 +1,20 @@
 import { z } from 'zod';
+import { mentionsIn } from '../vocabulary/mentions';
 import { KIND_WORDS } from '../vocabulary/pack/food-kinds';
 import { allNames } from '../vocabulary/terms/term';
+import { isWithin } from '../vocabulary/terms/terms';
 import { once } from '../vocabulary/words/remember';
 import { wordsOf } from '../vocabulary/words/search-words';
-import type { Product, Serving } from './product';
+import { allListed, type Product, type Serving } from './product';
 
 /** A treat is whatever can't be the whole diet, so that none is offered in place of a meal. */
 export const foodKindSchema = z.enum(['treat', 'dry', 'wet']);
 export type FoodKind = z.infer<typeof foodKindSchema>;
 
 const WET_FOOD = { leastMoisturePct: 50, mostProteinPct: 15, mostKcalPerKg: 2200 };
-/** Dried meat has more protein than any dry meal, and a biscuit less. */
-const DRY_MEAL = { leastProteinPct: 12, mostProteinPct: 55 };
-/** A whole diet needs at least a food or two, a fat and minerals. */
-const FEWEST_INGREDIENTS_OF_A_MEAL = 3;
+/** Dried meat has more protein and a biscuit less. A soft treat has more moisture. */
+const DRY_MEAL = { leastProteinPct: 12, mostProteinPct: 52, mostMoisturePct: 20, fewestItems: 5 };
+const SUPPLEMENTS = ['minerals', 'vitamins', 'taurine', 'supplements'];
 const KIND_SOLD_BY: Record<Serving['unit'], FoodKind> = {
   cup: 'dry',
   can: 'wet',
@@ -36,12 +37,24 @@ function kindByFigures({ moisturePct, proteinPct, kcalPerKg }: Product): FoodKin
   return null;
 }
 
-function couldBeAMeal(product: Product): boolean {
-  const { proteinPct, ingredients, alsoListed } = product;
-  if (kindByFigures(product) === 'wet') return true;
-  if (ingredients.length + alsoListed.length < FEWEST_INGREDIENTS_OF_A_MEAL) return false;
-  if (proteinPct === null) return true;
-  return proteinPct >= DRY_MEAL.leastProteinPct && proteinPct <= DRY_MEAL.mostProteinPct;
+function isSupplement(item: string): boolean {
+  return mentionsIn(item).some(({ id }) => SUPPLEMENTS.some((group) => isWithin(id, group)));
+}
+
+/** A whole diet needs added minerals or vitamins, which fillet in broth lacks. */
+function couldBeAMeal(product: Product, kind: FoodKind | null): boolean {
+  const { proteinPct, moisturePct, doubts } = product;
+  const items = allListed(product);
+  const isListWhole = items.length > 0 && doubts.length === 0;
+  if (isListWhole && !items.some(isSupplement)) return false;
+  if (kind !== 'dry') return true;
+
+  const { leastProteinPct, mostProteinPct, mostMoisturePct, fewestItems } = DRY_MEAL;
+  return (
+    (!isListWhole || items.length >= fewestItems) &&
+    (proteinPct === null || (proteinPct >= leastProteinPct && proteinPct <= mostProteinPct)) &&
+    (moisturePct ?? 0) <= mostMoisturePct
+  );
 }
 
 /** Null when neither the label's figures nor its words tell. */
@@ -56,5 +69,5 @@ export function foodKind(product: Product): FoodKind | null {
   ].filter((sign) => sign !== null);
   const asAMeal = signs.find((sign) => sign !== 'treat') ?? null;
   if (completeness === 'complete' || signs.length === 0) return asAMeal;
-  return signs.includes('treat') || !couldBeAMeal(product) ? 'treat' : asAMeal;
+  return signs.includes('treat') || !couldBeAMeal(product, asAMeal) ? 'treat' : asAMeal;
 }

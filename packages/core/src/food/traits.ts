@@ -1,11 +1,14 @@
+import { unique } from '../values/lists';
 import type { Species } from '../values/species';
-import { isRecognised, isUnknownFood, mentionsIn, type Mention } from '../vocabulary/mentions';
+import { foodWordsIn } from '../vocabulary/food-words';
+import { isRecognised, mentionsIn, type Mention } from '../vocabulary/mentions';
 import { meaningOfTag } from '../vocabulary/sensitivity-tags';
-import { couldHide, FOODS, isWithin, termOf, TERMS } from '../vocabulary/terms/terms';
+import { termOf, TERMS } from '../vocabulary/terms/terms';
 import { once, remember } from '../vocabulary/words/remember';
-import { findInIngredients, type Eater } from './findings';
+import { findInIngredients, lists, mayHide, type Eater } from './findings';
+import { unknownItemsIn } from './list-reasons';
 import type { ListedProduct } from './listing';
-import type { Product } from './product';
+import { allListed, type Product } from './product';
 
 /**
  * A fact about a food that holds for every pet, as one word, so that an index can store it.
@@ -23,16 +26,6 @@ const STATUS_MARKS: Record<Use['status'], string> = {
 };
 const DOUBTED: Trait = 'doubted';
 const HOLDS_THE_UNKNOWN: Trait = 'unknown';
-
-function lists({ id, status }: Use, sought: string): boolean {
-  if (status === 'sourced') return id === sought && !(id in FOODS);
-  return status !== 'possible' && isWithin(id, sought);
-}
-
-function mayHide({ id, status }: Use, sought: string): boolean {
-  if (status !== 'possible') return status === 'vague' && couldHide(id, sought);
-  return isWithin(id, sought) || (termOf(id).kind !== 'part' && couldHide(id, sought));
-}
 
 function traitOf({ id, status }: Use): Trait {
   return `${STATUS_MARKS[status]}_${id.replace(/\W/g, '_')}`;
@@ -56,10 +49,10 @@ function versionsOf({ product, listing }: ListedProduct): Product[] {
 }
 
 function everythingNamedIn(listed: ListedProduct): string[] {
-  return versionsOf(listed).flatMap(({ ingredients, alsoListed, namedElsewhere }) => [
-    ...ingredients,
-    ...alsoListed,
-    ...namedElsewhere,
+  return versionsOf(listed).flatMap((version) => [
+    ...allListed(version),
+    ...version.namedElsewhere,
+    ...foodWordsIn(version.name ?? '', version.brand),
   ]);
 }
 
@@ -78,14 +71,12 @@ export function madeForAnother(species: Species): Trait {
 /** Of the version that is shown and of all that disagree with it. */
 export function traitsOf(listed: ListedProduct): Trait[] {
   const { product } = listed;
-  return [
-    ...new Set([
-      ...versionsOf(listed).flatMap(({ species }) => (species ? madeFor(species) : [])),
-      ...everythingNamedIn(listed).flatMap(mentionsIn).map(traitOf),
-      ...(hasDoubtedList(product) ? [DOUBTED] : []),
-      ...(product.ingredients.some(isUnknownFood) ? [HOLDS_THE_UNKNOWN] : []),
-    ]),
-  ];
+  return unique([
+    ...versionsOf(listed).flatMap(({ species }) => (species ? madeFor(species) : [])),
+    ...everythingNamedIn(listed).flatMap(mentionsIn).map(traitOf),
+    ...(hasDoubtedList(product) ? [DOUBTED] : []),
+    ...(unknownItemsIn(product).length > 0 ? [HOLDS_THE_UNKNOWN] : []),
+  ]);
 }
 
 /** The part of a tag that the vocabulary lacks has no traits. Only `findsNothingIn` checks that. */
@@ -95,15 +86,13 @@ export function traitsOfTag(tag: string): Trait[] {
 }
 
 export function traitsAgainst({ species, sensitivities }: Eater): Trait[] {
-  return [
-    ...new Set([
-      madeForAnother(species),
-      DOUBTED,
-      ...(sensitivities.length > 0 ? [HOLDS_THE_UNKNOWN] : []),
-      ...sensitivities.flatMap(traitsOfTag),
-      ...TOXIC_TRAITS[species](),
-    ]),
-  ];
+  return unique([
+    madeForAnother(species),
+    DOUBTED,
+    ...(sensitivities.length > 0 ? [HOLDS_THE_UNKNOWN] : []),
+    ...sensitivities.flatMap(traitsOfTag),
+    ...TOXIC_TRAITS[species](),
+  ]);
 }
 
 /** Whether no version of the food lists or may hide a sensitivity or a toxin, by today's rules. */

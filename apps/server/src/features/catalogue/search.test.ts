@@ -10,7 +10,7 @@ const server = await startTestServer();
 const [owner, neighbour] = await Promise.all([server.signUpOwner(), server.signUpOwner()]);
 afterAll(() => server.close());
 
-const DRY = 'rice, sunflower oil, salt. Crude protein 25%, moisture 10%';
+const DRY = 'rice, peas, sunflower oil, salt. Crude protein 25%, moisture 10%';
 const food = (product_name, first, fields = {}) => ({
   product_name,
   brands: 'Meadow',

@@ -7,6 +7,7 @@ import { traitsAgainst, traitsOf, traitsOfTag, type Trait } from '@pfs/core/food
 import { speciesSchema, type Species } from '@pfs/core/values/species';
 import { KIND_WORDS } from '@pfs/core/vocabulary/pack/food-kinds';
 import { COMMON_TAGS } from '@pfs/core/vocabulary/sensitivity-tags';
+import { ENDINGS } from '@pfs/core/vocabulary/terms/endings';
 import { GRAMMAR } from '@pfs/core/vocabulary/terms/grammar';
 import { PLAIN_WORDS } from '@pfs/core/vocabulary/terms/plain-words';
 import { TERMS } from '@pfs/core/vocabulary/terms/terms';
@@ -17,7 +18,7 @@ import { lookUpAll } from './look-up';
 
 /** Raise this when a change of code, and not of words, gives foods other traits or shelves. */
 const RULES_VERSION = 1;
-const VOCABULARY = [TERMS, GRAMMAR, PLAIN_WORDS, KIND_WORDS, COMMON_TAGS];
+const VOCABULARY = [TERMS, GRAMMAR, ENDINGS, PLAIN_WORDS, KIND_WORDS, COMMON_TAGS];
 export const INDEX_VERSION = hash('sha256', JSON.stringify([RULES_VERSION, VOCABULARY])).slice(
   0,
   8,

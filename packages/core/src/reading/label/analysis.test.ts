@@ -81,6 +81,9 @@ test.each([
   'Protein 45% DM (9% as fed), fat 25% DM (5% as fed), moisture 80%',
   'Protein (dry matter) 45%, protein 9%, fat 5% (25% DM), moisture 80%',
   'Under 5% starch on a dry matter basis. Protein 9%, fat 5%, moisture 80%',
+  'Guaranteed analysis | Dry matter\nProtein 9% 45%\nFat 5% 25%\nMoisture 80%',
+  'Protein 13.5 g per 150 g tray, 9 g per 100 g. Fat 5%, moisture 80%',
+  'Analysis per kg: protein 90, fat 50, moisture 800',
   'Droge stof 20%, eiwit 9%, vet 5%, vocht 80%',
   'Analysis (g/kg): crude protein 90, crude fat 50, moisture 800',
   'Per kg: protein 90 g, fat 50 g, moisture 800 g',
@@ -93,6 +96,7 @@ test.each([
 test.each([
   'Nutrient Dry Matter %\nProtein 45%\nFat 25%',
   'Per 100 g dry matter: protein 45 g, fat 25 g',
+  '150 g tray 100 g\nProtein 13.5g 9g\nFat 7.5g 5g',
   'Crude protein 55, crude fat 30, moisture 890',
 ])('%j gives no figure as fed', (text) => {
   expect(analysisOf(text)).toEqual([null, null, null, null, null]);

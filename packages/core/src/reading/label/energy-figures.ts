@@ -24,10 +24,10 @@ export interface EnergyFigure {
 type Found = EnergyFigure & { cells: string[]; sharedBasis: Basis | null };
 
 const thousands = "\\d{1,2}(?:[.,']\\s?|\\s)\\d{3}(?!\\d)(?:[.,]\\d{1,2})?";
-const plainNumber = '\\d{1,6}(?:[.,]\\d{1,3})?';
+const plainNumber = '\\d{1,6}(?:[.,]\\d{1,3}(?!\\d))?';
 const number = `(?:${thousands}|${plainNumber})`;
 const anyUnit = `(?:${anyOf(KILOCALORIES)}|kj|mj)`;
-const cellGap = '(?: |[,;] | ?\\| ?)';
+const cellGap = '(?: |[,;] |,(?=\\d{4})| ?\\| ?)';
 
 /** The slash or space after a unit is often lost: "kcalkg", "kcalME/kg". */
 const UNIT = new RegExp(`(?<![a-z])${anyUnit}(?=kg|me|[^a-z]|$)`, 'g');
@@ -35,10 +35,14 @@ const NUMBER_BEFORE = new RegExp(
   `(?<!\\d[.,]?)(${number})[\\s(]{0,2}(?:${anyOf(METABOLISABLE)}\\s)?$`,
 );
 const NUMBER_AFTER = new RegExp(
-  `^(?:\\s${anyOf(METABOLISABLE)})?(?:[\\s:=.)|]{1,4}|\\),\\s?)(${number})(?![.,]?\\d|\\s?%)`,
+  `^(?:\\s${anyOf(METABOLISABLE)})?(?:[\\s:=.)|]{1,4}|\\),\\s?)(${number})(?!\\.?\\d|,\\d{1,3}(?!\\d)|\\s?%)`,
 );
-const CELLS_BEFORE = new RegExp(`(?<![\\d.,])(?:${plainNumber}${cellGap}){1,4}$`);
-const CELLS_AFTER = new RegExp(`^(?:${cellGap}${plainNumber}){1,4}`);
+const CELLS_BEFORE = new RegExp(
+  `(?<![\\d.,])(?:${plainNumber}${cellGap}){1,4}$|(?<=\\n)(?:${plainNumber}\\n){1,4}$`,
+);
+const CELLS_AFTER = new RegExp(
+  `^(?:${cellGap}${plainNumber}){1,4}|^(?:\\n${plainNumber}(?=\\n|$)){1,4}`,
+);
 const CELL = new RegExp(plainNumber, 'g');
 const AFTER_A_NUTRIENT = new RegExp(`${anyNutrient}[\\s:]{1,2}$`);
 const BEFORE_ITS_OWN_UNIT = new RegExp(`^(?:[ -]?[a-z]|\\s${anyUnit})`);
@@ -59,9 +63,10 @@ function withSize(own: Basis | null, unread: string): Basis | null {
   if (own?.grams) return own;
   const size = sizeBefore(unread);
   if (!own) return size?.serving ? size : null;
-  return size && (size.serving ?? own.serving) === own.serving
-    ? { ...own, grams: size.grams }
-    : own;
+  // A bare weight is the pack's, and no cup or piece is a whole pack.
+  const isPack = own.serving !== 'cup' && own.serving !== 'piece';
+  const isOwnSize = size?.serving ? size.serving === own.serving : isPack;
+  return size && isOwnSize ? { ...own, grams: size.grams } : own;
 }
 
 /** The number comes before its unit, "3650 kcal/kg", or else after it, "kcal/kg: 3650". */

@@ -1,6 +1,7 @@
 import { CRUDE, OTHER_NUTRIENTS } from '../../vocabulary/pack/analysis';
 import { NUTRIENT_FIELDS, NUTRIENTS, type Nutrient } from '../../vocabulary/pack/nutrients';
 import { sensesOf } from '../../vocabulary/words/lexicon';
+import { remember } from '../../vocabulary/words/remember';
 import { anyOf, exactly, textAfter, textBefore, wholeWords } from './patterns';
 
 export interface NutrientName {
@@ -43,6 +44,8 @@ const KINDS = NUTRIENT_FIELDS.flatMap((nutrient) => {
   ];
 });
 
+const kindOf = remember((name) => KINDS.find(({ pattern }) => pattern.test(name)) ?? null);
+
 /** "Chicken fat" is an ingredient, and stays one across a line break if the list goes on. */
 function followsFood(folded: string, start: number, end: number): boolean {
   const [, word = '', gap] = /(?<![a-z])([a-z]+)([\s-])$/.exec(textBefore(folded, start, 30)) ?? [];
@@ -56,7 +59,7 @@ export function findNutrientNames(folded: string): NutrientName[] {
     const [whole, bareName = ''] = match;
     const start = match.index;
     const end = start + whole.length;
-    const kind = KINDS.find(({ pattern }) => pattern.test(bareName));
+    const kind = kindOf(bareName);
     if (!kind) return [{ nutrient: null, certainty: 'ambiguous', start, end }];
 
     const { nutrient, certainty } = kind;

@@ -12,38 +12,54 @@ interface Cell {
   column: Column;
 }
 
+/** What a table's main figures show of how it is written. */
+interface Style {
+  isWeighed: boolean;
+  /** "Protein 55, moisture 890" can't be percentages. */
+  goesOver100: boolean;
+}
+
+const PER_100_G_OR_KG = /(?:kg|100g)r?$/;
 const GRAMS_IN: Partial<Record<string, number>> = { g: 1, mg: 0.001, kg: 1000, '100g': 100 };
 const WEIGHT_PER_AMOUNT = /^(m?g)(?:r|rams?)?(?:.*?(kg|100g)r?|(.*))$/;
 /** Less than this is the dose of an additive, such as potassium iodide. */
 const LEAST_PART_PCT = 0.003;
 const VALUE_ON_ITS_OWN_LINE = /(?:\d ?(?:%|g|kcal|kj)\)?|^)\n+[\d.,]+ ?[%g]\n[^\d\n]*$/;
 
-/** The values of a row that are for the food as fed. With a cell missing, few can be placed. */
-function cellsAsFed({ nutrient, values }: PrintedFigure, head: TableHead | undefined): Cell[] {
-  const columns = columnsOf(head, values.length);
-  const fed = columns.filter(isAsFed);
-  const first = values.find((value) => value.isAsFed);
-  if (!first) return [];
-  if (columns.length > 1 && values.length >= columns.length) {
-    return values.flatMap((value, index) => {
-      const column = columns[index];
-      return column && isAsFed(column) ? [{ value, column }] : [];
-    });
-  }
+/** For a row that has more or fewer cells than its head has columns. */
+function placeLooseCells({ nutrient, values }: PrintedFigure, columns: Column[]): Cell[] {
+  const [first, second] = values.filter((value) => value.isAsFed);
   // Dry matter holds no moisture, so that cell is left empty.
-  const [column = {}] = nutrient === 'moisturePct' ? fed : columns;
-  return isAsFed(column) || (column.shareOf === 'calories' && column.unit && first.unit === '%')
-    ? [{ value: first, column }]
-    : [];
+  const [column = {}] = nutrient === 'moisturePct' ? columns.filter(isAsFed) : columns;
+  if (!first || (first.unit === 'g' && second?.unit === 'g')) return [];
+  if (isAsFed(column) || (column.shareOf === 'calories' && column.unit && first.unit === '%')) {
+    const spelledOut = second && PER_100_G_OR_KG.test(second.unit) ? [second] : [];
+    return [first, ...spelledOut].map((value) => ({ value, column }));
+  }
+  if (columns.length > 1 || column.shareOf !== 'dry matter' || second?.unit !== '%') return [];
+  // Only one of two columns has a head. A share of the food is the smaller.
+  const isSmaller = Number(numberOf(first.digits, 1)) < Number(numberOf(second.digits, 1));
+  return [{ value: isSmaller ? first : second, column: {} }];
+}
+
+/** The values of a row that are for the food as fed. */
+function cellsAsFed(figure: PrintedFigure, head: TableHead | undefined): Cell[] {
+  const { values } = figure;
+  const columns = columnsOf(head, values.length);
+  if (columns.length < 2 || values.length < columns.length) return placeLooseCells(figure, columns);
+  return values.flatMap((value, index) => {
+    const column = columns[index];
+    return column && isAsFed(column) ? [{ value, column }] : [];
+  });
 }
 
 /** Grams are a percentage only per 100 g or per kg, and not per pouch or per 1000 kcal. */
-function percentPerUnit({ value, column }: Cell, isAllWeighed: boolean): number | null {
-  const unit = value.unit || (column.unit ?? (column.basis?.serving ? 'g' : '%'));
+function percentPerUnit({ value, column }: Cell, { isWeighed, goesOver100 }: Style): number | null {
+  const unit = value.unit || (column.unit ?? (goesOver100 || column.basis?.serving ? 'g' : '%'));
   if (unit === '%') return 1;
   const [, weight = '', amount = '', other] =
     WEIGHT_PER_AMOUNT.exec(unit === 'ppm' ? 'mg/kg' : unit) ?? [];
-  const unheaded = isAllWeighed ? 100 : null;
+  const unheaded = isWeighed && !goesOver100 ? 100 : null;
   const perGrams = GRAMS_IN[amount] ?? (column.basis ? column.basis.grams : unheaded);
   const grams = GRAMS_IN[weight];
   return grams && !other && (perGrams === 100 || perGrams === 1000)
@@ -52,9 +68,9 @@ function percentPerUnit({ value, column }: Cell, isAllWeighed: boolean): number 
 }
 
 /** OCR often reads "%" as "96", and "g" as an 8 or a 9. */
-function withoutMisreadUnit({ digits, unit }: Value, isAllWeighed: boolean): string {
+function withoutMisreadUnit({ digits, unit }: Value, isWeighed: boolean): string {
   if (unit !== '') return digits;
-  return isAllWeighed
+  return isWeighed
     ? digits.replace(/([.,]\d)[89]$/, '$1')
     : digits.replace(/^(\d{1,2}(?:[.,]\d{1,2})?)96$/, '$1');
 }
@@ -66,13 +82,30 @@ function numberOf(digits: string, percentEach: number): number | null {
   return Number(ungrouped.replace(/[,']/, '.'));
 }
 
-/** "Protein 55, moisture 890" is in some unit that the label's head gave, and no percentage. */
-function lacksItsUnit(cells: Cell[]): boolean {
-  const isBare = ({ value, column }: Cell) =>
-    /^\d+$/.test(value.digits) && ['', 'g'].includes(value.unit) && !column.basis;
-  return (
-    cells.every(isBare) && cells.some(({ value }) => Number(withoutMisreadUnit(value, false)) > 100)
-  );
+function styleOf(values: Value[]): Style {
+  const areWhole = values.every(({ digits, unit }) => /^\d+g?$/.test(digits + unit));
+  return {
+    isWeighed: values.some(({ unit }) => /^gr?(?:ams?)?$/.test(unit)),
+    goesOver100: areWhole && values.some((value) => Number(withoutMisreadUnit(value, false)) > 100),
+  };
+}
+
+function shareOf(figure: PrintedFigure, cell: Cell, style: Style): Share | null {
+  const { value, column } = cell;
+  const percentEach = percentPerUnit(cell, style);
+  if (percentEach === null) return null;
+  const digits = percentEach === 1 ? withoutMisreadUnit(value, style.isWeighed) : value.digits;
+  const number = numberOf(digits, percentEach);
+  if (number === null) return null;
+
+  const percent = Number((number * percentEach).toFixed(4));
+  const hasDecimals = /\D/.test(digits);
+  const isPart = figure.nutrient !== null && NUTRIENTS[figure.nutrient].partOf !== undefined;
+  // As the 3 is in "omega 6:3".
+  const isBare = !hasDecimals && !value.unit && !column.unit;
+  return isPart && (isBare || percent < LEAST_PART_PCT)
+    ? null
+    : { ...figure, percent, hasDecimals };
 }
 
 /** In a tilted table, a value with no name just above a row shows that the rows have slipped. */
@@ -88,21 +121,8 @@ export function sharesOf(table: PrintedFigure[], heads: TableHead[]): Share[] {
     cells: cellsAsFed(figure, headAt(heads, figure.start)),
   }));
   const main = rows.flatMap(({ figure, cells }) => (figure.certainty === 'ambiguous' ? [] : cells));
-  if (lacksItsUnit(main)) return [];
-  const units = main.map(({ value }) => value.unit);
-  const isAllWeighed = units.some((unit) => /^gr?(?:ams?)?$/.test(unit));
-
+  const style = styleOf(main.map(({ value }) => value));
   return rows.flatMap(({ figure, cells }) =>
-    cells.flatMap((cell): Share[] => {
-      const isPart = figure.nutrient !== null && NUTRIENTS[figure.nutrient].partOf !== undefined;
-      const percentEach = percentPerUnit(cell, isAllWeighed);
-      if (percentEach === null) return [];
-      const digits =
-        percentEach === 1 ? withoutMisreadUnit(cell.value, isAllWeighed) : cell.value.digits;
-      const number = numberOf(digits, percentEach);
-      if (number === null || (isPart && number * percentEach < LEAST_PART_PCT)) return [];
-      const percent = Number((number * percentEach).toFixed(4));
-      return [{ ...figure, percent, hasDecimals: /\D/.test(digits) }];
-    }),
+    cells.flatMap((cell) => shareOf(figure, cell, style) ?? []),
   );
 }

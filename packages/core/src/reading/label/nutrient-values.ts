@@ -24,7 +24,7 @@ const numberWithStraySpace = '\\d{1,2}(?:[.,]\\s|\\s[.,])\\d{1,2}(?=\\s?%)';
 const bareFraction = '(?<=[\\s(])\\.\\d+';
 const number = `(?:${spacedThousands}|${numberWithStraySpace}|${plainNumber}|${bareFraction})`;
 const percentage = `(${number})\\s?(%)`;
-const perAmount = `\\s?(?:${perCalories}|${per}\\s?(?:kg|100\\s?gr?|${anyServing}))`;
+const perAmount = `\\s?(?:${perCalories}|${per}\\s?(?:kg|(?:\\d{2,3}\\s?g\\s)?${anyServing}|\\d{2,3}\\s?gr?))`;
 const unit = `(?:%|(?<![a-z])(?:(?:[mμ]?g|gr|grams?)(?:${perAmount})?|ppm|kcal|kj|iu|ui|ie)(?![a-z]))`;
 const bound = `${anyOf(...Object.values(BOUNDS))}(?![a-z])`;
 const aside = '\\([^\\d()]{0,25}\\)';
@@ -102,6 +102,7 @@ export function valuesAround(
   const [leading, following] = [textBefore(folded, start, 40), textAfter(folded, end)];
   const mayLead = leading.includes('%') && !ANOTHER_WORD.test(following);
   const before = mayLead ? VALUE_BEFORE.exec(leading) : null;
+  if (!before && !/\d/.test(following)) return { before: null, after: [] };
   const after =
     VALUE_AFTER.exec(following) ?? (before ? null : VALUE_AFTER_A_SCRAP.exec(following));
   return {

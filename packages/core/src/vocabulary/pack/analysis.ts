@@ -68,7 +68,7 @@ export const SHARES_OF = {
 
 /** Above the column of names. */
 export const NAME_COLUMN: Names = {
-  en: 'nutrient, nutrients',
+  en: 'nutrient, nutrients, nutrient content, average nutrient content, nutrient unit',
   de: 'Nährstoff, Nährstoffe',
   fr: 'nutriment, nutriments',
   es: 'nutriente, nutrientes',

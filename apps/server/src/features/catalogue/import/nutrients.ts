@@ -8,7 +8,7 @@ import { nutrientSets, type Amount, type NutrientFields, type NutrientSet } from
 type Analysis = Record<Nutrient, Figure | undefined>;
 
 /** Each nutrient's key in the source's table for pet food, and in its table for people's food. */
-const KEYS: Record<Nutrient, { pet?: string; human: string }> = {
+const KEYS: Record<Nutrient, { pet?: string; human?: string }> = {
   proteinPct: { pet: 'crude-protein', human: 'proteins' },
   fatPct: { pet: 'crude-fat', human: 'fat' },
   fibrePct: { pet: 'crude-fibre', human: 'fiber' },
@@ -16,7 +16,8 @@ const KEYS: Record<Nutrient, { pet?: string; human: string }> = {
   ashPct: { pet: 'crude-ash', human: 'ash' },
   calciumPct: { human: 'calcium' },
   phosphorusPct: { human: 'phosphorus' },
-  sodiumPct: { human: 'sodium' },
+  // The source works sodium out from "salt", which contributors fill in though no pack prints it.
+  sodiumPct: {},
   potassiumPct: { human: 'potassium' },
   magnesiumPct: { human: 'magnesium' },
   omega3Pct: { human: 'omega-3-fat' },
@@ -27,6 +28,7 @@ const BOUNDS: Partial<Record<string, Bound>> = { '>': 'min', '≥': 'min', '<': 
 
 /** A tenth of a dry food's protein is below this, and nearly every wet food's is above. */
 const LEAST_PROTEIN_PCT = 5;
+const LEAST_PROTEIN_OF_A_SOUP_PCT = 2;
 /** Of its usual most: less than this was typed in the wrong unit. */
 const LEAST_SHARE_OF_USUAL = 0.08;
 const WET_FOOD = { mostProteinPct: 13, moisturePct: 80 };
@@ -45,7 +47,7 @@ function petAnalysis({ amountOf }: NutrientSet): Analysis {
 
 function humanAnalysis({ amountOf, perGrams }: NutrientSet): Analysis {
   return forEachNutrient((nutrient) => {
-    const amount = amountOf(KEYS[nutrient].human);
+    const amount = amountOf(KEYS[nutrient].human ?? '');
     const grams = GRAMS_IN[amount?.unit ?? ''];
     return figureOf(
       amount,
@@ -83,8 +85,8 @@ function withoutUnusualParts(analysis: Analysis): Analysis {
   const dryShare = proteinPct <= WET_FOOD.mostProteinPct ? 1 - WET_FOOD.moisturePct / 100 : 1;
   return forEachNutrient((nutrient) => {
     const { partOf, mostUsualPct } = NUTRIENTS[nutrient];
-    const share = (analysis[nutrient]?.percent ?? 0) / mostUsualPct;
-    const isUsual = share >= LEAST_SHARE_OF_USUAL * dryShare && share <= 1;
+    const share = (analysis[nutrient]?.percent ?? 0) / (mostUsualPct * dryShare);
+    const isUsual = share >= LEAST_SHARE_OF_USUAL && share <= 1;
     return !partOf || isUsual ? analysis[nutrient] : undefined;
   });
 }
@@ -110,7 +112,10 @@ function energyOf(sets: NutrientSet[], product: Product): number | null {
 /** The label's own text comes first, then the table for pet food, then the one for people's food. */
 export function withNutrients(product: Product, fields: NutrientFields): Product {
   const sets = nutrientSets(fields);
-  const sure = merged([printedAnalysis(product), ...sets.map(petAnalysis)]);
+  const crude = sets
+    .map(petAnalysis)
+    .filter(({ proteinPct }) => !proteinPct || proteinPct.percent >= LEAST_PROTEIN_OF_A_SOUP_PCT);
+  const sure = merged([printedAnalysis(product), ...crude]);
   const others = believable(sets.map(humanAnalysis), sure.proteinPct?.percent);
   const analysis = merged([sure, ...others.map(withoutUnusualParts)]);
   const analysed = { ...product, ...analysisOf((nutrient) => analysis[nutrient]) };
