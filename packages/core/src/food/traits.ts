@@ -1,12 +1,12 @@
 import { unique } from '../values/lists';
 import type { Species } from '../values/species';
 import { foodWordsIn } from '../vocabulary/food-words';
-import { isRecognised, mentionsIn, type Mention } from '../vocabulary/mentions';
+import { holdsUnknownFood, isRecognised, mentionsIn, type Mention } from '../vocabulary/mentions';
 import { meaningOfTag } from '../vocabulary/sensitivity-tags';
+import { isNotFood } from '../vocabulary/tag-kinds';
 import { termOf, TERMS } from '../vocabulary/terms/terms';
 import { once, remember } from '../vocabulary/words/remember';
 import { findInIngredients, lists, mayHide, type Eater } from './findings';
-import { unknownItemsIn } from './list-reasons';
 import type { ListedProduct } from './listing';
 import { allListed, type Product } from './product';
 
@@ -75,7 +75,7 @@ export function traitsOf(listed: ListedProduct): Trait[] {
     ...versionsOf(listed).flatMap(({ species }) => (species ? madeFor(species) : [])),
     ...everythingNamedIn(listed).flatMap(mentionsIn).map(traitOf),
     ...(hasDoubtedList(product) ? [DOUBTED] : []),
-    ...(unknownItemsIn(product).length > 0 ? [HOLDS_THE_UNKNOWN] : []),
+    ...(product.ingredients.some(holdsUnknownFood) ? [HOLDS_THE_UNKNOWN] : []),
   ]);
 }
 
@@ -89,7 +89,7 @@ export function traitsAgainst({ species, sensitivities }: Eater): Trait[] {
   return unique([
     madeForAnother(species),
     DOUBTED,
-    ...(sensitivities.length > 0 ? [HOLDS_THE_UNKNOWN] : []),
+    ...(sensitivities.every(isNotFood) ? [] : [HOLDS_THE_UNKNOWN]),
     ...sensitivities.flatMap(traitsOfTag),
     ...TOXIC_TRAITS[species](),
   ]);

@@ -123,8 +123,8 @@ describe('alternatives', () => {
           product: { ...product, ingredients },
         }),
       );
-    await confirm(['Rabbit', 'egg', 'rice']);
-    await confirm(['Rabbit', 'peas', 'rice']);
+    await confirm(['Rabbit', 'egg', 'rice', 'oats', 'salt']);
+    await confirm(['Rabbit', 'peas', 'rice', 'oats', 'salt']);
     expect(await alternatives({ species: 'cat', fits: ['beef'] })).toContain('Feline');
     expect(await alternatives({ species: 'cat', fits: ['egg'] })).not.toContain('Feline');
   });

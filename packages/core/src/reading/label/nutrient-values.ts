@@ -1,5 +1,5 @@
 import type { Bound } from '../../food/analysis';
-import { BOUNDS } from '../../vocabulary/pack/analysis';
+import { BOUNDS, CRUDE } from '../../vocabulary/pack/analysis';
 import { GRAMMAR } from '../../vocabulary/terms/grammar';
 import { anyServing, per } from './energy-basis';
 import { anyNutrient } from './nutrient-names';
@@ -39,9 +39,10 @@ const comma = `(?:,\\s?-?,\\s?|,\\s?(?=${plainNumber}\\s?${unit}?,\\s?\\d))`;
 
 // Each of these captures what leads up to a value, its digits and its unit.
 const VALUE_AFTER = new RegExp(`^(?!\\))(${filler}${comma}?)${value}`);
-/** OCR mixes in a scrap of the next column: "Protein chlo 10%". */
+/** OCR mixes in a scrap of the next column: "Protein chlo 10%". "Protein, 20% duck" is a list. */
 const VALUE_AFTER_A_SCRAP = new RegExp(
-  `^([\\s:,;]{1,2}(?!${anyNutrient})[a-z]{0,4}[\\s.:)]{0,3})${percentage}(?! ?[a-z])`,
+  `^(?![,;]\\s[\\d.,]+\\s?%\\n(?!${anyOf(CRUDE)}|${anyNutrient})[a-z])` +
+    `([\\s:,;]{1,2}(?!${anyNutrient})[a-z]{0,4}[\\s.:)]{0,3})${percentage}(?! ?[a-z])`,
 );
 const NEXT_CELL = new RegExp(`^((?:[\\s,;|/()*<>]|${bound}\\.?|dmb?|dry\\smatter){1,6})${value}`);
 const VALUE_BEFORE = new RegExp(
