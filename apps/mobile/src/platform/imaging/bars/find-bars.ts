@@ -1,4 +1,4 @@
-import { type Box, boxAround, type Point, rotate } from '@pfs/core/reading/photo/geometry';
+import { type Box, boxAround, heading, type Point, rotate } from '@pfs/core/reading/photo/geometry';
 import { sum } from '@pfs/core/reading/photo/statistics';
 import { CHANNELS, type Picture } from '../picture';
 
@@ -16,10 +16,17 @@ interface Cell {
   grain: Point;
 }
 
+interface Grid {
+  /** Row by row. Null where there are no stripes. */
+  cells: (Cell | null)[][];
+  side: number;
+}
+
 const SAMPLES_ALONG_CELL = 8;
 const FINEST_DETAILS_ALONG_CELL = 25;
-const STRIPES = { minAlignment: 0.6, maxImbalance: 0.75, minContrast: 6, maxBend: 0.25 };
-const MIN_CELLS = 6;
+const STRIPES = { minAlignment: 0.85, maxImbalance: 0.75, minContrast: 6, maxBend: 0.25 };
+/** More than a lone rule, or the upright strokes of print, put near one cell. */
+const MIN_NEIGHBOURS = 8;
 /** In cells. A wide bar or a glint can leave one without stripes. */
 const REACH = [-2, -1, 0, 1, 2];
 
@@ -64,26 +71,33 @@ function stripedCell({ data, width, height }: Picture, corner: Point, side: numb
   return isStriped ? { centre: { x: corner.x + side / 2, y: corner.y + side / 2 }, grain } : null;
 }
 
-/** Takes a cell out of the grid, with all that lead on from it in the same direction. */
-function takePatch(grid: (Cell | null)[][], seed: Cell, side: number): Cell[] {
-  const patch = [seed];
-  for (const { centre } of patch) {
-    for (const down of REACH) {
-      const row = grid[Math.floor(centre.y / side) + down] ?? [];
-      for (const across of REACH) {
-        const column = Math.floor(centre.x / side) + across;
-        const cell = row[column];
-        if (
-          !cell ||
-          Math.abs(Math.sin(angleOf(cell.grain) - angleOf(seed.grain))) > STRIPES.maxBend
-        )
-          continue;
-        row[column] = null;
-        if (cell !== seed) patch.push(cell);
-      }
+/** The cells round one, itself included, whose stripes run as those of `seed` do. */
+function neighboursOf({ cells, side }: Grid, { centre }: Cell, seed: Cell): Cell[] {
+  const [row, column] = [Math.floor(centre.y / side), Math.floor(centre.x / side)];
+  return REACH.flatMap((down) =>
+    REACH.flatMap((across) => cells[row + down]?.[column + across] ?? []),
+  ).filter(
+    ({ grain }) => Math.abs(Math.sin(angleOf(grain) - angleOf(seed.grain))) < STRIPES.maxBend,
+  );
+}
+
+/** Grows each patch from its strongest cell, for as far as its stripes stand densely. */
+function patchesIn(grid: Grid): Cell[][] {
+  const striped = grid.cells.flat().filter((cell) => cell !== null);
+  const free = new Set(striped.sort((first, second) => strengthOf([second]) - strengthOf([first])));
+  const patches: Cell[][] = [];
+  for (const seed of free) {
+    if (neighboursOf(grid, seed, seed).length < MIN_NEIGHBOURS) continue;
+    const patch = [seed];
+    free.delete(seed);
+    for (const cell of patch) {
+      const neighbours = neighboursOf(grid, cell, seed);
+      if (neighbours.length >= MIN_NEIGHBOURS)
+        patch.push(...neighbours.filter((near) => free.delete(near)));
     }
+    patches.push(patch);
   }
-  return patch;
+  return patches;
 }
 
 function strengthOf(cells: Cell[]): number {
@@ -93,19 +107,12 @@ function strengthOf(cells: Cell[]): number {
 /** Where a barcode may be, the likeliest place first. Bars much wider than a cell are missed. */
 export function findBars(picture: Picture, cellsAlong: number): Bars[] {
   const side = Math.max(SAMPLES_ALONG_CELL, Math.max(picture.width, picture.height) / cellsAlong);
-  const grid = Array.from({ length: Math.round(picture.height / side) }, (_, row) =>
+  const cells = Array.from({ length: Math.round(picture.height / side) }, (_, row) =>
     Array.from({ length: Math.round(picture.width / side) }, (_, column) =>
       stripedCell(picture, { x: column * side, y: row * side }, side),
     ),
   );
-  const isFree = ({ centre }: Cell) =>
-    grid[Math.floor(centre.y / side)]?.[Math.floor(centre.x / side)];
-  return grid
-    .flat()
-    .filter((cell) => cell !== null)
-    .sort((first, second) => strengthOf([second]) - strengthOf([first]))
-    .map((seed) => (isFree(seed) ? takePatch(grid, seed, side) : []))
-    .filter((patch) => patch.length >= MIN_CELLS)
+  return patchesIn({ cells, side })
     .sort((first, second) => strengthOf(second) - strengthOf(first))
     .map((patch) => {
       const grains = patch.map(({ grain }) => grain);
@@ -116,4 +123,14 @@ export function findBars(picture: Picture, cellsAlong: number): Bars[] {
         box: { x: x - side / 2, y: y - side / 2, width: width + side, height: height + side },
       };
     });
+}
+
+/** With room above and below, for the parts of the bars that gave another reading or none. */
+export function barsAround(
+  corners: Record<'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight', Point>,
+): Bars {
+  const angle = heading(corners.topLeft, corners.topRight);
+  const box = boxAround(Object.values(corners).map((corner) => rotate(corner, -angle)));
+  const room = box.width / 16;
+  return { angle, box: { ...box, y: box.y - room, height: box.height + 2 * room } };
 }

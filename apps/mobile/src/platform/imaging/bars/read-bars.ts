@@ -7,9 +7,9 @@ import {
 import { rotate } from '@pfs/core/reading/photo/geometry';
 import { CHANNELS, type Picture } from '../picture';
 import { createSampler, type Sampler } from '../sampling';
-import { type Bars, findBars } from './find-bars';
+import { type Bars, barsAround, findBars } from './find-bars';
 import { redrawBars } from './redraw-bars';
-import { decodeRows, decodeSquares } from './zxing-decoders';
+import { decodePicture, decodeRows } from './zxing-decoders';
 
 const CELLS_ALONG = { farOff: 56, closeUp: 18 };
 const AGREEMENT = { minSlices: 3, minShare: 0.8 };
@@ -43,9 +43,10 @@ function slicesOf({ sample }: Sampler, { box, angle }: Bars): Float32Array[] {
 
 /**
  * One misreading in ten passes the check digit, and the same pixels mislead in the same way however
- * they are filtered. So only other parts of the bars can bear a reading out.
+ * they are filtered. So only other parts of the bars can bear a reading out, and once they have
+ * disputed it, no second look at those bars can.
  */
-async function agreedSymbol(slices: Float32Array[]) {
+async function agreedSymbol(slices: Float32Array[], disputed: Set<string>) {
   const votes: BarcodeSymbol[] = [];
   for (const slice of slices) {
     const rows = redrawBars(slice);
@@ -53,19 +54,31 @@ async function agreedSymbol(slices: Float32Array[]) {
     votes.push(...new Map(symbols.map((symbol) => [symbol.content, symbol])).values());
   }
   const needed = Math.max(AGREEMENT.minSlices, AGREEMENT.minShare * votes.length);
-  return votes.find(
+  const agreed = votes.find(
     ({ content }) => votes.filter((vote) => vote.content === content).length >= needed,
   );
+  const contents = new Set(votes.map(({ content }) => content));
+  if (!agreed && contents.size > 1) for (const content of contents) disputed.add(content);
+  return agreed && !disputed.has(agreed.content) ? agreed : undefined;
+}
+
+async function* symbolsIn(picture: Picture): AsyncGenerator<BarcodeSymbol | undefined> {
+  const sampler = createSampler(picture);
+  const disputed = new Set<string>();
+  const read = (bars: Bars) => agreedSymbol(slicesOf(sampler, bars), disputed);
+  for (const bars of placesToTry(picture)) yield read(bars);
+  for (const { position, ...symbol } of await decodePicture(picture)) {
+    const correctsErrors = symbol.symbology === 'qr-code' || symbol.symbology === 'data-matrix';
+    yield correctsErrors ? symbol : read(barsAround(position));
+  }
 }
 
 export async function readProductCode(picture: Picture): Promise<ScannedCode | null> {
-  const sampler = createSampler(picture);
   const symbols: BarcodeSymbol[] = [];
-  for (const bars of placesToTry(picture)) {
-    const symbol = await agreedSymbol(slicesOf(sampler, bars));
+  for await (const symbol of symbolsIn(picture)) {
     if (symbol) symbols.push(symbol);
     const code = productCodeAmong(symbols);
-    if (code && isTillCode(code)) return code;
+    if (code && isTillCode(code)) break;
   }
-  return productCodeAmong([...symbols, ...(await decodeSquares(picture))]);
+  return productCodeAmong(symbols);
 }

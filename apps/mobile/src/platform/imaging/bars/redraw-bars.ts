@@ -62,6 +62,7 @@ export function redrawBars(slice: Float32Array): Picture | null {
 
   const sharp = sharpen(plain, { blur: 4, gain: 1 });
   const rows = [
+    plain,
     blackenDips(plain, { noise: 0.04 }),
     blackenDips(plain, { noise: 0.1 }),
     blackenDips(sharpen(plain, { blur: 3, gain: 1 }), { noise: 0.25 }),
