@@ -9,6 +9,7 @@ mkdir -p .cache
 copy=$(mktemp -d .cache/prebuild-XXXXXX)
 trap 'rm -rf "$copy"' EXIT
 
+schemes=()
 for app in apps/mobile dev/mobile; do
   (cd "$app" && npx expo install --check)
   # This succeeds whatever it finds, so its answer is read.
@@ -19,5 +20,8 @@ for app in apps/mobile dev/mobile; do
   (cd "$copy" && npx expo prebuild --no-install)
   grep -q ExpoReactNativeFactoryProvider "$copy"/ios/*/AppDelegate.swift
   grep -q isExcludedFromBackup "$copy"/ios/*/AppDelegate.swift
+  schemes+=("$(grep -o 'android:scheme="petfood[^"]*"' "$copy"/android/app/src/main/AndroidManifest.xml)")
 done
+# With one scheme for both builds, a sign-in could return to the wrong one.
+[[ ${schemes[1]} != *"${schemes[0]}"* ]]
 grep -q recognitionLanguages node_modules/expo-mlkit-ocr/ios/ExpoMlkitOcrModule.swift

@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
-import { SOCIAL_RETURN_ADDRESSES } from '@pfs/core/api/auth';
+import { APP_LINK_SCHEME } from '@pfs/core/api/auth';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { dependencies } from './package.json';
 import requireAddresses from './plugins/required-addresses';
@@ -72,10 +72,9 @@ test('Android’s backups leave the database out, so a reinstall starts with no 
 });
 
 test('both phones open the link that social sign-in returns to', () => {
-  const scheme = new URL(SOCIAL_RETURN_ADDRESSES.app).protocol.replace(':', '');
-  expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(scheme);
+  expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain(APP_LINK_SCHEME);
   expect(JSON.stringify(manifest.application[0].activity)).toContain(
-    `"android:scheme":"${scheme}"`,
+    `"android:scheme":"${APP_LINK_SCHEME}"`,
   );
 });
 

@@ -3,5 +3,4 @@ import { createPlatform } from './src/platform/create-platform';
 import { enableOfflineStart } from './src/platform/device/offline-start';
 import { createApp } from './src/shell/create-app';
 
-registerRootComponent(createApp(createPlatform()));
-enableOfflineStart();
+registerRootComponent(createApp({ ...createPlatform(), appUpdate: enableOfflineStart() }));

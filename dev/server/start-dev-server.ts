@@ -14,6 +14,7 @@ import { createLog } from '@pfs/server/log';
 import type { Mail } from '@pfs/server/ports/mailer';
 import { NO_MODELS } from '@pfs/server/ports/models';
 import express from 'express';
+import linkScheme from '../mobile/link-scheme.json' with { type: 'json' };
 import { seedCatalogue } from '../samples/seed-catalogue';
 import { proxyToBundler } from './bundler-proxy';
 import { devControls } from './dev-controls';
@@ -66,6 +67,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       poolSize: 5,
       secret: await lastingSecret(dataDir),
       publicUrl: url,
+      linkScheme,
       proxyHops,
       requestsPerMinute: 6000,
       webDir: null,

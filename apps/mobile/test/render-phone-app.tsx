@@ -19,6 +19,7 @@ const nothing = () => undefined;
 function offlinePhone() {
   return {
     serverUrl: 'http://localhost',
+    linkScheme: 'petfoodscanner',
     fetch: () => Promise.reject(new TypeError('Network request failed')),
     locale: 'en-GB',
     clock: { now: () => PHONE_NOW, timeZone: () => 'UTC' },

@@ -1,3 +1,4 @@
+import { APP_LINK_SCHEME } from '@pfs/core/api/auth';
 import express, { type Express } from 'express';
 import type { Logger } from 'pino';
 import { openDatabase, SERVING_DEADLINES, type Deadlines } from './db/database';
@@ -51,6 +52,8 @@ export interface ServerSettings {
   poolSize: number;
   secret: string;
   publicUrl: string;
+  /** Of links into the phone app, unless that is the store's. */
+  linkScheme?: string;
   /** How many proxies in front of the server may be believed about a client's address. */
   proxyHops: number;
   requestsPerMinute: number;
@@ -75,7 +78,8 @@ export async function createServer(
   log: Logger,
 ): Promise<Server> {
   const { databaseUrl, poolSize, publicUrl, deadlines = SERVING_DEADLINES } = settings;
-  const shared = { ...ports, keys: deriveKeys(settings.secret), log, publicUrl };
+  const { linkScheme = APP_LINK_SCHEME } = settings;
+  const shared = { ...ports, keys: deriveKeys(settings.secret), log, publicUrl, linkScheme };
   const context = { ...shared, ...openDatabase(databaseUrl, poolSize, deadlines) };
   const upkeepContext = { ...shared, ...openDatabase(databaseUrl, UPKEEP_POOL_SIZE) };
   await migrate(upkeepContext.db);

@@ -1,6 +1,7 @@
+import { APP_LINK_SCHEME } from '@pfs/core/api/auth';
 import { randomUUID } from 'expo-crypto';
 import type { Platform } from '../ports/platform';
-import { authBrowser } from './accounts/auth-browser';
+import { createAuthBrowser } from './accounts/auth-browser';
 import { billing } from './accounts/billing';
 import { deviceNotes } from './device/device-notes';
 import { haptics } from './device/haptics';
@@ -18,9 +19,10 @@ import { notifications } from './notifications/notifications';
 import { storage } from './storage/storage';
 import { trainingAids } from './training/training-aids';
 
-export function createPlatform(): Platform {
+export function createPlatform(linkScheme = APP_LINK_SCHEME): Platform {
   return {
     serverUrl: serverUrl(),
+    linkScheme,
     fetch: (url, request) => fetch(url, request),
     locale: deviceLocale(),
     clock: { now: () => Date.now(), timeZone: deviceTimeZone },
@@ -29,11 +31,12 @@ export function createPlatform(): Platform {
     foreground,
     haptics,
     lifecycle,
+    appUpdate: null,
     sessionVault,
     deviceNotes,
     storage,
     billing,
-    authBrowser,
+    authBrowser: createAuthBrowser(linkScheme),
     camera,
     gallery,
     barcodeReader,

@@ -34,3 +34,10 @@ export interface Lifecycle {
   /** Makes a browser ask before it closes or reloads the page. A phone can't. */
   warnBeforeClosing: (() => Unsubscribe) | null;
 }
+
+/** A browser keeps running the version that it stored until every tab of it is closed. */
+export interface AppUpdate {
+  ready: Signal;
+  /** Starts the app again in its new version. */
+  install: () => void;
+}

@@ -1,5 +1,13 @@
 import type { AuthBrowser, Billing } from './accounts';
-import type { Clock, DeviceNotes, Haptics, Lifecycle, SessionVault, Signal } from './device';
+import type {
+  AppUpdate,
+  Clock,
+  DeviceNotes,
+  Haptics,
+  Lifecycle,
+  SessionVault,
+  Signal,
+} from './device';
 import type { Documents } from './documents';
 import type { BarcodeReader, Camera, Gallery, Ocr } from './imaging';
 import type { Notifications } from './notifications';
@@ -9,6 +17,8 @@ import type { TrainingAids } from './training-aids';
 /** Everything that the app needs from outside itself. An entry point hands it to `createApp`. */
 export interface Platform {
   serverUrl: string;
+  /** Of links that open this build on a phone. */
+  linkScheme: string;
   fetch: (url: string, request: RequestInit) => Promise<Response>;
   locale: string;
   clock: Clock;
@@ -17,6 +27,8 @@ export interface Platform {
   foreground: Signal;
   haptics: Haptics;
   lifecycle: Lifecycle;
+  /** Null where a store or a plain reload updates the app. */
+  appUpdate: AppUpdate | null;
   sessionVault: SessionVault;
   deviceNotes: DeviceNotes;
   storage: Storage;

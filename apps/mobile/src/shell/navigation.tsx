@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { createStore } from 'zustand/vanilla';
+import { usePlatform } from '../hooks/use-platform';
 import { GatedActionContext, type GatedAction } from '../hooks/use-pro-gate';
 import { APP_NAME } from '../text/app';
 import { PALETTES, type Colors } from '../ui/palette';
@@ -34,11 +35,12 @@ function pageTitle(options?: { title?: string }): string {
 /** `home` takes the tabs' place for a user in no household, to whom no link applies. */
 export function Navigation({ home }: { home?: ReactNode }) {
   const colors = useColors();
+  const { linkScheme } = usePlatform();
   const [gatedAction] = useState(() => createStore<GatedAction>(() => ({ resume: null })));
   return (
     <GatedActionContext value={gatedAction}>
       <NavigationContainer
-        linking={home ? undefined : LINKING}
+        linking={home ? undefined : { ...LINKING, prefixes: [`${linkScheme}://`] }}
         theme={themeOf(colors)}
         documentTitle={{ formatter: pageTitle }}
       >

@@ -19,8 +19,7 @@ export const SCREENS = Object.entries({
   ...exportScreens,
 });
 
-export const LINKING: LinkingOptions<StackRoutes> = {
-  prefixes: ['petfoodscanner://'],
+export const LINKING: Omit<LinkingOptions<StackRoutes>, 'prefixes'> = {
   config: {
     // Puts the tabs under a screen that was reloaded or linked to, so that Back has somewhere to go.
     initialRouteName: 'Tabs',

@@ -31,4 +31,5 @@ export interface Context extends Ports, Database {
   log: Logger;
   /** The origin at which users reach the server. */
   publicUrl: string;
+  linkScheme: string;
 }

@@ -73,8 +73,13 @@ export const signOutLate = {
   output: emptySchema,
 } satisfies Route;
 
+/** Of links that open the store's app. A development build has its own. */
+export const APP_LINK_SCHEME = 'petfoodscanner';
+
 /** The only places that a social sign-in returns to. */
-export const SOCIAL_RETURN_ADDRESSES = { app: 'petfoodscanner://signed-in', web: '/' } as const;
+export function socialReturnAddresses(linkScheme: string) {
+  return { app: `${linkScheme}://signed-in`, web: '/' };
+}
 
 /** Follows the return address, before `cancelled`, `failed`, or the one-use code for `finishSocialSignIn`. */
 export const SOCIAL_RETURN_MARK = '#social=';

@@ -17,7 +17,7 @@ let unusedReturn = takeFragment(SOCIAL_RETURN_MARK);
 let unusedLink = takeFragment(SIGN_IN_LINK_MARK);
 
 /** The whole page goes to the provider, since our opener policy cuts a popup off. */
-export const authBrowser: AuthBrowser = {
+const authBrowser: AuthBrowser = {
   async signIn(api, provider) {
     const started = await api.call(startSocialSignIn, { provider, returnTo: 'web' });
     if (!started.ok) return started;
@@ -45,3 +45,5 @@ export const authBrowser: AuthBrowser = {
     return link;
   },
 };
+
+export const createAuthBrowser = () => authBrowser;

@@ -1,9 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import {
-  SOCIAL_RETURN_ADDRESSES,
-  SOCIAL_RETURN_MARK,
-  type SocialProvider,
-} from '@pfs/core/api/auth';
+import { SOCIAL_RETURN_MARK, socialReturnAddresses, type SocialProvider } from '@pfs/core/api/auth';
 import { MINUTE_MS } from '@pfs/core/values/days';
 import type { Tables } from '../../db/database';
 import type { SocialClaim } from '../../db/tables/accounts';
@@ -98,7 +94,11 @@ export async function endFlow(context: Context, answer: URLSearchParams): Promis
     .executeTakeFirst();
 
   const outcome = flow ? await outcomeOf(context, flow, answer) : 'failed';
-  return SOCIAL_RETURN_ADDRESSES[flow?.returnTo ?? 'web'] + SOCIAL_RETURN_MARK + outcome;
+  return (
+    socialReturnAddresses(context.linkScheme)[flow?.returnTo ?? 'web'] +
+    SOCIAL_RETURN_MARK +
+    outcome
+  );
 }
 
 /** Another app can catch the return link, but only ours holds the secret. */
