@@ -102,6 +102,11 @@ const ROUTES = {
   [`PUT ${PHOTO}`]: [pro('not-found')],
   'GET /api/catalogue/products': [pro('ok'), () => ({ query: 'lamb' })],
   'GET /api/catalogue/products/:barcode': [pro('ok'), () => ({ barcode })],
+  'GET /api/catalogue/alternatives': [pro('ok'), () => ({ species: 'dog', kind: 'dry', fits: [] })],
+  'POST /api/catalogue/products/:barcode/reports': [
+    users('ok'),
+    () => ({ barcode, wrong: 'other' }),
+  ],
   'POST /api/catalogue/products/:barcode/entries': [
     pro('ok'),
     () => ({ barcode, product: productOf(SAMPLE_PRODUCTS.lambKibble) }),

@@ -130,6 +130,7 @@ test.each([
   'calcium 12.000 mg/kg, fosfor 9 000 mg/kg, natrium 3500 ppm',
   'calcium 1,200 mg/100 g, phosphorus 900 mg per 100 g, sodium 0.35 g/100g',
   'Au kg : calcium : 12 g - phosphore : 9 g - sodium : 3,5 g',
+  'Minerals Calcium 1.2%, Phosphorus 0.9%, Sodium 0.35%',
   'Ca 1,2%, P 0,9%, Na: 0,35%',
   'calcium/phosphorus 1.2%/0.9%, sodium 0.35%',
   'rapport calcium/phosphore 1,3, calcium 1,2%, phosphore 0,9%, teneur en sodium 0,35%',

@@ -1,6 +1,6 @@
 import { CRUDE, OTHER_NUTRIENTS } from '../../vocabulary/pack/analysis';
 import { NUTRIENT_FIELDS, NUTRIENTS, type Nutrient } from '../../vocabulary/pack/nutrients';
-import { sensesOf } from '../../vocabulary/words/lexicon';
+import { sensesOf, type Sense } from '../../vocabulary/words/lexicon';
 import { remember } from '../../vocabulary/words/remember';
 import { anyOf, exactly, textAfter, textBefore, wholeWords } from './patterns';
 
@@ -51,7 +51,10 @@ function followsFood(folded: string, start: number, end: number): boolean {
   const [, word = '', gap] = /(?<![a-z])([a-z]+)([\s-])$/.exec(textBefore(folded, start, 30)) ?? [];
   if (ONLY_A_NAME.test(word)) return false;
   if (gap === '\n' && !SHARE_THEN_MORE_FOOD.test(textAfter(folded, end))) return false;
-  return sensesOf(word).some(({ term, role }) => term !== undefined || role === 'hydrolysed');
+  // "Minerals" and "vitamins" head parts of a table.
+  const isFoodWord = ({ term, role }: Sense) =>
+    term === undefined ? role === 'hydrolysed' : term !== 'minerals' && term !== 'vitamins';
+  return sensesOf(word).some(isFoodWord);
 }
 
 export function findNutrientNames(folded: string): NutrientName[] {
