@@ -67,7 +67,8 @@ describe('a sensitivity', () => {
   });
 
   testAll('a food that looks like a part of a longer name', 'avoid', {
-    dairy: `haver en boter | filling (coconut. milk)`,
+    chicken: `chicken pea protein | chicken peas`,
+    dairy: `rice - milk | haver en boter | filling (coconut. milk)`,
   });
 
   testAll('slips of OCR and typing', 'avoid', {
@@ -105,6 +106,46 @@ describe('a sensitivity', () => {
     'red 40': 'colour (Red 40)',
     teff: 'organic teff flour',
     'beef/teff': 'teff',
+  });
+
+  testAll('groups, in British and US spelling', 'avoid', {
+    colours: `Red #40 | FD&C Yellow No. 5 | caramel | titanium dioxide | beet juice (color) |
+      colour (beetroot) | E129 | Farbstoffe`,
+    'artificial colors': 'Blue 2 Lake | tartrazine',
+    preservatives: `potassium sorbate | BHA | fat (preserved with mixed tocopherols) | E250 |
+      conservateurs | preservative (220)`,
+    sugars: 'cane molasses | various sugars | glucose syrup | honey | Dextrose',
+    'by-products': 'chicken by-product meal | meat and animal derivatives | Fischnebenerzeugnisse',
+    'animal byproducts': 'poultry by-products',
+    gums: 'guar gum | xanthan | carrageenan | gomme de cassia | E410',
+    pulses: 'red lentils | pea protein | Kichererbsen',
+    nightshades: 'potato starch | tomato pomace | bell peppers | paprika | eggplant | goji berries',
+    roo: 'kangaroo',
+  });
+
+  testAll('a group that a class of additives may hide', 'caution', {
+    BHA: 'antioxidants | preservatives',
+    'Red 40': 'colourants',
+    gums: 'gelling agents',
+    nightshades: 'vegetables',
+  });
+
+  testAll('what is outside a group', 'clear', {
+    nightshades: 'sweet potato | black pepper',
+    sugars: 'sugar beet pulp',
+    legumes: 'carrot',
+    'artificial preservatives': 'chicken fat (preserved with mixed tocopherols)',
+    'artificial colours': 'beet juice (colour)',
+    'guar gum': 'xanthan gum',
+    'meat by-products': 'lamb',
+    'chicken by-products': 'beef by-products',
+  });
+
+  testAll('a food that is inside another word by chance', 'clear', {
+    dairy: 'cantaloupe | cantalita',
+    beef: 'resveratrol | Sprossen | geschlossen',
+    fish: 'hydrogen | nitrogen',
+    corn: 'wheaten cornflour',
   });
 
   testAll('look-alikes', 'clear', {
@@ -174,7 +215,7 @@ describe('a sensitivity', () => {
   testAll('a part whose animal is only suggested', 'caution', {
     chicken: `meat (beef flavour) | meat (with beef) | beef flavour meat | meat lamb flavour |
       Fleisch (Rindergeschmack) | viande (arôme bœuf) | pork flavour (liver, salt) |
-      beef with liver | liver with beef | Lamm mit Herz | lamb in gravy`,
+      duck (with liver) | beef/liver | beef with liver | liver with beef | Lamm mit Herz | lamb in gravy`,
   });
 
   testAll('a denial that is taken back or unclear', 'caution', {
@@ -195,12 +236,14 @@ describe('a sensitivity', () => {
       beef heart and liver | foie de porc | lamb (meat, liver) | vegetable broth |
       natural lamb flavor | poultry fat (duck) | sunflower oil | meat 60% (40% beef, 20% lamb) |
       meat and animal derivatives (100% lamb) | Lammherz, -leber | flavour enhancer |
-      lamb with bone | beef with beef liver | natural pork liver flavor`,
+      lamb with bone | beef with beef liver | natural pork liver flavor | beef heart/liver |
+      70% duck (with 5% liver) | pea starch (protein removed) | rosemary extract (flavor) |
+      vegetable oils and fats | peas (protein, starch) | full-fat linseed | tuna red meat`,
     fish: `animal fat | mineral oil`,
     pork: `wild-caught haddock`,
     salmon: `menhaden fish meal | fish oil (from herring)`,
     wheat: `whole grain brown rice | grain sorghum | rice bran | Maisstärke`,
-    soy: `sunflower lecithin | vegetable oil (sunflower)`,
+    soy: `sunflower lecithin | vegetable oil (sunflower) | légumes (carottes 4 %)`,
     beef: `fish gelatin | poultry liver | chicken meat`,
   });
 });
@@ -210,7 +253,7 @@ describe('a toxin', () => {
     rows({
       'avoid avoid': `onion powder | spring onions | Röstzwiebeln | uienpoeder | 2% ui | échalotes |
         puerro | Schnittlauch | cocoa shells | guarana | macadamias | hops | ui 100 mg |
-        ui (250 mg/kg) | 1 ui`,
+        ui (250 mg/kg) | 1 ui | ui1`,
       'caution avoid': `garlic oil | ail en poudre | Knoblauchgranulat | aglio | knoflook |
         Allium sativum | ail 2% | ail bio`,
       'avoid caution': `raisins | grape pomace | currants | Traubentrester | uva passa | krenten |
@@ -223,13 +266,21 @@ describe('a toxin', () => {
         volaille | suiker | fruit | filet mignon flavor | Vitamine A 1200 UI | UI/kg |
         human grade beef | broth (no onion or garlic) | peanut butter (xylitol-free) |
         sugar alcohol | Whiskas | vinaigre d'alcool | vit. E 5 UI | UI 1200 |
-        antioxidant 967 mg/kg | zinc 490 | preservatives, taurine 490`,
+        antioxidant 967 mg/kg | zinc 490 | preservatives, taurine 490 |
+        diacetyltartaric acid esters`,
     }),
   )('is %j for a dog and a cat in %j', (findings, ingredient) => {
     expect(`${findingOn(null, ingredient, 'dog')} ${findingOn(null, ingredient, 'cat')}`).toBe(
       findings,
     );
   });
+});
+
+test('a repair into another language than the list’s is only a Caution', () => {
+  const pet = { species: 'dog', sensitivities: ['beef'] };
+  const on = (...ingredients) => worstFinding(findInIngredients([...ingredients, 'runner'], pet));
+  expect(on('brown rice', 'dried peas', 'fresh carrots')).toBe('caution');
+  expect(on('bruine rijst', 'gedroogde erwten', 'verse wortel')).toBe('avoid');
 });
 
 test('a finding quotes the label, and of a long ingredient only the part that matters', () => {

@@ -3,14 +3,14 @@ import type { Species } from '../values/species';
 import { isPresent, mentionsIn, type Mention } from '../vocabulary/mentions';
 import { meaningOfTag } from '../vocabulary/sensitivity-tags';
 import { EVERYDAY_WORDS } from '../vocabulary/terms/plain-words';
-import { allNames } from '../vocabulary/terms/term';
+import { allNames, type Language } from '../vocabulary/terms/term';
 import { couldHide, FOODS, isWithin, termOf } from '../vocabulary/terms/terms';
 import { fold } from '../vocabulary/words/fold';
-import { isEnglish } from '../vocabulary/words/language';
+import { isEnglish, languagesOf, wordsIn } from '../vocabulary/words/language';
 import { stemOf } from '../vocabulary/words/lexicon';
 import { PRINTED_WORD } from '../vocabulary/words/printed-words';
-import { isEnglishWord } from '../vocabulary/words/reading';
-import { remember } from '../vocabulary/words/remember';
+import { isEnglishWord, isWordOf } from '../vocabulary/words/reading';
+import { once, remember } from '../vocabulary/words/remember';
 import { tokenize } from '../vocabulary/words/tokens';
 
 export type Eater = Pick<Pet, 'species' | 'sensitivities'>;
@@ -28,6 +28,8 @@ export type Finding = Match & {
 
 /** In a sentence, a short word one slip from a food is more likely just another word. */
 const SHORTEST_MISSPELT_IN_A_SENTENCE = 6;
+
+const FEWEST_WORDS_OF_A_LANGUAGE = 6;
 
 const EVERYDAY = new Set(allNames(EVERYDAY_WORDS));
 
@@ -85,11 +87,24 @@ function matchAll(text: string, mentions: Mention[], pet: Eater): Match[] {
   ];
 }
 
+/** A repair into another language than the list's is only a guess: "runner" is no "runder". */
+function doubtIfForeign(mention: Mention, languages: () => Language[]): Mention {
+  const { token } = mention;
+  if (token.match === 'exact' || !isPresent(mention) || languages().length === 0) return mention;
+  const fits = languages().some((language) => isWordOf(language, token));
+  return fits ? mention : { ...mention, status: 'possible' };
+}
+
 /** Every ingredient that matters to this pet, on sensitivities and toxins alone. */
 export function findInIngredients(ingredients: readonly string[], pet: Eater): Finding[] {
-  return ingredients.flatMap((ingredient, position) =>
-    matchAll(ingredient, mentionsIn(ingredient), pet).map((match) => ({ ...match, position })),
-  );
+  const languages = once(() => {
+    const words = ingredients.flatMap(wordsIn);
+    return words.length < FEWEST_WORDS_OF_A_LANGUAGE ? [] : languagesOf(words);
+  });
+  return ingredients.flatMap((ingredient, position) => {
+    const mentions = mentionsIn(ingredient).map((mention) => doubtIfForeign(mention, languages));
+    return matchAll(ingredient, mentions, pet).map((match) => ({ ...match, position }));
+  });
 }
 
 /** Foods named in a sentence that are toxic to this pet or match its sensitivities. */

@@ -6,7 +6,7 @@ import { namesTerm, termsOf } from './words/reading';
 import { remember } from './words/remember';
 import { rivalsOf } from './words/rivals';
 import { readStances } from './words/stances';
-import { hasRole, tokenize, type Token } from './words/tokens';
+import { hasRole, isAmount, tokenize, type Token } from './words/tokens';
 
 /** A term of the vocabulary as one ingredient uses it. */
 export interface Mention {
@@ -93,16 +93,13 @@ export function isRecognised(ingredient: string): boolean {
   return mentionsIn(ingredient).some(isPresent);
 }
 
-/** Units, Roman numerals and the like are shorter. */
-const SHORTEST_STRANGE = { alone: 2, word: 3, inCompound: 4 };
+/** Units, Roman numerals and a compound's joints are shorter. */
+const SHORTEST_STRANGE = { word: 3, inCompound: 4 };
 
 function isStrange({ match, senses, word }: Token, shortest: number): boolean {
   const isForeign = senses.every(({ role }) => role === 'foreign');
-  return (
-    (match === 'unknown' || isForeign) &&
-    word.replace(/\P{L}/gu, '').length >= shortest &&
-    !/^\d\d/.test(word)
-  );
+  const letterCount = word.replace(/\P{L}/gu, '').length;
+  return (match === 'unknown' || isForeign) && letterCount >= shortest && !/^\d\d/.test(word);
 }
 
 /** Words that name nothing known and deny nothing: a rare food, or "Salon" for "Salmon". */
@@ -111,7 +108,7 @@ export const isUnknownFood = remember((ingredient): boolean => {
   const isSure = (token: Token) =>
     token.match !== 'unsure' && (namesTerm(token) || hasRole(token, 'without'));
   const hasWords = tokens.some(
-    (token) => isCounted(token) || isStrange(token, SHORTEST_STRANGE.alone),
+    (token) => isCounted(token) || (/\p{L}{2}/u.test(token.word) && !isAmount(token)),
   );
   return hasWords && !tokens.some(isSure);
 });

@@ -74,9 +74,12 @@ function termsPreferringEnglish({ senses }: Token): string[] {
 /** "Chicken fat" means chicken, and "tuna fish" tuna. "Liver" alone means liver. */
 function termsMeantBy(tokens: Token[]): string[] {
   const ids = tokens.filter(({ match }) => match !== 'unsure').flatMap(termsPreferringEnglish);
-  const foods = ids.filter((id) => !(id in VAGUE_TERMS));
-  const isNarrowed = (id: string) => foods.some((other) => other !== id && isWithin(other, id));
-  return foods.length > 0 ? foods.filter((id) => !isNarrowed(id)) : ids;
+  const named = ids.filter((id) => !(id in VAGUE_TERMS) && id !== 'by-products');
+  // "Meat by-products" means by-products, not all meat.
+  if (ids.some((id) => isWithin(id, 'by-products')) && named.every((id) => id === 'meat'))
+    return ['by-products'];
+  const isNarrowed = (id: string) => named.some((other) => other !== id && isWithin(other, id));
+  return named.length > 0 ? named.filter((id) => !isNarrowed(id)) : ids;
 }
 
 function meaningOfPart(part: string): TagMeaning {

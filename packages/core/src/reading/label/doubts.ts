@@ -88,7 +88,8 @@ function looksCutOff({ pieces, items, followedBy }: Passage, fromPhoto: boolean)
 function showsWholeList(list: Passage): boolean {
   const { pieces, followedBy, sequel } = list;
   // More ingredients after a full stop suggest that it was a comma.
-  const goesOn = followedBy === 'list' && !FOOTNOTE.test(sequel) && !DOSE.test(sequel);
+  const goesOn =
+    followedBy === 'list' && ![FOOTNOTE, DOSE, /:/].some((other) => other.test(sequel));
   const endsWithStop = pieces.at(-1)?.mark === 'stop' && !goesOn;
   const hasOtherPrintBelow =
     pieces.at(-1)?.joint === '\n' && (followedBy === 'other' || followedBy === 'claim');

@@ -74,7 +74,11 @@ function itemsListedIn(passage: Passage): Item[] {
   if (kind !== 'list') return items.filter(hasShare);
 
   const ingredients = items.filter(readsAsIngredient);
-  const isRecipe = items.length > MOST_ITEMS_IN_A_PHRASE && ingredients.length * 2 >= items.length;
+  const namesMoreThanParts = wordsOf(ingredients).some((word) => isNamed(word) && !isPart(word));
+  const isRecipe =
+    items.length > MOST_ITEMS_IN_A_PHRASE &&
+    ingredients.length * 2 >= items.length &&
+    namesMoreThanParts;
   const isAnnounced = hasHeading(passage) || (section === 'additives' && passage.opensSection);
   if (section === 'analysis') return foodsAmongFigures(isRecipe ? items : ingredients);
   if (!isList(passage)) return items.filter(hasShare);

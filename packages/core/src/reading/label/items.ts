@@ -1,6 +1,6 @@
 import { FOODS, isWithin, termOf } from '../../vocabulary/terms/terms';
 import { namesFood } from '../../vocabulary/words/denials';
-import { isEnglishWord, namesTerm, termsOf } from '../../vocabulary/words/reading';
+import { isEnglishWord, isPart, namesTerm, termsOf } from '../../vocabulary/words/reading';
 import { splitIntoRuns } from '../../vocabulary/words/runs';
 import type { Word } from '../../vocabulary/words/stances';
 import { hasRole, isAmount, isLink, isUnderstood } from '../../vocabulary/words/tokens';
@@ -59,6 +59,13 @@ export function followsAmount(previous: Word | undefined, word: Word | undefined
   return /\d/.test(previous.word) && /^%?[)\]]$/.test(word.gap) && opensAName;
 }
 
+function lacksComma(previous: Word | undefined, name: Word[]): boolean {
+  return (
+    startsAnotherFood(previous, name[0]) ||
+    (followsAmount(previous, name[0]) && name.some(namesTerm))
+  );
+}
+
 /** The marks that this list puts between its ingredients. */
 function separatorsOf(pieces: Piece[]): (Mark | null)[] {
   const inner = pieces.slice(0, -1);
@@ -81,7 +88,7 @@ function cutUnmarkedList(piece: Piece): Piece[] {
     /^[\d.,]{1,6} ?%/.test(piece.text.slice(word.start - piece.start));
   const opensShare = (word: Word, at: number) => isShare(word) && !isShare(words[at - 1]);
   if (words.filter(opensShare).length < 2)
-    return cutPiece(piece, (word, at) => startsAnotherFood(words[at - 1], word));
+    return cutPiece(piece, (_, at) => lacksComma(words[at - 1], words.slice(at, at + 2)));
   return cutPiece(
     piece,
     isShare(words[0]) ? opensShare : (word) => word.gap === '%' && !isAmount(word),
@@ -102,10 +109,7 @@ function splitNames(list: Piece[]): Piece[][] {
   return splitIntoRuns(pieces, (last, next) => {
     if (last.mark !== 'line') return !separators.includes(last.mark);
     if (endsInMidair(last)) return true;
-    const [previous, word] = [last.words.at(-1), next.words[0]];
-    const lostItsComma =
-      startsAnotherFood(previous, word) ||
-      (followsAmount(previous, word) && next.words.some(namesTerm));
+    const lostItsComma = lacksComma(last.words.at(-1), next.words);
     return !separators.includes('line') && !lostItsComma && last.joint === '\n';
   });
 }
@@ -114,7 +118,7 @@ function isTreatment(word: Word | undefined): boolean {
   return hasRole(word, 'treated') || hasRole(word, 'hydrolysed');
 }
 
-/** "Dried", "of which 4% duck" and "12%" describe the ingredient before the comma. */
+/** "Dried", "of which 4% duck", "to keep fresh" and "12%" describe the ingredient before the comma. */
 function describesPrevious(words: Word[]): boolean {
   const outside = words.filter(({ isInBrackets }) => !isInBrackets);
   if (
@@ -139,7 +143,9 @@ function describesPrevious(words: Word[]): boolean {
     );
   }
   const name = outside.filter((word) => !isAmount(word));
-  return name.every(isUnderstood) && isTreatment(name.at(-1));
+  const saysWhatFor =
+    hasRole(name[0], 'of') && name.length > 2 && !name.some((word) => hasRole(word, 'prose'));
+  return name.every(isUnderstood) && (saysWhatFor || isTreatment(name.at(-1)));
 }
 
 function isFootnote(pieces: Piece[]): boolean {
@@ -157,7 +163,7 @@ function itemsOf(names: Piece[][]): Item[] {
     // "Lammherz, -leber" shares the first half of a compound.
     const hyphen = words[0]?.gap.endsWith(',-') && !words[0].standsApart ? '-' : '';
     const previous = items.at(-1);
-    const opensWithAdjective = items.length === 1 && isOnlyAnAdjective(wordsOf(items));
+    const opensWithAdjective = items.length === 1 && isOnlyAnAdjective(previous?.words ?? []);
     if (previous && (hyphen || opensWithAdjective || describesPrevious(words))) {
       previous.text += `, ${hyphen}${text}`;
       previous.words.push(...words);
@@ -188,7 +194,7 @@ export function isBrief({ words }: { words: Word[] }): boolean {
 export function readsAsIngredient({ words }: Item): boolean {
   const name = nameOf(words);
   const isOutOfPlace = (word: Word) => word.match === 'unknown' || hasRole(word, 'prose');
-  return (
-    words.some(isNamed) && name.some(({ match }) => match === 'exact') && !name.some(isOutOfPlace)
-  );
+  if (name.some(isOutOfPlace) || !name.some(isUnderstood)) return false;
+  const named = words.filter(isNamed);
+  return named.some((word) => !isPart(word)) || (named.length > 0 && name.every(isUnderstood));
 }

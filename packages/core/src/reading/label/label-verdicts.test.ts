@@ -69,6 +69,26 @@ describe('for a dog that is sensitive to chicken', () => {
     ['caution', 'Ingredients: 0% chicken, rice, peas.'],
     ['suitable', 'Ingredients: lamb, rice. 0% beef, chicken or soy.'],
     ['caution', 'Ingredients: lamb, peas. 0% chicken, rice, sunflower or rapeseed oil.'],
+    ['avoid', 'chicken\npeas\npotato\nvitamins A, D3, E'],
+    ['avoid', 'lamb * rice * chicken * peas'],
+    ['avoid', 'Lamb\nRice\nDaily Health Formula\nChicken'],
+    ['avoid', 'lamb, no added sugar, chicken fat, sunflower or rapeseed oil'],
+    ['avoid', 'lamb, oats free from gluten, chicken, rice'],
+    ['unknown', 'Ingredients: chicken, wheat and soy free.'],
+    ['caution', 'Lamb, rice. Cannot be guaranteed free from chicken.'],
+    ['caution', 'Lamb, rice. Chicken-free cannot be guaranteed.'],
+    ['caution', "Lamb, rice. We can't promise it's free of egg, chicken or soy."],
+    ['caution', 'Lamb, rice. Supposedly chicken free.'],
+    ['caution', 'Lamb, rice.\nChicken free: no\nGrain free: yes'],
+    ['caution', 'Lamm, Reis. Kann nicht garantiert frei von Huhn sein.'],
+    ['caution', 'Agneau, riz. Ne peut être garanti sans poulet.'],
+    ['suitable', 'Lamb, rice. Loved by dogsFree from corn, chicken and dairyRich in fibre'],
+    ['suitable', 'Lamb, rice. Great for trainingWithout beef, egg or chickenZippered bag'],
+    ['suitable', 'Lamb, rice. Chicken, soy and dairy free.'],
+    ['suitable', "Lamb, rice. We don't add corn, chicken, or soy."],
+    ['suitable', 'Lamb, rice. It is completely free from nasty stuff like chicken and soy.'],
+    ['suitable', 'Lamb, rice.\nFree from:\n- wheat\n- chicken\n- dairy'],
+    ['suitable', 'Lamb, rice, no artificial colours, flavours or preservatives'],
     ['unknown', 'Состав: курица, рис, кукуруза.'],
   ])('the verdict is %s on %j', (level, text) => {
     expect(levelFor('chicken', text)).toBe(level);
@@ -93,6 +113,17 @@ describe.each([false, true])('with fromPhoto %j, one wrong character', (fromPhot
     const text = `Ingredients: ${'brown rice, '.repeat(12)}dried ${word}, salt.`;
     expect(levelFor(tag, text, { fromPhoto })).toBe('caution');
   });
+});
+
+test.each([
+  ['avoid', 'beef', 'wortel, ui¹, mineralen. ¹biologisch'],
+  ['avoid', 'wheat', 'carottes, bl&#233;, levure'],
+  ['avoid', 'wheat', 'carottes, bl&amp;eacute;, levure'],
+  ['caution', 'wheat', 'carottes, bl?, levure'],
+  ['avoid', 'dairy', 'Karotten, KÃ¤se, Hefe'],
+  ['caution', 'dairy', 'Karotten, K¤se, Hefe'],
+])('a short word with an odd character is %s for %s in %j', (level, tag, text) => {
+  expect(levelFor(tag, text)).toBe(level);
 });
 
 test('a biscuit that is only a serving lists no wheat', () => {

@@ -2,7 +2,7 @@ import { isCounted } from '../../vocabulary/words/language';
 import { hasRole, isLink } from '../../vocabulary/words/tokens';
 import { withoutCaption } from './captions';
 import { isBrief, splitItems, type Item } from './items';
-import { captionOf, endsInMidair, readPieces, type Piece } from './pieces';
+import { captionOf, endsInMidair, nameOf, readPieces, type Piece } from './pieces';
 import type { Section } from './sections';
 import { countRecognised, splitSentences, type Sentence } from './sentences';
 
@@ -19,12 +19,14 @@ export interface Passage {
   sequel: string;
 }
 
-export const DOSE = /\d ?(?:mg|mcg|i\.?[ue]|u\.?i)(?![a-z])/i;
+export const DOSE = /\d ?(?:mg|mcg|i\.?[ue]|[l1]\.[ue]|u\.?i)(?![a-z])/i;
 const DOSED_ADDITIVE = new RegExp(`^(?:vit|taurin|\\d[ab]\\d{3})[^%]{0,60}?${DOSE.source}`, 'i');
 /** No pack is this wide, so a line this long was ended on purpose. */
 const LONGEST_WRAPPED_LINE = 160;
 const LEAST_KNOWN_SHARE = 0.7;
 const MOST_WORDS_IN_A_NAME = 6;
+/** In a row, between two that read as ingredients. */
+const MOST_ODD_NAMES = 4;
 
 export function hasHeading({ section, opensSection }: Passage): boolean {
   return section === 'ingredients' && opensSection;
@@ -62,22 +64,25 @@ function startsSomethingElse(last: Sentence, next: Sentence): boolean {
   );
 }
 
-/** A name among other names is an ingredient, whatever its words: "Modified Food Starch". */
-function isOneOfTheNames(last: Sentence, next: Sentence, afterNext: Sentence | undefined): boolean {
-  const isAName = ({ items, words }: Sentence) =>
-    items.length === 1 && words.filter((word) => !word.isInBrackets).length <= MOST_WORDS_IN_A_NAME;
-  if (!isAName(last) || !isAName(next) || next.kind === 'claim' || next.kind === 'note')
-    return false;
-  const listGoesOn = afterNext?.kind === 'list' && next.last.joint === last.last.joint;
-  return listGoesOn || (wrapsToNextLine(last) && isBrief(next) && countRecognised(next.items) > 0);
+function isAName({ items, words, kind }: Sentence): boolean {
+  return kind !== 'note' && items.length === 1 && nameOf(words).length <= MOST_WORDS_IN_A_NAME;
 }
 
-function continuesList(last: Sentence, next: Sentence, afterNext: Sentence | undefined): boolean {
+/** A name among other names is an ingredient, whatever its words: "Daily Health Blend". */
+function isOneOfTheNames(last: Sentence, next: Sentence, later: Sentence[]): boolean {
+  if (!isAName(last) || !isAName(next)) return false;
+  const resumesAt = later.findIndex(({ kind }) => kind === 'list');
+  const isSetAlike = (other: Sentence) => isAName(other) && other.last.joint === last.last.joint;
+  if (resumesAt !== -1 && [next, ...later.slice(0, resumesAt)].every(isSetAlike)) return true;
+  return wrapsToNextLine(last) && isBrief(next) && countRecognised(next.items) > 0;
+}
+
+function continuesList(last: Sentence, next: Sentence, later: Sentence[]): boolean {
   const hasSeveralFoods = countRecognised(next.items) > 1;
   if (endsInMidair(last.last))
     return next.kind !== 'prose' || hasSeveralFoods || next.items.every(isBrief);
   if (startsSomethingElse(last, next) || isFlavourName(last)) return false;
-  if (isOneOfTheNames(last, next, afterNext)) return true;
+  if (isOneOfTheNames(last, next, later)) return true;
 
   if (wrapsToNextLine(last)) {
     if (next.kind === 'noise') return next.words.some(isCounted) || /^[\d(]/.test(next.text);
@@ -122,7 +127,7 @@ function groupSentences({
       group &&
       last &&
       (group.kind === 'list'
-        ? continuesList(last, next, sentences[index + 1])
+        ? continuesList(last, next, sentences.slice(index + 1, index + 1 + MOST_ODD_NAMES))
         : continuesOther(group.kind, last, next));
     if (continues) {
       group.sentences.push(next);

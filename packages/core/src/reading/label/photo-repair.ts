@@ -7,12 +7,12 @@ import { namesTerm, termsOf } from '../../vocabulary/words/reading';
 import type { Word } from '../../vocabulary/words/stances';
 import { hasRole, isLink } from '../../vocabulary/words/tokens';
 import { withoutCaption } from './captions';
-import { followsAmount, isBrief, splitItems, startsAnotherFood } from './items';
+import { followsAmount, isBrief, readsAsIngredient, splitItems, startsAnotherFood } from './items';
 import { restoreBrackets } from './lost-brackets';
 import { DOSE, type Passage } from './passages';
 import { captionOf, cutPiece, endsInMidair, textOf, wordsOf, type Piece } from './pieces';
 import { respell } from './respell';
-import { countRecognised, FOOTNOTE } from './sentences';
+import { FOOTNOTE, isProseWord } from './sentences';
 
 const NAME_REACH = 6;
 /** In English these end a name, so that another term right after one opens the next. */
@@ -33,9 +33,12 @@ function couldContinueList({ kind, pieces, items, opensSection, followedBy }: Pa
   if (opensSection || FOOTNOTE.test(text) || DOSE.test(text) || opensAnotherList(pieces))
     return false;
   const names = splitItems(withoutCaption(pieces));
-  if (kind === 'prose') return names.every(isBrief) && countRecognised(names) > 0;
+  const readsAsRecipe = names.filter(readsAsIngredient).length * 2 >= names.length;
+  if (wordsOf(pieces).some(isProseWord) && !readsAsRecipe) return false;
   const runsOn = items.length > 1 || /^\p{Ll}{4}/u.test(text) || followedBy === 'list';
-  return (kind === 'list' || (kind === 'noise' && runsOn)) && names.some(isBrief);
+  return (
+    (kind === 'list' || kind === 'prose' || (kind === 'noise' && runsOn)) && names.some(isBrief)
+  );
 }
 
 function rejoinLists(passages: Passage[]): Passage[] {
@@ -98,6 +101,12 @@ function lostItsComma(word: Word, at: number, words: Word[]): boolean {
   );
 }
 
+function restoreCommaAtLineEnd(piece: Piece, at: number, pieces: Piece[]): Piece {
+  const name = pieces[at + 1]?.words.slice(0, NAME_REACH) ?? [];
+  const isLost = piece.mark === 'line' && followsWholeName(piece.words.at(-1), name);
+  return isLost ? { ...piece, mark: 'comma' } : piece;
+}
+
 /** The edge of a printed frame reads as a bracket that never closes. */
 function withoutFrameLines(text: string): string {
   const strays = maskBrackets(text);
@@ -110,6 +119,7 @@ function repairList(passage: Passage): Passage {
   if (passage.kind !== 'list' || passage.section === 'analysis') return passage;
   const isInEnglish = areEnglish(wordsOf(passage.pieces));
   const pieces = restoreBrackets(passage.pieces)
+    .map(restoreCommaAtLineEnd)
     .flatMap((piece) => (/: ?\p{L}/u.test(piece.text) ? withoutCaption([piece]) : [piece]))
     .flatMap((piece) => cutPiece(piece, lostItsComma));
   const items = splitItems(withoutCaption(pieces)).map((item) => ({

@@ -6,7 +6,7 @@ import { readStances, type Word } from '../../vocabulary/words/stances';
 import { isLink, readTokens } from '../../vocabulary/words/tokens';
 import { anyOf } from './patterns';
 
-const abbreviation = `(?:^|[^\\p{L}\\d'])(?:${anyOf(ABBREVIATIONS)}|\\p{L})`;
+const abbreviation = `(?:^|[^\\p{L}\\d'])(?:${anyOf(ABBREVIATIONS)}|(?<!vitamin[ae]? )\\p{L})`;
 const listNumber = '(?:^|\\n)\\d{1,2}';
 
 const MARKS = {
@@ -104,7 +104,9 @@ export function textOf(pieces: Piece[]): string {
 }
 
 export function wordsOf(parts: { words: Word[] }[]): Word[] {
-  return parts.flatMap(({ words }) => words);
+  const all: Word[] = [];
+  for (const { words } of parts) all.push(...words);
+  return all;
 }
 
 /** The words of a name, without its brackets, numbers and units. */

@@ -2,8 +2,7 @@ import { decodeHTMLStrict } from 'entities/decode';
 
 const TAG =
   /<\/?(?:[abipu]|em|strong|span|su[bp]|font|div|h\d|[ou]l|li|t[dhr]|table|tbody|thead)(?: [^<>]{0,200})?>/gi;
-const WEB_ADDRESS =
-  /\b(?:https?:\/\/|www\.)[^\s,;)]+|\b[\w@-]{3,40}\.(?:com|org|net|co\.[a-z]{2})\b(?! ?[,(]| [a-z]{4})(?:[./][^\s,;)]*)?/gi;
+const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s,;)]+/gi;
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const INVISIBLE = /\u00ad\n?|[\u200b-\u200f\ufeff]/g;
 /** Normalising would spell each of these signs out in up to 18 letters. */

@@ -108,6 +108,12 @@ describe('the ingredient list', () => {
     ['agneau - pomme de\nterre - riz - sel', 'agneau|pomme de terre|riz|sel'],
     ['<p class="list">lamb, fat <beef>, rice</p>', 'lamb|fat <beef>|rice'],
     ['lamb\\negg\\nrice', 'lamb|egg|rice'],
+    ['Beef Cheek', 'Beef Cheek'],
+    ['lamb * rice * milk * peas', 'lamb|rice|milk|peas'],
+    ['No added preservatives IngredientsWheat Starch, Glycerin', 'Wheat Starch|Glycerin'],
+    ['A chew without preservatives Ingredients Wheat, Salt', 'Wheat|Salt'],
+    ['Lamb, rice and other ingredients: salt', 'Lamb|rice and other ingredients: salt'],
+    ['With lamb\nMeat (4% lamb), minerals', 'Meat (4% lamb)|minerals'],
     ['100% dried sprats', '100% dried sprats'],
   ])('of %j is %s', (text, ingredients) => {
     expect(readLabel(text).ingredients).toEqual(ingredients.split('|'));
@@ -220,6 +226,11 @@ describe('a corrected list', () => {
       'rice (4,5%)',
       'peas',
     ]);
+  });
+
+  test('is not collapsed by one trailing comma', () => {
+    const { ingredients } = readCorrectedIngredients('lamb\nrice\nmilk,\npeas\nsalt, biotin');
+    expect(ingredients).toEqual(['lamb', 'rice', 'milk', 'peas', 'salt', 'biotin']);
   });
 
   test('is still doubted while it is garbled', () => {

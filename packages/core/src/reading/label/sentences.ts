@@ -4,8 +4,8 @@ import { isZeroShare, namesFood } from '../../vocabulary/words/denials';
 import { isPart, namesTerm, termsOf } from '../../vocabulary/words/reading';
 import { splitIntoRuns } from '../../vocabulary/words/runs';
 import type { Word } from '../../vocabulary/words/stances';
-import { hasRole } from '../../vocabulary/words/tokens';
-import { splitItems, type Item } from './items';
+import { hasRole, isAmount } from '../../vocabulary/words/tokens';
+import { isBrief, splitItems, type Item } from './items';
 import { isNamed, textOf, wordsOf, type Piece } from './pieces';
 
 /** A sentence, or the part of one that is on one line. */
@@ -22,6 +22,8 @@ export interface Sentence {
 }
 
 export const FOOTNOTE = /^\(?[*†‡]+ ?\p{L}/u;
+
+const MOST_ITEMS_IN_PROSE = 4;
 
 export function says(words: Word[], role: Role): boolean {
   return words.some((word) => hasRole(word, role));
@@ -76,10 +78,16 @@ function givesZeroShares(words: Word[]): boolean {
   return isZeroShare(words, 0) && !words.some(isNamed);
 }
 
+export function isProseWord(word: Word): boolean {
+  return !word.isInBrackets && word.match === 'exact' && hasRole(word, 'prose');
+}
+
 function isProse(words: Word[], items: Item[]): boolean {
-  const isProseWord = (word: Word) =>
-    !word.isInBrackets && word.match === 'exact' && hasRole(word, 'prose');
   const weight = words.filter(isProseWord).length * 2;
+  // One such word is enough to show that a sentence opens a short list of foods.
+  const [opening] = items;
+  const opensAsSentence = opening && !isBrief(opening) && opening.words.some(isProseWord);
+  if (opensAsSentence && items.length <= MOST_ITEMS_IN_PROSE && !words.some(isAmount)) return true;
   return weight > items.length && weight >= words.filter(isNamed).filter(namesFood).length;
 }
 

@@ -1,6 +1,5 @@
-import { HEADINGS, MINOR_INGREDIENTS } from '../../vocabulary/pack/headings';
+import { MINOR_INGREDIENTS } from '../../vocabulary/pack/headings';
 import { PACK_WORDS } from '../../vocabulary/pack/pack-words';
-import { GRAMMAR } from '../../vocabulary/terms/grammar';
 import { allNames } from '../../vocabulary/terms/term';
 import { isFood } from '../../vocabulary/terms/terms';
 import { isBrokenWord } from '../../vocabulary/words/broken-words';
@@ -8,9 +7,11 @@ import { fold } from '../../vocabulary/words/fold';
 import { isKnownWord, sensesOf } from '../../vocabulary/words/lexicon';
 import { PRINTED_WORD } from '../../vocabulary/words/printed-words';
 import { readAsSpelt } from '../../vocabulary/words/read-word';
+import { namesTerm } from '../../vocabulary/words/reading';
 import { once, remember } from '../../vocabulary/words/remember';
 import { foodsWithALetterBetween } from '../../vocabulary/words/rivals';
 import { lookAlikesOf, nearestWords } from '../../vocabulary/words/slips';
+import { restoreLineBreaks } from './lost-line-breaks';
 import { anyOf } from './patterns';
 import { plainText } from './plain-text';
 
@@ -26,22 +27,13 @@ const TWO_WORDS_AND_A_VALUE = /(?<!\p{L})(\p{L}{2,10}) (\p{L}{2,10})(?=:? [\d.,]
 /** A percentage in which OCR has put a letter for a digit: "1O,2 %", "l5%". */
 const MISREAD_SHARE = /(?<![\p{L}\d])(?=[oil.,]{0,3}\d)[\doil]{1,2}(?:[.,][\doil]{1,2})?(?= ?%)/giu;
 const MARK_IN_A_WORD = /(?<![^\s(,])(\p{L}{0,12})[.'](?!s\b)(\p{L}{1,12})(?![\p{L}'])/giu;
-const WORDS_RUN_TOGETHER = /(\p{L}\p{Ll}{2,30})(?=(\p{Lu}\p{Ll}{2,30}))/gu;
-const capitalised = (names: string[]) =>
-  names.map((name) => name.charAt(0).toUpperCase() + name.slice(1)).join('|');
-/** A capital shows where a claim starts that has lost its line: "…, mineralsFree from soya". */
-const CLAIM_RUN_IN = new RegExp(
-  `(?=(?:${capitalised(allNames(GRAMMAR.without))})[: ])(?<=[\\p{Ll})%])| (?=(?:${capitalised(allNames(GRAMMAR.withoutAny))})[: ])(?<=[\\p{Ll})%] )`,
-  'gu',
-);
+const DOMAIN = /(?<![\p{L}\d])([\p{L}\d]{3,40}) ?\.com\b(?:[./][^\s,;)]*)?/giu;
 const LONGEST_ABBREVIATION = 4;
 const SHORTEST_PACK_WORD = 5;
 
 const packWords = once(
   () => new Set(PACK_WORDS.flatMap(allNames).flatMap((name) => fold(name).split(' '))),
 );
-
-const listHeadings = once(() => new Set(allNames(HEADINGS.ingredients).map(fold)));
 
 /** A slip that could as well be a food is left for the matcher to weigh. */
 const packWordMeantBy = remember((word): string | null => {
@@ -77,20 +69,15 @@ function markLostLetter(whole: string, head: string, tail: string): string {
   return couldBeFood ? `${head}\ufffd${tail}` : whole;
 }
 
-/** A shop's lines run together when their breaks are lost: "Loved by dogsRich in fibre". */
-function restoreLostBreak(whole: string, head: string, tail: string): string {
-  const [first, second] = [fold(head), fold(tail)];
-  if (isKnownWord(first + second) || lookAlikesOf(first + second).length > 0) return whole;
-  if (listHeadings().has(first)) return `\n${head}: `;
-  const isOfASentence = (word: string) => sensesOf(word).some(({ role }) => role === 'prose');
-  return [first, second].some(isOfASentence) || listHeadings().has(second) ? `${head}\n` : whole;
+/** OCR's "com" is corn, so "example.com" loses its ending, while "rice.com" may be two foods. */
+function dropDomain(whole: string, name: string): string {
+  return readAsSpelt(fold(name))?.some(namesTerm) ? whole : `${name}.`;
 }
 
 /** Removes what web pages, line breaks and OCR add, and mends slips in headings and nutrients. */
 export function tidyText(text: string): string {
-  return plainText(text)
-    .replace(CLAIM_RUN_IN, '\n\n')
-    .replace(WORDS_RUN_TOGETHER, restoreLostBreak)
+  return restoreLineBreaks(plainText(text))
+    .replace(DOMAIN, dropDomain)
     .replace(HYPHEN_BREAK, mendHyphenBreak)
     .replace(MARK_IN_A_WORD, markLostLetter)
     .replace(MISREAD_SHARE, (figure) => figure.replace(/o/gi, '0').replace(/[il]/gi, '1'))

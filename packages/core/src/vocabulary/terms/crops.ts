@@ -113,6 +113,7 @@ export const CROPS: Terms = {
     it: 'sorgo',
     nl: 'sorghum, dari',
   },
+  teff: { parents: ['grains'], en: 'teff', de: 'Zwerghirse' },
   buckwheat: {
     parents: ['plants'],
     en: 'buckwheat',
@@ -279,7 +280,7 @@ export const CROPS: Terms = {
     de: 'Raps',
     fr: 'colza',
     es: 'colza',
-    it: 'colza',
+    it: 'colza, ravizzone',
     nl: 'koolzaad, raapzaad, raapolie',
   },
   sesame: {

@@ -31,8 +31,10 @@ export const GRAMMAR = {
   /** Denies what follows. */
   without: {
     en: `no, non, without, made without, free from, free of, zero, never, not contain,
-      doesn't contain, excludes`,
-    de: 'ohne, kein, frei von, ohne Zusatz von',
+      doesn't contain, excludes, don't contain, don't use, don't add, not use, not add,
+      not include, never use, never add, never contains, won't find, not made with, excluding,
+      formulated without`,
+    de: 'ohne, kein, frei von, ohne Zusatz von, Verzicht auf, verzichten auf',
     fr: 'sans, exempt, pas de, ne contient ni, ne contient pas',
     es: 'sin, libre de, no contiene',
     it: 'senza, privo, non contiene',
@@ -40,8 +42,10 @@ export const GRAMMAR = {
   },
   /** The denials that plainly cover a whole list, as "no" and "sans" may not. */
   withoutAny: {
-    en: "free from, free of, made without, not contain, doesn't contain, excludes",
-    de: 'frei von, ohne Zusatz von',
+    en: `free from, free of, made without, not contain, doesn't contain, excludes, don't contain,
+      don't use, don't add, not use, not add, not include, never use, never add, never contains,
+      won't find, not made with, formulated without`,
+    de: 'frei von, ohne Zusatz von, Verzicht auf, verzichten auf',
     fr: 'exempt, ne contient ni, ne contient pas',
     es: 'libre de, no contiene',
     it: 'privo, non contiene',
@@ -82,7 +86,7 @@ export const GRAMMAR = {
   },
   /** May stand between a denial and its food. */
   added: {
-    en: 'added, any, artificial, synthetic, cheap, hidden, unnecessary',
+    en: 'added, any, artificial, synthetic, cheap, hidden, unnecessary, allergen',
     de: 'zugesetzt, künstlich',
     fr: 'ajout',
     it: 'aggiunta',
@@ -149,17 +153,19 @@ export const GRAMMAR = {
       love, help, give, keep, make, made, need, eat, ate, contains, dog, cat, puppy, kitten, pet,
       food, recipe, formula, diet, treat, daily, day, health, healthy, delicious, tasty, great,
       nice, complete, balanced, adult, weight, union, house, home, price, dish, bowl, work, park,
-      loose, worse, sleep, dream, drape, hope, lamp, limb, limp, fact, fast, taste,
-      check, choose, whose, once, later, letter, lover, deal, seal, meet, date, code, batch, pack,
-      bag, vet, store, stored, mail, land, battle, button, salon, hairy, fairy, daisy, graph,
-      raising, shallow, click, breed, pleasant, founder, surgeon, waiting, hearing, writing,
-      insert, kitchen, toffee, coffin, hives, lives, spent, solve, launch, purchase, warehouse,
-      tune, deck, dock, race, ride, rise, ripe, port, perk, coin, cord, cork, fist,
-      mile, mink, lame, peak, oath, eats, whew, teal, veil, trust, beat, meant, melt, dogs, cats,
-      pets, main, last, late, means, under, enter, risk, possible, trademark, registered, company,
-      allergy, allergic, intolerance, intolerant, sensitive, sensitivity, suitable, ideal,
-      available, street, road, place, Maine, coon, poodle, bulldog, whisker, sport, for allergens,
-      in bold`,
+      loose, worse, sleep, dream, drape, hope, lamp, limb, limp, fact, fast, taste, check, choose,
+      whose, once, later, letter, lover, deal, seal, meet, date, code, batch, pack, bag, vet,
+      store, stored, mail, land, battle, button, salon, hairy, fairy, daisy, graph, raising,
+      shallow, click, breed, pleasant, founder, surgeon, waiting, hearing, writing, insert,
+      kitchen, toffee, coffin, hives, lives, spent, solve, launch, purchase, warehouse, tune, deck,
+      dock, race, ride, rise, ripe, port, perk, coin, cord, cork, fist, mile, mink, lame, peak,
+      oath, eats, whew, teal, veil, trust, beat, meant, melt, dogs, cats, pets, main, last, late,
+      means, under, enter, risk, possible, trademark, registered, company, allergy, allergic,
+      intolerance, intolerant, sensitive, sensitivity, suitable, ideal, available, street, road,
+      place, Maine, coon, poodle, bulldog, whisker, sport, for allergens, in bold, isn't, aren't,
+      don't, doesn't, won't, can't, who, perfect, recommended, wholesome, nutritious, irresistible,
+      enjoy, reward, training, strong, shiny, happy, resealable, hypoallergenic, alternative,
+      avoid, unlike, because, tummy, teeth, favourite, favorite, allergen`,
     de: `ist, sind, wird, werden, hat, kann, sollte, nicht, wir, unser, Sie, Ihr, Ihre, Ihrem,
       Ihren, dein, ein, eine, einem, einen, einer, eines, diese, auch, bitte, immer, enthält,
       enthalten, Hund, Katze, täglich, gesund, ausgewogen, Nahrung, machen, nach, bei, zum, zur,
@@ -201,6 +207,9 @@ export const LINKS: Role[] = ['and', 'or', 'with', 'of'];
 
 /** Languages that close a denied list with "and", where the others say "or" or "nor". */
 export const DENYING_WITH_AND: Language[] = ['de', 'nl'];
+
+/** Languages that name a source after its part: "foie de porc". */
+export const ROMANCE_LANGUAGES: Language[] = ['fr', 'es', 'it'];
 
 /** Any other letter points to a language that the vocabulary doesn't cover. */
 export const KNOWN_LETTERS = 'a-zàáâäçèéêëìíîïñòóôöùúûüÿßœμªº';

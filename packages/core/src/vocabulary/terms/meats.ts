@@ -296,7 +296,7 @@ export const MEATS: Terms = {
       curd, colostrum, cheddar, parmesan, mozzarella, ricotta, mascarpone, gouda, edam, emmental,
       feta, paneer, custard, brie, camembert, stilton, halloumi, provolone, gorgonzola, manchego,
       monterey jack, colby, chhurpi, churpi, labneh, lassi, smetana, lactoperoxidase, lactoprotein,
-      cheese rind`,
+      cheese rind, cows milk`,
     de: `Milch, Kuhmilch, Molke, Molkerei, Käse, Hüttenkäse, Joghurt, Jogurt, Quark, Topfen, Sahne,
       Rahm, Kasein, Kaseinat, Caseinat, Laktose, Kolostrum, Edamer, Emmentaler, Schmand, Tilsiter,
       Appenzeller, Ziger, Schlagobers`,

@@ -88,6 +88,7 @@ export const MINERALS: Terms = {
     es: 'yodo, yodato, yoduro',
     it: 'iodio, iodato, ioduro',
     nl: 'jodium, jood, jodaat, jodide',
+    any: 'EDDI',
   },
   selenium: {
     parents,
@@ -101,7 +102,8 @@ export const MINERALS: Terms = {
     parents,
     kind: 'assorted',
     en: `clay, bentonite, montmorillonite, clinoptilolite, sepiolite, zeolite, kaolin, silica,
-      silicon, silico, aluminate, aluminosilicate, diatomaceous earth`,
+      silicon, silico, aluminate, aluminosilicate, diatomaceous earth, attapulgite, diatomite,
+      perlite, vermiculite`,
     de: 'Kieselerde, Kieselgur, Bentonit, Klinoptilolith, Zeolith, Heilerde',
     fr: 'argile',
     es: 'arcilla, bentonita, zeolita, sepiolita',
@@ -111,7 +113,7 @@ export const MINERALS: Terms = {
   'other minerals': {
     parents,
     kind: 'assorted',
-    en: 'cobalt, chromium, molybdenum, sulfur, sulphur, ammonium, charcoal',
+    en: 'cobalt, chromium, molybdenum, sulfur, sulphur, ammonium, charcoal, aluminium, aluminum',
     de: 'Schwefel, Moor',
     fr: 'soufre, charbon',
     es: 'amonio, azufre',

@@ -171,7 +171,7 @@ const PROCESSING_AIDS: Terms = {
   sweeteners: {
     kind: 'assorted',
     en: `saccharin, sorbitol, maltitol, mannitol, erythritol, aspartame, acesulfame, sucralose,
-      stevia, isomalt, xylose`,
+      stevia, isomalt, xylose, neotame`,
     es: 'xilosa',
     it: 'sorbitolo, xilosio',
     nl: 'saccharine',

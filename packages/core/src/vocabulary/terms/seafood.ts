@@ -9,7 +9,7 @@ export const SEAFOOD: Terms = {
     fr: 'fruits de mer, produits de la mer',
     es: 'frutos del mar',
     it: 'frutti di mare',
-    nl: 'zeevruchten',
+    nl: 'zeevruchten, zeevoeding',
   },
   fish: {
     parents: ['seafood'],
@@ -18,7 +18,7 @@ export const SEAFOOD: Terms = {
     de: 'Fisch, Rogen',
     fr: 'poisson',
     es: 'pescado, pez, peces',
-    it: 'pesce, ittico, ittica, ittiocolla',
+    it: 'pesce, ittico, ittica, ittiocolla, pesciolino',
     nl: 'vis, vissen, visjes',
   },
   'white fish': {

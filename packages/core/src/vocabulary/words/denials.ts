@@ -17,7 +17,7 @@ interface Member {
 }
 
 /** In words. A denial reaches no further than this, however long the text. */
-const REACH = 40;
+export const DENIAL_REACH = 40;
 const LONGEST_NAME = 6;
 const ENDS_A_DENIAL: Role[] = ['instead', 'with', 'contains', 'traces', 'without'];
 
@@ -34,13 +34,25 @@ export function namesFood(token: Token): boolean {
   return termsOf(token).some(isFood) && !isPart(token);
 }
 
+function isOfASentence(token: Token | undefined): boolean {
+  return (
+    token?.match === 'exact' &&
+    hasRole(token, 'prose') &&
+    !namesTerm(token) &&
+    !isLink(token) &&
+    !hasRole(token, 'added')
+  );
+}
+
 /** "0%", but not the end of "4,0%". */
 export function isZeroShare(tokens: Token[], at: number): boolean {
   if (tokens[at]?.word !== '0' || tokens[at + 1]?.gap !== '%') return false;
   return tokens[at].gap !== '' || !/\d$/.test(tokens[at - 1]?.word ?? '');
 }
 
-function linkOf(token: Token): Member['link'] | null {
+function linkOf(token: Token, isInDutch: boolean): Member['link'] | null {
+  // Only the denial's language tells the Dutch for "or" from the English "of".
+  if (isInDutch && token.word === 'of') return 'or';
   if (hasRole(token, 'or') || hasRole(token, 'suchAs')) return 'or';
   const languages = token.senses
     .filter(({ role }) => role === 'and')
@@ -54,8 +66,11 @@ function membersAfter(tokens: Token[], at: number): Member[] {
   const hasColon = tokens[at + 1]?.gap.startsWith(':') ?? false;
   let member: Member = { link: 'first', tokens: [] };
   const members = [member];
+  // "Free from allergens (beef, wheat)" gives examples, but an ingredient's brackets give contents.
+  const takesBrackets = hasRole(tokens[at], 'withoutAny') && !describesIngredient(tokens, at);
+  const isInDutch = tokens[at]?.senses.some(({ language }) => language === 'nl') ?? false;
   let hasCommas = false;
-  for (const [offset, token] of tokens.slice(at + 1, at + REACH).entries()) {
+  for (const [offset, token] of tokens.slice(at + 1, at + DENIAL_REACH).entries()) {
     if (ENDS_A_DENIAL.some((role) => hasRole(token, role))) break;
     const isAwaited = offset === 0 || leadsToDenied(tokens[at + offset]) || isLink(token);
     const runsOn =
@@ -65,12 +80,13 @@ function membersAfter(tokens: Token[], at: number): Member[] {
       const isMarked =
         /^[-*]?[,;/•·|]$/.test(token.gap) || (token.gap === '-' && !token.lineBreaks);
       const isNextLine = hasColon && !hasCommas && /^-?$/.test(token.gap);
-      if (token.lineBreaks > 1 || !(isMarked || isNextLine)) break;
+      if (token.lineBreaks > 1 || !(isMarked || isNextLine || (takesBrackets && token.gap === '(')))
+        break;
       hasCommas ||= token.gap.endsWith(',');
       member = { link: token.gap === '/' && !hasCommas ? 'or' : 'comma', tokens: [] };
       members.push(member);
     }
-    const link = linkOf(token);
+    const link = linkOf(token, isInDutch);
     if (link === null) member.tokens.push(token);
     else if (member.tokens.length === 0) member.link = link;
     else members.push((member = { link, tokens: [] }));
@@ -78,17 +94,26 @@ function membersAfter(tokens: Token[], at: number): Member[] {
   return members;
 }
 
+/** As the last words of "chicken by-product meal" and "corn syrup" do. */
+function endsName(token: Token): boolean {
+  const isOwnName = (id: string) =>
+    (isFood(id) || termOf(id).mayHide) && termOf(id).kind !== 'class';
+  return isPart(token) || !termsOf(token).some(isOwnName);
+}
+
 /** The food must come at once: "never frozen chicken" denies only the freezing. */
 function endOfDenied({ tokens }: Member, isPastComma: boolean): number {
   return tokens.findIndex((token, index) => {
-    if (isAmount(token) || (hasRole(token, 'prose') && !namesTerm(token) && !isLink(token)))
-      return true;
+    if (isAmount(token) || isOfASentence(token)) return true;
     if (!namesTerm(token) || index === 0) return false;
     const before = tokens.slice(0, index);
     const describes = (word: Token) =>
       leadsToDenied(word) || namesTerm(word) || (isPastComma && isUnderstood(word));
-    const isAnotherFood = namesFood(token) && before.some(namesTerm) && !isLink(before.at(-1));
-    return isAnotherFood || !before.every(describes);
+    const isItsSource =
+      isLink(before.at(-1)) &&
+      before.some((word) => isPart(word) || termsOf(word).includes('by-products'));
+    const isAnotherName = before.some(namesTerm) && !isItsSource && !endsName(token);
+    return isAnotherName || !before.every(describes);
   });
 }
 
@@ -173,7 +198,25 @@ function deniedBefore(tokens: Token[], at: number): Token[] {
     free.start !== last.start &&
     (next?.match === 'unknown' || next?.gap === '-');
   if (followsClosely(next) && !hasRole(next, 'prose')) return mayStartAnotherName ? [] : [last];
-  return first && hasRole(link, 'and') ? [first, last] : [last];
+  if (!first || !hasRole(link, 'and')) return [last];
+
+  // "Wheat, soy and egg free" denies all three only as a sentence of its own.
+  let start = at - 3;
+  while (
+    start > at - DENIAL_REACH &&
+    /^-?,$/.test(tokens[start]?.gap ?? '') &&
+    namesTerm(tokens[start - 1])
+  )
+    start -= 1;
+  const opensSentence =
+    start === 0 ||
+    tokens[start - 1]?.start === tokens[start]?.start ||
+    isOfASentence(tokens[start - 1]) ||
+    /[.!]$/.test(tokens[start]?.gap ?? '');
+  return [
+    ...tokens.slice(opensSentence && !tokens[at]?.isInBrackets ? start : at - 3, at - 2),
+    last,
+  ];
 }
 
 /** What the word at this place says is absent, if it is a word that denies. */

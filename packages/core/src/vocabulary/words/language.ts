@@ -1,4 +1,5 @@
-import { isEnglishWord, type Reading } from './reading';
+import { LANGUAGES, type Language } from '../terms/term';
+import { isWordOf, type Reading } from './reading';
 import { tokenize, type Token } from './tokens';
 
 /** Three letters, or one character of Chinese, Japanese or Korean. */
@@ -13,13 +14,18 @@ export function wordsIn(text: string): Token[] {
   return tokenize(text).filter(isCounted);
 }
 
-const LEAST_ENGLISH_SHARE = 0.75;
+const LEAST_SHARE = 0.75;
+
+/** The languages that nearly all of the known words belong to. */
+export function languagesOf(words: Reading[]): Language[] {
+  const known = words.filter((word) => isCounted(word) && word.match === 'exact');
+  const isSpoken = (language: Language) =>
+    known.filter((word) => isWordOf(language, word)).length >= known.length * LEAST_SHARE;
+  return known.length > 0 ? LANGUAGES.filter(isSpoken) : [];
+}
 
 export function areEnglish(words: Reading[]): boolean {
-  const known = words.filter((word) => isCounted(word) && word.match === 'exact');
-  return (
-    known.length > 0 && known.filter(isEnglishWord).length >= known.length * LEAST_ENGLISH_SHARE
-  );
+  return languagesOf(words).includes('en');
 }
 
 export function isEnglish(texts: readonly string[]): boolean {

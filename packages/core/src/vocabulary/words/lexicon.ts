@@ -6,7 +6,7 @@ import { PLAIN_WORDS } from '../terms/plain-words';
 import { LANGUAGES, splitNames, type Language, type Names } from '../terms/term';
 import { TERMS } from '../terms/terms';
 import { fold } from './fold';
-import { once } from './remember';
+import { once, remember } from './remember';
 
 /** One meaning of a name in one language. A plain word has neither a term nor a role. */
 export interface Sense {
@@ -38,10 +38,10 @@ const ANY_ENDING = /(?:[io]es|y|e[mnr]?s?|[aio]s?|[sx])$/;
 const SHORTEST_STEM = 3;
 
 /** Crude, but enough to tell that "pommes de terre" and "pomme de terre" are one name. */
-export function stemOf(word: string): string {
+export const stemOf = remember((word): string => {
   const stem = word.replace(ANY_ENDING, '');
   return stem.length >= SHORTEST_STEM ? stem : word.slice(0, SHORTEST_STEM);
-}
+});
 
 export function append<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
   const values = index.get(key);

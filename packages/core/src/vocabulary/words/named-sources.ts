@@ -1,94 +1,42 @@
 import { ADDITIVES } from '../terms/additives';
 import { couldHide, FOODS, isFood, isWithin, termOf } from '../terms/terms';
 import type { Clause } from './clauses';
-import { exact, isEnglishWord, isPart, namesTerm, termsOf } from './reading';
+import {
+  canBeMadeFrom,
+  FLAVOURINGS,
+  givesOnlyTasteOf,
+  hasSourceBeside,
+  sureTermsOf,
+} from './parts';
+import { isPart, namesTerm, termsOf } from './reading';
 import { hasRole, type Token } from './tokens';
 
 const REACH = 5;
 const ROUNDING_PCT = 0.5;
 /** In brackets after a fat, these are what keeps it fresh and not what it is made from. */
 const PRESERVATIVES = ['rosemary'];
-const FLAVOURINGS = ['flavouring', 'natural flavouring'];
 /** In brackets after a plant, these are the plant's own: "peas (protein, starch)". */
 const PARTS_OF_PLANTS = ['protein', 'oil', 'meal', 'flour', 'starch', 'seeds', ...FLAVOURINGS];
 const PLURAL = /(?<!grain)s$/;
-
-/** Liver must come from an animal and flour from a plant, but oil can come from any food. */
-function canBeMadeFrom(partId: string, sourceId: string): boolean {
-  const [origin] = termOf(partId).parents ?? [];
-  if (origin === undefined)
-    return isFood(sourceId) || ['plants', 'animals', 'sugar'].some((id) => isWithin(sourceId, id));
-  return sourceId !== origin && isWithin(sourceId, origin) && termOf(sourceId).kind !== 'part';
-}
-
-function sureTermsOf(token: Token | undefined): string[] {
-  return token && token.match !== 'unsure' ? termsOf(token) : [];
-}
 
 function isClass(id: string): boolean {
   return termOf(id).kind === 'class';
 }
 
-/** "Beef flavour" tells what a flavouring is made from, but only how meat tastes. */
-function givesOnlyTasteOf(id: string, token: Token | undefined): boolean {
-  const isFlavour = (other: string) => FLAVOURINGS.includes(other);
-  return !isFlavour(id) && (hasRole(token, 'flavoured') || sureTermsOf(token).some(isFlavour));
-}
-
-/** "Heart", and "vegetable oils" too. */
-function endsWithPart(token: Token | undefined): boolean {
-  return isPart(token) || isPart(exact(token?.word.split(' ').at(-1) ?? ''));
-}
-
-/** English puts a source first, so "fat rice" is two ingredients that lost their comma. */
-function canFollow(part: Token, source: Token, between: Token[]): boolean {
-  const isOnlyEnglish = (token: Token) => token.senses.every(({ language }) => language === 'en');
-  const isInEnglish = [part, source].every(isEnglishWord) && [part, source].some(isOnlyEnglish);
-  return !isInEnglish || source.gap === '-' || between.some((token) => hasRole(token, 'of'));
-}
-
-/**
- * Walks outwards from a part. "And" or a slash is crossed only between parts: "beef heart and
- * liver". "With" never is, since the liver in "beef with liver" may be any animal's.
- */
-function leadsToSource(partId: string, part: Token, outwards: Token[]): boolean {
-  for (const [index, token] of outwards.entries()) {
-    const followsPart = token.start > part.start;
-    const later = followsPart ? token : (outwards[index - 1] ?? part);
-    if ((/[/\\|]/.test(later.gap) || later.standsApart) && !isPart(token)) return false;
-
-    const ids = sureTermsOf(token).filter((id) => id !== 'by-products');
-    if (ids.some((id) => canBeMadeFrom(partId, id))) {
-      if (!followsPart) return true;
-      const between = outwards.slice(0, index);
-      return canFollow(part, token, between) && !givesOnlyTasteOf(partId, outwards[index + 1]);
-    }
-    if (hasRole(token, 'with') || givesOnlyTasteOf(partId, token)) return false;
-    const isLink = hasRole(token, 'and') || hasRole(token, 'or');
-    if (isLink && !(followsPart ? isPart : endsWithPart)(outwards[index + 1])) return false;
-    const isOtherWord =
-      token.match === 'unknown' && token.start !== part.start && !/^[a-z]{1,2}$/.test(token.word);
-    if (isOtherWord || (ids.length > 0 && !isPart(token))) return false;
-  }
-  return false;
-}
-
-/** A group is narrowed by a member beside it, as in "menhaden fish", unless it is a plural. */
+/** A group is narrowed by a member beside it, as in "menhaden fish". Not so "cereals" or "poultry". */
 function isNamedBeside(id: string, { tokens }: Clause, at: number): boolean {
   const token = tokens[at];
   if (!token) return false;
-  if (termOf(id).kind === 'part') {
-    const before = tokens.slice(Math.max(0, at - REACH), at).reverse();
-    const after = tokens.slice(at + 1, at + 1 + REACH);
-    return [before, after].some((outwards) => leadsToSource(id, token, outwards));
-  }
+  if (termOf(id).kind === 'part') return hasSourceBeside(id, tokens, at);
   const isAttached = (later?: Token) => later && /^-?$/.test(later.gap) && !later.standsApart;
   const neighbours = [
     ...(isAttached(token) ? sureTermsOf(tokens[at - 1]) : []),
     ...(isAttached(tokens[at + 1]) ? sureTermsOf(tokens[at + 1]) : []),
   ];
   const isMember = (other: string) => other !== id && isWithin(other, id);
-  return id in FOODS && !PLURAL.test(token.word) && neighbours.some(isMember);
+  return (
+    id in FOODS && !isWithin(id, 'meat') && !PLURAL.test(token.word) && neighbours.some(isMember)
+  );
 }
 
 /** "Lamb (heart, liver)" and "rosemary extract (flavour)", but not "duck (with liver)". */

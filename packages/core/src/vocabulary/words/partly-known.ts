@@ -58,7 +58,13 @@ function withRepairedMiddle(pieces: Piece[]): Reading[] | null {
 
 function vouchesFor(reading: Reading, neighbour: Reading | undefined): boolean {
   if (!neighbour) return true;
-  const isSound = neighbour.match === 'exact' && neighbour.word.length >= LONGEST_BY_CHANCE;
+  const { match, word } = neighbour;
+  const isSound =
+    match === 'exact'
+      ? word.length >= LONGEST_BY_CHANCE
+      : match === 'repaired' &&
+        word.length >= SHORTEST_TRUSTED_ANYWHERE &&
+        reading.match === 'exact';
   return isSound && shareLanguage(reading, neighbour);
 }
 

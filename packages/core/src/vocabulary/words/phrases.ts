@@ -1,6 +1,6 @@
-import { isFood, isWithin } from '../terms/terms';
+import { isFood, isWithin, termOf } from '../terms/terms';
 import { inflect, lexicon, stemOf, type Phrase } from './lexicon';
-import { exact, termsOf, type Reading } from './reading';
+import { exact, namesTerm, termsOf, type Reading } from './reading';
 import type { Token } from './tokens';
 
 /** A name runs on across a hyphen, an apostrophe, a footnote's mark or a number sign. */
@@ -19,7 +19,12 @@ function isAnd({ senses }: Reading): boolean {
 function spellsWord(token: Token, { words, stems, sense }: Phrase, offset: number): boolean {
   const word = words[offset] ?? '';
   const { language } = sense;
-  if (token.word === word || token.word === `${word}s`) return true;
+  if (token.word === word) return true;
+  if (token.word[0] !== word[0]) return isAnd(token) && isAnd(exact(word));
+  // An English plural ends a name: "minerals oils" holds no mineral oil. A vague term loses nothing.
+  const isVague = sense.term !== undefined && termOf(sense.term).mayHide !== undefined;
+  const mayBePlural = language !== 'en' || isVague || !namesTerm(exact(words[offset + 1] ?? ''));
+  if (token.word === `${word}s`) return mayBePlural || !namesTerm(token);
   if (stemOf(token.word) !== stems[offset]) return isAnd(token) && isAnd(exact(word));
   return (
     !termsOf(token).some(isFood) ||
@@ -49,12 +54,12 @@ function spellsPhrase(tokens: Token[], from: number, phrase: Phrase): boolean {
 /** Makes one token of each name of several words. The longest name wins. */
 export function joinPhrases(tokens: Token[]): Token[] {
   let next = 0;
-  return tokens.flatMap((token, index): Token[] => {
+  return tokens.flatMap((token, index): Token | Token[] => {
     if (index < next) return [];
     const candidates = lexicon().phrases.get(stemOf(token.word)) ?? [];
     const phrases = candidates.filter((phrase) => spellsPhrase(tokens, index, phrase));
     const length = phrases[0]?.stems.length;
-    if (length === undefined) return [token];
+    if (length === undefined) return token;
 
     next = index + length;
     const parts = tokens.slice(index, next);

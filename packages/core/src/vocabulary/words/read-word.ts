@@ -7,6 +7,9 @@ import { once, remember } from './remember';
 import { isOftenPrinted, repairShape, repairSpelling } from './repairs';
 import { shapeOf, wordsByShape } from './slips';
 
+/** OCR takes a dot of "ü" for an "i". Dutch and French spell "ui" after other letters. */
+const MISREAD_UMLAUT = /(?<=fl|h|m)ui(?=[gh]|se)/g;
+
 const spellingSplitter = once(() =>
   createSplitter(lexicon().words.keys(), (letters) => (isKnownWord(letters) ? letters : null)),
 );
@@ -56,7 +59,7 @@ function readLetters(word: string): Reading[] {
       ? [...compound, { ...misspelt, match: 'unsure' }]
       : compound;
   if (misspelt) return [misspelt];
-  const misshapen = asCompound(shapeSplitter()(shapeOf(word)));
+  const misshapen = asCompound(shapeSplitter()(shapeOf(word.replace(MISREAD_UMLAUT, 'u'))));
   return (
     misshapen?.map((reading) => ({ ...reading, match: 'repaired' })) ??
     readPartlyKnown(word, piecesOf(word))

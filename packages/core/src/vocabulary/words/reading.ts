@@ -1,3 +1,4 @@
+import type { Language } from '../terms/term';
 import { termOf } from '../terms/terms';
 import { sensesOf, type Sense } from './lexicon';
 
@@ -31,8 +32,12 @@ export function isPart(reading: Reading | undefined): boolean {
   return reading?.senses.some(({ term }) => term && termOf(term).kind === 'part') ?? false;
 }
 
-export function isEnglishWord({ senses }: Reading): boolean {
-  return senses.some(({ language }) => language === 'en' || language === 'any');
+export function isWordOf(spoken: Language, { senses }: Reading): boolean {
+  return senses.some(({ language }) => language === spoken || language === 'any');
+}
+
+export function isEnglishWord(reading: Reading): boolean {
+  return isWordOf('en', reading);
 }
 
 export function shareLanguage(first: Reading, second: Reading): boolean {

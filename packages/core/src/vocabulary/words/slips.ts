@@ -44,11 +44,12 @@ export const wordsByShape = once(() => {
   return index;
 });
 
-/** Text copied from a PDF loses its "fi" and "fl": "whitesh", "avor". */
-function withLostLigature(word: string): string[] {
-  return [...word]
-    .flatMap((_, at) => LIGATURES.map((ligature) => word.slice(0, at) + ligature + word.slice(at)))
-    .filter(isKnownWord);
+/** Text copied from a PDF loses its "fi" and "fl", and OCR one of a pair: "whitesh", "carot". */
+function withLostLetters(word: string): string[] {
+  const spellings = [...word].flatMap((letter, at) =>
+    [...LIGATURES, letter].map((lost) => word.slice(0, at) + lost + word.slice(at)),
+  );
+  return [...new Set(spellings)].filter(isKnownWord);
 }
 
 /** Known words that a machine can't tell from this one: "salrnon" and "sa1mon" look like "salmon". */
@@ -60,7 +61,7 @@ export function lookAlikesOf(word: string): string[] {
   const fewestSlips = Math.min(...(sameShape ?? []).map((known) => countSlips(word, known)));
   return (
     sameShape?.filter((known) => countSlips(word, known) === fewestSlips) ??
-    (word.length >= SHORTEST_MISSPELT ? withLostLigature(word) : [])
+    (word.length >= SHORTEST_MISSPELT ? withLostLetters(word) : [])
   );
 }
 

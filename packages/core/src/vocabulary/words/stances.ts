@@ -1,4 +1,4 @@
-import { denialAt, followsClosely } from './denials';
+import { DENIAL_REACH, denialAt, followsClosely } from './denials';
 import { isPart, namesTerm } from './reading';
 import { hasRole, type Token } from './tokens';
 
@@ -23,7 +23,8 @@ function isNearlyAll(share: Token | undefined, food: Token | undefined): boolean
 
 /** An adverb that the vocabulary lacks may weaken a denial as well as strengthen it. */
 function isHedge(token: Token): boolean {
-  return token.match === 'exact' ? hasRole(token, 'hedge') : ADVERB.test(token.word);
+  if (token.match !== 'exact') return ADVERB.test(token.word);
+  return hasRole(token, 'hedge') || hasRole(token, 'unpromised');
 }
 
 /** Where the words start that take back the denial at this place, or -1. */
@@ -73,7 +74,7 @@ export function readStances(tokens: Token[]): Word[] {
 
     const places = [
       at,
-      ...denial.denied.map((denied) => tokens.indexOf(denied, Math.max(0, at - 3))),
+      ...denial.denied.map((denied) => tokens.indexOf(denied, Math.max(0, at - DENIAL_REACH))),
     ];
     const hedges = [hedgeBefore(tokens, at), hedgeAfter(tokens, Math.max(...places))];
     const span = [...places, ...hedges.filter((place) => place !== -1)];

@@ -11,8 +11,6 @@ import { remember } from './remember';
 /** A word, a part of a compound or a name of several words, and where the text prints it. */
 export type Token = Reading & Printed;
 
-const INSIDE_A_WORD = { gap: '', lineBreaks: 0, standsApart: false };
-
 function mendBrokenWords(words: Printed[]): Printed[] {
   const mended: Printed[] = [];
   for (const next of words) {
@@ -45,12 +43,19 @@ export function isLink(token: Token | undefined): boolean {
   return LINKS.some((role) => hasRole(token, role));
 }
 
+/** The later parts of a compound follow with nothing between. */
+function tokenOf(printed: Printed, { word, senses, match }: Reading, opensWord: boolean): Token {
+  const { start, end, isInBrackets } = printed;
+  const gap = opensWord ? printed.gap : '';
+  const lineBreaks = opensWord ? printed.lineBreaks : 0;
+  const standsApart = opensWord && printed.standsApart;
+  return { word, senses, match, start, end, gap, lineBreaks, standsApart, isInBrackets };
+}
+
 /** Reads a text against the vocabulary, minding its lines. */
 export function readTokens(text: string): Token[] {
   const words = mendBrokenWords(printedWords(text)).flatMap((printed) =>
-    readWord(printed.word).map((reading, index) =>
-      index === 0 ? { ...printed, ...reading } : { ...printed, ...reading, ...INSIDE_A_WORD },
-    ),
+    readWord(printed.word).map((reading, index) => tokenOf(printed, reading, index === 0)),
   );
   return readBareCodes(text, settleLanguages(text, joinPhrases(words)));
 }
