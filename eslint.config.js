@@ -137,6 +137,14 @@ export default defineConfig(
     ],
     ignores: tests,
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "[callee.name='useLiveQuery'] Property[key.name='load'] > :function[params.length=0]",
+          message: 'Read through the data that `load` is given, or the query will not run again.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'The clock is passed in.' },

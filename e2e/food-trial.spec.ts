@@ -81,7 +81,7 @@ test('food trial: eight weeks, a member’s slip, a challenge and the PDF', asyn
     await expect(page.getByRole('heading', { name: 'Beef: day 1 of 14' })).toBeVisible();
 
     await openOnTrialDay(page, 61);
-    await addMeal(page, 'Biscuit', { food: 'beef', amount: '50', reaction: 'Itching' });
+    await addMeal(page, 'Biscuit', { food: 'Beef', amount: '50', reaction: 'Itching' });
     await scoreItch(page, 7);
     await press(page, /^Food trial, Beef: day 5 of 14/);
     await press(page, 'Stop this food');

@@ -4,7 +4,7 @@ import { readLabel } from '@pfs/core/reading/label/read-label';
 export interface SampleProduct {
   name: string;
   brand: string;
-  /** GS1 keeps the prefix 200 for use inside a shop, so no maker's product has these codes. */
+  /** GS1 keeps the prefix 952 for examples, so no maker's product has these codes. */
   barcode: string;
   inCatalogue: boolean;
   /** What it is good for trying. */
@@ -19,7 +19,7 @@ export const SAMPLE_PRODUCTS = {
   lambKibble: {
     name: 'Lamb & Rice',
     brand: BRAND,
-    barcode: '2000000000015',
+    barcode: '9520000000011',
     inCatalogue: true,
     shows: 'A dog food with nothing vague or missing, which can be Suitable by data',
     label: `Lamb & Rice
@@ -31,7 +31,7 @@ Calorie Content: 3500 kcal/kg, 380 kcal/cup.`,
   chickenKibble: {
     name: 'Chicken & Barley',
     brand: BRAND,
-    barcode: '2000000000022',
+    barcode: '9520000000028',
     inCatalogue: true,
     shows: 'A dog food that lists chicken, wheat and egg',
     label: `Chicken & Barley
@@ -43,7 +43,7 @@ Calorie Content: 3700 kcal/kg, 405 kcal/cup.`,
   venisonKibble: {
     name: 'Venison & Potato',
     brand: BRAND,
-    barcode: '2000000000039',
+    barcode: '9520000000035',
     inCatalogue: true,
     shows: 'A dog food with one protein, as for a food trial',
     label: `Venison & Potato
@@ -55,7 +55,7 @@ Calorie Content: 3450 kcal/kg, 365 kcal/cup.`,
   chickenPate: {
     name: 'Chicken Dinner',
     brand: BRAND,
-    barcode: '2000000000046',
+    barcode: '9520000000042',
     inCatalogue: true,
     shows: 'A wet cat food that lists chicken',
     label: `Chicken Dinner
@@ -67,7 +67,7 @@ Calorie Content: 1050 kcal/kg, 89 kcal/can.`,
   meatyPouch: {
     name: 'Meaty Chunks in Gravy',
     brand: BRAND,
-    barcode: '2000000000053',
+    barcode: '9520000000059',
     inCatalogue: true,
     shows: 'A cat food whose vague terms may hide a sensitivity',
     label: `Meaty Chunks in Gravy
@@ -80,7 +80,7 @@ Energy: 82 kcal/100 g.`,
   salmonKibble: {
     name: 'Salmon & Peas',
     brand: BRAND,
-    barcode: '2000000000060',
+    barcode: '9520000000066',
     inCatalogue: true,
     shows: 'A dry cat food with nothing vague or missing, which can be Suitable by data',
     label: `Salmon & Peas
@@ -92,7 +92,7 @@ Calorie Content: 3800 kcal/kg, 420 kcal/cup.`,
   turkeyStew: {
     name: 'Turkey Stew',
     brand: BRAND,
-    barcode: '2000000000077',
+    barcode: '9520000000073',
     inCatalogue: false,
     shows: 'A dog food that the catalogue lacks until someone confirms its label',
     label: `Turkey Stew

@@ -22,7 +22,7 @@ export function useModelConsent(use: ModelUse) {
   const dialog = useDialog();
   const { data: answer = null } = useLiveQuery({
     key: ['model-consent', use],
-    load: () => local.get(MODEL_CONSENT, use),
+    load: (data) => data.local.get(MODEL_CONSENT, use),
   });
 
   const withdraw = () => local.put(MODEL_CONSENT, use, 'declined');

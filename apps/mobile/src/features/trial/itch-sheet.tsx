@@ -38,7 +38,7 @@ export function ItchSheet({ pet, days, onClose }: ItchSheetProps) {
   const [day, setDay] = useState(lastDay);
   const { data: scores } = useLiveQuery({
     key: ['itch-scores', pet.id, days],
-    load: async () => latestScoreByDay(await loadScores(records, pet.id, ...days)),
+    load: async (data) => latestScoreByDay(await loadScores(data.records, pet.id, ...days)),
   });
   const current = scores?.get(day);
 
