@@ -56,7 +56,12 @@ test('a removed member is told why, and can export and erase their copy', async 
   await expect(petCard(member, 'Biscuit')).toBeVisible();
   await refresh(page);
   await expect(page.getByText('Member joined.')).toBeVisible();
-  await openHousehold(page);
+  await openHousehold(member);
+  await member.getByRole('textbox', { name: 'Household name' }).fill('Upstairs');
+  await press(member, 'Save names');
+  await expect(member.getByText('Saved', { exact: true })).toBeVisible();
+  await page.goto('/settings/household');
+  await expect(page.getByRole('textbox', { name: 'Household name' })).toHaveValue('Upstairs');
   await press(page, 'Cancel code');
   await expect(page.getByRole('group', { name: 'Invite code' })).toBeHidden();
   await press(page, 'Remove Member');
@@ -64,7 +69,7 @@ test('a removed member is told why, and can export and erase their copy', async 
   await expect(page.getByText('Member was removed')).toBeVisible();
 
   await member.reload();
-  await expect(member.getByText('The owner of Home removed you')).toBeVisible();
+  await expect(member.getByText('The owner of Upstairs removed you')).toBeVisible();
   await press(member, 'Your account and data');
   await press(member, 'Export my data');
   const download = member.waitForEvent('download');
@@ -78,7 +83,7 @@ test('a removed member is told why, and can export and erase their copy', async 
   await signIn(member, email);
   await press(member, 'Your account and data');
   await expect(member.getByRole('button', { name: /^Delete account/ })).toBeVisible();
-  await expect(member.getByText(/copy of Home/)).toBeHidden();
+  await expect(member.getByText(/copy of Upstairs/)).toBeHidden();
 });
 
 test('without Pro or backup, the cloud copy can be fetched and deleted, and sign-out knows', async ({

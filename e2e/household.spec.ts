@@ -115,6 +115,10 @@ test('backup off: no record reaches the server, and signing out keeps them', asy
   await page.goto('/');
   await addPet(page);
   await editBiscuit(page, () => choosePortrait(page));
+  await openPet(page, 'Biscuit', 'Care');
+  await expect(page.getByRole('button', { name: /20 kg.*you$/ })).toBeVisible();
+  await expect(page.getByText('Waiting to sync')).toBeHidden();
+  await press(page, 'Back');
   await press(page, 'Settings');
   await press(page, /^Sign out/);
   await expect(page.getByText(/Erasing loses \d changes not yet backed up/)).toBeVisible();

@@ -2,12 +2,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import type { HouseholdData } from '../data/household-data';
 import { DataContext } from '../hooks/use-data';
 import { keepQueriesLive } from '../hooks/use-live-query';
 import { useSession } from '../hooks/use-session';
 import { Button } from '../ui/button';
 import { Loading } from '../ui/states';
+import { BackupOnContext } from '../ui/sync-mark';
 import { Interruption } from './interruption';
 import { LocaleScope } from './locale-scope';
 import { createQueryClient } from './query-client';
@@ -51,11 +53,14 @@ export function HouseholdScope({
 /** Each household gets a cache of its own, so that nothing read for one can show in another. */
 function LiveData({ data, children }: { data: HouseholdData; children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
+  const backupOn = useStore(data.sync.status, (status) => status.backupOn);
   useLayoutEffect(() => keepQueriesLive(queryClient, data), [queryClient, data]);
   return (
     <DataContext value={data}>
       <QueryClientProvider client={queryClient}>
-        <LocaleScope>{children}</LocaleScope>
+        <BackupOnContext value={backupOn}>
+          <LocaleScope>{children}</LocaleScope>
+        </BackupOnContext>
       </QueryClientProvider>
     </DataContext>
   );

@@ -6,7 +6,7 @@ import { Badge } from './chip';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { listRow } from './list-row';
-import { SyncMark } from './sync-mark';
+import { SyncMark, useShownSyncState } from './sync-mark';
 import { Note, Text } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
@@ -32,7 +32,8 @@ export function LogRow({
   syncState,
   onPress,
 }: LogRowProps) {
-  const marks = [...badges.map(({ label }) => label), ...SPOKEN_SYNC_STATES[syncState]];
+  const spokenState = SPOKEN_SYNC_STATES[useShownSyncState(syncState)];
+  const marks = [...badges.map(({ label }) => label), ...spokenState];
   return (
     <Touchable
       label={[title, detail, ...marks].join(', ')}

@@ -45,6 +45,7 @@ it('offers them to the same address when a restore has lost its account, twice o
   const { owner, photoId, signIn } = await phoneWithOnlyCopy();
   let account = owner;
   for (let restores = 0; restores < 2; restores++) {
+    await server.db.deleteFrom('memberships').where('userId', '=', account.id).execute();
     await server.db.deleteFrom('households').where('id', '=', account.householdId).execute();
     await server.db.deleteFrom('media').where('id', '=', photoId).execute();
     await server.db.deleteFrom('users').where('id', '=', account.id).execute();

@@ -4,8 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useEffect } from 'react';
-import { useBackupOn } from '../../hooks/use-backup-on';
+import { use, useEffect } from 'react';
 import { usePlatform } from '../../hooks/use-platform';
 import { useGatedAction, useProGate } from '../../hooks/use-pro-gate';
 import { useProfile, useSession } from '../../hooks/use-session';
@@ -17,6 +16,7 @@ import { LegalLinks } from '../../ui/legal-links';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { BackupOnContext } from '../../ui/sync-mark';
 import { Heading, Note } from '../../ui/text';
 import { useBilling } from './use-billing';
 
@@ -50,7 +50,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
   const gatedAction = useGatedAction();
   const { isPro } = useProGate();
   const { entitlement } = useProfile();
-  const backupOn = useBackupOn();
+  const backupOn = use(BackupOnContext);
 
   useEffect(() => {
     session.report({ event: 'paywall_shown' });

@@ -7,6 +7,7 @@ import { Refused } from '../../http/refusal';
 import { lockHouseholds } from '../households/households';
 import { cascadeOf } from './cascade';
 import { tryCommit } from './commit';
+import { countErased } from './erase-user-content';
 import { judgeEdits } from './judge-edits';
 import { readNotices } from './notices';
 import { pullPage } from './pull';
@@ -44,7 +45,7 @@ async function tryAnswer(
     return { status: 'clock-ahead', serverTime };
   }
 
-  const { accepted, revisions, refused } = judgeEdits(edits, state, caller);
+  const { accepted, revisions, refused, erasedCount } = judgeEdits(edits, state, caller);
   let { head } = state;
   let after = cursor?.version ?? 0;
   if (revisions.length > 0) {
@@ -53,6 +54,7 @@ async function tryAnswer(
     const commit = { householdId, head, revisions: [...revisions, ...cascade] };
     head = await tryCommit(run, { ...commit, memberId: caller.userId });
     if (!head) return null;
+    await countErased(run, householdId, erasedCount);
     if (lacksOnlyOwnEdits) after = head.lastVersion;
   }
 

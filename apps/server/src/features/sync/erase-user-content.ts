@@ -1,4 +1,4 @@
-import { indexOf } from '@pfs/core/sync/record-fields';
+import type { Cells } from '@pfs/core/sync/cells';
 import { stampEdit } from '@pfs/core/sync/stamps';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
@@ -34,7 +34,18 @@ export async function lockHouseholdsTouchedBy(db: Db, userId: string): Promise<s
   return (await lockHouseholds(db, ids)).map(({ id }) => id);
 }
 
-/** Pets and plans stay, without the user's name on them or a portrait that the user took. */
+/** A record names a photo under `photoId`, at any depth. What was read from the photo stays. */
+function withoutPhotos(cells: Cells, photoIds: ReadonlySet<unknown>, now: number): Cells {
+  const unnamed = (key: string, value: unknown) =>
+    key === 'photoId' && photoIds.has(value) ? null : value;
+  return Object.entries(cells).reduce((edited, [name, [, value]]) => {
+    const before = JSON.stringify({ [name]: value });
+    const after = JSON.parse(before, unnamed) as Record<string, unknown>;
+    return JSON.stringify(after) === before ? edited : stampEdit(edited, after, now);
+  }, cells);
+}
+
+/** What stays loses the user's name, and any photo that the user took. */
 async function disownings(
   db: Db,
   { householdId, userId }: Erasure,
@@ -46,22 +57,20 @@ async function disownings(
     .where('householdId', '=', householdId)
     .where('uploaderId', '=', userId)
     .execute();
+  const photoIds = new Set(photos.map(({ id }) => id));
   const rows = await db
     .selectFrom('records')
     .select(['type', 'id', 'authorId', 'cells'])
     .where('householdId', '=', householdId)
-    .where('type', 'in', TYPES_THAT_STAY)
+    .where('cells', 'is not', null)
+    .where(sql<boolean>`(author_id = ${userId} or photo_ids && ${[...photoIds]}::uuid[])`)
     .execute();
 
-  return rows.flatMap((row) => {
+  return rows.map((row) => {
     const record = fromRow(row);
-    const shown = indexOf(record.type, record.cells)?.photoIds ?? [];
-    const showsTheirPhoto = photos.some(({ id }) => shown.includes(id));
-    if (record.authorId !== userId && !showsTheirPhoto) return [];
-
     if (record.authorId === userId) record.authorId = null;
-    if (showsTheirPhoto) record.cells &&= stampEdit(record.cells, { photoId: null }, now);
-    return [{ record, replacedBytes: bytesOf(row.cells) }];
+    record.cells &&= withoutPhotos(record.cells, photoIds, now);
+    return { record, replacedBytes: bytesOf(row.cells) };
   });
 }
 
@@ -104,8 +113,8 @@ export async function eraseUserContent(
   const run = within(transaction);
   await leaveUnderNoName(transaction, erasure);
   const deletes = await deletesWhere(run, OF_AUTHOR, [householdId, userId, TYPES_THAT_STAY]);
-  const revisions = [...deletes, ...(await disownings(transaction, erasure, now))];
-  await commitUnderLock(transaction, householdId, revisions);
+  await commitUnderLock(transaction, householdId, deletes);
+  await commitUnderLock(transaction, householdId, await disownings(transaction, erasure, now));
   const shared = deletes.filter(({ record }) => !isPrivate(record.type));
   await countErased(run, householdId, shared.length);
 }

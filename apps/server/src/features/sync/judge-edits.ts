@@ -5,6 +5,7 @@ import { isRecordType, RECORD_TYPES, type RecordType } from '@pfs/core/sync/reco
 import { MAX_RECORD_CHARS, type SyncedRecord } from '@pfs/core/sync/synced-record';
 import type { Member } from '../../http/access';
 import type { Revision } from './commit';
+import { erasedAmong } from './late-erasures';
 import type { SyncState, Target } from './read-state';
 import { bytesOf, fromRow, isPrivate, tombstoneOf } from './record-rows';
 
@@ -15,15 +16,15 @@ export interface Judgement {
   accepted: SyncedRecord[];
   revisions: Revision[];
   refused: RefusedEdit[];
+  /** How many became deletes because their author has deleted their account. */
+  erasedCount: number;
 }
 
 /** A device offers other members' records too, after a restore or a move to another household. */
 function asNewRecord(type: RecordType, edit: SyncedRecord, target: Target, userId: string) {
   if (!edit.cells) return tombstoneOf({ ...edit, authorId: userId });
   if (isPrivate(type)) return { ...edit, authorId: userId };
-  if (target.claimedAuthor === 'exists') return edit;
-  const wasErased = target.claimedAuthor === 'account' && RECORD_TYPES[type].belongsTo === 'author';
-  return wasErased ? tombstoneOf(edit) : { ...edit, authorId: null };
+  return target.claimedAuthor === 'exists' ? edit : { ...edit, authorId: null };
 }
 
 function fitsType(type: RecordType, cells: Cells): boolean {
@@ -59,7 +60,9 @@ export function deletedPetsIn(records: SyncedRecord[]): string[] {
 }
 
 export function judgeEdits(edits: SyncedRecord[], state: SyncState, caller: Member): Judgement {
-  const { accepted, revisions, refused }: Judgement = { accepted: [], revisions: [], refused: [] };
+  const judgement: Judgement = { accepted: [], revisions: [], refused: [], erasedCount: 0 };
+  const { accepted, revisions, refused } = judgement;
+  const erased = erasedAmong(edits, state.targets);
   const deletedPetIds = new Set([...(state.deletedPetIds ?? []), ...deletedPetsIn(edits)]);
   let freeBytes = MAX_HOUSEHOLD_BYTES - (state.head?.storedBytes ?? 0);
 
@@ -68,7 +71,8 @@ export function judgeEdits(edits: SyncedRecord[], state: SyncState, caller: Memb
     if (!target) break;
     const { type, id } = edit;
     const stored = target.isStored ? fromRow({ ...target, type, id }) : null;
-    const record = judge(edit, { target, stored }, caller, deletedPetIds);
+    const offered = erased.has(edit) ? tombstoneOf(edit) : edit;
+    const record = judge(offered, { target, stored }, caller, deletedPetIds);
     if (typeof record === 'string') {
       refused.push({ type, id, reason: record });
       continue;
@@ -82,7 +86,8 @@ export function judgeEdits(edits: SyncedRecord[], state: SyncState, caller: Memb
     }
     freeBytes -= addedBytes;
     accepted.push(record);
+    if (erased.has(edit)) judgement.erasedCount += 1;
     if (record !== stored) revisions.push({ record, replacedBytes });
   }
-  return { accepted, revisions, refused };
+  return judgement;
 }
