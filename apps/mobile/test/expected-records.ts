@@ -13,7 +13,7 @@ interface FieldWrite {
 interface History {
   type: string;
   petId: string;
-  authorId: string;
+  authorId: string | null;
   deleted: boolean;
   members: Set<string>;
   fields: Map<string, FieldWrite[]>;
@@ -28,6 +28,7 @@ function possibleValues(writes: FieldWrite[]): unknown[] {
 /** What the members did, in true order, and so what every copy must hold. It knows no stamps. */
 export function expectedRecords() {
   const histories = new Map<string, History>();
+  const by = (userId: string) => [...histories].filter(([, { authorId }]) => authorId === userId);
 
   return {
     of: (id: string) => histories.get(id),
@@ -46,6 +47,22 @@ export function expectedRecords() {
     wrote(id: string, field: string, write: FieldWrite) {
       const { fields } = histories.get(id);
       fields.set(field, [...(fields.get(field) ?? []), write]);
+    },
+
+    accountDeleted(userId: string, { leaveRecords }) {
+      for (const [id, history] of by(userId)) {
+        const { belongsTo } = RECORD_TYPES[history.type];
+        const isLeft = leaveRecords && belongsTo === 'author' && history.petId !== id;
+        if (belongsTo === 'household' || isLeft) history.authorId = null;
+        else history.deleted = true;
+      }
+    },
+
+    /** A restore that lacks the account costs its shared records only their author's name. */
+    accountForgotten(userId: string, nextUserId: string) {
+      for (const [, history] of by(userId)) {
+        history.authorId = RECORD_TYPES[history.type].belongsTo === 'private' ? nextUserId : null;
+      }
     },
 
     check(records, readerId: string) {

@@ -7,6 +7,7 @@ const TABLES = [
   'sessions',
   'erased_sessions',
   'entitlements',
+  'earlier_deletes',
   'households',
   'memberships',
   'sync_commits',

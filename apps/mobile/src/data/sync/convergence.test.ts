@@ -1,9 +1,20 @@
 import { RECORD_TYPES } from '@pfs/core/sync/record-types';
-import { backUpHousehold } from '@pfs/server/test/household-backup';
+import { backUpTables } from '@pfs/server/test/table-backup';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { add, edit, remove } from '../../../test/edit-records';
 import { expectedRecords } from '../../../test/expected-records';
+import {
+  backUpServer,
+  beRemoved,
+  deleteAccount,
+  expectOnlyMembersInside,
+  join,
+  leave,
+  newPhone,
+  restartApp,
+  restoreServer,
+} from '../../../test/membership-steps';
 import { memberKeysOf, RECORD_SAMPLES } from '../../../test/record-samples';
 import { serverForThisFile } from '../../../test/shared-household';
 import { NETWORKS, openDevice, syncInTurn } from '../../../test/test-device';
@@ -13,16 +24,17 @@ const RUNS = Number(process.env.SYNC_RUNS ?? 15);
 const YEAR_MS = 365 * 86_400_000;
 
 const server = await serverForThisFile();
+const emptyServer = await backUpTables(server);
 
 async function createWorld() {
   const owner = await server.signUpOwner();
   const members = [owner, await server.signUpMember(owner), await server.signUpMember(owner)];
   const phones = [];
-  for (const member of members) {
-    phones.push({ member, device: await openDevice(server, member), wellTimed: true });
-  }
-  const restore = await backUpHousehold(server, owner.householdId);
-  return { owner, phones, restore, pro: true, serial: 0, expected: expectedRecords() };
+  for (const member of members) phones.push(await newPhone(server, member, {}));
+  const expected = expectedRecords();
+  const world = { server, owner, phones, deletedUsers: [], pro: true, serial: 0, expected };
+  await backUpServer(world);
+  return world;
 }
 
 /** Ids follow the steps, so that a seed replays exactly. */
@@ -85,6 +97,14 @@ const syncing = (network) => async (_world, phone) => {
 
 const renamePet = editing('pet');
 
+const ACCESS_STEPS = {
+  leave: [1, leave],
+  beRemoved: [1, beRemoved],
+  join: [5, join],
+  deleteAccount: [1, deleteAccount],
+  restoreServer: [2, restoreServer],
+};
+
 /** Each step, and how often it is taken. A phone is offline between its syncs. */
 const STEPS = {
   create: [5, onAnyType(() => true, creating)],
@@ -119,21 +139,10 @@ const STEPS = {
       phone.wellTimed = false;
     },
   ],
-  restartApp: [
-    1,
-    async (_world, phone) => {
-      const { close, storage, conditions } = phone.device;
-      await close();
-      phone.device = await openDevice(server, phone.member, { storage });
-      Object.assign(phone.device.conditions, conditions);
-    },
-  ],
+  restartApp: [1, restartApp],
   lapseOrRenew: [2, (world) => server.setPro(world.owner, (world.pro = !world.pro))],
-  backUpServer: [
-    2,
-    async (world) => (world.restore = await backUpHousehold(server, world.owner.householdId)),
-  ],
-  restoreServer: [1, (world) => world.restore()],
+  backUpServer: [2, backUpServer],
+  ...ACCESS_STEPS,
 };
 
 const steps = fc.array(
@@ -177,8 +186,10 @@ async function endsInAgreement(script) {
       await server.advanceClock(10_000);
       const [, take] = STEPS[step];
       await take(world, world.phones[phone], choice);
+      if (step in ACCESS_STEPS) await expectOnlyMembersInside(world);
     }
 
+    for (const phone of world.phones) await join(world, phone);
     await server.setPro(world.owner, true);
     await syncInTurn(...devices());
     world.phones.push({ member: world.owner, device: await openDevice(server, world.owner) });
@@ -194,11 +205,12 @@ async function endsInAgreement(script) {
     expect(records.filter(isFromTheFuture)).toEqual([]);
   } finally {
     await Promise.all(devices().map(({ close }) => close()));
+    await emptyServer({ losingJournals: true });
   }
 }
 
 it(
-  'three phones and a new one agree on every type of record, with no edit or member lost and no delete undone',
+  'three phones and a new one agree on every type of record, with no edit lost, no delete undone and nobody let back in',
   { timeout: 60_000 + RUNS * 5000 },
   () => fc.assert(fc.asyncProperty(steps, endsInAgreement), { numRuns: RUNS, unbiased: true }),
 );
