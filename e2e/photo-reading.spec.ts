@@ -4,8 +4,16 @@ import { renderBarcode, renderLabel } from '../dev/samples/pictures';
 import { SAMPLE_PRODUCTS } from '../dev/samples/products';
 import { signUp } from './support/account';
 import { expect, test } from './support/fixtures';
+import { signInWith } from './support/household-seed';
 import { addPet } from './support/pets';
-import { OCR, openScanTab, pickFromGallery } from './support/scans';
+import {
+  biscuit,
+  OCR,
+  openScanTab,
+  pickFromGallery,
+  typeBarcode,
+  verdictOf,
+} from './support/scans';
 
 const INGREDIENTS = ['Lamb', 'Brown rice', 'Dried egg', 'Salmon oil', 'Peas', 'Minerals'];
 const LABEL = 'Dog food\nIngredients: Lamb,\nBrown rice, Dried\negg, Salmon oil,\nPeas, Minerals.';
@@ -61,4 +69,43 @@ test('a pack is read however it was photographed', async ({ page }) => {
     await pickFromGallery(page, await tilted.toBuffer());
     await expect(page.getByRole('heading', { name })).toBeVisible();
   });
+});
+
+test('a thumb on the list is shown, a second photo completes it, and the food gets its name', async ({
+  page,
+  server,
+}) => {
+  test.slow();
+  await signInWith(page, server, [biscuit('egg')]);
+  await openScanTab(page);
+  await typeBarcode(page, '4006381333931');
+  await expect(page.getByText("We don't have this one yet")).toBeVisible();
+  const label = await renderLabel(
+    'LAMB SUPPER\nIngredients: Lamb, Brown rice, Oats,\nCarrots, Dried egg, Sunflower oil,\nLinseed, Peas, Minerals.\nComplete food for adult dogs.',
+  );
+  const thumb = { create: { width: 165, height: 44, channels: 3, background: '#cf9878' } } as const;
+  await pickFromGallery(
+    page,
+    await sharp(label)
+      .composite([{ input: thumb, left: 184, top: 160 }])
+      .toBuffer(),
+  );
+
+  await expect(verdictOf(page, 'Biscuit')).toContainText('missing from the photo', OCR);
+  const markedPhoto = page.getByRole('img', { name: 'Your photo, with the unread part marked' });
+  await expect(markedPhoto).toBeVisible();
+  await page.getByRole('button', { name: 'Photograph that part' }).click();
+  await pickFromGallery(page, label);
+  await expect(verdictOf(page, 'Biscuit')).toContainText('“Dried egg” (5th ingredient)', OCR);
+  await expect(markedPhoto).toBeHidden();
+
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(name).toHaveValue('Lamb Supper');
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: 'Matches the pack' }).click();
+  await page.getByRole('textbox', { name: 'Brand' }).fill('Mossy Hollow');
+  await page.getByRole('button', { name: 'Confirm and share' }).click();
+  await expect(page.getByText('Confirmed against the pack')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Mossy Hollow Lamb Supper' })).toBeVisible();
 });

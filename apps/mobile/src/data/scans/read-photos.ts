@@ -1,7 +1,8 @@
 import { readBarcode } from '@pfs/core/food/barcode';
 import { hasIngredients } from '@pfs/core/food/product';
 import type { PhotoPrint } from '@pfs/core/reading/photo/photo-print';
-import { printOfPhoto, readPhotos } from '@pfs/core/reading/photo/read-photos';
+import { printOfPhoto } from '@pfs/core/reading/photo/print-of-photo';
+import { readPhotos } from '@pfs/core/reading/photo/read-photos';
 import { addPhoto, NO_PRINT, withGathered } from '@pfs/core/reading/scan/add-source';
 import { looksLikeAnotherFood } from '@pfs/core/reading/scan/another-food';
 import { labelOf } from '@pfs/core/reading/scan/label';

@@ -2,7 +2,7 @@ import { lookUpProduct } from '@pfs/core/api/catalogue';
 import { parseLabel, recogniseFoodPhoto } from '@pfs/core/api/labels';
 import type { Route, RouteInput, RouteOutput } from '@pfs/core/api/route';
 import { hasIngredients, type Product } from '@pfs/core/food/product';
-import { mergePhotoTexts } from '@pfs/core/reading/photo/read-photos';
+import { mergePhotoTexts } from '@pfs/core/reading/photo/merge-paragraphs';
 import { addCatalogueEntry, addModelAnswer } from '@pfs/core/reading/scan/add-source';
 import { labelOf } from '@pfs/core/reading/scan/label';
 import { photoIdsIn, sourcesOfKind, type Scan } from '@pfs/core/reading/scan/scan';

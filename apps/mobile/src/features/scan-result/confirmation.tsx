@@ -1,8 +1,9 @@
 import { confirmProduct } from '@pfs/core/api/catalogue';
 import { hasIngredients } from '@pfs/core/food/product';
-import { confirmScan } from '@pfs/core/reading/scan/corrections';
+import { confirmScan, correctFields, needsName } from '@pfs/core/reading/scan/corrections';
 import { labelOf } from '@pfs/core/reading/scan/label';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { useState } from 'react';
 import type { ShownScan } from '../../data/scans/scan-records';
 import { usePlatform } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -13,6 +14,8 @@ import { FailureNotice } from '../../ui/failure-notice';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Heading, Note } from '../../ui/text';
+import type { Naming } from './correction-form';
+import { NameSheet } from './name-sheet';
 import { useScanEdits } from './use-scan-edits';
 
 export function Confirmation(shown: ShownScan) {
@@ -22,12 +25,15 @@ export function Confirmation(shown: ShownScan) {
   const { edit } = useScanEdits(shown);
   const { gated } = useProGate();
   const { busy, failure, track } = useRequest();
-  const { barcode, product, confirmed } = labelOf(scan);
+  const [isNaming, setNaming] = useState(false);
+  const { barcode, confirmed } = labelOf(scan);
   if (barcode === null || !hasIngredients(food) || food.origin === 'food-photo') return null;
 
-  const confirm = async () => {
+  const confirm = async (naming: Partial<Naming>) => {
+    const named = correctFields(scan, naming);
+    const { product } = labelOf(named);
     const answer = await track(api.call(confirmProduct, { barcode, product }));
-    if (answer) await edit((seen) => confirmScan(seen, answer.listing, clock.now()));
+    if (answer) await edit(() => confirmScan(named, answer.listing, clock.now()));
   };
 
   if (confirmed) {
@@ -46,7 +52,20 @@ export function Confirmation(shown: ShownScan) {
         no photo, pet or account details.
       </Note>
       <FailureNotice failure={failure} />
-      <Button label="Matches the pack" variant="secondary" busy={busy} {...gated(confirm)} />
+      <Button
+        label="Matches the pack"
+        variant="secondary"
+        busy={busy}
+        {...gated(() => (needsName(scan) ? setNaming(true) : confirm({})))}
+      />
+      {isNaming && (
+        <NameSheet
+          shown={shown}
+          occasion="sharing"
+          onNamed={confirm}
+          onClose={() => setNaming(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -24,6 +24,12 @@ const textField = (maxLength: number) =>
 const nameField = textField(MAX_PRODUCT_NAME_LENGTH).transform((name) => name || null);
 const percentField = optionalNumberField({ range: { min: 0, max: 100 }, unit: PERCENT });
 
+export const namingSchema = z.object({
+  name: textField(MAX_PRODUCT_NAME_LENGTH).min(1, 'Enter the name on the pack'),
+  brand: nameField,
+});
+export type Naming = z.infer<typeof namingSchema>;
+
 const fieldsSchema = z.object({
   name: nameField,
   brand: nameField,

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import Images from 'lucide-react-native/icons/images';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -10,6 +9,7 @@ import { Row } from '../../ui/layout';
 import { Note } from '../../ui/text';
 import { radius, space, useColors } from '../../ui/theme';
 import { useKeptCentre } from './use-kept-centre';
+import { usePhotoSize } from './use-photo-size';
 
 const MAX_ZOOM = 4;
 const ON_PHOTO = { color: 'onScrim', fill: 'scrim' } as const;
@@ -18,11 +18,7 @@ function PannedPhoto({ uri, name, zoom }: { uri: string; name: string; zoom: num
   const [paneWidth, setPaneWidth] = useState(0);
   const down = useKeptCentre('y');
   const across = useKeptCentre('x');
-  const { data: pixels } = useQuery({
-    queryKey: ['photo-size', uri],
-    queryFn: () => sizeOf(uri),
-    staleTime: Infinity,
-  });
+  const pixels = usePhotoSize(uri);
   const width = paneWidth * zoom;
   return (
     <View
@@ -42,13 +38,6 @@ function PannedPhoto({ uri, name, zoom }: { uri: string; name: string; zoom: num
         </ScrollView>
       </ScrollView>
     </View>
-  );
-}
-
-/** React Native Web has only the callback form. */
-function sizeOf(uri: string): Promise<{ width: number; height: number }> {
-  return new Promise((resolve, reject) =>
-    Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
   );
 }
 

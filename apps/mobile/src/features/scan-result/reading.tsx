@@ -15,6 +15,7 @@ import { SyncMark } from '../../ui/sync-mark';
 import { Analysis, MissingData } from './analysis';
 import { Confirmation } from './confirmation';
 import { Ingredients } from './ingredients';
+import { MissingPrint } from './missing-print';
 import { SourceCredit, SourceLine } from './source';
 import { SourceList } from './source-list';
 import { SpeciesQuestion } from './species-question';
@@ -51,6 +52,7 @@ export function Reading({ shown, standing }: ReadingProps) {
         <SpeciesQuestion {...shown} />
       )}
       <Verdicts {...shown} verdicts={verdicts} />
+      {food.product.doubts.includes('missing-print') && <MissingPrint {...shown} />}
       {(!hasIngredients(food) || food.origin === 'food-photo') && (
         <Button label="Photograph the label" icon={Camera} {...photographLabel} />
       )}

@@ -9,9 +9,6 @@ import { isFront } from './pack-side';
 import type { PhotoPrint } from './photo-print';
 import { proposeName } from './propose-name';
 
-export { mergePhotoTexts } from './merge-paragraphs';
-export { printOfPhoto } from './print-of-photo';
-
 /** The label reader mends letters, so its list is not quite as long as the printed one. */
 const MENDED_LETTERS = 3;
 const MOST_FLAVOURS = 4;

@@ -86,6 +86,18 @@ export function changesContents(before: Scan, after: Scan): boolean {
 
 export function isCorrected({ corrections, listEdits }: Scan): boolean {
   return (
-    listEdits.length > 0 || corrections.some(({ field }) => field !== 'species' && field !== 'name')
+    listEdits.length > 0 ||
+    corrections.some(({ field }) => !['species', 'name', 'brand'].includes(field))
   );
+}
+
+/** A name that only a photo or a model gives is a proposal. */
+export function needsName(scan: Scan): boolean {
+  const { name } = labelOf(scan).product;
+  const isGiven =
+    scan.corrections.some(({ field }) => field === 'name') ||
+    scan.sources.some(
+      ({ kind, product }) => (kind === 'catalogue' || kind === 'typed') && product.name === name,
+    );
+  return name === null || !isGiven;
 }

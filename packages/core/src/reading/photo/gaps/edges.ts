@@ -7,8 +7,8 @@ import { type Gap, gapAtEnd, gapAtStart, gapOver, listsSeveralItems } from './ga
 /** How far inside the picture a row is at `x`, in pixels. */
 export type Depth = (row: Run, x: number) => number;
 
-/** In line heights. */
-const EDGE_WITHIN = { along: 0.4, across: 0.2 };
+/** In line heights. An edge that cuts one row may fall in a space of another, which then only comes near it. */
+const EDGE_WITHIN = { touching: 0.4, near: 1.5, across: 0.2 };
 const UNDER_HEADING_WITHIN = 0.7;
 /** Not every word at the frame need be known, since a whole one can be misread too. */
 const CLOSE_FRAME = { fewestRows: 3, wholeShare: 0.85 };
@@ -36,18 +36,22 @@ function unlessFramed(rows: Run[]): Run[] {
 }
 
 /** Where rows run out of the picture, or its edge slices their letters. */
-export function gapsAtEdges(paragraph: Run[], depthOf: Depth): Gap[] {
-  const reach = (row: Run) => EDGE_WITHIN.along * row.height;
-  const atLeft = paragraph.filter((row) => depthOf(row, row.left - reach(row)) < 0);
-  const atRight = paragraph.filter((row) => depthOf(row, row.right + reach(row)) < 0);
+export function gapsAtEdges(rows: Run[], depthOf: Depth): Gap[] {
+  const atLeft = (within: number) =>
+    unlessUnderHeading(rows.filter((row) => depthOf(row, row.left - within * row.height) < 0));
+  const atRight = (within: number) =>
+    rows.filter((row) => depthOf(row, row.right + within * row.height) < 0);
+  const cutLeft = atLeft(EDGE_WITHIN.touching).length > 0 ? atLeft(EDGE_WITHIN.near) : [];
+  const cutRight =
+    unlessFramed(atRight(EDGE_WITHIN.touching)).length > 0 ? atRight(EDGE_WITHIN.near) : [];
   const slicedIn = (row: Run) =>
     row.words.filter(
       ({ left, right }) => depthOf(row, (left + right) / 2) < EDGE_WITHIN.across * row.height,
     );
   return [
-    ...unlessUnderHeading(atLeft).map((row) => gapAtStart('edge', row, row.height)),
-    ...unlessFramed(atRight).map((row) => gapAtEnd('edge', row, row.height)),
-    ...paragraph.flatMap((row) => gapOver('edge', row, slicedIn(row))),
+    ...cutLeft.map((row) => gapAtStart('edge', row, row.height)),
+    ...cutRight.map((row) => gapAtEnd('edge', row, row.height)),
+    ...rows.flatMap((row) => gapOver('edge', row, slicedIn(row))),
   ];
 }
 

@@ -22,10 +22,9 @@ export function findGaps({ angle, paragraphs }: Page, { width, height }: Size): 
       (other) => overlap(row, other) > 0 && Math.abs(drop(row, other)) < COLUMN_REACH * row.height,
     );
 
-  return paragraphs.flatMap((paragraph) => {
+  const inParagraphs = paragraphs.flatMap((paragraph) => {
     const letter = letterWidthOf(paragraph.flatMap(({ words }) => words));
     return [
-      ...gapsAtEdges(paragraph, depthOf),
       ...gapsRoundTin(paragraph, letter),
       ...paragraph.flatMap((row) => [
         ...holesIn(row, letter),
@@ -33,4 +32,5 @@ export function findGaps({ angle, paragraphs }: Page, { width, height }: Size): 
       ]),
     ];
   });
+  return [...gapsAtEdges(rows, depthOf), ...inParagraphs];
 }
