@@ -67,7 +67,7 @@ test('label photo: a gallery picture is read in any mode, and corrected beside t
 
   await page.getByRole('button', { name: 'Add another photo' }).click();
   await pickFromGallery(page, await renderLabel(`\n${analysis}`));
-  await expect(figures).toContainText('Protein10%', OCR);
+  await expect(figures).toContainText('Proteinat least 10%', OCR);
 
   await page.getByRole('button', { name: 'Add calories' }).click();
   await expect(page.getByRole('img', { name: 'Photo 1 of 2' })).toBeVisible();

@@ -90,9 +90,13 @@ export function createPhotoReader({ data, ocr, barcodeReader, online, clock }: S
       const photo = await data.photos.open(photoId);
       if (signal.aborted) return failed('cancelled');
       report(0);
-      const print = photo && (await printIn(photo, { signal, onProgress: report }));
-      if (photo === null || print === null) return failed('unreadable');
-      contents.push({ photoId, print, barcode: await barcodeIn(photo) });
+      if (photo === null) return failed('unreadable');
+      const [print, barcode] = await Promise.all([
+        printIn(photo, { signal, onProgress: report }),
+        barcodeIn(photo),
+      ]);
+      if (print === null) return failed('unreadable');
+      contents.push({ photoId, print, barcode });
     }
 
     // A finished scan may have been corrected while its added photos were being read.

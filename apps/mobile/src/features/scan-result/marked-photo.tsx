@@ -5,7 +5,7 @@ import { usePhotoSize } from './use-photo-size';
 
 const WHOLE_PHOTO: Box = { x: 0, y: 0, width: 1, height: 1 };
 /** Enough of the photo round the places to find them again on the pack. */
-const SURROUNDINGS = { across: 0.7, down: 0.25 };
+const SURROUNDINGS = { across: 0.7, down: 0.4 };
 
 function viewAround(places: Box[]): Box {
   const marked = boxAround(places.flatMap(cornersOf));

@@ -52,7 +52,7 @@ export function NameSheet({ shown, occasion, onNamed, onClose }: NameSheetProps)
         <FormText
           name="name"
           label="Name"
-          hint={name === null ? undefined : 'Read from your photo. Check it against the pack.'}
+          hint={name === null ? undefined : 'Read from the label. Check it against the pack.'}
           autoCapitalize="words"
           autoComplete="off"
           autoFocus={name === null}

@@ -7,9 +7,10 @@ import { type Gap, gapAtEnd, gapAtStart, gapOver, listsSeveralItems } from './ga
 /** How far inside the picture a row is at `x`, in pixels. */
 export type Depth = (row: Run, x: number) => number;
 
-/** In line heights. An edge that cuts one row may fall in a space of another, which then only comes near it. */
+/** In line heights. */
 const EDGE_WITHIN = { touching: 0.4, near: 1.5, across: 0.2 };
 const UNDER_HEADING_WITHIN = 0.7;
+const CUT_SHARE = 0.3;
 /** Not every word at the frame need be known, since a whole one can be misread too. */
 const CLOSE_FRAME = { fewestRows: 3, wholeShare: 0.85 };
 /** In the paragraph's usual letter width. */
@@ -35,15 +36,19 @@ function unlessFramed(rows: Run[]): Run[] {
   return listing.filter(endsWhole).length > needed ? [] : rows;
 }
 
+/** An edge that cuts through a column falls in a space of some rows, which then only come near it. */
+function cutAmong(touching: Run[], near: Run[]): Run[] {
+  return touching.length > Math.max(1, CUT_SHARE * near.length) ? near : touching;
+}
+
 /** Where rows run out of the picture, or its edge slices their letters. */
 export function gapsAtEdges(rows: Run[], depthOf: Depth): Gap[] {
   const atLeft = (within: number) =>
     unlessUnderHeading(rows.filter((row) => depthOf(row, row.left - within * row.height) < 0));
   const atRight = (within: number) =>
     rows.filter((row) => depthOf(row, row.right + within * row.height) < 0);
-  const cutLeft = atLeft(EDGE_WITHIN.touching).length > 0 ? atLeft(EDGE_WITHIN.near) : [];
-  const cutRight =
-    unlessFramed(atRight(EDGE_WITHIN.touching)).length > 0 ? atRight(EDGE_WITHIN.near) : [];
+  const cutLeft = cutAmong(atLeft(EDGE_WITHIN.touching), atLeft(EDGE_WITHIN.near));
+  const cutRight = cutAmong(unlessFramed(atRight(EDGE_WITHIN.touching)), atRight(EDGE_WITHIN.near));
   const slicedIn = (row: Run) =>
     row.words.filter(
       ({ left, right }) => depthOf(row, (left + right) / 2) < EDGE_WITHIN.across * row.height,
