@@ -38,7 +38,7 @@ const FEATURES: Feature[] = [
   revoking(mountAuthRoutes),
   mountSocialRoutes,
   revoking(mountHouseholdRoutes),
-  revoking(mountRevocationRoutes),
+  mountRevocationRoutes,
   mountBillingRoutes,
   mountLabelRoutes,
   mountAssistantRoutes,

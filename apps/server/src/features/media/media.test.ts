@@ -8,6 +8,7 @@ import { afterAll, expect, it, vi } from 'vitest';
 import { samplePet } from '../../../../../packages/core/test/sample-records';
 import { seedRecords } from '../../../test/seed-records';
 import { ok, startTestServer } from '../../../test/test-server';
+import { MAX_HOUSEHOLD_PHOTO_GIGABYTES } from './photos';
 import { removeUnusedMedia } from './sweep';
 
 const server = await startTestServer();
@@ -65,6 +66,11 @@ it.each([
   ['a PNG', 'invalid', await picture().png().toBuffer()],
   ['half a JPEG', 'invalid', jpeg.subarray(0, jpeg.length / 2)],
   ['too many pixels', 'too-large', claimingSides(30_000)],
+  [
+    'a large progressive JPEG',
+    'too-large',
+    await picture(4000, 4000).greyscale().jpeg({ progressive: true }).toBuffer(),
+  ],
   ['too many bytes', 'too-large', Buffer.concat([jpeg], MAX_PHOTO_BYTES + 1)],
 ])('refuses %s as %s', async (_upload, code, bytes) => {
   const { api, path, files } = await petWithPortrait();
@@ -115,4 +121,15 @@ it("hides a deleted record's photo at once, and removes it even if one sweep fai
   await removeUnusedMedia(server.context);
   expect(await deleted.files()).toEqual([]);
   expect(await kept.files()).toHaveLength(1);
+});
+
+it('takes no photo from a full household, until it has made room', async () => {
+  const { api, path, householdId, id: uploaderId } = await petWithPortrait();
+  const gigabyte = () => ({ householdId, id: randomUUID(), uploaderId, bytes: 1e9 });
+  const photos = Array.from({ length: MAX_HOUSEHOLD_PHOTO_GIGABYTES }, gigabyte);
+  await server.db.insertInto('media').values(photos).execute();
+  expect((await api.putJpeg(path, jpeg)).message).toContain('fill its 5 GB');
+
+  await removeUnusedMedia(server.context, [householdId]);
+  await ok(api.putJpeg(path, jpeg));
 });

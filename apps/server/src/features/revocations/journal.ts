@@ -1,11 +1,21 @@
+import { DAY_MS } from '@pfs/core/values/days';
 import type { Revocation } from '../../db/tables/revocations';
 import type { Api } from '../../http/api';
 import type { Context } from '../../http/context';
+import { spend, type RateLimit } from '../../http/rate-limit';
 import type { Journal } from '../../ports/journal';
 import { enforce } from './enforce';
 import { fromEntries, toEntry } from './entries';
 
 const COLUMNS = ['kind', 'subject', 'expiresAt'] as const;
+
+/** For each user and route, so that nobody can fill the journals. */
+const CHANGES: RateLimit = {
+  name: 'account-changes',
+  uses: 500,
+  perMs: DAY_MS,
+  message: 'You have done that a lot today.',
+};
 
 /** One journal that is away doesn't keep the work from the others. */
 async function inEach(journals: Journal[], work: (journal: Journal) => Promise<void>) {
@@ -63,6 +73,8 @@ export function journalling(api: Api, context: Context): Api {
     mount(route, handler) {
       if (route.method === 'GET') return api.mount(route, handler);
       api.mount(route, async (call) => {
+        if (call.caller)
+          await spend(context, CHANGES, `${call.caller.userId} ${route.method} ${route.path}`);
         const reply = await handler(call);
         await writeNewEntries(context).catch((error: unknown) =>
           context.log.error({ err: error }, 'journal write failed'),

@@ -19,6 +19,8 @@ export interface Head {
 export interface Revision {
   record: SyncedRecord;
   replacedBytes: number;
+  /** If they have been worked out already. */
+  columns?: ReturnType<typeof toColumns>;
 }
 
 interface Commit {
@@ -83,8 +85,7 @@ export async function tryCommit(run: Run, commit: Commit): Promise<Head | null> 
   const { householdId, head, revisions, memberId } = commit;
   const next = { lastVersion: 0, highestStamp: 0, storedBytes: 0, copy: 0, ...head };
   const rows = [];
-  for (const { record, replacedBytes } of revisions) {
-    const columns = toColumns(record);
+  for (const { record, replacedBytes, columns = toColumns(record) } of revisions) {
     next.lastVersion += 1;
     next.highestStamp = Math.max(next.highestStamp, latestStamp(record.cells));
     next.storedBytes += bytesOf(columns.cells) - replacedBytes;

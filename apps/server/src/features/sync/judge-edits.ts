@@ -1,5 +1,5 @@
 import type { RefusedEdit } from '@pfs/core/api/sync';
-import { mergeCells, type Cells } from '@pfs/core/sync/cells';
+import { mergeCells } from '@pfs/core/sync/cells';
 import { indexOf, isCellOf } from '@pfs/core/sync/record-fields';
 import { isRecordType, RECORD_TYPES, type RecordType } from '@pfs/core/sync/record-types';
 import { MAX_RECORD_CHARS, type SyncedRecord } from '@pfs/core/sync/synced-record';
@@ -7,7 +7,7 @@ import type { Member } from '../../http/access';
 import type { Revision } from './commit';
 import { erasedAmong } from './late-erasures';
 import type { SyncState, Target } from './read-state';
-import { bytesOf, fromRow, isPrivate, tombstoneOf } from './record-rows';
+import { bytesOf, fromRow, isPrivate, toColumns, tombstoneOf } from './record-rows';
 
 export const MAX_HOUSEHOLD_BYTES = 500_000_000;
 
@@ -27,18 +27,13 @@ function asNewRecord(type: RecordType, edit: SyncedRecord, target: Target, userI
   return target.claimedAuthor === 'exists' ? edit : { ...edit, authorId: null };
 }
 
-function fitsType(type: RecordType, cells: Cells): boolean {
-  const namesAreKnown = Object.keys(cells).every((name) => isCellOf(type, name));
-  return namesAreKnown && JSON.stringify(cells).length <= MAX_RECORD_CHARS;
-}
-
 /** Gives `stored` itself when the edit adds nothing. */
 function judge(
   edit: SyncedRecord,
   { target, stored }: { target: Target; stored: SyncedRecord | null },
   { userId, entitled }: Member,
   deletedPetIds: Set<string>,
-): SyncedRecord | RefusedEdit['reason'] {
+): Pick<Revision, 'record' | 'columns'> | RefusedEdit['reason'] {
   const { type } = edit;
   if (!isRecordType(type)) return 'rejected';
   if (stored && isPrivate(type) && stored.authorId !== userId) return 'rejected';
@@ -46,13 +41,15 @@ function judge(
   const merged = stored
     ? { ...stored, cells: mergeCells(stored.cells, edit.cells) }
     : asNewRecord(type, edit, target, userId);
-  if (stored && merged.cells === stored.cells) return stored;
-  if (!merged.cells) return tombstoneOf(merged);
+  if (stored && merged.cells === stored.cells) return { record: stored };
+  if (!merged.cells) return { record: tombstoneOf(merged) };
 
   const index = indexOf(type, merged.cells);
-  if (!index || !fitsType(type, merged.cells)) return 'rejected';
-  if (index.petId && deletedPetIds.has(index.petId)) return tombstoneOf(merged);
-  return entitled || RECORD_TYPES[type].free ? merged : 'pro-needed';
+  if (!index || !Object.keys(merged.cells).every((name) => isCellOf(type, name))) return 'rejected';
+  const columns = toColumns(merged, index);
+  if (columns.cells && columns.cells.length > MAX_RECORD_CHARS) return 'rejected';
+  if (index.petId && deletedPetIds.has(index.petId)) return { record: tombstoneOf(merged) };
+  return entitled || RECORD_TYPES[type].free ? { record: merged, columns } : 'pro-needed';
 }
 
 export function deletedPetsIn(records: SyncedRecord[]): string[] {
@@ -63,7 +60,10 @@ export function judgeEdits(edits: SyncedRecord[], state: SyncState, caller: Memb
   const judgement: Judgement = { accepted: [], revisions: [], refused: [], erasedCount: 0 };
   const { accepted, revisions, refused } = judgement;
   const erased = erasedAmong(edits, state.targets);
-  const deletedPetIds = new Set([...(state.deletedPetIds ?? []), ...deletedPetsIn(edits)]);
+  const deletedPetIds = new Set([
+    ...(state.targets ?? []).flatMap((target) => target.deletedPetIds),
+    ...deletedPetsIn(edits),
+  ]);
   let freeBytes = MAX_HOUSEHOLD_BYTES - (state.head?.storedBytes ?? 0);
 
   for (const [place, edit] of edits.entries()) {
@@ -72,14 +72,15 @@ export function judgeEdits(edits: SyncedRecord[], state: SyncState, caller: Memb
     const { type, id } = edit;
     const stored = target.isStored ? fromRow({ ...target, type, id }) : null;
     const offered = erased.has(edit) ? tombstoneOf(edit) : edit;
-    const record = judge(offered, { target, stored }, caller, deletedPetIds);
-    if (typeof record === 'string') {
-      refused.push({ type, id, reason: record });
+    const outcome = judge(offered, { target, stored }, caller, deletedPetIds);
+    if (typeof outcome === 'string') {
+      refused.push({ type, id, reason: outcome });
       continue;
     }
 
+    const { record, columns = toColumns(record) } = outcome;
     const replacedBytes = stored ? bytesOf(target.cells) : 0;
-    const addedBytes = bytesOf(record.cells && JSON.stringify(record.cells)) - replacedBytes;
+    const addedBytes = bytesOf(columns.cells) - replacedBytes;
     if (addedBytes > Math.max(freeBytes, 0)) {
       refused.push({ type, id, reason: 'rejected' });
       continue;
@@ -87,7 +88,7 @@ export function judgeEdits(edits: SyncedRecord[], state: SyncState, caller: Memb
     freeBytes -= addedBytes;
     accepted.push(record);
     if (erased.has(edit)) judgement.erasedCount += 1;
-    if (record !== stored) revisions.push({ record, replacedBytes });
+    if (record !== stored) revisions.push({ record, columns, replacedBytes });
   }
   return judgement;
 }

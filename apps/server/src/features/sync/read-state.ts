@@ -1,4 +1,5 @@
 import type { SyncRequest } from '@pfs/core/api/sync';
+import { idSchema } from '@pfs/core/values/schemas';
 import { CALLER_COLUMNS, type CallerRow } from '../../http/access';
 import type { Lane } from '../../http/api';
 import { selectErasure, type Erasure } from '../revocations/subjects';
@@ -14,6 +15,8 @@ export interface Target extends Pick<RecordRow, 'authorId' | 'cells'> {
   isStored: boolean;
   /** Null for an author who is merely unknown, as after a restore from before they signed up. */
   claimedAuthor: 'exists' | Erasure | null;
+  /** Among the pets that the edit and the stored record name. */
+  deletedPetIds: string[];
 }
 
 /** All that a sync is decided on, from one snapshot. */
@@ -23,7 +26,6 @@ export interface SyncState extends CallerRow {
   cursorCopy: number | null;
   /** In the order of the edits. */
   targets?: Target[];
-  deletedPetIds?: string[];
 }
 
 const STATE_COLUMNS = `
@@ -41,18 +43,18 @@ const READ_FOR_PUSH = {
   name: 'read-for-push',
   text: `
     select ${STATE_COLUMNS},
-      array(select id from records
-            where household_id = callers.household_id and type = 'pet' and cells is null
-      ) as "deletedPetIds",
       (select json_agg(target order by place) from (
          select place, stored.id is not null as "isStored", stored.author_id as "authorId", cells,
            coalesce((select 'exists' from users where id = edit."authorId"),
                     ${selectErasure('edit."authorId"')}) as "claimedAuthor",
+           array(select id from records as pet
+                 where pet.household_id = callers.household_id and pet.type = 'pet' and pet.cells is null
+                   and pet.id in (edit."petId", stored.pet_id)) as "deletedPetIds",
            sum(coalesce(octet_length(cells), 0)) over (order by place) as "bytesSoFar"
-         from rows from (json_to_recordset($4) as (type text, id uuid, "authorId" uuid))
-           with ordinality as edit (type, id, "authorId", place)
+         from rows from (json_to_recordset($4) as (type text, id uuid, "authorId" uuid, "petId" uuid))
+           with ordinality as edit (type, id, "authorId", "petId", place)
          left join lateral (
-           select id, author_id, cells from records
+           select id, author_id, pet_id, cells from records
            where (household_id, type, id) = (callers.household_id, edit.type, edit.id) limit 1
          ) as stored on true
        ) as target where "bytesSoFar" <= $5) as targets
@@ -67,6 +69,11 @@ export async function readState(
 ): Promise<SyncState | undefined> {
   const values = [sessionId, cursor?.commit, cursor?.tag];
   if (edits.length === 0) return (await run<SyncState>(READ_FOR_PULL, values))[0];
-  const keys = JSON.stringify(edits, ['type', 'id', 'authorId']);
+  const keys = JSON.stringify(
+    edits.map(({ cells, ...key }) => ({
+      ...key,
+      petId: idSchema.safeParse(cells?.petId?.[1]).data,
+    })),
+  );
   return (await run<SyncState>(READ_FOR_PUSH, [...values, keys, TARGET_BYTES[lane]]))[0];
 }

@@ -25,8 +25,11 @@ export function fromRow({ type, id, authorId, cells }: RecordRow): SyncedRecord 
   return { type, id, authorId, cells: cells === null ? null : (JSON.parse(cells) as Cells) };
 }
 
-export function toColumns({ type, id, authorId, cells }: SyncedRecord) {
-  const { petId, photoIds } = indexOf(type, cells) ?? {};
+export function toColumns(
+  { type, id, authorId, cells }: SyncedRecord,
+  index = indexOf(type, cells),
+) {
+  const { petId, photoIds } = index ?? {};
   return {
     type,
     id,

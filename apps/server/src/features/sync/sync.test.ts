@@ -7,7 +7,7 @@ import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-
 import { stamped } from '../../../test/seed-records';
 import { ok, startTestServer } from '../../../test/test-server';
 import { lockHouseholds } from '../households/households';
-import { commitUnderLock } from './commit';
+import { commitUnderLock, KEPT_COMMITS } from './commit';
 import { MAX_HOUSEHOLD_BYTES } from './judge-edits';
 
 const server = await startTestServer();
@@ -207,4 +207,20 @@ it('lets only a sole member delete the cloud copy', async () => {
     code: 'forbidden',
   });
   expect((await sync(owner)).records).toHaveLength(1);
+});
+
+it('forgets old commits, and has a device from before them start again', async () => {
+  const owner = await server.signUpOwner();
+  const { cursor } = await sync(owner, [petBy(owner)]);
+  await sync(owner, [petBy(owner)]);
+  await server.db
+    .updateTable('syncCommits')
+    .set({ number: 2 * KEPT_COMMITS - 1 })
+    .where((where) => where.and({ householdId: owner.householdId, number: 2 }))
+    .execute();
+  const recent = await sync(owner, [], cursor);
+
+  await sync(owner, [petBy(owner)]);
+  expect(await sync(owner, [], cursor)).toEqual({ status: 'restored' });
+  expect((await sync(owner, [], recent.cursor)).records).toHaveLength(1);
 });
