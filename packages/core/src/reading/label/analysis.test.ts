@@ -84,6 +84,7 @@ test.each([
   'Guaranteed analysis | Dry matter\nProtein 9% 45%\nFat 5% 25%\nMoisture 80%',
   'Protein 13.5 g per 150 g tray, 9 g per 100 g. Fat 5%, moisture 80%',
   'Analysis per kg: protein 90, fat 50, moisture 800',
+  '"";"Dry matter";"As fed"\n"Protein";"45%";"9%"\n"Fat";"25%";"5%"\n"Moisture";"";"80%"',
   'Droge stof 20%, eiwit 9%, vet 5%, vocht 80%',
   'Analysis (g/kg): crude protein 90, crude fat 50, moisture 800',
   'Per kg: protein 90 g, fat 50 g, moisture 800 g',

@@ -50,7 +50,7 @@ const SAME_IN_ANOTHER_UNIT = new RegExp(`^[\\s/(=,-]{1,3}${number}\\s?${anyUnit}
 const PER_SOMETHING_ELSE = new RegExp(`^\\s?(?:/\\s?|${anyOf(PER)}\\s)[a-z]`);
 const AFTER_GROSS = new RegExp(`${anyOf(GROSS_ENERGY)}\\D{0,15}$`);
 const ASIDE_BEFORE = /\([^()]*\)[\s:]*$/;
-const WITHIN_A_ROW = /^[\s,;|/()]{0,4}$/;
+const WITHIN_A_ROW = /^[\s,;|/()"]{0,4}$/;
 
 /** "1550 kJ / 370 kcal per 100 g" and "Energy per kg: 15.1 MJ / 3600 kcal" give one basis for both. */
 function basisNearby(before: string, after: string): Basis | null {

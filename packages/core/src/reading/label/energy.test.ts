@@ -33,6 +33,7 @@ test.each([
   ['Dry matter | As fed\nFat | 20% | 5%\nCalorie content | 4200 kcal/kg | 1050 kcal/kg', 1050],
   ['Nutrient,Dry matter,As fed\nEnergy (kcal/kg),4200,1050', 1050],
   ['Nutrient\nDry matter\nAs fed\nkcal/kg\n4200\n1050', 1050],
+  ['The dry matter gives 4200 kcal/kg, and the food 1050 kcal/kg', 1050],
   ['As fed Dry matter\nEnergy kcal/100 g 95 380', 950],
   ['Dry matter: fat 20%, 4200 kcal/kg. As fed: fat 5%, 1050 kcal/kg', 1050],
   ['Energy (dry matter) 4200 kcal/kg, energy (as fed) 1050 kcal/kg', 1050],

@@ -4,6 +4,7 @@ import { MAX_SERVING_SIZES, type Product, type Serving } from '../../food/produc
 import { readTypedNumber, type Range } from '../../values/typed-number';
 import { findWeighedServings } from './energy-basis';
 import { findEnergyFigures, type EnergyFigure } from './energy-figures';
+import { namesAnotherFooting } from './table-heads';
 
 type Energy = Pick<Product, 'kcalPerKg' | 'servings'>;
 
@@ -14,6 +15,7 @@ const KCAL_PER_KG = { min: 100, max: 9300 };
 const USUAL_KCAL_PER_KG = { min: 480, max: 6000 };
 const KCAL_PER_SERVING = { min: 5, max: 2000 };
 const KCAL_PER_PIECE = { min: 0.1, max: 999 };
+const LEAST_DRY_TO_FED = 1.03;
 const MOST_DISAGREEMENT = 1.5;
 
 /** Wide bounds from the dry matter and from protein and fat, which a tenfold slip falls outside. */
@@ -43,7 +45,11 @@ function disagree(first: number, second: number): boolean {
   return Math.max(first / second, second / first) > MOST_DISAGREEMENT;
 }
 
-function kcalPerKgOf(figures: EnergyFigure[], analysis: Figures): number | null {
+function kcalPerKgOf(
+  figures: EnergyFigure[],
+  analysis: Figures,
+  namesDryMatter: boolean,
+): number | null {
   const range = plausibleKcalPerKg(analysis);
   const valuesIn = (units: EnergyFigure['unit'][]) =>
     figures
@@ -58,8 +64,11 @@ function kcalPerKgOf(figures: EnergyFigure[], analysis: Figures): number | null 
         valueWithin(printed, (KCAL_IN[unit] * 1000) / grams, range),
       );
 
-  const [inKcal] = valuesIn(['kcal']);
-  const [inJoules] = valuesIn(['kj', 'mj']);
+  // Where a layout hides which figure is the dry matter's, it is still the larger.
+  const asFed = (values: number[]) =>
+    values.find((value) => !namesDryMatter || value < Math.min(...values) * LEAST_DRY_TO_FED);
+  const inKcal = asFed(valuesIn(['kcal']));
+  const inJoules = asFed(valuesIn(['kj', 'mj']));
   if (inKcal === undefined) return inJoules === undefined ? null : Math.round(inJoules);
   return inJoules !== undefined && disagree(inKcal, inJoules) ? null : Number(inKcal.toFixed(1));
 }
@@ -96,7 +105,11 @@ export function readEnergy(
   analysis: Figures,
 ): { energy: Energy; starts: number[] } {
   const figures = findEnergyFigures(folded);
-  const kcalPerKg = kcalPerKgOf(figures, analysis);
+  const kcalPerKg = kcalPerKgOf(
+    figures,
+    analysis,
+    figures.length > 1 && namesAnotherFooting(folded),
+  );
   const weighed = findWeighedServings(folded).flatMap(({ serving: unit, grams }) =>
     unit && unit !== 'other' && grams ? [{ unit, kcal: null, grams: roundGrams(grams) }] : [],
   );

@@ -34,8 +34,9 @@ const limit = `(?:(${anyOf(BOUNDS.min)}(?![a-z])|[>≥])|(${anyOf(BOUNDS.max)}(?
 /** In "2B%" and "2 6%", the 2 is only the start of the value. "1.2:1" is a ratio. */
 const brokenValue = `\\d(?:[a-z]|\\s\\d)\\s?%|${plainNumber}\\s?:\\s?1(?!\\d)`;
 const value = `(?!${brokenValue})(${number})(?:\\s?(${unit}))?`;
+const cut = '"?[,;]\\s?"?';
 /** A table saved with commas: "Protein, 40%, 10%". */
-const comma = `(?:,\\s?-?,\\s?|,\\s?(?=${plainNumber}\\s?${unit}?,\\s?\\d))`;
+const comma = `(?:${cut}-?${cut}|${cut}(?=${plainNumber}\\s?${unit}?${cut}\\d))`;
 
 // Each of these captures what leads up to a value, its digits and its unit.
 const VALUE_AFTER = new RegExp(`^(?!\\))(${filler}${comma}?)${value}`);
@@ -44,7 +45,7 @@ const VALUE_AFTER_A_SCRAP = new RegExp(
   `^(?![,;]\\s[\\d.,]+\\s?%\\n(?!${anyOf(CRUDE)}|${anyNutrient})[a-z])` +
     `([\\s:,;]{1,2}(?!${anyNutrient})[a-z]{0,4}[\\s.:)]{0,3})${percentage}(?! ?[a-z])`,
 );
-const NEXT_CELL = new RegExp(`^((?:[\\s,;|/()*<>]|${bound}\\.?|dmb?|dry\\smatter){1,6})${value}`);
+const NEXT_CELL = new RegExp(`^((?:[\\s,;|/()*<>"]|${bound}\\.?|dmb?|dry\\smatter){1,6})${value}`);
 const VALUE_BEFORE = new RegExp(
   `((?<![a-z])${bound}\\.?\\s?)?(?<!\\d[.,]?)${percentage}\\s?(?:${bound}\\.?\\s|${anyOf(GRAMMAR.of)}[\\s'])?$`,
 );
