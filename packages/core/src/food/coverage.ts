@@ -8,9 +8,13 @@ import { wordsOf } from '../vocabulary/words/search-words';
 /** The same for an ingredient however it is capitalised, accented or punctuated. */
 export const keyOfItem = remember((item) => wordsOf(item).join(' ') || item);
 
-/** All that a verdict could find in an ingredient. */
+/** All that a verdict could find in an ingredient. A vague "liver" says all that "pork liver" says of liver. */
 const meaningsOf = remember((item): string[] =>
-  mentionsIn(item).map(({ id, status, hydrolysed }) => `${status} ${id} ${hydrolysed}`),
+  mentionsIn(item).flatMap(({ id, status, hydrolysed }) =>
+    (status === 'vague' ? [status, 'sourced'] : [status]).map(
+      (each) => `${each} ${id} ${hydrolysed}`,
+    ),
+  ),
 );
 
 /** Rare foods are matched by their word alone, so each such word is evidence of its own. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { loadMealDrafts, MEAL_DRAFTS } from '../../data/feeding/meal-drafts';
+import { loadMealDrafts } from '../../data/feeding/meal-drafts';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { usePlatform } from '../../hooks/use-platform';

@@ -1,5 +1,9 @@
-import { MAX_INGREDIENTS, MAX_LABEL_TEXT_LENGTH, type Product } from '../../food/product';
-import { mentionsIn } from '../../vocabulary/mentions';
+import {
+  allListed,
+  MAX_INGREDIENTS,
+  MAX_LABEL_TEXT_LENGTH,
+  type Product,
+} from '../../food/product';
 import { readLabel } from '../label/read-label';
 import { markGaps, markOf, withoutMarks } from './gap-marks';
 import type { Box } from './geometry';
@@ -42,7 +46,7 @@ function readTogether(prints: readonly PhotoPrint[]): { product: Product; missin
   const product = read(text);
   const { inside, around } = printedList(text, product.ingredients);
   // A list's heading and its last row end short with nothing lost.
-  const missing = prints.map(({ gaps }, photo) =>
+  const missing = prints.map(({ gaps }) =>
     gaps
       .filter((gap) => (gap.sign === 'short-row' ? inside : around).includes(markOf(gap, allGaps)))
       .map(({ place }) => place),
@@ -55,27 +59,6 @@ export function missingPlaces(prints: readonly PhotoPrint[]): Box[][] {
   return readTogether(prints).missing;
 }
 
-function itemsOf({ ingredients, alsoListed }: Product): string[] {
-  return [...ingredients, ...alsoListed];
-}
-
-function meaningsOf(item: string): string[] {
-  return mentionsIn(item).map(({ id, status }) => `${status} ${id}`);
-}
-
-/** However the merge went, a food that any one of the photos lists is in the reading. */
-function alsoListedIn(prints: readonly PhotoPrint[], merged: Product): string[] {
-  if (prints.length < 2) return merged.alsoListed;
-  const covered = new Set(itemsOf(merged).flatMap(meaningsOf));
-  const alsoListed = [...merged.alsoListed];
-  for (const item of prints.flatMap(({ text }) => itemsOf(read(text)))) {
-    const missing = meaningsOf(item).filter((meaning) => !covered.has(meaning));
-    if (missing.length > 0) alsoListed.push(item);
-    for (const meaning of missing) covered.add(meaning);
-  }
-  return alsoListed.slice(0, MAX_INGREDIENTS);
-}
-
 export function readPhotos(prints: readonly PhotoPrint[]): Product {
   const { product, missing } = readTogether(prints);
   const { name, brand } = proposeName(prints);
@@ -83,7 +66,6 @@ export function readPhotos(prints: readonly PhotoPrint[]): Product {
     ...product,
     name: product.name ?? name,
     brand,
-    alsoListed: alsoListedIn(prints, product),
   };
 
   // The flavours on the front are checked, but they are no list.
@@ -91,7 +73,7 @@ export function readPhotos(prints: readonly PhotoPrint[]): Product {
     return {
       ...named,
       ingredients: [],
-      alsoListed: itemsOf(named).slice(0, MAX_INGREDIENTS),
+      alsoListed: allListed(named).slice(0, MAX_INGREDIENTS),
       doubts: [],
     };
   }

@@ -14,6 +14,7 @@ import {
   ticking,
   typing,
 } from '../../../test/scan-steps';
+import { allListed } from '../../food/product';
 import { judgeFood } from '../../food/verdict';
 import { removeSource } from './corrections';
 import { foodOfScan, labelOf } from './label';
@@ -124,6 +125,49 @@ describe('evidence only adds', () => {
     );
     expect(label(photo(TOP), photo(REST), dropping(1)).product.ingredients).not.toContain(
       'chicken fat',
+    );
+  });
+});
+
+describe('a tin taken in halves', () => {
+  const rows = [
+    'Ingredients: Water, Turkey, Turkey Giblets, Pork Liver, Natural',
+    'Flavor, Guar Gum, Dicalcium Phosphate, Locust Bean Gum, Choline',
+    'Chloride, Carrageenan, Calcium Carbonate, Iodized Salt, Taurine.',
+  ];
+  const slice = (from, to) => photo(rows.map((row) => row.slice(from, to).trim()).join('\n'));
+  const [left, right] = [slice(0, 48), slice(31)];
+  const whole = label(slice(0)).product.ingredients;
+
+  test.each([
+    ['Water', 'Spring Water', 'Water', 'Spring Water'],
+    ['Flavor', 'Flavour', 'Natural Flavor', 'Natural Flavour'],
+    ['Flavor', 'Natural Flavor', '', ''],
+  ])('is whole and in order, with %s mended to %s between them', (word, mended, was, is) => {
+    const steps = [
+      left,
+      listing((items) => items.map((item) => item.replace(word, mended))),
+      right,
+    ];
+    const ingredients = whole.map((item) => (item === was ? is : item));
+    expect(label(...steps).product.ingredients).toEqual(ingredients);
+    expect(label(...steps, adding('Kelp')).product.ingredients).toEqual([...ingredients, 'Kelp']);
+  });
+
+  test('leaves no pieces of words from the photos’ edges', () => {
+    expect(label(left, right).product).toMatchObject({ ingredients: whole, alsoListed: [] });
+  });
+
+  test('keeps a food that any one photo lists, however the photos are stitched', () => {
+    const meats = fc.shuffledSubarray(['Beef', 'Duck', 'Lamb', 'Pork', 'Tuna'], { minLength: 2 });
+    fc.assert(
+      fc.property(meats, (names) => {
+        const { product } = label(
+          ...names.map((name) => photo(rows.join('\n').replace('Pork', name))),
+        );
+        for (const name of names) expect(allListed(product)).toContain(`${name} Liver`);
+      }),
+      { numRuns: 20 },
     );
   });
 });

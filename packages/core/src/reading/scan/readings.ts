@@ -1,8 +1,11 @@
 import { addingTo, keyOfItem } from '../../food/coverage';
 import { allListed, productSchema, type Product } from '../../food/product';
 import { oldestFirst } from '../../values/lists';
+import { mentionsIn } from '../../vocabulary/mentions';
 import { readLabel } from '../label/read-label';
+import type { PhotoPrint } from '../photo/photo-print';
 import { readPhotos } from '../photo/read-photos';
+import { holding } from './item-lists';
 import { sourcesOfKind, type Scan, type Source, type SourceOf } from './scan';
 
 /** What one source says, or all the photos read as one. */
@@ -59,13 +62,44 @@ function jointReading(photos: SourceOf<'photo'>[], first: Source): Reading {
   };
 }
 
+function namedIn(item: string): string[] {
+  return mentionsIn(item).flatMap(({ id, status }) => (status === 'named' ? [id] : []));
+}
+
+/** At a photo's edge "Turkey Giblets" is "key Giblets", which would pass for those of any bird. */
+function withoutCutItems(part: Product, { text }: PhotoPrint, joint: Product): Product {
+  const isMidRow = holding(text.split('\n').flatMap((row) => row.split(/[,;]/).slice(1, -1)));
+  const jointText = allListed(joint).map(keyOfItem).join(' ');
+  const jointFoods = allListed(joint).flatMap(namedIn);
+  const isCompleted = (item: string) =>
+    !isMidRow(item) &&
+    keyOfItem(item)
+      .split(' ')
+      .every((word) => jointText.includes(word)) &&
+    namedIn(item).every((food) => jointFoods.includes(food));
+  const rest = (items: string[]) => items.filter((item) => !isCompleted(item));
+  return { ...part, ingredients: rest(part.ingredients), alsoListed: rest(part.alsoListed) };
+}
+
 /** Oldest first. */
 export function readingsOf(scan: Scan): Reading[] {
   const photos = sourcesOfKind(scan, 'photo').filter(({ settled }) => !settled);
+  const [first, second] = photos;
+  const joint = first && second && jointReading(photos, first);
   return oldestFirst(scan.sources).flatMap((source) => {
-    const isPart = photos.length > 1 && source.kind === 'photo' && !source.settled;
-    const own = { source, product: productOf(source), witnessesOf: () => [source.id], isPart };
-    return isPart && source === photos[0] ? [jointReading(photos, source), own] : [own];
+    const own = {
+      source,
+      product: productOf(source),
+      witnessesOf: () => [source.id],
+      isPart: false,
+    };
+    if (!joint || source.kind !== 'photo' || source.settled) return [own];
+    const part = {
+      ...own,
+      product: withoutCutItems(own.product, source.print, joint.product),
+      isPart: true,
+    };
+    return source === first ? [joint, part] : [part];
   });
 }
 

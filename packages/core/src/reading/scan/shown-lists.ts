@@ -3,7 +3,8 @@ import type { Food } from '../../food/food';
 import { allListed, hasIngredients, type Product } from '../../food/product';
 import { oldestFirst, unique } from '../../values/lists';
 import { doubtsAboutWords } from '../label/doubts';
-import { holding, isMisreadingOf, listFingerprint, weave, without } from './item-lists';
+import { holding, listFingerprint, weave, without } from './item-lists';
+import { numberedList } from './numbered-list';
 import { isFromPack, type Reading } from './readings';
 import type { ListEdit, Scan } from './scan';
 
@@ -46,19 +47,6 @@ function removalsBy(edits: readonly ListEdit[]) {
     const seen = removals.filter(({ names }) => names(item)).map((removal) => removal.seen);
     return seen.length > 0 && witnessesOf(item).every((id) => seen.some((ids) => ids.includes(id)));
   };
-}
-
-function numberedList(scan: Scan, read: string[], added: string[]): string[] {
-  if (scan.listEdits.length === 0) return read;
-  const removed = scan.listEdits.flatMap((edit) => edit.removed);
-  const everAdded = [...added, ...scan.listEdits.flatMap((edit) => edit.added.ingredients)];
-  const wasKept = holding(scan.arrangement);
-  // A further photo may misread a word that the owner has already put right.
-  const mended = read.map((item) =>
-    wasKept(item) ? item : (everAdded.find((right) => isMisreadingOf(item, right)) ?? item),
-  );
-  const kept = without(mended, without(removed, added));
-  return [kept, added].reduce(weave, scan.arrangement.filter(holding([...kept, ...added])));
 }
 
 function doubtsOf(scan: Scan, leading: Reading[], ingredients: string[]): Lists['doubts'] {
