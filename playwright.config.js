@@ -23,8 +23,8 @@ export default defineConfig({
       timeout: BUILD_TIMEOUT_MS,
       dependencies: ['dev-export'],
     },
-    { name: 'app', testIgnore: 'production.spec.ts', dependencies: ['dev-export'] },
-    { name: 'released-app', testMatch: 'production.spec.ts', dependencies: ['release'] },
+    { name: 'app', testIgnore: 'production*.spec.ts', dependencies: ['dev-export'] },
+    { name: 'released-app', testMatch: 'production*.spec.ts', dependencies: ['release'] },
   ],
   use: {
     ...PHONE,

@@ -77,6 +77,8 @@ test('an unknown barcode reaches a verdict in three taps, and so does a label of
   await openScanTab(page);
   await expect(page.getByRole('tab', { name: 'Barcode', selected: true })).toBeVisible();
   await page.getByRole('tab', { name: 'Label' }).click();
+  // A tap to focus must get through the aiming frame.
+  await page.locator('video').click({ trial: true });
   await shutter.click();
   await expect(verdictOf(page, 'Biscuit')).toContainText('Suitable by data', OCR);
   await expect(page.getByText('Provisional', { exact: true })).toBeVisible();

@@ -25,6 +25,9 @@ export interface StorageOwner {
   userId: string;
 }
 
+/** The browser offers no file system at all, as in Safari's and Firefox's private windows. */
+export class StorageRefusedError extends Error {}
+
 /** Each account has a database and a photo folder of its own, so none can see or send another's. */
 export interface Storage {
   /** In a browser this waits while another tab has the storage, and says so. */

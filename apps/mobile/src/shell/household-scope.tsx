@@ -35,6 +35,15 @@ export function HouseholdScope({
           detail="Close the other tab and this one will take over."
         />
       );
+    case 'refused':
+      return (
+        <Interruption
+          icon={AppWindow}
+          title="This window can’t keep records"
+          detail="The browser gives the app no storage here, as happens in a private window. Open the app in an ordinary window, and let it store site data."
+          footer={<Button label="Sign out" variant="plain" onPress={signOut} />}
+        />
+      );
     case 'failed':
       return (
         <Interruption

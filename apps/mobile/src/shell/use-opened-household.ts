@@ -4,9 +4,11 @@ import { openHouseholdData } from '../data/open-household-data';
 import { usePlatform } from '../hooks/use-platform';
 import { useApi, useProfile, useSession } from '../hooks/use-session';
 import type { Signal } from '../ports/device';
+import { StorageRefusedError } from '../ports/storage';
 
 type Opened =
-  { status: 'opening' | 'in-another-tab' | 'failed' } | { status: 'open'; data: HouseholdData };
+  | { status: 'opening' | 'in-another-tab' | 'refused' | 'failed' }
+  | { status: 'open'; data: HouseholdData };
 
 /** The copy of a household that the user has left has nothing to sync with. */
 const NEVER: Signal = { get: () => false, subscribe: () => () => undefined };
@@ -34,8 +36,10 @@ export function useOpenedHousehold(householdId: string) {
   );
 
   useEffect(() => {
-    const opening = open().catch(() => null);
-    void opening.then((data) => setOpened(data ? { status: 'open', data } : { status: 'failed' }));
+    const opening = open().catch((error: unknown) =>
+      setOpened({ status: error instanceof StorageRefusedError ? 'refused' : 'failed' }),
+    );
+    void opening.then((data) => data && setOpened({ status: 'open', data }));
     return () => void opening.then((data) => data?.close());
   }, [attempt]);
 

@@ -1,3 +1,4 @@
+import { StorageRefusedError } from '../../ports/storage';
 import { browserPhotoFolder, unlessMissing } from './browser-photo-folder';
 import { oneAtATime } from './one-at-a-time';
 import { makeRoomFor, removeDatabase } from './parked-databases';
@@ -22,13 +23,21 @@ function claimForThisTab(onWaiting?: () => void): Promise<void> {
   return tabLock;
 }
 
+async function openFileSystem(): Promise<FileSystemDirectoryHandle> {
+  try {
+    return await navigator.storage.getDirectory();
+  } catch (cause) {
+    throw new StorageRefusedError('The browser refused its file system', { cause });
+  }
+}
+
 export const storage = oneAtATime({
   async open(owner, onWaitingForOtherTab) {
+    const root = await openFileSystem();
     await claimForThisTab(onWaitingForOtherTab);
     // Not awaited: Firefox asks the user, who may never answer.
     void navigator.storage.persist();
     const name = await storeNameOf(owner);
-    const root = await navigator.storage.getDirectory();
     const photos = await root.getDirectoryHandle(name, { create: true });
     await makeRoomFor(photos, root);
     const database = await openSqlite(`${name}.db`);
