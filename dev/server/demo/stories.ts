@@ -25,6 +25,8 @@ const ADULT = {
   breeding: 'none',
   activity: 'normal',
   bodyScore: 5,
+  limits: [],
+  prescriptions: [],
   mealsPerDay: 2,
   photoId: null,
 } satisfies Partial<Pet>;

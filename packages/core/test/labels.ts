@@ -1,6 +1,7 @@
 import { judgeFood } from '../src/food/verdict';
 import { readLabel } from '../src/reading/label/read-label';
 import { foodWith } from './sample-foods';
+import { samplePet } from './sample-records';
 
 export const US_LABEL = `INGREDIENTS: Lamb, Lamb Broth, Brown Rice, Dried Beet Pulp, Salmon Oil (Preserved
 With Mixed Tocopherols), Minerals [Zinc Sulfate, Copper Sulfate], Taurine. K204518
@@ -13,6 +14,6 @@ AAFCO Cat Food Nutrient Profiles for all life stages.`;
 /** The verdict on a label's words alone, for a dog with one sensitivity. */
 export function levelFor(tag, text, options) {
   const product = { ...readLabel(text, options), proteinPct: 25, kcalPerKg: 3600 };
-  const pet = { species: 'dog', sensitivities: [tag], birthDate: '2020-01-01' };
+  const pet = samplePet({ species: 'dog', sensitivities: [tag] });
   return judgeFood(foodWith(product), pet, '2027-01-01').level;
 }

@@ -14,6 +14,8 @@ export function samplePet(overrides: Partial<Pet> = {}): Pet {
     activity: 'normal',
     bodyScore: 5,
     sensitivities: [],
+    limits: [],
+    prescriptions: [],
     mealsPerDay: 2,
     photoId: null,
     ...overrides,

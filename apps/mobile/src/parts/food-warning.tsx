@@ -1,9 +1,9 @@
 import type { Food } from '@pfs/core/food/food';
 import { foodName } from '@pfs/core/food/food-name';
-import { isRisk } from '@pfs/core/food/reasons';
-import { judgeFood } from '@pfs/core/food/verdict';
+import { dailyWarnings } from '@pfs/core/food/prescription';
 import type { Pet } from '@pfs/core/pets/pet';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useToday } from '../hooks/use-formats';
 import { reasonText } from '../text/verdicts';
 import { Badge } from '../ui/chip';
@@ -18,13 +18,17 @@ interface FoodWarningProps {
 
 /** The risks in a food that is planned or being logged. Missing figures are left to its scan. */
 export function FoodWarning({ food, pet, brief }: FoodWarningProps) {
-  const { level, reasons } = judgeFood(food, pet, useToday());
-  const isAvoid = level === 'avoid';
-  const shown = reasons.filter((reason) => (isAvoid ? reason.level === 'avoid' : isRisk(reason)));
-  if (shown.length === 0) return null;
+  const { risks, isPrescribed } = dailyWarnings(food, pet, useToday());
+  const isAvoid = risks[0]?.level === 'avoid';
+  const shown = risks.filter(({ level }) => !isAvoid || level === 'avoid');
+  if (shown.length === 0 || (brief && !isAvoid)) {
+    return (
+      isPrescribed && <Badge icon={Stethoscope} label={`Prescribed: ${foodName(food.product)}`} />
+    );
+  }
 
   const title = `${isAvoid ? 'Avoid' : 'Caution'} for ${pet.name}: ${foodName(food.product)}`;
-  if (brief) return isAvoid && <Badge tone="danger" icon={OctagonX} label={title} />;
+  if (brief) return <Badge tone="danger" icon={OctagonX} label={title} />;
   const message = shown.map((reason) => reasonText(reason)).join('\n');
   return isAvoid ? (
     <Notice tone="danger" icon={OctagonX} title={title} message={message} />

@@ -2,6 +2,8 @@ import type { Finding } from '@pfs/core/food/findings';
 import type { Gap, Reason } from '@pfs/core/food/reasons';
 import type { Note } from '@pfs/core/food/verdict';
 import { isNotFood } from '@pfs/core/vocabulary/tag-kinds';
+import { capitalised } from './grammar';
+import { limitOutcomeText } from './limits';
 
 /** A sentence in three parts, of which the middle one is shown in bold. */
 export interface Wording {
@@ -88,6 +90,8 @@ function wordCause(reason: Reason): Wording {
       return sentence('The pack names ', reason.food, ` outside its list: “${reason.quote}”`);
     case 'unknown-ingredient':
       return sentence('The app ', 'doesn’t know', ` “${reason.quote}”, so check what it is`);
+    case 'limit':
+      return sentence('', capitalised(reason.limit.nutrient), ` ${limitOutcomeText(reason)}`);
     case 'unknown-tag':
       return sentence(
         'The app doesn’t know ',

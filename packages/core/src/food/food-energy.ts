@@ -16,8 +16,13 @@ function assumedMoisturePct(proteinPct: number): number | null {
   return proteinPct >= DRY_FOOD.leastProteinPct ? DRY_FOOD.moisturePct : null;
 }
 
-/** Metabolisable energy from a label's analysis, by the NRC 2006 equations. */
-export function estimateKcalPerKg(product: Product, species: Species): number | null {
+export type Composition = Record<
+  'protein' | 'fat' | 'carbohydrate' | 'fibre' | 'ash' | 'moisture',
+  number
+>;
+
+/** The whole food in % as fed, with usual values for what isn't printed. Carbohydrate is the rest. */
+export function compositionOf(product: Product): Composition | null {
   const { proteinPct, fatPct } = product;
   if (proteinPct === null || fatPct === null) return null;
   const moisturePct = product.moisturePct ?? assumedMoisturePct(proteinPct);
@@ -29,12 +34,31 @@ export function estimateKcalPerKg(product: Product, species: Species): number | 
   const totalPct = proteinPct + fatPct + fibrePct + moisturePct + ashPct;
   if (totalPct > MOST_TOTAL_PCT) return null;
 
+  const carbohydrate = Math.max(0, 100 - totalPct);
+  return {
+    protein: proteinPct,
+    fat: fatPct,
+    carbohydrate,
+    fibre: fibrePct,
+    ash: ashPct,
+    moisture: moisturePct,
+  };
+}
+
+/** Metabolisable energy from a label's analysis, by the NRC 2006 equations. */
+export function estimateKcalPerKg(
+  product: Product,
+  species: Species = product.species === 'cat' ? 'cat' : 'dog',
+): number | null {
+  const composition = compositionOf(product);
+  if (composition === null) return null;
+
+  const { protein, fat, carbohydrate, fibre, moisture } = composition;
   const constants = NRC_CONSTANTS[species];
-  const carbohydratePct = Math.max(0, 100 - totalPct);
-  const grossKcal = 5.7 * proteinPct + 9.4 * fatPct + 4.1 * (carbohydratePct + fibrePct);
-  const dryFibrePct = (fibrePct / dryMatterPct) * 100;
+  const grossKcal = 5.7 * protein + 9.4 * fat + 4.1 * (carbohydrate + fibre);
+  const dryFibrePct = (fibre / (100 - moisture)) * 100;
   const digestedShare =
     (constants.digestibilityPct - constants.lossPerFibrePct * dryFibrePct) / 100;
-  const kcalPer100g = grossKcal * digestedShare - constants.urineKcalPerProteinGram * proteinPct;
+  const kcalPer100g = grossKcal * digestedShare - constants.urineKcalPerProteinGram * protein;
   return kcalPer100g >= 1 ? Math.round(kcalPer100g * 10) : null;
 }

@@ -25,6 +25,8 @@ export const foodSchema = z.object({
     alsoListed: itemsSchema,
     namedElsewhere: itemsSchema,
   }),
+  /** `product.kcalPerKg` is an estimate from the analysis, which the owner accepted. */
+  isEnergyEstimated: z.boolean().default(false),
   distrust: z.array(z.enum(['unconfirmed-source', 'in-store-barcode', 'needs-update'])).default([]),
   /** What only another source lists, such as a catalogue entry that a photo replaced. */
   otherLists: itemsSchema,

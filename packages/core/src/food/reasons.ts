@@ -1,6 +1,8 @@
+import { keyOfLimit } from '../pets/vet-orders';
 import type { Species } from '../values/species';
 import { subjectOf, type Finding } from './findings';
 import type { Food } from './food';
+import type { LimitCheck } from './limits';
 import type { Doubt } from './product';
 
 /** Something that the evidence doesn't show well enough. */
@@ -21,6 +23,7 @@ export type Reason = (
   | { code: 'named-elsewhere'; level: 'caution'; food: string; quote: string }
   | { code: 'unknown-ingredient'; level: 'caution'; quote: string }
   | { code: 'unknown-tag'; level: 'caution'; tag: string }
+  | ({ code: 'limit'; level: 'avoid' | 'caution' } & LimitCheck)
   | { code: Gap; level: 'caution' }
 ) & {
   /** Set when it comes from a source or a catalogue entry other than the one shown. */
@@ -51,6 +54,7 @@ export function foodFoundBy(reason: Reason): string | null {
 }
 
 export function topicOf(reason: Reason): string {
+  if (reason.code === 'limit') return `limit ${keyOfLimit(reason.limit)}`;
   const food = reason.code === 'unknown-tag' ? reason.tag : foodFoundBy(reason);
   return food === null ? reason.code : `food ${food}`;
 }

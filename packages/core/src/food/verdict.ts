@@ -7,6 +7,7 @@ import { relativesOf } from '../vocabulary/relatives';
 import { speciesBesides } from './current-food';
 import type { Finding } from './findings';
 import type { Food } from './food';
+import { checkLimit, type LimitCheck } from './limits';
 import { findInFood, hasReadableList, reasonsBeyondList } from './list-reasons';
 import { allListed, type Product } from './product';
 import { cautionFor, foodFoundBy, gravestOfEachTopic, type Gap, type Reason } from './reasons';
@@ -22,6 +23,8 @@ export interface Verdict {
   reasons: Reason[];
   /** Every flagged ingredient, for marking the list. */
   findings: Finding[];
+  /** One for each of the pet's limits, met or not. */
+  limits: LimitCheck[];
   /** Worth knowing, but no part of the level. */
   notes: Note[];
 }
@@ -39,6 +42,11 @@ function wrongSpecies({ product, otherSpecies }: Food, pet: Pet): Reason[] {
       from: 'other-source',
     })),
   ];
+}
+
+function limitReasons(check: LimitCheck): Reason[] {
+  if (check.outcome === 'within') return [];
+  return [{ ...check, code: 'limit', level: check.outcome === 'past' ? 'avoid' : 'caution' }];
 }
 
 function lacksTaurine(product: Product): boolean {
@@ -76,15 +84,17 @@ function notesOn(food: Food, { species, sensitivities }: Pet, reasons: Reason[])
 export function judgeFood(food: Food, pet: JudgedPet, today: Day): Verdict {
   const { product } = food;
   const findings = findInFood(food, pet);
+  const limits = pet.limits.map((limit) => checkLimit(food, limit));
   const reasons = gravestOfEachTopic([
     ...findings,
     ...wrongSpecies(food, pet),
     ...reasonsBeyondList(food, pet),
+    ...limits.flatMap(limitReasons),
     ...(pet.needsUpdate ? [cautionFor('needs-update')] : []),
     ...(hasReadableList(food) ? nutritionGaps(product, pet, today).map(cautionFor) : []),
   ]);
   const notes = notesOn(food, pet, reasons);
-  return { level: reasons[0]?.level ?? 'suitable', reasons, findings, notes };
+  return { level: reasons[0]?.level ?? 'suitable', reasons, findings, limits, notes };
 }
 
 /** A reason when the tag is or may be in the food. Otherwise, whether that could be checked. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { daySchema, idSchema } from '../values/schemas';
 import { speciesSchema, type Species } from '../values/species';
+import { limitSchema, prescriptionSchema } from './vet-orders';
 
 export const MAX_PET_NAME_LENGTH = 30;
 export const MAX_SENSITIVITY_LENGTH = 40;
@@ -22,6 +23,8 @@ export const petSchema = z.object({
   bodyScore: z.int().min(1).max(9),
   // The form caps the count. A cap here would reject the merge of two members' tags.
   sensitivities: z.array(z.string().trim().min(1).max(MAX_SENSITIVITY_LENGTH)),
+  limits: z.array(limitSchema).default([]),
+  prescriptions: z.array(prescriptionSchema).default([]),
   mealsPerDay: z.int().min(1).max(6),
   photoId: idSchema.nullable(),
 });

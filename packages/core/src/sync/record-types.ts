@@ -8,6 +8,7 @@ import { keptFoodSchema } from '../food/current-food';
 import { foodSchema, keyOfFood, packFood, type Food } from '../food/food';
 import { petSchema } from '../pets/pet';
 import { vetSchema } from '../pets/vet';
+import { keyOfLimit, type Prescription } from '../pets/vet-orders';
 import { photoIdsIn, scanSchema } from '../reading/scan/scan';
 import type { Kept } from '../values/kept';
 import { keyedItem, keyedList, set, type CellLayout, type ItemOptions } from './cell-layouts';
@@ -85,7 +86,11 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
   pet: {
     schema: petSchema,
     belongsTo: 'household',
-    cells: { sensitivities: set('sensitivity', (tag: string) => tag.toLowerCase()) },
+    cells: {
+      sensitivities: set('sensitivity', (tag: string) => tag.toLowerCase()),
+      limits: set('limit', keyOfLimit),
+      prescriptions: set('prescription', ({ list }: Prescription) => list),
+    },
     standIns: { sex: 'female', breeding: 'none', activity: 'normal', bodyScore: 5, mealsPerDay: 2 },
     index: ({ photoId }) => ({ photoIds: photoId ? [photoId] : [] }),
   },

@@ -6,9 +6,9 @@ import { Column } from '../../ui/layout';
 import type { Option } from '../../ui/segmented';
 import { BirthDateField } from './birth-date-field';
 import { BodyScoreField } from './body-score-field';
+import { DietFields } from './diet-fields';
 import { canBreed, type PetFormValues } from './pet-form-values';
 import { PhotoField } from './photo-field';
-import { SensitivitiesField } from './sensitivities-field';
 
 type OptionsFor<Field extends keyof Pet> = Option<Pet[Field]>[];
 
@@ -56,7 +56,7 @@ export function PetFields({ values }: { values: PetFormValues }) {
       {canBreed(values) && (
         <FormChoice name="breeding" label="Pregnant or nursing" options={BREEDING} />
       )}
-      <SensitivitiesField species={values.species ?? 'dog'} />
+      <DietFields species={values.species ?? 'dog'} />
       <FormChoice
         name="activity"
         label="Activity"

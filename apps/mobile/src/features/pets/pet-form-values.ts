@@ -38,6 +38,8 @@ const NEW_PET = {
   activity: 'normal',
   bodyScore: 5,
   sensitivities: [],
+  limits: [],
+  prescriptions: [],
   mealsPerDay: 2,
   photoId: null,
 } satisfies { [Field in keyof Pet]: Pet[Field] | null };

@@ -6,6 +6,7 @@ import {
   isKnownTag,
   nearestKnownTag,
 } from '@pfs/core/vocabulary/sensitivity-tags';
+import { isNotFood, limitsMeantBy } from '@pfs/core/vocabulary/tag-kinds';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
@@ -13,6 +14,7 @@ import { Field } from '../../ui/form/field';
 import { FormText, useFormField } from '../../ui/form/form';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { Note } from '../../ui/text';
 import { typedTagSchema } from './pet-form-values';
 
 const MAX_SUGGESTIONS = 5;
@@ -20,6 +22,7 @@ const MAX_SUGGESTIONS = 5;
 function suggestionsFor(typed: string): string[] {
   const asTyped = withTypedTags([], typed).join(', ');
   if (asTyped === '') return [];
+  if (isNotFood(asTyped) || limitsMeantBy(asTyped)) return [asTyped];
   const known = [
     ...completeTag(asTyped).slice(0, MAX_SUGGESTIONS),
     nearestKnownTag(asTyped) ?? asTyped,
@@ -27,7 +30,13 @@ function suggestionsFor(typed: string): string[] {
   return [...new Set([...known, asTyped])];
 }
 
-export function SensitivitiesField({ species }: { species: Species }) {
+export function SensitivitiesField({
+  species,
+  onLimitMeant,
+}: {
+  species: Species;
+  onLimitMeant: (tag: string) => void;
+}) {
   const { value: tags, change: setTags, error } = useFormField<string[]>('sensitivities');
   const typed = useFormField<string>('typedTag');
   const without = (tag: string) => tags.filter((other) => other !== tag);
@@ -53,15 +62,14 @@ export function SensitivitiesField({ species }: { species: Species }) {
           ))}
         </Row>
       </Field>
-      {tags
-        .filter((tag) => !isKnownTag(tag))
-        .map((tag) => (
-          <UnknownTag
-            key={tag}
-            tag={tag}
-            onReplace={(known) => setTags(withTypedTags(without(tag), known))}
-          />
-        ))}
+      {tags.map((tag) => (
+        <TagAdvice
+          key={tag}
+          tag={tag}
+          onLimitMeant={() => onLimitMeant(tag)}
+          onReplace={(known) => setTags(withTypedTags(without(tag), known))}
+        />
+      ))}
       <FormText
         name="typedTag"
         label="Another sensitivity"
@@ -87,12 +95,31 @@ export function SensitivitiesField({ species }: { species: Species }) {
   );
 }
 
-function UnknownTag({ tag, onReplace }: { tag: string; onReplace: (known: string) => void }) {
+interface TagAdviceProps {
+  tag: string;
+  onReplace: (known: string) => void;
+  onLimitMeant: () => void;
+}
+
+function TagAdvice({ tag, onReplace, onLimitMeant }: TagAdviceProps) {
+  if (isNotFood(tag)) return <Note>“{tag}” isn’t a food, so it changes no verdict.</Note>;
+  if (limitsMeantBy(tag)) {
+    return (
+      <Notice
+        tone="warning"
+        message={`An ingredient list can’t show whether a food suits “${tag}”. If your vet gave a figure to keep to, add that.`}
+      >
+        <Button label="Add it as a limit instead" variant="plain" onPress={onLimitMeant} />
+      </Notice>
+    );
+  }
+  if (isKnownTag(tag)) return null;
+
   const nearest = nearestKnownTag(tag);
   return (
     <Notice
       tone="warning"
-      message={`“${tag}” isn’t a food that we know, so labels are checked for that word only.`}
+      message={`“${tag}” isn’t a food that we know, so a label without that word gets Caution at best.`}
     >
       {nearest ? (
         <Button

@@ -24,13 +24,13 @@ import { FormEnergy } from '../../fields/form-energy';
 import { fixedUnit, numberField } from '../../fields/number-field';
 import { useFormats } from '../../hooks/use-formats';
 import { useSavedFoods } from '../../hooks/use-records';
+import { EditForm } from '../../parts/edit-form';
 import { FormFood } from '../../parts/food-picker';
 import { FoodWarning } from '../../parts/food-warning';
 import { kcalPerKgText } from '../../text/feeding';
 import { Button } from '../../ui/button';
 import { FormNumber, useFormField } from '../../ui/form/form';
 import { Note } from '../../ui/text';
-import { EditForm } from './edit-form';
 import type { EditorProps } from './plan-props';
 
 const SERVINGS = fixedUnit('', 2);

@@ -15,6 +15,7 @@ import { Loaded } from '../../ui/states';
 import { SyncMark } from '../../ui/sync-mark';
 import { Note } from '../../ui/text';
 import { BowlCard } from './bowl-card';
+import { DayLimits } from './day-limits';
 import { EstimateSteps } from './estimate-steps';
 import { FixedFoodEditor, MainFoodEditor } from './food-editors';
 import type { Editing, EditorProps, PlanProps, SectionProps } from './plan-props';
@@ -55,6 +56,7 @@ function PlanPage({ pet, plan }: { pet: Stored<'pet'>; plan: ResolvedPlan }) {
         <MainRows {...props} />
         <Note>Amounts are rounded, so the meals may not add up to the day exactly.</Note>
         <ExtraRows {...props} />
+        <DayLimits {...props} />
         <EstimateSteps {...props} />
         <Note>
           These are starting estimates. Ask your vet about weight goals and prescription diets.

@@ -13,9 +13,9 @@ import {
 import { FormEnergy } from '../../fields/form-energy';
 import { fixedUnit, numberField } from '../../fields/number-field';
 import { useFormats } from '../../hooks/use-formats';
+import { EditForm } from '../../parts/edit-form';
 import { kcalText } from '../../text/feeding';
 import { FormNumber } from '../../ui/form/form';
-import { EditForm } from './edit-form';
 import type { EditorProps } from './plan-props';
 import { amountLabel } from './plan-text';
 

@@ -9,6 +9,7 @@ import { BLANK_PRODUCT } from '@pfs/core/food/product';
 import { judgeFood } from '@pfs/core/food/verdict';
 import { DAY_MS, dayOf } from '@pfs/core/values/days';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { samplePet } from '../../../../../packages/core/test/sample-records';
 import { ok, startTestServer } from '../../../test/test-server';
 import { eraseAccount } from '../account/deletion';
 import {
@@ -50,7 +51,7 @@ const importRecords = (...records) =>
 const entries = () => server.db.selectFrom('catalogueEntries').selectAll().execute();
 
 async function verdictForReader() {
-  const dog = { species: 'dog', sensitivities: ['chicken'], birthDate: '2020-03-01' };
+  const dog = samplePet({ species: 'dog', sensitivities: ['chicken'] });
   return judgeFood(
     { ...(await lookUp(reader)), origin: 'catalogue', confirmed: false },
     dog,

@@ -49,7 +49,11 @@ function resolveFood(food: PlanFood, inputs: PlanInputs): ResolvedFood {
   if (food.kcalPerKg !== null)
     return { ...named, kcalPerKg: food.kcalPerKg, energySource: 'owner' };
   if (product.kcalPerKg !== null) {
-    return { ...named, kcalPerKg: product.kcalPerKg, energySource: 'label' };
+    return {
+      ...named,
+      kcalPerKg: product.kcalPerKg,
+      energySource: food.isEnergyEstimated ? 'estimate' : 'label',
+    };
   }
   const kcalPerKg = food.acceptsEstimate ? estimateKcalPerKg(product, inputs.pet.species) : null;
   return { ...named, kcalPerKg, energySource: kcalPerKg === null ? 'unknown' : 'estimate' };

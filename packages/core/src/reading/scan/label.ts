@@ -2,6 +2,7 @@ import { withoutImpossible } from '../../food/analysis';
 import { isInStoreBarcode } from '../../food/barcode';
 import { speciesBesides } from '../../food/current-food';
 import { partlyRead, type Food } from '../../food/food';
+import { estimateKcalPerKg } from '../../food/food-energy';
 import { BLANK_PRODUCT, type Product } from '../../food/product';
 import { fingerprint } from '../../values/fingerprint';
 import { forEachNutrient, NUTRIENT_FIELDS } from '../../vocabulary/pack/nutrients';
@@ -10,7 +11,7 @@ import { readingsOf, type Reading } from './readings';
 import { sourcesOfKind, type Scan, type SourceOf } from './scan';
 import { leadingReadings, shownLists } from './shown-lists';
 
-export interface Label extends Omit<Food, 'scanId'> {
+export interface Label extends Omit<Food, 'scanId' | 'isEnergyEstimated'> {
   /** "Matches the pack" was tapped on just what the scan now holds. */
   confirmed: boolean;
   /** The catalogue entry whose list is shown. */
@@ -147,6 +148,14 @@ export function labelOf(scan: Scan): Label {
 }
 
 export function foodOfScan(scanId: string, scan: Scan & { needsUpdate?: boolean }): Food {
-  const { confirmed, entry, ...food } = labelOf(scan);
-  return scan.needsUpdate ? partlyRead({ scanId, ...food }) : { scanId, ...food };
+  const { confirmed, entry, product, ...label } = labelOf(scan);
+  const estimate =
+    scan.acceptsEstimate && product.kcalPerKg === null ? estimateKcalPerKg(product) : null;
+  const food = {
+    scanId,
+    ...label,
+    product: { ...product, kcalPerKg: product.kcalPerKg ?? estimate },
+    isEnergyEstimated: estimate !== null,
+  };
+  return scan.needsUpdate ? partlyRead(food) : food;
 }

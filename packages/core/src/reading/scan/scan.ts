@@ -81,6 +81,8 @@ export const scanSchema = z.object({
   petIds: z.array(idSchema),
   barcode: storedBarcodeSchema,
   saved: z.boolean(),
+  /** An estimate may stand in while no source gives the calories. */
+  acceptsEstimate: z.boolean().default(false),
   recipe: foodSchema.shape.recipe,
   sources: z.array(sourceSchema),
   /** So that a rescan doesn't bring back a catalogue entry that the owner removed. */
@@ -99,6 +101,7 @@ export function newScan(fields: Pick<Scan, 'createdAt' | 'petIds'> & Partial<Sca
   return {
     barcode: null,
     saved: false,
+    acceptsEstimate: false,
     recipe: '',
     sources: [],
     removedSourceIds: [],

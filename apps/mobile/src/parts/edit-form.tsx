@@ -1,20 +1,21 @@
 import type { FormikValues } from 'formik';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
-import { useLeaveGuard } from '../../hooks/use-leave-guard';
-import { DISCARD_PROMPT, DOUBT_PROMPT } from '../../text/prompts';
-import { Button } from '../../ui/button';
-import { useDialog } from '../../ui/dialog';
-import { Form } from '../../ui/form/form';
-import { useForm } from '../../ui/form/use-form';
-import { Sheet } from '../../ui/sheet';
+import { useLeaveGuard } from '../hooks/use-leave-guard';
+import { DISCARD_PROMPT, DOUBT_PROMPT } from '../text/prompts';
+import { Button } from '../ui/button';
+import { useDialog } from '../ui/dialog';
+import { Form } from '../ui/form/form';
+import { useForm } from '../ui/form/use-form';
+import { Sheet } from '../ui/sheet';
 
 interface EditFormProps<Values, Parsed> {
   title: string;
+  saveLabel?: string;
   initialValues: Values;
   schema: z.ZodType<Parsed>;
   /** Why a value looks like a slip, if it does. */
-  doubtOf: (parsed: Parsed) => string | null;
+  doubtOf?: (parsed: Parsed) => string | null;
   onSave: (parsed: Parsed) => Promise<boolean>;
   /** Given, the form opens in a sheet. Otherwise it stands on the page. */
   onClose?: () => void;
@@ -23,6 +24,7 @@ interface EditFormProps<Values, Parsed> {
 
 export function EditForm<Values extends FormikValues, Parsed>({
   title,
+  saveLabel = 'Save',
   doubtOf,
   onSave,
   onClose,
@@ -33,8 +35,8 @@ export function EditForm<Values extends FormikValues, Parsed>({
   const form = useForm({
     ...options,
     async onSubmit(parsed) {
-      const message = doubtOf(parsed);
-      if (message !== null && !(await dialog.confirm({ ...DOUBT_PROMPT, message }))) return;
+      const message = doubtOf?.(parsed);
+      if (message && !(await dialog.confirm({ ...DOUBT_PROMPT, message }))) return;
       if (await onSave(parsed)) onClose?.();
     },
   });
@@ -44,7 +46,7 @@ export function EditForm<Values extends FormikValues, Parsed>({
     <Form form={form}>
       {children}
       {/* Saving an untouched estimate would mark it as edited. */}
-      <Button label="Save" onPress={onClose && !form.dirty ? onClose : form.submit} />
+      <Button label={saveLabel} onPress={onClose && !form.dirty ? onClose : form.submit} />
     </Form>
   );
   if (!onClose) return content;

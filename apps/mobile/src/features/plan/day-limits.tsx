@@ -1,0 +1,25 @@
+import { checkDayLimits } from '@pfs/core/diary/feeding/day-limits';
+import { keyOfLimit } from '@pfs/core/pets/vet-orders';
+import { limitCheckText } from '../../text/limits';
+import { Card } from '../../ui/layout';
+import { Heading, Note, Text } from '../../ui/text';
+import type { PlanProps } from './plan-props';
+
+const INKS = { within: 'text', past: 'danger', 'cannot-tell': 'warning' } as const;
+
+export function DayLimits({ pet, plan }: PlanProps) {
+  if (pet.limits.length === 0 || plan.portions.length === 0) return null;
+  const checks = checkDayLimits(plan, pet);
+  return (
+    <Card gap="sm" role="group" aria-label="The whole day">
+      <Heading>The whole day, against the vet’s limits</Heading>
+      {checks?.map((check) => (
+        <Text key={keyOfLimit(check.limit)} color={INKS[check.outcome]}>
+          {limitCheckText(check)}.
+        </Text>
+      ))}
+      {checks === null && <Note>This can be checked once each food has an amount.</Note>}
+      {checks && plan.treatKcal > 0 && <Note>Treats aren’t counted.</Note>}
+    </Card>
+  );
+}
