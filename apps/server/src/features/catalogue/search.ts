@@ -14,6 +14,8 @@ const MAX_RESULTS = 30;
 const MAX_QUERY_WORDS = 8;
 /** Only this many matches from each table are ranked: a common word has hundreds of thousands. */
 const MAX_CANDIDATES = 200;
+/** Bounds the work for a filter that few matches pass. */
+const MAX_TRIED = 10_000;
 /** People type these where a pack prints "&", a comma or another of them. */
 const LINKS = 'and with in for und mit et avec au aux pour con en met'.split(' ');
 
@@ -60,7 +62,7 @@ async function findBarcodes(db: Db, search: Search): Promise<string[]> {
     with found as materialized (
       select barcode, words from ${sql.table(table)} where ${matches(wanted)} and not withdrawn
     )
-    select barcode, tsvector_to_array(words) as words from found
+    select barcode, tsvector_to_array(words) as words from (table found limit ${MAX_TRIED}) found
     where ${passesFilters(search)} limit ${MAX_CANDIDATES}
   )`;
   const { rows } = await sql<{ barcode: string; words: string[] }>`

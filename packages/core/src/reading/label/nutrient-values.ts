@@ -66,7 +66,8 @@ const MOST_CELLS = 20;
 
 function boundIn(text: string, pattern: RegExp): Bound | null {
   const [, min, max] = pattern.exec(text) ?? [];
-  return min ? 'min' : max ? 'max' : null;
+  if (min) return 'min';
+  return max ? 'max' : null;
 }
 
 function valueOf(folded: string, offset: number, match: RegExpExecArray): Value {
