@@ -15,15 +15,13 @@ export interface Block {
 }
 
 export function lettersOf(text: string, alsoKept?: RegExp): Letters {
-  const folded = foldInPlace(text);
-  const found = text.split('').flatMap((sign, index) => {
-    if (alsoKept?.test(sign)) return { letter: sign, index };
-    return /[0-9a-z]/.test(folded.charAt(index)) ? { letter: folded.charAt(index), index } : [];
-  });
-  return {
-    letters: found.map(({ letter }) => letter).join(''),
-    indices: found.map(({ index }) => index),
-  };
+  const found: Letters = { letters: '', indices: [] };
+  for (const { 0: sign, index } of foldInPlace(text).matchAll(/[0-9a-z\u0080-\uffff]/g)) {
+    if (sign > 'z' && !alsoKept?.test(sign)) continue;
+    found.letters += sign;
+    found.indices.push(index);
+  }
+  return found;
 }
 
 export function longestBlock(first: string, second: string): Block {

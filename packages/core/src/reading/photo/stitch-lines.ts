@@ -3,8 +3,10 @@ import { GAP_MARK, hasGap, LOSS_MARK, withoutMarks } from './gap-marks';
 import { type Block, type Letters, lettersOf, longestBlock } from './letters';
 import { sum } from './statistics';
 
-export interface Line extends Letters {
+interface Line extends Letters {
   text: string;
+  /** The indices of its gaps and its ends, where a photo is at its worst. */
+  flaws: number[];
 }
 
 /** One line of print, put together from two photos of it. */
@@ -19,7 +21,7 @@ export interface Stitch {
 interface Stretch {
   text: string;
   letters: string;
-  /** How far it is from the nearest gap or end of its line, where a photo is at its worst. */
+  /** How far it is from the nearest flaw of its line. */
   clearance: number;
 }
 
@@ -31,7 +33,8 @@ const EDGE_SLIPS = 2;
 
 /** A loss counts as a letter, so that no shared block runs across it. */
 export function toLine(text: string): Line {
-  return { text, ...lettersOf(text, LOSS_MARK) };
+  const gaps = [...text.matchAll(GAP_MARK)].map(({ index }) => index);
+  return { text, flaws: [0, text.length, ...gaps], ...lettersOf(text, LOSS_MARK) };
 }
 
 /** Pairs the letters of the longest block, and then of those on each side of it, as a diff does. */
@@ -57,9 +60,12 @@ function pairLetters(
   ];
 }
 
-function stretchOf({ text, letters, indices }: Line, after = -1, before = letters.length): Stretch {
+function stretchOf(
+  { text, letters, indices, flaws }: Line,
+  after = -1,
+  before = letters.length,
+): Stretch {
   const [start, end] = [(indices[after] ?? -1) + 1, indices[before] ?? text.length];
-  const flaws = [0, text.length, ...[...text.matchAll(GAP_MARK)].map(({ index }) => index)];
   return {
     text: text.slice(start, end),
     letters: withoutMarks(letters.slice(after + 1, before)),
