@@ -88,18 +88,21 @@ function nextRow(runs: Run[], { x, y }: Point, height: number, direction: 1 | -1
 function followEdge(page: Page, start: Point, height: number, direction: 1 | -1) {
   const markAfter = (from: Point) =>
     markRow(nextRow(page.runs, from, height, direction), from.x, height, page);
-  const words: Word[] = [];
+  const marked: (Word | null)[] = [];
   let sureCount = 0;
   let mark = markAfter(start);
   while (mark !== null && mark !== 'crossed') {
-    if (mark.word) words.push(mark.word);
-    if (mark.word && page.evidenceOf(mark.word) >= EVIDENCE.wideSpace) sureCount = words.length;
+    marked.push(mark.word);
+    if (mark.word && page.evidenceOf(mark.word) >= EVIDENCE.wideSpace) sureCount = marked.length;
     mark = markAfter(mark);
   }
+  // Past its last sure word, the edge may have strayed by chance into a wider or a ragged paragraph.
+  const unsure = marked.slice(sureCount);
+  const hasStrayed =
+    mark === 'crossed' || (!unsure[0] && unsure.filter(Boolean).length < MIN_RUNS_IN_COLUMN);
   return {
-    // Before it was stopped, the edge may have strayed by chance into a wider paragraph.
-    words: mark === 'crossed' ? words.slice(0, sureCount) : words,
-    endsAtWholeLine: mark === 'crossed' || sureCount < words.length,
+    words: (hasStrayed ? marked.slice(0, sureCount) : marked).filter((word) => word !== null),
+    endsAtWholeLine: mark === 'crossed',
   };
 }
 

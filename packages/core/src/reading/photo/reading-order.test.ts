@@ -44,6 +44,16 @@ describe('columns', () => {
     expect(paragraphsOf(lines)).toEqual([texts, texts.map(() => 'agneau,')]);
   });
 
+  test('a table under a list takes no word out of it', () => {
+    const list = ['Ingredients: lamb, brown rice,', 'oats, peas.'];
+    const names = setColumn(['Protein', 'Fat', 'Fibre', 'Ash', 'Moisture'], 0, 4);
+    const figures = setColumn(['26%', '14%', '3%', '7%', '10%'], 235, 4);
+    const advice = setColumn(['Refrigerated once, serve soon', 'after.'], 0, 2);
+    expect(
+      paragraphsOf([...setColumn(list), ...advice, ...names, ...figures])[0].slice(0, 2),
+    ).toEqual(list);
+  });
+
   test('ordinary spaces that happen to line up are no gutter', () => {
     const texts = [
       'lamb, rice, beef,',

@@ -101,13 +101,12 @@ function betterOf([first, second]: [Stretch, Stretch]): string {
 /** Null unless the two read alike wherever both show print. */
 export function stitchLines(first: Line, second: Line): Stitch | null {
   const anchor = longestBlock(first.letters, second.letters);
-  if (
-    anchor.length < ANCHOR_LETTERS &&
-    withoutMarks(first.letters) !== withoutMarks(second.letters)
-  )
-    return null;
+  const needed = withoutMarks(first.letters) === withoutMarks(second.letters) ? 0 : ANCHOR_LETTERS;
+  // A loss may cut a short line's only anchor in two.
+  if (anchor.length * (LOSS_MARK.test(first.text + second.text) ? 2 : 1) < needed) return null;
 
   const pairs = pairLetters(first.letters, second.letters);
+  if (pairs.length < needed) return null;
   const stretches = [...pairs, undefined].map((pair, index): [Stretch, Stretch] => [
     stretchOf(first, pairs[index - 1]?.first, pair?.first),
     stretchOf(second, pairs[index - 1]?.second, pair?.second),

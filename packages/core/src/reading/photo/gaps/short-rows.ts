@@ -78,8 +78,12 @@ export function gapsAtMargins(row: Run, setting: Setting): Gap[] {
   const isWrapped =
     !textOf(row).endsWith(':') &&
     paragraph.slice(Math.max(0, index - 1), index + 2).some(listsSeveralItems);
-  const indent = left.rows.length * 2 >= column.length ? left.offsetOf(row) : 0;
-  const room = next && isWrapped ? unusedRoom(row, next, setting) : 0;
+  const indentOf = (other: Run) =>
+    left.rows.length * 2 >= column.length ? left.offsetOf(other) : 0;
+  const indent = indentOf(row);
+  // If the next row has lost its first word, there is no telling whether that would have fitted.
+  const room =
+    next && isWrapped && indentOf(next) <= LEAST_LOSS * letter ? unusedRoom(row, next, setting) : 0;
   return [
     ...(indent > LEAST_LOSS * letter ? [gapAtStart('hole', row, indent)] : []),
     ...(room > 0 ? [gapAtEnd('short-row', row, room)] : []),
