@@ -60,7 +60,11 @@ export interface Api {
     route: R,
     read: (sessionId: string, input: Input<R>, lane: Lane) => Promise<Row | undefined>,
     answer: Handler<R, { row: Row }>,
-    isHeavy?: (input: Input<R>, row: Row) => Promise<boolean> | boolean,
+    options?: {
+      isHeavy?: (input: Input<R>, row: Row) => Promise<boolean>;
+      /** Tried first on a small request. Its own query checks access, and null leaves all as it was. */
+      shortcut?: (sessionId: string, input: Input<R>) => Promise<Reply<R> | null>;
+    },
   ) => void;
   /** For a route that is not JSON. The handler reads the request and sends the response. */
   mountRaw: <Level extends Access>(
@@ -146,19 +150,21 @@ export function createApi(
       });
     },
 
-    mountWithRead(route, read, answer, isHeavy) {
+    mountWithRead(route, read, answer, { isHeavy, shortcut } = {}) {
       serve(route, async (request, response) => {
         const sessionId = await sessionIdOf(request);
 
-        async function readCall(body: Buffer | null, lane: Lane) {
-          let input: Input<typeof route>;
+        async function checked(body: Buffer | null): Promise<Input<typeof route>> {
           try {
-            input = inputOf(route, request, body);
+            return inputOf(route, request, body);
           } catch (refusal) {
             // As on every route, a caller without access learns nothing about their input.
             await admitSession(sessionId, route.access);
             throw refusal;
           }
+        }
+
+        async function readCall(input: Input<typeof route>, lane: Lane) {
           const row = await read(sessionId, input, lane);
           if (!row) throw await whySessionEnded(pool, sessionId);
           const caller = admit<(typeof route)['access']>(row, route.access, clock.now());
@@ -166,7 +172,10 @@ export function createApi(
         }
 
         if (bodyBytesOf(request) <= LIGHT_BODY_BYTES) {
-          const call = await readCall(await readBody(route, request, response), 'light');
+          const input = await checked(await readBody(route, request, response));
+          const reply = await shortcut?.(sessionId, input);
+          if (reply) return sendJson(response, 200, reply);
+          const call = await readCall(input, 'light');
           const isLight = !(await isHeavy?.(call.input, call.row));
           if (isLight) return sendJson(response, 200, await answer(call));
         }
@@ -176,7 +185,7 @@ export function createApi(
         await heavyLane({ userId, maxBodyBytes, request, response }, async () => {
           const body = await readBody(route, request, response);
           await heavyReads.runExclusive(async () =>
-            sendJson(response, 200, await answer(await readCall(body, 'heavy'))),
+            sendJson(response, 200, await answer(await readCall(await checked(body), 'heavy'))),
           );
         });
       });

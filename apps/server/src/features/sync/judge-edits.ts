@@ -56,7 +56,11 @@ export function deletedPetsIn(records: SyncedRecord[]): string[] {
   return records.filter(({ type, cells }) => type === 'pet' && !cells).map(({ id }) => id);
 }
 
-export function judgeEdits(edits: SyncedRecord[], state: SyncState, caller: Member): Judgement {
+export function judgeEdits(
+  edits: SyncedRecord[],
+  state: Pick<SyncState, 'head' | 'targets'>,
+  caller: Member,
+): Judgement {
   const judgement: Judgement = { accepted: [], revisions: [], refused: [], erasedCount: 0 };
   const { accepted, revisions, refused } = judgement;
   const erased = erasedAmong(edits, state.targets);
