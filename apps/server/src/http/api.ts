@@ -1,4 +1,4 @@
-import type { Access, Route } from '@pfs/core/api/route';
+import { DEFAULT_MAX_BODY_BYTES, type Access, type Route } from '@pfs/core/api/route';
 import { Semaphore } from 'async-mutex';
 import type { IRouter, Request, Response } from 'express';
 import type { z } from 'zod';
@@ -31,6 +31,11 @@ export interface Endpoint {
   access: Access;
   /** A signed-in route that states a limit of its own is served in the heavy lane. */
   maxBodyBytes?: number;
+}
+
+/** Sends a route to the heavy lane for the work that it does, though its body is small. */
+export function heavy<R extends Route>(route: R): R {
+  return { maxBodyBytes: DEFAULT_MAX_BODY_BYTES, ...route };
 }
 
 export type Lane = 'light' | 'heavy';

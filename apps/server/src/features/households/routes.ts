@@ -8,7 +8,7 @@ import {
   removeMember,
   renameHousehold,
 } from '@pfs/core/api/households';
-import type { Api } from '../../http/api';
+import { heavy, type Api } from '../../http/api';
 import { clientNetwork } from '../../http/client-network';
 import type { Context } from '../../http/context';
 import { Refused } from '../../http/refusal';
@@ -64,7 +64,7 @@ export function mountHouseholdRoutes(api: Api, context: Context): void {
     return readProfile(context, userId);
   });
 
-  api.mount(getEarlierDeletes, async ({ input, caller }) => ({
+  api.mount(heavy(getEarlierDeletes), async ({ input, caller }) => ({
     keys: await readEarlierDeletes(db, caller.userId, input.householdId),
   }));
 
