@@ -51,7 +51,7 @@ describe('a sensitivity', () => {
     beef: `Weiderind | Rinderkopffleisch | Rindsgulasch | Jungbullenfleisch | runderstrotten |
       kip- en rundervet`,
     lamb: `Lammpansen | Salzwiesenlamm | lamsrack`,
-    fish: `Wildlachs | zeevis | visafsnijdsels`,
+    fish: `Wildlachs | Fjordlachs | Ostseehering | zeevis | visafsnijdsels`,
     duck: `Entenhälse | Barbarie-Ente | eendenborst`,
   });
 
@@ -104,8 +104,8 @@ describe('a sensitivity', () => {
     tilapia: 'Tilapia fillet',
     strawberries: 'dried strawberry',
     'red 40': 'colour (Red 40)',
-    teff: 'organic teff flour',
-    'beef/teff': 'teff',
+    kiwano: 'organic kiwano pulp',
+    'beef/kiwano': 'kiwano',
   });
 
   testAll('groups, in British and US spelling', 'avoid', {
@@ -121,6 +121,7 @@ describe('a sensitivity', () => {
     pulses: 'red lentils | pea protein | Kichererbsen',
     nightshades: 'potato starch | tomato pomace | bell peppers | paprika | eggplant | goji berries',
     roo: 'kangaroo',
+    grains: 'teff',
   });
 
   testAll('a group that a class of additives may hide', 'caution', {

@@ -90,7 +90,9 @@ function matchAll(text: string, mentions: Mention[], pet: Eater): Match[] {
 /** A repair into another language than the list's is only a guess: "runner" is no "runder". */
 function doubtIfForeign(mention: Mention, languages: () => Language[]): Mention {
   const { token } = mention;
-  if (token.match === 'exact' || !isPresent(mention) || languages().length === 0) return mention;
+  const isWholeWord = token.end - token.start <= token.word.length + 1;
+  const isGuess = token.match !== 'exact' && isWholeWord && isPresent(mention);
+  if (!isGuess || languages().length === 0) return mention;
   const fits = languages().some((language) => isWordOf(language, token));
   return fits ? mention : { ...mention, status: 'possible' };
 }

@@ -95,6 +95,15 @@ function cutUnmarkedList(piece: Piece): Piece[] {
   );
 }
 
+/** "Tuna (28%) salmon (2%)". */
+function cutAfterShares(piece: Piece): Piece[] {
+  const firstTerm = piece.words.findIndex(namesTerm);
+  return cutPiece(
+    piece,
+    (word, at, words) => at > firstTerm && followsAmount(words[at - 1], word) && namesFood(word),
+  );
+}
+
 /** As at the start of "Boneless, skinless turkey". */
 function isOnlyAnAdjective([word, more]: Word[]): boolean {
   return (
@@ -104,7 +113,7 @@ function isOnlyAnAdjective([word, more]: Word[]): boolean {
 
 /** Joins the pieces of each name that wraps to the next line or holds a dash. */
 function splitNames(list: Piece[]): Piece[][] {
-  const pieces = list.length === 1 ? list.flatMap(cutUnmarkedList) : list;
+  const pieces = list.flatMap(list.length === 1 ? cutUnmarkedList : cutAfterShares);
   const separators = separatorsOf(pieces);
   return splitIntoRuns(pieces, (last, next) => {
     if (last.mark !== 'line') return !separators.includes(last.mark);
@@ -145,7 +154,10 @@ function describesPrevious(words: Word[]): boolean {
   const name = outside.filter((word) => !isAmount(word));
   const saysWhatFor =
     hasRole(name[0], 'of') && name.length > 2 && !name.some((word) => hasRole(word, 'prose'));
-  return name.every(isUnderstood) && (saysWhatFor || isTreatment(name.at(-1)));
+  // Among more words there may be a misread food, which must stay in sight as an ingredient.
+  const saysHowTreated =
+    isTreatment(name.at(-1)) && name.filter(isTreatment).length * 2 >= name.length;
+  return name.every(isUnderstood) && (saysWhatFor || saysHowTreated);
 }
 
 function isFootnote(pieces: Piece[]): boolean {

@@ -20,7 +20,10 @@ export interface Passage {
 }
 
 export const DOSE = /\d ?(?:mg|mcg|i\.?[ue]|[l1]\.[ue]|u\.?i)(?![a-z])/i;
-const DOSED_ADDITIVE = new RegExp(`^(?:vit|taurin|\\d[ab]\\d{3})[^%]{0,60}?${DOSE.source}`, 'i');
+const DOSED_ADDITIVE = new RegExp(
+  `^(?:vit|taurin|e\\d|\\d[ab]\\d{3})[^%]{0,60}?${DOSE.source}`,
+  'i',
+);
 /** No pack is this wide, so a line this long was ended on purpose. */
 const LONGEST_WRAPPED_LINE = 160;
 const LEAST_KNOWN_SHARE = 0.7;
@@ -88,7 +91,8 @@ function continuesList(last: Sentence, next: Sentence, later: Sentence[]): boole
     if (next.kind === 'noise') return next.words.some(isCounted) || /^[\d(]/.test(next.text);
     return next.kind === 'list' || (next.kind === 'prose' && hasSeveralFoods);
   }
-  const isASentence = last.last.mark === 'stop' && !hasSeveralFoods && !isBrief(next);
+  const isAPhrase = !isBrief(next) || hasRole(next.words[0], 'with');
+  const isASentence = last.last.mark === 'stop' && !hasSeveralFoods && isAPhrase;
   return next.kind === 'list' && isWellKnown(next) && !isASentence;
 }
 

@@ -99,9 +99,9 @@ export const CROPS: Terms = {
     parents: ['grains'],
     en: 'millet, ragi, bajra, fonio',
     de: 'Hirse',
-    fr: 'millet',
+    fr: 'millet, panis',
     es: 'mijo',
-    it: 'miglio',
+    it: 'miglio, panico',
     nl: 'gierst',
   },
   sorghum: {

@@ -48,7 +48,7 @@ const SUPPLEMENTS: Terms = {
     es: 'inulina, oligosacárido, prebiótico, glucano',
     it: 'oligosaccaride, fruttoligosaccaridi, saccaridi, glucani',
     nl: 'oligosacharide, oligosaccharide, sacharide, saccharide, glucanen, prebiotica',
-    any: 'FOS, MOS, XOS, GOS',
+    any: 'FOS, MOS, XOS, GOS, F.O.S, M.O.S, X.O.S',
   },
   probiotics: {
     kind: 'assorted',
@@ -70,10 +70,13 @@ const SUPPLEMENTS: Terms = {
   },
   chondroitin: { en: 'chondroitin', fr: 'chondroïtine', es: 'condroitina, condroitín' },
   MSM: {
-    en: 'methylsulfonylmethane, methylsulphonylmethane, dimethyl sulphone, dimethyl sulfone',
+    en: `methylsulfonylmethane, methylsulphonylmethane, dimethyl sulphone, dimethyl sulfone,
+      methyl sulfonyl methane, methyl sulphonyl methane`,
     es: 'metilsulfonilmetano',
     nl: 'methylsulfonylmethaan',
     any: 'MSM',
+    it: 'metil sulfonil metano',
+    fr: 'méthylsulfométhane',
   },
   'plant pigments': {
     kind: 'assorted',

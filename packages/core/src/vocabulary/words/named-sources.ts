@@ -65,6 +65,14 @@ function isNamedByHead(id: string, clause: Clause, at: number): boolean {
   );
 }
 
+function namesOneFood({ tokens }: Clause): boolean {
+  return tokens.flatMap(sureTermsOf).some((id) => isFood(id) && !termOf(id).mayHide);
+}
+
+function sumOf(clauses: Clause[]): number {
+  return clauses.reduce((sum, { sharePct }) => sum + (sharePct ?? 0), 0);
+}
+
 function addsUpTo(sumPct: number, wholePct: number | null): boolean {
   return wholePct !== null && Math.abs(sumPct - wholePct) <= ROUNDING_PCT;
 }
@@ -88,11 +96,13 @@ function isNamedInBrackets(id: string, { details, sharePct }: Clause): boolean {
   const naming = details.filter((detail) => namesSourceOf(id, detail));
   if (naming.length === 0) return false;
 
-  const sumPct = naming.reduce((sum, detail) => sum + (detail.sharePct ?? 0), 0);
+  const sumPct = sumOf(naming);
   if (addsUpTo(sumPct, 100)) return true;
   if (details.some(({ tokens }) => tokens.some((token) => hasRole(token, 'including'))))
     return false;
-  return sumPct === 0 ? termOf(id).kind !== 'category' : addsUpTo(sumPct, sharePct);
+  if (sumPct === 0) return termOf(id).kind !== 'category';
+  // "90% meat and fish (50% pork, 40% sardines)" leaves no room for other meat.
+  return [naming, details.filter(namesOneFood)].some((named) => addsUpTo(sumOf(named), sharePct));
 }
 
 /** Brackets belong to the last name before them, if a lost comma has left two. */

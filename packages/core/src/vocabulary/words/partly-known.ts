@@ -1,6 +1,6 @@
 import { COMPOUNDING_LANGUAGES, TELLING_AT } from '../terms/endings';
 import type { Piece } from './compounds';
-import { exact, shareLanguage, unknown, type Reading } from './reading';
+import { exact, isEnglishWord, namesTerm, shareLanguage, unknown, type Reading } from './reading';
 import { isOftenPrinted, repairSpelling } from './repairs';
 
 /** Words up to this length turn up inside unrelated ones by chance. */
@@ -11,22 +11,33 @@ export function isShort({ word }: Reading): boolean {
   return word.length <= LONGEST_BY_CHANCE;
 }
 
-/** The longer and commoner a word, the less likely that it is in an unknown one by chance. */
+function formsCompounds({ senses }: Reading): boolean {
+  return senses.some(({ language }) => COMPOUNDING_LANGUAGES.includes(language));
+}
+
+/** A rare, short name of a language that makes no compounds: the cheese in "cantaloupe". */
+export function isUnlikelyPiece(reading: Reading): boolean {
+  const { word } = reading;
+  const isRare = word.length <= SHORTEST_TRUSTED_ANYWHERE && !isOftenPrinted(word);
+  return isRare && namesTerm(reading) && !formsCompounds(reading) && !isEnglishWord(reading);
+}
+
+/** The longer a word, the less likely that it is in an unknown one by chance. */
 function besideUnknown(reading: Reading, edge: 'start' | 'end' | null): Reading {
-  const { word, senses, match } = reading;
+  const { word, match } = reading;
   if (match === 'unknown') return reading;
   if (match !== 'exact')
     return isOftenPrinted(word) ? { ...reading, match: 'unsure' } : unknown(word);
-  const isLong = word.length >= SHORTEST_TRUSTED_ANYWHERE;
-  if (isLong && isOftenPrinted(word)) return { ...reading, match: 'repaired' };
-  if (edge === null) return isLong ? { ...reading, match: 'unsure' } : unknown(word);
+  if (word.length >= SHORTEST_TRUSTED_ANYWHERE) {
+    return { ...reading, match: edge || isOftenPrinted(word) ? 'repaired' : 'unsure' };
+  }
+  // Countless words end as "ossen" and "Rogen" do.
+  if (edge === null || (edge === 'end' && word.endsWith('en'))) return unknown(word);
 
-  const formsCompounds = senses.some(({ language }) => COMPOUNDING_LANGUAGES.includes(language));
-  const opensCompound = formsCompounds && edge === 'start' && !isShort(reading);
-  if (TELLING_AT[edge].includes(word) || opensCompound || word.length > SHORTEST_TRUSTED_ANYWHERE)
+  if (TELLING_AT[edge].includes(word) || (formsCompounds(reading) && !isShort(reading)))
     return { ...reading, match: 'repaired' };
-  const isCommon = isOftenPrinted(word) && (edge === 'start' || !isShort(reading));
-  return isCommon || (isLong && formsCompounds) ? { ...reading, match: 'unsure' } : unknown(word);
+  const isLikely = !isShort(reading) || (edge === 'start' && word.length === LONGEST_BY_CHANCE);
+  return isLikely ? { ...reading, match: 'unsure' } : unknown(word);
 }
 
 function readPiece({ letters, word }: Piece): Reading {
@@ -72,6 +83,7 @@ function vouchesFor(reading: Reading, neighbour: Reading | undefined): boolean {
 export function readPartlyKnown(word: string, pieces: Piece[]): Reading[] {
   const readings = withRepairedMiddle(pieces) ?? pieces.map(readPiece);
   const trusted = readings.map((reading, index) => {
+    if (isUnlikelyPiece(reading)) return unknown(reading.word);
     const neighbours = [readings[index - 1], readings[index + 1]];
     if (neighbours.every((neighbour) => vouchesFor(reading, neighbour))) return reading;
     if (index === 0) return besideUnknown(reading, 'start');

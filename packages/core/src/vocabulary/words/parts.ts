@@ -1,20 +1,18 @@
 import { ROMANCE_LANGUAGES } from '../terms/grammar';
-import { couldHide, isFood, isWithin, termOf } from '../terms/terms';
+import { couldHide, isWithin, termOf } from '../terms/terms';
 import { exact, isEnglishWord, isPart, termsOf } from './reading';
 import { hasRole, isAmount, type Token } from './tokens';
 
 const REACH = 5;
 export const FLAVOURINGS = ['flavouring', 'natural flavouring'];
+const SOURCE_GROUPS = ['animals', 'plants', 'egg', 'dairy', 'sugar'];
 /** Nothing but a flavour is made from these, so in "fish oil lecithin" a comma is missing. */
 const END_PRODUCTS = ['oil', 'fat'];
-/** These follow what they describe, as in "graisse animale". */
-const ADJECTIVES = ['animal', 'plants'];
 
 /** Liver must come from an animal and flour from a plant, but oil can come from any food. */
 export function canBeMadeFrom(partId: string, sourceId: string): boolean {
   const [origin] = termOf(partId).parents ?? [];
-  if (origin === undefined)
-    return isFood(sourceId) || ['plants', 'animals', 'sugar'].some((id) => isWithin(sourceId, id));
+  if (origin === undefined) return SOURCE_GROUPS.some((id) => isWithin(sourceId, id));
   return sourceId !== origin && isWithin(sourceId, origin) && termOf(sourceId).kind !== 'part';
 }
 
@@ -73,7 +71,7 @@ function hasSourceBefore(partId: string, part: Token, outwards: Token[]): boolea
   return !isTaken && (!followsEndProduct || FLAVOURINGS.includes(partId));
 }
 
-/** "Foie de porc" and a terse "Leber Rind", but not "fat rice", which lost its comma. */
+/** "Foie de porc", "graisse bovine" and a terse "Leber Rind", but not "fat rice". */
 function hasSourceAfter(partId: string, part: Token, outwards: Token[]): boolean {
   const distance = distanceToSource(partId, part, outwards);
   const [source, next] = [outwards[distance], outwards[distance + 1]];
@@ -90,7 +88,9 @@ function hasSourceAfter(partId: string, part: Token, outwards: Token[]): boolean
 
   const isOnlyEnglish = (token: Token) => token.senses.every(({ language }) => language === 'en');
   const isInEnglish = [part, source].every(isEnglishWord) && [part, source].some(isOnlyEnglish);
-  const isUsual = termsOf(source).some((id) => ADJECTIVES.includes(id) || couldHide(partId, id));
+  const isUsual =
+    couldHide(partId, 'plants') ||
+    termsOf(source).some((id) => id === 'plants' || isWithin(id, 'animals'));
   return (isUsual || FLAVOURINGS.includes(partId)) && !isInEnglish && !isPart(next);
 }
 

@@ -1,10 +1,9 @@
-import { COMPOUNDING_LANGUAGES } from '../terms/endings';
 import { createSplitter, type Piece } from './compounds';
 import { isKnownWord, lexicon } from './lexicon';
-import { isShort, readPartlyKnown } from './partly-known';
-import { exact, isEnglishWord, namesTerm, shareLanguage, unknown, type Reading } from './reading';
+import { isShort, isUnlikelyPiece, readPartlyKnown } from './partly-known';
+import { exact, namesTerm, shareLanguage, unknown, type Reading } from './reading';
 import { once, remember } from './remember';
-import { isOftenPrinted, repairShape, repairSpelling } from './repairs';
+import { repairShape, repairSpelling } from './repairs';
 import { shapeOf, wordsByShape } from './slips';
 
 /** OCR takes a dot of "ü" for an "i". Dutch and French spell "ui" after other letters. */
@@ -19,19 +18,6 @@ const shapeSplitter = once(() =>
   ),
 );
 const piecesOf = remember((word) => spellingSplitter()(word));
-
-/** A rare short name of a language that makes no compounds, as "res" in "respecting". */
-function isUnlikelyPiece(reading: Reading): boolean {
-  const formsCompounds = reading.senses.some(({ language }) =>
-    COMPOUNDING_LANGUAGES.includes(language),
-  );
-  return (
-    namesTerm(reading) &&
-    !formsCompounds &&
-    !isEnglishWord(reading) &&
-    !isOftenPrinted(reading.word)
-  );
-}
 
 /** A short word is in a longer one only by chance if its neighbours are of another language. */
 function asCompound(pieces: Piece[]): Reading[] | null {

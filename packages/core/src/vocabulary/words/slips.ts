@@ -47,7 +47,9 @@ export const wordsByShape = once(() => {
 /** Text copied from a PDF loses its "fi" and "fl", and OCR one of a pair: "whitesh", "carot". */
 function withLostLetters(word: string): string[] {
   const spellings = [...word].flatMap((letter, at) =>
-    [...LIGATURES, letter].map((lost) => word.slice(0, at) + lost + word.slice(at)),
+    [...LIGATURES, ...(word.length > SHORTEST_MISSPELT ? [letter] : [])].map(
+      (lost) => word.slice(0, at) + lost + word.slice(at),
+    ),
   );
   return [...new Set(spellings)].filter(isKnownWord);
 }
