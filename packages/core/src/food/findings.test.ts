@@ -190,7 +190,8 @@ describe('a sensitivity', () => {
   testAll('what only looks like a denial', 'avoid', {
     chicken: `free range chicken | cage-free chicken | chicken free range |
       antibiotic free chicken | chicken without bone | no added hormones chicken |
-      chicken and gluten-free oats | grain-free chicken gravy | kip vrije uitloop |
+      chicken and grain free recipe | chicken and gluten-free oats |
+      grain-free chicken gravy | kip vrije uitloop |
       chicken free to roam | pavo sin hueso o pollo | lamb without wheat and chicken liver 4% |
       4,0% chicken | virtually fat free chicken | filling (no wheat, chicken 4%)`,
     corn: `non-GMO corn | No. 2 corn`,
@@ -240,6 +241,7 @@ describe('a sensitivity', () => {
       lamb with bone | beef with beef liver | natural pork liver flavor | beef heart/liver |
       70% duck (with 5% liver) | pea starch (protein removed) | rosemary extract (flavor) |
       vegetable oils and fats | peas (protein, starch) | full-fat linseed | tuna red meat`,
+    lamb: `90% meat and fish (50% pork, 40% sardines)`,
     fish: `animal fat | mineral oil`,
     pork: `wild-caught haddock`,
     salmon: `menhaden fish meal | fish oil (from herring)`,

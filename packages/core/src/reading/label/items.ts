@@ -1,6 +1,11 @@
 import { FOODS, isWithin, termOf } from '../../vocabulary/terms/terms';
-import { namesFood } from '../../vocabulary/words/denials';
-import { isEnglishWord, isPart, namesTerm, termsOf } from '../../vocabulary/words/reading';
+import {
+  isEnglishWord,
+  isPart,
+  namesFood,
+  namesTerm,
+  termsOf,
+} from '../../vocabulary/words/reading';
 import { splitIntoRuns } from '../../vocabulary/words/runs';
 import type { Word } from '../../vocabulary/words/stances';
 import { hasRole, isAmount, isLink, isUnderstood } from '../../vocabulary/words/tokens';

@@ -91,7 +91,8 @@ function continuesList(last: Sentence, next: Sentence, later: Sentence[]): boole
     if (next.kind === 'noise') return next.words.some(isCounted) || /^[\d(]/.test(next.text);
     return next.kind === 'list' || (next.kind === 'prose' && hasSeveralFoods);
   }
-  const isAPhrase = !isBrief(next) || hasRole(next.words[0], 'with');
+  const isAPhrase =
+    !isBrief(next) || hasRole(next.words[0], 'with') || (DOSE.test(next.text) && !isAName(last));
   const isASentence = last.last.mark === 'stop' && !hasSeveralFoods && isAPhrase;
   return next.kind === 'list' && isWellKnown(next) && !isASentence;
 }

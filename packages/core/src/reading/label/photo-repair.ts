@@ -1,23 +1,16 @@
 import { ADDITIVES } from '../../vocabulary/terms/additives';
 import { NUTRIENTS } from '../../vocabulary/terms/nutrients';
-import { isWithin, termOf } from '../../vocabulary/terms/terms';
 import { maskBrackets } from '../../vocabulary/words/brackets';
 import { areEnglish } from '../../vocabulary/words/language';
 import { namesTerm, termsOf } from '../../vocabulary/words/reading';
-import type { Word } from '../../vocabulary/words/stances';
-import { hasRole, isLink } from '../../vocabulary/words/tokens';
 import { withoutCaption } from './captions';
-import { followsAmount, isBrief, readsAsIngredient, splitItems, startsAnotherFood } from './items';
+import { isBrief, readsAsIngredient, splitItems } from './items';
 import { restoreBrackets } from './lost-brackets';
+import { restoreCommas } from './lost-commas';
 import { DOSE, type Passage } from './passages';
-import { captionOf, cutPiece, endsInMidair, textOf, wordsOf, type Piece } from './pieces';
+import { captionOf, endsInMidair, textOf, wordsOf, type Piece } from './pieces';
 import { respell } from './respell';
 import { FOOTNOTE, isProseWord } from './sentences';
-
-const NAME_REACH = 6;
-/** In English these end a name, so that another term right after one opens the next. */
-const LAST_WORDS =
-  /(?:^| )(?:salt|vinegar|supplement|oil|meal|flour|gum|taurine|sul(?:f|ph)ate|chloride|carbonate)$/;
 
 /** "Emulsifier:" gives an additive's class, and opens no other list. */
 function opensAnotherList([first]: Piece[]): boolean {
@@ -70,41 +63,9 @@ function setTitleApart(passage: Passage): Passage[] {
   ];
 }
 
-function followsWholeName(previous: Word | undefined, name: Word[]): boolean {
-  const at = name.findIndex(namesTerm);
-  const opensAName = (id: string) => !termOf(id).kind && !isWithin(id, 'fibre');
-  return (
-    LAST_WORDS.test(previous?.word ?? '') &&
-    name[0]?.gap === '' &&
-    !name
-      .slice(0, at + 1)
-      .some(
-        (word) =>
-          word.isInBrackets || (isLink(word) && word.word.length > 1) || hasRole(word, 'and'),
-      ) &&
-    name
-      .slice(at, at + 1)
-      .flatMap(termsOf)
-      .some(opensAName)
-  );
-}
-
-function lostItsComma(word: Word, at: number, words: Word[]): boolean {
-  const next = words[at + 1];
-  const opening = hasRole(word, 'and') && next ? { ...next, gap: word.gap } : word;
-  const name = words.slice(at, at + NAME_REACH);
-  return (
-    startsAnotherFood(words[at - 1], word) ||
-    followsWholeName(words[at - 1], name) ||
-    (followsAmount(words[at - 1], opening) &&
-      name.some((part) => namesTerm(part) || part.isInBrackets))
-  );
-}
-
-function restoreCommaAtLineEnd(piece: Piece, at: number, pieces: Piece[]): Piece {
-  const name = pieces[at + 1]?.words.slice(0, NAME_REACH) ?? [];
-  const isLost = piece.mark === 'line' && followsWholeName(piece.words.at(-1), name);
-  return isLost ? { ...piece, mark: 'comma' } : piece;
+/** An unknown word before a colon stays, since the colon may be a misread semicolon. */
+function withoutClass(piece: Piece): Piece[] {
+  return captionOf(piece)?.words.some(namesTerm) ? withoutCaption([piece]) : [piece];
 }
 
 /** The edge of a printed frame reads as a bracket that never closes. */
@@ -118,10 +79,7 @@ function withoutFrameLines(text: string): string {
 function repairList(passage: Passage): Passage {
   if (passage.kind !== 'list' || passage.section === 'analysis') return passage;
   const isInEnglish = areEnglish(wordsOf(passage.pieces));
-  const pieces = restoreBrackets(passage.pieces)
-    .map(restoreCommaAtLineEnd)
-    .flatMap((piece) => (/: ?\p{L}/u.test(piece.text) ? withoutCaption([piece]) : [piece]))
-    .flatMap((piece) => cutPiece(piece, lostItsComma));
+  const pieces = restoreCommas(restoreBrackets(passage.pieces).flatMap(withoutClass));
   const items = splitItems(withoutCaption(pieces)).map((item) => ({
     ...item,
     text: respell(withoutFrameLines(item.text), isInEnglish),

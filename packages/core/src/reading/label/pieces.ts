@@ -83,16 +83,14 @@ export function cutPiece(
   opensAnother: (word: Word, at: number, words: Word[]) => boolean,
 ): Piece[] {
   const { words } = piece;
-  const cuts = words.filter(
-    (word, at) =>
-      at > 0 &&
-      word.start !== words[at - 1]?.start &&
-      !word.isInBrackets &&
-      opensAnother(word, at, words),
-  );
-  return [piece, ...cuts].map(({ start }, at) => {
-    const part = slicePiece(piece, start, cuts[at]?.start);
-    return at < cuts.length ? { ...part, mark: 'comma', joint: ', ' } : part;
+  const cuts = words.flatMap((word, at) => {
+    const canOpen = at > 0 && word.start !== words[at - 1]?.start && !word.isInBrackets;
+    return canOpen && opensAnother(word, at, words) ? [{ at, start: word.start }] : [];
+  });
+  return [{ at: 0, start: piece.start }, ...cuts].map(({ at, start }, index) => {
+    const next = cuts[index];
+    const part = slicePiece({ ...piece, words: words.slice(at, next?.at) }, start, next?.start);
+    return next ? { ...part, mark: 'comma', joint: ', ' } : part;
   });
 }
 

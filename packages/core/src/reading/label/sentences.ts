@@ -1,7 +1,7 @@
 import type { Role } from '../../vocabulary/terms/grammar';
 import { isFood } from '../../vocabulary/terms/terms';
-import { isZeroShare, namesFood } from '../../vocabulary/words/denials';
-import { isPart, namesTerm, termsOf } from '../../vocabulary/words/reading';
+import { isZeroShare } from '../../vocabulary/words/denials';
+import { isPart, namesFood, namesTerm, termsOf } from '../../vocabulary/words/reading';
 import { splitIntoRuns } from '../../vocabulary/words/runs';
 import type { Word } from '../../vocabulary/words/stances';
 import { hasRole, isAmount } from '../../vocabulary/words/tokens';

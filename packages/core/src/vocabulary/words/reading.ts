@@ -1,5 +1,5 @@
 import type { Language } from '../terms/term';
-import { termOf } from '../terms/terms';
+import { isFood, termOf } from '../terms/terms';
 import { sensesOf, type Sense } from './lexicon';
 
 /** One word of the vocabulary, or a stretch of letters that is none. */
@@ -46,4 +46,8 @@ export function shareLanguage(first: Reading, second: Reading): boolean {
       (sense) => [sense.language, language].includes('any') || sense.language === language,
     ),
   );
+}
+
+export function namesFood(reading: Reading): boolean {
+  return termsOf(reading).some(isFood) && !isPart(reading);
 }

@@ -1,6 +1,7 @@
-import { DENIAL_REACH, denialAt, followsClosely } from './denials';
+import { DENIAL_REACH } from './denial-reach';
+import { denialAt } from './denials';
 import { isPart, namesTerm } from './reading';
-import { hasRole, type Token } from './tokens';
+import { followsClosely, hasRole, type Token } from './tokens';
 
 /**
  * What a text says of a word.

@@ -62,3 +62,7 @@ export function readTokens(text: string): Token[] {
 
 /** Reads an ingredient, a tag or a sentence, in which a line break is only a space. */
 export const tokenize = remember((text) => readTokens(text.replaceAll('\n', ' ')));
+
+export function followsClosely(token: Token | undefined): boolean {
+  return token !== undefined && !token.standsApart && /^[-‐‑–'’]?$/.test(token.gap);
+}
