@@ -30,6 +30,7 @@ export interface Item {
 const LEADING_CLUTTER = /^(?:[\s.:*"'•·+&-]|(?:and|und|et|en|y) |\d{1,2}[.)] (?=\p{L}))+/iu;
 /** A vitamin's letter or a batch, but no E number. */
 const CODE = /^(?!e\d{3})[a-z](?:\d\w*)?$/;
+const LONGEST_SECOND_NAME = 6;
 const TRAILING_CLUTTER = ' .,;:-"…•·●▪、|/!?';
 
 export function trimItem(item: string): string {
@@ -109,6 +110,22 @@ function cutAfterShares(piece: Piece): Piece[] {
   );
 }
 
+/** "Duck (60%) and rice (30%)" are two, unlike "fish (4%) and fish derivatives (cod)". */
+function cutPair(piece: Piece, index: number, pieces: Piece[]): Piece[] {
+  const nextLine = piece.mark === 'line' ? (pieces[index + 1]?.words ?? []) : [];
+  return cutPiece(piece, (word, at, words) => {
+    if (!hasRole(word, 'and') || !/[)\]]$/.test(word.gap)) return false;
+    const second = [...words.slice(at + 1, at + 1 + LONGEST_SECOND_NAME), ...nextLine].slice(
+      0,
+      LONGEST_SECOND_NAME,
+    );
+    const isSequel = nameOf(second)
+      .flatMap(termsOf)
+      .some((id) => isWithin(id, 'by-products'));
+    return !isSequel && second.some(({ isInBrackets }) => isInBrackets);
+  });
+}
+
 /** As at the start of "Boneless, skinless turkey". */
 function isOnlyAnAdjective([word, more]: Word[]): boolean {
   return (
@@ -118,7 +135,9 @@ function isOnlyAnAdjective([word, more]: Word[]): boolean {
 
 /** Joins the pieces of each name that wraps to the next line or holds a dash. */
 function splitNames(list: Piece[]): Piece[][] {
-  const pieces = list.flatMap(list.length === 1 ? cutUnmarkedList : cutAfterShares);
+  const pieces = list
+    .flatMap(list.length === 1 ? cutUnmarkedList : cutAfterShares)
+    .flatMap(cutPair);
   const separators = separatorsOf(pieces);
   return splitIntoRuns(pieces, (last, next) => {
     if (last.mark !== 'line') return !separators.includes(last.mark);

@@ -22,10 +22,11 @@ function countMembers(id: string, [first, ...others]: Piece[]): number {
   if (!first) return 0;
   const termsIn = ({ words }: Piece) => words.flatMap(termsOf);
   if (hasStray(first, /[([]/)) {
-    const outsider = others.findIndex(
-      (piece) => !termsIn(piece).some((term) => isWithin(term, id)),
-    );
-    return outsider + 1;
+    const isMember = (piece: Piece, at: number) => {
+      const endsWrappedName = (others[at - 1] ?? first).mark === 'line';
+      return endsWrappedName || termsIn(piece).some((term) => isWithin(term, id));
+    };
+    return others.findIndex((piece, at) => !isMember(piece, at)) + 1;
   }
   const closing = others.findIndex((piece) => hasStray(piece, /[)\]]/));
   const holdsFood = others

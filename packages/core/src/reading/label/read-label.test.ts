@@ -111,6 +111,8 @@ describe('the ingredient list', () => {
     ['Riz, peau de raison séchée', 'Riz|peau de raison séchée'],
     ['Tuna (30%) crab (2%), rice. With antioxidants.', 'Tuna (30%)|crab (2%)|rice'],
     ['Lamb, rice.\nE671 (vitamin D3) 900 IU, E6 (zinc) 60 mg', 'Lamb|rice'],
+    ['Duck (60%) and rice (30%)', 'Duck (60%)|rice (30%)'],
+    ['Fish (4%) and fish derivatives (cod)', 'Fish (4%) and fish derivatives (cod)'],
     ['Beef Cheek', 'Beef Cheek'],
     ['lamb * rice * milk * peas', 'lamb|rice|milk|peas'],
     ['No added preservatives IngredientsWheat Starch, Glycerin', 'Wheat Starch|Glycerin'],
@@ -154,6 +156,10 @@ describe('the ingredient list', () => {
     ['Duck 80%. sweet\npotato, salt', 'Duck 80%|sweet potato|salt'],
     ['Oats, Emulsifiers: E471, E481', 'Oats|E471|E481'],
     ['Kalb, Salz\nUnter Schutzatmosphäre verpackt', 'Kalb|Salz'],
+    [
+      'Duck, vitamins (Vitamin E\nSupplement, Biotin, Salt',
+      'Duck|vitamins (Vitamin E Supplement, Biotin)|Salt',
+    ],
     ['Pasteurized Milk, Rice', 'Pasteurized Milk|Rice'],
   ])('of the photographed %j is repaired to %s', (list, ingredients) => {
     const product = readLabel(`INGREDIENTS: ${list}.`, { fromPhoto: true });

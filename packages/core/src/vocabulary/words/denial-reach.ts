@@ -1,6 +1,6 @@
 import { DENYING_WITH_AND, type Role } from '../terms/grammar';
 import { isFood, termOf } from '../terms/terms';
-import { isPart, namesFood, namesTerm, termsOf } from './reading';
+import { isPart, namesTerm, termsOf } from './reading';
 import { followsClosely, hasRole, isAmount, isLink, isUnderstood, type Token } from './tokens';
 
 /** One of the things in "no wheat, soy or corn". */
