@@ -9,7 +9,8 @@ const answer = (page, food, pets) =>
     .getByRole('group', { name: pets, exact: true });
 
 async function openKitchen(page) {
-  await page.goto('/kitchen');
+  await page.getByRole('tab', { name: 'Scan' }).click();
+  await page.getByRole('button', { name: 'Can they eat this?' }).click();
   await expect(page.getByLabel('Kitchen food')).toBeVisible();
 }
 

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Carrot from 'lucide-react-native/icons/carrot';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { usePets } from '../../hooks/use-records';
-import { Button } from '../../ui/button';
+import { KITCHEN_TITLE } from '../../text/kitchen';
+import { Button, IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
 import { Scanner } from './scanner';
@@ -15,17 +17,24 @@ export function ScanScreen() {
   const pets = usePets();
   const { gated } = useProGate();
 
-  const saved = (
-    <Button
-      label="Saved"
-      spokenLabel="Saved scans"
-      icon={Bookmark}
-      variant="plain"
-      onPress={() => navigation.navigate('SavedScans')}
-    />
+  const actions = (
+    <>
+      <IconButton
+        label={KITCHEN_TITLE}
+        icon={Carrot}
+        onPress={() => navigation.navigate('Kitchen')}
+      />
+      <Button
+        label="Saved"
+        spokenLabel="Saved scans"
+        icon={Bookmark}
+        variant="plain"
+        onPress={() => navigation.navigate('SavedScans')}
+      />
+    </>
   );
   return (
-    <Screen title="Scan" actions={saved} scrolls={false}>
+    <Screen title="Scan" actions={actions} scrolls={false}>
       <Loaded query={pets}>
         {({ length }) =>
           length > 0 ? (
