@@ -4,7 +4,7 @@ import { generateSW } from 'workbox-build';
 const [exportDir = 'dist'] = process.argv.slice(2);
 
 /** Many megabytes each, so they are kept once used and never fetched ahead. */
-const ENGINES = ['**/onnxruntime-web/**', '**/canvaskit-wasm/**'];
+const ENGINES = ['**/litert_*.wasm', '**/canvaskit-wasm/**'];
 
 await generateSW({
   swDest: join(exportDir, 'service-worker.js'),

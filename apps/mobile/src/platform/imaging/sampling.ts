@@ -5,7 +5,7 @@ import { CHANNELS, type Picture } from './picture';
 
 /** A model's input or output: planes of values, one after another, each row by row. */
 export interface Planes extends Size {
-  data: Float32Array;
+  data: Float32Array<ArrayBuffer>;
 }
 
 /** Where in the picture one column of a sample starts, and how far it moves for each row. */
@@ -23,24 +23,29 @@ export interface Sampler extends Size {
 
 const COLOURS = 3;
 
+/** Of all four bytes at once: the bits that both have, and half of those that only one has. */
+function meanColour(first = 0, second = 0): number {
+  return (first & second) + (((first ^ second) >>> 1) & 0x7f7f7f7f);
+}
+
 function halve({ data, width, height }: Picture): Picture {
   const half = { width: width >> 1, height: height >> 1 };
-  const halved = new Uint8ClampedArray(half.width * half.height * CHANNELS);
-  const pairAt = (offset: number) => (data[offset] ?? 0) + (data[offset + CHANNELS] ?? 0);
+  const pixels = new Uint32Array(data.buffer, data.byteOffset, width * height);
+  const halved = new Uint32Array(half.width * half.height);
   for (let y = 0; y < half.height; y++) {
     for (let x = 0; x < half.width; x++) {
-      for (let colour = 0; colour < COLOURS; colour++) {
-        const source = 2 * (y * width + x) * CHANNELS + colour;
-        halved[(y * half.width + x) * CHANNELS + colour] =
-          (pairAt(source) + pairAt(source + width * CHANNELS)) / 4;
-      }
+      const above = 2 * (y * width + x);
+      halved[y * half.width + x] = meanColour(
+        meanColour(pixels[above], pixels[above + 1]),
+        meanColour(pixels[above + width], pixels[above + width + 1]),
+      );
     }
   }
-  return { ...half, data: halved };
+  return { ...half, data: new Uint8ClampedArray(halved.buffer) };
 }
 
 function toLevel(value: number): number {
-  return value / 127.5 - 1;
+  return value * (2 / 255) - 1;
 }
 
 function blend(from = 0, to = 0, share: number): number {
@@ -66,13 +71,15 @@ function sampleInto(
   columns: Column[],
 ): void {
   const planeSize = planes.width * planes.height;
-  for (const [column, { top, step }] of columns.entries()) {
-    for (let row = 0; row < planes.height; row++) {
-      const x = (top.x + step.x * (row + 0.5)) / shrink - 0.5;
-      const y = (top.y + step.y * (row + 0.5)) / shrink - 0.5;
+  const samples = planes.data;
+  columns.forEach(({ top, step }, column) => {
+    const [stepX, stepY] = [step.x / shrink, step.y / shrink];
+    let x = top.x / shrink + stepX / 2 - 0.5;
+    let y = top.y / shrink + stepY / 2 - 0.5;
+    for (let at = column; at < planeSize; at += columns.length, x += stepX, y += stepY) {
       if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) continue;
-      const left = Math.floor(x);
-      const upper = Math.floor(y);
+      const left = x | 0;
+      const upper = y | 0;
       for (let colour = 0; colour < COLOURS; colour++) {
         const above = (upper * width + left) * CHANNELS + colour;
         const below = above + width * CHANNELS;
@@ -81,11 +88,10 @@ function sampleInto(
           blend(data[below], data[below + CHANNELS], x - left),
           y - upper,
         );
-        planes.data[(COLOURS - 1 - colour) * planeSize + row * planes.width + column] =
-          toLevel(value);
+        samples[(COLOURS - 1 - colour) * planeSize + at] = toLevel(value);
       }
     }
-  }
+  });
 }
 
 export function createSampler(picture: Picture): Sampler {

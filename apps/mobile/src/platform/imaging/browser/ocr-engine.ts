@@ -1,9 +1,12 @@
-import wasmAddress from 'onnxruntime-web/ort-wasm-simd-threaded.wasm';
+import { supportsFeature } from '@litertjs/core';
+import plainWasm from '@litertjs/core/wasm/litert_wasm_compat_internal.wasm';
+import fastWasm from '@litertjs/core/wasm/litert_wasm_internal.wasm';
 import pLimit from 'p-limit';
 import type { Ocr } from '../../../ports/imaging';
+import { findLines } from '../paddle/find-lines';
+import type { PartMapper } from '../paddle/map-print';
 import { readPicture } from '../paddle/read-picture';
-import { fitWithin, LONG_SIDE_PX } from '../photo-sizes';
-import { decodePicture, pixelsOf } from './canvas';
+import { pixelsOfPhoto } from './canvas';
 import { download } from './download';
 import type { OcrFiles } from './ocr-worker';
 import { startOcrWorker } from './ocr-worker-client';
@@ -11,17 +14,20 @@ import { startOcrWorker } from './ocr-worker-client';
 export type OcrEngine = Pick<Ocr, 'read'>;
 
 /** Each worker holds its own copy of the recogniser, so more would crowd a phone's memory. */
-const MAX_WORKERS = 3;
+const MAX_WORKERS = 4;
 
 /** copy-ocr-files.mjs fills /ocr. */
 async function downloadFiles(): Promise<OcrFiles> {
+  const runtime = (await supportsFeature('relaxedSimd'))
+    ? { wasm: fastWasm, script: '/ocr/litert_wasm_internal.js' }
+    : { wasm: plainWasm, script: '/ocr/litert_wasm_compat_internal.js' };
   const [wasm, detector, recogniser, dictionary] = await Promise.all([
-    download(wasmAddress),
+    download(runtime.wasm),
     download('/ocr/ch_PP-OCRv4_det_infer.onnx'),
     download('/ocr/ch_PP-OCRv4_rec_infer.onnx'),
     download('/ocr/ppocr_keys_v1.txt'),
   ]);
-  const runtimeAddress = new URL('/ocr/ort.wasm.bundle.min.mjs', window.location.href).href;
+  const runtimeAddress = new URL(runtime.script, window.location.href).href;
   return { runtimeAddress, wasm, detector, recogniser, dictionary };
 }
 
@@ -40,18 +46,18 @@ export async function startOcrEngine({ onStopped }: { onStopped: () => void }): 
     throw error;
   }
 
-  const read: Ocr['read'] = async ({ uri }, options) => {
+  const mapper: PartMapper = (part, half) => (workers[half] ?? leader).call('mapPart', part);
+  const read: Ocr['read'] = async (photo, options) => {
     options.signal.throwIfAborted();
-    const bitmap = await decodePicture(uri);
-    const picture = pixelsOf(bitmap, fitWithin(bitmap, LONG_SIDE_PX.reading));
-    bitmap.close();
+    const picture = await pixelsOfPhoto(photo);
     try {
-      await Promise.all(workers.map((worker) => worker.call('open', picture)));
-      const lines = await readPicture({
-        findLines: (angle) => leader.call('findLines', angle),
+      const opening = Promise.all(workers.map((worker) => worker.call('open', picture)));
+      const reading = readPicture({
+        findLines: (angle) => findLines(picture, mapper, angle),
         lineReaders: workers.map((worker) => (trace) => worker.call('readLine', trace)),
         ...options,
       });
+      const [lines] = await Promise.all([reading, opening]);
       return { width: picture.width, height: picture.height, lines };
     } catch (error) {
       if (options.signal.aborted) throw error;

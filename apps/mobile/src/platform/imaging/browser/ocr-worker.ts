@@ -1,10 +1,15 @@
-import type * as OnnxRuntime from 'onnxruntime-web/wasm';
+import { loadLiteRt } from '@litertjs/core';
+import pLimit from 'p-limit';
+import { detector } from '../network/detector';
+import { recogniser } from '../network/recogniser';
+import { readWeights } from '../network/weights';
 import { latinAlphabet } from '../paddle/decode';
-import { findLines } from '../paddle/find-lines';
+import { mapPart, type ViewPart } from '../paddle/map-print';
 import { type Reading, readLine, type Recogniser } from '../paddle/read-line';
 import type { Trace } from '../paddle/trace-lines';
 import type { Picture } from '../picture';
-import { createSampler, type Model, type Sampler } from '../sampling';
+import { createSampler, type Model, type Planes, type Sampler } from '../sampling';
+import { liteRtModel } from './litert-model';
 
 export interface OcrFiles {
   runtimeAddress: string;
@@ -17,7 +22,7 @@ export interface OcrFiles {
 export interface Tasks {
   load: { input: OcrFiles; output: void };
   open: { input: Picture; output: void };
-  findLines: { input: number; output: Trace[] };
+  mapPart: { input: ViewPart; output: Planes };
   readLine: { input: Trace; output: Reading };
 }
 export interface Request<Name extends keyof Tasks> {
@@ -33,38 +38,24 @@ type Handlers = {
   ) => Tasks[Name]['output'] | Promise<Tasks[Name]['output']>;
 };
 
-async function openModel(
-  { InferenceSession, Tensor }: typeof OnnxRuntime,
-  file: Blob,
-): Promise<Model> {
-  const session = await InferenceSession.create(await file.arrayBuffer());
-  return async ({ data, width, height }) => {
-    const [output] = Object.values(
-      await session.run({ x: new Tensor(data, [1, 3, height, width]) }),
-    );
-    if (!(output?.data instanceof Float32Array)) throw new Error('The model gave no likelihoods');
-    const [rows = 0, columns = 0] = output.dims.slice(-2);
-    return { data: output.data, width: columns, height: rows };
-  };
+const BLANK_STRIP: Planes = { data: new Float32Array(3 * 256 * 32), width: 256, height: 32 };
+
+async function weightsIn(file: Blob) {
+  return readWeights(new Uint8Array(await file.arrayBuffer()));
 }
 
 async function loadModels(files: OcrFiles): Promise<{ detect: Model; recogniser: Recogniser }> {
-  const runtime = (await import(/* @metro-ignore */ files.runtimeAddress)) as typeof OnnxRuntime;
-  // Whole lines in separate workers use the cores better than the runtime's own threads do.
-  runtime.env.wasm.numThreads = 1;
-  runtime.env.wasm.wasmBinary = await files.wasm.arrayBuffer();
-  runtime.env.logLevel = 'error';
+  // Emscripten's settings. Left alone, it would look for its code beside this worker, and log each run.
+  const Module = { wasmBinary: await files.wasm.arrayBuffer(), printErr: () => undefined };
+  Object.assign(self, { Module });
+  await loadLiteRt(files.runtimeAddress);
 
-  // Opened on first use, since only one of the workers ever detects.
-  let detector: Model | undefined;
+  const { alphabet, classes } = latinAlphabet(await files.dictionary.text());
   return {
-    async detect(input) {
-      detector ??= await openModel(runtime, files.detector);
-      return detector(input);
-    },
+    detect: liteRtModel(detector(await weightsIn(files.detector))),
     recogniser: {
-      model: await openModel(runtime, files.recogniser),
-      alphabet: latinAlphabet(await files.dictionary.text()),
+      model: liteRtModel(recogniser(await weightsIn(files.recogniser), classes)),
+      alphabet,
     },
   };
 }
@@ -75,11 +66,14 @@ let sampler: Sampler;
 const handlers: Handlers = {
   async load(files) {
     models = await loadModels(files);
+    // A browser optimises code only once it has run, which is better done before the first photo.
+    await models.detect(BLANK_STRIP);
+    await models.recogniser.model(BLANK_STRIP);
   },
   open(picture) {
     sampler = createSampler(picture);
   },
-  findLines: (angle) => findLines(sampler, models.detect, angle),
+  mapPart: (part) => mapPart(sampler, models.detect, part),
   readLine: (trace) => readLine(sampler, models.recogniser, trace),
 };
 
@@ -94,6 +88,8 @@ async function answer<Name extends keyof Tasks>({
   }
 }
 
+const inTurn = pLimit(1);
+
 self.onmessage = async ({ data, ports }: MessageEvent<Request<keyof Tasks>>) => {
-  ports[0]?.postMessage(await answer(data));
+  ports[0]?.postMessage(await inTurn(() => answer(data)));
 };

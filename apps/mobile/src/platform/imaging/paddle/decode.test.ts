@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { decodeWords, latinAlphabet } from './decode';
 
-const DICTIONARY = [...'egl1,，(（猫'];
-const CLASSES = ['blank', ...DICTIONARY, ' '];
+const DICTIONARY = [...'egl猫1.,，(（'];
+const { alphabet, classes } = latinAlphabet(DICTIONARY.join('\r\n'));
+const CLASSES = classes.map((index) => ['blank', ...DICTIONARY, ' '].at(index));
 
 /** Each step lists its likelihoods. The blank gets the rest. */
 function decode(...steps: Record<string, number>[]) {
@@ -15,7 +16,7 @@ function decode(...steps: Record<string, number>[]) {
     width: CLASSES.length,
     height: steps.length,
   };
-  return decodeWords(planes, latinAlphabet(DICTIONARY.join('\r\n')), [...steps.keys()])
+  return decodeWords(planes, alphabet, [...steps.keys()])
     .map((word) => word.map(({ character }) => character).join(''))
     .join(' ');
 }
@@ -28,6 +29,8 @@ test.each([
   ],
   ['a faint letter between blanks is kept', 'leg', [{ l: 1 }, {}, { e: 0.05 }, {}, { g: 1 }]],
   ['a faint echo beside a letter is not', 'e', [{ l: 0.05 }, { e: 1 }]],
+  ['a stop that may well be a comma is one', 'e,', [{ e: 1 }, { '.': 0.5, ',': 0.2 }]],
+  ['a plain stop is not', 'e.', [{ e: 1 }, { '.': 0.7, ',': 0.1 }]],
   ['a faint digit is not', 'e', [{ e: 1 }, {}, { 1: 0.05 }]],
   ['a faint space parts words', 'e g', [{ e: 1 }, { ' ': 0.02 }, { ' ': 0.02 }, { g: 1 }]],
   [
@@ -35,8 +38,11 @@ test.each([
     '(e,',
     [{ '（': 0.9 }, { e: 1 }, { '，': 0.015, ',': 0.015 }],
   ],
-  ['another script gives way to Latin', 'e', [{ 猫: 0.7, e: 0.2 }]],
   ['blanks and spaces alone are no text', '', [{}, { ' ': 0.9, l: 0.05 }, {}]],
 ])('%s', (_title, text, steps) => {
   expect(decode(...steps)).toBe(text);
+});
+
+test('the classes of other scripts are left out', () => {
+  expect(CLASSES).toEqual(['blank', ...'egl1.,，(（ ']);
 });

@@ -14,9 +14,12 @@ export interface Letter {
 export type Alphabet = Map<string, number[]>;
 
 const BLANK_CLASS = 0;
+const SPACE_CLASS = -1;
 const LABEL_CHARACTER = /^[\p{Script=Latin}\d!%&'()*+,\-./:;<=>@[\]°®·•–—’μ≤≥]$/u;
 /** The model often chooses the punctuation of Chinese print. Normalising covers the rest of it. */
 const LOOK_ALIKES: Record<string, string> = { '、': ',', '。': '.', '【': '[', '】': ']' };
+const WITHOUT_TAIL: Record<string, string> = { ',': '.', ';': ':' };
+const TAIL_BIAS = 3;
 
 /**
  * In close-set Latin print the model leans far towards "blank", so the usual rule, that the
@@ -25,15 +28,25 @@ const LOOK_ALIKES: Record<string, string> = { '、': ',', '。': '.', '【': '['
  */
 const MIN_LIKELIHOOD = { letter: 0.02, suspect: 0.09, space: 0.03 };
 
-/** The dictionary has one character a line, for the classes between the blank and the space. */
-export function latinAlphabet(dictionary: string): Alphabet {
+/**
+ * The dictionary has one character a line, for the classes between the blank and the space.
+ * `classes` are those to keep, and the alphabet goes by their places among them.
+ */
+export function latinAlphabet(dictionary: string): { alphabet: Alphabet; classes: number[] } {
   const alphabet: Alphabet = new Map();
+  const classes = [BLANK_CLASS];
   dictionary.split(/\r?\n/).forEach((entry, line) => {
     const character = LOOK_ALIKES[entry] ?? entry.normalize('NFKC');
     if (!LABEL_CHARACTER.test(character)) return;
-    alphabet.set(character, [...(alphabet.get(character) ?? []), line + 1]);
+    alphabet.set(character, [...(alphabet.get(character) ?? []), classes.length]);
+    classes.push(line + 1);
   });
-  return alphabet;
+  return { alphabet, classes: [...classes, SPACE_CLASS] };
+}
+
+/** Blur takes a mark's tail far more often than it adds one, and a stop can end a list early. */
+function biasTo(character: string, rival: string): number {
+  return WITHOUT_TAIL[character] === rival ? TAIL_BIAS : 1;
 }
 
 function likeliest(row: Float32Array, alphabet: Alphabet, station: number): Letter {
@@ -41,9 +54,10 @@ function likeliest(row: Float32Array, alphabet: Alphabet, station: number): Lett
   const isBlank = (row[BLANK_CLASS] ?? 0) > 1 - MIN_LIKELIHOOD.letter;
   for (const [character, classes] of isBlank ? [] : alphabet) {
     const likelihood = classes.reduce((total, index) => total + (row[index] ?? 0), 0);
-    if (likelihood > best.likelihood) best = { character, likelihood };
+    const odds = biasTo(character, best.character) / biasTo(best.character, character);
+    if (odds * likelihood > best.likelihood) best = { character, likelihood };
   }
-  const spaceLikelihood = row.at(-1) ?? 0;
+  const spaceLikelihood = row.at(SPACE_CLASS) ?? 0;
   const printed = Math.max(best.likelihood, 1 - (row[BLANK_CLASS] ?? 0) - spaceLikelihood);
   return { ...best, clarity: best.likelihood / printed, spaceLikelihood, station };
 }

@@ -4,34 +4,40 @@ import { expect, test, vi } from 'vitest';
 import { BLACK, drawPicture, WHITE } from '../../../../test/drawn-picture';
 import { createSampler } from '../sampling';
 import { findLines } from './find-lines';
+import { mapPart } from './map-print';
 
 /** With a detector that takes all that is dark for print. */
 async function find(isInk: (x: number, y: number) => boolean) {
-  const detect = vi.fn(async ({ data, width, height }) => ({
+  const detect = async ({ data, width, height }) => ({
     data: data.subarray(0, width * height).map((value) => Number(value < 0)),
     width,
     height,
-  }));
+  });
   const picture = drawPicture(160, 160, (x, y) => (isInk(x + 0.5, y + 0.5) ? BLACK : WHITE));
-  return {
-    traces: await findLines(createSampler(picture), detect, 0),
-    looks: detect.mock.calls.length,
-  };
+  const sampler = createSampler(picture);
+  const mapper = vi.fn((part) => mapPart(sampler, detect, part));
+  const traces = await findLines(picture, mapper, 0);
+  return { traces, looks: new Set(mapper.mock.calls.map(([{ view }]) => view)).size };
 }
 
 test('level print of a good size takes one look', async () => {
   const { traces, looks } = await find(
-    (x, y) => x > 20 && x < 140 && y > 20 && y < 80 && y % 20 < 6,
+    (x, y) => x > 20 && x < 140 && y > 20 && y < 80 && y % 20 < 4,
   );
-  expect(traces.map(({ path }) => Math.round(path[0].y))).toEqual([23, 43, 63]);
+  expect(traces.map(({ path }) => Math.round(path[0].y))).toEqual([22, 42, 62]);
   expect(looks).toBe(1);
 });
 
-test('tiny print gets a closer look', async () => {
-  const { traces, looks } = await find((x, y) => x > 20 && x < 80 && y > 20 && y < 22);
-  expect(traces).toMatchObject([{ thickness: expect.closeTo(2, 0) }]);
-  expect(looks).toBe(2);
-});
+test.each([2, 8])(
+  'print %i pixels thick gets a second look at a better size',
+  async (thickness) => {
+    const { traces, looks } = await find(
+      (x, y) => x > 20 && x < 80 && y > 20 && y < 20 + thickness,
+    );
+    expect(traces).toMatchObject([{ thickness: expect.closeTo(thickness, 0) }]);
+    expect(looks).toBe(2);
+  },
+);
 
 test('a curved line is followed to its ends', async () => {
   const curve = (x) => 90 - (x - 80) ** 2 / 300;

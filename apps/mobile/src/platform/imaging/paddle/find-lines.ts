@@ -6,38 +6,21 @@ import {
   pathLength,
   type Point,
   rotate,
+  type Size,
 } from '@pfs/core/reading/photo/geometry';
 import { sum } from '@pfs/core/reading/photo/statistics';
-import type { Model, Sampler } from '../sampling';
+import { mapView, type PartMapper, toPicture, type View } from './map-print';
 import { isLong, type Trace, traceLines } from './trace-lines';
 
-/** A part of the picture, turned so that `angle` is level, and enlarged by `scale`. */
-interface View {
-  box: Box;
-  angle: number;
-  scale: number;
-}
-
-const DETECTOR_GRID_PX = 32;
-const GLANCE = { pixels: 500_000, maxScale: 2.5, maxTilt: 0.12, minThicknessPx: 5.5 };
+const GLANCE = { pixels: 500_000, maxScale: 2.5, maxTilt: 0.12 };
+/** Thinner traces break up, and the detector marks larger print too thin for its size. */
+const TRUSTED_THICKNESS_PX = { least: 5.5, most: 12 };
 const CLOSE_LOOK = { maxPixels: 1_600_000, thicknessPx: 9, marginInThicknesses: 12 };
 
-async function traceView({ sample }: Sampler, detect: Model, view: View): Promise<Trace[]> {
-  const { box, angle, scale } = view;
-  const toPicture = ({ x, y }: Point) =>
-    rotate({ x: box.x + x / scale, y: box.y + y / scale }, angle);
-  const onGrid = (length: number) =>
-    Math.ceil((length * scale) / DETECTOR_GRID_PX) * DETECTOR_GRID_PX;
-
-  const step = rotate({ x: 0, y: 1 / scale }, angle);
-  const columns = Array.from({ length: onGrid(box.width) }, (_, column) => ({
-    top: toPicture({ x: column + 0.5, y: 0 }),
-    step,
-  }));
-  const likelihoods = await detect(sample(columns, onGrid(box.height), 1 / scale));
-  return traceLines(likelihoods).map(({ path, thickness }) => ({
-    path: mapPath(path, toPicture),
-    thickness: thickness / scale,
+async function traceView(view: View, mapper: PartMapper): Promise<Trace[]> {
+  return traceLines(await mapView(view, mapper)).map(({ path, thickness }) => ({
+    path: mapPath(path, (point) => toPicture(view, point)),
+    thickness: thickness / view.scale,
   }));
 }
 
@@ -57,20 +40,22 @@ function smallPrintThickness(traces: Trace[]): number {
   return thinnestFirst.find(({ path }) => (remaining -= pathLength(path)) <= 0)?.thickness ?? 0;
 }
 
-function wholeView({ width, height }: Sampler, angle: number): View {
+function wholeView({ width, height }: Size, angle: number): View {
   const corners = [0, width].flatMap((x) => [0, height].map((y) => ({ x, y })));
   const box = levelBox(corners, angle, 0);
   return { box, angle, scale: Math.min(GLANCE.maxScale, scaleToFill(box, GLANCE.pixels)) };
 }
 
-/** Null when the glance already showed the print level and large enough. */
+/** Null when the glance already showed the print level and at a good size. */
 function closerView(glance: View, traces: Trace[]): View | null {
   const lines = traces.filter(isLong);
   if (lines.length === 0) return null;
   const angle = mainAxis(lines.map(({ path }) => path));
   const thickness = smallPrintThickness(lines);
   const isLevel = Math.abs(Math.sin(angle - glance.angle)) <= GLANCE.maxTilt;
-  if (isLevel && thickness * glance.scale >= GLANCE.minThicknessPx) return null;
+  const seenPx = thickness * glance.scale;
+  const { least, most } = TRUSTED_THICKNESS_PX;
+  if (isLevel && seenPx >= least && seenPx <= most) return null;
 
   const print = traces.flatMap(({ path }) => path);
   const box = levelBox(print, angle, CLOSE_LOOK.marginInThicknesses * thickness);
@@ -82,12 +67,16 @@ function closerView(glance: View, traces: Trace[]): View | null {
 }
 
 /**
- * Glances at a small copy of the picture, expecting print at `angle`. Only print that proves tilted
- * or tiny costs a second, closer look.
+ * Glances at a small copy of the picture, expecting print at `angle`. Only print that proves tilted,
+ * tiny or huge costs a second look.
  */
-export async function findLines(sampler: Sampler, detect: Model, angle: number): Promise<Trace[]> {
-  const glance = wholeView(sampler, angle);
-  const traces = await traceView(sampler, detect, glance);
+export async function findLines(
+  picture: Size,
+  mapper: PartMapper,
+  angle: number,
+): Promise<Trace[]> {
+  const glance = wholeView(picture, angle);
+  const traces = await traceView(glance, mapper);
   const closer = closerView(glance, traces);
-  return closer ? traceView(sampler, detect, closer) : traces;
+  return closer ? traceView(closer, mapper) : traces;
 }

@@ -25,7 +25,7 @@ async function read(seen: [step: number, character: string][], likelihood = 1) {
     }
     return { data: new Float32Array(rows.flat()), width: CLASSES.length, height: rows.length };
   });
-  const { text } = await readLine(sampler, { model, alphabet: latinAlphabet('a\nb\n,') }, TRACE);
+  const { text } = await readLine(sampler, { model, ...latinAlphabet('a\nb\n,') }, TRACE);
   return { text, stripWidths: model.mock.calls.map(([{ width }]) => width) };
 }
 

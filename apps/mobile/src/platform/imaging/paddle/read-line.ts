@@ -3,7 +3,7 @@ import { mean, sum } from '@pfs/core/reading/photo/statistics';
 import type { TextLine } from '@pfs/core/reading/photo/text-line';
 import type { Model, Sampler } from '../sampling';
 import { type Alphabet, decodeWords, type Letter } from './decode';
-import { fitToInk, stretchToStrokes } from './fit-strip';
+import { surveyLine } from './fit-strip';
 import { type Band, straighten } from './strip';
 import type { Trace } from './trace-lines';
 
@@ -19,8 +19,19 @@ export interface Reading extends TextLine {
 
 /** In thicknesses of the trace. */
 const SIZES = { band: 4.4, lineHeight: 2.7, before: 1.4, after: 1.7, ownMargin: 0.8 };
+/**
+ * The recogniser's time grows with a strip's area, so each stroke gets the room that it needs and
+ * no more: wide type is squeezed, and print that curves away round a tin is stretched.
+ */
+const STRIPS = {
+  low: { rows: 32, pxPerStroke: 12 },
+  tall: { rows: 48, pxPerStroke: 13.5 },
+  roomy: { rows: 48, pxPerStroke: 18 },
+};
+/** Print in a lower band is already blurred, and in a low strip its "a" passes for "o". */
+const TINY_PRINT_PX = 18;
 /** Faint but clear letters were squeezed too far, since bold or blurred strokes run together. */
-const SECOND_TRY = { maxLikelihood: 0.55, minClarity: 0.75, minLetters: 8, roominess: 1.35 };
+const SECOND_TRY = { maxLikelihood: 0.55, minClarity: 0.75, minLetters: 8 };
 
 function likelihoodsOf(words: Letter[][]): number[] {
   return words.flat().map(({ likelihood }) => likelihood);
@@ -30,21 +41,21 @@ function clarityOf(words: Letter[][]): number {
   return mean(words.flat().map(({ clarity }) => clarity));
 }
 
-async function readBand(sampler: Sampler, { model, alphabet }: Recogniser, band: Band) {
-  const stretchAt = stretchToStrokes(sampler, band);
-  const readWith = async (roominess: number) => {
-    const strip = straighten(sampler, band, (station) => roominess * stretchAt(station));
+async function readBand(sampler: Sampler, { model, alphabet }: Recogniser, generous: Band) {
+  const { band, strokesAt } = surveyLine(sampler, generous);
+  const readWith = async ({ rows, pxPerStroke }: typeof STRIPS.low) => {
+    const strip = straighten(sampler, band, rows, (station) => pxPerStroke * strokesAt(station));
     return decodeWords(await model(strip), alphabet, strip.stations);
   };
 
-  const tight = await readWith(1);
+  const tight = await readWith(band.height < TINY_PRINT_PX ? STRIPS.tall : STRIPS.low);
   const isCramped =
     tight.flat().length >= SECOND_TRY.minLetters &&
     mean(likelihoodsOf(tight)) <= SECOND_TRY.maxLikelihood &&
     clarityOf(tight) >= SECOND_TRY.minClarity;
   if (!isCramped) return tight;
 
-  const roomy = await readWith(SECOND_TRY.roominess);
+  const roomy = await readWith(STRIPS.roomy);
   return sum(likelihoodsOf(roomy)) > sum(likelihoodsOf(tight)) ? roomy : tight;
 }
 
@@ -63,7 +74,7 @@ export async function readLine(
   const height = SIZES.lineHeight * thickness;
   const before = SIZES.before * thickness;
   const path = slicePath(core, -before, pathLength(core) + SIZES.after * thickness, height);
-  const band = fitToInk(sampler, { path, height: SIZES.band * thickness });
+  const band = { path, height: SIZES.band * thickness };
 
   // The margins have room for a final comma, and so also for a letter of the next column.
   const ownReach = pathLength(core) / 2 + SIZES.ownMargin * thickness;

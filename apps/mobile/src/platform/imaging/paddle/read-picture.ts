@@ -12,7 +12,7 @@ import { isLong, type Trace } from './trace-lines';
 
 interface PictureJob {
   findLines: (angle: number) => Promise<Trace[]>;
-  /** They work side by side, each on one line at a time. */
+  /** They work side by side, and each takes its lines in turn. */
   lineReaders: ((trace: Trace) => Promise<Reading>)[];
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
@@ -25,7 +25,8 @@ interface Trial {
   clarity: number;
 }
 
-const TRIAL_LINES = 3;
+/** An even number, so that no reader waits. */
+const TRIAL_LINES = 4;
 /** The back of a sack has about 150. Beyond this, the shortest go unread. */
 const MAX_LINES = 400;
 /** A trace much taller than it is long is a scrap of a picture, or of print that runs upwards. */
@@ -70,7 +71,7 @@ async function tryDirection(job: PictureJob, traces: Trace[], angle: number): Pr
   return { readings, unread: longestFirst.slice(TRIAL_LINES, MAX_LINES), clarity };
 }
 
-async function surerOf(first: Trial, trySecond: () => Promise<Trial>): Promise<Trial> {
+async function surerOf<Tried extends Trial>(first: Tried, trySecond: () => Promise<Tried>) {
   if (first.clarity >= SURE_CLARITY) return first;
   const second = await trySecond();
   return second.clarity > first.clarity ? second : first;
@@ -81,20 +82,18 @@ async function tryAxis(job: PictureJob, traces: Trace[], axis: number): Promise<
   return surerOf(forwards, () => tryDirection(job, traces, axis + Math.PI));
 }
 
-/** Packs also carry print at right angles to the rest, which is tried on its own. */
-async function tryView(job: PictureJob, angle: number): Promise<Trial> {
+async function tryView(job: PictureJob, angle: number) {
   const traces = (await job.findLines(angle)).filter((trace) => effortOf(trace) >= MIN_EFFORT);
   const axis = mainAxis(traces.filter(isLong).map(({ path }) => path));
   const along = traces.filter(({ path }) => runsAlong(path, axis));
   const across = traces.filter((trace) => isLong(trace) && !runsAlong(trace.path, axis));
+  return { ...(await tryAxis(job, along, axis)), axis, across };
+}
 
-  const main = await tryAxis(job, along, axis);
-  const side = await tryAxis(job, across, axis - QUARTER_TURN);
-  return {
-    readings: [...main.readings, ...side.readings],
-    unread: [...main.unread, ...side.unread],
-    clarity: main.clarity,
-  };
+/** Packs also carry print at right angles to the rest, which is tried on its own. */
+async function readSidePrint(job: PictureJob, traces: Trace[], axis: number): Promise<Reading[]> {
+  const { readings, unread } = await tryAxis(job, traces, axis);
+  return [...readings, ...(await readAll(job, unread))];
 }
 
 /** A long line stays however badly it was read, so that the label reader sees that it is garbled. */
@@ -104,16 +103,17 @@ function isNoise({ text, clarity }: Reading): boolean {
 
 /** Reads every line of print, whichever way up the picture is. */
 export async function readPicture(job: PictureJob): Promise<TextLine[]> {
-  const { readings, unread } = await surerOf(await tryView(job, 0), () =>
-    tryView(job, QUARTER_TURN),
-  );
+  const main = await surerOf(await tryView(job, 0), () => tryView(job, QUARTER_TURN));
 
-  const effort = sum(unread.map(effortOf));
+  const effort = sum(main.unread.map(effortOf));
   let progress = PROGRESS_AFTER_TRIAL;
   job.onProgress(progress);
-  const rest = await readAll(job, unread, (trace) => {
-    progress += ((1 - PROGRESS_AFTER_TRIAL) * effortOf(trace)) / effort;
-    job.onProgress(Math.min(1, progress));
-  });
-  return [...readings, ...rest].filter((reading) => !isNoise(reading));
+  const rest = await Promise.all([
+    readAll(job, main.unread, (trace) => {
+      progress += ((1 - PROGRESS_AFTER_TRIAL) * effortOf(trace)) / effort;
+      job.onProgress(Math.min(1, progress));
+    }),
+    readSidePrint(job, main.across, main.axis - QUARTER_TURN),
+  ]);
+  return [...main.readings, ...rest.flat()].filter((reading) => !isNoise(reading));
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { BLACK, drawPicture, WHITE } from '../../../../test/drawn-picture';
 import { createSampler } from '../sampling';
-import { fitToInk, stretchToStrokes } from './fit-strip';
+import { surveyLine } from './fit-strip';
 import { rowOf, straighten } from './strip';
 
 const BAND = {
@@ -19,16 +19,19 @@ function strokes({ pitch = 12, top = 34, bottom = 62, ink = BLACK, ground = WHIT
 }
 
 test('white on orange gives the same strip as black on white', () => {
-  const stripOf = (colours) => straighten(strokes(colours), BAND, () => 1);
-  const plain = rowOf(stripOf({}), 24);
+  const stripOf = (colours) => straighten(strokes(colours), BAND, 48, () => 1);
+  const plain = [...rowOf(stripOf({}), 24)];
   expect(plain[1]).toBeLessThan(plain[8]);
-  expect(rowOf(stripOf({ ink: WHITE, ground: [255, 130, 0] }), 24)).toEqual(
+  expect([...rowOf(stripOf({ ink: WHITE, ground: [255, 130, 0] }), 24)]).toEqual(
     plain.map((value) => expect.closeTo(value)),
   );
 });
 
 test('a band is fitted round its ink, with more room below for commas', () => {
-  const { path, height } = fitToInk(strokes({ top: 30, bottom: 70 }), { ...BAND, height: 90 });
+  const { path, height } = surveyLine(strokes({ top: 30, bottom: 70 }), {
+    ...BAND,
+    height: 90,
+  }).band;
   const above = 30 - (path[0].y - height / 2);
   const below = path[0].y + height / 2 - 70;
   expect(above).toBeGreaterThan(2);
@@ -36,11 +39,13 @@ test('a band is fitted round its ink, with more room below for commas', () => {
   expect(height).toBeLessThan(60);
 });
 
-test('wide type is squeezed and condensed type stretched, to the same room for a stroke', () => {
-  const stretchOf = (pitch) => stretchToStrokes(strokes({ pitch }), BAND)(200);
-  expect(stretchOf(18)).toBeLessThan(1);
-  expect(stretchOf(9) / stretchOf(18)).toBeCloseTo(2, 1);
-});
+test.each([9, 14])(
+  'strokes %i pixels apart are counted, so that each gets the same room',
+  (pitch) => {
+    const { strokesAt } = surveyLine(strokes({ pitch }), { ...BAND, height: 64 });
+    expect(1 / strokesAt(200)).toBeCloseTo(pitch, 0);
+  },
+);
 
 test('letters that touch the edge of the picture are not drawn out beyond it', () => {
   const atTop = {
@@ -50,6 +55,6 @@ test('letters that touch the edge of the picture are not drawn out beyond it', (
     ],
     height: 48,
   };
-  const strip = straighten(strokes({ top: 0, bottom: 28 }), atTop, () => 1);
+  const strip = straighten(strokes({ top: 0, bottom: 28 }), atTop, 48, () => 1);
   expect(new Set(rowOf(strip, 5)).size).toBe(1);
 });

@@ -10,7 +10,7 @@ import {
   type Point,
   rotate,
 } from '@pfs/core/reading/photo/geometry';
-import { leastBy, mean, median, sum } from '@pfs/core/reading/photo/statistics';
+import { leastBy, mean, median } from '@pfs/core/reading/photo/statistics';
 import type { Planes } from '../sampling';
 
 /** The core of a line of print, which the detector marks thinner and shorter than its letters. */
@@ -55,13 +55,18 @@ function findRegions({ data, width }: Planes): Point[][] {
 }
 
 function spreadOf(points: Point[]) {
-  const centre = { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) };
-  return {
-    centre,
-    xx: sum(points.map(({ x }) => (x - centre.x) ** 2)),
-    yy: sum(points.map(({ y }) => (y - centre.y) ** 2)),
-    xy: sum(points.map(({ x, y }) => (x - centre.x) * (y - centre.y))),
-  };
+  const centre = { x: 0, y: 0 };
+  for (const { x, y } of points) {
+    centre.x += x / points.length;
+    centre.y += y / points.length;
+  }
+  const spread = { centre, xx: 0, yy: 0, xy: 0 };
+  for (const { x, y } of points) {
+    spread.xx += (x - centre.x) * (x - centre.x);
+    spread.yy += (y - centre.y) * (y - centre.y);
+    spread.xy += (x - centre.x) * (y - centre.y);
+  }
+  return spread;
 }
 
 function longAxis(region: Point[]): number {

@@ -1,0 +1,4 @@
+declare module '@litertjs/core/wasm/*.wasm' {
+  const address: string;
+  export default address;
+}

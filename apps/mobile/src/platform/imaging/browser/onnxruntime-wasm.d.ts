@@ -1,4 +1,0 @@
-declare module 'onnxruntime-web/ort-wasm-simd-threaded.wasm' {
-  const address: string;
-  export default address;
-}
