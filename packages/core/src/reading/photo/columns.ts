@@ -7,7 +7,7 @@ const ALIGNED_WITHIN = 0.5;
 const STRAIGHT_WITHIN = 0.25;
 const RULED_WITHIN = 0.17;
 const NARROW_GUTTER = 1.2;
-const NEXT_ROW = { nearest: 0.5, furthest: 3 };
+const NEXT_ROW = { nearest: 0.5, adjacent: 1.7, furthest: 3 };
 
 /**
  * How strongly the space before a word speaks for a gutter. A wrong cut takes words out of their
@@ -90,11 +90,14 @@ function followEdge(page: Page, start: Point, height: number, direction: 1 | -1)
     markRow(nextRow(page.runs, from, height, direction), from.x, height, page);
   const marked: (Word | null)[] = [];
   let sureCount = 0;
-  let mark = markAfter(start);
+  let from = start;
+  let mark = markAfter(from);
   while (mark !== null && mark !== 'crossed') {
+    if (Math.abs(mark.y - from.y) > NEXT_ROW.adjacent * height) marked.push(null);
     marked.push(mark.word);
     if (mark.word && page.evidenceOf(mark.word) >= EVIDENCE.wideSpace) sureCount = marked.length;
-    mark = markAfter(mark);
+    from = mark;
+    mark = markAfter(from);
   }
   // Past its last sure word, the edge may have strayed by chance into a wider or a ragged paragraph.
   const unsure = marked.slice(sureCount);
@@ -102,7 +105,7 @@ function followEdge(page: Page, start: Point, height: number, direction: 1 | -1)
     mark === 'crossed' || (!unsure[0] && unsure.filter(Boolean).length < MIN_RUNS_IN_COLUMN);
   return {
     words: (hasStrayed ? marked.slice(0, sureCount) : marked).filter((word) => word !== null),
-    endsAtWholeLine: mark === 'crossed',
+    endsAtWholeLine: mark === 'crossed' || unsure.some(Boolean),
   };
 }
 
@@ -118,8 +121,11 @@ function evidenceInLine(words: Word[], height: number, { evidenceOf }: Page): nu
 }
 
 /** A gutter no wider than a space shows only in how exactly its edge runs down a whole paragraph. */
-function isRuled(words: Word[], height: number): boolean {
-  return inLine(words, RULED_WITHIN * height).length >= MIN_RULED_ROWS;
+function isRuled(words: Word[], height: number, { evidenceOf }: Page): boolean {
+  const afterSpaces = inLine(words, RULED_WITHIN * height).filter(
+    (word) => evidenceOf(word) < EVIDENCE.plainGap,
+  );
+  return afterSpaces.length >= MIN_RULED_ROWS;
 }
 
 function columnThrough(page: Page, run: Run, word: Word): Word[] {
@@ -132,7 +138,7 @@ function columnThrough(page: Page, run: Run, word: Word): Word[] {
   // With whole lines above and below it, a short gap is glare or loose spacing in one paragraph.
   const isEnclosed = above.endsAtWholeLine && below.endsAtWholeLine;
   if (page.evidenceOf(word) < EVIDENCE.wideSpace)
-    return !isEnclosed && isRuled(words, run.height) ? words : [];
+    return !isEnclosed && isRuled(words, run.height, page) ? words : [];
   const needed = EVIDENCE.toCut + (isEnclosed ? EVIDENCE.plainGap : 0);
   if (evidenceInLine(words, run.height, page) < needed) {
     return !isEnclosed && afterGaps.length >= MIN_RUNS_IN_COLUMN ? afterGaps : [];

@@ -14,7 +14,7 @@ interface Margin {
 
 /** In line heights. */
 const KEEPS_WITHIN = 0.35;
-const MAX_LEAN = 0.2;
+const MAX_LEAN = 0.3;
 /** Any two rows are in line, so a leaning margin must explain more rows than an upright one. */
 const COST_OF_LEANING = 2;
 

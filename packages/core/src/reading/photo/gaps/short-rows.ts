@@ -18,6 +18,7 @@ const SPARE_ROOM = 1.5;
 const RAGGED_BY = 6;
 
 const FEWEST_ON_MARGIN = 3;
+const CENTRED_LEAD = 1.3;
 const JUSTIFIED = { rows: 6, stretch: 0.25, strayShare: 0.25 };
 /** Designers keep "4% lamb" and "(from fish)" on one row. */
 const FIRST_WORD = /^\([^)]{0,20}\)|^(?:[\d.,]+ ?% )?(?:\d,\d|[^\s,;])*[,;]?/;
@@ -67,7 +68,11 @@ export function gapsAtMargins(row: Run, setting: Setting): Gap[] {
     rows.length + rows.filter((other) => paragraph.includes(other)).length;
   const [left, middle] = [findMargin(column, 'left'), findMargin(column, 'middle')];
 
-  if (support(middle.rows) > support(left.rows) && middle.rows.length >= FEWEST_ON_MARGIN) {
+  // Justified rows are centred too, so it takes a clear lead.
+  if (
+    support(middle.rows) > CENTRED_LEAD * support(left.rows) &&
+    middle.rows.length >= FEWEST_ON_MARGIN
+  ) {
     const lost = 2 * middle.offsetOf(row);
     if (Math.abs(lost) < LEAST_LOSS * letter) return [];
     return [lost > 0 ? gapAtStart('hole', row, lost) : gapAtEnd('hole', row, -lost)];
