@@ -36,5 +36,6 @@ export function screenVisits(records) {
     { path: 'settings/delete-account', shows: /code to confirm|Couldn’t check/ },
     { path: 'export/pdf', shows: /Everything/ },
     { path: 'export/data', shows: /JSON/ },
+    { path: 'import', shows: /Choose a file/ },
   ];
 }

@@ -38,6 +38,7 @@ export type StackRoutes = {
   Reminders: undefined;
   VetReport: { petId?: string } | undefined;
   DataExport: undefined;
+  Import: undefined;
   VetForm: { vetId?: string } | undefined;
   /** `question`: it stands between the user and an answer. */
   Paywall: { for?: 'question' } | undefined;

@@ -6,6 +6,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ApiResult } from '../ports/api';
 import type { Unsubscribe } from '../ports/device';
 import type { Photo } from '../ports/imaging';
+import type { Files } from './files/files';
 import type { Fetched } from './photos/photos';
 import type { EarlierCopies } from './records/earlier-copies';
 
@@ -137,6 +138,7 @@ export interface HouseholdData {
   photos: Photos;
   sync: Sync;
   earlierCopies: EarlierCopies;
+  files: Files;
   /** Reports the record types and collection names that a write or a pull changed. */
   onChange: (listener: (topicNames: ReadonlySet<string>) => void) => Unsubscribe;
   close: () => Promise<void>;

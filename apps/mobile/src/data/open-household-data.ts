@@ -3,6 +3,7 @@ import type { Clock, Signal } from '../ports/device';
 import type { PhotoFolder, Storage, StorageOwner } from '../ports/storage';
 import { openHouseholdCopy, type HouseholdCopy } from './database/household-copy';
 import { createLocalStore } from './database/local-store';
+import { createFiles } from './files/files';
 import type { Announce, HouseholdData } from './household-data';
 import { createPhotos } from './photos/photos';
 import { openEarlierCopies } from './records/earlier-copies';
@@ -62,14 +63,12 @@ async function assemble(
     onChange,
     onOutboxChange: sync.onOutboxChange,
   });
-  const earlierCopies = await openEarlierCopies({
-    ...options,
-    local,
-    onChange() {
-      announce(EVERY_RECORD_TYPE);
-      return sync.onOutboxChange();
-    },
-  });
+  function onRecordsBrought(otherTopics: string[] = []): Promise<void> {
+    announce([...EVERY_RECORD_TYPE, ...otherTopics]);
+    return sync.onOutboxChange();
+  }
+  const earlierCopies = await openEarlierCopies({ ...options, local, onChange: onRecordsBrought });
+  const files = createFiles({ ...options, local, photos, onChange: onRecordsBrought });
 
   // Tidying can wait for the next time if the disk is full. Reading and syncing must not.
   await records.settleDeletes().catch(() => undefined);
@@ -89,6 +88,7 @@ async function assemble(
     photos,
     sync,
     earlierCopies,
+    files,
     onChange,
     close() {
       sync.stop();

@@ -1,8 +1,13 @@
 export interface ExportedFile {
   name: string;
-  mimeType: 'application/pdf' | 'application/json' | 'text/csv';
-  /** Text is written as UTF-8. */
-  content: string | Uint8Array;
+  mimeType: 'application/pdf' | 'application/json' | 'application/zip' | 'text/csv';
+  /** Text is written as UTF-8. A large file comes in pieces. */
+  content: string | Uint8Array | Uint8Array[];
+}
+
+export interface PickedFile {
+  sizeBytes: number;
+  read: () => Promise<Uint8Array>;
 }
 
 export interface FontFiles {
@@ -14,6 +19,8 @@ export interface Documents {
   delivery: 'share' | 'download';
   /** Opens the share sheet on a phone, and downloads the file in a browser. */
   deliver: (file: ExportedFile) => Promise<void>;
+  /** Null when the user cancels. */
+  pick: () => Promise<PickedFile | null>;
   /** The vet report's typeface, which ships with the app. */
   loadReportFonts: () => Promise<FontFiles>;
 }

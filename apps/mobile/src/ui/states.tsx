@@ -12,9 +12,10 @@ interface EmptyStateProps {
   title: string;
   detail?: string;
   action?: ButtonProps;
+  otherAction?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, detail, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, detail, action, otherAction }: EmptyStateProps) {
   const colors = useColors();
   return (
     <Column gap="lg" align="center" style={styles.centre}>
@@ -28,6 +29,7 @@ export function EmptyState({ icon, title, detail, action }: EmptyStateProps) {
         {detail ? <Note centered>{detail}</Note> : null}
       </Column>
       {action && <Button {...action} />}
+      {otherAction && <Button variant="plain" {...otherAction} />}
     </Column>
   );
 }

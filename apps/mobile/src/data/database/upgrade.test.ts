@@ -1,7 +1,7 @@
 import { lookUpProduct } from '@pfs/core/api/catalogue';
 import { syncRecords } from '@pfs/core/api/sync';
 import { labelOf } from '@pfs/core/reading/scan/label';
-import { exportedRecord } from '@pfs/core/sync/exported-record';
+import { exportedRecord } from '@pfs/core/sync/files/exported-record';
 import {
   RELEASED_EXPORT,
   releasedDeviceFile,

@@ -19,6 +19,9 @@ export interface Fetched {
 }
 
 export interface OwnedPhotos extends Photos {
+  isHeld: (photoId: string) => Promise<boolean>;
+  /** Keeps a photo under the id that it already has. */
+  put: PhotoFolder['write'];
   downloadAll: () => Promise<ApiResult<Fetched>>;
   /** A record reaches other members before its photo does, so a first try may find nothing. */
   retryMissed: () => Promise<void>;
@@ -86,6 +89,11 @@ export function createPhotos(options: PhotosOptions): OwnedPhotos {
     discard(photoId) {
       fresh.delete(photoId);
       return removeIfUnused([photoId]);
+    },
+    isHeld: async (photoId) => (await photoFolder.open(photoId)) !== null,
+    put(photoId, jpeg) {
+      fresh.add(photoId);
+      return photoFolder.write(photoId, jpeg);
     },
     downloadAll: async () => obtainAll(await photosOfHousehold(copy)),
     async retryMissed() {

@@ -9,9 +9,7 @@ import { queueEveryPhoto } from '../photos/upload-queue';
 import { STORAGE_FAILURE } from '../sync/server-link';
 import { listHeldDeletes, makeDeletesFinal } from './deletes';
 import { listRecords } from './read-records';
-import { findRecords, saveRecords, selectRecords, type LocalRecord } from './record-rows';
-
-const BATCH_SIZE = 1000;
+import { findRecords, saveRecords, recordsInBatches, type LocalRecord } from './record-rows';
 
 const KEY = 'household';
 const broughtAlong = { name: 'brought-along', schema: z.int() };
@@ -61,16 +59,7 @@ async function offer(rows: Rows, records: LocalRecord[]): Promise<void> {
 /** Deletes stay behind: the new household may hold the same pet, brought by someone else. */
 async function carry(from: Rows, to: Rows): Promise<void> {
   await makeDeletesFinal(from, await listHeldDeletes(from));
-  let last: LocalRecord | undefined;
-  do {
-    const batch = await selectRecords(
-      from,
-      'cells is not null and (type, id) > (?, ?) order by type, id limit ?',
-      [last?.type ?? '', last?.id ?? '', BATCH_SIZE],
-    );
-    await offer(to, batch);
-    last = batch.at(-1);
-  } while (last);
+  await recordsInBatches(from, { where: 'cells is not null' }, (batch) => offer(to, batch));
   await queueEveryPhoto(to);
 }
 

@@ -1,8 +1,7 @@
 import type { Rows } from '../database/household-copy';
 import type { NewerRecords } from '../household-data';
-import { saveRecords, selectRecords, type LocalRecord } from './record-rows';
+import { recordsInBatches, saveRecords } from './record-rows';
 
-const BATCH_SIZE = 500;
 const IS_NEWER = `readable <> 'whole' and cells is not null`;
 
 /** The app may have been updated since these rows came, and may now know where they belong. */
@@ -12,16 +11,8 @@ export async function indexNewerRecords({ query }: Rows): Promise<void> {
     [],
   );
   for (const { household } of copies) {
-    let last: LocalRecord | undefined;
-    do {
-      const batch = await selectRecords(
-        { query, household },
-        `${IS_NEWER} and (type, id) > (?, ?) order by type, id limit ?`,
-        [last?.type ?? '', last?.id ?? '', BATCH_SIZE],
-      );
-      await saveRecords({ query, household }, batch);
-      last = batch.at(-1);
-    } while (last);
+    const rows = { query, household };
+    await recordsInBatches(rows, { where: IS_NEWER }, (batch) => saveRecords(rows, batch));
   }
 }
 

@@ -14,7 +14,7 @@ import {
 } from './record-rows';
 
 /** A pet's records vanish with it at once, and return with it if the delete is undone. */
-const IS_VISIBLE = `deleted = 0 and (pet_id is null or pet_id not in (
+export const IS_VISIBLE = `deleted = 0 and (pet_id is null or pet_id not in (
   select id from records where household = ?1 and type = 'pet' and deleted <> 0))`;
 
 const SCAN_IS_FOR_PET = `cells ->> ('$."pet:' || ? || '"[1]') is not null`;

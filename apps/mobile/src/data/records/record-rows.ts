@@ -108,3 +108,21 @@ export async function saveRecords(
     [household, JSON.stringify(records.map(toColumns))],
   );
 }
+
+/** For work on more records than should be in memory at once. */
+export async function recordsInBatches(
+  rows: Rows,
+  { where, size = 500 }: { where: string; size?: number },
+  work: (batch: LocalRecord[]) => unknown,
+): Promise<void> {
+  let last: RecordKey | undefined = { type: '', id: '' };
+  while (last) {
+    const batch = await selectRecords(
+      rows,
+      `${where} and (type, id) > (?, ?) order by type, id limit ?`,
+      [last.type, last.id, size],
+    );
+    if (batch.length > 0) await work(batch);
+    last = batch.at(-1);
+  }
+}

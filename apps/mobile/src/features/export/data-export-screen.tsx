@@ -1,4 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileBraces from 'lucide-react-native/icons/file-braces';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
@@ -7,19 +8,33 @@ import { useData } from '../../hooks/use-data';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
 import { useProfile } from '../../hooks/use-session';
+import { countOf } from '../../text/grammar';
 import { Icon } from '../../ui/icon';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Note, Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { everythingAsJson, recordsAsCsv, type ExportSource } from './data-files';
+import {
+  everythingAsJson,
+  everythingWithPhotos,
+  recordsAsCsv,
+  type ExportSource,
+} from './data-files';
 import { EXPORT_FAILED, useExport } from './use-export';
 
 const FILES = [
   {
+    title: 'Everything, with photos',
+    detail: 'One file, to keep or to import on another phone',
+    icon: FileArchive,
+    name: 'records.zip',
+    mimeType: 'application/zip',
+    write: everythingWithPhotos,
+  },
+  {
     title: 'Everything (JSON)',
-    detail: 'Pets, scans, plans, meals, care, trials, your chat, training and drafts',
+    detail: 'The records without photos, for other programs',
     icon: FileBraces,
     name: 'records.json',
     mimeType: 'application/json',
@@ -48,11 +63,19 @@ export function DataExportScreen() {
   const source = { data: useData(), profile: useProfile(), formats: useFormats() };
   const today = useToday();
   const colors = useColors();
-  const exporting = useExport(async ({ name, mimeType, write }: (typeof FILES)[number]) => ({
-    name: `${today}-pet-${name}`,
-    mimeType,
-    content: await write({ ...source, now: clock.now() }),
-  }));
+  const exporting = useExport(
+    async ({ name, mimeType, write }: (typeof FILES)[number], complete) => {
+      const written = await write({ ...source, now: clock.now(), complete });
+      const contents =
+        typeof written === 'string' ? { content: written, missingPhotos: 0 } : written;
+      return {
+        name: `${today}-pet-${complete ? '' : 'incomplete-'}${name}`,
+        mimeType,
+        ...contents,
+      };
+    },
+  );
+  const { missingPhotos = 0 } = exporting.data ?? {};
 
   const ready = (
     <Icon glyph={documents.delivery === 'share' ? Share : Download} color="textMuted" size={20} />
@@ -75,10 +98,13 @@ export function DataExportScreen() {
         ))}
       </RowGroup>
       {exporting.isError && <Notice tone="danger" message={EXPORT_FAILED} />}
-      <Note>
-        The files hold the records on this device, your household’s shared ones too. Photos are not
-        included.
-      </Note>
+      {missingPhotos > 0 && (
+        <Notice
+          tone="warning"
+          message={`The file lacks ${countOf(missingPhotos, 'photo')} that this device couldn’t fetch.`}
+        />
+      )}
+      <Note>The files hold the records on this device, your household’s shared ones too.</Note>
     </Screen>
   );
 }

@@ -1,11 +1,9 @@
 import type { Profile } from '@pfs/core/api/account';
-import { exportedRecord } from '@pfs/core/sync/exported-record';
-import { isRecordType, RECORD_TYPES } from '@pfs/core/sync/record-types';
+import { exportedRecord } from '@pfs/core/sync/files/exported-record';
 import { RECORD_FORMAT } from '@pfs/core/sync/synced-record';
-import { MEAL_DRAFTS } from '../../data/feeding/meal-drafts';
+import { loadDeviceValues } from '../../data/files/device-values';
 import type { HouseholdData } from '../../data/household-data';
-import { QUEUED_SCANS } from '../../data/scans/scan-records';
-import { loadTrainingHistory } from '../../data/training-history';
+import { EVERY_RECORD_TYPE } from '../../data/records/topics';
 import type { Formats } from '../../text/formats';
 
 export interface ExportSource {
@@ -13,39 +11,35 @@ export interface ExportSource {
   profile: Profile;
   formats: Formats;
   now: number;
+  complete: boolean;
 }
 
 const OLDEST_FIRST = { oldestFirst: true };
 
-export async function everythingAsJson({
-  data: { records, local },
-  profile: { user, household },
-  now,
-}: ExportSource): Promise<string> {
-  const types = Object.keys(RECORD_TYPES).filter(isRecordType);
-  const lists = await Promise.all(
-    types.map(
-      async (type) =>
-        [
-          type,
-          (await records.list(type, OLDEST_FIRST)).map((record) => exportedRecord(type, record)),
-        ] as const,
-    ),
-  );
-  const everything = {
+async function headOf({ data, profile: { user, household }, now, complete }: ExportSource) {
+  return {
     version: RECORD_FORMAT,
     exportedAt: now,
+    complete,
     user,
     // The invite code is left out: whoever is sent this file could join with it.
     household: household && { id: household.id, name: household.name, members: household.members },
-    records: Object.fromEntries(lists),
-    thisDevice: {
-      trainingSessions: await loadTrainingHistory(local),
-      mealDrafts: await local.list(MEAL_DRAFTS),
-      queuedScans: await local.list(QUEUED_SCANS),
-    },
+    thisDevice: await loadDeviceValues(data.local),
   };
-  return JSON.stringify(everything, null, 2);
+}
+
+export async function everythingWithPhotos(source: ExportSource) {
+  return source.data.files.exportArchive(await headOf(source));
+}
+
+export async function everythingAsJson(source: ExportSource): Promise<string> {
+  const lists = await Promise.all(
+    EVERY_RECORD_TYPE.map(async (type) => {
+      const records = await source.data.records.list(type, OLDEST_FIRST);
+      return [type, records.map((record) => exportedRecord(type, record))] as const;
+    }),
+  );
+  return JSON.stringify({ ...(await headOf(source)), records: Object.fromEntries(lists) }, null, 2);
 }
 
 export async function recordsAsCsv(

@@ -7,6 +7,7 @@ import { readReportFonts } from './report-fonts';
 const APPLE_TYPES: Record<ExportedFile['mimeType'], string> = {
   'application/pdf': 'com.adobe.pdf',
   'application/json': 'public.json',
+  'application/zip': 'public.zip-archive',
   'text/csv': 'public.comma-separated-values-text',
 };
 
@@ -16,8 +17,13 @@ export const documents: Documents = {
   async deliver({ name, mimeType, content }) {
     const file = new File(emptyExportsFolder(), name);
     file.create();
-    file.write(content);
+    for (const piece of [content].flat()) file.write(piece, { append: true });
     await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
+  },
+
+  async pick() {
+    const { result: file } = await File.pickFileAsync({});
+    return file && { sizeBytes: file.size, read: () => file.bytes() };
   },
 
   loadReportFonts: () =>

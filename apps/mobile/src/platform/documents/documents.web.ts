@@ -6,15 +6,34 @@ export const documents: Documents = {
   delivery: 'download',
 
   deliver({ name, mimeType, content }) {
-    const part = typeof content === 'string' ? content : new Uint8Array(content);
+    const pieces = [content]
+      .flat()
+      .map((piece) => (typeof piece === 'string' ? piece : new Uint8Array(piece)));
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([part], { type: mimeType }));
+    link.href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
     link.download = name;
     link.click();
     // Safari reads the address only after the user has confirmed the download.
     setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
     return Promise.resolve();
   },
+
+  pick: () =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+      input.onchange = input.oncancel = () => {
+        const file = input.files?.[0];
+        input.remove();
+        resolve(
+          file
+            ? { sizeBytes: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) }
+            : null,
+        );
+      };
+      // Safari on iOS sends no event to an input that isn't on the page.
+      document.body.append(input);
+      input.click();
+    }),
 
   loadReportFonts: () =>
     readReportFonts(async ({ uri }) => {

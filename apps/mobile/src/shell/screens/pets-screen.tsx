@@ -41,6 +41,7 @@ export function PetsScreen() {
       icon={PawPrint}
       title="Add your first dog or cat"
       action={{ label: 'Add pet', ...addPet }}
+      otherAction={{ label: 'Import from a file', onPress: () => navigation.navigate('Import') }}
     />
   );
 

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';
 import { ModelConsentSection } from '../../features/assistant/model-consent-section';
 import { BackupSection } from '../../features/household/backup-section';
@@ -53,8 +54,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <ListRow
             icon={Download}
             title="Export my data"
-            detail="JSON and CSV"
+            detail="One file with photos, JSON or CSV"
             onPress={() => navigation.navigate('DataExport')}
+          />
+          <ListRow
+            icon={Upload}
+            title="Import from a file"
+            onPress={() => navigation.navigate('Import')}
           />
         </RowGroup>
       </Section>

@@ -1,8 +1,10 @@
 import { DataExportScreen } from '../../features/export/data-export-screen';
+import { ImportScreen } from '../../features/export/import-screen';
 import { VetReportScreen } from '../../features/export/vet-report-screen';
 import type { StackScreens } from './stack-screens';
 
 export const exportScreens: StackScreens = {
   VetReport: { path: 'export/pdf', component: VetReportScreen },
   DataExport: { path: 'export/data', component: DataExportScreen },
+  Import: { path: 'import', component: ImportScreen },
 };

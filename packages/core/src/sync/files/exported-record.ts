@@ -1,8 +1,8 @@
-import { foodName } from '../food/food-name';
-import { allListed } from '../food/product';
-import { labelOf } from '../reading/scan/label';
-import { photoIdsIn } from '../reading/scan/scan';
-import { RECORD_TYPES, type RecordType, type Stored } from './record-types';
+import { foodName } from '../../food/food-name';
+import { allListed } from '../../food/product';
+import { labelOf } from '../../reading/scan/label';
+import { photoIdsIn } from '../../reading/scan/scan';
+import { RECORD_TYPES, type RecordType, type Stored } from '../record-types';
 
 function labelFields(scan: Stored<'scan'>) {
   const { origin, product, confirmed, entry } = labelOf(scan);

@@ -1,0 +1,44 @@
+import type { ExportHead } from '@pfs/core/sync/files/export-file';
+import { MEAL_DRAFTS } from '../feeding/meal-drafts';
+import type { LocalCollection, LocalStore } from '../household-data';
+import { QUEUED_SCANS } from '../scans/scan-records';
+import { loadTrainingHistory, TRAINING_HISTORY } from '../training-history';
+
+type DeviceValues = ExportHead['thisDevice'];
+
+export interface LocalRow {
+  collection: string;
+  key: string;
+  value: unknown;
+}
+
+export async function loadDeviceValues(local: LocalStore): Promise<DeviceValues> {
+  return {
+    trainingSessions: await loadTrainingHistory(local),
+    mealDrafts: await local.list(MEAL_DRAFTS),
+    queuedScans: await local.list(QUEUED_SCANS),
+  };
+}
+
+function rowsOf<Value>(
+  { name, schema }: LocalCollection<Value>,
+  values: unknown[],
+  keyOf: (value: Value) => string,
+): LocalRow[] {
+  return values
+    .map((each) => schema.parse(each))
+    .map((value) => ({ collection: name, key: keyOf(value), value }));
+}
+
+/** Throws on a value that doesn't fit its collection. */
+export function localRowsOf({
+  trainingSessions,
+  mealDrafts,
+  queuedScans,
+}: DeviceValues): LocalRow[] {
+  return [
+    ...rowsOf(TRAINING_HISTORY, trainingSessions, ({ id }) => id),
+    ...rowsOf(MEAL_DRAFTS, mealDrafts, ({ mealId }) => mealId),
+    ...rowsOf(QUEUED_SCANS, queuedScans, ({ id }) => id),
+  ];
+}

@@ -1,0 +1,218 @@
+import { randomUUID } from 'node:crypto';
+import { addPhoto, NO_PRINT } from '@pfs/core/reading/scan/add-source';
+import { photoIdsIn } from '@pfs/core/reading/scan/scan';
+import { deleteAccountOf } from '@pfs/server/test/emailed-code';
+import { RELEASED_EXPORT, releasedDeviceFile } from '@pfs/server/test/release-1/stores';
+import fc from 'fast-check';
+import { unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
+import { adding, scanAfter, typing } from '../../../../../packages/core/test/scan-steps';
+import { add, edit, editScan, remove } from '../../../test/edit-records';
+import { memoryStorage } from '../../../test/memory-storage';
+import { RECORD_SAMPLES } from '../../../test/record-samples';
+import { SAMPLE_PHOTO } from '../../../test/sample-photo';
+import { serverForThisFile } from '../../../test/shared-household';
+import { openTestData, TEST_USER_ID } from '../../../test/test-data';
+import { openDevice, syncInTurn } from '../../../test/test-device';
+import { testSignal } from '../../../test/test-signal';
+import { everythingAsJson, everythingWithPhotos } from '../../features/export/data-files';
+import { EVERY_RECORD_TYPE } from '../records/topics';
+import { loadDeviceValues } from './device-values';
+
+const server = await serverForThisFile();
+
+const sourceOf = (data, userId = TEST_USER_ID) => ({
+  data,
+  now: 0,
+  complete: true,
+  profile: { user: { id: userId }, household: { id: randomUUID(), name: 'Home' } },
+});
+const FILES = {
+  archive: async (...owner) =>
+    Buffer.concat((await everythingWithPhotos(sourceOf(...owner))).content),
+  JSON: async (...owner) => Buffer.from(await everythingAsJson(sourceOf(...owner))),
+};
+const preview = (data, bytes, userId = TEST_USER_ID) =>
+  data.files.previewImport(bytes, [userId], () => {});
+const importInto = async (...parts) => (await preview(...parts)).apply(() => {});
+const NOTHING_NEW = { newPetNames: [], updated: 0, newPhotos: 0, newDeviceValues: 0 };
+
+async function fill(data) {
+  const petId = await add(
+    data,
+    'pet',
+    samplePet({ sensitivities: ['beef'], photoId: await data.photos.keep(SAMPLE_PHOTO) }),
+  );
+  for (const type of EVERY_RECORD_TYPE) await add(data, type, RECORD_SAMPLES[type].create(petId));
+  const photo = {
+    photoId: await data.photos.keep(SAMPLE_PHOTO),
+    print: NO_PRINT,
+    showsFood: false,
+  };
+  const scanId = await add(data, 'scan', addPhoto(scanAfter(typing('lamb, rice')), photo, 0));
+  const mealId = await add(
+    data,
+    'meal',
+    sampleMeal(petId, {
+      foods: [{ ...(await data.records.food(scanId)), grams: 9, kcalPerKg: null }],
+    }),
+  );
+  await editScan(data, scanId, adding('chicken fat'));
+  return { data, petId, scanId, mealId };
+}
+
+async function contentsOf({ records }) {
+  const lists = await Promise.all(EVERY_RECORD_TYPE.map((type) => records.list(type)));
+  return lists.flat().map(({ updatedAt, syncState, ...record }) => record);
+}
+
+test.each(Object.keys(FILES))(
+  'the %s brings every type of record to an empty phone without Pro, and a second time adds nothing',
+  async (kind) => {
+    const { data } = await fill(await openTestData());
+    const bytes = await FILES[kind](data);
+    const newPhone = await openTestData({ pro: testSignal(false) });
+    await importInto(newPhone, bytes);
+
+    expect(await contentsOf(newPhone)).toEqual(await contentsOf(data));
+    for (const phone of [newPhone, data]) {
+      const again = await preview(phone, bytes);
+      expect([again, again.added]).toEqual([expect.objectContaining(NOTHING_NEW), {}]);
+    }
+  },
+);
+
+test.each(Object.keys(FILES))(
+  'the %s undoes no later edit or delete, and brings an allergy that only it has',
+  async (kind) => {
+    let now = 1000;
+    const clock = { now: () => ++now, timeZone: () => 'UTC' };
+    const { data: oldPhone, petId, mealId, scanId } = await fill(await openTestData({ clock }));
+    const newPhone = await openTestData({ clock });
+    await importInto(newPhone, await FILES.archive(oldPhone));
+    await edit(oldPhone, 'pet', petId, { sensitivities: ['beef', 'egg'] });
+    await edit(newPhone, 'scan', scanId, { saved: true });
+    await remove(newPhone, 'meal', mealId);
+    await newPhone.records.settleDeletes();
+
+    const bytes = await FILES[kind](oldPhone);
+    expect(await preview(newPhone, bytes)).toMatchObject({ updated: 1, deleted: 1 });
+    await importInto(newPhone, bytes);
+    expect(
+      await Promise.all([
+        newPhone.records.get('pet', petId),
+        newPhone.records.get('scan', scanId),
+        newPhone.records.get('meal', mealId),
+      ]),
+    ).toMatchObject([{ sensitivities: ['beef', 'egg'] }, { saved: true }, null]);
+  },
+);
+
+test('the records and photos of a deleted account sync from a new one', async () => {
+  const [before, after] = [await server.signUpOwner(), await server.signUpOwner()];
+  const { data, petId, scanId } = await fill(await openDevice(server, before));
+  await syncInTurn(data);
+  const [bytes, { length }] = [await FILES.archive(data, before.id), await contentsOf(data)];
+  await deleteAccountOf(server, before);
+
+  const [phone, tablet] = [await openDevice(server, after), await openDevice(server, after)];
+  await importInto(phone, bytes, after.id);
+  await syncInTurn(phone, tablet);
+  expect((await contentsOf(tablet)).map(({ authorId }) => authorId)).toEqual(
+    Array(length).fill(after.id),
+  );
+  for (const photoId of [
+    (await tablet.records.get('pet', petId)).photoId,
+    ...photoIdsIn(await tablet.records.get('scan', scanId)),
+  ]) {
+    expect(await tablet.photos.bytes(photoId)).not.toBeNull();
+  }
+  expect(await preview(phone, bytes, after.id)).toMatchObject(NOTHING_NEW);
+});
+
+test('the released JSON export gives what upgrading its device does', async () => {
+  const storage = memoryStorage();
+  const { user, household } = RELEASED_EXPORT;
+  await storage.open({ serverUrl: 'http://localhost', userId: user.id });
+  [...storage.disks.values()][0].file = await releasedDeviceFile();
+  const upgraded = await openTestData({ storage, userId: user.id, householdId: household.id });
+  const imported = await openTestData({ userId: user.id });
+  const bytes = Buffer.from(
+    `\ufeff${JSON.stringify(RELEASED_EXPORT, null, 1).replaceAll('\n', '\r\n')}`,
+  );
+  await importInto(imported, bytes, user.id);
+
+  expect(await contentsOf(imported)).toEqual(await contentsOf(upgraded));
+  expect(await loadDeviceValues(imported.local)).toEqual(await loadDeviceValues(upgraded.local));
+  expect(await preview(upgraded, bytes, user.id)).toMatchObject(NOTHING_NEW);
+});
+
+test('an archive that was unpacked and packed again in a folder still opens', async () => {
+  const entries = Object.entries(
+    unzipSync(await FILES.archive((await fill(await openTestData())).data)),
+  );
+  const repacked = zipSync(
+    Object.fromEntries(entries.map(([name, content]) => [`My pets/${name}`, content])),
+  );
+  expect(await preview(await openTestData(), repacked)).toMatchObject({
+    newPhotos: 2,
+    added: { meal: 2 },
+  });
+});
+
+const released = (changes) => Buffer.from(JSON.stringify({ ...RELEASED_EXPORT, ...changes }));
+
+test.each([
+  ['an empty file', Buffer.alloc(0), 'foreign'],
+  ['a spreadsheet', Buffer.from('pet,date\nMiso,2027-01-01'), 'foreign'],
+  ['another app’s JSON', Buffer.from('{"version":1,"pets":[]}'), 'foreign'],
+  ['another ZIP file', zipSync({ 'notes.txt': Buffer.from('Hello') }), 'foreign'],
+  ['half an export', released({}).subarray(0, 5000), 'damaged'],
+  [
+    'a record with a bad value',
+    released({ records: { pet: [{ ...RELEASED_EXPORT.records.pet[0], weightKg: -1 }] } }),
+    'damaged',
+  ],
+  [
+    'a scan without its label',
+    released({ records: { scan: [{ ...RELEASED_EXPORT.records.scan[0], product: null }] } }),
+    'damaged',
+  ],
+  ['a later format', released({ version: 99 }), 'newer'],
+  [
+    'a small file that unpacks to a huge one',
+    zipSync({ 'records/1.json': new Uint8Array(131_000_000) }, { level: 1 }),
+    'too-large',
+  ],
+])('%s is refused with its cause', async (_case, bytes, fault) => {
+  await expect(preview(await openTestData(), bytes)).rejects.toMatchObject({ fault });
+});
+
+test('with any byte changed, or cut anywhere, an archive is refused or imports just as before', async () => {
+  const { data } = await fill(await openTestData());
+  const [bytes, expected] = [await FILES.archive(data), await contentsOf(data)];
+  await fc.assert(
+    fc.asyncProperty(fc.nat(999), fc.boolean(), async (thousandths, isCut) => {
+      const at = Math.floor((bytes.length * thousandths) / 1000);
+      const phone = await openTestData();
+      const damaged = isCut
+        ? bytes.subarray(0, at)
+        : bytes.map((byte, index) => (index === at ? byte ^ 4 : byte));
+      const failure = await importInto(phone, damaged).catch((error) => error);
+      expect(failure === undefined || 'fault' in failure).toBe(true);
+      expect(await contentsOf(phone)).toEqual(failure ? [] : expected);
+    }),
+    { numRuns: 40, unbiased: true },
+  );
+});
+
+test('a full disk part-way through leaves nothing behind', async () => {
+  const storage = memoryStorage();
+  const phone = await openTestData({ storage });
+  storage.beforeStatement = (text) => {
+    if (text.includes('into local_values')) throw new Error('The disk is full');
+  };
+  await expect(importInto(phone, released({}))).rejects.toThrow('full');
+  expect(await contentsOf(phone)).toEqual([]);
+});
