@@ -16,12 +16,12 @@ export function signInLink(publicUrl: string, { requestId, key, email }: SignInL
 
 const NOT_A_LINK = 'Paste the whole link from the email.';
 
-/** Reads a link as it is pasted: a mail program may have wrapped it, or escaped its `@`. */
+/** Reads a link as it is pasted: a mail program may have wrapped it, or escaped it inside its own. */
 export const signInLinkSchema = z
   .string(NOT_A_LINK)
   .max(2000, NOT_A_LINK)
   .transform((pasted, context) => {
-    const link = pasted.replace(/[\s\p{Cf}]/gu, '').replace('%40', '@');
+    const link = pasted.replace(/[\s\p{Cf}]/gu, '').replace(/%[2-7][\da-f]/gi, decodeURIComponent);
     const { data } = partsSchema.safeParse(PARTS.exec(link)?.groups);
     if (!data) context.addIssue(NOT_A_LINK);
     return data ?? z.NEVER;

@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import {
   createHousehold,
   createInvite,
   joinHousehold,
   leaveHousehold,
 } from '@pfs/core/api/households';
+import { newScan } from '@pfs/core/reading/scan/scan';
 import { ok } from '@pfs/server/test/test-server';
 import { expect, it } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
@@ -113,4 +115,19 @@ it('revives nothing that was deleted while a second device was away', async () =
   await ok(device.earlierCopies.carryIn());
   expect(await device.records.list('pet')).toMatchObject([{ id: petId }]);
   expect(await device.records.list('meal')).toMatchObject([{ id: unsentId }]);
+});
+
+it('offers saved scans when there is no pet', async () => {
+  const owner = await server.signUpOwner();
+  const before = await openDevice(server, owner);
+  await add(before, 'scan', newScan({ createdAt: 1, petIds: [], saved: true }));
+  expect(await before.earlierCopies.toBring()).toEqual({ petNames: [], savedScans: 1 });
+  await before.close();
+
+  const after = await openDevice(
+    server,
+    { ...owner, householdId: randomUUID() },
+    { storage: before.storage },
+  );
+  expect(await after.earlierCopies.held()).toEqual({ petNames: [], savedScans: 1 });
 });

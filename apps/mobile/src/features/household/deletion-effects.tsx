@@ -74,7 +74,7 @@ export function DeletionEffects({
         <ToggleRow
           as="checkbox"
           label="Leave the pets’ meals and care with them"
-          detail="Under no name, with any notes that you wrote"
+          detail="Under no name, notes included, for anyone who shares the pets or left with a copy"
           value={leaveRecords}
           onChange={onLeaveRecords}
         />

@@ -4,6 +4,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     alter table users add removed_from text;
     alter table households add erased_records bigint not null default 0;
+    create index on records (household_id) where cells is not null and pet_id is null;
 
     alter table emailed_codes add code_expires_at bigint;
     update emailed_codes set code_expires_at = expires_at;

@@ -5,9 +5,11 @@ import {
   requestDeletionCode,
   updateAccount,
 } from '@pfs/core/api/account';
+import { HOUR_MS } from '@pfs/core/values/days';
 import type { Api } from '../../http/api';
 import { clientNetwork } from '../../http/client-network';
 import type { Context } from '../../http/context';
+import { spend, type RateLimit } from '../../http/rate-limit';
 import { Refused } from '../../http/refusal';
 import { redeemCode, sendCode } from '../auth/emailed-codes';
 import { checkShown } from '../households/confirmations';
@@ -16,6 +18,14 @@ import { countLosses } from '../sync/erasure-losses';
 import { eraseAccount, readDeletionFacts } from './deletion';
 import { readProfile } from './profile';
 import { readUser, updateUser } from './users';
+
+/** Each reads all that the user has written. */
+const LOSS_COUNTS: RateLimit = {
+  name: 'deletion-loss-counts',
+  uses: 60,
+  perMs: HOUR_MS,
+  message: 'Too many tries at deleting this account.',
+};
 
 export function mountAccountRoutes(api: Api, context: Context): void {
   const { db } = context;
@@ -28,10 +38,10 @@ export function mountAccountRoutes(api: Api, context: Context): void {
     return readProfile(context, userId);
   });
 
-  api.mount(previewDeletion, async ({ caller }) => ({
-    profile: await readProfile(context, caller.userId),
-    losses: await countLosses(db, caller.userId),
-  }));
+  api.mount(previewDeletion, async ({ caller: { userId } }) => {
+    await spend(context, LOSS_COUNTS, userId);
+    return { profile: await readProfile(context, userId), losses: await countLosses(db, userId) };
+  });
 
   api.mount(requestDeletionCode, async ({ caller, request }) => {
     const { email } = await readUser(db, caller.userId);
@@ -40,6 +50,7 @@ export function mountAccountRoutes(api: Api, context: Context): void {
 
   api.mount(deleteAccount, async ({ input, caller }) => {
     const { email } = await readUser(db, caller.userId);
+    await spend(context, LOSS_COUNTS, caller.userId);
     // Also before the code is used up, so that it still works once the user has looked again.
     await checkShown(input.shown, () => readDeletionFacts(db, caller.userId));
     const proven = await redeemCode(context, { ...input, purpose: 'deletion' });

@@ -24,8 +24,10 @@ export function membersOf(db: Db, householdId: string): Promise<Household['membe
     .execute();
 }
 
+/** A pet's records go with the pet, so it is enough to look among the others, which are indexed. */
 const HAS_CLOUD_COPY = sql<boolean>`exists (
-  select from records where records.household_id = households.id and cells is not null)`;
+  select from records
+  where records.household_id = households.id and cells is not null and pet_id is null)`;
 
 export async function readHouseholdOf(
   db: Db,

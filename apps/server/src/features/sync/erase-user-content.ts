@@ -79,7 +79,7 @@ async function leaveUnderNoName(
   transaction: Db,
   { householdId, userId, leaveRecords }: Erasure,
 ): Promise<void> {
-  const stays = leaveRecords ? sql`pet_id is not null` : isNewestWeighingIn(householdId);
+  const stays = leaveRecords ? sql`pet_id is not null` : isNewestWeighingIn([householdId]);
   const { number, lastVersion } = await commitUnderLock(transaction, householdId, []);
   await sql`
     with staying as (

@@ -1,6 +1,6 @@
 import type { Losses } from '@pfs/core/api/account';
 import { RECORD_TYPES } from '@pfs/core/sync/record-types';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 
 export const TYPES_THAT_STAY = Object.entries(RECORD_TYPES)
@@ -16,10 +16,10 @@ export function isSharedBy(userId: string) {
  * A pet's weight is its newest weighing, so that one stays whoever logged it. The cells are matched
  * as text: PostgreSQL's JSON refuses a NUL, with which one member could block another's deletion.
  */
-export function isNewestWeighingIn(householdIds: RawBuilder<unknown> | string) {
+export function isNewestWeighingIn(householdIds: string[]) {
   return sql`(household_id, type, id) in (
     select distinct on (household_id, pet_id) household_id, type, id from records
-    where household_id in (${householdIds}) and type = 'care' and cells like '%"kind":"weight"%'
+    where household_id = any(${householdIds}) and type = 'care' and cells like '%"kind":"weight"%'
     order by household_id, pet_id,
       substring(cells from '"at":\\[\\d+,(\\d{1,16})\\]')::bigint desc nulls last, id desc)`;
 }
@@ -27,7 +27,14 @@ export function isNewestWeighingIn(householdIds: RawBuilder<unknown> | string) {
 /** A record that has been brought into several households counts once. */
 export async function countLosses(db: Db, userId: string): Promise<Losses> {
   const othersSeeIt = sql`household_id in (select household_id from memberships where user_id <> ${userId})`;
-  const writtenIn = sql`select household_id from records where author_id = ${userId}`;
+  // Read first: as a subquery, PostgreSQL may run it again for each weighing.
+  const households = await db
+    .selectFrom('records')
+    .select('householdId')
+    .distinct()
+    .where('authorId', '=', userId)
+    .execute();
+  const writtenIn = households.map(({ householdId }) => householdId);
   const counts = sql<Losses>`(
     select count(*) filter (where type = 'meal') as meals,
            count(*) filter (where type <> 'meal' and pet_id is not null) as entries,
