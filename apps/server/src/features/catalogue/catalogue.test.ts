@@ -7,6 +7,7 @@ import {
 } from '@pfs/core/api/catalogue';
 import { BLANK_PRODUCT } from '@pfs/core/food/product';
 import { judgeFood } from '@pfs/core/food/verdict';
+import { foodOfListed } from '@pfs/core/reading/scan/listed-food';
 import { DAY_MS, dayOf } from '@pfs/core/values/days';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { samplePet } from '../../../../../packages/core/test/sample-records';
@@ -53,7 +54,7 @@ const entries = () => server.db.selectFrom('catalogueEntries').selectAll().execu
 async function verdictForReader() {
   const dog = samplePet({ species: 'dog', sensitivities: ['chicken'] });
   return judgeFood(
-    { ...(await lookUp(reader)), origin: 'catalogue', confirmed: false },
+    foodOfListed({ barcode: `0${BARCODE}`, ...(await lookUp(reader)) }),
     dog,
     '2027-01-07',
   ).level;
@@ -154,7 +155,7 @@ describe('a household’s later species', () => {
     await confirm(author, FOR_CATS);
     expect(await speciesFor(author)).toEqual(['cat', 'cat']);
 
-    await eraseAccount(server.context, author.id);
+    await eraseAccount(server.context, author.id, { leaveRecords: false });
     expect(await speciesFor(reader)).toEqual(['cat', 'cat']);
     expect((await lookUp(reader)).listing.disagreeing[0].ingredients).toContain('Chicken');
   });
@@ -212,7 +213,7 @@ test('a resent confirmation adds nothing, whatever characters it holds', async (
 test('a deleted account’s entry stays to be checked, with no link to them', async () => {
   const leaver = await server.signUpOwner();
   await confirm(leaver, WITH_CHICKEN);
-  await eraseAccount(server.context, leaver.id);
+  await eraseAccount(server.context, leaver.id, { leaveRecords: false });
 
   expect(await entries()).toMatchObject([{ userId: null, householdId: null }]);
   expect(await verdictForReader()).toBe('avoid');
