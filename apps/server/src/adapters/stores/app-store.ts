@@ -1,5 +1,4 @@
 import type { KeyObject } from 'node:crypto';
-import { APIError } from '@apple/app-store-server-library';
 import { PRO_PRODUCT_ID } from '@pfs/core/api/billing';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
@@ -15,13 +14,8 @@ const APPLE = {
 const ACTIVE = 1;
 const IN_GRACE_PERIOD = 4;
 
-const NO_SUCH_PURCHASE: unknown[] = [
-  APIError.INVALID_TRANSACTION_ID,
-  APIError.INVALID_ORIGINAL_TRANSACTION_ID,
-  APIError.ACCOUNT_NOT_FOUND,
-  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND,
-  APIError.TRANSACTION_ID_NOT_FOUND,
-];
+/** The id is invalid, or it or its account is not found. Not the codes that Apple calls retryable. */
+const NO_SUCH_PURCHASE: unknown[] = [4000006, 4000008, 4040001, 4040005, 4040010];
 
 interface AppStoreCredentials {
   bundleId: string;

@@ -1,9 +1,4 @@
-import {
-  Environment,
-  SignedDataVerifier,
-  VerificationException,
-  VerificationStatus,
-} from '@apple/app-store-server-library';
+import type { SignedDataVerifier } from '@apple/app-store-server-library';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
 import { NotFromStore } from '../../ports/purchase-verifier';
@@ -48,18 +43,21 @@ export function appleSignatures(root: string, bundleId: string) {
     signed: string,
     decode: (verifier: SignedDataVerifier) => Promise<Payload>,
   ): Promise<Payload> {
+    // It takes 28 MB, which a process that never sees a purchase is spared.
+    const apple = await import('@apple/app-store-server-library');
     try {
       // The bundle id already names one app, so the operator isn't asked for its number too.
       const { environment, appAppleId } = claimedOriginSchema.parse(payloadOf(signed));
       // Never another environment: in Xcode's, the library checks no signature.
-      const real = environment === 'Sandbox' ? Environment.SANDBOX : Environment.PRODUCTION;
+      const real =
+        environment === 'Sandbox' ? apple.Environment.SANDBOX : apple.Environment.PRODUCTION;
       // Online checks would refuse a restored purchase whose certificate has since expired.
       return await decode(
-        new SignedDataVerifier([Buffer.from(root)], false, real, bundleId, appAppleId),
+        new apple.SignedDataVerifier([Buffer.from(root)], false, real, bundleId, appAppleId),
       );
     } catch (cause) {
-      const status = cause instanceof VerificationException && cause.status;
-      if (status === VerificationStatus.INVALID_APP_IDENTIFIER)
+      const status = cause instanceof apple.VerificationException && cause.status;
+      if (status === apple.VerificationStatus.INVALID_APP_IDENTIFIER)
         throw new StoreError('otherBundleId');
       throw new NotFromStore('Apple did not sign this.', { cause });
     }
