@@ -1,5 +1,6 @@
 import { idSchema, instantSchema } from '@pfs/core/values/schemas';
 import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { HouseholdData, LocalCollection, LocalStore } from '../household-data';
 
 const draftSchema = z.object({ text: z.string(), scanId: idSchema.nullable() });
@@ -40,8 +41,28 @@ export function questionsOf({ questions }: ChatState, petId: string | null): Ope
   return questions.filter((one) => one.petId === petId || one.petId === null || one.alarm);
 }
 
-export function saveChatState(local: LocalStore, state: ChatState): Promise<void> {
-  return local.put(CHAT_STATE, KEY, state);
+/** Saves the newest state, one write at a time: a write for each key would hold up every read. */
+export function keepSaved(
+  local: LocalStore,
+  store: Pick<StoreApi<ChatState>, 'getState' | 'subscribe'>,
+) {
+  const saving = createStore(() => ({ busy: false, failed: false }));
+
+  async function save(): Promise<void> {
+    const state = store.getState();
+    saving.setState({ busy: true });
+    const failed = await local.put(CHAT_STATE, KEY, state).then(
+      () => false,
+      () => true,
+    );
+    if (state === store.getState()) saving.setState({ busy: false, failed });
+    else await save();
+  }
+
+  store.subscribe(() => {
+    if (!saving.getState().busy) void save();
+  });
+  return saving;
 }
 
 /** What was typed about a deleted pet goes with it. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { samplePet } from '../../../../../packages/core/test/sample-records';
 import { openTestData } from '../../../test/test-data';
 import { openChat } from './chat';
@@ -39,7 +39,7 @@ test('whatever is typed stays whole, once, in its own pet’s thread', async () 
       const pets = [await addPet(records, 'dog'), await addPet(records, 'cat')];
       const typed = new Map(pets.map(({ id }) => [id, []]));
       let chat = await open();
-      let answering;
+      const answering = [];
       chat.choosePet(pets[0].id);
 
       for (const [count, step] of [...sequence, 'restart'].entries()) {
@@ -55,11 +55,11 @@ test('whatever is typed stays whole, once, in its own pet’s thread', async () 
           chat.editDraft(petId, { text });
         }
         const asked = step === 'send' ? chat.submitDraft(petId, []) : step === 'retry' && oldest;
-        if (asked) answering = chat.ask(asked.id, petId);
-        if (step === 'edit' && oldest && !state.awaitedIds.includes(oldest.id))
-          chat.takeBack(oldest, petId);
+        if (asked) answering.push(chat.ask(asked.id, async () => petId));
+        if (step === 'edit' && oldest && !state.stages[oldest.id]) chat.takeBack(oldest, petId);
         if (step === 'restart') {
-          await answering;
+          await Promise.all(answering);
+          await vi.waitUntil(() => !chat.saving.getState().busy, { interval: 1, timeout: 20_000 });
           chat = await open();
         }
       }
@@ -96,7 +96,7 @@ test('an alarm shows in every thread, and a lost connection is forgotten once it
   const [dog, cat] = [await addPet(records, 'dog'), await addPet(records, 'cat')];
   const chat = await open();
   chat.editDraft(cat.id, { text: 'fail' });
-  await chat.ask(chat.submitDraft(cat.id, [dog, cat]).id, cat.id);
+  await chat.ask(chat.submitDraft(cat.id, [dog, cat]).id, async () => cat.id);
   chat.editDraft(cat.id, { text: 'she ate a lily' });
   chat.submitDraft(cat.id, [dog, cat]);
   expect(questionsOf(chat.store.getState(), dog.id)).toMatchObject([{ alarm: true }]);

@@ -4,18 +4,21 @@ import { createStore } from 'zustand/vanilla';
 import type { LocalStore } from '../household-data';
 import {
   draftOf,
+  keepSaved,
   loadChatState,
   NO_PET,
-  saveChatState,
   type ChatState,
   type Draft,
   type OpenQuestion,
 } from './chat-state';
 import { fetchAnswer, NOT_SAVED, type AnswerOptions } from './fetch-answer';
 
+/** `preparing`: the user may yet be asked which pet is meant, or for consent. */
+export type Stage = 'preparing' | 'awaited' | undefined;
+
 interface LiveState extends ChatState {
   /** Not saved, so that a restart leaves these questions ready to be sent again. */
-  awaitedIds: string[];
+  stages: Record<string, Stage>;
 }
 
 /** Using a thread also chooses its pet, or a pet that a sync adds could take its place. */
@@ -29,14 +32,8 @@ function withDraft(state: ChatState, petId: string | null, change: Partial<Draft
 export async function openChat(options: AnswerOptions & { local: LocalStore }) {
   const { local, records, clock, newId } = options;
   const saved = await loadChatState(options);
-  const store = createStore<LiveState>(() => ({ ...saved, awaitedIds: [] }));
-  const saving = createStore(() => ({ failed: false }));
-  store.subscribe((state) => {
-    saveChatState(local, state).then(
-      () => saving.setState({ failed: false }),
-      () => saving.setState({ failed: true }),
-    );
-  });
+  const store = createStore<LiveState>(() => ({ ...saved, stages: {} }));
+  const saving = keepSaved(local, store);
 
   let lastAnswer = Promise.resolve();
   const newest = await records.list('chat', { limit: 1 });
@@ -46,13 +43,13 @@ export async function openChat(options: AnswerOptions & { local: LocalStore }) {
   const nextAt = () => (lastAt = Math.max(clock.now(), lastAt + 2));
   const find = (id: string) => store.getState().questions.find((question) => question.id === id);
 
-  function change(id: string, fields: Partial<OpenQuestion> | null, { awaited = false } = {}) {
-    store.setState(({ questions, awaitedIds }) => ({
+  function change(id: string, fields: Partial<OpenQuestion> | null, stage?: Stage) {
+    store.setState(({ questions, stages }) => ({
       questions: questions.flatMap((one) => {
         if (one.id !== id) return one;
         return fields ? { ...one, ...fields } : [];
       }),
-      awaitedIds: awaited ? [...awaitedIds, id] : awaitedIds.filter((other) => other !== id),
+      stages: { ...stages, [id]: stage },
     }));
   }
   const dismiss = (id: string) => change(id, null);
@@ -103,9 +100,13 @@ export async function openChat(options: AnswerOptions & { local: LocalStore }) {
     overruleAlarm: (id: string) => change(id, { alarm: false, notAnEmergency: true }),
 
     /** One at a time, so that a follow-up question is sent with the answer before it. */
-    ask(id: string, petId: string): Promise<void> {
-      if (!find(id) || store.getState().awaitedIds.includes(id)) return lastAnswer;
-      change(id, { petId, at: nextAt(), failure: null }, { awaited: true });
+    async ask(id: string, confirmPet: () => Promise<string | null>): Promise<void> {
+      if (!find(id) || store.getState().stages[id]) return;
+      change(id, {}, 'preparing');
+      const petId = await confirmPet().catch(() => null);
+      if (petId === null) return change(id, { at: nextAt(), failure: null });
+
+      change(id, { petId, at: nextAt(), failure: null }, 'awaited');
       return (lastAnswer = lastAnswer.then(() => answer(id, petId)));
     },
 

@@ -44,8 +44,9 @@ function Conversation({ pets }: { pets: Stored<'pet'>[] }) {
   const chosenId = useStore(chat.store, (state) => state.chosenPetId);
   const pet = pets.find(({ id }) => id === chosenId) ?? pets[0];
 
-  const awaiting = useStore(chat.store, ({ awaitedIds }) => awaitedIds.length > 0);
-  useCloseWarning(useStore(chat.saving, ({ failed }) => failed) || awaiting);
+  const awaiting = useStore(chat.store, ({ stages }) => Object.values(stages).includes('awaited'));
+  const unsaved = useStore(chat.saving, ({ failed }) => failed);
+  useCloseWarning(unsaved || awaiting);
   useLinkedThread(pet, pets);
   useEffect(() => online.subscribe(() => online.get() && chat.reconnected()), [online, chat]);
 

@@ -1,6 +1,7 @@
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Stage } from '../../data/chat/chat';
 import type { OpenQuestion } from '../../data/chat/chat-state';
 import { Card, Row } from '../../ui/layout';
 import { Note, Text } from '../../ui/text';
@@ -55,16 +56,17 @@ export function Message({ message, pet }: { message: Stored<'chat'>; pet: Pet | 
 
 interface OpenTurnProps {
   question: OpenQuestion;
-  awaited: boolean;
+  stage: Stage;
   pet: Stored<'pet'> | undefined;
 }
 
-export function OpenTurn({ question, awaited, pet }: OpenTurnProps) {
+export function OpenTurn({ question, stage, pet }: OpenTurnProps) {
   if (question.alarm) return <Alarm question={question} petId={pet?.id} />;
   return (
     <>
       <Question text={question.text} pet={pet} />
-      {awaited ? <AwaitedAnswer /> : <NoAnswer question={question} petId={pet?.id} />}
+      {stage === 'awaited' && <AwaitedAnswer />}
+      {!stage && <NoAnswer question={question} petId={pet?.id} />}
     </>
   );
 }

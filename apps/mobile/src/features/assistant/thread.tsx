@@ -33,7 +33,7 @@ export function Thread({ pet, above, below }: ThreadProps) {
     chat.store,
     useShallow((state) => questionsOf(state, petId)),
   );
-  const awaitedIds = useStore(chat.store, (state) => state.awaitedIds);
+  const stages = useStore(chat.store, (state) => state.stages);
   const scroller = useRef<ScrollView>(null);
   const revealed = useRef(new Set<string>());
   const [limit, setLimit] = useState(MESSAGES_PER_PAGE);
@@ -52,7 +52,7 @@ export function Thread({ pet, above, below }: ThreadProps) {
   }
 
   function content(messages: Stored<'chat'>[]) {
-    const turns = turnsOf(messages, questions, awaitedIds);
+    const turns = turnsOf(messages, questions, stages);
     if (turns.length === 0)
       return <Introduction pet={pet} onSuggest={(text) => chat.editDraft(petId, { text })} />;
     return (
@@ -73,7 +73,7 @@ export function Thread({ pet, above, below }: ThreadProps) {
             }
           >
             {'question' in turn ? (
-              <OpenTurn question={turn.question} awaited={turn.awaited} pet={pet} />
+              <OpenTurn question={turn.question} stage={turn.stage} pet={pet} />
             ) : (
               turn.messages.map((one) => <Message key={one.id} message={one} pet={pet} />)
             )}

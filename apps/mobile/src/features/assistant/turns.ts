@@ -1,9 +1,10 @@
 import type { Stored } from '@pfs/core/sync/record-types';
+import type { Stage } from '../../data/chat/chat';
 import type { OpenQuestion } from '../../data/chat/chat-state';
 
 /** A question and what came of it. `key` changes whenever there is something new to look at. */
 type Turn = { key: string; at: number } & (
-  { messages: Stored<'chat'>[] } | { question: OpenQuestion; awaited: boolean }
+  { messages: Stored<'chat'>[] } | { question: OpenQuestion; stage: Stage }
 );
 
 export const isAlarm = (turn: Turn) => 'question' in turn && turn.question.alarm;
@@ -12,7 +13,7 @@ export const isAlarm = (turn: Turn) => 'question' in turn && turn.question.alarm
 export function turnsOf(
   messages: Stored<'chat'>[],
   questions: OpenQuestion[],
-  awaitedIds: string[],
+  stages: Record<string, Stage>,
 ): Turn[] {
   const answered: Extract<Turn, { messages: unknown }>[] = [];
   for (const message of messages) {
@@ -25,8 +26,8 @@ export function turnsOf(
     .filter(({ id }) => !answered.some(({ key }) => key === id))
     .map((question) => {
       const { id, at, alarm } = question;
-      const awaited = awaitedIds.includes(id);
-      return { key: [id, at, alarm, awaited].join(), at, question, awaited };
+      const stage = stages[id];
+      return { key: [id, at, alarm, stage].join(), at, question, stage };
     });
   return [...answered, ...open].sort((one, other) => one.at - other.at);
 }

@@ -38,16 +38,16 @@ export function useAsk(petId: string | undefined): (question: OpenQuestion) => v
     });
   }
 
-  async function askWithPro(question: OpenQuestion): Promise<void> {
+  async function confirmPet(question: OpenQuestion): Promise<string | null> {
     const meantId = await petMeantBy(question);
-    if (meantId === null) return;
-    if (!(await hasModelConsent(local, 'assistant')) && !(await consent.ask())) return;
+    if (meantId === null) return null;
+    if (!(await hasModelConsent(local, 'assistant')) && !(await consent.ask())) return null;
     if (meantId !== petId) chat.choosePet(meantId);
-    await chat.ask(question.id, meantId);
+    return meantId;
   }
 
   return (question) => {
     if (services.assistant && online.get())
-      withPro(() => askWithPro(question), { for: 'question' });
+      withPro(() => chat.ask(question.id, () => confirmPet(question)), { for: 'question' });
   };
 }
