@@ -32,6 +32,8 @@ const STRIPS = {
 const TINY_PRINT_PX = 18;
 /** Faint but clear letters were squeezed too far, since bold or blurred strokes run together. */
 const SECOND_TRY = { maxLikelihood: 0.55, minClarity: 0.75, minLetters: 8 };
+/** Marks are the first to suffer in a low strip, and in a list one wrong mark joins two items. */
+const LIST_MARKS = { minSeparators: 2, minClarity: 0.7 };
 
 function likelihoodsOf(words: Letter[][]): number[] {
   return words.flat().map(({ likelihood }) => likelihood);
@@ -41,6 +43,23 @@ function clarityOf(words: Letter[][]): number {
   return mean(words.flat().map(({ clarity }) => clarity));
 }
 
+function isCramped(words: Letter[][]): boolean {
+  return (
+    words.flat().length >= SECOND_TRY.minLetters &&
+    mean(likelihoodsOf(words)) <= SECOND_TRY.maxLikelihood &&
+    clarityOf(words) >= SECOND_TRY.minClarity
+  );
+}
+
+function hasUnclearListMark(words: Letter[][]): boolean {
+  const marks = words.flat().filter(({ character }) => /[,;:.()[\]]/.test(character));
+  const separators = marks.filter(({ character }) => /[,;]/.test(character));
+  return (
+    separators.length >= LIST_MARKS.minSeparators &&
+    marks.some(({ clarity }) => clarity < LIST_MARKS.minClarity)
+  );
+}
+
 async function readBand(sampler: Sampler, { model, alphabet }: Recogniser, generous: Band) {
   const { band, strokesAt } = surveyLine(sampler, generous);
   const readWith = async ({ rows, pxPerStroke }: typeof STRIPS.low) => {
@@ -48,15 +67,13 @@ async function readBand(sampler: Sampler, { model, alphabet }: Recogniser, gener
     return decodeWords(await model(strip), alphabet, strip.stations);
   };
 
-  const tight = await readWith(band.height < TINY_PRINT_PX ? STRIPS.tall : STRIPS.low);
-  const isCramped =
-    tight.flat().length >= SECOND_TRY.minLetters &&
-    mean(likelihoodsOf(tight)) <= SECOND_TRY.maxLikelihood &&
-    clarityOf(tight) >= SECOND_TRY.minClarity;
-  if (!isCramped) return tight;
-
-  const roomy = await readWith(STRIPS.roomy);
-  return sum(likelihoodsOf(roomy)) > sum(likelihoodsOf(tight)) ? roomy : tight;
+  const isTiny = band.height < TINY_PRINT_PX;
+  const first = await readWith(isTiny ? STRIPS.tall : STRIPS.low);
+  if (isCramped(first)) {
+    const roomy = await readWith(STRIPS.roomy);
+    return sum(likelihoodsOf(roomy)) > sum(likelihoodsOf(first)) ? roomy : first;
+  }
+  return !isTiny && hasUnclearListMark(first) ? readWith(STRIPS.tall) : first;
 }
 
 /** A letter's station is its middle, so a word reaches half a letter further each way. */
