@@ -5,7 +5,7 @@ import {
   type ScannedCode,
 } from '@pfs/core/food/barcode-symbols';
 import { rotate } from '@pfs/core/reading/photo/geometry';
-import { CHANNELS, type Picture } from '../picture';
+import type { Picture } from '../picture';
 import { createSampler, type Sampler } from '../sampling';
 import { type Bars, barsAround, findBars } from './find-bars';
 import { redrawBars } from './redraw-bars';

@@ -1,6 +1,18 @@
-import { apply, constant, type Layer, pad, sizeOf, type Stride, UNPADDED } from './operators';
+import {
+  apply,
+  chain,
+  constant,
+  firstChannels,
+  type Layer,
+  pad,
+  sizeOf,
+  type Stride,
+  UNPADDED,
+} from './operators';
 import type { Tensor } from './tflite';
 import type { Filter } from './weights';
+
+const KERNELS_AT_ONCE = 16;
 
 /** Lays the weights out anew: `placeOf` says where each goes. */
 function arrange(
@@ -22,7 +34,7 @@ function inputsOf({ kernels, height, width }: Filter): number {
 }
 
 /** A filter of one input channel is depthwise: each kernel sees only its own channel. */
-export function convolution(filter: Filter, [down, across]: Stride = [1, 1]): Layer {
+function plainConvolution(filter: Filter, [down, across]: Stride): Layer {
   const [inputs, outputs] = [inputsOf(filter), filter.kernels.length];
   const pixels = filter.height * filter.width;
   const isDepthwise = inputs === 1;
@@ -49,4 +61,21 @@ export function convolution(filter: Filter, [down, across]: Stride = [1, 1]): La
       ? apply('convolveDepthwise', [padded, weights, biases], shape, [UNPADDED, across, down, 1])
       : apply('convolve', [padded, weights, biases], shape, [UNPADDED, across, down]);
   };
+}
+
+/**
+ * LiteRT works on several kernels at once, and fills up a short last group with stale memory, on
+ * which the sums can take ten times as long. So empty kernels fill it instead.
+ */
+export function convolution(filter: Filter, stride: Stride = [1, 1]): Layer {
+  const { length } = filter.kernels;
+  const missing = Math.ceil(length / KERNELS_AT_ONCE) * KERNELS_AT_ONCE - length;
+  if (missing === 0) return plainConvolution(filter, stride);
+
+  const weights = new Float32Array(inputsOf(filter) * filter.height * filter.width);
+  const empty = Array.from({ length: missing }, () => ({ weights, bias: 0 }));
+  return chain(
+    plainConvolution({ ...filter, kernels: [...filter.kernels, ...empty] }, stride),
+    (output) => firstChannels(output, length),
+  );
 }

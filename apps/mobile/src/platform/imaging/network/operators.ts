@@ -80,6 +80,11 @@ export function joinChannels(first: Tensor, ...rest: Tensor[]): Tensor {
   return apply('concatenate', [first, ...rest], [...first.shape.slice(0, 3), channels], [3]);
 }
 
+export function firstChannels(input: Tensor, count: number): Tensor {
+  const shape = [...input.shape.slice(0, 3), count];
+  return apply('slice', [input, integers([0, 0, 0, 0]), integers(shape)], shape);
+}
+
 export function pad(input: Tensor, rows: number, columns: number): Tensor {
   const { height, width, channels } = sizeOf(input);
   const margins = integers([0, 0, rows, rows, columns, columns, 0, 0], [4, 2]);

@@ -18,6 +18,7 @@ const OPERATORS = {
   transpose: [39, 0],
   mean: [40, 27],
   subtract: [41, 28],
+  slice: [65, 0],
   inverseRoot: [76, 0],
   enlarge: [97, 74],
   hardSwish: [117, 0],
