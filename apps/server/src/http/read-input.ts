@@ -21,8 +21,20 @@ export function bodyBytesOf({ headers }: Request): number {
   return Number(headers['content-length'] ?? 0);
 }
 
+/** For a body that needs no limit and no decoding, on which express would spend a tenth of a sync. */
+function collect(request: Request): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  return new Promise((resolve, reject) => {
+    request
+      .on('data', (chunk: Buffer) => chunks.push(chunk))
+      .on('end', () => resolve((request.body = Buffer.concat(chunks.splice(0)))))
+      .on('error', () => reject(unreadable()));
+  });
+}
+
 /** Leaves them as `request.body` too, and gives those if they have been read before. */
 export function readBytes(request: Request, response: Response, maxBytes: number): Promise<Buffer> {
+  if (request.readable && bodyBytesOf(request) <= maxBytes) return collect(request);
   return new Promise((resolve, reject) => {
     express.raw({ limit: maxBytes, type: () => true })(request, response, (error: unknown) => {
       if (error) reject(bodyRefusal(error, maxBytes));

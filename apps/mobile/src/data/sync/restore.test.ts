@@ -79,6 +79,8 @@ describe.each([
     await restore({ losingJournals });
     if (losingJournals) await syncInTurn(first);
     expect([await accessOf(member), await accessOf(owner)]).toEqual([access, 'member']);
+    await restore();
+    expect(await accessOf(member)).toBe(access);
   });
 
   it('for an invite code that was replaced', async () => {

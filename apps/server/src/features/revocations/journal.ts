@@ -63,10 +63,14 @@ export async function replayJournals(context: Context): Promise<void> {
   await writeNewEntries(context);
 }
 
-/**
- * For routes that may revoke something: it is in the journals before the reply is sent. If they are
- * away it stands all the same, and upkeep writes it later.
- */
+/** If a journal is away the revocation stands all the same, and upkeep writes it later. */
+export function journalNewRevocations(context: Context): Promise<void> {
+  return writeNewEntries(context).catch((error: unknown) =>
+    context.log.error({ err: error }, 'journal write failed'),
+  );
+}
+
+/** For routes that may revoke something: it is in the journals before the reply is sent. */
 export function journalling(api: Api, context: Context): Api {
   return {
     ...api,
@@ -76,9 +80,7 @@ export function journalling(api: Api, context: Context): Api {
         if (call.caller)
           await spend(context, CHANGES, `${call.caller.userId} ${route.method} ${route.path}`);
         const reply = await handler(call);
-        await writeNewEntries(context).catch((error: unknown) =>
-          context.log.error({ err: error }, 'journal write failed'),
-        );
+        await journalNewRevocations(context);
         return reply;
       });
     },

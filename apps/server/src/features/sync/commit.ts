@@ -32,14 +32,20 @@ interface Commit {
   memberId: string | null;
 }
 
-export function selectHead(householdId: string): string {
-  return `(
-    select json_build_object('number', number, 'tag', tag, 'lastVersion', last_version,
-                             'highestStamp', highest_stamp, 'storedBytes', stored_bytes, 'copy', copy)
-    from sync_commits where household_id = ${householdId} order by number desc limit 1)`;
+export function joinHead(householdId: string): string {
+  return `left join lateral (
+    select * from sync_commits where household_id = ${householdId} order by number desc limit 1
+  ) as head on true`;
 }
 
-const READ_HEAD = { name: 'read-head', text: `select ${selectHead('$1')} as head` };
+export const HEAD_JSON = `case when head.number is not null then json_build_object(
+  'number', head.number, 'tag', head.tag, 'lastVersion', head.last_version,
+  'highestStamp', head.highest_stamp, 'storedBytes', head.stored_bytes, 'copy', head.copy) end`;
+
+const READ_HEAD = {
+  name: 'read-head',
+  text: `select ${HEAD_JSON} as head from households ${joinHead('id')} where id = $1`,
+};
 
 const COMMIT = {
   name: 'commit-records',

@@ -3,7 +3,7 @@ import { idSchema } from '@pfs/core/values/schemas';
 import { CALLER_COLUMNS, type CallerRow } from '../../http/access';
 import type { Lane } from '../../http/api';
 import { selectErasure, type Erasure } from '../revocations/subjects';
-import { selectHead, type Head } from './commit';
+import { HEAD_JSON, joinHead, type Head } from './commit';
 import type { RecordRow } from './record-rows';
 import type { Run } from './statements';
 
@@ -30,13 +30,17 @@ export interface SyncState extends CallerRow {
 
 const STATE_COLUMNS = `
   ${CALLER_COLUMNS},
-  ${selectHead('callers.household_id')} as head,
-  (select copy from sync_commits
-   where household_id = callers.household_id and number = $2 and tag = $3) as "cursorCopy"`;
+  ${HEAD_JSON} as head,
+  case when (head.number, head.tag) = ($2, $3) then head.copy else (
+    select copy from sync_commits
+    where household_id = callers.household_id and number = $2 and tag = $3
+  ) end as "cursorCopy"`;
+
+const OF_SESSION = `from callers ${joinHead('callers.household_id')} where session_id = $1`;
 
 const READ_FOR_PULL = {
   name: 'read-for-pull',
-  text: `select ${STATE_COLUMNS} from callers where session_id = $1`,
+  text: `select ${STATE_COLUMNS} ${OF_SESSION}`,
 };
 
 const READ_FOR_PUSH = {
@@ -58,7 +62,7 @@ const READ_FOR_PUSH = {
            where (household_id, type, id) = (callers.household_id, edit.type, edit.id) limit 1
          ) as stored on true
        ) as target where "bytesSoFar" <= $5) as targets
-    from callers where session_id = $1`,
+    ${OF_SESSION}`,
 };
 
 export async function readState(
