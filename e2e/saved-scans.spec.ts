@@ -34,15 +34,15 @@ test('acceptance 05: three of four saved scans are compared, as fed and as dry m
   await expect(
     page.getByRole('group', { name: 'Compared foods' }).getByRole('button'),
   ).toContainText(compared.map(({ name }) => name));
-  await expect(cells('Verdict for Miso').first()).toHaveText('Avoid');
-  await expect(cells('Flagged ingredients for Miso')).toContainText([
+  await expect(cells('Verdict for Miso').first()).toHaveText('AvoidLists chicken');
+  await expect(cells('Flagged ingredients')).toContainText([
     'Chicken liver',
     'animal derivatives',
     'None listed',
   ]);
-  await expect(cells('Protein')).toHaveText(['10%', '8.5%', '34%highest']);
+  await expect(cells('Protein')).toHaveText(['10%at least', '8.5%', '34%at least, highest']);
   await page.getByRole('radio', { name: 'Dry matter' }).click();
-  await expect(cells('Protein')).toHaveText(['45.5%', '47.2%highest', '37.4%']);
+  await expect(cells('Protein')).toHaveText(['45.5%at least', '47.2%highest', '37.4%at least']);
 });
 
 test('acceptance 07: without Pro, two saved scans compare in five taps and can be deleted', async ({

@@ -9,6 +9,7 @@ test.each([
   ['lambKibble', 'dog', 'suitable'],
   ['chickenKibble', 'dog', 'avoid'],
   ['venisonKibble', 'dog', 'suitable'],
+  ['duckKibble', 'dog', 'caution'],
   ['turkeyStew', 'dog', 'suitable'],
   ['chickenPate', 'cat', 'avoid'],
   ['meatyPouch', 'cat', 'caution'],

@@ -57,11 +57,11 @@ Calorie Content: 3450 kcal/kg, 365 kcal/cup.`,
     brand: BRAND,
     barcode: '9520000000042',
     inCatalogue: true,
-    shows: 'A wet cat food that lists chicken',
+    shows: 'A wet cat food that lists chicken, and much phosphorus',
     label: `Chicken Dinner
 Complete food for adult cats
 Ingredients: Chicken, chicken broth, chicken liver, carrots, guar gum, potassium chloride, salt, taurine.
-Guaranteed Analysis: Crude Protein (min) 10%, Crude Fat (min) 6%, Crude Fiber (max) 1%, Moisture (max) 78%.
+Guaranteed Analysis: Crude Protein (min) 10%, Crude Fat (min) 6%, Crude Fiber (max) 1%, Moisture (max) 78%, Phosphorus (min) 0.33%.
 Calorie Content: 1050 kcal/kg, 89 kcal/can.`,
   },
   meatyPouch: {
@@ -74,7 +74,7 @@ Calorie Content: 1050 kcal/kg, 89 kcal/can.`,
 Complete pet food for adult cats
 Composition: Meat and animal derivatives (38%, including beef 4%), cereals, oils and fats, minerals, various sugars.
 Additives per kg: Vitamin D3 250 IU, Taurine 500 mg.
-Analytical constituents: Protein 8.5%, Fat content 4.5%, Inorganic matter 2%, Crude fibre 0.3%, Moisture 82%.
+Analytical constituents: Protein 8.5%, Fat content 4.5%, Inorganic matter 2%, Crude fibre 0.3%, Moisture 82%, Phosphorus 0.17%.
 Energy: 82 kcal/100 g.`,
   },
   salmonKibble: {
@@ -86,8 +86,19 @@ Energy: 82 kcal/100 g.`,
     label: `Salmon & Peas
 Complete food for adult cats
 Ingredients: Salmon, salmon meal, peas, potatoes, salmon oil, flaxseed, potassium chloride, taurine.
-Guaranteed Analysis: Crude Protein (min) 34%, Crude Fat (min) 16%, Crude Fiber (max) 3%, Moisture (max) 9%.
+Guaranteed Analysis: Crude Protein (min) 34%, Crude Fat (min) 16%, Crude Fiber (max) 3%, Moisture (max) 9%, Phosphorus (max) 0.8%.
 Calorie Content: 3800 kcal/kg, 420 kcal/cup.`,
+  },
+  duckKibble: {
+    name: 'Duck & Oats',
+    brand: BRAND,
+    barcode: '9520000000080',
+    inCatalogue: true,
+    shows: 'A dog food with a flavouring, a long tail of vitamins and no printed calories',
+    label: `Duck & Oats
+Complete food for adult dogs
+Composition: Dried duck, oats, rice, duck fat, dried beet pulp, natural flavouring, chicory root, salt, potassium chloride, zinc sulphate, ferrous sulphate, vitamin E, niacin, vitamin A, vitamin D3.
+Analytical constituents: Protein 26%, Fat content 14%, Crude fibre 3%, Crude ash 7%.`,
   },
   turkeyStew: {
     name: 'Turkey Stew',

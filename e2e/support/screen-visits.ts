@@ -25,6 +25,7 @@ export function screenVisits(records) {
     { path: 'type-label', shows: /Label text/ },
     { path: 'search', shows: /brand/ },
     { path: 'kitchen?food=cheese', shows: /A small cube/ },
+    { path: 'example', shows: /No wheat or dairy listed/ },
     { path: 'scans', shows: /Avoid|Caution|Suitable by data/ },
     { path: `scans/${scanIds[0]}`, shows: /Ingredients/ },
     { path: `scans/${scanIds[0]}/correct`, shows: /Protein/ },

@@ -23,6 +23,7 @@ export type StackRoutes = {
   TypeLabel: { scanId?: string } | undefined;
   CatalogueSearch: undefined;
   Kitchen: { food?: string } | undefined;
+  ExampleResult: undefined;
   SavedScans: undefined;
   /** Comma-separated. */
   Compare: { scanIds: string };

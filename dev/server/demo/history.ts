@@ -43,6 +43,7 @@ export function generateHistory({ now, timeZone, ...size }: HistoryOptions): New
     chickenPate: savedScan(SAMPLE_PRODUCTS.chickenPate, 'cat', 40),
     chickenKibble: savedScan(SAMPLE_PRODUCTS.chickenKibble, 'dog', 25),
     venisonKibble: savedScan(SAMPLE_PRODUCTS.venisonKibble, 'dog', 12),
+    duckKibble: savedScan(SAMPLE_PRODUCTS.duckKibble, 'dog', 14),
   };
   const stories = pets.flatMap(({ species, ...pet }) =>
     STORIES[species]({ ...pet, days, ago, scans }),

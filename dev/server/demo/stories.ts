@@ -144,6 +144,7 @@ export function catStory(setting: Setting): NewRecord[] {
     birthDate: ago(days.length + 2200).day,
     weightKg: 4.2,
     sensitivities: [],
+    limits: [{ nutrient: 'phosphorus', side: 'ceiling', value: 250, unit: 'mg-per-100-kcal' }],
   };
   const pouches = { ...planned(pouch), acceptsEstimate: true, servingsPerDay: 2, servingGrams: 85 };
   const bowl = [served(kibble, 14), served(pouch, 85)];

@@ -19,6 +19,8 @@ export interface Documents {
   delivery: 'share' | 'download';
   /** Opens the share sheet on a phone, and downloads the file in a browser. */
   deliver: (file: ExportedFile) => Promise<void>;
+  /** Opens the share sheet, or copies the text in a browser that has none. */
+  shareText: (text: string) => Promise<'offered' | 'copied'>;
   /** Null when the user cancels. */
   pick: () => Promise<PickedFile | null>;
   /** The vet report's typeface, which ships with the app. */

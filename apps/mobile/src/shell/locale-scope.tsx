@@ -22,7 +22,13 @@ export function LocaleScope({ children }: { children: ReactNode }) {
   );
 }
 
-function Localised({ unitSystem, children }: { unitSystem: UnitSystem; children: ReactNode }) {
+export function Localised({
+  unitSystem,
+  children,
+}: {
+  unitSystem: UnitSystem;
+  children: ReactNode;
+}) {
   const { locale, clock, foreground } = usePlatform();
   const onTimePassing = useCallback(
     (check: () => void) => {

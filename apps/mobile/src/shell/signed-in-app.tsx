@@ -15,3 +15,6 @@ export function SignedInApp({ onCloseAccount }: { onCloseAccount: () => void }) 
   if (!lastHousehold) return screens;
   return <HouseholdScope householdId={lastHousehold.id}>{screens}</HouseholdScope>;
 }
+
+// It needs the rules, which a first visit doesn't fetch.
+export { SignedOutExample } from './signed-out-example';

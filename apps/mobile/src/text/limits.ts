@@ -40,16 +40,20 @@ export function limitText({ nutrient, side, value, unit }: Limit): string {
   return `${capitalised(nutrient)} ${SIDE_NAMES[side]} ${withUnit(value, unit)}`;
 }
 
+/** A figure just past its limit must not be rounded onto it. */
+export function roundedBeside(limit: Limit, figure: Figure): Figure {
+  const digits = Number(figure.value.toPrecision(3)) === limit.value ? 5 : 3;
+  return { ...figure, value: Number(figure.value.toPrecision(digits)) };
+}
+
 /** What follows the nutrient's name: its figure against the limit, or why the label can't tell. */
 export function limitOutcomeText({ limit, figure, outcome }: LimitCheck): string {
   const name = limit.side === 'ceiling' ? 'limit' : 'minimum';
   if (typeof figure === 'string') {
     return `can’t be checked against the ${name} of ${withUnit(limit.value, limit.unit)}: ${MISSING[figure]}`;
   }
-  // A figure just past its limit must not be rounded onto it.
-  const digits = Number(figure.value.toPrecision(3)) === limit.value ? 5 : 3;
   const amount =
-    `${qualifierOf(figure)} ${withUnit(Number(figure.value.toPrecision(digits)), limit.unit)}`.trim();
+    `${qualifierOf(figure)} ${withUnit(roundedBeside(limit, figure).value, limit.unit)}`.trim();
   const past = limit.side === 'ceiling' ? 'over' : 'under';
   const relation = {
     within: limit.side === 'ceiling' ? 'within' : 'which meets',

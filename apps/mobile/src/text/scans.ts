@@ -1,3 +1,4 @@
+import { foodKind, type FoodKind } from '@pfs/core/food/food-kind';
 import { foodName } from '@pfs/core/food/food-name';
 import type { Product, Serving } from '@pfs/core/food/product';
 import { labelOf } from '@pfs/core/reading/scan/label';
@@ -18,7 +19,7 @@ export const NOT_LISTED = 'Not listed';
 export const FIELD_NAMES = {
   name: 'Product name',
   ingredients: 'Ingredients',
-  kcalPerKg: 'Calories (kcal/kg)',
+  kcalPerKg: 'Calories',
   ...forEachNutrient((nutrient) => NUTRIENTS[nutrient].title),
 };
 
@@ -26,11 +27,22 @@ export function servingName({ unit, grams }: Serving, formats: Formats): string 
   return grams === null ? unit : `${formats.food(grams)} ${unit}`;
 }
 
+const KIND_NAMES: Record<FoodKind, string> = { dry: 'Dry', wet: 'Wet', treat: 'Complementary' };
+
 export const FOOD_KINDS: Record<NonNullable<Product['species']>, string> = {
   dog: 'Dog food',
   cat: 'Cat food',
   both: 'Dog and cat food',
 };
+
+/** "Dry dog food" or "Wet food", as far as the label tells. */
+export function kindOfFood(product: Product): string | null {
+  const { species, completeness } = product;
+  const kind = foodKind(product);
+  const name = species ? FOOD_KINDS[species] : null;
+  if (kind === null || (kind === 'treat' && completeness === null)) return name;
+  return `${KIND_NAMES[kind]} ${name?.toLowerCase() ?? 'food'}`;
+}
 
 export const STATUS_NAMES: Record<QueuedScan['status'], string> = {
   draft: 'Draft',

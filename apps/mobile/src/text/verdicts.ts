@@ -1,7 +1,6 @@
 import type { Finding } from '@pfs/core/food/findings';
 import type { Gap, Reason } from '@pfs/core/food/reasons';
 import type { Note } from '@pfs/core/food/verdict';
-import { isNotFood } from '@pfs/core/vocabulary/tag-kinds';
 import { capitalised } from './grammar';
 import { limitOutcomeText } from './limits';
 
@@ -45,7 +44,7 @@ const GAPS: Record<Gap, Wording> = {
   ),
   'species-unknown': sentence('The label doesn’t say if this is ', 'cat food'),
   'no-taurine': sentence('', 'Taurine', ', which cats need, is not listed'),
-  'no-energy': sentence('', 'Calories', ' (kcal/kg) are not listed'),
+  'no-energy': sentence('', 'Calories', ' are not listed'),
   'no-protein': sentence('', 'Protein', ' is not listed'),
 };
 
@@ -68,7 +67,11 @@ function wordFinding(finding: Finding): Wording {
       return sentence('Lists ', finding.tag, evidence + advice);
     }
     case 'may-hide':
-      return sentence('May hide ', finding.tag, evidence);
+      return sentence(
+        finding.isTrace ? 'May hold a trace of ' : 'May hide ',
+        finding.tag,
+        evidence,
+      );
     case 'toxic': {
       const harm = finding.level === 'avoid' ? 'toxic to' : 'which may harm';
       return sentence('Lists ', finding.toxin, `, ${harm} ${finding.species}s${evidence}`);
@@ -115,9 +118,12 @@ export function wordReason(reason: Reason): Wording {
   return { ...wording, before: `${OTHERS[reason.from]} ${verb}${wording.before.toLowerCase()}` };
 }
 
-export function reasonText(reason: Reason): string {
-  const { before, bold, after } = wordReason(reason);
+export function plainText({ before, bold, after }: Wording): string {
   return before + bold + after;
+}
+
+export function reasonText(reason: Reason): string {
+  return plainText(wordReason(reason));
 }
 
 export function noteText(note: Note): string {
@@ -127,9 +133,4 @@ export function noteText(note: Note): string {
     case 'complementary':
       return 'A complementary food: it isn’t enough as the whole diet.';
   }
-}
-
-/** Says what was looked for. It never says "free of": packs can hold what they don't list. */
-export function suitableText(sensitivities: readonly string[]): string {
-  return `Not listed: ${[...sensitivities.filter((tag) => !isNotFood(tag)), 'known toxins'].join(', ')}.`;
 }

@@ -69,6 +69,29 @@ export function Button({
   );
 }
 
+/** Sits among lines of small print. Its target is full size, and overlaps the space round it. */
+export function TextButton({
+  label,
+  spokenLabel = label,
+  onPress,
+  locked,
+}: Pick<ButtonProps, 'label' | 'spokenLabel' | 'onPress' | 'locked'>) {
+  return (
+    <Touchable
+      label={spokenLabel}
+      accessibilityHint={locked ? 'Needs Pro' : undefined}
+      onPress={onPress}
+      pressedFill="accentSoft"
+      style={styles.textButton}
+    >
+      {locked && <Icon glyph={Lock} color="accent" size={16} />}
+      <Text variant="secondaryStrong" color="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 interface IconButtonProps {
   label: string;
   icon: Glyph;
@@ -100,6 +123,20 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   grow: { flexGrow: 1, flexShrink: 1 },
+  textButton: {
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    marginVertical: -space.md,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+  },
   iconButton: {
     width: size.target,
     height: size.target,

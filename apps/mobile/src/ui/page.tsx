@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { Column, Row } from './layout';
 import { ScrollArea } from './scroll/scroll-area';
-import { Heading } from './text';
+import { Heading, Note } from './text';
 import { BAR_TEXT_GROWTH, size, space, useColors, useLargeText } from './theme';
 import { useBottomInset } from './use-bottom-inset';
 
@@ -11,6 +11,9 @@ type ScrollProps = Pick<ScrollViewProps, 'children' | 'refreshControl'>;
 
 export interface PageProps extends ScrollProps {
   title: string;
+  subtitle?: string;
+  /** Beside the title. */
+  picture?: ReactNode;
   leading?: ReactNode;
   actions?: ReactNode;
   /** Fixed at the bottom, above the keyboard. */
@@ -19,22 +22,38 @@ export interface PageProps extends ScrollProps {
   scrolls?: boolean;
 }
 
-export function Page({ title, leading, actions, footer, scrolls = true, ...content }: PageProps) {
+export function Page({
+  title,
+  subtitle,
+  picture,
+  leading,
+  actions,
+  footer,
+  scrolls = true,
+  ...content
+}: PageProps) {
   const colors = useColors();
   const compactTitle = useLargeText() || leading;
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colors.canvas }]}>
       <Row gap="xs" style={[styles.header, !leading && styles.headerWithoutLeading]}>
         {leading}
-        <Heading
-          level={1}
-          variant={compactTitle ? 'heading' : 'largeTitle'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-          style={[styles.fill, !actions && styles.titleWithoutActions]}
-        >
-          {title}
-        </Heading>
+        {picture}
+        <Column gap="none" style={[styles.fill, !actions && styles.titleWithoutActions]}>
+          <Heading
+            level={1}
+            variant={compactTitle ? 'heading' : 'largeTitle'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          >
+            {title}
+          </Heading>
+          {subtitle ? (
+            <Note numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+              {subtitle}
+            </Note>
+          ) : null}
+        </Column>
         {actions}
       </Row>
       {scrolls ? <PageScroll {...content} /> : <View style={styles.fill}>{content.children}</View>}

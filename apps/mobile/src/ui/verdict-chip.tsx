@@ -31,7 +31,8 @@ interface Look {
 }
 
 /** Word, shape and fill all differ, so that no verdict rests on colour. */
-const LOOKS: Record<Verdict['level'], Look> = {
+const LOOKS: Record<Verdict['level'] | 'quiet', Look> = {
+  quiet: { glyph: TriangleAlert, ink: 'warning', borderStyle: 'solid' },
   avoid: { glyph: OctagonX, ink: 'avoidFg', fill: 'avoidBg' },
   caution: { glyph: TriangleAlert, ink: 'cautionFg', fill: 'cautionBg', borderStyle: 'solid' },
   unknown: { glyph: SquareQuestion, ink: 'unknownFg', borderStyle: 'dashed' },
@@ -41,13 +42,20 @@ const LOOKS: Record<Verdict['level'], Look> = {
 interface VerdictChipProps {
   level: Verdict['level'];
   label?: string;
+  /** For a Caution that is only about missing figures. */
+  quiet?: boolean;
   /** Puts the icon above wrapped text, for a column. */
   narrow?: boolean;
 }
 
-export function VerdictChip({ level, label = VERDICT_NAMES[level], narrow }: VerdictChipProps) {
+export function VerdictChip({
+  level,
+  label = VERDICT_NAMES[level],
+  quiet,
+  narrow,
+}: VerdictChipProps) {
   const colors = useColors();
-  const { glyph, ink, fill, borderStyle } = LOOKS[level];
+  const { glyph, ink, fill, borderStyle } = LOOKS[quiet ? 'quiet' : level];
   return (
     <View
       style={[

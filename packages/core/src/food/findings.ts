@@ -17,7 +17,7 @@ export type Eater = Pick<Pet, 'species' | 'sensitivities'>;
 
 type Match = { /** The label's own words. */ quote: string } & (
   | { code: 'lists'; level: 'avoid'; tag: string; hydrolysed: boolean }
-  | { code: 'may-hide'; level: 'caution'; tag: string }
+  | { code: 'may-hide'; level: 'caution'; tag: string; isTrace: boolean }
   | { code: 'toxic'; level: 'avoid' | 'caution'; toxin: string; species: Species }
 );
 
@@ -31,6 +31,8 @@ const SHORTEST_MISSPELT_IN_A_SENTENCE = 6;
 
 const FEWEST_WORDS_OF_A_LANGUAGE = 6;
 
+/** Added in small amounts, unlike an unnamed meat or cereal. */
+const FLAVOURINGS = ['natural flavouring', 'flavouring'];
 const EVERYDAY = new Set(allNames(EVERYDAY_WORDS));
 
 export function lists(mention: Pick<Mention, 'id' | 'status'>, id: string): boolean {
@@ -59,6 +61,10 @@ function printsWord(ingredient: string, word: string): boolean {
   );
 }
 
+export function isFlavouring({ id }: Mention): boolean {
+  return FLAVOURINGS.some((flavouring) => isWithin(id, flavouring));
+}
+
 function matchTag(ingredient: string, mentions: Mention[], tag: string): Match[] {
   const { ids, assortedIds, words } = meaningOfTag(tag);
   const listed = mentions.filter((mention) => ids.some((id) => lists(mention, id)));
@@ -67,10 +73,20 @@ function matchTag(ingredient: string, mentions: Mention[], tag: string): Match[]
     const { quote = ingredient, hydrolysed = false } = plainest ?? {};
     return [{ code: 'lists', level: 'avoid', tag, hydrolysed, quote }];
   }
-  const vague = mentions.find((mention) =>
+  const vague = mentions.filter((mention) =>
     [...ids, ...assortedIds].some((id) => mayHide(mention, id)),
   );
-  return vague ? [{ code: 'may-hide', level: 'caution', tag, quote: vague.quote }] : [];
+  const largest = vague.find((mention) => !isFlavouring(mention)) ?? vague[0];
+  if (!largest) return [];
+  return [
+    {
+      code: 'may-hide',
+      level: 'caution',
+      tag,
+      quote: largest.quote,
+      isTrace: isFlavouring(largest),
+    },
+  ];
 }
 
 function matchToxin(mention: Mention, species: Species): Match[] {

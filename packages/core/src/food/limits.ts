@@ -1,4 +1,5 @@
 import type { Limit } from '../pets/vet-orders';
+import { MAIN_NUTRIENTS, type Nutrient } from '../vocabulary/pack/nutrients';
 import type { Food } from './food';
 import { amountOf, type Figure, type MissingFigure } from './nutrient-amounts';
 
@@ -20,4 +21,17 @@ export function againstLimit(figure: Figure | MissingFigure, limit: Limit): Limi
 
 export function checkLimit(food: Food, limit: Limit): LimitCheck {
   return againstLimit(amountOf(food, limit.nutrient, limit.unit), limit);
+}
+
+/** The figure to ask the maker for, where the label can't tell. */
+export function fieldThatWouldTell(
+  { limit, figure }: LimitCheck,
+  { product }: Food,
+): Nutrient | 'kcalPerKg' | null {
+  const { nutrient, unit } = limit;
+  const basis = unit === 'pct-dry' ? 'moisturePct' : 'kcalPerKg';
+  if (nutrient === 'carbohydrate')
+    return ([...MAIN_NUTRIENTS, basis] as const).find((field) => product[field] === null) ?? null;
+  const isOwnFigure = typeof figure === 'string' ? figure === 'figure' : figure.bound !== null;
+  return isOwnFigure ? `${nutrient}Pct` : basis;
 }

@@ -19,7 +19,7 @@ export interface Figure {
 /** What the label would have to print. Carbohydrate needs the whole analysis. */
 export type MissingFigure = 'figure' | 'analysis' | 'moisture' | 'energy';
 
-type Analysed = Pick<Food, 'product' | 'isEnergyEstimated'>;
+export type Analysed = Pick<Food, 'product' | 'isEnergyEstimated'>;
 
 /** Measured foods differ from their guaranteed figures by about this much, in points as fed. */
 const CARBOHYDRATE_ERROR_PCT = 3;
@@ -129,4 +129,16 @@ export function amountOf(
   unit: AmountUnit,
 ): Figure | MissingFigure {
   return amountInMix([{ ...food, grams: 1 }], nutrient, unit);
+}
+
+/** In kcal for each kg of the food, or of its dry matter. */
+export function energyOf(food: Analysed, per: 'pct-as-fed' | 'pct-dry'): Figure | MissingFigure {
+  const { kcalPerKg } = food.product;
+  if (kcalPerKg === null) return 'figure';
+  const basis = basisPer100g(food, per);
+  if (typeof basis === 'string') return basis;
+  const kcal = (kcalPerKg * 100) / basis.value;
+  return food.isEnergyEstimated || basis.isEstimate
+    ? estimated(kcal, kcal * ESTIMATED_ENERGY_ERROR)
+    : printed(kcal);
 }

@@ -29,7 +29,10 @@ function canBeCovered(reason: Reason, { sensitivities }: JudgedPet): boolean {
 export function prescriptionFor(food: Food, pet: JudgedPet, today: Day): Prescription | null {
   const { reasons } = judgeFood(food, pet, today);
   const warnings = reasons.filter((reason) => canBeCovered(reason, pet)).map(warningOf);
-  return warnings.length > 0 && hasIngredients(food) ? { list: listOf(food), warnings } : null;
+  const isForAnother = reasons.some(({ code, from }) => code === 'wrong-species' && !from);
+  return warnings.length > 0 && hasIngredients(food) && !isForAnother
+    ? { list: listOf(food), warnings }
+    : null;
 }
 
 export interface DailyWarnings {

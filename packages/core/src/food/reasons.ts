@@ -61,11 +61,11 @@ export function topicOf(reason: Reason): string {
 
 const PRECEDENCE = ['avoid', 'unknown', 'caution'] as const;
 
-/** Plain chicken outranks hydrolysed, whose reason would suggest that a vet might allow it. */
+/** Hydrolysed chicken and a trace are worded more mildly, so neither may stand for anything worse. */
 function rankOf(reason: Reason): number {
-  return (
-    2 * PRECEDENCE.indexOf(reason.level) + Number(reason.code === 'lists' && reason.hydrolysed)
-  );
+  const isMilder =
+    reason.code === 'lists' ? reason.hydrolysed : reason.code === 'may-hide' && reason.isTrace;
+  return 2 * PRECEDENCE.indexOf(reason.level) + Number(isMilder);
 }
 
 export function gravestOfEachTopic(reasons: readonly Reason[]): Reason[] {

@@ -23,6 +23,8 @@ export interface Verdict {
   reasons: Reason[];
   /** Every flagged ingredient, for marking the list. */
   findings: Finding[];
+  /** The whole list was checked, and nothing in it is or may hide a sensitivity or a toxin. */
+  isListClear: boolean;
   /** One for each of the pet's limits, met or not. */
   limits: LimitCheck[];
   /** Worth knowing, but no part of the level. */
@@ -85,16 +87,29 @@ export function judgeFood(food: Food, pet: JudgedPet, today: Day): Verdict {
   const { product } = food;
   const findings = findInFood(food, pet);
   const limits = pet.limits.map((limit) => checkLimit(food, limit));
+  const beyondList = [
+    ...reasonsBeyondList(food, pet),
+    ...(pet.needsUpdate ? [cautionFor('needs-update')] : []),
+  ];
   const reasons = gravestOfEachTopic([
     ...findings,
     ...wrongSpecies(food, pet),
-    ...reasonsBeyondList(food, pet),
+    ...beyondList,
     ...limits.flatMap(limitReasons),
-    ...(pet.needsUpdate ? [cautionFor('needs-update')] : []),
     ...(hasReadableList(food) ? nutritionGaps(product, pet, today).map(cautionFor) : []),
   ]);
   const notes = notesOn(food, pet, reasons);
-  return { level: reasons[0]?.level ?? 'suitable', reasons, findings, limits, notes };
+  const isListClear = [...findings, ...beyondList].every(
+    ({ code }) => code === 'unconfirmed-source',
+  );
+  return { level: reasons[0]?.level ?? 'suitable', reasons, findings, isListClear, limits, notes };
+}
+
+/** A Caution that says nothing against the food, and so is shown more quietly. */
+export function lacksOnlyFigures({ reasons }: Verdict): boolean {
+  return (
+    reasons.length > 0 && reasons.every(({ code }) => code === 'no-energy' || code === 'no-protein')
+  );
 }
 
 /** A reason when the tag is or may be in the food. Otherwise, whether that could be checked. */

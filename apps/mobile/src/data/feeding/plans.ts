@@ -1,15 +1,11 @@
 import { blankPlan, type Plan } from '@pfs/core/diary/feeding/plan';
 import { resolvePlan, type ResolvedPlan } from '@pfs/core/diary/feeding/portions';
-import type { Stored } from '@pfs/core/sync/record-types';
+import type { KnownPet } from '@pfs/core/food/pet-verdicts';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Change, Records } from '../household-data';
 
 /** A pet that has no stored plan still has an estimate. */
-export async function loadPlan(
-  records: Records,
-  pet: Stored<'pet'>,
-  today: Day,
-): Promise<ResolvedPlan> {
+export async function loadPlan(records: Records, pet: KnownPet, today: Day): Promise<ResolvedPlan> {
   const plan = (await records.get('plan', pet.id)) ?? blankPlan(pet.id);
   return resolvePlan({ plan, pet, today });
 }

@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 import { draftOf } from '../../data/chat/chat-state';
 import { useToday } from '../../hooks/use-formats';
 import { useScannedFood } from '../../hooks/use-records';
+import { VerdictLines } from '../../parts/verdict-lines';
 import { IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
-import { Note, Text } from '../../ui/text';
-import { VerdictChip } from '../../ui/verdict-chip';
+import { Text } from '../../ui/text';
 import { useChat } from './use-chat';
 
 /** The app's own verdict stays in sight, whatever a model says about the food. */
@@ -29,10 +29,7 @@ export function ScanInQuestion({ pet }: { pet: Stored<'pet'> }) {
         <Text variant="secondaryStrong" numberOfLines={1}>
           About {foodName(scan.product)}
         </Text>
-        <Row gap="sm" wrap>
-          <VerdictChip level={verdict.level} />
-          <Note>for {pet.name}</Note>
-        </Row>
+        <VerdictLines verdicts={[{ pet, verdict }]} />
       </Column>
       <IconButton label="Stop asking about this scan" icon={X} onPress={remove} />
     </Row>

@@ -5,10 +5,10 @@ import {
   INVITE_LIFE_HOURS,
   MAX_MEMBERS,
 } from '@pfs/core/api/households';
-import ShareIcon from 'lucide-react-native/icons/share';
-import { Platform, Share, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useApi } from '../../hooks/use-session';
+import { ShareButton } from '../../parts/share-button';
 import { APP_NAME } from '../../text/app';
 import { Button } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
@@ -89,9 +89,7 @@ function InviteCode({ code, expiresAt, householdName }: InviteCodeProps) {
         </Text>
       </Column>
       <Note centered>Anyone with this code can join until {until}.</Note>
-      {Platform.OS !== 'web' && (
-        <Button label="Share code" icon={ShareIcon} onPress={() => Share.share({ message })} />
-      )}
+      <ShareButton label="Share code" text={() => message} />
     </>
   );
 }

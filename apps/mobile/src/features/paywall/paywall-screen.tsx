@@ -10,7 +10,8 @@ import { useGatedAction, useProGate } from '../../hooks/use-pro-gate';
 import { useProfile, useSession } from '../../hooks/use-session';
 import { DontWait } from '../../parts/emergency-buttons';
 import type { ScreenProps } from '../../routes';
-import { Button } from '../../ui/button';
+import { SEE_EXAMPLE } from '../../text/app';
+import { Button, TextButton } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
 import { LegalLinks } from '../../ui/legal-links';
 import { ListRow, RowGroup } from '../../ui/list-row';
@@ -69,6 +70,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>) {
     <Screen title="Pro" footer={<Purchase />}>
       {route.params?.for === 'question' && <DontWait />}
       <Heading variant="title">Know what goes in the bowl</Heading>
+      <TextButton label={SEE_EXAMPLE} onPress={() => navigation.navigate('ExampleResult')} />
       {entitlement.active && !isPro && (
         <Notice
           tone="accent"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Row } from '../../ui/layout';
-import { Heading, Note, Text } from '../../ui/text';
+import { Column, Divider, Row } from '../../ui/layout';
+import { Heading, Note } from '../../ui/text';
 import { space, useColors, useLargeText } from '../../ui/theme';
 
 export interface Cell {
@@ -21,36 +21,39 @@ interface CompareRowProps {
 export function CompareRow({ label, foodNames, cells, differs }: CompareRowProps) {
   const colors = useColors();
   const listed = useLargeText();
+
   return (
-    <Card gap="xs" style={[styles.card, differs && { backgroundColor: colors.accentSoft }]}>
-      <Row wrap spread gap="xs">
-        <Heading variant="secondaryStrong">{label}</Heading>
-        {differs && (
-          <Text variant="caption" color="accent">
-            Differs
-          </Text>
-        )}
-      </Row>
-      <Row role="list" aria-label={label} gap="sm" align="flex-start" stacks>
-        {cells.map(({ spoken, content }, column) => (
-          <Column
-            key={column}
-            accessible
-            role="listitem"
-            aria-label={`${foodNames[column]}: ${spoken}`}
-            gap="none"
-            style={!listed && styles.column}
-          >
-            {listed && <Note>{foodNames[column]}</Note>}
-            {content}
-          </Column>
-        ))}
-      </Row>
-    </Card>
+    <>
+      <Column gap="xs" style={[styles.row, differs && { backgroundColor: colors.accentSoft }]}>
+        <Heading
+          variant="secondary"
+          color="textMuted"
+          aria-label={differs ? `${label}, differs` : label}
+        >
+          {label}
+        </Heading>
+        <Row role="list" aria-label={label} gap="sm" align="flex-start" stacks>
+          {cells.map(({ spoken, content }, column) => (
+            <Column
+              key={column}
+              accessible
+              role="listitem"
+              aria-label={`${foodNames[column]}: ${spoken}`}
+              gap="none"
+              style={!listed && styles.column}
+            >
+              {listed && <Note>{foodNames[column]}</Note>}
+              {content}
+            </Column>
+          ))}
+        </Row>
+      </Column>
+      <Divider />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.md },
+  row: { paddingHorizontal: space.md, paddingVertical: space.sm },
   column: { flex: 1 },
 });

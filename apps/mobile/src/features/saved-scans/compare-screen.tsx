@@ -2,9 +2,10 @@ import { COMPARED_SCANS } from '@pfs/core/food/compare';
 import { foodName } from '@pfs/core/food/food-name';
 import { useNavigation } from '@react-navigation/native';
 import Columns from 'lucide-react-native/icons/columns-3';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ScannedFood } from '../../data/household-data';
 import { useLiveQuery } from '../../hooks/use-live-query';
+import { useBasis } from '../../parts/basis-switch';
 import type { ScreenProps } from '../../routes';
 import { SCAN_DISCLAIMER } from '../../text/scans';
 import { Divider, Row } from '../../ui/layout';
@@ -14,7 +15,7 @@ import { EmptyState, Loaded } from '../../ui/states';
 import { Note, Text } from '../../ui/text';
 import { size, space, useLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { NutrientRows, PetRows } from './comparison';
+import { Comparison } from './comparison';
 
 function PinnedNames({ scans }: { scans: ScannedFood[] }) {
   const navigation = useNavigation();
@@ -45,6 +46,23 @@ function PinnedNames({ scans }: { scans: ScannedFood[] }) {
   );
 }
 
+function ComparedScans({ scans }: { scans: ScannedFood[] }) {
+  const { basis, basisSwitch } = useBasis(scans);
+  return (
+    <>
+      <View style={styles.basis}>{basisSwitch}</View>
+      <PinnedNames scans={scans} />
+      <PageScroll>
+        <Comparison scans={scans} basis={basis} />
+        {basisSwitch && (
+          <Note>Wet and dry foods compare fairly only as dry matter or per 100 kcal.</Note>
+        )}
+        <Note>{SCAN_DISCLAIMER}</Note>
+      </PageScroll>
+    </>
+  );
+}
+
 export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>) {
   const ids = [...new Set(route.params.scanIds.split(','))].slice(0, COMPARED_SCANS.max);
   const query = useLiveQuery({
@@ -63,14 +81,7 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>) {
               action={{ label: 'Choose scans', onPress: () => navigation.popTo('SavedScans') }}
             />
           ) : (
-            <>
-              <PinnedNames scans={scans} />
-              <PageScroll>
-                <PetRows scans={scans} />
-                <NutrientRows scans={scans} />
-                <Note>{SCAN_DISCLAIMER}</Note>
-              </PageScroll>
-            </>
+            <ComparedScans scans={scans} />
           )
         }
       </Loaded>
@@ -79,7 +90,8 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>) {
 }
 
 const styles = StyleSheet.create({
-  // Lines the names up with the columns inside the rows' cards.
+  basis: { paddingHorizontal: space.lg },
+  // Lines the names up with the table's columns.
   names: { paddingHorizontal: space.lg + space.md },
   name: { flex: 1, minHeight: size.target, paddingVertical: space.sm },
 });

@@ -9,16 +9,15 @@ import { StyleSheet, View } from 'react-native';
 import type { ScannedFood } from '../../data/household-data';
 import { useDeleteScan } from '../../hooks/use-delete-scan';
 import { useFormats, useToday } from '../../hooks/use-formats';
-import { FOOD_KINDS, queuedName, queuedText, STATUS_NAMES } from '../../text/scans';
-import { VERDICT_NAMES } from '../../text/verdict-levels';
+import { spokenVerdicts, VerdictLines } from '../../parts/verdict-lines';
+import { kindOfFood, queuedName, queuedText, STATUS_NAMES } from '../../text/scans';
 import { IconButton } from '../../ui/button';
 import { Badge } from '../../ui/chip';
-import { Card, Column, Row } from '../../ui/layout';
+import { Card, Column } from '../../ui/layout';
 import { SyncMark } from '../../ui/sync-mark';
 import { Note, Text } from '../../ui/text';
 import { size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { VerdictChip } from '../../ui/verdict-chip';
 
 interface RowFrameProps {
   scanId: string;
@@ -69,26 +68,17 @@ export function ScanRow({ scan, pets, checkbox }: ScanRowProps) {
   const formats = useFormats();
   const today = useToday();
   const verdicts = judgeForPets(scan, pets, today);
-  const { species } = scan.product;
+  const kind = kindOfFood(scan.product);
   const day = formats.relativeDay(dayOf(scan.createdAt, formats.timeZone), today);
   return (
     <RowFrame
       scanId={scan.id}
       name={foodName(scan.product)}
-      detail={species ? `${FOOD_KINDS[species]} · ${day}` : day}
-      summary={verdicts
-        .map(({ pet, verdict }) => `${pet.name}: ${VERDICT_NAMES[verdict.level]}`)
-        .join(', ')}
+      detail={kind ? `${kind} · ${day}` : day}
+      summary={spokenVerdicts(verdicts)}
       checkbox={checkbox}
     >
-      <Row gap="sm" wrap>
-        {verdicts.map(({ pet, verdict }) => (
-          <Row key={pet.id} gap="xs" wrap style={styles.verdict}>
-            <VerdictChip level={verdict.level} />
-            <Text variant="secondary">{pet.name}</Text>
-          </Row>
-        ))}
-      </Row>
+      <VerdictLines verdicts={verdicts} />
       <SyncMark state={scan.syncState} />
     </RowFrame>
   );
@@ -120,5 +110,4 @@ const styles = StyleSheet.create({
   bodyAlone: { paddingLeft: space.lg },
   besideDelete: { marginRight: size.target },
   delete: { position: 'absolute', top: 0, right: 0 },
-  verdict: { maxWidth: '100%' },
 });

@@ -1,18 +1,12 @@
 import { worstFinding, type Finding } from '@pfs/core/food/findings';
 import type { PetVerdict } from '@pfs/core/food/pet-verdicts';
-import { hasIngredients } from '@pfs/core/food/product';
-import { MAX_PHOTOS_PER_SCAN, photoIdsIn } from '@pfs/core/reading/scan/scan';
-import { useNavigation } from '@react-navigation/native';
-import Image from 'lucide-react-native/icons/image';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
+import type { Product } from '@pfs/core/food/product';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ShownScan } from '../../data/scans/scan-records';
 import { capitalised, listOf } from '../../text/grammar';
-import { Button } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
 import { Heading, Note, Text } from '../../ui/text';
 import { space, useColors } from '../../ui/theme';
-import { usePhotographLabel } from './use-photograph-label';
 
 type Flag = Finding & { petName: string };
 
@@ -100,36 +94,14 @@ function AlsoListed({ entries, flags }: { entries: string[]; flags: Flag[] }) {
   );
 }
 
-function PhotoActions({ scanId, scan, food }: ShownScan) {
-  const navigation = useNavigation();
-  const photographLabel = usePhotographLabel(scanId);
-  const photoCount = photoIdsIn(scan).length;
-  const takesMore =
-    hasIngredients(food) && food.origin !== 'food-photo' && photoCount < MAX_PHOTOS_PER_SCAN;
-  return (
-    <>
-      {photoCount > 0 && (
-        <Button
-          label="Check against photo"
-          icon={Image}
-          variant="secondary"
-          onPress={() => navigation.navigate('ScanCorrection', { scanId })}
-        />
-      )}
-      {takesMore && (
-        <Button
-          label={photoCount > 0 ? 'Add another photo' : 'Add a label photo'}
-          icon={ImagePlus}
-          variant="plain"
-          {...photographLabel}
-        />
-      )}
-    </>
-  );
+interface IngredientsProps {
+  product: Product;
+  verdicts: PetVerdict[];
+  children?: ReactNode;
 }
 
-export function Ingredients({ verdicts, ...shown }: ShownScan & { verdicts: PetVerdict[] }) {
-  const { ingredients, alsoListed, namedElsewhere } = shown.food.product;
+export function Ingredients({ product, verdicts, children }: IngredientsProps) {
+  const { ingredients, alsoListed, namedElsewhere } = product;
   const flags = verdicts.flatMap(flagsOf);
   const flagsAt = (position: number | null) => flags.filter((flag) => flag.position === position);
   return (
@@ -153,7 +125,7 @@ export function Ingredients({ verdicts, ...shown }: ShownScan & { verdicts: PetV
       {namedElsewhere.length > 0 && (
         <Note>Named outside the list: {namedElsewhere.join('; ')}</Note>
       )}
-      <PhotoActions {...shown} />
+      {children}
     </Card>
   );
 }

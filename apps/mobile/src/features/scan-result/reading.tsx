@@ -6,20 +6,27 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, useState } from 'react';
 import type { ShownScan } from '../../data/scans/scan-records';
 import { useToday } from '../../hooks/use-formats';
+import { useProGate } from '../../hooks/use-pro-gate';
 import { usePets } from '../../hooks/use-records';
 import { listOf } from '../../text/grammar';
 import { Button } from '../../ui/button';
 import { Badge } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { SyncMark } from '../../ui/sync-mark';
-import { Analysis, MissingData } from './analysis';
+import { Analysis } from './analysis';
 import { Confirmation } from './confirmation';
+import { Glance } from './glance';
 import { Ingredients } from './ingredients';
+import { MissingData } from './missing-data';
 import { MissingPrint } from './missing-print';
+import { PhotoActions } from './photo-actions';
+import { Prescribed } from './prescribed';
+import { ShareResult } from './share-result';
 import { SourceCredit, SourceLine } from './source';
 import { SourceList } from './source-list';
 import { SpeciesQuestion } from './species-question';
 import { usePhotographLabel } from './use-photograph-label';
+import { useScanEdits } from './use-scan-edits';
 import { Verdicts } from './verdicts';
 
 interface ReadingProps {
@@ -32,6 +39,8 @@ export function Reading({ shown, standing }: ReadingProps) {
   const today = useToday();
   const { data: pets } = usePets();
   const photographLabel = usePhotographLabel(scanId);
+  const { isPro } = useProGate();
+  const { edit } = useScanEdits(shown);
   const [forAllPets, setForAllPets] = useState(false);
   const verdicts = useMemo(
     () => pets && judgeForPets(food, forAllPets ? pets : chosenPets(scan.petIds, pets), today),
@@ -42,6 +51,10 @@ export function Reading({ shown, standing }: ReadingProps) {
   const otherNames = pets
     .filter((pet) => !verdicts.some((shown) => shown.pet === pet))
     .map(({ name }) => name);
+
+  // Without Pro the scan can't be changed, but its verdicts can still be seen.
+  const checkForAll = () =>
+    isPro ? edit((seen) => ({ ...seen, petIds: pets.map(({ id }) => id) })) : setForAllPets(true);
   return (
     <>
       <Row gap="sm" stacks spread>
@@ -60,13 +73,20 @@ export function Reading({ shown, standing }: ReadingProps) {
         <Button
           label={`Check for ${listOf(otherNames)} too`}
           variant="plain"
-          onPress={() => setForAllPets(true)}
+          onPress={checkForAll}
         />
       )}
       <MissingData {...shown} />
-      <Ingredients {...shown} verdicts={verdicts} />
-      <Analysis product={food.product} />
+      <Glance food={food} />
+      <Ingredients product={food.product} verdicts={verdicts}>
+        <PhotoActions {...shown} />
+      </Ingredients>
+      <Analysis food={food} />
       <Confirmation {...shown} />
+      {verdicts.map(({ pet }) => (
+        <Prescribed key={pet.id} food={food} pet={pet} />
+      ))}
+      <ShareResult food={food} verdicts={verdicts} />
       <SourceList {...shown} />
       <SourceCredit scan={scan} />
       {standing !== 'provisional' && <SyncMark state={standing} />}

@@ -1,4 +1,3 @@
-import { foodName } from '@pfs/core/food/food-name';
 import { isProvisional, photoIdsOf } from '@pfs/core/reading/scan/queued-scan';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -14,6 +13,8 @@ import { ActionBar, DeleteScan } from './actions';
 import { PhotoViewer } from './photo-viewer';
 import { QueueNotice } from './queue-notice';
 import { Reading } from './reading';
+import { resultTitle } from './result-title';
+import { Thumbnail } from './source';
 
 export function ScanResultScreen({ navigation, route }: ScreenProps<'ScanResult'>) {
   const { scanId } = route.params;
@@ -30,7 +31,8 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<'ScanResult'
 
   return (
     <Screen
-      title={shown ? foodName(shown.food.product) : untitled}
+      {...(shown ? resultTitle(shown.food.product) : { title: untitled })}
+      picture={shown && <Thumbnail scan={shown.scan} />}
       actions={shown && <IconButton label="Correct this scan" icon={Pencil} onPress={correct} />}
       footer={!actionsScroll && actionBar}
     >

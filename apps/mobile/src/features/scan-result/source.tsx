@@ -8,9 +8,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Image, StyleSheet } from 'react-native';
 import { useFormats } from '../../hooks/use-formats';
 import { usePhotoUri } from '../../hooks/use-photo';
-import { FOOD_KINDS } from '../../text/scans';
 import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/layout';
 import { openLink } from '../../ui/open-link';
 import { Note } from '../../ui/text';
 import { radius, size, space } from '../../ui/theme';
@@ -34,29 +32,22 @@ export const LISTERS: Record<Listing['source'], string> = {
 
 export function SourceLine({ scan }: { scan: Scan }) {
   const formats = useFormats();
-  const photoUri = usePhotoUri(photoIdsIn(scan)[0] ?? null);
-  const { product, origin, entry } = labelOf(scan);
+  const { origin, entry } = labelOf(scan);
   const listing = entry?.listing;
   const day = listing ? listing.enteredOn : dayOf(scan.createdAt, formats.timeZone);
   const parts = [
-    product.species && FOOD_KINDS[product.species],
     listing ? LISTERS[listing.source] : ORIGINS[origin],
     day ? formats.date(day).replaceAll(' ', NO_BREAK_SPACE) : 'Date unknown',
     isCorrected(scan) && 'Corrected',
   ];
-  return (
-    <Row grow>
-      {photoUri ? (
-        <Image
-          accessible
-          aria-label="The scanned photo"
-          source={{ uri: photoUri }}
-          style={styles.thumbnail}
-        />
-      ) : null}
-      <Note>{parts.filter(Boolean).join(`${NO_BREAK_SPACE}· `)}</Note>
-    </Row>
-  );
+  return <Note>{parts.filter(Boolean).join(`${NO_BREAK_SPACE}· `)}</Note>;
+}
+
+export function Thumbnail({ scan }: { scan: Scan }) {
+  const uri = usePhotoUri(photoIdsIn(scan)[0] ?? null);
+  return uri ? (
+    <Image accessible aria-label="The scanned photo" source={{ uri }} style={styles.thumbnail} />
+  ) : null;
 }
 
 export function SourceCredit({ scan }: { scan: Scan }) {
@@ -80,7 +71,7 @@ export function SourceCredit({ scan }: { scan: Scan }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 40, height: 40, borderRadius: space.sm },
+  thumbnail: { width: 40, height: 40, marginRight: space.xs, borderRadius: space.sm },
   link: {
     minHeight: size.target,
     flexDirection: 'row',

@@ -1,14 +1,12 @@
 import { correctFields } from '@pfs/core/reading/scan/corrections';
 import { speciesSchema, type Species } from '@pfs/core/values/species';
-import { StyleSheet } from 'react-native';
 import type { ShownScan } from '../../data/scans/scan-records';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { SPECIES_NAMES } from '../../text/pets';
 import { FOOD_KINDS } from '../../text/scans';
 import { Button } from '../../ui/button';
-import { Card, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
-import { space } from '../../ui/theme';
 import { useScanEdits } from './use-scan-edits';
 
 export function SpeciesQuestion(shown: ShownScan) {
@@ -17,23 +15,19 @@ export function SpeciesQuestion(shown: ShownScan) {
   const answer = (species: Species) =>
     gated(() => edit((scan) => correctFields(scan, { species })));
   return (
-    <Card style={styles.card}>
-      <Row gap="sm" wrap spread>
-        <Heading>Dog or cat food?</Heading>
-        <Row gap="sm">
-          {speciesSchema.options.map((species) => (
-            <Button
-              key={species}
-              label={SPECIES_NAMES[species]}
-              spokenLabel={FOOD_KINDS[species]}
-              variant="secondary"
-              {...answer(species)}
-            />
-          ))}
-        </Row>
+    <Row gap="sm" wrap spread>
+      <Heading>Dog or cat food?</Heading>
+      <Row gap="sm">
+        {speciesSchema.options.map((species) => (
+          <Button
+            key={species}
+            label={SPECIES_NAMES[species]}
+            spokenLabel={FOOD_KINDS[species]}
+            variant="secondary"
+            {...answer(species)}
+          />
+        ))}
       </Row>
-    </Card>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: space.sm } });

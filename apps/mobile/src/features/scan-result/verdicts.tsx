@@ -1,85 +1,94 @@
+import { dayAmountOf } from '@pfs/core/diary/feeding/day-amount';
+import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
+import { fieldThatWouldTell } from '@pfs/core/food/limits';
 import type { PetVerdict } from '@pfs/core/food/pet-verdicts';
-import type { Reason } from '@pfs/core/food/reasons';
-import { Fragment } from 'react';
+import { dailyWarnings } from '@pfs/core/food/prescription';
+import type { Verdict } from '@pfs/core/food/verdict';
+import { useNavigation } from '@react-navigation/native';
 import type { ShownScan } from '../../data/scans/scan-records';
+import { useToday } from '../../hooks/use-formats';
+import { useKcalTarget } from '../../hooks/use-kcal-target';
+import { useProGate } from '../../hooks/use-pro-gate';
 import { useNewerRecords } from '../../hooks/use-records';
 import { useOutsideTrial } from '../../hooks/use-slip-check';
 import { PetAvatar } from '../../parts/pet-avatar';
 import { countOf } from '../../text/grammar';
-import { SCAN_DISCLAIMER } from '../../text/scans';
+import { FIELD_NAMES } from '../../text/scans';
 import { NOT_IN_TRIAL } from '../../text/trial';
-import { VERDICT_NAMES } from '../../text/verdict-levels';
-import { noteText, reasonText, suitableText, wordReason } from '../../text/verdicts';
-import { Badge } from '../../ui/chip';
-import { Card, Column, Divider, Row } from '../../ui/layout';
-import { Note, Text } from '../../ui/text';
-import { VerdictChip } from '../../ui/verdict-chip';
+import { TextButton } from '../../ui/button';
+import { Text } from '../../ui/text';
+import { useScanEdits } from './use-scan-edits';
+import { VerdictCard, VerdictRow } from './verdict-card';
 
-function ReasonLine({ reason }: { reason: Reason }) {
-  const { before, bold, after } = wordReason(reason);
+function AcceptEstimate(shown: ShownScan) {
+  const { edit } = useScanEdits(shown);
+  const { gated } = useProGate();
+  const kcalPerKg = estimateKcalPerKg(shown.food.product);
+  if (kcalPerKg === null) return null;
   return (
-    <Text>
-      {before}
-      <Text variant="bodyStrong">{bold}</Text>
-      {after}
-    </Text>
+    <TextButton
+      label={`Use about ${kcalPerKg} kcal/kg`}
+      {...gated(() => edit((scan) => ({ ...scan, acceptsEstimate: true })))}
+    />
   );
 }
 
-/** The rest go in smaller print, so that one pet's reasons don't push the next pet off the screen. */
-function isMainReason(reason: Reason, rank: number): boolean {
-  return rank === 0 || reason.level === 'avoid' || 'position' in reason;
+function lacksEnergy({ level, reasons }: Verdict): boolean {
+  return level !== 'avoid' && reasons.some(({ code }) => code === 'no-energy');
 }
 
-function asSentence(reason: Reason): string {
-  return reasonText(reason).replace(/\.?$/, '.');
-}
-
-function PetRow({ pet, verdict, food }: PetVerdict & ShownScan) {
-  const outsideTrial = useOutsideTrial(pet.id, food);
-  const { level, reasons, notes } = verdict;
-  const main = reasons.filter(isMainReason);
-  // A gap in the data adds nothing to an Avoid.
-  const lesser = level === 'avoid' ? [] : reasons.filter((reason) => !main.includes(reason));
-  const explanation =
-    level === 'suitable' ? [suitableText(pet.sensitivities)] : main.map(reasonText);
-  const remarks = [...lesser.map(asSentence), ...notes.map(noteText)];
-  const spoken = [
-    pet.name,
-    VERDICT_NAMES[level],
-    ...explanation,
-    ...remarks,
-    outsideTrial && NOT_IN_TRIAL,
-  ];
+function PetRow({
+  pet,
+  verdict,
+  offersEstimate,
+  ...shown
+}: PetVerdict & ShownScan & { offersEstimate: boolean }) {
+  const { food, scanId } = shown;
+  const navigation = useNavigation();
+  const { gated } = useProGate();
+  const today = useToday();
+  const isOutsideTrial = useOutsideTrial(pet.id, food);
+  const isPrescribed = pet.prescriptions.length > 0 && dailyWarnings(food, pet, today).isPrescribed;
+  const untold = verdict.limits.find(({ outcome }) => outcome === 'cannot-tell');
+  const field = verdict.level !== 'avoid' && untold ? fieldThatWouldTell(untold, food) : null;
 
   return (
-    <Column accessible role="group" aria-label={spoken.filter(Boolean).join(', ')} gap="xs">
-      <Row gap="sm" wrap spread>
-        <Row>
-          <PetAvatar pet={pet} size={36} />
-          <Text variant="bodyStrong">{pet.name}</Text>
-        </Row>
-        <VerdictChip level={level} />
-      </Row>
-      {level === 'suitable' && <Text>{explanation}</Text>}
-      {main.map((reason) => (
-        <ReasonLine key={reasonText(reason)} reason={reason} />
-      ))}
-      {remarks.length > 0 && <Note>{remarks.join(' ')}</Note>}
-      {outsideTrial && <Badge label={NOT_IN_TRIAL} tone="warning" />}
-    </Column>
+    <VerdictRow
+      pet={pet}
+      verdict={verdict}
+      avatar={<PetAvatar pet={pet} size={36} />}
+      amount={dayAmountOf(food, verdict, useKcalTarget(pet))}
+      badges={[
+        ...(isPrescribed ? [{ label: 'Prescribed' }] : []),
+        ...(isOutsideTrial ? [{ label: NOT_IN_TRIAL, tone: 'warning' as const }] : []),
+      ]}
+    >
+      {field ? (
+        <TextButton
+          label={`Add the maker’s figure for ${FIELD_NAMES[field].toLowerCase()}`}
+          {...gated(() => navigation.navigate('ScanCorrection', { scanId, field }))}
+        />
+      ) : (
+        offersEstimate && <AcceptEstimate {...shown} />
+      )}
+    </VerdictRow>
   );
 }
 
 export function Verdicts({ verdicts, ...shown }: ShownScan & { verdicts: PetVerdict[] }) {
   const { hiddenPets = 0 } = useNewerRecords() ?? {};
+  // The estimate is the food's, so it is offered once.
+  const lastWithoutEnergy = verdicts.filter(({ verdict }) => lacksEnergy(verdict)).at(-1);
+
   return (
-    <Card>
-      {verdicts.map((petVerdict, index) => (
-        <Fragment key={petVerdict.pet.id}>
-          {index > 0 && <Divider />}
-          <PetRow {...petVerdict} {...shown} />
-        </Fragment>
+    <VerdictCard>
+      {verdicts.map((each) => (
+        <PetRow
+          key={each.pet.id}
+          {...each}
+          {...shown}
+          offersEstimate={each === lastWithoutEnergy}
+        />
       ))}
       {hiddenPets > 0 && (
         <Text color="warning">
@@ -87,7 +96,6 @@ export function Verdicts({ verdicts, ...shown }: ShownScan & { verdicts: PetVerd
         </Text>
       )}
       {verdicts.length + hiddenPets === 0 && <Text>Add a pet to see a verdict.</Text>}
-      <Note>{SCAN_DISCLAIMER}</Note>
-    </Card>
+    </VerdictCard>
   );
 }

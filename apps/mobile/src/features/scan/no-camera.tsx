@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePlatform } from '../../hooks/use-platform';
+import { SEE_EXAMPLE } from '../../text/app';
 import { Button } from '../../ui/button';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Column } from '../../ui/layout';
@@ -70,6 +72,7 @@ export function NoCamera({ reason, onPick, onAskAgain }: NoCameraProps) {
 }
 
 export function ScanningLocked({ onUnlock }: { onUnlock: () => unknown }) {
+  const navigation = useNavigation();
   return (
     <Explanation
       icon={ScanBarcode}
@@ -77,6 +80,11 @@ export function ScanningLocked({ onUnlock }: { onUnlock: () => unknown }) {
       detail="You can still open, compare and delete your saved scans."
     >
       <Button label="Scan a food" locked onPress={onUnlock} />
+      <Button
+        label={SEE_EXAMPLE}
+        variant="plain"
+        onPress={() => navigation.navigate('ExampleResult')}
+      />
     </Explanation>
   );
 }

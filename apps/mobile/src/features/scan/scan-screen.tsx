@@ -4,6 +4,7 @@ import Carrot from 'lucide-react-native/icons/carrot';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { usePets } from '../../hooks/use-records';
+import { SEE_EXAMPLE } from '../../text/app';
 import { KITCHEN_TITLE } from '../../text/kitchen';
 import { Button, IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
@@ -45,6 +46,10 @@ export function ScanScreen() {
               title="Add a pet to scan for"
               detail="A verdict depends on who will eat the food."
               action={{ label: 'Add a pet', ...gated(() => navigation.navigate('PetForm')) }}
+              otherAction={{
+                label: SEE_EXAMPLE,
+                onPress: () => navigation.navigate('ExampleResult'),
+              }}
             />
           )
         }

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import type { SentCode } from '../../data/session/awaited-code';
 import { useRequest } from '../../hooks/use-request';
 import { useSession } from '../../hooks/use-session';
-import { APP_NAME, GENERAL_DISCLAIMER } from '../../text/app';
+import { APP_NAME, GENERAL_DISCLAIMER, SEE_EXAMPLE } from '../../text/app';
 import { Button } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
 import { Form, FormText } from '../../ui/form/form';
@@ -25,9 +25,10 @@ import { SocialSignIn } from './social-sign-in';
 interface EmailStepProps {
   initialEmail: string;
   onSent: (sent: SentCode) => void;
+  onSeeExample: () => void;
 }
 
-export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
+export function EmailStep({ initialEmail, onSent, onSeeExample }: EmailStepProps) {
   const { publicApi, store } = useSession();
   const expired = useStore(store, (state) => state.expired);
   const { track, busy, failure } = useRequest();
@@ -42,7 +43,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
 
   return (
     <Page title={APP_NAME}>
-      <Welcome />
+      <Welcome onSeeExample={onSeeExample} />
       {expired && (
         <Notice
           tone="accent"
@@ -73,7 +74,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps) {
   );
 }
 
-function Welcome() {
+function Welcome({ onSeeExample }: Pick<EmailStepProps, 'onSeeExample'>) {
   return (
     <Card align="center" gap="lg" style={styles.welcome}>
       <Row gap="lg">
@@ -84,10 +85,11 @@ function Welcome() {
       <Text centered>
         Point it at a pack to see whether the food suits each of your pets, and why.
       </Text>
+      <Button label={SEE_EXAMPLE} variant="secondary" onPress={onSeeExample} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  welcome: { paddingVertical: space.xxl, marginBottom: space.md },
+  welcome: { paddingVertical: space.xl, marginBottom: space.md },
 });

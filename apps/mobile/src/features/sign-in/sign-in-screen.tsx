@@ -6,7 +6,7 @@ import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 import { OpenedLink } from './emailed-link';
 
-export function SignInScreen() {
+export function SignInScreen({ onSeeExample }: { onSeeExample: () => void }) {
   const { awaitedCode } = useSession();
   const [link, setLink] = useState(usePlatform().authBrowser.takeEmailedLink);
   const [sent, setSent] = useState(awaitedCode.get);
@@ -19,6 +19,7 @@ export function SignInScreen() {
   }
 
   if (link) return <OpenedLink link={link} onCancel={() => setLink(null)} />;
-  if (!sent) return <EmailStep initialEmail={lastEmail} onSent={awaitCode} />;
+  if (!sent)
+    return <EmailStep initialEmail={lastEmail} onSent={awaitCode} onSeeExample={onSeeExample} />;
   return <CodeStep sent={sent} onResent={awaitCode} onBack={() => awaitCode(null)} />;
 }

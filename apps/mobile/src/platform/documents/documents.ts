@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { Documents, ExportedFile } from '../../ports/documents';
 import { emptyExportsFolder } from '../storage/cached-files';
 import { readReportFonts } from './report-fonts';
@@ -21,6 +22,7 @@ export const documents: Documents = {
     await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
   },
 
+  shareText: (message) => Share.share({ message }).then(() => 'offered'),
   async pick() {
     const { result: file } = await File.pickFileAsync({});
     return file && { sizeBytes: file.size, read: () => file.bytes() };

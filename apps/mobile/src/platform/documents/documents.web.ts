@@ -18,6 +18,14 @@ export const documents: Documents = {
     return Promise.resolve();
   },
 
+  async shareText(text) {
+    if (!navigator.canShare?.({ text }))
+      return navigator.clipboard.writeText(text).then(() => 'copied');
+    await navigator.share({ text }).catch((error: DOMException) => {
+      if (error.name !== 'AbortError') throw error;
+    });
+    return 'offered';
+  },
   pick: () =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
