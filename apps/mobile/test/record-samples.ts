@@ -2,7 +2,7 @@ import { blankPlan } from '@pfs/core/diary/feeding/plan';
 import { namedFood } from '@pfs/core/food/food';
 import { scanWith } from '../../../packages/core/test/sample-foods';
 import { twoPouches } from '../../../packages/core/test/sample-plans';
-import { sampleMeal, samplePet } from '../../../packages/core/test/sample-records';
+import { sampleMeal, samplePet, sampleSymptom } from '../../../packages/core/test/sample-records';
 
 const nameOf = ({ product }) => product.name;
 const idOf = ({ id }) => id;
@@ -48,6 +48,10 @@ export const RECORD_SAMPLES = {
       make: (name) => ({ ...namedFood(name), grams: 10, kcalPerKg: null }),
       keyOf: nameOf,
     },
+  },
+  symptom: {
+    create: (petId) => sampleSymptom(petId),
+    edit: (serial) => ({ note: `Note ${serial}` }),
   },
   care: {
     create: (petId) => ({ petId, at: 0, detail: { kind: 'walk', minutes: 5, distanceKm: null } }),

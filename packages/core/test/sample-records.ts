@@ -1,4 +1,5 @@
 import type { Meal } from '../src/diary/feeding/meal';
+import type { Symptom } from '../src/diary/symptoms/symptom';
 import type { Pet } from '../src/pets/pet';
 import { foodWith } from './sample-foods';
 
@@ -31,6 +32,20 @@ export function sampleMeal(petId: string, overrides: Partial<Meal> = {}): Meal {
     foods: [{ ...foodWith({ name: 'Salmon kibble', ingredients }), grams: 30, kcalPerKg: 3800 }],
     reaction: null,
     note: null,
+    ...overrides,
+  };
+}
+
+export function sampleSymptom(petId: string, overrides: Partial<Symptom> = {}): Symptom {
+  return {
+    petId,
+    at: Date.parse('2027-01-07T09:00Z'),
+    utcOffsetMinutes: null,
+    signs: ['vomiting'],
+    severity: 1,
+    stool: null,
+    note: null,
+    photoId: null,
     ...overrides,
   };
 }

@@ -3,6 +3,7 @@ import { chatSchema } from '../assistant/chat';
 import { careSchema } from '../diary/care/care';
 import { mealSchema, type MealFood } from '../diary/feeding/meal';
 import { planSchema, type FixedFood, type MainFood } from '../diary/feeding/plan';
+import { symptomSchema, type Sign } from '../diary/symptoms/symptom';
 import { challengeSchema, itchScoreSchema, trialSchema } from '../diary/trial/records';
 import { keptFoodSchema } from '../food/current-food';
 import { foodSchema, keyOfFood, packFood, type Food } from '../food/food';
@@ -19,6 +20,7 @@ interface Schemas {
   keptFood: typeof keptFoodSchema;
   plan: typeof planSchema;
   meal: typeof mealSchema;
+  symptom: typeof symptomSchema;
   care: typeof careSchema;
   chat: typeof chatSchema;
   trial: typeof trialSchema;
@@ -145,6 +147,13 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
     standIns: { 'reaction.kind': 'other', 'reaction.severity': 3 },
     foods: { tense: 'eaten', map: ({ foods }, update) => ({ foods: foods.map(update) }) },
     index: ({ petId, at, reaction }) => ({ petId, time: at, kind: reaction && 'reaction' }),
+  },
+  symptom: {
+    schema: symptomSchema,
+    belongsTo: 'author',
+    cells: { signs: set<Sign>('sign', itself) },
+    standIns: { severity: 3, stool: null },
+    index: ({ petId, at, photoId }) => ({ petId, time: at, photoIds: photoId ? [photoId] : [] }),
   },
   care: {
     schema: careSchema,
