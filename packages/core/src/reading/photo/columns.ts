@@ -5,7 +5,6 @@ import { leastBy, median, sum } from './statistics';
 /** Distances are in line heights. */
 const ALIGNED_WITHIN = 0.5;
 const STRAIGHT_WITHIN = 0.25;
-const RULED_WITHIN = 0.17;
 const NARROW_GUTTER = 1.2;
 const NEXT_ROW = { nearest: 0.5, adjacent: 1.7, furthest: 3 };
 
@@ -15,7 +14,7 @@ const NEXT_ROW = { nearest: 0.5, adjacent: 1.7, furthest: 3 };
  */
 const EVIDENCE = { ordinarySpace: 0.5, wideSpace: 1, plainGap: 2, toCut: 8 };
 const MIN_RUNS_IN_COLUMN = 3;
-const MIN_RULED_ROWS = 8;
+const MIN_RULED_ROWS = 7;
 /** A row's first words line up by chance, since they start from the same margin. */
 const WORDS_NEAR_MARGIN = 4;
 
@@ -109,22 +108,21 @@ function followEdge(page: Page, start: Point, height: number, direction: 1 | -1)
   };
 }
 
-function inLine(words: Word[], within: number): Word[] {
+function inLine(words: Word[], height: number): Word[] {
   return words.filter(
-    ({ left }, index) => Math.abs(left - (words[index - 1]?.left ?? left)) <= within,
+    ({ left }, index) =>
+      Math.abs(left - (words[index - 1]?.left ?? left)) <= STRAIGHT_WITHIN * height,
   );
 }
 
 /** A column's edge is straight, where a streak of glare wanders from word to word. */
 function evidenceInLine(words: Word[], height: number, { evidenceOf }: Page): number {
-  return sum(inLine(words, STRAIGHT_WITHIN * height).map(evidenceOf));
+  return sum(inLine(words, height).map(evidenceOf));
 }
 
 /** A gutter no wider than a space shows only in how exactly its edge runs down a whole paragraph. */
 function isRuled(words: Word[], height: number, { evidenceOf }: Page): boolean {
-  const afterSpaces = inLine(words, RULED_WITHIN * height).filter(
-    (word) => evidenceOf(word) < EVIDENCE.plainGap,
-  );
+  const afterSpaces = inLine(words, height).filter((word) => evidenceOf(word) < EVIDENCE.plainGap);
   return afterSpaces.length >= MIN_RULED_ROWS;
 }
 

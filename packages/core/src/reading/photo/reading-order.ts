@@ -1,6 +1,6 @@
 import { linkChains } from './chains';
 import { formRows } from './rows';
-import { drop, levelAt, levelPages, overlap, type Run, textOf } from './runs';
+import { drop, levelAt, levelPages, overlap, type Run } from './runs';
 import { leastBy, median } from './statistics';
 import type { TextLine } from './text-line';
 

@@ -74,13 +74,13 @@ function stretchOf(
 }
 
 /** Letters that only one photo has are no slips where the other has a gap, or has ended. */
-function slipsIn([first, second]: [Stretch, Stretch], place: 'start' | 'inside' | 'end'): number {
-  if (place === 'inside') {
+function slipsIn([first, second]: [Stretch, Stretch], index: number, all: unknown[]): number {
+  if (index > 0 && index < all.length - 1) {
     return hasGap(first.text + second.text) ? 0 : distance(first.letters, second.letters);
   }
   const shared = Math.min(first.letters.length, second.letters.length);
   const nearest = ({ letters }: Stretch) =>
-    place === 'start' ? letters.slice(letters.length - shared) : letters.slice(0, shared);
+    index === 0 ? letters.slice(letters.length - shared) : letters.slice(0, shared);
   return distance(nearest(first), nearest(second));
 }
 
@@ -111,9 +111,7 @@ export function stitchLines(first: Line, second: Line): Stitch | null {
     stretchOf(first, pairs[index - 1]?.first, pair?.first),
     stretchOf(second, pairs[index - 1]?.second, pair?.second),
   ]);
-  const placeOf = (index: number) =>
-    index === 0 ? 'start' : index < pairs.length ? 'inside' : 'end';
-  const slips = sum(stretches.map((stretch, index) => slipsIn(stretch, placeOf(index))));
+  const slips = sum(stretches.map(slipsIn));
   if (slips > EDGE_SLIPS + (pairs.length - ANCHOR_LETTERS) * MAX_SLIPS_PER_LETTER) return null;
 
   const sharedSigns = pairs.map((pair, index) => {

@@ -22,15 +22,17 @@ export function findGaps({ angle, paragraphs }: Page, { width, height }: Size): 
       (other) => overlap(row, other) > 0 && Math.abs(drop(row, other)) < COLUMN_REACH * row.height,
     );
 
+  const atEdges = gapsAtEdges(rows, depthOf);
+  const cutAtStart = atEdges.filter(({ at }) => at === 0).map(({ row }) => row);
   const inParagraphs = paragraphs.flatMap((paragraph) => {
     const letter = letterWidthOf(paragraph.flatMap(({ words }) => words));
     return [
       ...gapsRoundTin(paragraph, letter),
       ...paragraph.flatMap((row) => [
         ...holesIn(row, letter),
-        ...gapsAtMargins(row, { paragraph, column: columnAround(row), letter }),
+        ...gapsAtMargins(row, { paragraph, column: columnAround(row), letter, cutAtStart }),
       ]),
     ];
   });
-  return [...gapsAtEdges(rows, depthOf), ...inParagraphs];
+  return [...atEdges, ...inParagraphs];
 }

@@ -37,8 +37,10 @@ export function holesIn(row: Run, usualLetter: number): Gap[] {
       median(spaces.filter((other) => other !== space).map(({ spare }) => spare)),
     ),
   );
-  const wideWords = solid.filter(({ text, left, right }, index) =>
-    exceeds((right - left) / letterNear(index), widthInLetters(text)),
+  // A heading may be in a wider type.
+  const wideWords = solid.filter(
+    ({ text, left, right }, index) =>
+      !text.endsWith(':') && exceeds((right - left) / letterNear(index), widthInLetters(text)),
   );
   return [
     ...wideSpaces.map(({ gap }) => gap),

@@ -1,3 +1,4 @@
+import { opensList } from '../pack-side';
 import { type Run, textOf } from '../runs';
 import { median } from '../statistics';
 import { letterWidthOf, widthInLetters } from '../type-size';
@@ -10,12 +11,15 @@ interface Setting {
   column: Run[];
   /** The width of a common small letter. */
   letter: number;
+  /** The rows whose start the picture's edge has taken. */
+  cutAtStart: Run[];
 }
 
 /** In common small letters. */
 const LEAST_LOSS = 2.2;
 const SPARE_ROOM = 1.5;
 const RAGGED_BY = 6;
+const LONG_WORD = 14;
 
 const FEWEST_ON_MARGIN = 3;
 const CENTRED_LEAD = 1.3;
@@ -44,7 +48,7 @@ function isJustified(onMargin: Run[], wrapped: Run[], column: Run[]): boolean {
 }
 
 /** A typesetter fills a justified row, and ends a ragged one only when the next word won't fit. */
-function unusedRoom(row: Run, next: Run, { paragraph, column, letter }: Setting): number {
+function unusedRoom(row: Run, nextWord: number, { paragraph, column, letter }: Setting): number {
   const running = column.filter(
     (other) => other !== row && paragraph.includes(other) && listsSeveralItems(other),
   );
@@ -57,13 +61,13 @@ function unusedRoom(row: Run, next: Run, { paragraph, column, letter }: Setting)
   const room =
     Math.max(...column.map(right.offsetOf).filter((reach) => reach <= furthest)) -
     right.offsetOf(row);
-  const needed = widthInLetters(FIRST_WORD.exec(textOf(next))?.[0] ?? '') + SPARE_ROOM;
+  const needed = nextWord + SPARE_ROOM;
   return room > needed * letter ? room : 0;
 }
 
 /** Where a row starts later or ends sooner than the rows round it would have it. */
 export function gapsAtMargins(row: Run, setting: Setting): Gap[] {
-  const { paragraph, column, letter } = setting;
+  const { paragraph, column, letter, cutAtStart } = setting;
   const support = (rows: Run[]) =>
     rows.length + rows.filter((other) => paragraph.includes(other)).length;
   const [left, middle] = [findMargin(column, 'left'), findMargin(column, 'middle')];
@@ -85,10 +89,12 @@ export function gapsAtMargins(row: Run, setting: Setting): Gap[] {
     paragraph.slice(Math.max(0, index - 1), index + 2).some(listsSeveralItems);
   const indentOf = (other: Run) =>
     left.rows.length * 2 >= column.length ? left.offsetOf(other) : 0;
-  const indent = indentOf(row);
-  // If the next row has lost its first word, there is no telling whether that would have fitted.
-  const room =
-    next && isWrapped && indentOf(next) <= LEAST_LOSS * letter ? unusedRoom(row, next, setting) : 0;
+  const indent = opensList(textOf(row)) ? 0 : indentOf(row);
+  const firstWordOf = (other: Run) =>
+    cutAtStart.includes(other) || indentOf(other) > LEAST_LOSS * letter
+      ? LONG_WORD
+      : widthInLetters(FIRST_WORD.exec(textOf(other))?.[0] ?? '');
+  const room = next && isWrapped ? unusedRoom(row, firstWordOf(next), setting) : 0;
   return [
     ...(indent > LEAST_LOSS * letter ? [gapAtStart('hole', row, indent)] : []),
     ...(room > 0 ? [gapAtEnd('short-row', row, room)] : []),
