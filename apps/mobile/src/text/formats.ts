@@ -52,6 +52,8 @@ export function createFormats({ locale, timeZone, unitSystem }: FormatOptions) {
     food: (grams: number) => amount(grams, units.food),
     distance: (km: number) => amount(km, units.distance),
     time: (instant: number) => clockTime.format(instant),
+    /** An `HH:mm`, as people here write it. */
+    timeOfDay: (time: string) => wallClock.format(Date.parse(`1970-01-01T${time}Z`)),
     /** By the clock that it was logged on. */
     loggedTime: ({ at, utcOffsetMinutes }: Moment) =>
       utcOffsetMinutes === null

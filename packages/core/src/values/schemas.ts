@@ -8,3 +8,6 @@ export const instantSchema = z.int().min(0).max(253_402_300_799_999);
 /** A calendar day, `YYYY-MM-DD`. It stays a string so that no time zone can move it. */
 export const daySchema = z.iso.date();
 export type Day = string;
+
+/** A wall-clock time, `HH:mm`, so that 8 stays 8 through daylight saving. */
+export const timeSchema = z.iso.time({ precision: -1 });

@@ -1,7 +1,5 @@
 import { z } from 'zod';
-
-/** A wall-clock time, `HH:mm`, so that breakfast stays at 8 through travel and daylight saving. */
-const timeSchema = z.iso.time({ precision: -1 });
+import { timeSchema } from '../../values/schemas';
 
 /** Each device has its own, since members feed at different times. */
 export const reminderSettingsSchema = z.object({
