@@ -1,6 +1,7 @@
 import { blankPlan } from '@pfs/core/diary/feeding/plan';
 import { namedFood } from '@pfs/core/food/food';
 import { scanWith } from '../../../packages/core/test/sample-foods';
+import { sampleDose, sampleMedicine } from '../../../packages/core/test/sample-medicines';
 import { twoPouches } from '../../../packages/core/test/sample-plans';
 import { sampleMeal, samplePet, sampleSymptom } from '../../../packages/core/test/sample-records';
 
@@ -56,6 +57,14 @@ export const RECORD_SAMPLES = {
   care: {
     create: (petId) => ({ petId, at: 0, detail: { kind: 'walk', minutes: 5, distanceKm: null } }),
     edit: (serial) => ({ at: serial }),
+  },
+  medicine: {
+    create: (petId) => sampleMedicine(petId),
+    edit: (serial) => ({ amount: `${serial} units` }),
+  },
+  dose: {
+    create: (petId) => sampleDose(sampleMedicine(petId), 0),
+    edit: (serial) => ({ note: `Note ${serial}` }),
   },
   chat: {
     create: (petId) => ({ petId, at: 0, role: 'user', text: 'Hello' }),

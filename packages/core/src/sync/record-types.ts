@@ -3,6 +3,7 @@ import { chatSchema } from '../assistant/chat';
 import { careSchema } from '../diary/care/care';
 import { mealSchema, type MealFood } from '../diary/feeding/meal';
 import { planSchema, type FixedFood, type MainFood } from '../diary/feeding/plan';
+import { doseSchema, medicineSchema } from '../diary/medicine/records';
 import { symptomSchema, type Sign } from '../diary/symptoms/symptom';
 import { challengeSchema, itchScoreSchema, trialSchema } from '../diary/trial/records';
 import { keptFoodSchema } from '../food/current-food';
@@ -22,6 +23,8 @@ interface Schemas {
   meal: typeof mealSchema;
   symptom: typeof symptomSchema;
   care: typeof careSchema;
+  medicine: typeof medicineSchema;
+  dose: typeof doseSchema;
   chat: typeof chatSchema;
   trial: typeof trialSchema;
   itchScore: typeof itchScoreSchema;
@@ -67,6 +70,12 @@ interface Definition<T extends RecordType> {
   };
   index: (fields: Fields<T>) => RecordIndex;
 }
+
+const UNKNOWN_SCHEDULE = {
+  'schedule.kind': 'as-needed',
+  'schedule.gapHours': null,
+  'schedule.mostADay': null,
+};
 
 const itself = (id: string) => id;
 const idOf = ({ id }: { id: string }) => id;
@@ -159,6 +168,20 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
     schema: careSchema,
     belongsTo: 'author',
     index: ({ petId, at, detail }) => ({ petId, time: at, kind: detail.kind }),
+  },
+  medicine: {
+    schema: medicineSchema,
+    belongsTo: 'household',
+    standIns: { ...UNKNOWN_SCHEDULE, timeZone: 'UTC' },
+    foods: { tense: 'current', map: ({ label }, update) => ({ label: label && update(label) }) },
+    index: ({ petId, startDay }) => ({ petId, time: Date.parse(startDay) }),
+  },
+  dose: {
+    schema: doseSchema,
+    // If it went with its author's account, it would show as due and be given again.
+    belongsTo: 'household',
+    standIns: { ...UNKNOWN_SCHEDULE, outcome: 'given' },
+    index: ({ petId, at, medicineId }) => ({ petId, time: at, kind: medicineId }),
   },
   chat: {
     schema: chatSchema,
