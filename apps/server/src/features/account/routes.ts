@@ -6,7 +6,7 @@ import {
   updateAccount,
 } from '@pfs/core/api/account';
 import { HOUR_MS } from '@pfs/core/values/days';
-import type { Api } from '../../http/api';
+import { heavy, type Api } from '../../http/api';
 import { clientNetwork } from '../../http/client-network';
 import type { Context } from '../../http/context';
 import { spend, type RateLimit } from '../../http/rate-limit';
@@ -48,7 +48,7 @@ export function mountAccountRoutes(api: Api, context: Context): void {
     return sendCode(context, { email, purpose: 'deletion', network: clientNetwork(request) });
   });
 
-  api.mount(deleteAccount, async ({ input, caller }) => {
+  api.mount(heavy(deleteAccount), async ({ input, caller }) => {
     const { email } = await readUser(db, caller.userId);
     await spend(context, LOSS_COUNTS, caller.userId);
     // Also before the code is used up, so that it still works once the user has looked again.
