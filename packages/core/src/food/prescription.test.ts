@@ -21,7 +21,12 @@ function afterPrescribing({ product = {}, pet = {} }, later = {}) {
     TODAY,
   );
   const food = foodWith({ ...DIET, ...product, ...later.product }, later.food);
-  const prescribed = samplePet({ ...DOG, ...pet, ...later.pet, prescriptions: [prescription] });
+  const prescribed = samplePet({
+    ...DOG,
+    ...pet,
+    ...later.pet,
+    prescriptions: [prescription].filter(Boolean),
+  });
   expect(judgeFood(food, prescribed, TODAY).level).toBe('avoid');
   return dailyWarnings(food, prescribed, TODAY).risks.map(({ code }) => code);
 }

@@ -4,7 +4,7 @@ import { petSchema } from '../pets/pet';
 import { readLabel } from './label/read-label';
 
 const LABEL = `Complete dry food for adult dogs.
-Ingredients: Lamb meal, brown rice, barley, chicken fat, dried beet pulp, flaxseed, chicory root,
+Ingredients: Lamb meal, brown rice, potatoes, chicken fat, dried beet pulp, flaxseed, chicory root,
 salt, potassium chloride, zinc sulphate, ferrous sulphate, vitamin E supplement, vitamin A supplement,
 vitamin D3 supplement.
 Guaranteed analysis: crude protein 26%, crude fat 14%, crude fibre 4%, crude ash 7%, moisture 10%.
