@@ -85,6 +85,7 @@ async function runMain(): Promise<void> {
     handOver: worker.handOver,
   };
   const server = await createServer({ ...common, ...own }, ports, log);
+  await worker.untilReady();
   const listener = await listen(settings.HOST, settings.PORT);
   listener.http.on('request', server.app);
   const stopRequest = untilAskedToStop();

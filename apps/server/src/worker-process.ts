@@ -26,6 +26,12 @@ export async function serveMainProcess(port: number): Promise<void> {
   await once(process, 'disconnect');
 }
 
+interface Worker {
+  untilReady: () => Promise<number>;
+  handOver: HandOver;
+  stop: () => Promise<void>;
+}
+
 function launch(entry: string) {
   const child = fork(entry, [WORKER_ARGUMENT], {
     execArgv: [...process.execArgv, ...HEAP_FLAGS],
@@ -40,10 +46,7 @@ function launch(entry: string) {
  * Runs `entry` again, as a second server that only this one calls. One large request can block a
  * process for as long as hundreds of ordinary ones take, so the worker is given all of those.
  */
-export function startWorker(
-  entry: string,
-  log: Logger,
-): { handOver: HandOver; stop: () => Promise<void> } {
+export function startWorker(entry: string, log: Logger): Worker {
   let worker = launch(entry);
   let isWanted = true;
 
@@ -58,11 +61,17 @@ export function startWorker(
   }
   const running = keepRunning();
 
+  async function untilReady(): Promise<number> {
+    const port = await worker.port;
+    if (port === null) throw new Error('The server’s worker process is not running.');
+    return port;
+  }
+
   return {
+    untilReady,
     async handOver(request, response) {
       try {
-        const port = await worker.port;
-        if (port === null) throw new Error('The worker is not running.');
+        const port = await untilReady();
         if (!request.socket.destroyed) await forward(port, request, response);
       } catch (cause) {
         if (request.socket.destroyed) return;
