@@ -7,19 +7,26 @@ import { useProGate } from './use-pro-gate';
 
 const FAILURES = { 'pro-needed': PRO_NEEDED, 'storage-failed': STORAGE_FAILED, gone: RECORD_GONE };
 
+function wasSaved(outcome: WriteOutcome): boolean {
+  if (outcome !== 'saved') showToast(FAILURES[outcome]);
+  return outcome === 'saved';
+}
+
 /** Each function tells the user why a write failed, and gives true if it was saved. */
 export function useWrite() {
   const { records } = useData();
-  const { withPro } = useProGate();
+  const { obtainPro } = useProGate();
 
-  function wasSaved(outcome: WriteOutcome): boolean {
-    if (outcome === 'saved') return true;
-    showToast(FAILURES[outcome]);
-    if (outcome === 'pro-needed') withPro(() => showToast('Pro is active. You can save now.'));
-    return false;
+  /** If Pro has ended, this waits for the paywall, and saves after a purchase. */
+  async function write(changes: Change[]): Promise<boolean> {
+    const outcome = await records.write(changes);
+    if (wasSaved(outcome)) return true;
+    const saved =
+      outcome === 'pro-needed' && (await obtainPro()) && wasSaved(await records.write(changes));
+    // Takes the place of the message that said otherwise.
+    if (saved) showToast('Changes saved');
+    return saved;
   }
-
-  const write = async (changes: Change[]) => wasSaved(await records.write(changes));
 
   async function removeWithUndo(
     type: RecordType,

@@ -2,6 +2,7 @@ import type { FormikValues } from 'formik';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { useLeaveGuard } from '../hooks/use-leave-guard';
+import { useProGate } from '../hooks/use-pro-gate';
 import { DISCARD_PROMPT, DOUBT_PROMPT } from '../text/prompts';
 import { Button } from '../ui/button';
 import { useDialog } from '../ui/dialog';
@@ -32,6 +33,7 @@ export function EditForm<Values extends FormikValues, Parsed>({
   ...options
 }: EditFormProps<Values, Parsed>) {
   const dialog = useDialog();
+  const { gated } = useProGate();
   const form = useForm({
     ...options,
     async onSubmit(parsed) {
@@ -46,7 +48,10 @@ export function EditForm<Values extends FormikValues, Parsed>({
     <Form form={form}>
       {children}
       {/* Saving an untouched estimate would mark it as edited. */}
-      <Button label={saveLabel} onPress={onClose && !form.dirty ? onClose : form.submit} />
+      <Button
+        label={saveLabel}
+        {...(onClose && !form.dirty ? { onPress: onClose } : gated(form.submit))}
+      />
     </Form>
   );
   if (!onClose) return content;

@@ -1,12 +1,14 @@
-import type { Stored } from '@pfs/core/sync/record-types';
+import type { Kept } from '@pfs/core/values/kept';
 import type { FormikValues } from 'formik';
 import type { ReactNode } from 'react';
 import { useProGate } from '../hooks/use-pro-gate';
 import { useAuthorName } from '../hooks/use-session';
+import { PRO_NEEDED } from '../text/saving';
 import { Button } from '../ui/button';
 import { Form } from '../ui/form/form';
 import type { FormState } from '../ui/form/use-form';
 import { Row } from '../ui/layout';
+import { Notice } from '../ui/notice';
 import { Footer, PageScroll } from '../ui/page';
 import { SyncMark } from '../ui/sync-mark';
 import { Note } from '../ui/text';
@@ -14,12 +16,12 @@ import { Note } from '../ui/text';
 interface EntryPageProps<Values extends FormikValues> {
   form: FormState<Values>;
   /** Null for a new entry. */
-  record: Stored<'meal' | 'care'> | null;
+  record: Kept<object> | null;
   onDelete: () => unknown;
   children: ReactNode;
 }
 
-/** The frame of a meal's or care record's form. Without Pro it is read-only, and Delete works. */
+/** The frame of an entry's form. Without Pro it is read-only, and Delete works. */
 export function EntryPage<Values extends FormikValues>({
   form,
   record,
@@ -28,8 +30,11 @@ export function EntryPage<Values extends FormikValues>({
 }: EntryPageProps<Values>) {
   const { isPro, gated } = useProGate();
   const authorName = useAuthorName();
-  // Tapped while locked, a purchase only opens the form for editing.
-  const save = gated(() => isPro && form.submit());
+  // With nothing to save, a purchase only opens the form for editing.
+  const action =
+    isPro || form.dirty || !record
+      ? { label: 'Save', ...gated(form.submit) }
+      : { label: 'Edit', ...gated(() => undefined) };
   return (
     <Form form={form} readOnly={!isPro}>
       <PageScroll>
@@ -38,9 +43,10 @@ export function EntryPage<Values extends FormikValues>({
         {record && <Note>Logged by {authorName(record.authorId)}</Note>}
       </PageScroll>
       <Footer>
+        {!isPro && form.dirty && <Notice tone="warning" message={PRO_NEEDED} />}
         <Row gap="sm" align="stretch">
           {record && <Button label="Delete" variant="danger" onPress={onDelete} />}
-          <Button grow label={isPro || form.dirty || !record ? 'Save' : 'Edit'} {...save} />
+          <Button grow {...action} />
         </Row>
       </Footer>
     </Form>

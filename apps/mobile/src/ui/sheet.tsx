@@ -6,6 +6,7 @@ import { Heading } from './text';
 import { radius, size, space, useColors } from './theme';
 import { SheetToast } from './toast';
 import { useBottomInset } from './use-bottom-inset';
+import { useCovered } from './use-covered';
 import { useFocusReturn } from './use-focus-return';
 
 interface SheetProps {
@@ -14,12 +15,16 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Open while it is mounted. A tap outside, Escape and Android's back button close it. */
+/**
+ * Open while it is mounted. A tap outside, Escape and Android's back button close it. It steps aside
+ * for a screen that opens on top, such as the paywall, so keep a form's state outside it.
+ */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const colors = useColors();
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = space.lg + useBottomInset();
   useFocusReturn();
+  if (useCovered()) return null;
 
   return (
     <Modal

@@ -4,14 +4,13 @@ import { loadMealDrafts } from '../../data/feeding/meal-drafts';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { usePlatform } from '../../hooks/use-platform';
-import { useProGate } from '../../hooks/use-pro-gate';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { momentText } from './journal-text';
 
+/** A draft opens without Pro, to be read or discarded. */
 export function DraftRows({ petId }: { petId: string }) {
   const navigation = useNavigation();
   const { clock } = usePlatform();
-  const { gated } = useProGate();
   const today = useToday();
   const formats = useFormats();
   const { data: drafts = [] } = useLiveQuery({
@@ -28,7 +27,7 @@ export function DraftRows({ petId }: { petId: string }) {
           icon={PencilLine}
           title="Resume draft"
           detail={`${entry.foods.flatMap(({ name }) => name || []).join(' + ') || 'Meal'} · ${momentText(savedAt, today, formats)}`}
-          {...gated(() => navigation.navigate('LogEntry', { petId, ...(scanId && { scanId }) }))}
+          onPress={() => navigation.navigate('LogEntry', { petId, ...(scanId && { scanId }) })}
         />
       ))}
     </RowGroup>

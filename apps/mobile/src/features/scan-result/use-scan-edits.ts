@@ -5,6 +5,7 @@ import { foodIfSaved, isHeldBy, scanChanges, type ShownScan } from '../../data/s
 import { useData } from '../../hooks/use-data';
 import { useToday } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
+import { useProGate } from '../../hooks/use-pro-gate';
 import { useScanQueue } from '../../hooks/use-scan-queue';
 import { useWrite } from '../../hooks/use-write';
 import { reasonText } from '../../text/verdicts';
@@ -18,9 +19,10 @@ export function useScanEdits({ scanId, scan, food }: ShownScan) {
   const dialog = useDialog();
   const today = useToday();
   const { write, wasSaved } = useWrite();
+  const { obtainPro } = useProGate();
 
   async function accept(): Promise<boolean> {
-    if (!wasSaved(await queue.accept(scanId))) return false;
+    if (!(await obtainPro()) || !wasSaved(await queue.accept(scanId))) return false;
     return (await records.get('scan', scanId)) !== null || wasSaved('gone');
   }
 

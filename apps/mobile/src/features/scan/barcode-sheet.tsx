@@ -1,5 +1,6 @@
 import { barcodeSchema } from '@pfs/core/food/barcode';
 import { z } from 'zod';
+import { useProGate } from '../../hooks/use-pro-gate';
 import { Button } from '../../ui/button';
 import { Form, FormText } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
@@ -21,6 +22,7 @@ export function BarcodeSheet({ onBarcode, onClose }: BarcodeSheetProps) {
       return Promise.resolve(onBarcode(barcode));
     },
   });
+  const lookUp = useProGate().gated(form.submit);
   return (
     <Sheet title="Type the barcode" onClose={onClose}>
       <Form form={form}>
@@ -31,10 +33,10 @@ export function BarcodeSheet({ onBarcode, onClose }: BarcodeSheetProps) {
           inputMode="numeric"
           autoComplete="off"
           autoFocus
-          onSubmitEditing={() => void form.submit()}
+          onSubmitEditing={lookUp.onPress}
         />
       </Form>
-      <Button label="Look up" onPress={form.submit} />
+      <Button label="Look up" {...lookUp} />
       <Button label="Cancel" variant="plain" onPress={onClose} />
     </Sheet>
   );
