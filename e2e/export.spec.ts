@@ -17,7 +17,7 @@ async function signInWithRecords(page, server, { pro }) {
   const petId = randomUUID();
   const record = (type, fields) => ({ type, id: randomUUID(), fields });
   const care = (days, detail) => record('care', { petId, at: daysAgo(days), detail });
-  const cheese = { ...namedFood('Cheddar'), grams: 12, kcalPerKg: null };
+  const cheese = { ...namedFood('Cheddar'), amount: { grams: 12 }, kcalPerKg: null };
   const reaction = { kind: 'vomiting', severity: 2 };
 
   await seedAccount(server.context, email, [

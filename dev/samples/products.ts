@@ -75,7 +75,8 @@ Complete pet food for adult cats
 Composition: Meat and animal derivatives (38%, including beef 4%), cereals, oils and fats, minerals, various sugars.
 Additives per kg: Vitamin D3 250 IU, Taurine 500 mg.
 Analytical constituents: Protein 8.5%, Fat content 4.5%, Inorganic matter 2%, Crude fibre 0.3%, Moisture 82%, Phosphorus 0.17%.
-Energy: 82 kcal/100 g.`,
+Energy: 82 kcal/100 g.
+85 g pouch`,
   },
   salmonKibble: {
     name: 'Salmon & Peas',

@@ -46,7 +46,7 @@ export const RECORD_SAMPLES = {
     edit: (serial) => ({ note: `Note ${serial}` }),
     members: {
       field: 'foods',
-      make: (name) => ({ ...namedFood(name), grams: 10, kcalPerKg: null }),
+      make: (name) => ({ ...namedFood(name), amount: { grams: 10 }, kcalPerKg: null }),
       keyOf: nameOf,
     },
   },

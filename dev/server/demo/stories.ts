@@ -1,4 +1,5 @@
 import type { CareDetail } from '@pfs/core/diary/care/care';
+import type { Amount, Size } from '@pfs/core/diary/feeding/amount';
 import type { Meal, MealFood } from '@pfs/core/diary/feeding/meal';
 import { blankPlan, newMainFood } from '@pfs/core/diary/feeding/plan';
 import { DEFAULT_TRIAL_DAYS } from '@pfs/core/diary/trial/records';
@@ -31,9 +32,9 @@ const ADULT = {
   photoId: null,
 } satisfies Partial<Pet>;
 
-function served({ id, fields }: NewRecord<'scan'>, grams: number): MealFood {
+function served({ id, fields }: NewRecord<'scan'>, amount: Amount): MealFood {
   const food = foodOfScan(id, fields);
-  return { ...food, grams, kcalPerKg: food.product.kcalPerKg };
+  return { ...food, amount, kcalPerKg: food.product.kcalPerKg, usualKcalPerKg: null };
 }
 
 function planned({ id, fields }: NewRecord<'scan'>) {
@@ -46,7 +47,15 @@ function recorder({ petId, ago }: Setting) {
   return {
     care,
     meal: (moment: Moment, foods: MealFood[], observed?: Partial<Meal>) =>
-      newRecord('meal', { petId, ...moment, foods, reaction: null, note: null, ...observed }),
+      newRecord('meal', {
+        petId,
+        ...moment,
+        foods,
+        eatenShare: 1,
+        reaction: null,
+        note: null,
+        ...observed,
+      }),
     vaccination: (name: string, daysAgo: number, lastsMonths: number) => {
       const { day, around } = ago(daysAgo);
       return care(around(12), {
@@ -76,7 +85,9 @@ function dogDay(setting: Setting, { daysAgo, day, around }: PastDay): NewRecord[
   const { meal, care } = recorder(setting);
   const inTrial = daysAgo <= TRIAL_BEGAN_DAYS_AGO;
   const bowl = [
-    inTrial ? served(setting.scans.venisonKibble, 153) : served(setting.scans.lambKibble, 151),
+    inTrial
+      ? served(setting.scans.venisonKibble, { grams: 153 })
+      : served(setting.scans.lambKibble, { grams: 151 }),
   ];
   const itched: Partial<Meal> = {
     reaction: { kind: 'itching', severity: 2 },
@@ -84,7 +95,12 @@ function dogDay(setting: Setting, { daysAgo, day, around }: PastDay): NewRecord[
   };
   const minutes = 30 + ((daysAgo * 3) % 7) * 5;
   const score = 5 + Math.round((3 * daysAgo) / TRIAL_BEGAN_DAYS_AGO);
-  const cheese = { ...namedFood('Cheese'), grams: 15, kcalPerKg: null };
+  const cheese = {
+    ...namedFood('Cheese'),
+    amount: { grams: 15 },
+    kcalPerKg: null,
+    usualKcalPerKg: null,
+  };
   return [
     meal(around(7), bowl),
     care(around(8), { kind: 'walk', minutes, distanceKm: Math.round(minutes * 0.8) / 10 }),
@@ -146,8 +162,9 @@ export function catStory(setting: Setting): NewRecord[] {
     sensitivities: [],
     limits: [{ nutrient: 'phosphorus', side: 'ceiling', value: 250, unit: 'mg-per-100-kcal' }],
   };
-  const pouches = { ...planned(pouch), acceptsEstimate: true, servingsPerDay: 2, servingGrams: 85 };
-  const bowl = [served(kibble, 14), served(pouch, 85)];
+  const size: Size = { unit: 'pouch', kcal: null, grams: 85 };
+  const pouches = { ...planned(pouch), acceptsEstimate: true, perDay: { count: 2, size } };
+  const bowl = [served(kibble, { grams: 14 }), served(pouch, { count: 1, size })];
   const wasSick: Partial<Meal> = {
     reaction: { kind: 'vomiting', severity: 1 },
     note: 'Ate very fast.',
@@ -163,7 +180,9 @@ export function catStory(setting: Setting): NewRecord[] {
     ...weighings(setting, pet.weightKg),
     ...days.flatMap(({ daysAgo, around }) => [
       meal(around(7), bowl, daysAgo % 37 === 3 ? wasSick : {}),
-      ...(daysAgo > 0 ? [meal(around(19), bowl)] : []),
+      ...(daysAgo > 0
+        ? [meal(around(19), bowl, daysAgo % 23 === 1 ? { eatenShare: 0.5 } : {})]
+        : []),
     ]),
   ];
 }

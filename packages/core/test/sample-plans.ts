@@ -16,7 +16,8 @@ export function mainFood(product: Partial<Product>, scanId: string | null = null
 }
 
 export function twoPouches(kcalPerKg: number | null) {
-  return { ...mainFood({ name: 'Pouch', kcalPerKg }), servingsPerDay: 2, servingGrams: 85 };
+  const size = { unit: 'pouch', kcal: null, grams: 85 } as const;
+  return { ...mainFood({ name: 'Pouch', kcalPerKg }), perDay: { count: 2, size } };
 }
 
 /** For a dog whose estimate is 1059 kcal, fed twice a day. */

@@ -1,5 +1,7 @@
-import type { Meal } from '../src/diary/feeding/meal';
+import type { Amount } from '../src/diary/feeding/amount';
+import type { Meal, MealFood } from '../src/diary/feeding/meal';
 import type { Symptom } from '../src/diary/symptoms/symptom';
+import type { Food } from '../src/food/food';
 import type { Pet } from '../src/pets/pet';
 import { foodWith } from './sample-foods';
 
@@ -23,13 +25,24 @@ export function samplePet(overrides: Partial<Pet> = {}): Pet {
   };
 }
 
+/** A bare number is in grams. */
+export function served(
+  food: Food,
+  amount: number | Amount,
+  kcalPerKg: number | null = null,
+): MealFood {
+  const measured = typeof amount === 'number' ? { grams: amount } : amount;
+  return { ...food, amount: measured, kcalPerKg, usualKcalPerKg: null };
+}
+
 export function sampleMeal(petId: string, overrides: Partial<Meal> = {}): Meal {
   const ingredients = ['Salmon', 'Rice', 'Peas', 'Salmon oil', 'Minerals', 'Taurine'];
   return {
     petId,
     at: Date.parse('2027-01-07T08:00Z'),
     utcOffsetMinutes: null,
-    foods: [{ ...foodWith({ name: 'Salmon kibble', ingredients }), grams: 30, kcalPerKg: 3800 }],
+    foods: [served(foodWith({ name: 'Salmon kibble', ingredients }), 30, 3800)],
+    eatenShare: 1,
     reaction: null,
     note: null,
     ...overrides,

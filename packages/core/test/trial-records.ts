@@ -46,7 +46,13 @@ export function mealAt(time: string | number, foods: Food[], reaction: Reaction 
   return stored({
     at: new Date(time).getTime(),
     utcOffsetMinutes: null,
-    foods: foods.map((food) => ({ ...food, grams: 100, kcalPerKg: null })),
+    foods: foods.map((food) => ({
+      ...food,
+      amount: { grams: 100 },
+      kcalPerKg: null,
+      usualKcalPerKg: null,
+    })),
+    eatenShare: 1,
     reaction,
     note: null,
   });

@@ -1,23 +1,18 @@
 import type { FoodEntry } from '@pfs/core/diary/feeding/entries';
-import { MEAL_GRAMS } from '@pfs/core/diary/feeding/meal';
 import { energyDoubt, type EnergyDoubt } from '@pfs/core/diary/feeding/plausibility';
 import { readEnergy, type TypedEnergy } from '@pfs/core/food/energy-units';
 import type { Food } from '@pfs/core/food/food';
 import { MAX_PRODUCT_NAME_LENGTH, type Product } from '@pfs/core/food/product';
 import { foodNamed } from '@pfs/core/food/same-food';
 import type { Pet } from '@pfs/core/pets/pet';
-import type { Unit } from '@pfs/core/values/units';
 import { z } from 'zod';
-import { amountsText } from '../text/feeding';
-import type { Formats } from '../text/formats';
-import { numberField } from './number-field';
 
 export const ENTER_ENERGY = "Enter the food's kcal/kg";
 
 const ENERGY_FAULTS: Record<Exclude<TypedEnergy['kind'], 'number' | 'empty'>, string> = {
   'not-a-number': 'Enter a number, and choose its unit',
   'out-of-range': 'No food has this much or this little. Check the number and its unit',
-  'per-serving': 'Cups and cans differ in weight. Use the figure per kg or per 100 g',
+  'per-serving': 'Use the figure per kg or per 100 g here, or give the amount in cups or cans',
   ambiguous: 'This could be read two ways. Leave out the thousands separator',
 };
 
@@ -30,8 +25,9 @@ export const energyField = z.custom<FoodEntry['energy']>().transform(({ typed, u
   return z.NEVER;
 });
 
-export function amountField(unit: Unit) {
-  return numberField({ range: MEAL_GRAMS, unit, missing: 'Enter the amount' });
+/** Null until the field holds a figure that can be read. */
+export function typedEnergy({ energy }: FoodEntry): number | null {
+  return energyField.safeParse(energy).data ?? null;
 }
 
 export const foodFields = z.object({
@@ -65,8 +61,4 @@ export function energyDoubtText(
 ): string | null {
   const doubt = kcalPerKg === null ? null : energyDoubt(kcalPerKg, product, pet);
   return doubt && `${kcalPerKg} kcal/kg ${ENERGY_DOUBTS[doubt]}`;
-}
-
-export function largeMealText(foods: { grams: number }[], pet: Pet, formats: Formats): string {
-  return `${amountsText(foods, formats)} is a very large meal for a ${pet.species} of ${formats.bodyWeight(pet.weightKg)}.`;
 }

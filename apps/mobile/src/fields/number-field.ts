@@ -21,6 +21,7 @@ function faultOf(
 ): string {
   switch (read.kind) {
     case 'not-a-number':
+      if (unit.symbol === 'lb') return 'Enter pounds, or whole pounds and under 16 ounces';
       return unit.symbol ? `Enter a number, in ${unit.symbol}` : 'Enter a number';
     case 'out-of-range':
       return `Must be between ${min} and ${max} ${unit.symbol}`.trim();

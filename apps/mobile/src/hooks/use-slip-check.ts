@@ -1,4 +1,6 @@
+import { wasRefused, type Meal } from '@pfs/core/diary/feeding/meal';
 import type { Food } from '@pfs/core/food/food';
+import { isAmong } from '@pfs/core/food/same-food';
 import { momentAt, type Moment } from '@pfs/core/values/moment';
 import { loadAllowedFoods, loadSlipFoods } from '../data/trial/trials';
 import { foodListText, NOT_IN_TRIAL } from '../text/trial';
@@ -8,7 +10,12 @@ import { useFormats, useToday } from './use-formats';
 import { useLiveQuery } from './use-live-query';
 import { usePlatform } from './use-platform';
 
-/** Gives a function to call before logging a meal. It asks only about a slip; true means go on. */
+type Served = Moment & Pick<Meal, 'foods' | 'reaction'>;
+
+/**
+ * Gives a function to call before saving a meal; true means go on. It asks only about a slip, and
+ * not about one that the meal already was `before` an edit.
+ */
 export function useSlipCheck() {
   const { records } = useData();
   const { timeZone } = useFormats();
@@ -16,9 +23,15 @@ export function useSlipCheck() {
 
   return async (
     pet: { id: string; name: string },
-    meal: Moment & { foods: readonly Food[] },
+    meal: Served,
+    before: Served | null = null,
   ): Promise<boolean> => {
-    const outside = await loadSlipFoods(records, { ...meal, petId: pet.id }, timeZone);
+    const slipsOf = async (served: Served | null) =>
+      served && !wasRefused(served)
+        ? loadSlipFoods(records, { ...served, petId: pet.id }, timeZone)
+        : [];
+    const [slips, earlier] = await Promise.all([slipsOf(meal), slipsOf(before)]);
+    const outside = slips.filter((food) => !isAmong(earlier, food));
     if (outside.length === 0) return true;
     const allowed = foodListText(await loadAllowedFoods(records, pet.id, meal, timeZone));
     return dialog.confirm({

@@ -1,9 +1,8 @@
-import { mealKcal, type Intake } from '@pfs/core/diary/feeding/intake';
-import type { Meal, MealFood, Reaction } from '@pfs/core/diary/feeding/meal';
-import { servingGramsOf, type Portion } from '@pfs/core/diary/feeding/portions';
+import type { Helping } from '@pfs/core/diary/feeding/amount';
+import { knownKcal, totalKcal, type Intake } from '@pfs/core/diary/feeding/intake';
+import { wasRefused, type Meal, type Reaction } from '@pfs/core/diary/feeding/meal';
 import type { Food } from '@pfs/core/food/food';
 import { foodName } from '@pfs/core/food/food-name';
-import type { Formats } from './formats';
 import { countOf } from './grammar';
 
 export const JOURNAL_DISCLAIMER =
@@ -47,38 +46,27 @@ export function intakeText({ kcal, uncountedMeals }: Intake): string {
     : `${kcalText(kcal)} + ${uncountedText(uncountedMeals)}`;
 }
 
-export function mealKcalText(meal: Pick<Meal, 'foods'>): string {
-  const kcal = mealKcal(meal);
+export function foodsKcalText(foods: readonly Helping[]): string {
+  const kcal = totalKcal(foods);
   if (kcal !== null) return kcalText(kcal);
-  return meal.foods.some(({ kcalPerKg }) => kcalPerKg !== null) ? 'partly counted' : 'not counted';
+  return knownKcal(foods) > 0 ? 'partly counted' : 'not counted';
+}
+
+export const EATEN_SHARES = [
+  { value: 1, label: 'Ate all' },
+  { value: 0.5, label: 'Ate half' },
+  { value: 0.25, label: 'Ate a little' },
+  { value: 0, label: REACTION_NAMES.refused },
+];
+
+/** Null for a meal that was finished, and for a refused one, whose reaction says so. */
+export function partEatenText(meal: Pick<Meal, 'eatenShare' | 'reaction'>): string | null {
+  const { eatenShare } = meal;
+  if (eatenShare === 1 || wasRefused(meal)) return null;
+  const named = EATEN_SHARES.find(({ value }) => value === eatenShare);
+  return named?.label ?? `Ate ${Math.round(eatenShare * 100)}%`;
 }
 
 export function foodNamesText(foods: Food[]): string {
   return foods.map(({ product }) => foodName(product)).join(' + ') || 'No food';
-}
-
-export function amountsText(foods: Pick<MealFood, 'grams'>[], formats: Formats): string {
-  return foods.map(({ grams }) => formats.food(grams)).join(' + ');
-}
-
-const SERVING_PLURALS = {
-  cup: 'cups',
-  can: 'cans',
-  pouch: 'pouches',
-  tray: 'trays',
-  piece: 'pieces',
-};
-
-/** An amount in the label's own cups, cans or pouches. Null if it names none. */
-export function servingsText(
-  { product, kcalPerKg }: Portion,
-  grams: number,
-  formats: Formats,
-): string | null {
-  const servingGrams = servingGramsOf(product, kcalPerKg);
-  const [serving] = product.servings;
-  if (!serving || servingGrams === null) return null;
-  const servings = grams / servingGrams;
-  const count = formats.number(servings, servings < 1 ? 2 : 1);
-  return `about ${count} ${count === '1' ? serving.unit : SERVING_PLURALS[serving.unit]}`;
 }

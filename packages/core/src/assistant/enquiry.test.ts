@@ -27,7 +27,7 @@ const enquire = (circumstances) =>
 test('holds the profile and the last ten meals, and no name or note', () => {
   const reaction = { kind: 'itching', severity: 2 };
   const foods = [
-    { ...foodWith({ name: 'Stew', ingredients: ['lamb'] }), grams: 90, kcalPerKg: 900 },
+    { ...foodWith({ name: 'Stew', ingredients: ['lamb'] }), amount: { grams: 90 }, kcalPerKg: 900 },
   ];
   const meals = Array.from({ length: 12 }, (_, hours) => ({
     ...sampleMeal(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { MAX_FOODS_PER_MEAL, mealFoodSchema, mealSchema, type Meal } from '../diary/feeding/meal';
+import { gramsOf } from '../diary/feeding/amount';
+import { MAX_FOODS_PER_MEAL, mealSchema, shareEaten, type Meal } from '../diary/feeding/meal';
 import type { Food } from '../food/food';
 import { foodName } from '../food/food-name';
 import { productSchema } from '../food/product';
@@ -13,8 +14,11 @@ export const MESSAGES_IN_CONTEXT = 6;
 const recentMealSchema = z.object({
   hoursAgo: z.int().min(0),
   foods: z
-    .array(z.object({ name: productSchema.shape.name.unwrap(), grams: mealFoodSchema.shape.grams }))
+    .array(
+      z.object({ name: productSchema.shape.name.unwrap(), grams: z.number().min(0).nullable() }),
+    )
     .max(MAX_FOODS_PER_MEAL),
+  eatenShare: z.number().min(0).max(1).optional(),
   reaction: mealSchema.shape.reaction,
 });
 
@@ -55,10 +59,11 @@ export function enquiryOf(
     .filter(({ at }) => now - at <= HOUR_MS)
     .map(({ role, text }) => ({ role, text }))
     .reverse();
-  const recentMeals = meals.slice(0, MEALS_IN_CONTEXT).map(({ at, foods, reaction }) => ({
-    hoursAgo: Math.max(0, Math.round((now - at) / HOUR_MS)),
-    foods: foods.map(({ product, grams }) => ({ name: foodName(product), grams })),
-    reaction,
+  const recentMeals = meals.slice(0, MEALS_IN_CONTEXT).map((meal) => ({
+    hoursAgo: Math.max(0, Math.round((now - meal.at) / HOUR_MS)),
+    foods: meal.foods.map((food) => ({ name: foodName(food.product), grams: gramsOf(food) })),
+    eatenShare: shareEaten(meal),
+    reaction: meal.reaction,
   }));
 
   return {

@@ -19,8 +19,12 @@ const mealRows = (fields) =>
 
 test('a mixed meal has a row for each food, and unknown calories stay blank', () => {
   const foods = [
-    { ...foodWith({ name: 'Pâté', ingredients: ['duck', 'rice'] }), grams: 85, kcalPerKg: 850 },
-    { ...foodWith({ name: 'Leftovers', ingredients: [] }), grams: 20, kcalPerKg: null },
+    {
+      ...foodWith({ name: 'Pâté', ingredients: ['duck', 'rice'] }),
+      amount: { grams: 85 },
+      kcalPerKg: 850,
+    },
+    { ...foodWith({ name: 'Leftovers', ingredients: [] }), amount: { grams: 20 }, kcalPerKg: null },
   ];
   expect(mealRows({ foods, reaction: { kind: 'itching', severity: 2 } })).toMatchObject([
     {

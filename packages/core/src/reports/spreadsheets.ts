@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { careDay, type Care, type CareDetail } from '../diary/care/care';
-import { totalKcal } from '../diary/feeding/intake';
-import type { Meal } from '../diary/feeding/meal';
+import { gramsOf, kcalOf, quantityOf, scaled, type Helping } from '../diary/feeding/amount';
+import { shareEaten, type Meal } from '../diary/feeding/meal';
 import { foodName } from '../food/food-name';
 import { allListed } from '../food/product';
 import { timeOf } from '../values/days';
@@ -31,6 +31,9 @@ const MEAL_COLUMNS = [
   'ingredients',
   'logged_by',
   'meal_id',
+  'served',
+  'served_unit',
+  'share_eaten',
 ] as const;
 const CARE_COLUMNS = [
   'pet',
@@ -68,25 +71,40 @@ function toCsv<Column extends string>(
   return BYTE_ORDER_MARK + Papa.unparse([columns, ...data], options);
 }
 
+/** Grams and calories are of what was eaten, so that their columns can be summed. */
+function amountCells(
+  { amount, kcalPerKg }: Helping,
+  share: number,
+): Row<(typeof MEAL_COLUMNS)[number]> {
+  const eaten = { amount: scaled(amount, share), kcalPerKg };
+  return {
+    grams: share && gramsOf(eaten),
+    kcal: share && kcalOf(eaten),
+    served: quantityOf(amount),
+    served_unit: 'size' in amount ? amount.size.unit : 'g',
+    share_eaten: share,
+  };
+}
+
 /** A row for each food. A reaction or note is on the meal's first row only, so it counts once. */
 export function mealsCsv(
   meals: Kept<Meal>[],
   { petName, authorName, timeZone, decimalComma }: SpreadsheetOptions,
 ): string {
-  const rows = meals.flatMap(({ id, petId, authorId, foods, reaction, note, ...moment }) =>
-    foods.map((food, index) => ({
+  const rows = meals.flatMap((meal) => {
+    const { id, petId, authorId, foods, reaction, note } = meal;
+    return foods.map((food, index) => ({
       pet: petName(petId),
-      date: loggedDay(moment, timeZone),
-      time: timeOf(moment.at, loggedZone(moment, timeZone)),
+      date: loggedDay(meal, timeZone),
+      time: timeOf(meal.at, loggedZone(meal, timeZone)),
       food: foodName(food.product),
-      grams: food.grams,
-      kcal: totalKcal([food]),
+      ...amountCells(food, shareEaten(meal)),
       ...(index === 0 && { reaction: reaction?.kind, severity: reaction?.severity, note }),
       ingredients: allListed(food.product).join(', '),
       logged_by: authorName(authorId),
       meal_id: id,
-    })),
-  );
+    }));
+  });
   return toCsv(MEAL_COLUMNS, rows, decimalComma);
 }
 

@@ -10,7 +10,7 @@ const JANUARY = { firstDay: '2027-01-01', lastDay: '2027-01-07', today: '2027-01
 
 const food = (name, grams = 100, ingredients = []) => ({
   ...foodWith({ name, ingredients }),
-  grams,
+  amount: { grams },
   kcalPerKg: null,
 });
 const meal = (time, foods, reaction = null) =>
@@ -59,8 +59,8 @@ test('a changed recipe is another food, and two helpings are one meal', () => {
     meal('2027-01-02T08:00Z', [food('Stew', 90, ['lamb', 'chicken'])]),
   ];
   expect(reportOf({ meals }).foods).toMatchObject([
-    { totalGrams: 100, mealCount: 1 },
-    { totalGrams: 90, food: { product: { ingredients: ['lamb', 'chicken'] } } },
+    { total: [{ grams: 100 }], mealCount: 1 },
+    { total: [{ grams: 90 }], food: { product: { ingredients: ['lamb', 'chicken'] } } },
   ]);
 });
 
@@ -110,7 +110,7 @@ test('every gram and every day of the period is accounted for', () => {
         )
         .sort((first, second) => first.at - second.at);
       const { foods, journal, daysWithNothing } = reportOf({ meals });
-      expect(sum(foods.map(({ totalGrams }) => totalGrams))).toBe(
+      expect(sum(foods.map(({ total }) => total[0].grams))).toBe(
         sum(servings.map(([, , grams]) => grams)),
       );
       expect(journal.length + daysWithNothing.length).toBe(7);

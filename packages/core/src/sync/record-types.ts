@@ -134,11 +134,11 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
     schema: planSchema,
     belongsTo: 'household',
     cells: {
-      mainFood: keyedItem('main', foodWith<MainFood>('kcalPerKg', 'acceptsEstimate', 'amount')),
-      fixedFoods: keyedList(
-        'fixed',
-        foodWith<FixedFood>('kcalPerKg', 'acceptsEstimate', 'servingsPerDay', 'servingGrams'),
+      mainFood: keyedItem(
+        'main',
+        foodWith<MainFood>('kcalPerKg', 'acceptsEstimate', 'amount', 'measure'),
       ),
+      fixedFoods: keyedList('fixed', foodWith<FixedFood>('kcalPerKg', 'acceptsEstimate', 'perDay')),
     },
     foods: {
       tense: 'current',
@@ -152,7 +152,9 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
   meal: {
     schema: mealSchema,
     belongsTo: 'author',
-    cells: { foods: keyedList('food', foodWith<MealFood>('grams', 'kcalPerKg')) },
+    cells: {
+      foods: keyedList('food', foodWith<MealFood>('amount', 'kcalPerKg', 'usualKcalPerKg')),
+    },
     standIns: { 'reaction.kind': 'other', 'reaction.severity': 3 },
     foods: { tense: 'eaten', map: ({ foods }, update) => ({ foods: foods.map(update) }) },
     index: ({ petId, at, reaction }) => ({ petId, time: at, kind: reaction && 'reaction' }),

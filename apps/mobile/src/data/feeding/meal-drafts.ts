@@ -14,6 +14,8 @@ const mealDraftSchema = z.object({
   scanId: idSchema.nullable(),
   savedAt: instantSchema,
   entry: mealEntrySchema,
+  /** For an edit of a saved meal, the entry that it started from. */
+  opened: mealEntrySchema.nullable().default(null),
 });
 export type MealDraft = z.infer<typeof mealDraftSchema>;
 
@@ -43,7 +45,7 @@ async function withCurrentFoods(records: Records, draft: MealDraft): Promise<Mea
   return { ...draft, entry: { ...draft.entry, foods } };
 }
 
-/** Also discards any pet's drafts that are over a week old or already saved. */
+/** Newest first. Also discards any pet's drafts that are a week old, saved, or of a deleted meal. */
 export async function loadMealDrafts(
   { local, records }: HouseholdData,
   petId: string,
@@ -51,10 +53,11 @@ export async function loadMealDrafts(
 ): Promise<MealDraft[]> {
   const drafts: MealDraft[] = [];
   for (const draft of await local.list(MEAL_DRAFTS)) {
-    const isSpent =
-      now - draft.savedAt > KEPT_FOR_MS || (await records.get('meal', draft.mealId)) !== null;
+    const isEdit = draft.opened !== null;
+    const hasMeal = (await records.get('meal', draft.mealId)) !== null;
+    const isSpent = now - draft.savedAt > KEPT_FOR_MS || hasMeal !== isEdit;
     if (isSpent) await discardMealDraft(local, draft.mealId);
     else if (draft.petId === petId) drafts.push(await withCurrentFoods(records, draft));
   }
-  return drafts;
+  return drafts.sort((first, second) => second.savedAt - first.savedAt);
 }

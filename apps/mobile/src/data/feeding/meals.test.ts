@@ -69,7 +69,7 @@ describe.each([
       const { records, pet } = await fedOnce();
       const data = { records };
       const scanId = await add(data, 'scan', scanWith({ kcalPerKg: 380, ingredients: ['Salt'] }));
-      const foods = [{ ...(await records.food(scanId)), grams: 30, kcalPerKg: 380 }];
+      const foods = [{ ...(await records.food(scanId)), amount: { grams: 30 }, kcalPerKg: 380 }];
       await add(data, 'meal', sampleMeal(pet.id, { at: at + 1, foods }));
       await editScan(data, scanId, (seen) => ({
         ...mending('Salt', 'Salmon')(setting({ kcalPerKg: 3800 })(seen)),
@@ -79,7 +79,7 @@ describe.each([
 
       expect(await loadFeedingToday(records, pet, '2027-01-08', 'UTC')).toMatchObject({
         lastMeal: { foods: [{ kcalPerKg: 380, product: { ingredients: eaten }, otherLists: [] }] },
-        usual: [{ grams: 30, kcalPerKg: 3800, product: { ingredients: ['Salmon'] } }],
+        usual: [{ amount: { grams: 30 }, kcalPerKg: 3800, product: { ingredients: ['Salmon'] } }],
       });
     },
   );

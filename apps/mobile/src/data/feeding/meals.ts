@@ -1,13 +1,21 @@
 import {
   intakeOf,
+  isProperMeal,
   mealsByDay,
   SAME_FEED_MS,
   type Intake,
   type MealDay,
 } from '@pfs/core/diary/feeding/intake';
-import type { Meal, MealFood } from '@pfs/core/diary/feeding/meal';
+import { wasRefused, type MealFood } from '@pfs/core/diary/feeding/meal';
 import type { ResolvedPlan } from '@pfs/core/diary/feeding/portions';
-import { distinctFoods, usualMeal, type FeedingHabits } from '@pfs/core/diary/feeding/usual-meal';
+import {
+  distinctFoods,
+  habitualMeal,
+  servedAgain,
+  usualMeal,
+  type FeedingHabits,
+} from '@pfs/core/diary/feeding/usual-meal';
+import { areSameFoods } from '@pfs/core/food/same-food';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
 import { loadDays } from '../day-pages';
@@ -17,19 +25,28 @@ import { loadPlan } from './plans';
 export interface FeedingToday {
   plan: ResolvedPlan;
   intake: Intake;
+  /** The last that was eaten. */
   lastMeal: Stored<'meal'> | null;
+  /** The newest meal, if it was refused. */
+  refusedMeal: Stored<'meal'> | null;
+  /** The foods of the habitual meal. */
+  habit: MealFood[];
   usual: MealFood[] | null;
 }
 
 /** Served again, a food has its newest recipe and calories. */
-async function atPresent(records: Records, eaten: MealFood[]): Promise<MealFood[]> {
-  return (await records.currentFoods(eaten)).map((food) =>
-    food.scanId === null ? food : { ...food, kcalPerKg: food.product.kcalPerKg ?? food.kcalPerKg },
-  );
+async function atPresent(records: Records, served: MealFood[] = []): Promise<MealFood[]> {
+  return (await records.currentFoods(served)).map(servedAgain);
 }
 
-async function servedAgain(records: Records, meal: Meal | null): Promise<Meal | null> {
-  return meal && { ...meal, foods: await atPresent(records, meal.foods) };
+const MEALS_FOR_HABITS = 60;
+
+/** Newest first. Two alike settle the habit, which spares most cards from reading any more. */
+async function loadLatestMeals(records: Records, pet: Stored<'pet'>): Promise<Stored<'meal'>[]> {
+  const latest = await records.list('meal', { petId: pet.id, limit: 2 });
+  const [last, previous] = latest.filter((meal) => isProperMeal(meal, pet));
+  const isSettled = last && previous && areSameFoods(last.foods, previous.foods);
+  return isSettled ? latest : records.list('meal', { petId: pet.id, limit: MEALS_FOR_HABITS });
 }
 
 export async function loadFeedingToday(
@@ -38,13 +55,21 @@ export async function loadFeedingToday(
   today: Day,
   timeZone: string,
 ): Promise<FeedingToday> {
-  const [plan, meals, [lastMeal = null]] = await Promise.all([
+  const [plan, meals, latest] = await Promise.all([
     loadPlan(records, pet, today),
     loadDays(records, 'meal', { petId: pet.id, days: [today, today], timeZone }),
-    records.list('meal', { petId: pet.id, limit: 1 }),
+    loadLatestMeals(records, pet),
   ]);
-  const usual = usualMeal(plan, await servedAgain(records, lastMeal));
-  return { plan, intake: intakeOf(meals), lastMeal, usual };
+  const [newest] = latest;
+  const habit = await atPresent(records, habitualMeal(latest, pet)?.foods);
+  return {
+    plan,
+    intake: intakeOf(meals),
+    lastMeal: latest.find((meal) => !wasRefused(meal)) ?? null,
+    refusedMeal: newest && wasRefused(newest) ? newest : null,
+    habit,
+    usual: usualMeal(plan, habit),
+  };
 }
 
 export async function loadMealDays(
@@ -57,18 +82,16 @@ export async function loadMealDays(
   return mealsByDay(newestFirst.reverse(), timeZone);
 }
 
-/** Looks ahead as well, since another member's clock may run fast. */
+/** A treat or a refused meal isn't one. Looks ahead too, since another member's clock may run fast. */
 export async function findRecentMeal(
   records: Records,
-  petId: string,
+  pet: Stored<'pet'>,
   now: number,
 ): Promise<Stored<'meal'> | null> {
   const span = { from: now - SAME_FEED_MS, to: now + SAME_FEED_MS };
-  const [meal = null] = await records.list('meal', { petId, ...span, limit: 1 });
-  return meal;
+  const meals = await records.list('meal', { petId: pet.id, ...span });
+  return meals.find((meal) => isProperMeal(meal, pet)) ?? null;
 }
-
-const MEALS_FOR_HABITS = 60;
 
 export async function loadFeedingHabits(
   records: Records,
@@ -83,6 +106,6 @@ export async function loadFeedingHabits(
     plan,
     mealsPerDay: pet.mealsPerDay,
     recentFoods: await atPresent(records, distinctFoods(meals)),
-    lastMeal: await servedAgain(records, meals[0] ?? null),
+    habit: await atPresent(records, habitualMeal(meals, pet)?.foods),
   };
 }

@@ -11,8 +11,7 @@ const wet = mainFood({ name: 'Pâté', kcalPerKg: 900 });
 const kibble = mainFood({ kcalPerKg: 4100 });
 const fixed = (name) => ({
   ...mainFood({ name, kcalPerKg: 1000 }),
-  servingsPerDay: 1,
-  servingGrams: 10,
+  perDay: { grams: 10 },
 });
 const adding =
   (name) =>
@@ -22,7 +21,7 @@ const weighingOut = (plan) => ({
 });
 const doublingPouch = ({ fixedFoods }) => ({
   fixedFoods: fixedFoods.map((food) =>
-    food.product.name === 'Pouch' ? { ...food, servingsPerDay: 2 } : food,
+    food.product.name === 'Pouch' ? { ...food, perDay: { grams: 20 } } : food,
   ),
 });
 
@@ -43,7 +42,7 @@ async function merged(start, ...edits) {
       '2027-01-07',
     );
     results.push(
-      Object.fromEntries(portions.map(({ name, gramsPerDay }) => [name, Math.round(gramsPerDay)])),
+      Object.fromEntries(portions.map(({ name, perDay }) => [name, Math.round(perDay.grams)])),
     );
   }
   expect(results[1]).toEqual(results[0]);

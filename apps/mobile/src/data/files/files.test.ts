@@ -55,7 +55,7 @@ async function fill(data) {
     data,
     'meal',
     sampleMeal(petId, {
-      foods: [{ ...(await data.records.food(scanId)), grams: 9, kcalPerKg: null }],
+      foods: [{ ...(await data.records.food(scanId)), amount: { grams: 9 }, kcalPerKg: null }],
     }),
   );
   await editScan(data, scanId, adding('chicken fat'));

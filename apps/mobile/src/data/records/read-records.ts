@@ -1,3 +1,4 @@
+import { wasRefused } from '@pfs/core/diary/feeding/meal';
 import { readRecord } from '@pfs/core/sync/newer-records';
 import type { RecordType, Stored } from '@pfs/core/sync/record-types';
 import { latestStamp } from '@pfs/core/sync/stamps';
@@ -101,6 +102,6 @@ export async function tallyMeals(rows: Rows, query: RecordQuery): Promise<MealTa
   const lastByMenu = new Map(lasts.map((row) => [row.menu, toStored('meal', fromRow(row))]));
   return firsts.flatMap((row) => {
     const [first, last] = [toStored('meal', fromRow(row)), lastByMenu.get(row.menu)];
-    return first && last ? [{ first, last, count: row.count }] : [];
+    return first && last && !wasRefused(first) ? [{ first, last, count: row.count }] : [];
   });
 }

@@ -1,4 +1,5 @@
 import type { RefusedEdit } from '@pfs/core/api/sync';
+import { wasRefused } from '@pfs/core/diary/feeding/meal';
 import { menuKey } from '@pfs/core/food/food';
 import type { Cells } from '@pfs/core/sync/cells';
 import { readRecord } from '@pfs/core/sync/newer-records';
@@ -57,9 +58,11 @@ function describe<T extends RecordType>(type: T, cells: Cells): Description | nu
   const read = readRecord(type, cells);
   if (read === null) return null;
   const { index, foods } = RECORD_TYPES[type];
+  // Refused meals are tallied apart from those at which the same foods were eaten.
+  const mark = 'reaction' in read.fields && wasRefused(read.fields) ? 'refused ' : '';
   return {
     ...index(read.fields),
-    menu: foods && menuKey(foodsHeldBy(type, read.fields)),
+    menu: foods && mark + menuKey(foodsHeldBy(type, read.fields)),
     readable: read.needsUpdate ? 'part' : 'whole',
   };
 }

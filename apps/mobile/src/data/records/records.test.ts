@@ -189,7 +189,10 @@ describe('listing', () => {
       await add(
         data,
         'meal',
-        sampleMeal(petId, { at, foods: [{ ...namedFood(name), grams: 10 + at, kcalPerKg: null }] }),
+        sampleMeal(petId, {
+          at,
+          foods: [{ ...namedFood(name), amount: { grams: 10 + at }, kcalPerKg: null }],
+        }),
       );
     }
 

@@ -1,3 +1,4 @@
+import { isProperMeal } from '@pfs/core/diary/feeding/intake';
 import type { Agenda, PetAgenda } from '@pfs/core/diary/reminders/reminders';
 import {
   NO_REMINDERS,
@@ -29,7 +30,7 @@ export function saveReminderSettings(local: LocalStore, settings: ReminderSettin
 
 async function loadPetAgenda(
   records: Records,
-  { id, name, mealsPerDay }: Stored<'pet'>,
+  { id, name, mealsPerDay, weightKg }: Stored<'pet'>,
   today: Day,
   timeZone: string,
 ): Promise<PetAgenda> {
@@ -44,7 +45,9 @@ async function loadPetAgenda(
     id,
     name,
     mealsPerDay,
-    recentMealsAt: meals.map(({ at }) => at),
+    recentMealsAt: meals
+      .filter((meal) => isProperMeal(meal, { weightKg, mealsPerDay }))
+      .map(({ at }) => at),
     trialStartDay: trial?.startDay ?? null,
     scoredDays: scores.map(({ day }) => day),
     vaccinations,

@@ -215,8 +215,7 @@ const STEPS = {
         ...food,
         kcalPerKg: 900,
         acceptsEstimate: true,
-        servingsPerDay: 1,
-        servingGrams: 10,
+        perDay: { grams: 10 },
       };
       await editPlan(phone, petId, ({ fixedFoods }) => ({ fixedFoods: [...fixedFoods, fixed] }));
       phone.heard.add({ kind: 'planned', scanId: food.id });
@@ -228,7 +227,7 @@ const STEPS = {
       const id = await add(
         phone,
         'meal',
-        sampleMeal(petId, { foods: [{ ...food, grams: 50, kcalPerKg: null }] }),
+        sampleMeal(petId, { foods: [{ ...food, amount: { grams: 50 }, kcalPerKg: null }] }),
       );
       loggedWith.set(id, model.namingsIn(phone, food.id));
     }),
@@ -239,7 +238,9 @@ const STEPS = {
       await add(
         phone,
         'meal',
-        sampleMeal(petId, { foods: [{ ...namedFood('Leftovers'), grams: 50, kcalPerKg: null }] }),
+        sampleMeal(petId, {
+          foods: [{ ...namedFood('Leftovers'), amount: { grams: 50 }, kcalPerKg: null }],
+        }),
       );
       phone.heard.add({ kind: 'leftovers' });
     },

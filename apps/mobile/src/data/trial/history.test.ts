@@ -16,7 +16,9 @@ test.each([
   const data = await openTestData();
   const petId = await add(data, 'pet', samplePet());
   const scanId = await add(data, 'scan', scanAfter(typing('Lamb, rice, peas')));
-  const foods = [{ ...(await data.records.food(scanId)), ...copied, grams: 30, kcalPerKg: null }];
+  const foods = [
+    { ...(await data.records.food(scanId)), ...copied, amount: { grams: 30 }, kcalPerKg: null },
+  ];
   await add(data, 'meal', sampleMeal(petId, { foods }));
   await editScan(data, scanId, adding('chicken fat'));
 

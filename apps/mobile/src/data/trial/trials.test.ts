@@ -102,7 +102,7 @@ test('the new foods before a reaction include its own meal, and none after it', 
     Later: '2027-01-20T08:01Z',
   };
   for (const [name, time] of Object.entries(meals)) {
-    const foods = [{ ...namedFood(name), grams: 10, kcalPerKg: null }];
+    const foods = [{ ...namedFood(name), amount: { grams: 10 }, kcalPerKg: null }];
     await add(data, 'meal', sampleMeal(petId, { at: Date.parse(time), foods }));
   }
   expect(

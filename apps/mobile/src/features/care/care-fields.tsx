@@ -1,6 +1,7 @@
 import type { CareKind } from '@pfs/core/diary/care/care';
 import { addMonths } from '@pfs/core/values/days';
 import type { Species } from '@pfs/core/values/species';
+import { FormWeight } from '../../fields/form-weight';
 import { FormWhen } from '../../fields/form-when';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { Chip } from '../../ui/chip';
@@ -33,7 +34,7 @@ export function CareFields({ kind, isNew, species, vaccineNames }: CareFieldsPro
   return (
     <>
       {kind === 'weight' ? (
-        <FormNumber name="weight" label="Weight" unit={units.bodyWeight.symbol} autoFocus={isNew} />
+        <FormWeight name="weight" autoFocus={isNew} />
       ) : (
         <>
           <FormNumber name="minutes" label="Duration" unit={MINUTES.symbol} inputMode="numeric" />

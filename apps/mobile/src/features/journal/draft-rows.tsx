@@ -21,13 +21,19 @@ export function DraftRows({ petId }: { petId: string }) {
 
   return (
     <RowGroup>
-      {drafts.map(({ mealId, scanId, savedAt, entry }) => (
+      {drafts.map(({ mealId, scanId, savedAt, entry, opened }) => (
         <ListRow
           key={mealId}
           icon={PencilLine}
-          title="Resume draft"
+          title={opened ? 'Resume edit' : 'Resume draft'}
           detail={`${entry.foods.flatMap(({ name }) => name || []).join(' + ') || 'Meal'} · ${momentText(savedAt, today, formats)}`}
-          onPress={() => navigation.navigate('LogEntry', { petId, ...(scanId && { scanId }) })}
+          onPress={() =>
+            navigation.navigate('LogEntry', {
+              petId,
+              ...(scanId && { scanId }),
+              ...(opened && { kind: 'meal', recordId: mealId }),
+            })
+          }
         />
       ))}
     </RowGroup>

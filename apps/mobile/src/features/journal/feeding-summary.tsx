@@ -14,7 +14,8 @@ import { useOnline } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useAuthorName, useProfile } from '../../hooks/use-session';
 import { FoodWarning } from '../../parts/food-warning';
-import { amountsText, foodNamesText } from '../../text/feeding';
+import { amountsText } from '../../text/amounts';
+import { foodNamesText, partEatenText } from '../../text/feeding';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -23,8 +24,10 @@ import { SyncMark } from '../../ui/sync-mark';
 import { Note, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { CaloriesToday } from './calories-today';
-import { momentText } from './journal-text';
+import { logButtonText, momentText } from './journal-text';
 import { useOneTapMeal } from './use-one-tap-meal';
+
+const ADD_MEAL = { label: 'Add meal', spoken: 'Add meal', caption: null };
 
 export function FeedingSummary({ pet }: { pet: Stored<'pet'> }) {
   const today = useToday();
@@ -37,29 +40,28 @@ export function FeedingSummary({ pet }: { pet: Stored<'pet'> }) {
   return <Loaded query={query}>{(feeding) => <Summary pet={pet} {...feeding} />}</Loaded>;
 }
 
-function Summary({ pet, plan, intake, lastMeal, usual }: FeedingToday & { pet: Stored<'pet'> }) {
+function Summary({ pet, ...feeding }: FeedingToday & { pet: Stored<'pet'> }) {
+  const { plan, intake, lastMeal, refusedMeal, habit, usual } = feeding;
   const navigation = useNavigation();
   const formats = useFormats();
   const { gated } = useProGate();
-  const { log, undo, logged, busy } = useOneTapMeal(pet);
+  const { log, undo, logged, busy } = useOneTapMeal(pet, habit);
   const openEntry = gated(() => navigation.navigate('LogEntry', { petId: pet.id }));
 
-  function logLabel(foods: MealFood[]): string {
-    const isChange = lastMeal !== null && !areSameFoods(foods, lastMeal.foods);
-    return `Log ${amountsText(foods, formats)}${isChange ? ` ${foodNamesText(foods)}` : ''}`;
-  }
   const served = usual && weighedOut(usual, formats.units.food);
-  const label = served ? logLabel(served) : 'Add meal';
+  const isChange = served !== null && lastMeal !== null && !areSameFoods(served, lastMeal.foods);
+  const { label, spoken, caption } = served ? logButtonText(served, isChange, formats) : ADD_MEAL;
+  const newest = refusedMeal ?? lastMeal;
 
   return (
     <Column>
       <CaloriesToday intake={intake} kcalTarget={plan.kcalTarget} />
-      {logged && logged.at >= (lastMeal?.at ?? 0) ? (
+      {logged && logged.at >= (newest?.at ?? 0) ? (
         <JustLogged petName={pet.name} foods={logged.foods} onUndo={undo} />
       ) : (
-        <LastFed meal={lastMeal} />
+        <LastFed {...feeding} />
       )}
-      {lastMeal?.syncState === 'refused' && <SyncMark state="refused" />}
+      {newest?.syncState === 'refused' && <SyncMark state="refused" />}
       <LastSynced />
       {usual?.map((food, index) => (
         <FoodWarning key={index} brief food={food} pet={pet} />
@@ -68,7 +70,7 @@ function Summary({ pet, plan, intake, lastMeal, usual }: FeedingToday & { pet: S
         <Button
           grow
           label={label}
-          spokenLabel={`${label} for ${pet.name}`}
+          spokenLabel={`${spoken} for ${pet.name}`}
           busy={busy}
           {...(served ? gated(() => log(served)) : openEntry)}
         />
@@ -79,6 +81,7 @@ function Summary({ pet, plan, intake, lastMeal, usual }: FeedingToday & { pet: S
           {...openEntry}
         />
       </Row>
+      {caption && <Note numberOfLines={2}>{caption}</Note>}
     </Column>
   );
 }
@@ -111,16 +114,30 @@ function JustLogged({ petName, foods, onUndo }: JustLoggedProps) {
   );
 }
 
-function LastFed({ meal }: { meal: Stored<'meal'> | null }) {
+function LastFed({ lastMeal: meal, refusedMeal }: FeedingToday) {
   const today = useToday();
   const formats = useFormats();
   const authorName = useAuthorName();
-  if (meal === null) return <Note>No meals logged yet</Note>;
+  if (meal === null && refusedMeal === null) return <Note>No meals logged yet</Note>;
   return (
-    <Note numberOfLines={3}>
-      Last fed {momentText(meal, today, formats)} by {authorName(meal.authorId)} ·{' '}
-      {foodNamesText(meal.foods)}
-    </Note>
+    <Column gap="xs">
+      {meal && (
+        <Note numberOfLines={3}>
+          {[
+            `Last fed ${momentText(meal, today, formats)} by ${authorName(meal.authorId)}`,
+            partEatenText(meal),
+            foodNamesText(meal.foods),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Note>
+      )}
+      {refusedMeal && (
+        <Text variant="secondaryStrong">
+          Meal refused {momentText(refusedMeal, today, formats)}
+        </Text>
+      )}
+    </Column>
   );
 }
 

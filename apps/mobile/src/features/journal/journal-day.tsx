@@ -1,23 +1,26 @@
-import { doubleFedIds, type MealDay } from '@pfs/core/diary/feeding/intake';
+import { doubleFedIds, isProperMeal, type MealDay } from '@pfs/core/diary/feeding/intake';
+import { eatenFoods, wasRefused } from '@pfs/core/diary/feeding/meal';
+import type { Pet } from '@pfs/core/pets/pet';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useAuthorName } from '../../hooks/use-session';
+import { amountsText } from '../../text/amounts';
 import {
-  amountsText,
   foodNamesText,
   intakeText,
-  mealKcalText,
+  foodsKcalText,
+  partEatenText,
   reactionText,
 } from '../../text/feeding';
 import { DayGroup } from '../../ui/day-list';
 import { LogRow } from '../../ui/log-row';
 
-export function JournalDay({ day, meals, intake }: MealDay<Stored<'meal'>>) {
+export function JournalDay({ pet, day, meals, intake }: MealDay<Stored<'meal'>> & { pet: Pet }) {
   const title = useFormats().relativeDay(day, useToday());
-  const doubleFed = doubleFedIds(meals);
+  const doubleFed = doubleFedIds(meals.filter((meal) => isProperMeal(meal, pet)));
   return (
     <DayGroup title={title} total={intakeText(intake)}>
       {meals.map((meal) => (
@@ -43,8 +46,11 @@ function MealRow({ meal, doubleFed }: { meal: Stored<'meal'>; doubleFed: boolean
       detail={[
         `${formats.loggedTime(meal)} by ${authorName(authorId)}`,
         amountsText(foods, formats),
-        mealKcalText(meal),
-      ].join(' · ')}
+        partEatenText(meal),
+        wasRefused(meal) ? 'not eaten' : foodsKcalText(eatenFoods(meal)),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       note={note}
       badges={warnings.map((warning) => ({ ...warning, tone: 'warning' }))}
       syncState={syncState}

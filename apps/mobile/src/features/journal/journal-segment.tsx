@@ -31,7 +31,7 @@ export function JournalSegment({ pet, header }: { pet: Stored<'pet'>; header?: R
         {() => (
           <DayList
             days={days}
-            renderDay={(day) => <JournalDay {...day} />}
+            renderDay={(day) => <JournalDay pet={pet} {...day} />}
             {...paging}
             header={
               <>

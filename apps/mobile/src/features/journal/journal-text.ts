@@ -1,8 +1,9 @@
 import { averageKcal, type MealDay } from '@pfs/core/diary/feeding/intake';
-import type { Meal } from '@pfs/core/diary/feeding/meal';
+import type { Meal, MealFood } from '@pfs/core/diary/feeding/meal';
 import { loggedDay, type Moment } from '@pfs/core/values/moment';
 import type { Day } from '@pfs/core/values/schemas';
-import { intakeText, kcalText, uncountedText } from '../../text/feeding';
+import { amountsText } from '../../text/amounts';
+import { foodNamesText, intakeText, kcalText, uncountedText } from '../../text/feeding';
 import type { Formats } from '../../text/formats';
 import { countOf } from '../../text/grammar';
 
@@ -26,4 +27,18 @@ export function weekSummary(days: MealDay<Meal>[], kcalTarget: number | null, to
   return soFar
     ? `Today so far: ${intakeText(soFar.intake)}${againstTarget}.`
     : `This week: ${uncountedText(uncounted)}.`;
+}
+
+/** What fits on one line beside "Other…" on a small phone. */
+const LONGEST_LOG_LABEL = 22;
+
+/** The one-tap button says as much as fits. What it has no room for goes in a `caption` under it. */
+export function logButtonText(foods: MealFood[], namesFoods: boolean, formats: Formats) {
+  const [amounts, names] = [amountsText(foods, formats), foodNamesText(foods)];
+  const spoken = namesFoods ? `Log ${amounts} ${names}` : `Log ${amounts}`;
+  if (spoken.length <= LONGEST_LOG_LABEL) return { label: spoken, spoken, caption: null };
+  const label = `Log ${amounts}`;
+  if (label.length <= LONGEST_LOG_LABEL) return { label, spoken, caption: `Next: ${names}` };
+  const caption = namesFoods ? `Next: ${amounts} · ${names}` : `Next: ${amounts}`;
+  return { label: `Log ${countOf(foods.length, 'food')}`, spoken, caption };
 }

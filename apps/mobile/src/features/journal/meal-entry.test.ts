@@ -66,7 +66,7 @@ test('free text is not counted until it is given its calories', () => {
 
 test('the typed name of a saved food logs that food', () => {
   const { saved } = submit({ foods: [{ ...foodEntryOf(null, '80'), name: 'duck pate' }] });
-  expect(saved.foods).toEqual([{ ...SAVED, grams: 80, kcalPerKg: 900 }]);
+  expect(saved.foods).toEqual([{ ...SAVED, amount: { grams: 80 }, kcalPerKg: 900 }]);
 });
 
 test('a meal from abroad opens, and is edited, by that place’s clock', () => {

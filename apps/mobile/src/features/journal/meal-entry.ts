@@ -1,15 +1,18 @@
 import {
-  withKnownEnergy,
+  amountOf,
+  atOwnEnergy,
+  measureOf,
+  quantityOf,
+  type Amount,
+} from '@pfs/core/diary/feeding/amount';
+import {
   foodEntryOf,
+  mealEntrySchema,
+  withKnownEnergy,
   type FoodEntry,
   type MealEntry,
 } from '@pfs/core/diary/feeding/entries';
-import {
-  MAX_NOTE_LENGTH,
-  reactionSchema,
-  type Meal,
-  type MealFood,
-} from '@pfs/core/diary/feeding/meal';
+import { MAX_NOTE_LENGTH, type Meal, type MealFood } from '@pfs/core/diary/feeding/meal';
 import {
   startingFoods,
   suggestServing,
@@ -20,27 +23,29 @@ import { isSameValue } from '@pfs/core/sync/cells';
 import { momentAt, type Moment } from '@pfs/core/values/moment';
 import { UNITS, type UnitSystem } from '@pfs/core/values/units';
 import { z } from 'zod';
-import { amountField, enteredFood, foodFields } from '../../fields/food-field';
+import { amountEntryOf, amountField } from '../../fields/amount-field';
+import { enteredFood, foodFields } from '../../fields/food-field';
 import { whenField, whenOf } from '../../fields/when-field';
 import type { Formats } from '../../text/formats';
 
-function servedEntry(food: Food, grams: number | null, formats: Formats): FoodEntry {
-  return foodEntryOf(food, formats.typed(grams, formats.units.food));
+function servedEntry(food: Food, amount: Amount | null, formats: Formats): FoodEntry {
+  return foodEntryOf(food, amountEntryOf(amount, formats));
 }
 
+/** Parsed as a draft is, so that the two can be compared. */
 function blankEntry(
   moment: Moment,
   foods: FoodEntry[],
   { timeZone, unitSystem }: Formats,
 ): MealEntry {
-  return {
+  return mealEntrySchema.parse({
     when: whenOf(moment, timeZone),
     unitSystem,
     foods,
     reaction: null,
     severity: 1,
     note: '',
-  };
+  });
 }
 
 export function newMealEntry(
@@ -51,14 +56,14 @@ export function newMealEntry(
 ): MealEntry {
   const moment = momentAt(now, formats.timeZone);
   if (scanned) {
-    const { food, grams } = suggestServing(scanned, habits, { alone: true });
-    return blankEntry(moment, [servedEntry(food, grams, formats)], formats);
+    const { food, amount } = suggestServing(scanned, habits, { alone: true });
+    return blankEntry(moment, [servedEntry(food, amount, formats)], formats);
   }
   const usual = startingFoods(habits).map((food) =>
-    servedEntry(withKnownEnergy(food), food.grams, formats),
+    servedEntry(withKnownEnergy(food), food.amount, formats),
   );
   const planned = habits.plan.portions.map((portion) =>
-    servedEntry(withKnownEnergy(portion), portion.gramsPerMeal, formats),
+    servedEntry(withKnownEnergy(portion), portion.perMeal, formats),
   );
   const foods = usual.length > 0 ? usual : planned;
   return blankEntry(moment, foods.length > 0 ? foods : [foodEntryOf(null)], formats);
@@ -66,14 +71,16 @@ export function newMealEntry(
 
 /** Free text opens as it was typed, so that its name can be put right. */
 function savedFoodEntry(food: MealFood, formats: Formats): FoodEntry {
-  const entry = servedEntry(withKnownEnergy(food), food.grams, formats);
-  if (food.origin !== 'name') return entry;
-  const typed = food.kcalPerKg === null ? '' : formats.number(food.kcalPerKg);
-  return { ...entry, chosen: null, energy: { ...entry.energy, typed } };
+  const { origin, amount, kcalPerKg, usualKcalPerKg } = food;
+  const usual = withKnownEnergy({ ...food, kcalPerKg: usualKcalPerKg ?? kcalPerKg });
+  const entry = servedEntry(usual, amount, formats);
+  const energy = { ...entry.energy, typed: kcalPerKg === null ? '' : formats.number(kcalPerKg) };
+  if (origin !== 'name') return usualKcalPerKg === null ? entry : { ...entry, energy };
+  return { ...entry, chosen: null, energy, keepsEnergy: usualKcalPerKg === null };
 }
 
 export function savedMealEntry(
-  { foods, reaction, note, ...moment }: Meal,
+  { foods, eatenShare, reaction, note, ...moment }: Meal,
   formats: Formats,
 ): MealEntry {
   return {
@@ -82,8 +89,21 @@ export function savedMealEntry(
       foods.map((food) => savedFoodEntry(food, formats)),
       formats,
     ),
+    eatenShare,
     ...(reaction && { reaction: reaction.kind, severity: reaction.severity }),
     note: note ?? '',
+  };
+}
+
+/** The fields that were changed, to be laid over another pet's entry or a newer state of the meal. */
+export function editsOf(entry: MealEntry, opened: MealEntry): Partial<MealEntry> {
+  const { unitSystem, foods, ...others } = entry;
+  const changed = Object.entries(others).filter(
+    ([field, value]) => !isSameValue(value, opened[field as keyof MealEntry]),
+  );
+  return {
+    ...Object.fromEntries(changed),
+    ...(!isSameValue(foods, opened.foods) && { unitSystem, foods }),
   };
 }
 
@@ -93,40 +113,59 @@ export function mealFormSchema(
   now: () => number,
   known: readonly Food[] = [],
 ) {
-  return z
-    .object({
-      when: whenField(timeZone, now),
-      foods: z.array(foodFields.extend({ amount: amountField(UNITS[unitSystem].food) })),
-      reaction: reactionSchema.shape.kind.nullable(),
-      severity: reactionSchema.shape.severity,
-      note: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
-    })
-    .transform(({ when, foods, reaction, severity, note }) => {
-      const entered = foods.map((food) => ({ ...enteredFood(food, known), grams: food.amount }));
-      const meal: Omit<Meal, 'petId'> = {
-        ...when,
-        foods: entered.map((food) => ({
-          ...food,
-          kcalPerKg: food.kcalPerKg ?? food.product.kcalPerKg,
-        })),
-        reaction: reaction && { kind: reaction, severity },
-        note: note || null,
-      };
-      return { meal, entered };
-    });
+  const foodField = foodFields
+    .extend({ keepsEnergy: z.boolean(), amount: amountField(UNITS[unitSystem].food) })
+    .transform(({ keepsEnergy, amount, ...food }) => ({
+      ...enteredFood(food, known),
+      keepsEnergy,
+      amount,
+    }));
+  return mealEntrySchema.pick({ eatenShare: true, reaction: true, severity: true }).extend({
+    when: whenField(timeZone, now),
+    foods: z.array(foodField),
+    note: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
+  });
 }
 
+/** Each food's `kcalPerKg` is what the owner typed, if anything. */
 export type TypedMeal = z.output<ReturnType<typeof mealFormSchema>>;
 
-/** Fields show rounded amounts, which must not replace the stored ones unless they were retyped. */
-export function withUntouchedValues(
-  typed: TypedMeal,
+function mealFoodOf({ keepsEnergy, ...food }: TypedMeal['foods'][number]): MealFood {
+  const { amount, product, kcalPerKg: typed } = food;
+  if (typed === null || typed === product.kcalPerKg)
+    return { ...food, kcalPerKg: product.kcalPerKg, usualKcalPerKg: null };
+  return {
+    ...food,
+    amount: amountOf(quantityOf(amount), atOwnEnergy(measureOf(amount), product)),
+    usualKcalPerKg: keepsEnergy ? null : product.kcalPerKg,
+  };
+}
+
+/** Fields show rounded figures, which must not replace the stored ones unless they were retyped. */
+export function mealOf(
+  { when, foods, eatenShare, reaction, severity, note }: TypedMeal,
   values: MealEntry,
-  opened: { meal: Meal; entry: MealEntry } | null,
-): TypedMeal {
-  const foods = typed.meal.foods.map((food, index) => {
-    const place = opened?.entry.foods.findIndex((shown) => isSameValue(shown, values.foods[index]));
-    return opened?.meal.foods[place ?? -1] ?? food;
-  });
-  return { ...typed, meal: { ...typed.meal, foods } };
+  opened: { meal: Meal | null; entry: MealEntry },
+): Omit<Meal, 'petId'> {
+  const storedWhere = (isShown: (shown: FoodEntry) => boolean) =>
+    opened.meal?.foods[opened.entry.foods.findIndex(isShown)];
+
+  function foodAt(typed: TypedMeal['foods'][number], index: number): MealFood {
+    const entry = values.foods[index];
+    const sameAmount = storedWhere(({ chosen, amount }) =>
+      isSameValue([chosen, amount], [entry?.chosen, entry?.amount]),
+    );
+    return (
+      storedWhere((shown) => isSameValue(shown, entry)) ??
+      mealFoodOf({ ...typed, amount: sameAmount?.amount ?? typed.amount })
+    );
+  }
+
+  return {
+    ...when,
+    foods: foods.map(foodAt),
+    eatenShare,
+    reaction: reaction && { kind: reaction, severity },
+    note: note || null,
+  };
 }

@@ -1,18 +1,23 @@
 import { foodEntryOf, type FoodEntry } from '@pfs/core/diary/feeding/entries';
 import { MAX_FOODS_PER_MEAL } from '@pfs/core/diary/feeding/meal';
+import { forFood, isCountedByWeight } from '@pfs/core/diary/feeding/typed-amount';
 import { suggestServing, type FeedingHabits } from '@pfs/core/diary/feeding/usual-meal';
-import type { Food } from '@pfs/core/food/food';
-import { foodNamed } from '@pfs/core/food/same-food';
+import { keyOfFood, type Food } from '@pfs/core/food/food';
+import { foodNamed, isAmong } from '@pfs/core/food/same-food';
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Unit } from '@pfs/core/values/units';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { amountEntryOf } from '../../fields/amount-field';
+import { typedEnergy } from '../../fields/food-field';
+import { FormAmount } from '../../fields/form-amount';
 import { FormEnergy } from '../../fields/form-energy';
 import { useFormats } from '../../hooks/use-formats';
 import { FormFood } from '../../parts/food-picker';
 import { FoodWarning } from '../../parts/food-warning';
 import { Button } from '../../ui/button';
-import { FormNumber, useFormField } from '../../ui/form/form';
+import { Chip } from '../../ui/chip';
+import { useFormField } from '../../ui/form/form';
 import { Card, Row } from '../../ui/layout';
 
 interface MealFoodsProps {
@@ -55,28 +60,50 @@ interface FoodCardProps extends MealFoodsProps {
 
 function FoodCard({ name, pet, habits, known, unit, onRemove }: FoodCardProps) {
   const formats = useFormats();
-  const { value: entry, readOnly } = useFormField<FoodEntry>(name);
+  const { value: entry, readOnly, change } = useFormField<FoodEntry>(name);
   const [editsEnergy, setEditsEnergy] = useState(entry.energy.typed !== '');
   const food = entry.chosen ?? foodNamed(entry.name, known);
-  const isCounted = food.product.kcalPerKg !== null;
-  const showsEnergy = editsEnergy || entry.energy.typed !== '' || (!isCounted && entry.name !== '');
+  const { product } = food;
+  const isCounted = product.kcalPerKg !== null;
+  const needsEnergy = !isCounted && entry.name !== '' && isCountedByWeight(entry.amount);
+  const showsEnergy = editsEnergy || entry.energy.typed !== '' || needsEnergy;
+  // A label or the plan has the last word on later meals.
+  const canKeepEnergy = food.scanId === null && !isAmong(habits.plan.portions, food);
 
   function entryFor(chosen: Food | null): FoodEntry {
     if (chosen === null) return foodEntryOf(null);
     const serving = suggestServing(chosen, habits, { alone: onRemove === null });
-    return foodEntryOf(serving.food, entry.amount || formats.typed(serving.grams, unit));
+    const suggested = amountEntryOf(serving.amount, formats);
+    return foodEntryOf(serving.food, forFood(entry.amount, suggested, chosen.product.servings));
+  }
+
+  function energyHint(): string | undefined {
+    if (!isCounted) return 'Optional. Without it, this food isn’t counted';
+    return entry.keepsEnergy ? undefined : 'For this meal only';
   }
 
   return (
     <Card>
       <FormFood name={name} species={pet.species} known={known} entryFor={entryFor} />
       <FoodWarning food={food} pet={pet} />
-      <FormNumber name={`${name}.amount`} label="Amount" unit={unit.symbol} />
-      {showsEnergy && (
-        <FormEnergy
-          name={`${name}.energy`}
-          hint={isCounted ? 'For this meal only' : 'Optional. Without it, this food isn’t counted'}
-        />
+      <FormAmount
+        key={entry.chosen && keyOfFood(entry.chosen)}
+        name={`${name}.amount`}
+        sizes={product.servings}
+        kcalPerKg={typedEnergy(entry) ?? product.kcalPerKg}
+        weightUnit={unit}
+      />
+      {showsEnergy && <FormEnergy name={`${name}.energy`} hint={energyHint()} />}
+      {showsEnergy && isCounted && canKeepEnergy && (
+        <Row>
+          <Chip
+            role="checkbox"
+            label="Use for later meals too"
+            selected={entry.keepsEnergy}
+            disabled={readOnly}
+            onPress={() => change({ ...entry, keepsEnergy: !entry.keepsEnergy })}
+          />
+        </Row>
       )}
       {!readOnly && (onRemove || (isCounted && !showsEnergy)) && (
         <Row wrap spread>

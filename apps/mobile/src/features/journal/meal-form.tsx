@@ -1,17 +1,9 @@
-import { foodsToOffer, type FeedingHabits } from '@pfs/core/diary/feeding/usual-meal';
-import type { Food } from '@pfs/core/food/food';
-import type { Stored } from '@pfs/core/sync/record-types';
-import { momentAt } from '@pfs/core/values/moment';
 import { UNITS } from '@pfs/core/values/units';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
-import { loadMealDrafts, type MealDraft } from '../../data/feeding/meal-drafts';
-import { loadFeedingHabits } from '../../data/feeding/meals';
-import { loadAllowedFoods } from '../../data/trial/trials';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { FormWhen } from '../../fields/form-when';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
-import { useOpeningQuery } from '../../hooks/use-opening-query';
 import { usePlatform } from '../../hooks/use-platform';
 import { useWrite } from '../../hooks/use-write';
 import { EntryPage } from '../../parts/entry-page';
@@ -22,110 +14,81 @@ import { useForm } from '../../ui/form/use-form';
 import { Notice } from '../../ui/notice';
 import { Loaded } from '../../ui/states';
 import { Note } from '../../ui/text';
+import { EatenField } from './eaten-field';
 import { momentText } from './journal-text';
-import { mealFormSchema, newMealEntry, savedMealEntry, withUntouchedValues } from './meal-entry';
+import { editsOf, mealFormSchema, mealOf } from './meal-entry';
 import { MealFoods } from './meal-foods';
 import { ReactionFields } from './reaction-fields';
 import { useDraftAutosave } from './use-draft-autosave';
+import {
+  useMealOpening,
+  type MealOpening,
+  type MealSubject,
+  type Typing,
+} from './use-meal-opening';
 import { useSaveMeal } from './use-save-meal';
 
-interface MealFormProps {
-  pet: Stored<'pet'>;
-  /** Null for a new meal. */
-  meal: Stored<'meal'> | null;
-  /** The food that a new meal starts with. */
-  scanId: string | null;
+interface MealFormProps extends MealSubject {
   /** Shown under the fields. */
   children?: ReactNode;
 }
 
 export function MealForm(props: MealFormProps) {
-  const { pet, meal, scanId } = props;
-  const { clock, newId } = usePlatform();
-  const today = useToday();
-  const query = useOpeningQuery(['meal-form'], async (data) => {
-    const drafts = meal ? [] : await loadMealDrafts(data, pet.id, clock.now());
-    const draft = drafts.find((other) => other.scanId === scanId) ?? null;
-    const habits = await loadFeedingHabits(data.records, pet, today);
-    const trialFoods = await loadAllowedFoods(
-      data.records,
-      pet.id,
-      momentAt(clock.now(), clock.timeZone()),
-      clock.timeZone(),
-    );
-    return {
-      mealId: meal?.id ?? draft?.mealId ?? newId(),
-      draft,
-      scanned: scanId === null ? null : await data.records.food(scanId),
-      habits,
-      known: foodsToOffer(habits, trialFoods, await data.records.foods({ kind: 'saved' })),
-    };
-  });
+  const { query, reportTyping, startAfresh } = useMealOpening(props);
   return (
     <Loaded query={query}>
       {(opening) => (
         <OpenMealForm
-          key={opening.mealId}
+          key={`${opening.mealId} ${opening.draftedAt}`}
           {...props}
           {...opening}
-          onDiscarded={() => void query.refetch()}
+          onTyping={reportTyping}
+          onDiscarded={startAfresh}
         />
       )}
     </Loaded>
   );
 }
 
-interface OpenMealFormProps extends MealFormProps {
-  mealId: string;
-  draft: MealDraft | null;
-  scanned: Food | null;
-  habits: FeedingHabits;
-  known: Food[];
+interface OpenMealFormProps extends MealFormProps, MealOpening {
+  onTyping: (typing: Typing | null) => void;
   onDiscarded: () => void;
 }
 
-function useMealForm({
-  pet,
-  meal,
-  mealId,
-  scanId,
-  draft,
-  scanned,
-  habits,
-  known,
-}: OpenMealFormProps) {
+function useMealForm(props: OpenMealFormProps) {
+  const { pet, meal, mealId, scanId, known, untouched, resumed, draftedAt, onTyping } = props;
   const navigation = useNavigation();
-  const formats = useFormats();
+  const { timeZone } = useFormats();
   const { clock } = usePlatform();
   const { removeWithUndo } = useWrite();
   const save = useSaveMeal(pet, mealId, meal);
-  const [initialValues] = useState(() =>
-    meal
-      ? savedMealEntry(meal, formats)
-      : (draft?.entry ?? newMealEntry(habits, scanned, clock.now(), formats)),
-  );
+  const initialValues = resumed ?? untouched;
 
   const form = useForm({
     initialValues,
     schema: useMemo(
-      () => mealFormSchema(initialValues.unitSystem, formats.timeZone, clock.now, known),
-      [initialValues, formats, clock, known],
+      () => mealFormSchema(initialValues.unitSystem, timeZone, clock.now, known),
+      [initialValues, timeZone, clock, known],
     ),
     async onSubmit(typed, { values }) {
-      if (!(await save(withUntouchedValues(typed, values, meal && { meal, entry: initialValues }))))
-        return;
-      void endDraft();
-      leave();
+      if (await save(mealOf(typed, values, { meal, entry: untouched }), typed)) leave();
     },
   });
-  const isDraft = meal === null && (form.dirty || draft !== null);
+  const isUnsaved = form.dirty || resumed !== null;
   const endDraft = useDraftAutosave(
-    { mealId, petId: pet.id, scanId },
-    isDraft ? form.values : null,
+    { mealId, petId: pet.id, scanId, opened: meal && untouched },
+    isUnsaved ? form.values : null,
   );
-  const release = useLeaveGuard(meal !== null && form.dirty);
+  const release = useLeaveGuard(meal !== null && form.dirty, endDraft);
+
+  // An old draft that was only looked at stays with its own pet.
+  const movesWithPet = form.dirty || (resumed !== null && draftedAt === null);
+  useEffect(() =>
+    onTyping(movesWithPet ? { mealId, edits: editsOf(form.values, untouched) } : null),
+  );
 
   function leave() {
+    void endDraft();
     release();
     navigation.goBack();
   }
@@ -138,22 +101,23 @@ function useMealForm({
 }
 
 function OpenMealForm(props: OpenMealFormProps) {
-  const { pet, meal, draft, habits, known, onDiscarded, children } = props;
+  const { pet, meal, draftedAt, habits, known, onDiscarded, children } = props;
   const { form, remove, endDraft } = useMealForm(props);
   const formats = useFormats();
   const today = useToday();
   const observations = (
     <>
+      <EatenField />
       <ReactionFields />
       <FormText name="note" label="Note" multiline />
     </>
   );
   return (
     <EntryPage form={form} record={meal} onDelete={remove}>
-      {draft && (
+      {draftedAt !== null && (
         <Notice
           tone="accent"
-          message={`Resumed your draft from ${momentText(draft.savedAt, today, formats)}.`}
+          message={`Resumed your draft from ${momentText(draftedAt, today, formats)}.`}
         >
           <Button
             label="Discard draft"

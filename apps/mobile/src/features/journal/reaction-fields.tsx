@@ -8,7 +8,7 @@ import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 
 const SEVERE = 3;
-const KINDS = [null, ...reactionSchema.shape.kind.options];
+const KINDS = [null, ...reactionSchema.shape.kind.exclude(['refused']).options];
 const SEVERITIES = [...reactionSchema.shape.severity.values].map((value) => ({
   value,
   label: capitalised(SEVERITY_NAMES[value]),
@@ -19,20 +19,22 @@ export function ReactionFields() {
   const { value: severity } = useFormField<Reaction['severity']>('severity');
   return (
     <>
-      <Field label="Reaction">
-        <Row role="radiogroup" aria-label="Reaction" gap="sm" wrap>
-          {KINDS.map((kind) => (
-            <Chip
-              key={kind ?? 'none'}
-              role="radio"
-              label={kind ? REACTION_NAMES[kind] : 'None'}
-              selected={kind === chosen}
-              disabled={readOnly}
-              onPress={() => change(kind)}
-            />
-          ))}
-        </Row>
-      </Field>
+      {chosen !== 'refused' && (
+        <Field label="Reaction">
+          <Row role="radiogroup" aria-label="Reaction" gap="sm" wrap>
+            {KINDS.map((kind) => (
+              <Chip
+                key={kind ?? 'none'}
+                role="radio"
+                label={kind ? REACTION_NAMES[kind] : 'None'}
+                selected={kind === chosen}
+                disabled={readOnly}
+                onPress={() => change(kind)}
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
       {chosen && (
         <FormChoice
           name="severity"

@@ -4,18 +4,20 @@ import { momentAt } from '@pfs/core/values/moment';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { findRecentMeal } from '../../data/feeding/meals';
+import { amountDoubtText } from '../../fields/amount-field';
 import { useData } from '../../hooks/use-data';
 import { useFormats } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
 import { useAuthorName } from '../../hooks/use-session';
 import { useSlipCheck } from '../../hooks/use-slip-check';
 import { useWrite } from '../../hooks/use-write';
-import { amountsText } from '../../text/feeding';
+import { amountsText } from '../../text/amounts';
+import { DOUBT_PROMPT } from '../../text/prompts';
 import { useDialog } from '../../ui/dialog';
 
 const DOUBLE_TAP_MS = 500;
 
-export function useOneTapMeal(pet: Stored<'pet'>) {
+export function useOneTapMeal(pet: Stored<'pet'>, habit: MealFood[]) {
   const { records } = useData();
   const { clock, newId, haptics, foreground } = usePlatform();
   const { write } = useWrite();
@@ -33,7 +35,7 @@ export function useOneTapMeal(pet: Stored<'pet'>) {
   useFocusEffect(useCallback(() => () => setLogged(null), []));
 
   async function confirmNotJustFed(): Promise<boolean> {
-    const recent = await findRecentMeal(records, pet.id, clock.now());
+    const recent = await findRecentMeal(records, pet, clock.now());
     if (recent === null) return true;
     return dialog.confirm({
       title: `${pet.name} has just been fed`,
@@ -42,16 +44,28 @@ export function useOneTapMeal(pet: Stored<'pet'>) {
     });
   }
 
+  /** Asks once: from then on the amounts are the habit. */
+  async function confirmAmounts(foods: MealFood[]): Promise<boolean> {
+    const message = amountDoubtText(foods, pet, formats);
+    if (message === null || message === amountDoubtText(habit, pet, formats)) return true;
+    return dialog.confirm({ title: DOUBT_PROMPT.title, message, confirmLabel: 'Log it' });
+  }
+
   async function save(foods: MealFood[]) {
     const id = newId();
     const fields = {
       petId: pet.id,
       ...momentAt(clock.now(), formats.timeZone),
       foods,
+      eatenShare: 1,
       reaction: null,
       note: null,
     };
-    if (!(await confirmNotJustFed()) || !(await confirmFoods(pet, fields))) return;
+    const isMeant =
+      (await confirmNotJustFed()) &&
+      (await confirmAmounts(foods)) &&
+      (await confirmFoods(pet, fields));
+    if (!isMeant) return;
     if (!(await write([{ action: 'create', type: 'meal', id, fields }]))) return;
     haptics.success();
     setLogged({ ...fields, id });

@@ -1,4 +1,5 @@
 import type { Pet } from '@pfs/core/pets/pet';
+import { FormWeight } from '../../fields/form-weight';
 import { useFormats } from '../../hooks/use-formats';
 import { SPECIES_NAMES } from '../../text/pets';
 import { FormChoice, FormNumber, FormText } from '../../ui/form/form';
@@ -50,7 +51,7 @@ export function PetFields({ values }: { values: PetFormValues }) {
       <FormText name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
       <FormChoice name="species" label="Species" options={SPECIES} />
       <BirthDateField />
-      <FormNumber name="weight" label="Weight" unit={units.bodyWeight.symbol} />
+      <FormWeight name="weight" />
       <FormChoice name="sex" label="Sex" options={SEXES} />
       <FormChoice name="neutered" label="Neutered or spayed" options={NEUTERING} />
       {canBreed(values) && (

@@ -1,24 +1,26 @@
-import type { Portion } from '@pfs/core/diary/feeding/portions';
+import { dailyKcal, type Portion } from '@pfs/core/diary/feeding/portions';
 import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
 import type { ReactNode } from 'react';
 import { ENTER_ENERGY } from '../../fields/food-field';
 import { useFormats } from '../../hooks/use-formats';
-import { useProGate } from '../../hooks/use-pro-gate';
-import { kcalText, servingsText } from '../../text/feeding';
+import { useHasHadPro, useProGate } from '../../hooks/use-pro-gate';
+import { amountText, otherMeasureText } from '../../text/amounts';
+import { kcalText } from '../../text/feeding';
 import { countOf } from '../../text/grammar';
 import { Button } from '../../ui/button';
 import { Badge } from '../../ui/chip';
 import { Card, Column, Divider } from '../../ui/layout';
 import { Heading, Note, Text } from '../../ui/text';
+import { MeasureChoice } from './measure-choice';
 import type { SectionProps } from './plan-props';
 import { EnergyEditor, TargetEditor } from './value-editors';
 
 /** The amount to put in the bowl, or else the one thing that is needed to work it out. */
 export function BowlCard(props: SectionProps) {
   const { pet, plan, edit } = props;
-  const unknownFixed = plan.fixed.find(({ kcalPerKg }) => kcalPerKg === null);
+  const unknownFixed = plan.fixed.find((portion) => dailyKcal([portion]) === null);
 
-  if (plan.portions.length > 0 && plan.main?.gramsPerDay !== null) {
+  if (plan.portions.length > 0 && plan.main?.perDay !== null) {
     return (
       <Card role="group" aria-label="Portions">
         {plan.portions.map((portion, index) => (
@@ -27,7 +29,9 @@ export function BowlCard(props: SectionProps) {
             portion={portion}
             mealsPerDay={pet.mealsPerDay}
             leads={index === 0}
-          />
+          >
+            {portion === plan.main && <MeasureChoice {...props} />}
+          </PortionFigure>
         ))}
       </Card>
     );
@@ -61,6 +65,7 @@ export function BowlCard(props: SectionProps) {
     >
       <EnergyEditor {...props} />
       <EstimateOffer {...props} />
+      <MeasureChoice {...props} />
     </Prompt>
   );
 }
@@ -73,14 +78,15 @@ interface PromptProps {
 }
 
 function Prompt({ title, why, onEdit, children }: PromptProps) {
-  const { isPro, gated } = useProGate();
+  const { gated } = useProGate();
+  const hasHadPro = useHasHadPro();
   return (
     <Card>
       <Column gap="xs">
         <Heading variant="heading">{title}</Heading>
         <Note>{why}</Note>
       </Column>
-      {isPro && children ? children : <Button label="Enter it" {...gated(onEdit)} />}
+      {hasHadPro && children ? children : <Button label="Enter it" {...gated(onEdit)} />}
     </Card>
   );
 }
@@ -112,15 +118,17 @@ function PortionFigure({
   portion,
   mealsPerDay,
   leads,
+  children,
 }: {
   portion: Portion;
   mealsPerDay: number;
   leads: boolean;
+  children: ReactNode;
 }) {
   const formats = useFormats();
-  const { name, gramsPerMeal, gramsPerDay, energySource } = portion;
-  if (gramsPerMeal === null || gramsPerDay === null) return null;
-  const servings = servingsText(portion, gramsPerMeal, formats);
+  const { name, perMeal, perDay, energySource } = portion;
+  if (perMeal === null || perDay === null) return null;
+  const otherwise = otherMeasureText({ ...portion, amount: perMeal }, formats);
   return (
     <>
       {!leads && <Divider />}
@@ -128,16 +136,17 @@ function PortionFigure({
         <Text color="textMuted">
           <Text variant={leads ? 'figure' : 'title'}>
             {leads ? '' : '+ '}
-            {formats.food(gramsPerMeal)}
+            {amountText(perMeal, formats)}
           </Text>{' '}
           per meal
         </Text>
         <Text>
-          {countOf(mealsPerDay, 'meal')} · {formats.food(gramsPerDay)} a day
+          {countOf(mealsPerDay, 'meal')} · {amountText(perDay, formats)} a day
         </Text>
-        <Note>{servings ? `${name} · ${servings} a meal` : name}</Note>
+        <Note>{otherwise ? `${name} · ${otherwise} a meal` : name}</Note>
         {energySource === 'estimate' && <Badge label="Calories estimated from the analysis" />}
       </Column>
+      {children}
     </>
   );
 }

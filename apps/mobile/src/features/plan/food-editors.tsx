@@ -1,27 +1,23 @@
+import { amountOf, gramsOf, kcalOf, onlySize, scaled } from '@pfs/core/diary/feeding/amount';
 import { foodEntryOf, type FoodEntry } from '@pfs/core/diary/feeding/entries';
-import {
-  newMainFood,
-  SERVINGS_PER_DAY,
-  type FixedFood,
-  type PlanFood,
-} from '@pfs/core/diary/feeding/plan';
-import { servingGramsOf } from '@pfs/core/diary/feeding/portions';
+import { newMainFood, type FixedFood, type PlanFood } from '@pfs/core/diary/feeding/plan';
+import { isCountedByWeight, type AmountEntry } from '@pfs/core/diary/feeding/typed-amount';
 import type { Food } from '@pfs/core/food/food';
 import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
 import { foodNamed, isSameFood } from '@pfs/core/food/same-food';
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Unit } from '@pfs/core/values/units';
-import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { amountDoubtText, amountEntryOf, amountField } from '../../fields/amount-field';
 import {
-  amountField,
+  typedEnergy,
   energyDoubtText,
   ENTER_ENERGY,
   enteredFood,
   foodFields,
 } from '../../fields/food-field';
+import { FormAmount } from '../../fields/form-amount';
 import { FormEnergy } from '../../fields/form-energy';
-import { fixedUnit, numberField } from '../../fields/number-field';
 import { useFormats } from '../../hooks/use-formats';
 import { useSavedFoods } from '../../hooks/use-records';
 import { EditForm } from '../../parts/edit-form';
@@ -29,13 +25,11 @@ import { FormFood } from '../../parts/food-picker';
 import { FoodWarning } from '../../parts/food-warning';
 import { kcalPerKgText } from '../../text/feeding';
 import { Button } from '../../ui/button';
-import { FormNumber, useFormField } from '../../ui/form/form';
+import { useFormField } from '../../ui/form/form';
 import { Note } from '../../ui/text';
 import type { EditorProps } from './plan-props';
 
-const SERVINGS = fixedUnit('', 2);
-
-function plannedEntry(food: PlanFood | null | undefined, amount = ''): FoodEntry {
+function plannedEntry(food: PlanFood | null | undefined, amount?: AmountEntry): FoodEntry {
   const entry = foodEntryOf(food ?? null, amount);
   return { ...entry, energy: { ...entry.energy, typed: String(food?.kcalPerKg ?? '') } };
 }
@@ -43,11 +37,11 @@ function plannedEntry(food: PlanFood | null | undefined, amount = ''): FoodEntry
 function PlanFoodFields({
   pet,
   energyHint,
-  children,
+  asksAmount,
 }: {
   pet: Pet;
   energyHint: (food: Food) => string | undefined;
-  children?: ReactNode;
+  asksAmount?: boolean;
 }) {
   const formats = useFormats();
   const known = useSavedFoods().data ?? [];
@@ -58,22 +52,27 @@ function PlanFoodFields({
     kcalPerKg === null
       ? energyHint(food)
       : `Leave empty to use the label’s ${kcalPerKgText(kcalPerKg)}`;
-  const entryFor = (chosen: Food | null) =>
-    foodEntryOf(
-      chosen,
-      formats.typed(chosen && servingGramsOf(chosen.product, null), formats.units.food),
-    );
+  const showsEnergy = !asksAmount || isCountedByWeight(entry.amount) || entry.energy.typed !== '';
+
+  function entryFor(chosen: Food | null): FoodEntry {
+    const size = chosen && onlySize(chosen.product);
+    return foodEntryOf(chosen, amountEntryOf(size && amountOf(1, size), formats));
+  }
 
   return (
     <>
       <FormFood name="food" species={pet.species} known={known} entryFor={entryFor} />
       <FoodWarning food={food} pet={pet} />
-      {entry.name !== '' && (
-        <>
-          {children}
-          <FormEnergy name="food.energy" hint={hint} />
-        </>
+      {entry.name !== '' && asksAmount && (
+        <FormAmount
+          name="food.amount"
+          label="Amount a day"
+          sizes={food.product.servings}
+          kcalPerKg={typedEnergy(entry) ?? kcalPerKg}
+          weightUnit={formats.units.food}
+        />
       )}
+      {entry.name !== '' && showsEnergy && <FormEnergy name="food.energy" hint={hint} />}
     </>
   );
 }
@@ -104,35 +103,28 @@ export function MainFoodEditor({ pet, plan: { main, choices }, save, onClose }: 
   );
 }
 
-function fixedFoodSchema({ species }: Pet, unit: Unit, known: readonly Food[]) {
+function bestKcalPerKg({ kcalPerKg, product }: FixedFood, { species }: Pet): number | null {
+  return kcalPerKg ?? product.kcalPerKg ?? estimateKcalPerKg(product, species);
+}
+
+function fixedFoodSchema(pet: Pet, unit: Unit, known: readonly Food[]) {
   return z
-    .object({
-      food: foodFields.extend({ amount: amountField(unit) }),
-      servings: numberField({
-        range: SERVINGS_PER_DAY,
-        unit: SERVINGS,
-        missing: 'Enter how many a day',
-      }),
-    })
-    .transform(({ food, servings }, context): FixedFood => {
-      const entered = enteredFood(food, known);
-      if (
-        (entered.kcalPerKg ??
-          entered.product.kcalPerKg ??
-          estimateKcalPerKg(entered.product, species)) === null
-      ) {
-        context.addIssue({
-          code: 'custom',
-          path: ['food', 'energy', 'typed'],
-          message: ENTER_ENERGY,
-        });
-      }
-      return {
-        ...entered,
-        acceptsEstimate: true,
-        servingsPerDay: servings,
-        servingGrams: food.amount,
-      };
+    .object({ food: foodFields.extend({ amount: amountField(unit) }) })
+    .transform(({ food }, context): FixedFood => {
+      const fixed = { ...enteredFood(food, known), acceptsEstimate: true, perDay: food.amount };
+      if (kcalOf({ amount: food.amount, kcalPerKg: bestKcalPerKg(fixed, pet) }) !== null)
+        return fixed;
+      const hasWeight = gramsOf({ amount: food.amount, kcalPerKg: null }) !== null;
+      context.addIssue(
+        hasWeight
+          ? { code: 'custom', path: ['food', 'energy', 'typed'], message: ENTER_ENERGY }
+          : {
+              code: 'custom',
+              path: ['food', 'amount', 'kcalInOne'],
+              message: 'Enter this, or the weight',
+            },
+      );
+      return z.NEVER;
     });
 }
 
@@ -151,6 +143,12 @@ export function FixedFoodEditor({
   const replaceWith = (...foods: FixedFood[]) =>
     save({ fixedFoods: [...fixedFoods.slice(0, index), ...foods, ...fixedFoods.slice(index + 1)] });
 
+  function doubtOf(food: FixedFood): string | null {
+    const amount = scaled(food.perDay, 1 / pet.mealsPerDay);
+    const meal = [{ amount, kcalPerKg: bestKcalPerKg(food, pet) }];
+    return energyDoubtText(food, pet) ?? amountDoubtText(meal, pet, formats);
+  }
+
   function energyHint({ product }: Food): string | undefined {
     const estimate = estimateKcalPerKg(product, pet.species);
     return estimate === null
@@ -161,20 +159,14 @@ export function FixedFoodEditor({
   return (
     <EditForm
       title="Food in a fixed amount"
-      initialValues={{
-        food: plannedEntry(opened, formats.typed(opened?.servingGrams ?? null, unit)),
-        servings: formats.typed(opened?.servingsPerDay ?? 1, SERVINGS),
-      }}
+      initialValues={{ food: plannedEntry(opened, amountEntryOf(opened?.perDay ?? null, formats)) }}
       schema={fixedFoodSchema(pet, unit, known)}
-      doubtOf={(food) => energyDoubtText(food, pet)}
+      doubtOf={doubtOf}
       onSave={replaceWith}
       onClose={onClose}
     >
       {!opened && <Note>Such as two pouches a day. The main food fills the rest.</Note>}
-      <PlanFoodFields pet={pet} energyHint={energyHint}>
-        <FormNumber name="food.amount" label="One pouch, can or serving" unit={unit.symbol} />
-        <FormNumber name="servings" label="How many a day" />
-      </PlanFoodFields>
+      <PlanFoodFields pet={pet} energyHint={energyHint} asksAmount />
       {opened && <RemoveFood remove={replaceWith} onClose={onClose} />}
     </EditForm>
   );

@@ -1,9 +1,11 @@
-import { dailyKcal } from '@pfs/core/diary/feeding/portions';
+import type { Amount } from '@pfs/core/diary/feeding/amount';
+import { dailyKcal, mainMeasure, type Portion } from '@pfs/core/diary/feeding/portions';
 import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
 import { ENTER_ENERGY } from '../../fields/food-field';
 import { useFormats } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
-import { kcalPerKgText, kcalText, servingsText } from '../../text/feeding';
+import { amountText, otherMeasureText, weighedAmountText } from '../../text/amounts';
+import { kcalPerKgText, kcalText } from '../../text/feeding';
 import type { Formats } from '../../text/formats';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { ToggleRow } from '../../ui/toggle-row';
@@ -38,32 +40,33 @@ function energyOverride({
   };
 }
 
-function amountOverride(
-  { plan, save }: PlanProps,
-  servingsPerDay: number,
-  formats: Formats,
-): Override | null {
-  const {
-    choices: { mainFood },
-    calculatedGramsPerDay: grams,
-  } = plan;
+type Per = 'day' | 'meal';
+
+function amountPer(per: Per, portion: Portion | null): Amount | null {
+  return portion && (per === 'day' ? portion.perDay : portion.perMeal);
+}
+
+function amountOverride({ plan, save }: PlanProps, per: Per, formats: Formats): Override | null {
+  const { mainFood } = plan.choices;
   if (!mainFood?.amount) return null;
+  const calculated = amountPer(per, plan.calculated);
   return {
-    otherwise: grams === null ? null : `Estimate: ${formats.food(grams / servingsPerDay)}`,
-    recalculate: () => save({ mainFood: { ...mainFood, amount: null } }),
+    otherwise: calculated && `Estimate: ${amountText(calculated, formats)}`,
+    recalculate: () =>
+      save({ mainFood: { ...mainFood, amount: null, measure: mainMeasure(mainFood) } }),
   };
 }
 
-function AmountRow({ per, ...props }: SectionProps & { per: 'day' | 'meal' }) {
+function AmountRow({ per, ...props }: SectionProps & { per: Per }) {
   const formats = useFormats();
   const { main } = props.plan;
-  const grams = (per === 'day' ? main?.gramsPerDay : main?.gramsPerMeal) ?? null;
+  const amount = amountPer(per, main);
   return (
     <ValueRow
-      label={amountLabel(per, formats)}
-      value={grams === null ? null : formats.food(grams)}
-      detail={main && grams !== null ? servingsText(main, grams, formats) : null}
-      override={amountOverride(props, per === 'day' ? 1 : props.pet.mealsPerDay, formats)}
+      label={amountLabel(per, amount, formats)}
+      value={amount && amountText(amount, formats)}
+      detail={main && amount && otherMeasureText({ ...main, amount }, formats)}
+      override={amountOverride(props, per, formats)}
       onEdit={() => props.edit({ part: 'amount', per })}
     />
   );
@@ -99,17 +102,15 @@ export function MainRows(props: SectionProps) {
 export function ExtraRows({ plan, save, edit }: SectionProps) {
   const formats = useFormats();
   const { gated, withPro } = useProGate();
-  const { fixedFoods, treats } = plan.choices;
-  const amounts = fixedFoods.map(
-    ({ servingsPerDay, servingGrams }) =>
-      `${formats.number(servingsPerDay, 2)} × ${formats.food(servingGrams)} a day`,
-  );
+  const { treats } = plan.choices;
 
   return (
     <RowGroup>
       {plan.fixed.map((portion, index) => {
         const kcal = dailyKcal([portion]);
-        const detail = `${amounts[index]} · ${kcal === null ? ENTER_ENERGY : kcalText(kcal)}`;
+        const { perDay, kcalPerKg } = portion;
+        const amount = perDay && weighedAmountText({ amount: perDay, kcalPerKg }, formats);
+        const detail = `${amount} a day · ${kcal === null ? ENTER_ENERGY : kcalText(kcal)}`;
         return (
           <ListRow
             key={index}

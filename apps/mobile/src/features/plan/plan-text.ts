@@ -1,13 +1,21 @@
+import { amountOf, kcalOf, type Amount } from '@pfs/core/diary/feeding/amount';
 import type { CalorieEstimate, EnergyStage } from '@pfs/core/diary/feeding/calories';
-import { TREAT_SHARE, type ResolvedPlan } from '@pfs/core/diary/feeding/portions';
+import { TREAT_SHARE, type Portion, type ResolvedPlan } from '@pfs/core/diary/feeding/portions';
 import type { Pet } from '@pfs/core/pets/pet';
+import { amountText, SIZE_PLURALS } from '../../text/amounts';
 import { kcalText } from '../../text/feeding';
 import type { Formats } from '../../text/formats';
-import { countOf } from '../../text/grammar';
+import { capitalised, countOf } from '../../text/grammar';
 
 export const TREAT_PERCENT = `${TREAT_SHARE * 100}%`;
 
-export function amountLabel(per: 'day' | 'meal', { unitSystem }: Formats): string {
+export function amountLabel(
+  per: 'day' | 'meal',
+  amount: Amount | null,
+  { unitSystem }: Formats,
+): string {
+  if (amount && 'size' in amount)
+    return `${capitalised(SIZE_PLURALS[amount.size.unit])} per ${per}`;
   return `${unitSystem === 'us' ? 'Ounces' : 'Grams'} per ${per}`;
 }
 
@@ -53,11 +61,31 @@ function calorieSteps(estimate: CalorieEstimate, pet: Pet, { number }: Formats):
   return [...steps, { what: 'Estimate for a day', sum: `${product} = ${kcalText(kcalPerDay)}` }];
 }
 
-function portionSteps(plan: ResolvedPlan, { mealsPerDay }: Pet, { number, food }: Formats): Step[] {
-  const { kcalTarget, treatKcal, fixedKcal, calculatedGramsPerDay: grams, main } = plan;
-  if (kcalTarget === null || fixedKcal === null || grams === null || !main?.kcalPerKg) return [];
+/** The calories that the day is divided by, and the exact amount that this gives. */
+function division(kcal: number, { perMeal, kcalPerKg }: Portion, { number }: Formats) {
+  if (perMeal === null) return null;
+  if (!('size' in perMeal)) {
+    if (kcalPerKg === null) return null;
+    return { by: `${number(kcalPerKg)} kcal/kg`, day: `${number((kcal / kcalPerKg) * 1000, 1)} g` };
+  }
+  const { unit } = perMeal.size;
+  const each = kcalOf({ amount: amountOf(1, perMeal.size), kcalPerKg });
+  if (each === null) return null;
+  return {
+    by: `${number(each, 1)} kcal a ${unit}`,
+    day: `${number(kcal / each, 2)} ${SIZE_PLURALS[unit]}`,
+  };
+}
 
-  const kcalLeft = `${number((grams * main.kcalPerKg) / 1000, 1)} kcal`;
+function portionSteps(plan: ResolvedPlan, { mealsPerDay }: Pet, formats: Formats): Step[] {
+  const { kcalTarget, treatKcal, fixedKcal, mainKcal, calculated } = plan;
+  if (fixedKcal === null || mainKcal === null || !calculated?.perMeal) return [];
+  const divided = division(mainKcal, calculated, formats);
+  if (divided === null) return [];
+
+  const { number } = formats;
+  const kcalLeft = `${number(mainKcal, 1)} kcal`;
+  const meal = `${'size' in calculated.perMeal ? '≈' : '='} ${amountText(calculated.perMeal, formats)}`;
   const setAside = [
     treatKcal > 0 ? ` − ${number(treatKcal, 1)} in treats` : '',
     fixedKcal > 0 ? ` − ${number(fixedKcal, 1)} in fixed foods` : '',
@@ -68,11 +96,11 @@ function portionSteps(plan: ResolvedPlan, { mealsPerDay }: Pet, { number, food }
       : []),
     {
       what: 'Food for a day',
-      sum: `${kcalLeft} ÷ ${number(main.kcalPerKg)} kcal/kg = ${number(grams, 1)} g`,
+      sum: `${kcalLeft} ÷ ${divided.by} = ${divided.day}`,
     },
     {
       what: 'Food for a meal',
-      sum: `${number(grams, 1)} g ÷ ${countOf(mealsPerDay, 'meal')} = ${food(grams / mealsPerDay)}`,
+      sum: `${divided.day} ÷ ${countOf(mealsPerDay, 'meal')} ${meal}`,
     },
   ];
 }

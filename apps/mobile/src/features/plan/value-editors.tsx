@@ -1,15 +1,19 @@
+import {
+  amountOf,
+  measureOf,
+  quantityOf,
+  scaled,
+  type Amount,
+} from '@pfs/core/diary/feeding/amount';
 import { foodEntryOf } from '@pfs/core/diary/feeding/entries';
 import { KCAL_TARGET, newMainFood } from '@pfs/core/diary/feeding/plan';
-import { isUnusualMeal, isUnusualTarget } from '@pfs/core/diary/feeding/plausibility';
+import { isUnusualTarget } from '@pfs/core/diary/feeding/plausibility';
+import { mainMeasure } from '@pfs/core/diary/feeding/portions';
 import { namedFood } from '@pfs/core/food/food';
 import { z } from 'zod';
-import {
-  amountField,
-  energyDoubtText,
-  energyField,
-  ENTER_ENERGY,
-  largeMealText,
-} from '../../fields/food-field';
+import { amountDoubtText, amountEntryOf, amountField } from '../../fields/amount-field';
+import { energyDoubtText, energyField, ENTER_ENERGY } from '../../fields/food-field';
+import { FormAmount } from '../../fields/form-amount';
 import { FormEnergy } from '../../fields/form-energy';
 import { fixedUnit, numberField } from '../../fields/number-field';
 import { useFormats } from '../../hooks/use-formats';
@@ -17,7 +21,6 @@ import { EditForm } from '../../parts/edit-form';
 import { kcalText } from '../../text/feeding';
 import { FormNumber } from '../../ui/form/form';
 import type { EditorProps } from './plan-props';
-import { amountLabel } from './plan-text';
 
 const KCAL = fixedUnit('kcal');
 
@@ -88,28 +91,37 @@ export function AmountEditor({
   const formats = useFormats();
   const unit = formats.units.food;
   const mainFood = plan.choices.mainFood ?? UNNAMED_FOOD;
-  const grams = per === 'day' ? plan.main?.gramsPerDay : plan.main?.gramsPerMeal;
+  const opened = (per === 'day' ? plan.main?.perDay : plan.main?.perMeal) ?? null;
+  const kcalPerKg = plan.main?.kcalPerKg ?? null;
 
-  function doubtOf({ amount }: { amount: number }): string | null {
-    const meal = [
-      {
-        grams: per === 'day' ? amount / pet.mealsPerDay : amount,
-        kcalPerKg: plan.main?.kcalPerKg ?? null,
-      },
-    ];
-    return isUnusualMeal(meal, pet) ? largeMealText(meal, pet, formats) : null;
+  function doubtOf({ amount }: { amount: Amount }): string | null {
+    const meal = scaled(amount, per === 'day' ? 1 / pet.mealsPerDay : 1);
+    return amountDoubtText([{ amount: meal, kcalPerKg }], pet, formats);
   }
 
   return (
     <EditForm
-      title={amountLabel(per, formats)}
-      initialValues={{ amount: formats.typed(grams ?? null, unit) }}
+      title={`Amount per ${per}`}
+      initialValues={{
+        amount: amountEntryOf(
+          opened && amountOf(quantityOf(opened), mainMeasure(mainFood)),
+          formats,
+        ),
+      }}
       schema={z.object({ amount: amountField(unit) })}
       doubtOf={doubtOf}
-      onSave={({ amount }) => save({ mainFood: { ...mainFood, amount: { per, grams: amount } } })}
+      onSave={({ amount }) =>
+        save({ mainFood: { ...mainFood, amount: { ...amount, per }, measure: measureOf(amount) } })
+      }
       onClose={onClose}
     >
-      <FormNumber name="amount" label="Amount" unit={unit.symbol} autoFocus />
+      <FormAmount
+        name="amount"
+        sizes={mainFood.product.servings}
+        kcalPerKg={kcalPerKg}
+        weightUnit={unit}
+        autoFocus
+      />
     </EditForm>
   );
 }

@@ -141,7 +141,7 @@ function NewEntry({ pet, pets, kind, scanId, navigation }: NewEntryProps) {
         />
       </Column>
       {kind === 'meal' ? (
-        <MealForm key={`${pet.id} ${scanId}`} pet={pet} meal={null} scanId={scanId} />
+        <MealForm key={scanId} pet={pet} meal={null} scanId={scanId} />
       ) : (
         <CareForm key={`${pet.id} ${kind}`} ref={careForm} pet={pet} kind={kind} care={null} />
       )}

@@ -1,17 +1,22 @@
 import { againstLimit, type LimitCheck } from '../../food/limits';
 import { amountInMix } from '../../food/nutrient-amounts';
 import type { Pet } from '../../pets/pet';
+import { gramsOf } from './amount';
 import { withKnownEnergy } from './entries';
-import type { ResolvedPlan } from './portions';
+import type { Portion, ResolvedPlan } from './portions';
 
-/** The plan's foods together, against each of the pet's limits. Null until every amount is known. */
+function dailyGrams({ perDay: amount, kcalPerKg }: Portion): number | null {
+  return amount && gramsOf({ amount, kcalPerKg });
+}
+
+/** The plan's foods together, against each of the pet's limits. Null until every weight is known. */
 export function checkDayLimits({ portions }: ResolvedPlan, { limits }: Pet): LimitCheck[] | null {
-  if (portions.some(({ gramsPerDay }) => gramsPerDay === null)) return null;
+  if (portions.some((portion) => dailyGrams(portion) === null)) return null;
   const day = portions
     .map((portion) => ({
       ...withKnownEnergy(portion),
       isEnergyEstimated: portion.energySource === 'estimate',
-      grams: portion.gramsPerDay ?? 0,
+      grams: dailyGrams(portion) ?? 0,
     }))
     .filter(({ grams }) => grams > 0);
   if (day.length === 0) return null;

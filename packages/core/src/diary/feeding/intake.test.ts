@@ -8,7 +8,7 @@ import {
   doubleFedIds,
   intakeOf,
   kcalOverTarget,
-  mealKcal,
+  totalKcal,
   mealsByDay,
 } from './intake';
 
@@ -16,14 +16,14 @@ const food = (grams: number, kcalPerKg: number | null) => ({
   name: 'Food',
   scanId: null,
   ingredients: [],
-  grams,
+  amount: { grams },
   kcalPerKg,
 });
 const meal = (time: string, ...foods: ReturnType<typeof food>[]) =>
   sampleMeal('pet', { at: Date.parse(time), foods });
 
 test('two foods in one bowl are one meal', () => {
-  expect(mealKcal({ foods: [food(85, 850), food(15, 3800)] })).toBe(129.25);
+  expect(totalKcal([food(85, 850), food(15, 3800)])).toBe(129.25);
 });
 
 test('unknown calories are reported, and the rest of that meal still counts', () => {

@@ -1,8 +1,11 @@
+import type { Pet } from '../../pets/pet';
 import { MINUTE_MS } from '../../values/days';
 import { groupByDay } from '../../values/group-by-day';
 import { loggedDay } from '../../values/moment';
 import type { Day } from '../../values/schemas';
-import type { Meal } from './meal';
+import { gramsOf, kcalOf, type Helping } from './amount';
+import { restingKcalOf } from './calories';
+import { eatenFoods, wasRefused, type Meal } from './meal';
 
 /** Calories are not rounded until they are shown. */
 export interface Intake {
@@ -17,33 +20,42 @@ export interface MealDay<Logged extends Meal> {
   intake: Intake;
 }
 
-interface Serving {
-  grams: number | null;
-  kcalPerKg: number | null;
-}
-
-function kcalOf({ grams, kcalPerKg }: Serving): number | null {
-  return grams === null || kcalPerKg === null ? null : (grams * kcalPerKg) / 1000;
-}
-
-function knownKcal(foods: Serving[]): number {
+export function knownKcal(foods: readonly Helping[]): number {
   return foods.reduce((total, food) => total + (kcalOf(food) ?? 0), 0);
 }
 
 /** Null if any food's calories are unknown. */
-export function totalKcal(foods: Serving[]): number | null {
+export function totalKcal(foods: readonly Helping[]): number | null {
   return foods.some((food) => kcalOf(food) === null) ? null : knownKcal(foods);
 }
 
-export function mealKcal({ foods }: Pick<Meal, 'foods'>): number | null {
-  return totalKcal(foods);
+export function intakeOf(meals: Meal[]): Intake {
+  const eaten = meals.map(eatenFoods);
+  return {
+    kcal: knownKcal(eaten.flat()),
+    uncountedMeals: eaten.filter((foods) => totalKcal(foods) === null).length,
+  };
 }
 
-export function intakeOf(meals: Meal[]): Intake {
-  return {
-    kcal: knownKcal(meals.flatMap(({ foods }) => foods)),
-    uncountedMeals: meals.filter((meal) => mealKcal(meal) === null).length,
-  };
+/** Of one meal's part of the resting need. Even a strict diet gives twice as much. */
+const LEAST_SHARE_OF_A_MEAL = 1 / 3;
+const ROUGH_KCAL_PER_GRAM = 3;
+
+/** With neither calories nor a weight, a piece is taken for a treat, and a can or cup for a meal. */
+function roughKcal(food: Helping): number {
+  const grams = gramsOf(food);
+  const isPiece = 'size' in food.amount && food.amount.size.unit === 'piece';
+  return kcalOf(food) ?? (grams ?? (isPiece ? 0 : Infinity)) * ROUGH_KCAL_PER_GRAM;
+}
+
+/** Whether it leaves the pet fed: it wasn't refused, and is more than a treat. */
+export function isProperMeal(
+  meal: Pick<Meal, 'foods' | 'reaction'>,
+  { weightKg, mealsPerDay }: Pick<Pet, 'weightKg' | 'mealsPerDay'>,
+): boolean {
+  const servedKcal = meal.foods.reduce((total, food) => total + roughKcal(food), 0);
+  const leastKcal = (restingKcalOf(weightKg) / mealsPerDay) * LEAST_SHARE_OF_A_MEAL;
+  return !wasRefused(meal) && servedKcal >= leastKcal;
 }
 
 /** Keeps the order of `meals`. Days without a meal are left out. */

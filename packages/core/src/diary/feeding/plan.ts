@@ -2,13 +2,12 @@ import { z } from 'zod';
 import { KCAL_PER_KG } from '../../food/energy-units';
 import { foodSchema } from '../../food/food';
 import { idSchema } from '../../values/schemas';
-import { MEAL_GRAMS } from './meal';
+import { amountSchema, countedSchema, measureSchema, weighedSchema } from './amount';
 
 export const KCAL_TARGET = { min: 10, max: 20_000 };
 export const MAX_FIXED_FOODS = 5;
-export const SERVINGS_PER_DAY = { min: 0.1, max: 20 };
 
-const gramsSchema = z.number().min(MEAL_GRAMS.min).max(MEAL_GRAMS.max);
+const per = z.enum(['day', 'meal']);
 
 const planFoodSchema = foodSchema.extend({
   /** The owner's own figure, in place of the label's. */
@@ -20,14 +19,13 @@ export type PlanFood = z.infer<typeof planFoodSchema>;
 
 const mainFoodSchema = planFoodSchema.extend({
   /** The owner's own amount, kept as it was given. */
-  amount: z.object({ per: z.enum(['day', 'meal']), grams: gramsSchema }).nullable(),
+  amount: z.union([weighedSchema.extend({ per }), countedSchema.extend({ per })]).nullable(),
+  /** What it is served in. Null until the owner has said. */
+  measure: measureSchema.nullable().default(null),
 });
 export type MainFood = z.infer<typeof mainFoodSchema>;
 
-const fixedFoodSchema = planFoodSchema.extend({
-  servingsPerDay: z.number().min(SERVINGS_PER_DAY.min).max(SERVINGS_PER_DAY.max),
-  servingGrams: gramsSchema,
-});
+const fixedFoodSchema = planFoodSchema.extend({ perDay: amountSchema });
 export type FixedFood = z.infer<typeof fixedFoodSchema>;
 
 /** Only the owner's choices: every figure is derived by `resolvePlan`. */
@@ -53,7 +51,7 @@ export function blankPlan(petId: string): Plan {
 
 /** Carries nothing over from the food before: 140 g of wet food must not become 140 g of kibble. */
 export function newMainFood(food: Omit<PlanFood, 'acceptsEstimate'>): MainFood {
-  return { ...food, acceptsEstimate: false, amount: null };
+  return { ...food, acceptsEstimate: false, amount: null, measure: null };
 }
 
 export function foodsOf({ mainFood, fixedFoods }: Plan): PlanFood[] {

@@ -35,7 +35,7 @@ test.each([
   [1100, 950, false],
   [4000, null, true],
 ])('a dog’s meal of %i g at %s kcal/kg is unusual: %s', (grams, kcalPerKg, unusual) => {
-  expect(isUnusualMeal([{ grams, kcalPerKg }], DOG)).toBe(unusual);
+  expect(isUnusualMeal([{ amount: { grams }, kcalPerKg }], DOG)).toBe(unusual);
 });
 
 test.each([

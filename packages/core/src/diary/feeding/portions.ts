@@ -1,9 +1,23 @@
 import type { Food } from '../../food/food';
 import { estimateKcalPerKg } from '../../food/food-energy';
 import { foodName } from '../../food/food-name';
-import type { Product } from '../../food/product';
 import type { Pet } from '../../pets/pet';
 import type { Day } from '../../values/schemas';
+import {
+  amountOf,
+  amountSchema,
+  amountWith,
+  atOwnEnergy,
+  currentMeasure,
+  handy,
+  measuredIn,
+  measureOf,
+  quantityOf,
+  scaled,
+  usualMeasure,
+  type Amount,
+  type Measure,
+} from './amount';
 import { estimateCalories, type CalorieEstimate } from './calories';
 import { totalKcal } from './intake';
 import type { MainFood, Plan, PlanFood } from './plan';
@@ -18,8 +32,8 @@ interface ResolvedFood extends Food {
 
 /** Grams are not rounded: halving an already rounded 303 g would give 152 g instead of 151 g. */
 export interface Portion extends ResolvedFood {
-  gramsPerDay: number | null;
-  gramsPerMeal: number | null;
+  perDay: Amount | null;
+  perMeal: Amount | null;
 }
 
 export interface ResolvedPlan {
@@ -29,8 +43,10 @@ export interface ResolvedPlan {
   treatKcal: number;
   /** Null while a fixed food's calories are unknown. */
   fixedKcal: number | null;
+  /** What the fixed foods and treats leave of the target. */
+  mainKcal: number | null;
   /** What the main food would come to without the owner's own amount. */
-  calculatedGramsPerDay: number | null;
+  calculated: Portion | null;
   main: Portion | null;
   fixed: Portion[];
   /** The main food, then the fixed ones. */
@@ -59,35 +75,65 @@ function resolveFood(food: PlanFood, inputs: PlanInputs): ResolvedFood {
   return { ...named, kcalPerKg, energySource: kcalPerKg === null ? 'unknown' : 'estimate' };
 }
 
-function portionOf(food: ResolvedFood, gramsPerDay: number | null, { mealsPerDay }: Pet): Portion {
+function resolveMeasure(measure: Measure, { product, energySource }: ResolvedFood): Measure {
+  const current = currentMeasure(measure, product);
+  return energySource === 'owner' ? atOwnEnergy(current, product) : current;
+}
+
+function portionOf(food: ResolvedFood, amount: Amount | null, { mealsPerDay }: Pet): Portion {
+  if (amount === null) return { ...food, perDay: null, perMeal: null };
+  const [quantity, measure] = [quantityOf(amount), resolveMeasure(measureOf(amount), food)];
   return {
     ...food,
-    gramsPerDay,
-    gramsPerMeal: gramsPerDay === null ? null : gramsPerDay / mealsPerDay,
+    perDay: amountOf(quantity, measure),
+    perMeal: amountOf(quantity / mealsPerDay, measure),
   };
 }
 
-function ownGramsPerDay({ amount }: MainFood, { mealsPerDay }: Pet): number | null {
-  if (amount === null) return null;
-  return amount.per === 'day' ? amount.grams : amount.grams * mealsPerDay;
+/** A day of cans or cups is what its rounded meals add up to. */
+function inHandyMeals(perDay: Amount | null, { mealsPerDay }: Pet): Amount | null {
+  const isCounted = perDay !== null && 'size' in perDay;
+  return isCounted ? scaled(handy(scaled(perDay, 1 / mealsPerDay)), mealsPerDay) : perDay;
+}
+
+/** The portion of a food that gives `kcal` a day. */
+function portionWith(kcal: number | null, food: ResolvedFood, measure: Measure, pet: Pet): Portion {
+  const exact =
+    kcal === null ? null : amountWith(kcal, resolveMeasure(measure, food), food.kcalPerKg);
+  return portionOf(food, inHandyMeals(exact, pet), pet);
+}
+
+export function mainMeasure({ amount, measure, product }: MainFood): Measure {
+  return currentMeasure(amount ? measureOf(amount) : (measure ?? usualMeasure(product)), product);
+}
+
+/** The main food served in another measure. An amount of the owner's own is converted, if it can be. */
+export function withMeasure(mainFood: MainFood, measure: Measure, main: Portion): MainFood {
+  const { amount: own } = mainFood;
+  const served = own?.per === 'day' ? main.perDay : main.perMeal;
+  if (own === null || served === null) return { ...mainFood, measure };
+  const same = measuredIn(resolveMeasure(measure, main), { ...main, amount: served });
+  const amount = same && amountSchema.safeParse(handy(amountOf(quantityOf(same), measure))).data;
+  return { ...mainFood, measure, amount: amount ? { ...amount, per: own.per } : own };
 }
 
 /** Null if any portion's amount or calories are unknown. */
 export function dailyKcal(portions: Portion[]): number | null {
-  return totalKcal(
-    portions.map(({ gramsPerDay, kcalPerKg }) => ({ grams: gramsPerDay, kcalPerKg })),
+  const helpings = portions.flatMap(({ perDay: amount, kcalPerKg }) =>
+    amount ? [{ amount, kcalPerKg }] : [],
   );
+  return helpings.length === portions.length ? totalKcal(helpings) : null;
 }
 
-function resolveMain(inputs: PlanInputs, kcalLeft: number | null) {
-  const { mainFood } = inputs.plan;
-  if (mainFood === null) return { main: null, calculatedGramsPerDay: null };
+function resolveMain(inputs: PlanInputs, kcal: number | null) {
+  const { plan, pet } = inputs;
+  if (plan.mainFood === null) return { main: null, calculated: null };
 
-  const food = resolveFood(mainFood, inputs);
-  const calculatedGramsPerDay =
-    kcalLeft === null || food.kcalPerKg === null ? null : (kcalLeft / food.kcalPerKg) * 1000;
-  const gramsPerDay = ownGramsPerDay(mainFood, inputs.pet) ?? calculatedGramsPerDay;
-  return { main: portionOf(food, gramsPerDay, inputs.pet), calculatedGramsPerDay };
+  const { amount } = plan.mainFood;
+  const food = resolveFood(plan.mainFood, inputs);
+  const calculated = portionWith(kcal, food, mainMeasure(plan.mainFood), pet);
+  const ownDay = amount && scaled(amount, amount.per === 'day' ? 1 : pet.mealsPerDay);
+  return { main: ownDay ? portionOf(food, ownDay, pet) : calculated, calculated };
 }
 
 export function resolvePlan(inputs: PlanInputs): ResolvedPlan {
@@ -97,14 +143,14 @@ export function resolvePlan(inputs: PlanInputs): ResolvedPlan {
   const treatKcal = plan.treats && kcalTarget !== null ? kcalTarget * TREAT_SHARE : 0;
 
   const fixed = plan.fixedFoods.map((food) =>
-    portionOf(resolveFood(food, inputs), food.servingsPerDay * food.servingGrams, pet),
+    portionOf(resolveFood(food, inputs), food.perDay, pet),
   );
   const fixedKcal = dailyKcal(fixed);
-  const kcalLeft =
+  const mainKcal =
     kcalTarget === null || fixedKcal === null
       ? null
       : Math.max(0, kcalTarget - treatKcal - fixedKcal);
-  const { main, calculatedGramsPerDay } = resolveMain(inputs, kcalLeft);
+  const { main, calculated } = resolveMain(inputs, mainKcal);
 
   return {
     choices: plan,
@@ -112,18 +158,12 @@ export function resolvePlan(inputs: PlanInputs): ResolvedPlan {
     kcalTarget,
     treatKcal,
     fixedKcal,
-    calculatedGramsPerDay,
+    mainKcal,
+    calculated,
     main,
     fixed,
     portions: main ? [main, ...fixed] : fixed,
   };
-}
-
-/** The weight of the label's cup, can or pouch. */
-export function servingGramsOf(product: Product, kcalPerKg: number | null): number | null {
-  const density = product.kcalPerKg ?? kcalPerKg;
-  const [{ grams = null, kcal = null } = {}] = product.servings;
-  return grams ?? (kcal !== null && density !== null ? (kcal / density) * 1000 : null);
 }
 
 const ON_TARGET_WITHIN = 0.05;

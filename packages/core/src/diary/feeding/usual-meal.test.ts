@@ -19,8 +19,8 @@ const habits = {
 test('one tap logs each planned food’s share of the day, with its own copy of the label', () => {
   const plan = resolved({ mainFood: kibble, fixedFoods: [twoPouches(850)] });
   expect(weighedOut(usualMeal(plan, lastMeal)!, UNITS.metric.food)).toMatchObject([
-    { product: kibble.product, grams: 131, kcalPerKg: 3500 },
-    { product: { name: 'Pouch' }, grams: 85, kcalPerKg: 850 },
+    { product: kibble.product, amount: { grams: 131 }, kcalPerKg: 3500 },
+    { product: { name: 'Pouch' }, amount: { grams: 85 }, kcalPerKg: 850 },
   ]);
 });
 

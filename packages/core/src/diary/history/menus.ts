@@ -1,6 +1,6 @@
 import { menuKey, type Food } from '../../food/food';
 import { momentOf, type Moment } from '../../values/moment';
-import type { Meal } from '../feeding/meal';
+import { wasRefused, type Meal } from '../feeding/meal';
 
 export interface MealCount {
   mealCount: number;
@@ -8,7 +8,7 @@ export interface MealCount {
   last: Moment;
 }
 
-/** All the meals that held the same foods. Years of meals come down to a few of these. */
+/** All the meals at which the same foods were eaten. Years of meals come down to a few of these. */
 export interface Menu extends MealCount {
   foods: readonly Food[];
 }
@@ -32,9 +32,10 @@ export function mealsIn(menus: readonly Menu[]): number {
   return menus.reduce((total, { mealCount }) => total + mealCount, 0);
 }
 
-export function menusOf(meals: readonly (Moment & Pick<Meal, 'foods'>)[]): Menu[] {
+export function menusOf(meals: readonly (Moment & Pick<Meal, 'foods' | 'reaction'>)[]): Menu[] {
   const menus = new Map<string, Menu>();
   for (const meal of meals) {
+    if (wasRefused(meal)) continue;
     const key = menuKey(meal.foods);
     menus.set(key, { foods: meal.foods, ...addCounts(menus.get(key), oneMeal(meal)) });
   }

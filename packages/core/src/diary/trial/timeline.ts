@@ -3,7 +3,7 @@ import { addDays, dayOf } from '../../values/days';
 import type { Kept } from '../../values/kept';
 import { loggedDay } from '../../values/moment';
 import type { Day } from '../../values/schemas';
-import type { Meal, Reaction } from '../feeding/meal';
+import { wasRefused, type Meal, type Reaction } from '../feeding/meal';
 import {
   dayNumberOf,
   foodsOutsideDiet,
@@ -113,7 +113,7 @@ export function trialTimeline(records: TrialRecords, today: Day, timeZone: strin
     const foodNames = foodsOutsideDiet(records, entry.meal, timeZone).map(({ product }) =>
       foodName(product),
     );
-    return foodNames.length > 0 ? [{ ...entry, foodNames }] : [];
+    return foodNames.length > 0 && !wasRefused(entry.meal) ? [{ ...entry, foodNames }] : [];
   });
   const challenges = records.challenges.map((challenge) =>
     challengeResult(challenge, { trial, scores, reactions }, today, timeZone),

@@ -1,10 +1,16 @@
 import { upgradeChosenFood, type OldChosenFood } from './format-1-foods';
 import { upgradeScan, type OldScan } from './format-1-scans';
 
-export function upgradeMealDraft(draft: { entry: { foods: { chosen: OldChosenFood | null }[] } }) {
+interface OldFoodEntry {
+  chosen: OldChosenFood | null;
+  amount: string;
+}
+
+export function upgradeMealDraft(draft: { entry: { foods: OldFoodEntry[] } }) {
   const foods = draft.entry.foods.map((food) => ({
     ...food,
     chosen: food.chosen && upgradeChosenFood(food.chosen),
+    amount: { typed: food.amount, measure: 'weight', weightOfOne: '', kcalInOne: '' },
   }));
   return { ...draft, entry: { ...draft.entry, foods } };
 }

@@ -22,6 +22,15 @@ export interface OldFoodCopy {
   kcalPerKg?: number | null;
 }
 
+export interface OldMealFood extends OldFoodCopy {
+  grams: number;
+}
+
+export interface OldFixedFood extends OldChosenFood {
+  servingsPerDay: number;
+  servingGrams: number;
+}
+
 export const OLD_BLANK_PRODUCT: OldProduct = {
   name: null,
   brand: null,
@@ -59,4 +68,14 @@ export function upgradeChosenFood<Old extends OldChosenFood>(food: Old) {
 export function upgradeFoodCopy({ name, ingredients, ...copy }: OldFoodCopy) {
   const product = { ...OLD_BLANK_PRODUCT, name, ingredients, kcalPerKg: copy.kcalPerKg ?? null };
   return upgradeChosenFood({ ...copy, product });
+}
+
+export function upgradeMealFood({ grams, ...copy }: OldMealFood) {
+  return { ...upgradeFoodCopy(copy), amount: { grams } };
+}
+
+/** Format 1 didn't ask whether a serving was a pouch or a can. */
+export function upgradeFixedAmount({ servingsPerDay, servingGrams, ...food }: OldFixedFood) {
+  const size = { unit: 'serving', kcal: null, grams: servingGrams, isOwn: true };
+  return { ...food, perDay: { count: servingsPerDay, size } };
 }

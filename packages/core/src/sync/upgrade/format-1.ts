@@ -4,6 +4,10 @@ import { isBlank } from '../stamps';
 import {
   upgradeChosenFood,
   upgradeFoodCopy,
+  upgradeFixedAmount,
+  upgradeMealFood,
+  type OldFixedFood,
+  type OldMealFood,
   type OldChosenFood,
   type OldFoodCopy,
 } from './format-1-foods';
@@ -16,10 +20,10 @@ interface OldRecords {
   scan: OldScan;
   plan: {
     mainFood: OldChosenFood | null;
-    fixedFoods: OldChosenFood[];
+    fixedFoods: OldFixedFood[];
     corrections: OldChosenFood[];
   };
-  meal: { foods: OldFoodCopy[] };
+  meal: { foods: OldMealFood[] };
   trial: { petId: string; foods: OldFoodCopy[] };
   challenge: { food: OldFoodCopy };
 }
@@ -65,21 +69,22 @@ function planCells({ corrections: [, corrections], ...old }: OldCells<OldRecords
   return {
     ...old,
     mainFood: [mainStamp + (correctionOf(main) ? 1 : 0), main && upgrade(main)],
-    fixedFoods: [fixedStamp + (fixed.some(correctionOf) ? 1 : 0), fixed.map(upgrade)],
+    fixedFoods: [
+      fixedStamp + (fixed.some(correctionOf) ? 1 : 0),
+      fixed.map(upgradeFixedAmount).map(upgrade),
+    ],
   };
 }
-
-const upgradeCopies = (foods: OldFoodCopy[]) => foods.map(upgradeFoodCopy);
 
 const UPGRADES: { [Type in keyof OldRecords]: (old: OldCells<OldRecords[Type]>) => Cells } = {
   scan: scanCells,
   plan: planCells,
-  meal: (old) => ({ ...old, foods: mapCell(old.foods, upgradeCopies) }),
+  meal: (old) => ({ ...old, foods: mapCell(old.foods, (foods) => foods.map(upgradeMealFood)) }),
   // A trial's pet never changes, so that cell's stamp is when the trial was made.
   trial: (old) => ({
     ...old,
     createdAt: [old.petId[0], old.petId[0]],
-    foods: mapCell(old.foods, upgradeCopies),
+    foods: mapCell(old.foods, (foods) => foods.map(upgradeFoodCopy)),
   }),
   challenge: (old) => ({ ...old, food: mapCell(old.food, upgradeFoodCopy) }),
 };

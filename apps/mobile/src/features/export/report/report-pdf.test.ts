@@ -69,7 +69,7 @@ test('a busy history has its whole summary on page one, and every meal after it'
     foods: [
       {
         ...namedFood(`${'Hearty '.repeat(25)}recipe ${index}`),
-        grams: 50,
+        amount: { grams: 50 },
         kcalPerKg: 900,
       },
     ],

@@ -6,6 +6,7 @@ import { foodsLogged } from '@pfs/core/reports/foods-logged';
 import { runsOf } from '@pfs/core/reports/runs';
 import type { VetReport } from '@pfs/core/reports/vet-report';
 import { addDays, daysBetween } from '@pfs/core/values/days';
+import { totalText, weighedAmountText } from '../../../text/amounts';
 import { fastLossText, nextDoseText, weightTrendText } from '../../../text/care';
 import { kcalPerKgText, kcalText, REACTION_NAMES, reactionText } from '../../../text/feeding';
 import type { Formats } from '../../../text/formats';
@@ -41,8 +42,10 @@ export function sensitivitiesText({ pet }: VetReport): Paragraph[] {
   return [{ text: capitalised(pet.sensitivities.join(', ')), style: TEXT.alert }];
 }
 
-function portionText({ name, gramsPerDay, kcalPerKg, energySource }: Portion, formats: Formats) {
-  const amount = gramsPerDay === null ? 'amount not set' : `${formats.food(gramsPerDay)} a day`;
+function portionText({ name, perDay, kcalPerKg, energySource }: Portion, formats: Formats) {
+  const amount = perDay
+    ? `${weighedAmountText({ amount: perDay, kcalPerKg }, formats)} a day`
+    : 'amount not set';
   const energy = kcalPerKg === null ? 'energy unknown' : kcalPerKgText(kcalPerKg);
   return `${name}: ${amount} (${energy}${energySource === 'estimate' ? ', estimated' : ''})`;
 }
@@ -58,7 +61,7 @@ function eatenText({ journal, today }: VetReport, formats: Formats): Paragraph[]
   const latest = journal.at(-1);
   if (!latest) return [];
   const amounts = foodsLogged([latest]).map(
-    (food) => `${food.name} ${formats.food(food.totalGrams)}`,
+    (food) => `${food.name} ${totalText(food.total, formats)}`,
   );
   const lastDay = { text: `Ate on ${formats.date(latest.day)}: ${listOf(firstFew(amounts, 3))}.` };
 

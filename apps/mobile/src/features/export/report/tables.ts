@@ -1,12 +1,14 @@
+import { scaled } from '@pfs/core/diary/feeding/amount';
 import type { MealDay } from '@pfs/core/diary/feeding/intake';
-import type { Meal } from '@pfs/core/diary/feeding/meal';
+import { eatenFoods, type Meal } from '@pfs/core/diary/feeding/meal';
 import type { Food } from '@pfs/core/food/food';
 import { foodName } from '@pfs/core/food/food-name';
 import { isWhollyKnown } from '@pfs/core/food/list-reasons';
 import { allListed } from '@pfs/core/food/product';
 import type { VetReport } from '@pfs/core/reports/vet-report';
+import { amountText, totalText } from '../../../text/amounts';
 import { CARE_NAMES, careDetailText } from '../../../text/care';
-import { intakeText, mealKcalText, reactionText } from '../../../text/feeding';
+import { intakeText, foodsKcalText, partEatenText, reactionText } from '../../../text/feeding';
 import type { Formats } from '../../../text/formats';
 import { capitalised } from '../../../text/grammar';
 import { mealCountText, neverLoggedLines } from '../../../text/history';
@@ -40,7 +42,10 @@ export function foodsTable({ foods }: VetReport, formats: Formats): Table {
         { text: food.name, style: TEXT.strong },
         ...cells(
           mealCountText(food, formats),
-          `${formats.food(food.totalGrams / food.days.size)} a day`,
+          `${totalText(
+            food.total.map((amount) => scaled(amount, 1 / food.days.size)),
+            formats,
+          )} a day`,
         ),
       ],
       [
@@ -70,15 +75,18 @@ export function sourcesTable({ eaten }: VetReport, formats: Formats): Table {
   };
 }
 
-function mealRows({ foods, reaction, note, ...moment }: Meal, formats: Formats): Cell[][] {
+function mealRows(meal: Meal, formats: Formats): Cell[][] {
+  const { foods, reaction, note } = meal;
+  const [eaten, partEaten] = [eatenFoods(meal), partEatenText(meal)];
   const rows = foods.map((food, index) =>
     cells(
-      index === 0 ? formats.loggedTime(moment) : '',
+      index === 0 ? formats.loggedTime(meal) : '',
       foodName(food.product),
-      formats.food(food.grams),
-      mealKcalText({ foods: [food] }),
+      amountText(food.amount, formats),
+      foodsKcalText(eaten.slice(index, index + 1)),
     ),
   );
+  if (partEaten) rows.push([{ text: '' }, { text: partEaten, style: TEXT.strong }]);
   if (reaction) rows.push([{ text: '' }, { text: reactionText(reaction), style: TEXT.alert }]);
   if (note) rows.push([{ text: '' }, { text: note, style: TEXT.muted, fillsRow: true }]);
   return rows;
