@@ -104,6 +104,7 @@ function followEdge(page: Page, start: Point, height: number, direction: 1 | -1)
     mark === 'crossed' || (!unsure[0] && unsure.filter(Boolean).length < MIN_RUNS_IN_COLUMN);
   return {
     words: (hasStrayed ? marked.slice(0, sureCount) : marked).filter((word) => word !== null),
+    reached: marked.filter((word) => word !== null),
     endsAtWholeLine: mark === 'crossed' || unsure.some(Boolean),
   };
 }
@@ -120,7 +121,7 @@ function evidenceInLine(words: Word[], height: number, { evidenceOf }: Page): nu
   return sum(inLine(words, height).map(evidenceOf));
 }
 
-/** A gutter no wider than a space shows only in how exactly its edge runs down a whole paragraph. */
+/** A gutter no wider than a space shows only in how exactly its edge runs on from a paragraph's top or bottom. */
 function isRuled(words: Word[], height: number, { evidenceOf }: Page): boolean {
   const afterSpaces = inLine(words, height).filter((word) => evidenceOf(word) < EVIDENCE.plainGap);
   return afterSpaces.length >= MIN_RULED_ROWS;
@@ -135,8 +136,10 @@ function columnThrough(page: Page, run: Run, word: Word): Word[] {
 
   // With whole lines above and below it, a short gap is glare or loose spacing in one paragraph.
   const isEnclosed = above.endsAtWholeLine && below.endsAtWholeLine;
-  if (page.evidenceOf(word) < EVIDENCE.wideSpace)
-    return !isEnclosed && isRuled(words, run.height, page) ? words : [];
+  if (page.evidenceOf(word) < EVIDENCE.wideSpace) {
+    const edge = [...above.reached.reverse(), word, ...below.reached];
+    return !isEnclosed && isRuled(edge, run.height, page) ? edge : [];
+  }
   const needed = EVIDENCE.toCut + (isEnclosed ? EVIDENCE.plainGap : 0);
   if (evidenceInLine(words, run.height, page) < needed) {
     return !isEnclosed && afterGaps.length >= MIN_RUNS_IN_COLUMN ? afterGaps : [];

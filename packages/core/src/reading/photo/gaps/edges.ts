@@ -1,6 +1,7 @@
 import { tokenize } from '../../../vocabulary/words/tokens';
 import { opensList } from '../pack-side';
 import { type Run, textOf, type Word } from '../runs';
+import { median } from '../statistics';
 import { letterWidthOf } from '../type-size';
 import { type Gap, gapAtEnd, gapAtStart, gapOver, listsSeveralItems } from './gap';
 
@@ -8,7 +9,7 @@ import { type Gap, gapAtEnd, gapAtStart, gapOver, listsSeveralItems } from './ga
 export type Depth = (row: Run, x: number) => number;
 
 /** In line heights. */
-const EDGE_WITHIN = { touching: 0.4, near: 1.5, across: 0.2 };
+const EDGE_WITHIN = { touching: 0.4, near: 1.5, across: 0.25 };
 const UNDER_HEADING_WITHIN = 0.7;
 const CUT_SHARE = 0.3;
 /** Not every word at the frame need be known, since a whole one can be misread too. */
@@ -49,9 +50,11 @@ export function gapsAtEdges(rows: Run[], depthOf: Depth): Gap[] {
     rows.filter((row) => depthOf(row, row.right + within * row.height) < 0);
   const cutLeft = cutAmong(atLeft(EDGE_WITHIN.touching), atLeft(EDGE_WITHIN.near));
   const cutRight = cutAmong(unlessFramed(atRight(EDGE_WITHIN.touching)), atRight(EDGE_WITHIN.near));
+  // A sliced row seems lower than it is.
+  const usualHeight = median(rows.map(({ height }) => height));
   const slicedIn = (row: Run) =>
     row.words.filter(
-      ({ left, right }) => depthOf(row, (left + right) / 2) < EDGE_WITHIN.across * row.height,
+      ({ left, right }) => depthOf(row, (left + right) / 2) < EDGE_WITHIN.across * usualHeight,
     );
   return [
     ...cutLeft.map((row) => gapAtStart('edge', row, row.height)),

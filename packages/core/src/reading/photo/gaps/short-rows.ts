@@ -54,6 +54,7 @@ function unusedRoom(row: Run, nextWord: number, { paragraph, column, letter }: S
   );
   const wrapped = running.filter((other) => other !== paragraph.at(-1) && goesOn(other));
   const right = findMargin(column, 'right');
+  if (right.rows.length >= JUSTIFIED.rows && right.rows.includes(row)) return 0;
   const shortBy = -right.offsetOf(row);
   if (shortBy > LEAST_LOSS * letter && isJustified(right.rows, wrapped, column)) return shortBy;
 
