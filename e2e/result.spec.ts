@@ -1,3 +1,6 @@
+import { blankPlan, newMainFood } from '@pfs/core/diary/feeding/plan';
+import { foodOfScan } from '@pfs/core/reading/scan/label';
+import { newRecord } from '@pfs/dev-server/demo/timeline';
 import { productOf, SAMPLE_PRODUCTS } from '../dev/samples/products';
 import { signUp } from './support/account';
 import { expect, test } from './support/fixtures';
@@ -79,16 +82,20 @@ test('a prescribed food keeps its verdict, and stops warning on the pet’s card
   server,
 }) => {
   const scan = savedScan(productOf(chickenKibble));
-  await signInWith(page, server, [biscuit('chicken'), scan]);
+  const pet = biscuit('chicken');
+  const mainFood = newMainFood({ ...foodOfScan(scan.id, scan.fields), kcalPerKg: null });
+  await signInWith(page, server, [
+    pet,
+    scan,
+    newRecord('plan', { ...blankPlan(pet.id), mainFood }, pet.id),
+  ]);
+  await expect(petCard(page, 'Biscuit')).toContainText('Avoid');
   await page.goto(`/scans/${scan.id}`);
   await press(page, 'My vet prescribed this for Biscuit');
   await press(page, 'My vet prescribed this');
   await expect(verdictOf(page, 'Biscuit')).toHaveAccessibleName(/Avoid, Lists chicken.*Prescribed/);
 
   await page.goto('/');
-  await openPet(page, 'Biscuit', 'Plan');
-  await press(page, /Chicken & Barley/);
-  await press(page, 'Back');
   await expect(petCard(page, 'Biscuit')).toContainText('Prescribed');
   await expect(petCard(page, 'Biscuit')).not.toContainText('Avoid');
 });

@@ -34,14 +34,14 @@ test.each([
     'No chicken or beef listed. This list comes from one outside source',
     judged({}, {}, { distrust: ['unconfirmed-source'] }),
   ],
-  [
-    'Fat is 10% dry matter, within the limit of 12',
-    judged({}, { sensitivities: [], limits: [FAT_LIMIT] }),
-  ],
-  ['Fat is 20% dry matter, over the limit of 12', judged({ fatPct: 18 }, { limits: [FAT_LIMIT] })],
+  ['Fat within the limit', judged({}, { sensitivities: [], limits: [FAT_LIMIT] })],
+  ['Fat over the limit', judged({ fatPct: 18 }, { limits: [FAT_LIMIT] })],
   ['Lists chicken', judged({ ingredients: ['Chicken', 'Rice'] })],
   ['Made for cats', judged({ species: 'cat' })],
-  ['May hold a trace of chicken', judged({ ingredients: ['Lamb', 'Natural flavor'] })],
+  [
+    'May hold a trace of chicken',
+    judged({ ingredients: ['Lamb', 'Natural flavor'], kcalPerKg: null }),
+  ],
   ['May hide chicken', judged({ ingredients: ['Natural flavor', 'Meat by-products'] })],
   ['May hide chicken', judged({ ingredients: ['Gravy mix (natural flavor, animal fat)'] })],
 ])('a row says "%s"', (text, petVerdict) => {

@@ -1,10 +1,17 @@
 import type { PetVerdict } from '@pfs/core/food/pet-verdicts';
 import { isRisk, type Reason } from '@pfs/core/food/reasons';
 import { isNotFood } from '@pfs/core/vocabulary/tag-kinds';
-import { capitalised, listOf } from './grammar';
-import { limitOutcomeText } from './limits';
+import { listOf } from './grammar';
 import { VERDICT_NAMES } from './verdict-levels';
-import { noteText, plainText, reasonText, wordReason, type Wording } from './verdicts';
+import {
+  briefText,
+  noteText,
+  plainText,
+  reasonText,
+  wordLimit,
+  wordReason,
+  type Wording,
+} from './verdicts';
 
 const ABOUT_TRACES =
   'Flavourings are used in small amounts. The maker can say what this one is from.';
@@ -39,11 +46,7 @@ export function answerOf({ pet, verdict }: PetVerdict): Answer {
   const lines = [
     ...(isListClear && tags.length > 0 ? [notListed(tags)] : []),
     ...main.map(wordReason),
-    ...limitsMet.map((check) => ({
-      before: '',
-      bold: capitalised(check.limit.nutrient),
-      after: ` ${limitOutcomeText(check)}`,
-    })),
+    ...limitsMet.map(wordLimit),
   ];
   const areAllTraces =
     main.length > 0 && main.every((reason) => reason.code === 'may-hide' && reason.isTrace);
@@ -67,11 +70,9 @@ export function answerTexts(petVerdict: PetVerdict): string[] {
 
 /** For a row or a column: the answer, then the gravest reason, without its evidence. */
 export function briefAnswer(petVerdict: PetVerdict): string {
-  const firstClause = ({ after, ...rest }: Wording) =>
-    plainText({ ...rest, after: after.split(/[:.](?: |$)/)[0] ?? '' });
   const wordings = [
     ...answerOf(petVerdict).lines.slice(0, 1),
     ...petVerdict.verdict.reasons.slice(0, 1).map(wordReason),
   ];
-  return [...new Set(wordings.map(firstClause))].join('. ');
+  return [...new Set(wordings.map(briefText))].join('. ');
 }

@@ -1,4 +1,5 @@
 import type { Finding } from '@pfs/core/food/findings';
+import type { LimitCheck } from '@pfs/core/food/limits';
 import type { Gap, Reason } from '@pfs/core/food/reasons';
 import type { Note } from '@pfs/core/food/verdict';
 import { capitalised } from './grammar';
@@ -9,6 +10,8 @@ export interface Wording {
   before: string;
   bold: string;
   after: string;
+  /** Stands for `after` where there is little room. By default that is cut before its evidence. */
+  briefly?: string;
 }
 
 function sentence(before: string, bold: string, after = ''): Wording {
@@ -79,6 +82,19 @@ function wordFinding(finding: Finding): Wording {
   }
 }
 
+export function wordLimit(check: LimitCheck): Wording {
+  const { limit, outcome } = check;
+  const past = limit.side === 'ceiling' ? 'over' : 'under';
+  return {
+    ...sentence('', capitalised(limit.nutrient), ` ${limitOutcomeText(check)}`),
+    briefly: {
+      within: ' within the limit',
+      past: ` ${past} the limit`,
+      'cannot-tell': ` may be ${past} the limit`,
+    }[outcome],
+  };
+}
+
 function wordCause(reason: Reason): Wording {
   switch (reason.code) {
     case 'lists':
@@ -94,7 +110,7 @@ function wordCause(reason: Reason): Wording {
     case 'unknown-ingredient':
       return sentence('The app ', 'doesn’t know', ` “${reason.quote}”, so check what it is`);
     case 'limit':
-      return sentence('', capitalised(reason.limit.nutrient), ` ${limitOutcomeText(reason)}`);
+      return wordLimit(reason);
     case 'unknown-tag':
       return sentence(
         'The app doesn’t know ',
@@ -120,6 +136,10 @@ export function wordReason(reason: Reason): Wording {
 
 export function plainText({ before, bold, after }: Wording): string {
   return before + bold + after;
+}
+
+export function briefText({ before, bold, after, briefly }: Wording): string {
+  return before + bold + (briefly ?? after.replace(/[:.]( .*)?$/s, ''));
 }
 
 export function reasonText(reason: Reason): string {

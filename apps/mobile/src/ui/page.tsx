@@ -49,7 +49,7 @@ export function Page({
             {title}
           </Heading>
           {subtitle ? (
-            <Note numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+            <Note numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_GROWTH} style={styles.subtitle}>
               {subtitle}
             </Note>
           ) : null}
@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: size.row, paddingHorizontal: space.xs, paddingTop: space.sm },
   headerWithoutLeading: { paddingLeft: space.lg, paddingTop: space.lg },
+  subtitle: { paddingBottom: space.xs },
   titleWithoutActions: { paddingRight: space.md },
   content: {
     flexGrow: 1,

@@ -34,7 +34,7 @@ function afterPrescribing({ product = {}, pet = {} }, later = {}) {
 test.each([
   [{}, []],
   [{ pet: { limits: [FAT] } }, []],
-  [{ product: { species: 'cat' } }, ['wrong-species']],
+  [{ product: { species: 'cat' } }, ['wrong-species', 'lists']],
   [{ product: { alsoListed: ['Onion'] } }, ['toxic']],
   [
     { product: { alsoListed: ['Garlic'] }, pet: { sensitivities: ['chicken', 'garlic'] } },

@@ -65,7 +65,7 @@ const PRECEDENCE = ['avoid', 'unknown', 'caution'] as const;
 function rankOf(reason: Reason): number {
   const isMilder =
     reason.code === 'lists' ? reason.hydrolysed : reason.code === 'may-hide' && reason.isTrace;
-  return 2 * PRECEDENCE.indexOf(reason.level) + Number(isMilder);
+  return 3 * PRECEDENCE.indexOf(reason.level) + (isRisk(reason) ? Number(isMilder) : 2);
 }
 
 export function gravestOfEachTopic(reasons: readonly Reason[]): Reason[] {

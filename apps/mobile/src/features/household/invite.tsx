@@ -5,10 +5,11 @@ import {
   INVITE_LIFE_HOURS,
   MAX_MEMBERS,
 } from '@pfs/core/api/households';
+import Share from 'lucide-react-native/icons/share';
 import { StyleSheet } from 'react-native';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useApi } from '../../hooks/use-session';
-import { ShareButton } from '../../parts/share-button';
+import { useShareText } from '../../hooks/use-share-text';
 import { APP_NAME } from '../../text/app';
 import { Button } from '../../ui/button';
 import { FailureNotice } from '../../ui/failure-notice';
@@ -79,6 +80,7 @@ export function Invite() {
 type InviteCodeProps = NonNullable<Household['invite']> & { householdName: string };
 
 function InviteCode({ code, expiresAt, householdName }: InviteCodeProps) {
+  const share = useShareText();
   const until = useWhen()(expiresAt);
   const message = `Join ${householdName} in ${APP_NAME} with the code ${code}. It works until ${until}.`;
   return (
@@ -89,7 +91,7 @@ function InviteCode({ code, expiresAt, householdName }: InviteCodeProps) {
         </Text>
       </Column>
       <Note centered>Anyone with this code can join until {until}.</Note>
-      <ShareButton label="Share code" text={() => message} />
+      <Button label="Share code" icon={Share} onPress={() => share(message)} />
     </>
   );
 }

@@ -36,9 +36,9 @@ function SolidsBar({ solids }: { solids: Record<Solid, number> }) {
           <View key={name} style={{ flex: percent, backgroundColor: colors[fill] }} />
         ))}
       </View>
-      <Row role="list" aria-label="Without water" gap="xs" wrap style={styles.legend}>
+      <Row role="list" aria-label="Without water" gap="none" wrap>
         {parts.map(([name, percent, fill]) => (
-          <Row key={name} accessible role="listitem" gap="xs">
+          <Row key={name} accessible role="listitem" gap="xs" style={styles.entry}>
             <View style={[styles.swatch, { backgroundColor: colors[fill] }]} />
             <Note>
               {name} {Math.round(percent)}%
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.pill,
   },
-  legend: { columnGap: space.md },
+  entry: { marginRight: space.md },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -1,22 +1,28 @@
 import type { Food } from '@pfs/core/food/food';
 import type { KnownPet } from '@pfs/core/food/pet-verdicts';
-import { dailyWarnings, prescriptionFor } from '@pfs/core/food/prescription';
+import { dailyWarnings } from '@pfs/core/food/prescription';
+import type { Prescription } from '@pfs/core/pets/vet-orders';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useToday } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useWrite } from '../../hooks/use-write';
 import { reasonText } from '../../text/verdicts';
-import { Button } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
+import { ListRow } from '../../ui/list-row';
 
-/** Shown only where the food has a warning that a vet could have weighed. */
-export function Prescribed({ food, pet }: { food: Food; pet: KnownPet }) {
+export function Prescribed({
+  food,
+  pet,
+  prescription,
+}: {
+  food: Food;
+  pet: KnownPet;
+  prescription: Prescription;
+}) {
   const today = useToday();
   const dialog = useDialog();
   const { gated } = useProGate();
   const { write } = useWrite();
-  const prescription = prescriptionFor(food, pet, today);
-  if (prescription === null) return null;
 
   const others = pet.prescriptions.filter(({ list }) => list !== prescription.list);
   const prescriptions = [...others, prescription];
@@ -42,14 +48,13 @@ export function Prescribed({ food, pet }: { food: Food; pet: KnownPet }) {
   }
 
   return (
-    <Button
-      label={
+    <ListRow
+      title={
         lifted.length > 0
           ? `My vet prescribed this for ${pet.name}`
           : `No longer prescribed for ${pet.name}`
       }
       icon={Stethoscope}
-      variant="plain"
       {...gated(lifted.length > 0 ? prescribe : () => save(others))}
     />
   );

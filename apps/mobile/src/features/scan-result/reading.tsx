@@ -19,9 +19,8 @@ import { Glance } from './glance';
 import { Ingredients } from './ingredients';
 import { MissingData } from './missing-data';
 import { MissingPrint } from './missing-print';
+import { MoreActions } from './more-actions';
 import { PhotoActions } from './photo-actions';
-import { Prescribed } from './prescribed';
-import { ShareResult } from './share-result';
 import { SourceCredit, SourceLine } from './source';
 import { SourceList } from './source-list';
 import { SpeciesQuestion } from './species-question';
@@ -83,10 +82,7 @@ export function Reading({ shown, standing }: ReadingProps) {
       </Ingredients>
       <Analysis food={food} />
       <Confirmation {...shown} />
-      {verdicts.map(({ pet }) => (
-        <Prescribed key={pet.id} food={food} pet={pet} />
-      ))}
-      <ShareResult food={food} verdicts={verdicts} />
+      <MoreActions food={food} verdicts={verdicts} />
       <SourceList {...shown} />
       <SourceCredit scan={scan} />
       {standing !== 'provisional' && <SyncMark state={standing} />}
