@@ -103,9 +103,12 @@ test('a double click stays on its screen, and the browser’s Back respects shee
   await food.press('Escape');
   await press(page, 'Discard');
 
+  await press(page, 'Edit Biscuit');
   await press(page, 'Delete Biscuit');
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Plan' })).toBeVisible();
+  await press(page, 'Back');
   await expect(petCard(page, 'Biscuit')).toContainText('200 of 1059 kcal');
   await expect(page.getByRole('dialog')).toBeHidden();
 });

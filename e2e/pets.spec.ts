@@ -37,12 +37,15 @@ test('a pet keeps its photo and profile across a reload, and can be deleted', as
 
   await openPet(page, 'Miso');
   await page.reload();
-  await expect(page.getByText('Cat · 3 years · 4.5 kg')).toBeVisible();
+  await expect(page.getByText('Cat · about 3 years · 4.5 kg')).toBeVisible();
   await expect(page.getByText('Sensitive to chiken and duck')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(petCard(page, 'Miso').locator('img')).toHaveAttribute('src', /^blob:/);
+  await expect(petCard(page, 'Miso')).toContainText('Cat · 4.5 kg · No chiken or duck');
 
   await openPet(page, 'Miso');
+  await page.getByRole('button', { name: 'Edit Miso' }).click();
+  await expect(page.getByRole('textbox', { name: 'Or about' })).toHaveValue('3');
   await page.getByRole('button', { name: 'Delete Miso' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('Add your first dog or cat')).toBeVisible();

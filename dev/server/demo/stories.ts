@@ -24,6 +24,9 @@ const SLIP_DAYS_AGO = 4;
 const ADULT = {
   neutered: true,
   breeding: 'none',
+  roughBirthDate: null,
+  adultWeightKg: null,
+  weightGoal: null,
   activity: 'normal',
   bodyScore: 5,
   limits: [],

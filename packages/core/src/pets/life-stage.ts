@@ -9,6 +9,10 @@ export function isBreeding(pet: Pet): boolean {
   return pet.breeding !== 'none' && pet.sex === 'female' && !pet.neutered;
 }
 
+export function isGrowing({ birthDate }: Pick<Pet, 'birthDate'>, today: Day): boolean {
+  return wholeMonthsBetween(birthDate, today) < ADULT_FROM_MONTHS;
+}
+
 export function needsGrowthFood(pet: Pet, today: Day): boolean {
-  return isBreeding(pet) || wholeMonthsBetween(pet.birthDate, today) < ADULT_FROM_MONTHS;
+  return isBreeding(pet) || isGrowing(pet, today);
 }

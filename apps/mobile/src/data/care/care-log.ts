@@ -1,14 +1,7 @@
 import type { CareDetail } from '@pfs/core/diary/care/care';
 import { latestVaccinations, nextDoses, type NextDose } from '@pfs/core/diary/care/vaccinations';
-import { weighingsOf, type Weighing } from '@pfs/core/diary/care/weight-trend';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Records } from '../household-data';
-
-const TREND_WEIGHINGS = 30;
-
-export async function loadRecentWeighings(records: Records, petId: string): Promise<Weighing[]> {
-  return weighingsOf(await records.list('care', { petId, kind: 'weight', limit: TREND_WEIGHINGS }));
-}
 
 export async function loadNextDoses(
   records: Records,

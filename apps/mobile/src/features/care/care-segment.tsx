@@ -7,7 +7,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
-import { loadNextDoses, loadRecentWeighings } from '../../data/care/care-log';
+import { loadNextDoses } from '../../data/care/care-log';
+import { loadRecentWeighings } from '../../data/care/weighings';
 import { useDayPages } from '../../hooks/use-day-pages';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
@@ -34,9 +35,9 @@ export function CareSegment({ pet }: { pet: Stored<'pet'> }) {
   const today = useToday();
   const { gated } = useProGate();
   const overview = useLiveQuery({
-    key: ['care-overview', pet.id, today],
+    key: ['care-overview', pet.id, pet.weightGoal, today],
     load: async ({ records }) => ({
-      weighings: await loadRecentWeighings(records, pet.id),
+      weighings: await loadRecentWeighings(records, pet),
       doses: await loadNextDoses(records, pet.id, today),
     }),
   });
@@ -47,7 +48,7 @@ export function CareSegment({ pet }: { pet: Stored<'pet'> }) {
       <Loaded query={overview}>
         {({ weighings, doses }) => (
           <CareLog petId={pet.id}>
-            <WeightCard weighings={weighings} />
+            <WeightCard pet={pet} weighings={weighings} />
             <NextDoses doses={doses} />
           </CareLog>
         )}

@@ -1,43 +1,31 @@
-import type { Care, CareDetail } from '@pfs/core/diary/care/care';
-import { isUnusualWeighing } from '@pfs/core/diary/feeding/plausibility';
+import type { Care } from '@pfs/core/diary/care/care';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useState } from 'react';
 import type { Change } from '../../data/household-data';
-import { useFormats } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
+import { useWeightCheck } from '../../hooks/use-weight-check';
 import { useWrite } from '../../hooks/use-write';
 import { CARE_NAMES } from '../../text/care';
-import { DOUBT_PROMPT } from '../../text/prompts';
-import { useDialog } from '../../ui/dialog';
 import { showToast } from '../../ui/toast';
 
 /** Each action gives true if it was done. */
 export function useCareActions(pet: Stored<'pet'>, opened: Stored<'care'> | null) {
   const { newId } = usePlatform();
   const { write, removeWithUndo } = useWrite();
-  const dialog = useDialog();
-  const formats = useFormats();
+  const { checkWeighing } = useWeightCheck();
   const [id] = useState(() => opened?.id ?? newId());
 
-  async function isMeant(detail: CareDetail): Promise<boolean> {
-    if (
-      detail === opened?.detail ||
-      detail.kind !== 'weight' ||
-      !isUnusualWeighing(detail.weightKg, pet)
-    )
-      return true;
-    return dialog.confirm({
-      ...DOUBT_PROMPT,
-      title: `Is ${formats.bodyWeight(detail.weightKg)} right?`,
-      message: `${pet.name} last weighed ${formats.bodyWeight(pet.weightKg)}, and portions are worked out from the newest weight.`,
-    });
-  }
+  const check = async ({ at, detail }: Care) =>
+    detail.kind === 'weight' && detail !== opened?.detail
+      ? checkWeighing(pet, { id: opened?.id, at, weightKg: detail.weightKg })
+      : [];
 
   async function save(care: Care): Promise<boolean> {
     const change: Change = opened
       ? { action: 'update', type: 'care', id, before: opened, after: care }
       : { action: 'create', type: 'care', id, fields: care };
-    const saved = (await isMeant(care.detail)) && (await write([change]));
+    const mends = await check(care);
+    const saved = mends !== null && (await write([change, ...mends]));
     if (saved) showToast(`${CARE_NAMES[care.detail.kind]} saved`);
     return saved;
   }

@@ -1,35 +1,28 @@
+import { goalProgress } from '@pfs/core/diary/care/goal-progress';
 import { weightTrend, type Weighing } from '@pfs/core/diary/care/weight-trend';
-import { loggedDay } from '@pfs/core/values/moment';
-import { toShown } from '@pfs/core/values/units';
-import { useFormats } from '../../hooks/use-formats';
+import type { Pet } from '@pfs/core/pets/pet';
+import { useFormats, useToday } from '../../hooks/use-formats';
 import { fastLossText, weightTrendText } from '../../text/care';
+import { goalProgressText } from '../../text/weight-goal';
 import { Chart } from '../../ui/chart/chart';
-import type { Plot } from '../../ui/chart/plot';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Heading } from '../../ui/text';
+import { weightPlot } from './weight-plot';
 
-export function WeightCard({ weighings }: { weighings: Weighing[] }) {
+export function WeightCard({ pet, weighings }: { pet: Pet; weighings: Weighing[] }) {
   const formats = useFormats();
-  const trend = weightTrend(weighings);
-  if (trend === null) return null;
+  const progress = goalProgress(pet, weighings, useToday(), formats.timeZone);
+  const plot = weightPlot(weighings, progress, formats);
+  if (plot === null) return null;
 
   const unit = formats.units.bodyWeight;
-  const fastLoss = fastLossText(trend, formats);
-  const xRange: Plot['xRange'] = [trend.first.at, trend.latest.at];
-  const plot: Plot = {
-    xRange,
-    xTicks: weighings
-      .filter((_, index) => index === 0 || index === weighings.length - 1)
-      .map((end) => ({
-        x: end.at,
-        label: formats.shortDate(loggedDay(end, formats.timeZone)),
-      })),
-    line: weighings.map(({ at, weightKg }) => ({
-      x: at,
-      y: toShown(weightKg, unit),
-    })),
-  };
+  const trend = weightTrend(weighings);
+  const fastLoss = trend && fastLossText(trend, formats);
+  const summary = [
+    trend ? weightTrendText(trend, formats) : `${formats.bodyWeight(pet.weightKg)}.`,
+    ...(progress ? [goalProgressText(progress, formats)] : []),
+  ];
   return (
     <>
       {fastLoss ? (
@@ -39,7 +32,7 @@ export function WeightCard({ weighings }: { weighings: Weighing[] }) {
         <Heading>Weight, in {unit.symbol}</Heading>
         <Chart
           plot={plot}
-          summary={weightTrendText(trend, formats)}
+          summary={summary.join(' ')}
           formatY={(weight) => formats.number(weight, unit.decimals)}
         />
       </Card>

@@ -1,43 +1,40 @@
-import { addMonths } from '@pfs/core/values/days';
-import { useState } from 'react';
-import { fixedUnit, optionalNumberField } from '../../fields/number-field';
+import { AGE_UNITS } from '@pfs/core/pets/age';
 import { useToday } from '../../hooks/use-formats';
-import { FormMoment, useFormField } from '../../ui/form/form';
-import { TextField } from '../../ui/form/text-field';
-import { Halves } from '../../ui/layout';
-import { MAX_AGE_YEARS } from './pet-form-values';
+import { capitalised } from '../../text/grammar';
+import { FormMoment, FormNumber, useFormField } from '../../ui/form/form';
+import { Column, Halves } from '../../ui/layout';
+import { Segmented } from '../../ui/segmented';
+import type { Birth } from './birth';
 
-const ageSchema = optionalNumberField({
-  range: { min: 0.1, max: MAX_AGE_YEARS },
-  unit: fixedUnit('years', 1),
-});
+const UNITS = AGE_UNITS.map((value) => ({ value, label: capitalised(`${value}s`) }));
 
-/** Many owners know only a rough age, which fills in the date. */
+/** Many owners know only a rough age, which takes the date's place. */
 export function BirthDateField() {
   const today = useToday();
-  const birthDate = useFormField<string>('birthDate');
-  const [age, setAge] = useState({ typed: '', birthDate: '' });
-  // A date picked afterwards replaces the age.
-  const typedAge = age.birthDate === birthDate.value ? age.typed : '';
-
-  function typeAge(typed: string) {
-    const years = ageSchema.safeParse(typed).data;
-    const estimated = years ? addMonths(today, -Math.round(years * 12)) : '';
-    setAge({ typed, birthDate: estimated });
-    birthDate.change(estimated);
-  }
+  const { value: birth, readOnly, change } = useFormField<Birth>('birth');
+  const age = birth.date === '' ? birth.age : '';
 
   return (
-    <Halves>
-      <FormMoment name="birthDate" label="Birth date" mode="date" max={today} />
-      <TextField
-        label="Or about"
-        unit="years old"
-        inputMode="decimal"
-        value={typedAge}
-        onChangeText={typeAge}
-        error={birthDate.error && ageSchema.safeParse(typedAge).error?.issues[0]?.message}
-      />
-    </Halves>
+    <Column gap="sm">
+      <Halves>
+        <FormMoment name="birth.date" label="Birth date" mode="date" max={today} />
+        <FormNumber
+          name="birth.age"
+          label="Or about"
+          unit={`${birth.unit}s old`}
+          value={age}
+          onChangeText={(typed) => change({ ...birth, date: '', age: typed, keptDate: null })}
+        />
+      </Halves>
+      {age !== '' && (
+        <Segmented
+          label="Age in"
+          options={UNITS}
+          value={birth.unit}
+          disabled={readOnly}
+          onChange={(unit) => change({ ...birth, unit, keptDate: null })}
+        />
+      )}
+    </Column>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormats } from '../../hooks/use-formats';
 import { PetAvatar } from '../../parts/pet-avatar';
+import { listOf } from '../../text/grammar';
 import { SPECIES_NAMES } from '../../text/pets';
 import { Icon } from '../../ui/icon';
 import { Card, Column } from '../../ui/layout';
@@ -14,9 +15,21 @@ import { Note, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
+const MOST_NAMED = 4;
+
+function sensitivitiesText(tags: string[]): string {
+  const named = tags.length > MOST_NAMED ? tags.slice(0, MOST_NAMED - 1) : tags;
+  const rest = tags.length - named.length;
+  return `No ${listOf(rest > 0 ? [...named, `${rest} more`] : named, 'or')}`;
+}
+
 export function PetCard({ pet, children }: { pet: Stored<'pet'>; children: ReactNode }) {
   const navigation = useNavigation();
-  const detail = `${SPECIES_NAMES[pet.species]} · ${useFormats().bodyWeight(pet.weightKg)}`;
+  const detail = [
+    SPECIES_NAMES[pet.species],
+    useFormats().bodyWeight(pet.weightKg),
+    ...(pet.sensitivities.length > 0 ? [sensitivitiesText(pet.sensitivities)] : []),
+  ].join(' · ');
   return (
     <Card flush role="group" aria-label={pet.name}>
       <Touchable
@@ -40,6 +53,6 @@ export function PetCard({ pet, children }: { pet: Stored<'pet'>; children: React
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.lg },
-  body: { padding: space.lg, paddingTop: 0 },
+  header: { paddingTop: space.md, paddingBottom: space.xs },
+  body: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

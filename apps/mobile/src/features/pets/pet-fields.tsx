@@ -1,14 +1,14 @@
 import type { Pet } from '@pfs/core/pets/pet';
 import { FormWeight } from '../../fields/form-weight';
-import { useFormats } from '../../hooks/use-formats';
+import { useToday } from '../../hooks/use-formats';
 import { SPECIES_NAMES } from '../../text/pets';
-import { FormChoice, FormNumber, FormText } from '../../ui/form/form';
+import { FormChoice, FormText, useFormField } from '../../ui/form/form';
 import { Column } from '../../ui/layout';
 import type { Option } from '../../ui/segmented';
 import { BirthDateField } from './birth-date-field';
 import { BodyScoreField } from './body-score-field';
 import { DietFields } from './diet-fields';
-import { canBreed, type PetFormValues } from './pet-form-values';
+import { canBreed, isPuppy, type PetFormValues } from './pet-form-values';
 import { PhotoField } from './photo-field';
 
 type OptionsFor<Field extends keyof Pet> = Option<Pet[Field]>[];
@@ -44,7 +44,8 @@ const ACTIVITY_GUIDE: Record<Pet['activity'], string> = {
 };
 
 export function PetFields({ values }: { values: PetFormValues }) {
-  const { units } = useFormats();
+  const today = useToday();
+  const { error: adultWeightError } = useFormField('adultWeight');
   return (
     <Column gap="lg">
       <PhotoField name={values.name} />
@@ -52,6 +53,13 @@ export function PetFields({ values }: { values: PetFormValues }) {
       <FormChoice name="species" label="Species" options={SPECIES} />
       <BirthDateField />
       <FormWeight name="weight" />
+      {(isPuppy(values, today) || adultWeightError !== undefined) && (
+        <FormWeight
+          name="adultWeight"
+          label="Expected adult weight"
+          hint="Optional. It fits the calories to the growing that is left."
+        />
+      )}
       <FormChoice name="sex" label="Sex" options={SEXES} />
       <FormChoice name="neutered" label="Neutered or spayed" options={NEUTERING} />
       {canBreed(values) && (

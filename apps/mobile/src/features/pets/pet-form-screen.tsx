@@ -10,6 +10,7 @@ import { Button } from '../../ui/button';
 import { Form } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
 import { Screen } from '../../ui/screen';
+import { DeletePet } from './delete-pet';
 import { PetFields } from './pet-fields';
 import { petFormSchema, valuesOf } from './pet-form-values';
 import { useSavePet } from './use-save-pet';
@@ -27,16 +28,18 @@ function PetForm({ pet }: { pet: Stored<'pet'> | null }) {
   const { isPro, gated } = useProGate();
   const [opened] = useState(pet);
   const save = useSavePet(opened);
-  const initialValues = valuesOf(opened, formats);
+  const [initialValues] = useState(() => valuesOf(opened, today, formats));
 
   const form = useForm({
     initialValues,
     schema: useMemo(() => petFormSchema(today, formats.units.bodyWeight), [today, formats]),
     async onSubmit(typed, { values }) {
-      // The field shows a rounded weight, which must not replace the stored one.
-      const weightKg =
-        opened && values.weight === initialValues.weight ? opened.weightKg : typed.weightKg;
-      if (await save({ ...typed, weightKg }, values.newPhoto)) leave(typed.sensitivities);
+      // The fields show rounded weights, which must not replace the stored ones.
+      const { weightKg } = opened && values.weight === initialValues.weight ? opened : typed;
+      const { adultWeightKg } =
+        opened && values.adultWeight === initialValues.adultWeight ? opened : typed;
+      if (await save({ ...typed, weightKg, adultWeightKg }, values.newPhoto))
+        leave(typed.sensitivities);
     },
   });
   const release = useLeaveGuard(form.dirty);
@@ -62,6 +65,7 @@ function PetForm({ pet }: { pet: Stored<'pet'> | null }) {
       <Form form={form} readOnly={!isPro}>
         <PetFields values={form.values} />
       </Form>
+      {opened && <DeletePet pet={opened} onDeleted={release} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { isGrowing } from '@pfs/core/pets/life-stage';
 import {
   MAX_PET_NAME_LENGTH,
   MAX_SENSITIVITIES,
@@ -7,21 +8,23 @@ import {
   type Pet,
 } from '@pfs/core/pets/pet';
 import { withTypedTags } from '@pfs/core/pets/typed-tags';
-import { addMonths } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Unit } from '@pfs/core/values/units';
 import { z } from 'zod';
-import { numberField } from '../../fields/number-field';
+import { numberField, optionalNumberField } from '../../fields/number-field';
 import type { Photo } from '../../ports/imaging';
 import type { Formats } from '../../text/formats';
+import { birthField, birthOf, type Birth } from './birth';
 
-export const MAX_AGE_YEARS = 35;
+type TypedFields = 'species' | 'sex' | 'neutered' | 'weightKg' | 'adultWeightKg';
 
-export interface PetFormValues extends Omit<Pet, 'species' | 'sex' | 'neutered' | 'weightKg'> {
+export interface PetFormValues extends Omit<Pet, TypedFields> {
   species: Pet['species'] | null;
   sex: Pet['sex'] | null;
   neutered: boolean | null;
+  birth: Birth;
   weight: string;
+  adultWeight: string;
   /** A sensitivity that is still in its field counts too: dropping it could clear a harmful food. */
   typedTag: string;
   newPhoto: Photo | null;
@@ -31,10 +34,13 @@ const NEW_PET = {
   name: '',
   species: null,
   birthDate: '',
+  roughBirthDate: null,
   sex: null,
   neutered: null,
   breeding: 'none',
   weightKg: null,
+  adultWeightKg: null,
+  weightGoal: null,
   activity: 'normal',
   bodyScore: 5,
   sensitivities: [],
@@ -44,11 +50,13 @@ const NEW_PET = {
   photoId: null,
 } satisfies { [Field in keyof Pet]: Pet[Field] | null };
 
-export function valuesOf(pet: Pet | null, formats: Formats): PetFormValues {
-  const { weightKg, ...fields } = pet ?? NEW_PET;
+export function valuesOf(pet: Pet | null, today: Day, formats: Formats): PetFormValues {
+  const { weightKg, adultWeightKg, ...fields } = pet ?? NEW_PET;
   return {
     ...fields,
     weight: formats.typed(weightKg, formats.units.bodyWeight),
+    adultWeight: formats.typed(adultWeightKg, formats.units.bodyWeight),
+    birth: birthOf(pet, today),
     typedTag: '',
     newPhoto: null,
   };
@@ -58,10 +66,14 @@ export function canBreed({ sex, neutered }: Pick<PetFormValues, 'sex' | 'neutere
   return sex === 'female' && neutered === false;
 }
 
+export function isPuppy({ species, birth }: PetFormValues, today: Day): boolean {
+  const born = birthField(today).safeParse(birth).data;
+  return species === 'dog' && born !== undefined && isGrowing(born, today);
+}
+
 export function petFormSchema(today: Day, weightUnit: Unit): z.ZodType<Pet> {
-  const earliestBirth = addMonths(today, -12 * MAX_AGE_YEARS);
   return petSchema
-    .omit({ weightKg: true })
+    .omit({ birthDate: true, weightKg: true })
     .extend({
       name: z
         .string()
@@ -69,25 +81,22 @@ export function petFormSchema(today: Day, weightUnit: Unit): z.ZodType<Pet> {
         .min(1, 'Enter a name')
         .max(MAX_PET_NAME_LENGTH, `Use at most ${MAX_PET_NAME_LENGTH} characters`),
       species: z.enum(petSchema.shape.species.options, 'Choose dog or cat'),
-      birthDate: z.iso
-        .date('Enter a birth date, or an age')
-        .refine((day) => day <= today, 'The birth date can’t be in the future')
-        .refine(
-          (day) => day >= earliestBirth,
-          `That is over ${MAX_AGE_YEARS} years ago. Check the year`,
-        ),
+      birth: birthField(today),
       sex: z.enum(petSchema.shape.sex.options, 'Choose female or male'),
       neutered: z.boolean('Choose one: it changes the calorie estimate'),
       weight: numberField({ range: WEIGHT_KG, unit: weightUnit, missing: 'Enter a weight' }),
+      adultWeight: optionalNumberField({ range: WEIGHT_KG, unit: weightUnit }),
       sensitivities: petSchema.shape.sensitivities.max(
         MAX_SENSITIVITIES,
         `Keep at most ${MAX_SENSITIVITIES} sensitivities`,
       ),
       typedTag: typedTagSchema,
     })
-    .transform(({ weight, typedTag, ...pet }) => ({
+    .transform(({ birth, weight, adultWeight, typedTag, ...pet }) => ({
       ...pet,
+      ...birth,
       weightKg: weight,
+      adultWeightKg: adultWeight,
       breeding: canBreed(pet) ? pet.breeding : 'none',
       sensitivities: withTypedTags(pet.sensitivities, typedTag),
     }));

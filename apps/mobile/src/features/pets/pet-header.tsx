@@ -1,14 +1,10 @@
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash';
 import { useFormats, useToday } from '../../hooks/use-formats';
-import { useProGate } from '../../hooks/use-pro-gate';
-import { useWrite } from '../../hooks/use-write';
 import { PetAvatar } from '../../parts/pet-avatar';
 import { listOf } from '../../text/grammar';
 import { ageText, SPECIES_NAMES } from '../../text/pets';
-import { Button, IconButton } from '../../ui/button';
-import { useDialog } from '../../ui/dialog';
+import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Note, Text } from '../../ui/text';
 import { useLargeText } from '../../ui/theme';
@@ -18,11 +14,7 @@ export function PetSummary({ pet }: { pet: Stored<'pet'> }) {
   const today = useToday();
   // This header doesn't scroll, so large text needs its room.
   const largeText = useLargeText();
-  const facts = [
-    SPECIES_NAMES[pet.species],
-    ageText(pet.birthDate, today),
-    formats.bodyWeight(pet.weightKg),
-  ];
+  const facts = [SPECIES_NAMES[pet.species], ageText(pet, today), formats.bodyWeight(pet.weightKg)];
   return (
     <Row>
       {!largeText && <PetAvatar pet={pet} />}
@@ -38,31 +30,15 @@ export function PetSummary({ pet }: { pet: Stored<'pet'> }) {
   );
 }
 
+/** Opens without Pro too: reading a profile and deleting a pet are free. */
 export function PetActions({ pet }: { pet: Stored<'pet'> }) {
   const navigation = useNavigation();
-  const dialog = useDialog();
-  const { gated } = useProGate();
-  const { removeWithUndo } = useWrite();
-
-  async function remove() {
-    const sure = await dialog.confirm({
-      title: `Delete ${pet.name}?`,
-      message: `This also deletes ${pet.name}’s meals, care log and plan, for everyone in your household.`,
-      confirmLabel: 'Delete',
-      danger: true,
-    });
-    if (sure && (await removeWithUndo('pet', pet.id, `Deleted ${pet.name}`))) navigation.goBack();
-  }
-
   return (
-    <>
-      <Button
-        label="Edit"
-        spokenLabel={`Edit ${pet.name}`}
-        variant="plain"
-        {...gated(() => navigation.navigate('PetForm', { petId: pet.id }))}
-      />
-      <IconButton label={`Delete ${pet.name}`} icon={Trash} color="textMuted" onPress={remove} />
-    </>
+    <Button
+      label="Edit"
+      spokenLabel={`Edit ${pet.name}`}
+      variant="plain"
+      onPress={() => navigation.navigate('PetForm', { petId: pet.id })}
+    />
   );
 }

@@ -1,10 +1,12 @@
-import { isUnusualWeight, type Pet } from '@pfs/core/pets/pet';
+import { isUnusualAdultWeight, isUnusualWeight, type Pet } from '@pfs/core/pets/pet';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { momentAt } from '@pfs/core/values/moment';
+import { useState } from 'react';
 import type { Change } from '../../data/household-data';
 import { useData } from '../../hooks/use-data';
 import { useFormats } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
+import { useWeightCheck } from '../../hooks/use-weight-check';
 import { useWrite } from '../../hooks/use-write';
 import type { Photo } from '../../ports/imaging';
 import { DOUBT_PROMPT } from '../../text/prompts';
@@ -17,17 +19,27 @@ export function useSavePet(opened: Stored<'pet'> | null) {
   const { write, wasSaved } = useWrite();
   const dialog = useDialog();
   const formats = useFormats();
+  const { checkWeighing, confirmHeavy } = useWeightCheck();
+  const [id] = useState(() => opened?.id ?? newId());
 
-  const isWeightMeant = async ({ species, weightKg }: Pet) =>
-    !isUnusualWeight(species, weightKg) ||
+  async function checkWeight({ weightKg, ...typed }: Pet): Promise<Change[] | null> {
+    const pet = { ...typed, id, weightKg: opened?.weightKg ?? weightKg };
+    if (pet.species !== opened?.species && isUnusualWeight(pet.species, weightKg))
+      return (await confirmHeavy(pet, weightKg)) ? [] : null;
+    return weightKg === pet.weightKg ? [] : checkWeighing(pet, { at: clock.now(), weightKg });
+  }
+
+  const isAdultWeightMeant = async ({ name, weightKg, adultWeightKg }: Pet) =>
+    adultWeightKg === null ||
+    adultWeightKg === opened?.adultWeightKg ||
+    !isUnusualAdultWeight(adultWeightKg, weightKg) ||
     dialog.confirm({
       ...DOUBT_PROMPT,
-      title: `Is ${formats.bodyWeight(weightKg)} right?`,
-      message: `That is very heavy for a ${species}, and portions are worked out from it.`,
+      title: `Will ${name} grow to ${formats.bodyWeight(adultWeightKg)}?`,
+      message: `${name} weighs ${formats.bodyWeight(weightKg)} now, and portions are worked out from both.`,
     });
 
   function changesFor(pet: Pet): Change[] {
-    const id = opened?.id ?? newId();
     const profile: Change = opened
       ? {
           action: 'update',
@@ -44,10 +56,11 @@ export function useSavePet(opened: Stored<'pet'> | null) {
   }
 
   return async function save(pet: Pet, newPhoto: Photo | null): Promise<boolean> {
-    if (pet.weightKg !== opened?.weightKg && !(await isWeightMeant(pet))) return false;
-    if (!newPhoto) return write(changesFor(pet));
+    const mends = await checkWeight(pet);
+    if (mends === null || !(await isAdultWeightMeant(pet))) return false;
+    if (!newPhoto) return write([...changesFor(pet), ...mends]);
     return photos.keep(newPhoto).then(
-      (photoId) => write(changesFor({ ...pet, photoId })),
+      (photoId) => write([...changesFor({ ...pet, photoId }), ...mends]),
       () => wasSaved('storage-failed'),
     );
   };

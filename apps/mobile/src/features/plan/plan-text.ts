@@ -19,12 +19,15 @@ export function amountLabel(
   return `${unitSystem === 'us' ? 'Ounces' : 'Grams'} per ${per}`;
 }
 
-const STAGE_NAMES: Record<EnergyStage, (species: string) => string> = {
+const STAGE_NAMES: Record<EnergyStage, (pet: Pet) => string> = {
   'young-puppy': () => 'A puppy under 4 months',
   puppy: () => 'A puppy of 4 to 12 months',
+  'part-grown': ({ weightKg, adultWeightKg }) =>
+    `A puppy at ${Math.round((weightKg / (adultWeightKg ?? weightKg)) * 100)}% of its adult weight`,
   kitten: () => 'A kitten under 12 months',
-  neutered: (species) => `A neutered adult ${species}`,
-  intact: (species) => `An intact adult ${species}`,
+  neutered: ({ species }) => `A neutered adult ${species}`,
+  intact: ({ species }) => `An intact adult ${species}`,
+  slimming: ({ species }) => `A ${species} that is losing weight`,
 };
 
 interface Step {
@@ -38,10 +41,10 @@ function calorieSteps(estimate: CalorieEstimate, pet: Pet, { number }: Formats):
   const factors = [stageFactor + activityAdjustment];
   const steps = [
     {
-      what: 'At rest',
-      sum: `70 × ${number(pet.weightKg, 2)} kg to the power ¾ = ${number(restingKcal, 1)} kcal`,
+      what: estimate.basisKg === pet.weightKg ? 'At rest' : 'At rest, at the goal weight',
+      sum: `70 × ${number(estimate.basisKg, 2)} kg to the power ¾ = ${number(restingKcal, 1)} kcal`,
     },
-    { what: STAGE_NAMES[stage](pet.species), sum: `Factor ${number(stageFactor, 1)}` },
+    { what: STAGE_NAMES[stage](pet), sum: `Factor ${number(stageFactor, 3)}` },
   ];
   if (activityAdjustment !== 0) {
     const sign = activityAdjustment > 0 ? '+' : '−';
@@ -57,7 +60,7 @@ function calorieSteps(estimate: CalorieEstimate, pet: Pet, { number }: Formats):
       sum: `× ${number(bodyScoreFactor, 1)}`,
     });
   }
-  const product = [restingKcal, ...factors].map((value) => number(value, 1)).join(' × ');
+  const product = [number(restingKcal, 1), ...factors.map((value) => number(value, 3))].join(' × ');
   return [...steps, { what: 'Estimate for a day', sum: `${product} = ${kcalText(kcalPerDay)}` }];
 }
 

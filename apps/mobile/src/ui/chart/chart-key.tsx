@@ -2,11 +2,12 @@ import Circle from 'lucide-react-native/icons/circle';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Square from 'lucide-react-native/icons/square';
 import Triangle from 'lucide-react-native/icons/triangle';
+import { View } from 'react-native';
 import { Icon } from '../icon';
 import { Row } from '../layout';
 import { Text } from '../text';
 import { useColors } from '../theme';
-import type { ChartMarkers, Plot } from './plot';
+import { BAND_OPACITY, type ChartMarkers, type Plot } from './plot';
 
 const SHAPES = { circle: Circle, triangle: Triangle, square: Square };
 export const MARKER_SIZE = 12;
@@ -17,8 +18,12 @@ export function Marker({ shape, tone }: Pick<ChartMarkers, 'shape' | 'tone'>) {
   return <Shape size={MARKER_SIZE} color={color} fill={color} />;
 }
 
-export function ChartKey({ target, markers }: { target: Plot['target']; markers: ChartMarkers[] }) {
-  if (!target && markers.length === 0) return null;
+export function ChartKey({
+  target,
+  band,
+  markers = [],
+}: Pick<Plot, 'target' | 'band' | 'markers'>) {
+  if (!target && !band && markers.length === 0) return null;
   return (
     <Row wrap>
       {target && (
@@ -26,6 +31,16 @@ export function ChartKey({ target, markers }: { target: Plot['target']; markers:
           <Icon glyph={Ellipsis} size={18} />
           <Text variant="caption" color="textMuted">
             {target.label}
+          </Text>
+        </Row>
+      )}
+      {band && (
+        <Row gap="xs">
+          <View style={{ opacity: BAND_OPACITY }}>
+            <Marker shape="square" tone="accent" />
+          </View>
+          <Text variant="caption" color="textMuted">
+            {band.label}
           </Text>
         </Row>
       )}

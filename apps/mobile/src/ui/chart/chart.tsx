@@ -58,7 +58,7 @@ export function Chart({ plot, summary, formatY = String }: ChartProps) {
             <XLabels {...plot} />
           </View>
         </Row>
-        <ChartKey target={plot.target} markers={markers} />
+        <ChartKey target={plot.target} band={plot.band} markers={markers} />
       </Column>
       <Note>{summary}</Note>
     </Column>

@@ -1,7 +1,7 @@
 import { DashPathEffect } from '@shopify/react-native-skia';
-import { Bar, CartesianChart, Line, Scatter, type PointsArray } from 'victory-native';
+import { AreaRange, Bar, CartesianChart, Line, Scatter, type PointsArray } from 'victory-native';
 import { useColors } from '../theme';
-import type { ChartPoint, PlotCanvasProps } from './plot';
+import { BAND_OPACITY, type ChartPoint, type PlotCanvasProps } from './plot';
 import { fractionOf } from './scale';
 
 type Scale = (fraction: number) => number;
@@ -18,7 +18,7 @@ const NO_AXIS = [{ lineWidth: 0, labelOffset: 0 }];
 
 export function PlotCanvas({ plot, ySpan, inset }: PlotCanvasProps) {
   const colors = useColors();
-  const { xRange, bars = [], line = [], target } = plot;
+  const { xRange, bars = [], line = [], target, band } = plot;
   const targetLine = target ? xRange.map((x) => ({ x, y: target.y })) : [];
 
   function place(
@@ -44,6 +44,14 @@ export function PlotCanvas({ plot, ySpan, inset }: PlotCanvasProps) {
         const slotWidth = (chartBounds.right - chartBounds.left) / (xRange[1] - xRange[0]);
         return (
           <>
+            {band && (
+              <AreaRange
+                upperPoints={place(band.upper, scales)}
+                lowerPoints={place(band.lower, scales)}
+                color={colors.accent}
+                opacity={BAND_OPACITY}
+              />
+            )}
             <Bar
               points={place(bars, scales)}
               chartBounds={chartBounds}

@@ -3,6 +3,8 @@ export interface ChartPoint {
   y: number;
 }
 
+export const BAND_OPACITY = 0.28;
+
 type ChartTone = 'accent' | 'warning' | 'danger' | 'textMuted';
 
 /** Events drawn along the top of the plot, and named in the legend. */
@@ -23,6 +25,8 @@ export interface Plot {
   bars?: ChartPoint[];
   line?: ChartPoint[];
   target?: { y: number; label: string };
+  /** A shaded range, behind the line. */
+  band?: { label: string; upper: ChartPoint[]; lower: ChartPoint[] };
   markers?: ChartMarkers[];
 }
 

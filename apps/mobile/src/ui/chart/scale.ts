@@ -20,7 +20,8 @@ function roundSpan(values: number[]): Span {
   return [start, ends.find((end) => end >= most && end - start >= spread) ?? most];
 }
 
-export function ySpanOf({ yRange, bars, line = [], target }: Plot): Span {
-  const values = [...(bars ?? []), ...line, ...(target ? [target] : [])].map(({ y }) => y);
+export function ySpanOf({ yRange, bars, line = [], target, band }: Plot): Span {
+  const drawn = [bars, line, target, band?.upper, band?.lower];
+  const values = drawn.flatMap<{ y: number }>((part) => part ?? []).map(({ y }) => y);
   return yRange ?? roundSpan(bars || values.length === 0 ? [0, ...values] : values);
 }

@@ -8,6 +8,8 @@ import { estimateCalories } from './calories';
 const kcalFor = (pet: Partial<Pet>) =>
   estimateCalories(samplePet(pet), '2027-01-07')?.kcalPerDay ?? null;
 const dog = { species: 'dog', weightKg: 20 } as const;
+const goal = (weightKg: number) => ({ weightGoal: { weightKg, startDay: '2027-01-01' } });
+const puppy = { species: 'dog', weightKg: 5, adultWeightKg: 25 } as const;
 
 test.each<[string, Partial<Pet>, number | null]>([
   ['a neutered dog', dog, 1059],
@@ -31,6 +33,29 @@ test.each<[string, Partial<Pet>, number | null]>([
   ],
   ['a puppy the day before it is 1', { ...dog, birthDate: '2026-01-08' }, 1324],
   ['a dog on its first birthday', { ...dog, birthDate: '2026-01-07' }, 1059],
+  ['a puppy of 8 weeks that will weigh 25 kg', { ...puppy, birthDate: '2026-11-12' }, 759],
+  ['the same puppy a day younger', { ...puppy, birthDate: '2026-11-13' }, 702],
+  [
+    'a puppy at 24 of 30 kg',
+    { ...puppy, weightKg: 24, adultWeightKg: 30, birthDate: '2026-04-01' },
+    1584,
+  ],
+  [
+    'a puppy past its expected weight',
+    { ...dog, adultWeightKg: 10, birthDate: '2026-04-01' },
+    1126,
+  ],
+  ['an adult that once had an expected weight', { ...dog, adultWeightKg: 25 }, 1059],
+  ['a dog slimming to 20 kg', { ...dog, weightKg: 25, bodyScore: 8, ...goal(20) }, 662],
+  ['a cat slimming to 5 kg', { weightKg: 6.5, ...goal(5) }, 187],
+  [
+    'a dog at its goal, still scored 8',
+    { ...dog, weightKg: 20.2, bodyScore: 8, ...goal(20) },
+    1059,
+  ],
+  ['a thin dog with a goal of 20 kg', { ...dog, weightKg: 17, ...goal(20) }, 1059],
+  ['a puppy with a goal', { ...dog, birthDate: '2026-01-08', ...goal(15) }, 1324],
+  ['a pregnant cat with a goal', { neutered: false, breeding: 'pregnant', ...goal(3) }, null],
   ['a kitten', { weightKg: 1, birthDate: '2026-10-01' }, 175],
   ['a pregnant cat', { neutered: false, breeding: 'pregnant' }, null],
   ['a nursing dog', { ...dog, neutered: false, breeding: 'nursing' }, null],

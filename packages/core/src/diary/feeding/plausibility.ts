@@ -1,7 +1,7 @@
 import { estimateKcalPerKg } from '../../food/food-energy';
 import type { Product } from '../../food/product';
 import { isBreeding } from '../../pets/life-stage';
-import { isUnusualWeight, type Pet } from '../../pets/pet';
+import type { Pet } from '../../pets/pet';
 import type { Range } from '../../values/typed-number';
 import { gramsOf, type Helping, type Size } from './amount';
 import { restingKcalOf } from './calories';
@@ -10,7 +10,6 @@ import { knownKcal } from './intake';
 // Values outside these ranges are allowed, but are more often slips, so the forms ask first.
 const USUAL_KCAL_PER_KG = { min: 600, max: 6000 };
 const USUAL_RATIO_TO_ANALYSIS = { min: 0.6, max: 1.6 };
-const USUAL_RATIO_TO_LAST_WEIGHT = { min: 0.6, max: 1.6 };
 const USUAL_TIMES_RESTING = { min: 0.5, max: 4 };
 const BREEDING_TIMES_RESTING = { min: 1, max: 8 };
 const LARGEST_USUAL_MEAL = { timesResting: 3, gramsPerKg: 100, packs: 10 };
@@ -66,11 +65,4 @@ export function sizeDoubt({ unit, grams, kcal }: Size): 'heavy' | 'rich' | null 
   return kcal !== null && (kcal / (grams ?? heaviest)) * 1000 > USUAL_KCAL_PER_KG.max
     ? 'rich'
     : null;
-}
-
-/** A pet already known to be very heavy isn't queried at every weighing. */
-export function isUnusualWeighing(weightKg: number, pet: Pet): boolean {
-  const isNewlyHeavy =
-    isUnusualWeight(pet.species, weightKg) && !isUnusualWeight(pet.species, pet.weightKg);
-  return isNewlyHeavy || isOutside(weightKg / pet.weightKg, USUAL_RATIO_TO_LAST_WEIGHT);
 }

@@ -2,6 +2,7 @@ import { weightTrend } from '@pfs/core/diary/care/weight-trend';
 import { averageKcal } from '@pfs/core/diary/feeding/intake';
 import type { Portion } from '@pfs/core/diary/feeding/portions';
 import { FLARE_WINDOW_DAYS, type NewFood } from '@pfs/core/diary/history/new-foods';
+import { hasRoughAge } from '@pfs/core/pets/pet';
 import { foodsLogged } from '@pfs/core/reports/foods-logged';
 import { runsOf } from '@pfs/core/reports/runs';
 import type { VetReport } from '@pfs/core/reports/vet-report';
@@ -27,7 +28,7 @@ export function profileText({ pet, today }: VetReport, formats: Formats): Paragr
     SPECIES_NAMES[pet.species],
     `${pet.sex}, ${pet.neutered ? 'neutered' : 'intact'}`,
     ...(pet.breeding === 'none' ? [] : [pet.breeding]),
-    `${ageText(pet.birthDate, today)} (born ${formats.date(pet.birthDate)})`,
+    ageText(pet, today) + (hasRoughAge(pet) ? '' : ` (born ${formats.date(pet.birthDate)})`),
   ];
   const body = [
     formats.bodyWeight(pet.weightKg),
