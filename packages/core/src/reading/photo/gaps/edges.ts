@@ -50,11 +50,13 @@ export function gapsAtEdges(rows: Run[], depthOf: Depth): Gap[] {
     rows.filter((row) => depthOf(row, row.right + within * row.height) < 0);
   const cutLeft = cutAmong(atLeft(EDGE_WITHIN.touching), atLeft(EDGE_WITHIN.near));
   const cutRight = cutAmong(unlessFramed(atRight(EDGE_WITHIN.touching)), atRight(EDGE_WITHIN.near));
-  // A sliced row seems lower than it is.
+  // A sliced row seems lower than it is, and so further from the edge.
   const usualHeight = median(rows.map(({ height }) => height));
   const slicedIn = (row: Run) =>
     row.words.filter(
-      ({ left, right }) => depthOf(row, (left + right) / 2) < EDGE_WITHIN.across * usualHeight,
+      ({ left, right }) =>
+        depthOf(row, (left + right) / 2) <
+        EDGE_WITHIN.across * row.height + Math.max(0, usualHeight - row.height),
     );
   return [
     ...cutLeft.map((row) => gapAtStart('edge', row, row.height)),
