@@ -98,6 +98,16 @@ export function foodAsEaten(copy: Food, facts: FoodFacts): Food {
   const current = currentFood(copy, facts);
   if (current.recipe === copy.recipe) return current;
   const ownRecipe = facts.versions.filter(({ food }) => food.recipe === copy.recipe);
+  const kept = mergeVersions(ownRecipe);
   // With none kept, nobody has said whether the recipe changed or the copy was misread.
-  return mergeVersions(ownRecipe) ?? alsoChecking(copy, [current]);
+  if (!kept) return alsoChecking(copy, [current]);
+
+  // An edit made while another member changed the recipe may have been meant for either.
+  const madeApart = facts.versions.filter(
+    (version) => !ownRecipe.some((own) => knowsAllOf(own, version) || knowsAllOf(version, own)),
+  );
+  return alsoChecking(
+    kept,
+    madeApart.map(({ food }) => food),
+  );
 }

@@ -364,8 +364,23 @@ const scripts = fc.array(
   { maxLength: 40, size: 'max' },
 );
 
+/** One member adds an ingredient while the other changes the recipe and deletes the scan. */
+const RARE_SCRIPT = [
+  ['removeIngredient', 0],
+  ['sync', 0],
+  ['delete', 0],
+  ['addIngredient', 1],
+  ['sync', 1],
+  ['log', 1],
+].map(([step, phone]) => ({ step, phone, code: 0, food: 'chicken', choice: 0 }));
+
 test(
   'a food that some source named, and nobody removed, is clear on no screen of either phone',
   { timeout: 60_000 + RUNS * 10_000 },
-  () => fc.assert(fc.asyncProperty(scripts, nothingIsLost), { numRuns: RUNS, unbiased: true }),
+  () =>
+    fc.assert(fc.asyncProperty(scripts, nothingIsLost), {
+      numRuns: RUNS,
+      unbiased: true,
+      examples: [[RARE_SCRIPT]],
+    }),
 );
