@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type PetSegment = 'journal' | 'care' | 'plan' | 'scans';
-export type LogKind = 'meal' | 'walk' | 'weight' | 'vaccination';
+export type LogKind = 'meal' | 'symptom' | 'walk' | 'weight' | 'vaccination';
 
 export type TabRoutes = {
   Pets: undefined;

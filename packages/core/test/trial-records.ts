@@ -1,7 +1,9 @@
 import type { Reaction } from '../src/diary/feeding/meal';
+import type { Symptom } from '../src/diary/symptoms/symptom';
 import type { Challenge, Trial } from '../src/diary/trial/records';
 import { namedFood, type Food } from '../src/food/food';
 import { foodWith } from './sample-foods';
+import { sampleSymptom } from './sample-records';
 
 let count = 0;
 
@@ -27,6 +29,7 @@ export function trialWith(fields: Partial<Trial> = {}) {
   return stored({
     createdAt: 0,
     startDay: '2027-03-01',
+    startedAt: null,
     lengthDays: 56,
     foods: [VENISON],
     endedAt: null,
@@ -35,11 +38,18 @@ export function trialWith(fields: Partial<Trial> = {}) {
 }
 
 export function challengeWith(startDay: string, name: string, fields: Partial<Challenge> = {}) {
-  return stored({ startDay, food: namedFood(name), stoppedAt: null, kept: false, ...fields });
+  return stored({
+    startDay,
+    startedAt: null,
+    food: namedFood(name),
+    stoppedAt: null,
+    kept: false,
+    ...fields,
+  });
 }
 
 export function scoreOn(day: string, score: number, updatedAt = 0) {
-  return stored({ day, score }, updatedAt);
+  return stored({ day, at: null, score }, updatedAt);
 }
 
 export function mealAt(time: string | number, foods: Food[], reaction: Reaction | null = null) {
@@ -56,4 +66,8 @@ export function mealAt(time: string | number, foods: Food[], reaction: Reaction 
     reaction,
     note: null,
   });
+}
+
+export function symptomAt(time: string | number, fields: Partial<Symptom> = {}) {
+  return stored(sampleSymptom('pet', { at: new Date(time).getTime(), ...fields }));
 }

@@ -61,8 +61,9 @@ function watchText(
 }
 
 export function challengeText(result: ChallengeResult, formats: Formats): string {
-  const { scoreBefore, highestScore, reactionCount } = result;
+  const { scoreBefore, scores, reactions } = result;
+  const highest = Math.max(...scores.map(({ score }) => score));
   const before = scoreBefore === null ? '' : `${scoreBefore} before, `;
-  const itch = highestScore === null ? 'No itch scores' : `Itch ${before}${highestScore} at most`;
-  return `${watchText(result, formats)}. ${itch}. ${countOf(reactionCount, 'reaction')}.`;
+  const itch = scores.length === 0 ? 'No itch scores' : `Itch ${before}${highest} at most`;
+  return `${watchText(result, formats)}. ${itch}. ${countOf(reactions.length, 'reaction')}.`;
 }

@@ -1,4 +1,4 @@
-import { endOfTrial } from '@pfs/core/diary/trial/diet';
+import { spanOfTrial } from '@pfs/core/diary/trial/spans';
 import { currentFood, foodAsEaten } from '@pfs/core/food/current-food';
 import { partlyRead, type Food } from '@pfs/core/food/food';
 import {
@@ -30,9 +30,8 @@ const DERIVATIONS: { [T in RecordType]?: Derivation<T> } = {
   },
   trial: {
     from: 'trial',
-    derive: async (rows, trial) => ({
-      endedAt: endOfTrial(trial, await listRecords(rows, 'trial', { petId: trial.petId })),
-    }),
+    derive: async (rows, trial) =>
+      spanOfTrial(trial, await listRecords(rows, 'trial', { petId: trial.petId })),
   },
 };
 

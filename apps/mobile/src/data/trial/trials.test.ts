@@ -59,10 +59,10 @@ test.each(['Pacific/Auckland', 'Pacific/Honolulu'])(
     const { records, petId } = await petWithTwoTrials();
     const scoreOn = async (day) =>
       (await loadTrialToday(records, petId, day, timeZone)).score?.score;
+    const [trial] = await records.list('trial');
     for (const score of [6, 0]) {
-      await records.write(
-        await scoreChanges(records, { petId, day: '2027-06-02', score }, randomUUID),
-      );
+      const given = { id: randomUUID(), now: Date.parse('2027-06-10'), timeZone };
+      await records.write(await scoreChanges(records, { trial, day: '2027-06-02', score }, given));
     }
     expect(await Promise.all(['2027-06-01', '2027-06-02', '2027-06-03'].map(scoreOn))).toEqual([
       8,

@@ -4,22 +4,17 @@ import {
   foodsInDiet,
   foodsOutsideDiet,
   stageOf,
-  trialCovers,
   type TrialStage,
 } from '@pfs/core/diary/trial/diet';
-import {
-  latestScoreByDay,
-  trialTimeline,
-  type StoredDiet,
-  type TrialTimeline,
-} from '@pfs/core/diary/trial/timeline';
+import { isScoreOf, trialCovers } from '@pfs/core/diary/trial/spans';
+import { trialTimeline, type StoredDiet, type TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import type { Food } from '@pfs/core/food/food';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { dayOf, startOfDay } from '@pfs/core/values/days';
-import { momentAt, widestSpanOf, type Moment } from '@pfs/core/values/moment';
+import { widestSpanOf, type Moment } from '@pfs/core/values/moment';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Change, Records } from '../household-data';
-import { loadScores } from './scores';
+import { loadScores, loadScoresByDay } from './scores';
 
 async function loadDiet(
   records: Records,
@@ -63,7 +58,7 @@ export async function loadTrialToday(
   const trial = await loadOpenTrial(records, petId);
   if (!trial) return null;
   const stage = stageOf(await loadDiet(records, trial, timeZone), today);
-  const scores = latestScoreByDay(await loadScores(records, petId, today, today));
+  const scores = await loadScoresByDay(records, trial, [today, today], timeZone);
   return { trial, stage, score: scores.get(today) ?? null };
 }
 
@@ -74,16 +69,14 @@ export async function loadTrialTimeline(
   timeZone: string,
 ): Promise<TrialTimeline> {
   const { petId, startDay, endedAt } = trial;
-  const [diet, scores, meals] = await Promise.all([
+  const span = { petId, from: widestSpanOf(startDay, startDay).from, to: endedAt ?? undefined };
+  const [diet, scores, meals, symptoms] = await Promise.all([
     loadDiet(records, trial, timeZone),
     loadScores(records, petId, startDay, endedAt === null ? today : dayOf(endedAt, timeZone)),
-    records.list('meal', {
-      petId,
-      from: widestSpanOf(startDay, startDay).from,
-      to: endedAt ?? undefined,
-    }),
+    records.list('meal', span),
+    records.list('symptom', span),
   ]);
-  return trialTimeline({ ...diet, scores, meals }, today, timeZone);
+  return trialTimeline({ ...diet, scores, meals, symptoms }, today, timeZone);
 }
 
 /** The whole of each trial that touches the given days, oldest first. */
@@ -130,7 +123,7 @@ export async function loadSlipFoods(
   return diet ? foodsOutsideDiet(diet, meal, timeZone) : [];
 }
 
-/** Meals stay, and so does whatever falls on a day that another of the pet's trials covers. */
+/** Meals and symptoms stay, and so does whatever belongs to another of the pet's trials. */
 export async function trialDeletionChanges(
   records: Records,
   trial: Stored<'trial'>,
@@ -138,14 +131,11 @@ export async function trialDeletionChanges(
 ): Promise<Change[]> {
   const query = { petId: trial.petId };
   const others = (await records.list('trial', query)).filter(({ id }) => id !== trial.id);
-  const isLeftOver = (day: Day) =>
-    !others.some((other) =>
-      trialCovers(other, momentAt(startOfDay(day, timeZone), timeZone), timeZone),
-    );
-
-  const scores = (await records.list('itchScore', query)).filter(({ day }) => isLeftOver(day));
-  const challenges = (await records.list('challenge', query)).filter(({ startDay }) =>
-    isLeftOver(startDay),
+  const scores = (await records.list('itchScore', query)).filter(
+    (score) => !others.some((other) => isScoreOf(other, score, timeZone)),
+  );
+  const challenges = (await records.list('challenge', query)).filter((challenge) =>
+    others.every((other) => dietOf(other, [challenge], timeZone).challenges.length === 0),
   );
   return [
     { action: 'delete', type: 'trial', id: trial.id },

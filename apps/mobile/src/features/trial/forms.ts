@@ -1,10 +1,9 @@
 import { MAX_TRIAL_FOODS, TRIAL_DAYS, trialSchema } from '@pfs/core/diary/trial/records';
 import type { Food } from '@pfs/core/food/food';
 import { foodNamed, isAmong } from '@pfs/core/food/same-food';
-import type { Day } from '@pfs/core/values/schemas';
 import { z } from 'zod';
 import { fixedUnit, numberField } from '../../fields/number-field';
-import type { Formats } from '../../text/formats';
+import { parseStart, typedStartSchema, type StartRules } from './start-field';
 
 const foodFields = { foods: z.array(trialSchema.shape.foods.element), typedFood: z.string() };
 
@@ -19,21 +18,11 @@ function refuseFoods(context: z.RefinementCtx, message: string): never {
   return z.NEVER;
 }
 
-function dayField([first, last]: [Day, Day], formats: Formats) {
-  return z.iso
-    .date('Choose a day')
-    .refine(
-      (day) => day >= first && day <= last,
-      `Choose a day from ${formats.date(first)} to ${formats.date(last)}`,
-    );
-}
-
 /** A name that was typed but not yet added counts as chosen. */
-export function trialFormSchema(startDays: [Day, Day], formats: Formats, saved: readonly Food[]) {
-  return z
-    .object({
+export function trialFormSchema(rules: StartRules, saved: readonly Food[]) {
+  return typedStartSchema
+    .extend({
       ...foodFields,
-      startDay: dayField(startDays, formats),
       lengthDays: numberField({
         range: TRIAL_DAYS,
         unit: fixedUnit('days'),
@@ -47,21 +36,17 @@ export function trialFormSchema(startDays: [Day, Day], formats: Formats, saved: 
       if (foods.length > MAX_TRIAL_FOODS) {
         return refuseFoods(context, `A trial can allow at most ${MAX_TRIAL_FOODS} foods`);
       }
-      return { ...trial, foods };
+      return { ...parseStart(trial, rules, context), lengthDays: trial.lengthDays, foods };
     });
 }
 
-export function challengeFormSchema(
-  startDays: [Day, Day],
-  formats: Formats,
-  saved: readonly Food[],
-) {
-  return z
-    .object({ ...foodFields, startDay: dayField(startDays, formats) })
-    .transform(({ foods, typedFood, startDay }, context) => {
+export function challengeFormSchema(rules: StartRules, saved: readonly Food[]) {
+  return typedStartSchema
+    .extend(foodFields)
+    .transform(({ foods, typedFood, ...start }, context) => {
       const [food, another] = withTypedFood(foods, typedFood, saved);
       if (!food) return refuseFoods(context, 'Name the food');
       if (another) return refuseFoods(context, 'One food at a time: clear this name, or the tick');
-      return { food, startDay };
+      return { ...parseStart(start, rules, context), food };
     });
 }

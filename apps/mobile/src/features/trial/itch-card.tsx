@@ -23,11 +23,7 @@ export function ItchCard({ pet, timeline }: { pet: Stored<'pet'>; timeline: Tria
         onPress={() => setScoring(true)}
       />
       {scoring && (
-        <ItchSheet
-          pet={pet}
-          days={[trial.startDay, reachedDay]}
-          onClose={() => setScoring(false)}
-        />
+        <ItchSheet pet={pet} trial={trial} lastDay={reachedDay} onClose={() => setScoring(false)} />
       )}
     </Card>
   );

@@ -1,11 +1,11 @@
 import { MAX_ITCH_SCORE } from '@pfs/core/diary/trial/records';
-import { latestScoreByDay } from '@pfs/core/diary/trial/timeline';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { loadScores, scoreChanges } from '../../data/trial/scores';
+import { loadScoresByDay, scoreChanges } from '../../data/trial/scores';
 import { useData } from '../../hooks/use-data';
+import { useFormats } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { usePlatform } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -23,27 +23,30 @@ const SCORES = Array.from({ length: MAX_ITCH_SCORE + 1 }, (_, score) => score);
 
 interface ItchSheetProps {
   pet: Stored<'pet'>;
-  /** The days that can be scored. It opens on the last. */
-  days: [Day, Day];
+  trial: Stored<'trial'>;
+  /** The last day that can be scored, which it opens on. */
+  lastDay: Day;
   onClose: () => void;
 }
 
 /** A tap on a number saves it. */
-export function ItchSheet({ pet, days, onClose }: ItchSheetProps) {
+export function ItchSheet({ pet, trial, lastDay, onClose }: ItchSheetProps) {
   const { records } = useData();
-  const { newId } = usePlatform();
+  const { newId, clock } = usePlatform();
+  const { timeZone } = useFormats();
   const { write } = useWrite();
   const { withPro } = useProGate();
-  const [, lastDay] = days;
+  const days: [Day, Day] = [trial.startDay, lastDay];
   const [day, setDay] = useState(lastDay);
   const { data: scores } = useLiveQuery({
-    key: ['itch-scores', pet.id, days],
-    load: async (data) => latestScoreByDay(await loadScores(data.records, pet.id, ...days)),
+    key: ['itch-scores', trial, lastDay, timeZone],
+    load: (data) => loadScoresByDay(data.records, trial, days, timeZone),
   });
   const current = scores?.get(day);
 
   async function save(score: number | null) {
-    await write(await scoreChanges(records, { petId: pet.id, day, score }, newId));
+    const given = { id: newId(), now: clock.now(), timeZone };
+    await write(await scoreChanges(records, { trial, day, score }, given));
   }
 
   function pick(score: number | null) {

@@ -40,7 +40,7 @@ export function TrialActions({ pet, timeline }: { pet: Stored<'pet'>; timeline: 
     const confirmed = await dialog.confirm({
       title: 'Delete the trial?',
       message:
-        'Its itch scores and the foods brought back go too, for the whole household. Meals stay in the journal.',
+        'Its itch scores and the foods brought back go too, for the whole household. Meals and symptoms stay in the journal.',
       confirmLabel: 'Delete trial',
       danger: true,
     });

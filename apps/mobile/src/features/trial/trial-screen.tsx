@@ -7,8 +7,8 @@ import { loadTrialTimeline } from '../../data/trial/trials';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
 import type { ScreenProps } from '../../routes';
-import { reactionText } from '../../text/feeding';
 import { listOf } from '../../text/grammar';
+import { observationText } from '../../text/symptoms';
 import { foodListText, TRIAL_DISCLAIMER, trialDatesText } from '../../text/trial';
 import { Button } from '../../ui/button';
 import { ListRow, RowGroup, Section } from '../../ui/list-row';
@@ -20,7 +20,7 @@ import { ItchCard } from './itch-card';
 import { PetScreen } from './pet-screen';
 import { PlanWarning } from './plan-warning';
 import { TrialActions } from './trial-actions';
-import { TrialMeals } from './trial-meals';
+import { TrialEntries } from './trial-entries';
 import { TrialProgress } from './trial-progress';
 
 const isOpen = ({ endedAt }: Stored<'trial'>) => endedAt === null;
@@ -97,11 +97,18 @@ function TrialDetails({ pet, timeline }: { pet: Stored<'pet'>; timeline: TrialTi
           ))}
         </Section>
       )}
-      <TrialMeals title="Slips" entries={slips} titleOf={({ foodNames }) => listOf(foodNames)} />
-      <TrialMeals
+      <TrialEntries
+        title="Slips"
+        entries={slips.map(({ meal, foodNames, ...onDay }) => ({
+          ...meal,
+          ...onDay,
+          source: 'meal',
+          name: listOf(foodNames),
+        }))}
+      />
+      <TrialEntries
         title="Reactions"
-        entries={reactions}
-        titleOf={({ reaction }) => reactionText(reaction)}
+        entries={reactions.map((reaction) => ({ ...reaction, name: observationText(reaction) }))}
       />
       <Note>{TRIAL_DISCLAIMER}</Note>
       <TrialActions pet={pet} timeline={timeline} />

@@ -1,5 +1,5 @@
-import { nextTrialAt, possibleStartDays } from '@pfs/core/diary/trial/diet';
 import { DEFAULT_TRIAL_DAYS } from '@pfs/core/diary/trial/records';
+import { nextTrialAt, possibleTrialStarts } from '@pfs/core/diary/trial/spans';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -11,12 +11,13 @@ import { useSavedFoods } from '../../hooks/use-records';
 import { useWrite } from '../../hooks/use-write';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
-import { Form, FormMoment, FormNumber } from '../../ui/form/form';
+import { Form, FormNumber } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Note } from '../../ui/text';
 import { FoodChoice } from './food-choice';
+import { FormStart } from './form-start';
 import { trialFormSchema } from './forms';
 import { PetScreen } from './pet-screen';
 
@@ -44,14 +45,22 @@ function TrialForm({ pet, trials }: { pet: Stored<'pet'>; trials: Stored<'trial'
   const { gated } = useProGate();
   const [edited] = useState(() => trials.find(({ endedAt }) => endedAt === null));
   const { foods = [], startDay = today, lengthDays = DEFAULT_TRIAL_DAYS } = edited ?? {};
+  const startRules = {
+    ...possibleTrialStarts(startDay, trials, formats.timeZone),
+    saved: edited ?? null,
+    now: clock.now,
+    formats,
+  };
 
   const form = useForm({
-    initialValues: { foods, typedFood: '', startDay, lengthDays: String(lengthDays) },
-    schema: trialFormSchema(
-      possibleStartDays(startDay, trials, formats.timeZone),
-      formats,
-      useSavedFoods().data ?? [],
-    ),
+    initialValues: {
+      foods,
+      typedFood: '',
+      startDay,
+      startTime: null,
+      lengthDays: String(lengthDays),
+    },
+    schema: trialFormSchema(startRules, useSavedFoods().data ?? []),
     async onSubmit(choices) {
       const fields = {
         ...choices,
@@ -85,12 +94,7 @@ function TrialForm({ pet, trials }: { pet: Stored<'pet'>; trials: Stored<'trial'
       )}
       <Form form={form}>
         <FoodChoice pet={pet} label="Allowed food" several />
-        <FormMoment
-          name="startDay"
-          label="First day"
-          mode="date"
-          hint="Every meal counts from the start of this day."
-        />
+        <FormStart rules={startRules} hint="Every meal counts from then on." />
         <FormNumber
           name="lengthDays"
           label="Length"

@@ -51,7 +51,7 @@ export function TrialStatus({ pet }: { pet: Stored<'pet'> }) {
         )}
       </Row>
       {scoring && (
-        <ItchSheet pet={pet} days={[trial.startDay, today]} onClose={() => setScoring(false)} />
+        <ItchSheet pet={pet} trial={trial} lastDay={today} onClose={() => setScoring(false)} />
       )}
     </>
   );

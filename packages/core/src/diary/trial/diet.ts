@@ -1,11 +1,12 @@
 import type { Food } from '../../food/food';
 import { foodName } from '../../food/food-name';
 import { isAmong } from '../../food/same-food';
-import { addDays, dayOf, daysBetween } from '../../values/days';
+import { addDays, daysBetween } from '../../values/days';
 import type { Kept } from '../../values/kept';
-import { loggedDay, type Moment } from '../../values/moment';
+import type { Moment } from '../../values/moment';
 import type { Day } from '../../values/schemas';
-import { CHALLENGE_DAYS, TRIAL_DAYS, type Challenge, type Trial } from './records';
+import { CHALLENGE_DAYS, type Challenge, type Trial } from './records';
+import { isBackAt, isWatchedAt, startAfter, startOf, trialCovers } from './spans';
 
 /** A trial with its challenges, oldest first: all that decides what the pet may eat. */
 export interface Diet<T extends Trial = Trial, C extends Challenge = Challenge> {
@@ -34,14 +35,21 @@ export function dietOf<T extends Trial, C extends Challenge>(
   petsChallenges: readonly C[],
   timeZone: string,
 ): Diet<T, C> {
-  const endDay = trial.endedAt === null ? null : dayOf(trial.endedAt, timeZone);
-  const challenges = petsChallenges
-    .filter(({ startDay }) => startDay > trial.startDay && (endDay === null || startDay <= endDay))
+  const isInTrial = (challenge: C) =>
+    challenge.startDay > trial.startDay &&
+    startOf(challenge, timeZone) <= (trial.endedAt ?? Infinity);
+  const inOrder = petsChallenges
+    .filter(isInTrial)
     .sort(
       (first, second) =>
         daysBetween(second.startDay, first.startDay) ||
         (first.stoppedAt ?? Number.MAX_VALUE) - (second.stoppedAt ?? Number.MAX_VALUE),
     );
+  const stops = inOrder.map(({ stoppedAt }) => stoppedAt);
+  const challenges = inOrder.map((challenge, index) => ({
+    ...challenge,
+    startedAt: startAfter(challenge, stops.slice(0, index)),
+  }));
   return { trial, challenges };
 }
 
@@ -69,16 +77,10 @@ export function stageOf({ trial, challenges }: Diet, today: Day): TrialStage {
     : { kind: 'between-challenges' };
 }
 
-export function trialCovers(trial: Trial, moment: Moment, timeZone: string): boolean {
-  return moment.at < (trial.endedAt ?? Infinity) && loggedDay(moment, timeZone) >= trial.startDay;
-}
-
 export function allowedFoods(diet: Diet, moment: Moment, timeZone: string): Food[] {
-  const day = loggedDay(moment, timeZone);
-  const broughtBack = diet.challenges.filter((challenge) => {
-    if (day < challenge.startDay || moment.at > (challenge.stoppedAt ?? Infinity)) return false;
-    return challenge.kept || dayNumberOf(challenge, day) <= CHALLENGE_DAYS;
-  });
+  const broughtBack = diet.challenges.filter((challenge) =>
+    (challenge.kept ? isBackAt : isWatchedAt)(challenge, moment, timeZone),
+  );
   return [...diet.trial.foods, ...broughtBack.map(({ food }) => food)];
 }
 
@@ -97,31 +99,4 @@ export function foodsOutsideDiet(
   if (!trialCovers(diet.trial, meal, timeZone)) return [];
   const allowed = allowedFoods(diet, meal, timeZone);
   return meal.foods.filter((food) => !isAmong(allowed, food));
-}
-
-/** A pet has one trial at a time. Of two that members started apart, the later ends the earlier. */
-export function endOfTrial(trial: Kept<Trial>, petsTrials: readonly Kept<Trial>[]): number | null {
-  const isLater = ({ createdAt, id }: Kept<Trial>) =>
-    createdAt > trial.createdAt || (createdAt === trial.createdAt && id > trial.id);
-  const ends = petsTrials.filter(isLater).map(({ createdAt }) => createdAt);
-  return ends.length > 0 ? Math.min(trial.endedAt ?? Infinity, ...ends) : trial.endedAt;
-}
-
-/** A new trial comes after the pet's others, however slow this device's clock is. */
-export function nextTrialAt(petsTrials: readonly Trial[], now: number): number {
-  return Math.max(
-    now,
-    ...petsTrials.map(({ createdAt, endedAt }) => Math.max(createdAt + 1, endedAt ?? 0)),
-  );
-}
-
-/** Within a year of `usualDay`, which catches a mistyped year, and not during an earlier trial. */
-export function possibleStartDays(
-  usualDay: Day,
-  trials: readonly Trial[],
-  timeZone: string,
-): [Day, Day] {
-  const lastEnd = dayOf(Math.max(0, ...trials.map(({ endedAt }) => endedAt ?? 0)), timeZone);
-  const yearBefore = addDays(usualDay, -TRIAL_DAYS.max);
-  return [lastEnd > yearBefore ? lastEnd : yearBefore, addDays(usualDay, TRIAL_DAYS.max)];
 }

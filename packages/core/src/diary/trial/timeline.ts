@@ -1,25 +1,25 @@
 import { foodName } from '../../food/food-name';
 import { addDays, dayOf } from '../../values/days';
 import type { Kept } from '../../values/kept';
-import { loggedDay } from '../../values/moment';
+import { loggedDay, type Moment } from '../../values/moment';
 import type { Day } from '../../values/schemas';
-import { wasRefused, type Meal, type Reaction } from '../feeding/meal';
+import { wasRefused, type Meal } from '../feeding/meal';
+import { episodesOf, type Episode, type EpisodeRecords } from '../symptoms/episodes';
 import {
   dayNumberOf,
   foodsOutsideDiet,
   isWatchedOn,
   stageOf,
-  trialCovers,
   type Diet,
   type TrialStage,
 } from './diet';
 import { CHALLENGE_DAYS, type Challenge, type ItchScore, type Trial } from './records';
+import { challengesScoredBy, isScoreOf, isWatchedAt, trialCovers } from './spans';
 
 export type StoredDiet = Diet<Kept<Trial>, Kept<Challenge>>;
 
-export interface TrialRecords extends StoredDiet {
+export interface TrialRecords extends StoredDiet, EpisodeRecords {
   scores: readonly Kept<ItchScore>[];
-  meals: readonly Kept<Meal>[];
 }
 
 interface OnDay {
@@ -28,6 +28,9 @@ interface OnDay {
   dayNumber: number;
 }
 
+export type TrialScore = OnDay & Pick<ItchScore, 'score' | 'at'>;
+export type TrialReaction = OnDay & Episode;
+
 export interface ChallengeResult extends OnDay {
   challenge: Kept<Challenge>;
   status: 'watching' | 'watched' | 'stopped';
@@ -35,8 +38,9 @@ export interface ChallengeResult extends OnDay {
   lastDayNumber: number;
   /** The last itch score in the week before the food came back. */
   scoreBefore: number | null;
-  highestScore: number | null;
-  reactionCount: number;
+  /** Those of the trial's that came while it was watched. */
+  scores: TrialScore[];
+  reactions: TrialReaction[];
 }
 
 /** Everything that happened in one trial, oldest first. It counts and dates; it names no cause. */
@@ -47,25 +51,29 @@ export interface TrialTimeline {
   reachedDay: Day;
   /** The day the trial ended, or else the last one that has been planned or reached. */
   lastDayNumber: number;
-  scores: (OnDay & { score: number })[];
-  reactions: (OnDay & { meal: Kept<Meal>; reaction: Reaction })[];
+  scores: TrialScore[];
+  reactions: TrialReaction[];
   slips: (OnDay & { meal: Kept<Meal>; foodNames: string[] })[];
   challenges: ChallengeResult[];
 }
 
-type Observations = Pick<TrialTimeline, 'trial' | 'scores' | 'reactions'>;
+type Observations = StoredDiet & Pick<TrialTimeline, 'scores' | 'reactions'>;
 
 /** The id settles a tie, so that every device shows the same score. */
-export function latestScoreByDay(scores: readonly Kept<ItchScore>[]): Map<Day, Kept<ItchScore>> {
-  const oldestFirst = [...scores].sort(
-    (first, second) => first.updatedAt - second.updatedAt || (first.id < second.id ? -1 : 1),
-  );
+export function latestScoreByDay(
+  trial: Trial,
+  scores: readonly Kept<ItchScore>[],
+  timeZone: string,
+): Map<Day, Kept<ItchScore>> {
+  const oldestFirst = scores
+    .filter((score) => isScoreOf(trial, score, timeZone))
+    .sort((first, second) => first.updatedAt - second.updatedAt || (first.id < second.id ? -1 : 1));
   return new Map(oldestFirst.map((score) => [score.day, score]));
 }
 
 function challengeResult(
   challenge: Kept<Challenge>,
-  { trial, scores, reactions }: Observations,
+  { trial, challenges, scores, reactions }: Observations,
   today: Day,
   timeZone: string,
 ): ChallengeResult {
@@ -77,9 +85,11 @@ function challengeResult(
   const progress = isWatchedOn(challenge, today) ? 'watching' : 'watched';
 
   const weekBefore = addDays(challenge.startDay, -7);
-  const isJustBefore = ({ day }: OnDay) => day >= weekBefore && day < challenge.startDay;
-  const isDuring = ({ day }: OnDay) => day >= challenge.startDay && day <= lastDay;
-  const scoresDuring = scores.filter(isDuring).map(({ score }) => score);
+  const scoresDuring = scores.filter((score) =>
+    challengesScoredBy(score, challenges, timeZone).includes(challenge),
+  );
+  const isJustBefore = (score: TrialScore) =>
+    score.day >= weekBefore && score.day <= challenge.startDay && !scoresDuring.includes(score);
   return {
     challenge,
     status: wasCutShort ? 'stopped' : progress,
@@ -88,8 +98,8 @@ function challengeResult(
     lastDay,
     lastDayNumber: dayNumberOf(trial, lastDay),
     scoreBefore: scores.findLast(isJustBefore)?.score ?? null,
-    highestScore: scoresDuring.length > 0 ? Math.max(...scoresDuring) : null,
-    reactionCount: reactions.filter(isDuring).length,
+    scores: scoresDuring,
+    reactions: reactions.filter((reaction) => isWatchedAt(challenge, reaction, timeZone)),
   };
 }
 
@@ -97,18 +107,19 @@ export function trialTimeline(records: TrialRecords, today: Day, timeZone: strin
   const { trial } = records;
   const onDay = (day: Day): OnDay => ({ day, dayNumber: dayNumberOf(trial, day) });
   const reached = onDay(trial.endedAt === null ? today : dayOf(trial.endedAt, timeZone));
+  const isCovered = (moment: Moment) => trialCovers(trial, moment, timeZone);
 
-  const scores = [...latestScoreByDay(records.scores).values()]
-    .filter(({ day }) => day >= trial.startDay && day <= reached.day)
-    .map(({ day, score }) => ({ ...onDay(day), score }))
+  const scores = [...latestScoreByDay(trial, records.scores, timeZone).values()]
+    .filter(({ day }) => day <= reached.day)
+    .map(({ day, score, at }) => ({ ...onDay(day), score, at }))
     .sort((first, second) => first.dayNumber - second.dayNumber);
   const meals = records.meals
-    .filter((meal) => trialCovers(trial, meal, timeZone))
+    .filter(isCovered)
     .sort((first, second) => first.at - second.at)
     .map((meal) => ({ ...onDay(loggedDay(meal, timeZone)), meal }));
-  const reactions = meals.flatMap((entry) =>
-    entry.meal.reaction ? [{ ...entry, reaction: entry.meal.reaction }] : [],
-  );
+  const reactions = episodesOf(records)
+    .filter(isCovered)
+    .map((episode) => ({ ...onDay(loggedDay(episode, timeZone)), ...episode }));
   const slips = meals.flatMap((entry) => {
     const foodNames = foodsOutsideDiet(records, entry.meal, timeZone).map(({ product }) =>
       foodName(product),
@@ -116,7 +127,7 @@ export function trialTimeline(records: TrialRecords, today: Day, timeZone: strin
     return foodNames.length > 0 && !wasRefused(entry.meal) ? [{ ...entry, foodNames }] : [];
   });
   const challenges = records.challenges.map((challenge) =>
-    challengeResult(challenge, { trial, scores, reactions }, today, timeZone),
+    challengeResult(challenge, { ...records, scores, reactions }, today, timeZone),
   );
 
   const planned = [trial.lengthDays, ...challenges.map(({ lastDayNumber }) => lastDayNumber)];
@@ -132,12 +143,4 @@ export function trialTimeline(records: TrialRecords, today: Day, timeZone: strin
     slips,
     challenges,
   };
-}
-
-/** The earliest day on which another food can come back: one at a time, and after the diet. */
-export function firstFreeDay({ trial, challenges }: TrialTimeline): Day {
-  const freeDayNumbers = challenges.map(({ status, lastDayNumber }) =>
-    status === 'stopped' ? lastDayNumber : lastDayNumber + 1,
-  );
-  return addDays(trial.startDay, Math.max(trial.lengthDays + 1, ...freeDayNumbers) - 1);
 }

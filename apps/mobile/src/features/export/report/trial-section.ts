@@ -1,8 +1,8 @@
 import type { TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import { foodName } from '@pfs/core/food/food-name';
-import { reactionText } from '../../../text/feeding';
 import type { Formats } from '../../../text/formats';
 import { listOf } from '../../../text/grammar';
+import { observationText } from '../../../text/symptoms';
 import {
   challengeText,
   foodListText,
@@ -36,7 +36,7 @@ function eventsTable({ slips, reactions, challenges }: TrialTimeline, formats: F
     ...reactions.map((entry) => ({
       ...entry,
       name: 'Reaction',
-      details: reactionText(entry.reaction),
+      details: observationText(entry),
     })),
   ].sort((first, second) => first.dayNumber - second.dayNumber);
 

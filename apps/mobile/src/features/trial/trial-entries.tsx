@@ -1,5 +1,4 @@
-import type { Stored } from '@pfs/core/sync/record-types';
-import type { Day } from '@pfs/core/values/schemas';
+import type { TrialReaction } from '@pfs/core/diary/trial/timeline';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormats } from '../../hooks/use-formats';
@@ -10,29 +9,25 @@ import { ListRow, RowGroup, Section } from '../../ui/list-row';
 const FIRST_ROWS = 5;
 const MORE_ROWS = 25;
 
-interface TrialMealsProps<Entry> {
-  title: string;
-  /** Oldest first. */
-  entries: Entry[];
-  titleOf: (entry: Entry) => string;
+interface Entry extends Pick<
+  TrialReaction,
+  'source' | 'id' | 'petId' | 'authorId' | 'day' | 'dayNumber'
+> {
+  name: string;
 }
 
-/** A trial's slips or reactions, newest first. Each row opens its meal. */
-export function TrialMeals<Entry extends { day: Day; dayNumber: number; meal: Stored<'meal'> }>({
-  title,
-  entries,
-  titleOf,
-}: TrialMealsProps<Entry>) {
+/** A trial's slips or reactions, given oldest first and shown newest first. Each opens its record. */
+export function TrialEntries({ title, entries }: { title: string; entries: Entry[] }) {
   const navigation = useNavigation();
   const formats = useFormats();
   const authorName = useAuthorName();
   const [shownCount, setShownCount] = useState(FIRST_ROWS);
   if (entries.length === 0) return null;
 
-  const detailOf = ({ day, dayNumber, meal }: Entry) =>
-    `Day ${dayNumber} · ${formats.shortDate(day)} · by ${authorName(meal.authorId)}`;
-  const open = ({ meal }: Entry) =>
-    navigation.navigate('LogEntry', { petId: meal.petId, kind: 'meal', recordId: meal.id });
+  const detailOf = ({ day, dayNumber, authorId }: Entry) =>
+    `Day ${dayNumber} · ${formats.shortDate(day)} · by ${authorName(authorId)}`;
+  const open = ({ petId, source, id }: Entry) =>
+    navigation.navigate('LogEntry', { petId, kind: source, recordId: id });
 
   return (
     <Section title={title}>
@@ -42,8 +37,8 @@ export function TrialMeals<Entry extends { day: Day; dayNumber: number; meal: St
           .reverse()
           .map((entry) => (
             <ListRow
-              key={entry.meal.id}
-              title={titleOf(entry)}
+              key={entry.id}
+              title={entry.name}
               detail={detailOf(entry)}
               onPress={() => open(entry)}
             />
