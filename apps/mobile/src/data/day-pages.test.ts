@@ -3,17 +3,23 @@ import { HOUR_MS } from '@pfs/core/values/days';
 import { loggedDay } from '@pfs/core/values/moment';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { sampleMeal, samplePet } from '../../../../packages/core/test/sample-records';
+import {
+  sampleMeal,
+  samplePet,
+  sampleSymptom,
+} from '../../../../packages/core/test/sample-records';
 import { add } from '../../test/edit-records';
 import { openTestData } from '../../test/test-data';
 import { LAST_DAY, loadDayPage } from './day-pages';
 
 const timeZone = 'Pacific/Auckland';
+const types = ['meal', 'symptom'];
 
-test('pages hold every meal once, newest first, and never split a day', async () => {
+test('pages hold every entry once, newest first, and never split a day', async () => {
   const data = await openTestData();
   const crowdedTimes = fc.array(
     fc.record({
+      type: fc.constantFrom(...types),
       at: fc.nat(30).map((slot) => Date.parse('2027-01-01') + slot * 5 * HOUR_MS),
       utcOffsetMinutes: fc.constantFrom(null, -600, 0, 780),
     }),
@@ -23,29 +29,34 @@ test('pages hold every meal once, newest first, and never split a day', async ()
     fc.asyncProperty(crowdedTimes, async (times) => {
       const petId = await add(data, 'pet', samplePet());
       await data.records.write(
-        times.map((moment) => ({
+        times.map(({ type, ...moment }) => ({
           action: 'create',
-          type: 'meal',
+          type,
           id: randomUUID(),
-          fields: sampleMeal(petId, moment),
+          fields: (type === 'meal' ? sampleMeal : sampleSymptom)(petId, moment),
         })),
       );
 
       const pages = [
-        await loadDayPage(data.records, 'meal', { petId, timeZone, lastDay: LAST_DAY }),
+        await loadDayPage(data.records, types, { petId, timeZone, lastDay: LAST_DAY }),
       ];
       for (const { next } of pages) {
         if (next !== null)
-          pages.push(await loadDayPage(data.records, 'meal', { petId, timeZone, lastDay: next }));
+          pages.push(await loadDayPage(data.records, types, { petId, timeZone, lastDay: next }));
       }
 
       const days = pages.flatMap(({ items }) => [
         ...new Set(items.map((meal) => loggedDay(meal, timeZone))),
       ]);
+      const lists = await Promise.all(types.map((type) => data.records.list(type, { petId })));
       expect(pages.flatMap(({ items }) => items)).toEqual(
-        (await data.records.list('meal', { petId })).sort((one, other) =>
-          loggedDay(other, timeZone).localeCompare(loggedDay(one, timeZone)),
-        ),
+        lists
+          .flat()
+          .sort(
+            (one, other) =>
+              loggedDay(other, timeZone).localeCompare(loggedDay(one, timeZone)) ||
+              other.at - one.at,
+          ),
       );
       expect(days).toEqual([...new Set(days)]);
     }),

@@ -2,7 +2,7 @@ import type { Fields, RecordType, Stored } from '@pfs/core/sync/record-types';
 import { addDays } from '@pfs/core/values/days';
 import { loggedDay, widestSpanOf, type Moment } from '@pfs/core/values/moment';
 import type { Day } from '@pfs/core/values/schemas';
-import type { Records } from './household-data';
+import type { RecordQuery, Records } from './household-data';
 
 const PAGE_SIZE = 40;
 export const LAST_DAY = '9999-12-31';
@@ -42,23 +42,21 @@ export async function loadDays<Type extends EntryType>(
 /** Pages end between days, so no day's total is partial and no two records tie across a page. */
 export async function loadDayPage<Type extends EntryType>(
   records: Records,
-  type: Type,
+  types: Type | Type[],
   { petId, lastDay, timeZone }: { petId: string; lastDay: Day; timeZone: string },
 ): Promise<DayPage<Stored<Type>>> {
-  const newest = await records.list(type, {
-    petId,
-    to: widestSpanOf(lastDay, lastDay).to,
-    limit: PAGE_SIZE,
-  });
+  async function list(query: RecordQuery): Promise<Stored<Type>[]> {
+    const read = (type: Type) => records.list(type, { petId, ...query });
+    const lists = await Promise.all(Array.isArray(types) ? types.map(read) : [read(types)]);
+    return lists.flatMap((entries) => entries).sort((one, other) => other.at - one.at);
+  }
+
+  const newest = await list({ to: widestSpanOf(lastDay, lastDay).to, limit: PAGE_SIZE });
   const oldest = newest[PAGE_SIZE - 1];
   if (!oldest) return { items: onDays(newest, ['', lastDay], timeZone), next: null };
 
   const [firstDay = lastDay] = [loggedDay(oldest, timeZone), lastDay].sort();
-  const rest = await records.list(type, {
-    petId,
-    from: widestSpanOf(firstDay, lastDay).from,
-    to: oldest.at + 1,
-  });
+  const rest = await list({ from: widestSpanOf(firstDay, lastDay).from, to: oldest.at + 1 });
   const entries = [...newest.filter(({ at }) => at > oldest.at), ...rest];
   return { items: onDays(entries, [firstDay, lastDay], timeZone), next: addDays(firstDay, -1) };
 }

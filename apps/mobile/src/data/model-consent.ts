@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { LocalCollection, LocalStore } from './household-data';
 
-export type ModelUse = 'assistant' | 'scans';
+/** Rename a use when it comes to send more than it did, so that everyone is asked again. */
+export type ModelUse = 'questions' | 'scans';
 
 /** Keyed by `ModelUse`. A use that the user hasn't been asked about has no entry. */
 export const MODEL_CONSENT: LocalCollection<'granted' | 'declined'> = {

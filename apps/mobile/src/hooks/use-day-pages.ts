@@ -1,18 +1,18 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { LAST_DAY, loadDayPage } from '../data/day-pages';
+import { LAST_DAY, loadDayPage, type EntryType } from '../data/day-pages';
 import { useData } from './use-data';
 import { useFormats } from './use-formats';
 import { liveData } from './use-live-query';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
-/** A pet's meals or care records, newest first, read a page at a time. */
-export function useDayPages<Type extends 'meal' | 'care'>(type: Type, petId: string) {
+/** A pet's entries of one or several types, newest first, read a page at a time. */
+export function useDayPages<Type extends EntryType>(types: Type | Type[], petId: string) {
   const data = useData();
   const { timeZone } = useFormats();
   const query = useInfiniteQuery({
-    queryKey: ['day-pages', type, petId, timeZone],
+    queryKey: ['day-pages', types, petId, timeZone],
     queryFn: (context) =>
-      loadDayPage(liveData(data, context).records, type, {
+      loadDayPage(liveData(data, context).records, types, {
         petId,
         lastDay: context.pageParam,
         timeZone,

@@ -1,13 +1,13 @@
-import { MEALS_IN_CONTEXT } from '@pfs/core/assistant/enquiry';
+import { MEALS_IN_CONTEXT, SYMPTOMS_IN_CONTEXT } from '@pfs/core/assistant/enquiry';
 import { MODEL_CONSENT, type ModelUse } from '../data/model-consent';
 import { useDialog } from '../ui/dialog';
 import { useData } from './use-data';
 import { useLiveQuery } from './use-live-query';
 
 const PROMPTS: Record<ModelUse, { title: string; sent: string; otherwise: string }> = {
-  assistant: {
+  questions: {
     title: 'Send your questions to an AI service?',
-    sent: `It gets your question and the last hour’s messages; your pet’s species, age, weight, sensitivities and last ${MEALS_IN_CONTEXT} meals with any reactions; and the label, if you ask about a scan.`,
+    sent: `It gets your question and the last hour’s messages; your pet’s species, age, weight, sensitivities, last ${MEALS_IN_CONTEXT} meals with any reactions and last ${SYMPTOMS_IN_CONTEXT} symptoms; and the label, if you ask about a scan.`,
     otherwise: 'The app adds no names, notes or photos.',
   },
   scans: {

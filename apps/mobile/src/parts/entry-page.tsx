@@ -18,6 +18,8 @@ interface EntryPageProps<Values extends FormikValues> {
   /** Null for a new entry. */
   record: Kept<object> | null;
   onDelete: () => unknown;
+  /** Stays in view above the buttons, wherever the form is scrolled to. */
+  alert?: ReactNode;
   children: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function EntryPage<Values extends FormikValues>({
   form,
   record,
   onDelete,
+  alert,
   children,
 }: EntryPageProps<Values>) {
   const { isPro, gated } = useProGate();
@@ -43,6 +46,7 @@ export function EntryPage<Values extends FormikValues>({
         {record && <Note>Logged by {authorName(record.authorId)}</Note>}
       </PageScroll>
       <Footer>
+        {alert}
         {!isPro && form.dirty && <Notice tone="warning" message={PRO_NEEDED} />}
         <Row gap="sm" align="stretch">
           {record && <Button label="Delete" variant="danger" onPress={onDelete} />}

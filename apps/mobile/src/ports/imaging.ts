@@ -34,11 +34,16 @@ export interface Camera {
 }
 
 export type PickOutcome =
-  { status: 'picked'; photos: Photo[] } | { status: 'cancelled' | 'not-an-image' | 'too-large' };
+  | { status: 'picked'; photos: Photo[] }
+  | { status: 'cancelled' | 'not-an-image' | 'too-large' | 'no-camera' };
+
+export type PhotoPurpose = 'reading' | 'record' | 'portrait';
 
 export interface Gallery {
   /** A browser's file dialog knows no limit, so there one photo too many can come back. */
-  pick: (options: { limit: number; purpose: 'reading' | 'portrait' }) => Promise<PickOutcome>;
+  pick: (options: { limit: number; purpose: PhotoPurpose }) => Promise<PickOutcome>;
+  /** One photo from the system's own camera. A computer's browser offers its files instead. */
+  take: (options: { purpose: PhotoPurpose }) => Promise<PickOutcome>;
 }
 
 export interface BarcodeReader {

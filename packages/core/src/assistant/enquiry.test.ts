@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { foodWith } from '../../test/sample-foods';
-import { sampleMeal, samplePet } from '../../test/sample-records';
+import { sampleMeal, samplePet, sampleSymptom } from '../../test/sample-records';
 import { askAssistant } from '../api/assistant';
 import { HOUR_MS, MINUTE_MS } from '../values/days';
 import { enquiryOf } from './enquiry';
@@ -17,6 +17,7 @@ const enquire = (circumstances) =>
   enquiryOf('More?', {
     pet,
     meals: [],
+    symptoms: [],
     messages: [],
     scannedFood: null,
     now,
@@ -24,7 +25,7 @@ const enquire = (circumstances) =>
     ...circumstances,
   });
 
-test('holds the profile and the last ten meals, and no name or note', () => {
+test('holds the profile and the last ten meals and symptoms, and no name, note or photo', () => {
   const reaction = { kind: 'itching', severity: 2 };
   const foods = [
     { ...foodWith({ name: 'Stew', ingredients: ['lamb'] }), amount: { grams: 90 }, kcalPerKg: 900 },
@@ -36,8 +37,11 @@ test('holds the profile and the last ten meals, and no name or note', () => {
     reaction,
     note: 'At the sitter’s',
   }));
+  const symptoms = meals.map(({ at, note }) =>
+    sampleSymptom('pet', { at, note, photoId: 'photo' }),
+  );
 
-  expect(enquire({ meals }).pet).toEqual({
+  expect(enquire({ meals, symptoms }).pet).toEqual({
     species: 'dog',
     ageMonths: 26,
     weightKg: 20,
@@ -46,6 +50,12 @@ test('holds the profile and the last ten meals, and no name or note', () => {
       hoursAgo,
       foods: [{ name: 'Stew', grams: 90 }],
       reaction,
+    })),
+    recentSymptoms: Array.from({ length: 10 }, (_, hoursAgo) => ({
+      hoursAgo,
+      signs: ['vomiting'],
+      severity: 1,
+      stool: null,
     })),
     scannedFood: null,
   });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { gramsOf } from '../diary/feeding/amount';
 import { MAX_FOODS_PER_MEAL, mealSchema, shareEaten, type Meal } from '../diary/feeding/meal';
+import { SIGNS, symptomSchema, type Symptom } from '../diary/symptoms/symptom';
 import type { Food } from '../food/food';
 import { foodName } from '../food/food-name';
 import { productSchema } from '../food/product';
@@ -9,6 +10,7 @@ import { dayOf, HOUR_MS, wholeMonthsBetween } from '../values/days';
 import { chatSchema, MAX_QUESTION_LENGTH, type ChatMessage } from './chat';
 
 export const MEALS_IN_CONTEXT = 10;
+export const SYMPTOMS_IN_CONTEXT = 10;
 export const MESSAGES_IN_CONTEXT = 6;
 
 const recentMealSchema = z.object({
@@ -22,12 +24,18 @@ const recentMealSchema = z.object({
   reaction: mealSchema.shape.reaction,
 });
 
+const recentSymptomSchema = symptomSchema.pick({ severity: true, stool: true }).extend({
+  hoursAgo: recentMealSchema.shape.hoursAgo,
+  signs: symptomSchema.shape.signs.max(SIGNS.length),
+});
+
 /** All that a model learns about the pet: no name, id, photo or note. */
 const petContextSchema = petSchema
   .pick({ species: true, weightKg: true, sensitivities: true })
   .extend({
     ageMonths: z.int().min(0),
     recentMeals: z.array(recentMealSchema).max(MEALS_IN_CONTEXT),
+    recentSymptoms: z.array(recentSymptomSchema).max(SYMPTOMS_IN_CONTEXT).optional(),
     scannedFood: productSchema.nullable(),
   });
 
@@ -41,8 +49,9 @@ export type Enquiry = z.infer<typeof enquirySchema>;
 
 interface Circumstances {
   pet: Pet;
-  /** Newest first, like `messages`. */
+  /** Newest first, like `symptoms` and `messages`. */
   meals: Meal[];
+  symptoms: Symptom[];
   messages: ChatMessage[];
   scannedFood: Food | null;
   now: number;
@@ -52,19 +61,28 @@ interface Circumstances {
 /** Picks each field by name, so that nothing leaves the device that the consent didn't list. */
 export function enquiryOf(
   question: string,
-  { pet, meals, messages, scannedFood, now, timeZone }: Circumstances,
+  { pet, meals, symptoms, messages, scannedFood, now, timeZone }: Circumstances,
 ): Enquiry {
   const earlier = messages
     .slice(0, MESSAGES_IN_CONTEXT)
     .filter(({ at }) => now - at <= HOUR_MS)
     .map(({ role, text }) => ({ role, text }))
     .reverse();
+  const hoursSince = (at: number) => Math.max(0, Math.round((now - at) / HOUR_MS));
   const recentMeals = meals.slice(0, MEALS_IN_CONTEXT).map((meal) => ({
-    hoursAgo: Math.max(0, Math.round((now - meal.at) / HOUR_MS)),
+    hoursAgo: hoursSince(meal.at),
     foods: meal.foods.map((food) => ({ name: foodName(food.product), grams: gramsOf(food) })),
     eatenShare: shareEaten(meal),
     reaction: meal.reaction,
   }));
+  const recentSymptoms = symptoms
+    .slice(0, SYMPTOMS_IN_CONTEXT)
+    .map(({ at, signs, severity, stool }) => ({
+      hoursAgo: hoursSince(at),
+      signs,
+      severity,
+      stool,
+    }));
 
   return {
     question,
@@ -76,6 +94,7 @@ export function enquiryOf(
       weightKg: pet.weightKg,
       sensitivities: pet.sensitivities,
       recentMeals,
+      recentSymptoms,
       scannedFood: scannedFood && {
         ...scannedFood.product,
         alsoListed: [

@@ -3,7 +3,8 @@ import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { foodWith } from '../../test/sample-foods';
 import { sampleMeal } from '../../test/sample-records';
-import { careCsv, mealsCsv } from './spreadsheets';
+import { mealAt, symptomAt } from '../../test/trial-records';
+import { careCsv, mealsCsv, symptomsCsv } from './spreadsheets';
 
 const OPTIONS = {
   petName: () => 'Łatka',
@@ -68,5 +69,18 @@ test('with a decimal comma, cells are split by semicolons', () => {
     '\ufeffpet;date;time;type;minutes;distance_km;weight_kg;vaccine;due_date;logged_by',
     'Łatka;2027-01-07;18:30;weight;;;4,218;;;Owner',
     'Łatka;2027-01-08;;vaccination;;;;Rabies;;Owner',
+  ]);
+});
+
+test('symptoms and reactions to meals share one sheet, in order', () => {
+  const meal = mealAt(at, [], { kind: 'itching', severity: 2 });
+  const symptoms = [
+    symptomAt(at - 1, { signs: ['wind', 'diarrhoea'], stool: 'mushy', note: '=1+1' }),
+    symptomAt(at + 1, { signs: [], stool: 'firm' }),
+  ];
+  expect(rowsOf(symptomsCsv({ meals: [meal, mealAt(at, [])], symptoms }, OPTIONS))).toMatchObject([
+    { date: '2027-01-07', signs: 'diarrhoea, wind', stool_score: '6', note: "'=1+1", meal_id: '' },
+    { time: '18:30', signs: 'itching', severity: '2', stool: '', meal_id: meal.id },
+    { signs: '', severity: '', stool: 'firm', stool_score: '2' },
   ]);
 });

@@ -2,6 +2,8 @@ import Papa from 'papaparse';
 import { careDay, type Care, type CareDetail } from '../diary/care/care';
 import { gramsOf, kcalOf, quantityOf, scaled, type Helping } from '../diary/feeding/amount';
 import { shareEaten, type Meal } from '../diary/feeding/meal';
+import { episodesOf, type EpisodeRecords } from '../diary/symptoms/episodes';
+import { isAllWell, sortedSigns, stoolScore } from '../diary/symptoms/symptom';
 import { foodName } from '../food/food-name';
 import { allListed } from '../food/product';
 import { timeOf } from '../values/days';
@@ -34,6 +36,19 @@ const MEAL_COLUMNS = [
   'served',
   'served_unit',
   'share_eaten',
+] as const;
+const SYMPTOM_COLUMNS = [
+  'pet',
+  'date',
+  'time',
+  'signs',
+  'severity',
+  'stool',
+  'stool_score',
+  'note',
+  'photo_id',
+  'logged_by',
+  'meal_id',
 ] as const;
 const CARE_COLUMNS = [
   'pet',
@@ -106,6 +121,31 @@ export function mealsCsv(
     }));
   });
   return toCsv(MEAL_COLUMNS, rows, decimalComma);
+}
+
+/** Reactions to meals are here too, each with its meal's id, so one file holds all that was seen. */
+export function symptomsCsv(
+  { meals, symptoms }: EpisodeRecords,
+  { petName, authorName, timeZone, decimalComma }: SpreadsheetOptions,
+): string {
+  const reactions = episodesOf({ meals, symptoms: [] });
+  const mealIds = new Set(reactions.map(({ id }) => id));
+  const rows = [...reactions, ...symptoms]
+    .sort((first, second) => first.at - second.at)
+    .map((seen) => ({
+      pet: petName(seen.petId),
+      date: loggedDay(seen, timeZone),
+      time: timeOf(seen.at, loggedZone(seen, timeZone)),
+      signs: sortedSigns(seen.signs).join(', '),
+      severity: isAllWell(seen) ? null : seen.severity,
+      stool: seen.stool,
+      stool_score: seen.stool && stoolScore(seen.stool),
+      note: seen.note,
+      photo_id: seen.photoId,
+      logged_by: authorName(seen.authorId),
+      meal_id: mealIds.has(seen.id) ? seen.id : null,
+    }));
+  return toCsv(SYMPTOM_COLUMNS, rows, decimalComma);
 }
 
 function careCells(detail: CareDetail, time: string): Row<(typeof CARE_COLUMNS)[number]> {

@@ -1,5 +1,10 @@
 import { ANSWER_DEADLINE_MS, askAssistant } from '@pfs/core/api/assistant';
-import { enquiryOf, MEALS_IN_CONTEXT, MESSAGES_IN_CONTEXT } from '@pfs/core/assistant/enquiry';
+import {
+  enquiryOf,
+  MEALS_IN_CONTEXT,
+  MESSAGES_IN_CONTEXT,
+  SYMPTOMS_IN_CONTEXT,
+} from '@pfs/core/assistant/enquiry';
 import { petsNamedIn } from '@pfs/core/assistant/which-pet';
 import type { Api } from '../../ports/api';
 import type { Clock } from '../../ports/device';
@@ -25,10 +30,11 @@ export async function fetchAnswer(
   { records, api, clock, newId }: AnswerOptions,
   { id, petId, at, text, scanId, notAnEmergency }: OpenQuestion & { petId: string },
 ): Promise<Outcome> {
-  const [pets, scannedFood, meals, messages] = await Promise.all([
+  const [pets, scannedFood, meals, symptoms, messages] = await Promise.all([
     records.list('pet'),
     scanId === null ? null : records.food(scanId),
     records.list('meal', { petId, limit: MEALS_IN_CONTEXT }),
+    records.list('symptom', { petId, limit: SYMPTOMS_IN_CONTEXT }),
     records.list('chat', { petId, limit: MESSAGES_IN_CONTEXT }),
   ]);
   const pet = pets.find((one) => one.id === petId);
@@ -38,6 +44,7 @@ export async function fetchAnswer(
   const enquiry = enquiryOf(text, {
     pet,
     meals,
+    symptoms,
     messages,
     scannedFood,
     ...when,

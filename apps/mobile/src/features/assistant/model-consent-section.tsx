@@ -10,7 +10,7 @@ export function ModelConsentSection() {
   return (
     <Section title="AI service">
       <RowGroup>
-        {assistant && <ConsentRow use="assistant" label="Send my questions" />}
+        {assistant && <ConsentRow use="questions" label="Send my questions" />}
         {labelModel && <ConsentRow use="scans" label="Send unclear labels and food photos" />}
       </RowGroup>
     </Section>

@@ -13,7 +13,7 @@ import { useChat } from './use-chat';
 export function useAsk(petId: string | undefined): (question: OpenQuestion) => void {
   const chat = useChat();
   const dialog = useDialog();
-  const consent = useModelConsent('assistant');
+  const consent = useModelConsent('questions');
   const { online } = usePlatform();
   const { records, local } = useData();
   const { services } = useProfile();
@@ -41,7 +41,7 @@ export function useAsk(petId: string | undefined): (question: OpenQuestion) => v
   async function confirmPet(question: OpenQuestion): Promise<string | null> {
     const meantId = await petMeantBy(question);
     if (meantId === null) return null;
-    if (!(await hasModelConsent(local, 'assistant')) && !(await consent.ask())) return null;
+    if (!(await hasModelConsent(local, 'questions')) && !(await consent.ask())) return null;
     if (meantId !== petId) chat.choosePet(meantId);
     return meantId;
   }

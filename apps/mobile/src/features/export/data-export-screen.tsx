@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import { ActivityIndicator } from 'react-native';
 import { useData } from '../../hooks/use-data';
 import { useFormats, useToday } from '../../hooks/use-formats';
+import { useLiveQuery } from '../../hooks/use-live-query';
 import { usePlatform } from '../../hooks/use-platform';
 import { useProfile } from '../../hooks/use-session';
 import { countOf } from '../../text/grammar';
@@ -56,9 +57,34 @@ const FILES = [
     mimeType: 'text/csv',
     write: (source: ExportSource) => recordsAsCsv('care', source),
   },
+  {
+    title: 'Symptoms (CSV)',
+    detail: 'Signs, stools and reactions to meals, for a spreadsheet',
+    icon: FileSpreadsheet,
+    name: 'symptoms.csv',
+    mimeType: 'text/csv',
+    onlyWith: 'symptom',
+    write: (source: ExportSource) => recordsAsCsv('symptom', source),
+  },
 ] as const;
 
+/** Leaves out the files of features that this household doesn't use. */
+function useOfferedFiles() {
+  const { data: unused } = useLiveQuery({
+    key: ['unused-export-files'],
+    load: ({ records }) =>
+      Promise.all(
+        FILES.map(
+          async (file) =>
+            'onlyWith' in file && (await records.list(file.onlyWith, { limit: 1 })).length === 0,
+        ),
+      ),
+  });
+  return FILES.filter((file, index) => !(unused?.[index] ?? 'onlyWith' in file));
+}
+
 export function DataExportScreen() {
+  const files = useOfferedFiles();
   const { clock, documents } = usePlatform();
   const source = { data: useData(), profile: useProfile(), formats: useFormats() };
   const today = useToday();
@@ -86,7 +112,7 @@ export function DataExportScreen() {
     <Screen title="Export my data">
       <Text>Take a copy of your records at any time, with or without Pro.</Text>
       <RowGroup>
-        {FILES.map((file) => (
+        {files.map((file) => (
           <ListRow
             key={file.name}
             title={file.title}

@@ -43,10 +43,10 @@ export async function everythingAsJson(source: ExportSource): Promise<string> {
 }
 
 export async function recordsAsCsv(
-  type: 'meal' | 'care',
+  type: 'meal' | 'symptom' | 'care',
   { data: { records }, profile, formats }: ExportSource,
 ): Promise<string> {
-  const { careCsv, mealsCsv } = await import('@pfs/core/reports/spreadsheets');
+  const { careCsv, mealsCsv, symptomsCsv } = await import('@pfs/core/reports/spreadsheets');
   const pets = await records.list('pet');
   const members = profile.household?.members ?? [];
   const options = {
@@ -56,6 +56,10 @@ export async function recordsAsCsv(
     timeZone: formats.timeZone,
     decimalComma: formats.number(0.5, 1).includes(','),
   };
+  if (type === 'symptom') {
+    const meals = await records.list('meal', { kind: 'reaction' });
+    return symptomsCsv({ meals, symptoms: await records.list(type) }, options);
+  }
   return type === 'meal'
     ? mealsCsv(await records.list(type, OLDEST_FIRST), options)
     : careCsv(await records.list(type, OLDEST_FIRST), options);

@@ -13,13 +13,14 @@ export function gainsOf({
   newPhotos,
   newDeviceValues,
 }: ImportPreview): string[] {
-  const { meal = 0, scan = 0, ...others } = added;
+  const { meal = 0, symptom = 0, scan = 0, ...others } = added;
   const otherCount = Object.values(others).reduce((total, count) => total + count, newDeviceValues);
   const counted = (count: number, noun: string, ending = '') =>
     count > 0 ? [countOf(count, noun) + ending] : [];
   return [
     ...(newPetNames.length > 0 ? [listOf(newPetNames)] : []),
     ...counted(meal, 'meal'),
+    ...counted(symptom, 'symptom'),
     ...counted(scan, 'scan'),
     ...counted(otherCount, 'other record'),
     ...counted(newPhotos, 'photo'),

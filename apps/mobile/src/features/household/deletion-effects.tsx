@@ -56,7 +56,9 @@ export function DeletionEffects({
         <Heading>Deleted for good</Heading>
         <Text>Your account, scans, photos and chat, and everything on this device.</Text>
         {!leaveRecords && (
-          <Text>The meals, vaccinations and other care that you logged, in any household.</Text>
+          <Text>
+            The meals, symptoms, vaccinations and other care that you logged, in any household.
+          </Text>
         )}
       </Card>
       <Card gap="sm">
@@ -74,7 +76,7 @@ export function DeletionEffects({
         <ToggleRow
           as="checkbox"
           label="Leave the pets’ meals and care with them"
-          detail="Under no name, notes included, for anyone who shares the pets or left with a copy"
+          detail="Under no name, symptoms and notes included, for anyone who shares the pets or left with a copy"
           value={leaveRecords}
           onChange={onLeaveRecords}
         />

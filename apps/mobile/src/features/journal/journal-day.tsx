@@ -1,7 +1,8 @@
-import { doubleFedIds, isProperMeal, type MealDay } from '@pfs/core/diary/feeding/intake';
+import { doubleFedIds, intakeOf, isProperMeal } from '@pfs/core/diary/feeding/intake';
 import { eatenFoods, wasRefused } from '@pfs/core/diary/feeding/meal';
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Stored } from '@pfs/core/sync/record-types';
+import type { Day } from '@pfs/core/values/schemas';
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -17,15 +18,27 @@ import {
 } from '../../text/feeding';
 import { DayGroup } from '../../ui/day-list';
 import { LogRow } from '../../ui/log-row';
+import { SymptomRow } from './symptom-row';
 
-export function JournalDay({ pet, day, meals, intake }: MealDay<Stored<'meal'>> & { pet: Pet }) {
+interface JournalDayProps {
+  pet: Pet;
+  day: Day;
+  entries: Stored<'meal' | 'symptom'>[];
+}
+
+export function JournalDay({ pet, day, entries }: JournalDayProps) {
   const title = useFormats().relativeDay(day, useToday());
+  const meals = entries.filter((entry) => 'foods' in entry);
   const doubleFed = doubleFedIds(meals.filter((meal) => isProperMeal(meal, pet)));
   return (
-    <DayGroup title={title} total={intakeText(intake)}>
-      {meals.map((meal) => (
-        <MealRow key={meal.id} meal={meal} doubleFed={doubleFed.has(meal.id)} />
-      ))}
+    <DayGroup title={title} total={meals.length > 0 ? intakeText(intakeOf(meals)) : undefined}>
+      {entries.map((entry) =>
+        'foods' in entry ? (
+          <MealRow key={entry.id} meal={entry} doubleFed={doubleFed.has(entry.id)} />
+        ) : (
+          <SymptomRow key={entry.id} symptom={entry} />
+        ),
+      )}
     </DayGroup>
   );
 }

@@ -1,5 +1,6 @@
-import { mealsByDay } from '@pfs/core/diary/feeding/intake';
 import type { Stored } from '@pfs/core/sync/record-types';
+import { groupByDay } from '@pfs/core/values/group-by-day';
+import { loggedDay } from '@pfs/core/values/moment';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -21,8 +22,15 @@ export function JournalSegment({ pet, header }: { pet: Stored<'pet'>; header?: R
   const { timeZone } = useFormats();
   const { gated } = useProGate();
   const week = useWeek(pet);
-  const { query, paging } = useDayPages('meal', pet.id);
-  const days = useMemo(() => mealsByDay(query.data ?? [], timeZone), [query.data, timeZone]);
+  const { query, paging } = useDayPages(['meal', 'symptom'], pet.id);
+  const days = useMemo(
+    () =>
+      groupByDay(query.data ?? [], (entry) => loggedDay(entry, timeZone)).map(([day, entries]) => ({
+        day,
+        entries,
+      })),
+    [query.data, timeZone],
+  );
 
   return (
     <>

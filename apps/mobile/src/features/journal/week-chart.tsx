@@ -1,5 +1,8 @@
 import type { Stored } from '@pfs/core/sync/record-types';
 import { addDays, daysBetween } from '@pfs/core/values/days';
+import { loggedDay, widestSpanOf } from '@pfs/core/values/moment';
+import type { Day } from '@pfs/core/values/schemas';
+import { loadEpisodes } from '../../data/episodes';
 import { loadMealDays } from '../../data/feeding/meals';
 import { loadPlan } from '../../data/feeding/plans';
 import { useFormats, useToday } from '../../hooks/use-formats';
@@ -21,6 +24,7 @@ export function useWeek(pet: Stored<'pet'>) {
     load: async ({ records }) => ({
       firstDay,
       days: await loadMealDays(records, pet.id, [firstDay, today], timeZone),
+      episodes: await loadEpisodes(records, { petId: pet.id, ...widestSpanOf(firstDay, today) }),
       kcalTarget: (await loadPlan(records, pet, today)).kcalTarget,
     }),
     keepPrevious: true,
@@ -29,13 +33,15 @@ export function useWeek(pet: Stored<'pet'>) {
 
 type Week = NonNullable<ReturnType<typeof useWeek>['data']>;
 
-export function WeekChart({ firstDay, days, kcalTarget }: Week) {
+export function WeekChart({ firstDay, days, episodes, kcalTarget }: Week) {
   const today = useToday();
   const formats = useFormats();
   if (days.every(({ intake }) => intake.kcal === 0)) return null;
 
-  const xOf = ({ day }: Week['days'][number]) => daysBetween(firstDay, day);
-  const reactionDays = days.filter(({ meals }) => meals.some(({ reaction }) => reaction));
+  const xOf = ({ day }: { day: Day }) => daysBetween(firstDay, day);
+  const reactionDays = [...new Set(episodes.map((episode) => loggedDay(episode, formats.timeZone)))]
+    .filter((day) => day >= firstDay && day <= today)
+    .map((day) => ({ day }));
   const uncountedDays = days.filter(({ intake }) => intake.uncountedMeals > 0);
   const plot: Plot = {
     xRange: [-0.5, DAYS - 0.5],

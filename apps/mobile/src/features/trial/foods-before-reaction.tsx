@@ -7,12 +7,12 @@ import { ListRow, RowGroup, Section } from '../../ui/list-row';
 import { Loaded } from '../../ui/states';
 import { Note } from '../../ui/text';
 
-/** For a meal with a reaction: most flares don't come on the day of the food behind them. */
-export function FoodsBeforeReaction({ meal }: { meal: { petId: string; at: number } }) {
+/** For a symptom, or a meal with a reaction: most flares don't come on the day of the food behind them. */
+export function FoodsBeforeReaction({ reaction }: { reaction: { petId: string; at: number } }) {
   const formats = useFormats();
   const query = useLiveQuery({
-    key: ['foods-before-reaction', meal.petId, meal.at, formats.timeZone],
-    load: ({ records }) => loadFoodsBeforeReaction(records, meal, formats.timeZone),
+    key: ['foods-before-reaction', reaction.petId, reaction.at, formats.timeZone],
+    load: ({ records }) => loadFoodsBeforeReaction(records, reaction, formats.timeZone),
   });
   return (
     <Section title={`New foods in the ${FLARE_WINDOW_DAYS} days before`}>

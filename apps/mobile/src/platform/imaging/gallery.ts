@@ -1,5 +1,11 @@
-import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
-import type { Gallery } from '../../ports/imaging';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import type { Gallery, PhotoPurpose, PickOutcome } from '../../ports/imaging';
 import { removeOriginalPhotos } from '../storage/cached-files';
 import { LONG_SIDE_PX } from './photo-sizes';
 import { toUprightJpeg } from './upright-jpeg';
@@ -11,29 +17,43 @@ function isTooLarge({ fileSize, width, height }: ImagePickerAsset): boolean {
   return (fileSize ?? 0) > MAX_FILE_BYTES || width * height > MAX_PIXELS;
 }
 
-/** The system's picker needs no permission. */
+async function photosFrom(
+  launch: () => Promise<ImagePickerResult>,
+  { limit, purpose }: { limit: number; purpose: PhotoPurpose },
+): Promise<PickOutcome> {
+  try {
+    const { assets } = await launch();
+    if (!assets) return { status: 'cancelled' };
+
+    const chosen = assets.slice(0, limit + 1);
+    if (chosen.some(isTooLarge)) return { status: 'too-large' };
+
+    // One at a time: a decoded 48 MP photo takes 190 MB.
+    const photos = [];
+    for (const { uri } of chosen) photos.push(await toUprightJpeg(uri, LONG_SIDE_PX[purpose]));
+    return { status: 'picked', photos };
+  } finally {
+    removeOriginalPhotos();
+  }
+}
+
 export const gallery: Gallery = {
-  async pick({ limit, purpose }) {
-    try {
-      const { assets } = await launchImageLibraryAsync({
+  // The system's picker needs no permission.
+  pick(options) {
+    const launch = () =>
+      launchImageLibraryAsync({
         mediaTypes: ['images'],
-        allowsMultipleSelection: limit > 1,
-        selectionLimit: limit,
+        allowsMultipleSelection: options.limit > 1,
+        selectionLimit: options.limit,
         orderedSelection: true,
       });
-      if (!assets) return { status: 'cancelled' };
-
-      const chosen = assets.slice(0, limit + 1);
-      if (chosen.some(isTooLarge)) return { status: 'too-large' };
-
-      // One at a time: a decoded 48 MP photo takes 190 MB.
-      const photos = [];
-      for (const { uri } of chosen) photos.push(await toUprightJpeg(uri, LONG_SIDE_PX[purpose]));
-      return { status: 'picked', photos };
-    } catch {
-      return { status: 'not-an-image' };
-    } finally {
-      removeOriginalPhotos();
-    }
+    return photosFrom(launch, options).catch(() => ({ status: 'not-an-image' }));
+  },
+  async take({ purpose }) {
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) return { status: 'no-camera' };
+    return photosFrom(launchCameraAsync, { limit: 1, purpose }).catch(() => ({
+      status: 'no-camera',
+    }));
   },
 };

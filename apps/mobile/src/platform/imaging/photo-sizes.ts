@@ -4,7 +4,7 @@ export interface Size {
 }
 
 /** At 2560 pixels the small print of a whole sack's back is still about 12 pixels high. */
-export const LONG_SIDE_PX = { reading: 2560, portrait: 800 };
+export const LONG_SIDE_PX = { reading: 2560, record: 1600, portrait: 800 };
 export const JPEG_QUALITY = 0.92;
 
 /** Never enlarges. */

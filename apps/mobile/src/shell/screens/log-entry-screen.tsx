@@ -1,3 +1,4 @@
+import { isAllWell } from '@pfs/core/diary/symptoms/symptom';
 import type { Stored } from '@pfs/core/sync/record-types';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import PawPrint from 'lucide-react-native/icons/paw-print';
@@ -6,6 +7,7 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { CareForm, type CareFormHandle } from '../../features/care/care-form';
 import { MealForm } from '../../features/journal/meal-form';
+import { SymptomForm } from '../../features/symptoms/symptom-form';
 import { FoodsBeforeReaction } from '../../features/trial/foods-before-reaction';
 import { useOpeningQuery } from '../../hooks/use-opening-query';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -28,6 +30,7 @@ type Props = ScreenProps<'LogEntry'>;
 
 const KINDS: Option<LogKind>[] = [
   { value: 'meal', label: 'Meal' },
+  { value: 'symptom', label: 'Symptom' },
   { value: 'walk', label: CARE_NAMES.walk },
   { value: 'weight', label: CARE_NAMES.weight },
   { value: 'vaccination', label: CARE_NAMES.vaccination },
@@ -142,6 +145,8 @@ function NewEntry({ pet, pets, kind, scanId, navigation }: NewEntryProps) {
       </Column>
       {kind === 'meal' ? (
         <MealForm key={scanId} pet={pet} meal={null} scanId={scanId} />
+      ) : kind === 'symptom' ? (
+        <SymptomForm ref={careForm} pet={pet} symptom={null} />
       ) : (
         <CareForm key={`${pet.id} ${kind}`} ref={careForm} pet={pet} kind={kind} care={null} />
       )}
@@ -152,19 +157,26 @@ function NewEntry({ pet, pets, kind, scanId, navigation }: NewEntryProps) {
 function SavedEntry({ pet, kind, recordId }: EntryProps & { recordId: string }) {
   const query = useOpeningQuery(['log-entry'], async ({ records }) => ({
     meal: await records.get('meal', recordId),
+    symptom: await records.get('symptom', recordId),
     care: await records.get('care', recordId),
   }));
   return (
     <Screen title={`${pet.name}’s ${kind}`} scrolls={false}>
       <Loaded query={query}>
-        {({ meal, care }) => {
+        {({ meal, symptom, care }) => {
+          if (symptom?.petId === pet.id)
+            return (
+              <SymptomForm pet={pet} symptom={symptom}>
+                {!isAllWell(symptom) && <FoodsBeforeReaction reaction={symptom} />}
+              </SymptomForm>
+            );
           if (care?.petId === pet.id)
             return <CareForm pet={pet} kind={care.detail.kind} care={care} />;
           if (meal?.petId !== pet.id)
             return <EmptyState icon={Trash} title={`This ${kind} has been deleted`} />;
           return (
             <MealForm pet={pet} meal={meal} scanId={null}>
-              {meal.reaction && <FoodsBeforeReaction meal={meal} />}
+              {meal.reaction && <FoodsBeforeReaction reaction={meal} />}
             </MealForm>
           );
         }}

@@ -29,7 +29,7 @@ export const URGENT_SIGNS = [
   'collapse',
 ] as const;
 
-const SIGNS = [...URGENT_SIGNS, ...EVERYDAY_SIGNS] as const;
+export const SIGNS = [...URGENT_SIGNS, ...EVERYDAY_SIGNS] as const;
 export type Sign = (typeof SIGNS)[number];
 
 /** Driest first. The word is stored, since published scales differ in length and in direction. */
