@@ -21,6 +21,7 @@ export function screenVisits(records) {
     { path: `pets/${petId}/foods-eaten`, shows: /lamb/i },
     { path: `pets/${petId}/recheck?tags=${encodeURIComponent('["lamb"]')}`, shows: /Lists/ },
     { path: `log?petId=${petId}`, shows: /Reaction/ },
+    { path: `log?petId=${petId}&kind=symptom`, shows: /Urgent signs/ },
     { path: `log?petId=${petId}&kind=vaccination`, shows: /Date given/ },
     { path: 'type-label', shows: /Label text/ },
     { path: 'search', shows: /brand/ },

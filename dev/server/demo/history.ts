@@ -50,6 +50,6 @@ export function generateHistory({ now, timeZone, ...size }: HistoryOptions): New
   );
   return [
     ...Object.values(scans),
-    ...stories.filter(({ fields }) => !('at' in fields) || fields.at <= now),
+    ...stories.filter(({ fields }) => !('at' in fields) || (fields.at ?? 0) <= now),
   ];
 }

@@ -110,7 +110,7 @@ function dogDay(setting: Setting, { daysAgo, day, around }: PastDay): NewRecord[
     // Today's supper is left for the reader to log.
     ...(daysAgo > 0 ? [meal(around(18), bowl, daysAgo % 9 === 0 ? itched : {})] : []),
     ...(inTrial && daysAgo > 0
-      ? [newRecord('itchScore', { petId: setting.petId, day, score })]
+      ? [newRecord('itchScore', { petId: setting.petId, day, at: around(20).at, score })]
       : []),
     ...(daysAgo === SLIP_DAYS_AGO
       ? [meal(around(13), [cheese], { note: 'Taken from the table.' })]
@@ -137,11 +137,21 @@ export function dogStory(setting: Setting): NewRecord[] {
     newRecord('plan', { ...blankPlan(petId), mainFood: newMainFood(planned(trialFood)) }, petId),
     newRecord('trial', {
       petId,
-      createdAt: ago(TRIAL_BEGAN_DAYS_AGO).around(0).at,
+      createdAt: ago(TRIAL_BEGAN_DAYS_AGO).around(6).at,
       startDay: ago(TRIAL_BEGAN_DAYS_AGO).day,
+      startedAt: ago(TRIAL_BEGAN_DAYS_AGO).around(6).at,
       lengthDays: DEFAULT_TRIAL_DAYS,
       foods: [foodOfScan(trialFood.id, trialFood.fields)],
       endedAt: null,
+    }),
+    newRecord('symptom', {
+      petId,
+      ...ago(SLIP_DAYS_AGO - 2).around(10),
+      signs: ['red-skin', 'wind'],
+      severity: 2,
+      stool: 'loose',
+      note: 'Pink belly, two days after the cheese.',
+      photoId: null,
     }),
     vaccination('DHPP', 420, 36),
     vaccination('Leptospirosis', 55, 12),

@@ -12,7 +12,7 @@ import {
   type FoodEntry,
   type MealEntry,
 } from '@pfs/core/diary/feeding/entries';
-import { MAX_NOTE_LENGTH, type Meal, type MealFood } from '@pfs/core/diary/feeding/meal';
+import { type Meal, type MealFood } from '@pfs/core/diary/feeding/meal';
 import {
   startingFoods,
   suggestServing,
@@ -25,6 +25,7 @@ import { UNITS, type UnitSystem } from '@pfs/core/values/units';
 import { z } from 'zod';
 import { amountEntryOf, amountField } from '../../fields/amount-field';
 import { enteredFood, foodFields } from '../../fields/food-field';
+import { noteField } from '../../fields/note-field';
 import { whenField, whenOf } from '../../fields/when-field';
 import type { Formats } from '../../text/formats';
 
@@ -123,7 +124,7 @@ export function mealFormSchema(
   return mealEntrySchema.pick({ eatenShare: true, reaction: true, severity: true }).extend({
     when: whenField(timeZone, now),
     foods: z.array(foodField),
-    note: z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
+    note: noteField,
   });
 }
 
@@ -166,6 +167,6 @@ export function mealOf(
     foods: foods.map(foodAt),
     eatenShare,
     reaction: reaction && { kind: reaction, severity },
-    note: note || null,
+    note,
   };
 }

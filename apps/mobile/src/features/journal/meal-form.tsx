@@ -1,3 +1,4 @@
+import { observationOf } from '@pfs/core/diary/symptoms/episodes';
 import { UNITS } from '@pfs/core/values/units';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -5,8 +6,10 @@ import { FormWhen } from '../../fields/form-when';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { usePlatform } from '../../hooks/use-platform';
+import { useProGate } from '../../hooks/use-pro-gate';
 import { useWrite } from '../../hooks/use-write';
 import { EntryPage } from '../../parts/entry-page';
+import { UrgentSigns } from '../../parts/urgent-signs';
 import { foodNamesText } from '../../text/feeding';
 import { Button } from '../../ui/button';
 import { FormText } from '../../ui/form/form';
@@ -97,12 +100,13 @@ function useMealForm(props: OpenMealFormProps) {
     if (await removeWithUndo('meal', mealId, 'Meal deleted')) leave();
   }
 
-  return { form, remove, endDraft };
+  return { form, leave, remove, endDraft };
 }
 
 function OpenMealForm(props: OpenMealFormProps) {
   const { pet, meal, draftedAt, habits, known, onDiscarded, children } = props;
-  const { form, remove, endDraft } = useMealForm(props);
+  const { form, leave, remove, endDraft } = useMealForm(props);
+  const { isPro } = useProGate();
   const formats = useFormats();
   const today = useToday();
   const observations = (
@@ -112,8 +116,15 @@ function OpenMealForm(props: OpenMealFormProps) {
       <FormText name="note" label="Note" multiline />
     </>
   );
+  const { reaction, severity, note, when } = form.values;
+  const seen = observationOf(reaction && { kind: reaction, severity });
   return (
-    <EntryPage form={form} record={meal} onDelete={remove}>
+    <EntryPage
+      form={form}
+      record={meal}
+      alert={<UrgentSigns pet={pet} entry={{ ...seen, id: props.mealId, day: when.day, note }} />}
+      onDelete={remove}
+    >
       {draftedAt !== null && (
         <Notice
           tone="accent"
@@ -122,7 +133,7 @@ function OpenMealForm(props: OpenMealFormProps) {
           <Button
             label="Discard draft"
             variant="plain"
-            onPress={() => endDraft().then(onDiscarded)}
+            onPress={isPro ? () => endDraft().then(onDiscarded) : leave}
           />
         </Notice>
       )}

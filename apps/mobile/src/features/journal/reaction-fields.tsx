@@ -1,18 +1,14 @@
 import { reactionSchema, type Reaction } from '@pfs/core/diary/feeding/meal';
-import { JOURNAL_DISCLAIMER, REACTION_NAMES, SEVERITY_NAMES } from '../../text/feeding';
-import { capitalised } from '../../text/grammar';
+import { SEVERE } from '@pfs/core/diary/symptoms/symptom';
+import { FormSeverity } from '../../fields/form-severity';
+import { JOURNAL_DISCLAIMER, REACTION_NAMES } from '../../text/feeding';
 import { Chip } from '../../ui/chip';
 import { Field } from '../../ui/form/field';
-import { FormChoice, useFormField } from '../../ui/form/form';
+import { useFormField } from '../../ui/form/form';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 
-const SEVERE = 3;
 const KINDS = [null, ...reactionSchema.shape.kind.exclude(['refused']).options];
-const SEVERITIES = [...reactionSchema.shape.severity.values].map((value) => ({
-  value,
-  label: capitalised(SEVERITY_NAMES[value]),
-}));
 
 export function ReactionFields() {
   const { value: chosen, readOnly, change } = useFormField<Reaction['kind'] | null>('reaction');
@@ -35,14 +31,7 @@ export function ReactionFields() {
           </Row>
         </Field>
       )}
-      {chosen && (
-        <FormChoice
-          name="severity"
-          label="Severity"
-          options={SEVERITIES}
-          hint={JOURNAL_DISCLAIMER}
-        />
-      )}
+      {chosen && <FormSeverity hint={JOURNAL_DISCLAIMER} />}
       {chosen && severity === SEVERE && (
         <Notice
           tone="warning"

@@ -16,8 +16,8 @@ export interface EpisodeRecords {
   symptoms: readonly Kept<Symptom>[];
 }
 
-export function observationOf({ kind, severity }: Reaction): Observation {
-  return { signs: [kind], severity, stool: null };
+export function observationOf(reaction: Reaction | null): Observation {
+  return { signs: reaction ? [reaction.kind] : [], severity: reaction?.severity ?? 1, stool: null };
 }
 
 function entryOf(record: Kept<Meal> | Kept<Symptom>) {
