@@ -116,7 +116,11 @@ describe('a sensitivity', () => {
       conservateurs | preservative (220)`,
     sugars: 'cane molasses | various sugars | glucose syrup | honey | Dextrose',
     'by-products': 'chicken by-product meal | meat and animal derivatives | Fischnebenerzeugnisse',
-    'animal byproducts': 'poultry by-products',
+    'animal byproducts': `poultry by-products | meat and animal derivatives | by-product meal |
+      fish and fish derivatives | by-products (pork) | sous-produits de poulet`,
+    'vegetable by-products': 'pflanzliche Nebenerzeugnisse | wheat by-products',
+    'pulses (peas)': 'lentils',
+    'legumes such as peas': 'lentils',
     gums: 'guar gum | xanthan | carrageenan | gomme de cassia | E410',
     pulses: 'red lentils | pea protein | Kichererbsen',
     nightshades: 'potato starch | tomato pomace | bell peppers | paprika | eggplant | goji berries',
@@ -128,13 +132,18 @@ describe('a sensitivity', () => {
     BHA: 'antioxidants | preservatives',
     'Red 40': 'colourants',
     gums: 'gelling agents',
+    'animal by-products': 'by-products',
+    chicken: 'natural and artificial flavors | natural & artificial flavours',
     nightshades: 'vegetables',
   });
 
   testAll('what is outside a group', 'clear', {
     nightshades: 'sweet potato | black pepper',
     sugars: 'sugar beet pulp',
-    legumes: 'carrot',
+    legumes: 'carrot | potato starch | épinards',
+    'animal by-products': `derivatives of vegetable origin | plantaardige bijproducten |
+      sous-produits de céréales | milk and milk derivatives`,
+    'vegetable by-products': 'chicken by-product meal',
     'artificial preservatives': 'chicken fat (preserved with mixed tocopherols)',
     'artificial colours': 'beet juice (colour)',
     'guar gum': 'xanthan gum',

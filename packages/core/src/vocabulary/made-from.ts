@@ -1,7 +1,6 @@
 import { isPresent, mentionsIn, type Mention } from './mentions';
-import { splitNames } from './terms/term';
+import { nameOf } from './names';
 import { couldHide, FOODS, isWithin, termOf } from './terms/terms';
-import { stemOf } from './words/lexicon';
 
 /** What a food is made from. Proteins and grains are names that work as sensitivity tags. */
 export interface Sources {
@@ -13,12 +12,6 @@ export interface Sources {
 
 const PROTEIN_GROUPS = ['animals', 'egg', 'dairy', 'soy'];
 const GRAIN_GROUPS = ['grains'];
-
-function nameOf(id: string, printed: string): string {
-  const { kind, en } = termOf(id);
-  if (kind !== 'assorted') return id;
-  return splitNames(en).find((name) => stemOf(name) === stemOf(printed)) ?? printed;
-}
 
 /** "Poultry" and "cereals" were eaten too, though they don't say of what kind. "Meat" says too little. */
 function namesSource(mention: Mention): boolean {

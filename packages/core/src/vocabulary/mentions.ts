@@ -1,7 +1,7 @@
 import { isFood, termOf } from './terms/terms';
 import { splitClauses, type Clause } from './words/clauses';
 import { isCounted } from './words/language';
-import { hasNamedSource } from './words/named-sources';
+import { hasNamedSource, kindsOfByProducts } from './words/named-sources';
 import { namesTerm, termsOf } from './words/reading';
 import { remember } from './words/remember';
 import { rivalsOf } from './words/rivals';
@@ -69,6 +69,11 @@ export const mentionsIn = remember((text): Mention[] => {
       termsOf(token).flatMap((id): Mention[] => {
         const status = token.match === 'unsure' ? 'possible' : statusOf(id, clause, at);
         const mention = { id, status, hydrolysed, quote: quoteAround(text, clause, token), token };
+        if (id === 'by-products' && status === 'named')
+          return [
+            mention,
+            ...kindsOfByProducts(clause, at).map((kind) => ({ ...mention, id: kind })),
+          ];
         const { usually } = termOf(id);
         return usually && status === 'vague'
           ? [mention, { ...mention, id: usually, status: 'named' }]
@@ -113,16 +118,19 @@ export const isUnknownFood = remember((ingredient): boolean => {
   return hasWords && !tokens.some(isSure);
 });
 
-/** As above, or any unknown word beside known ones: "capybara liver", "rice capybara". */
-export const holdsUnknownFood = remember((ingredient): boolean => {
-  const holdsStrangeWord = tokenize(ingredient).some((token, at, tokens) => {
+export function strangeWordsIn(ingredient: string): Token[] {
+  return tokenize(ingredient).filter((token, at, tokens) => {
     const isInCompound = [tokens[at - 1], tokens[at + 1]].some(
       (other) => other?.start === token.start,
     );
     return isStrange(token, SHORTEST_STRANGE[isInCompound ? 'inCompound' : 'word']);
   });
-  return holdsStrangeWord || isUnknownFood(ingredient);
-});
+}
+
+/** An unknown food, or any unknown word beside known ones: "capybara liver", "rice capybara". */
+export const holdsUnknownFood = remember(
+  (ingredient): boolean => strangeWordsIn(ingredient).length > 0 || isUnknownFood(ingredient),
+);
 
 export function namesTaurine(text: string): boolean {
   return mentionsIn(text).some((mention) => mention.id === 'taurine' && isPresent(mention));

@@ -2,14 +2,18 @@ import { expect, test } from 'vitest';
 import {
   COMMON_TAGS,
   completeTag,
+  GROUP_TAGS,
   isKnownTag,
   meaningOfTag,
   nearestKnownTag,
+  tagsFor,
 } from './sensitivity-tags';
 
 test.each([
   ...COMMON_TAGS.dog,
   ...COMMON_TAGS.cat,
+  ...GROUP_TAGS,
+  'bi-products',
   'Eggs',
   "cow's milk",
   'Huhn',
@@ -58,4 +62,16 @@ test('completions start a word of the name, the commonest allergens first', () =
   expect(completeTag('pota')).toEqual(['potato', 'sweet potato']);
   expect(completeTag('beet')).toEqual(['beet', 'beetroot', 'sugar beet']);
   expect(completeTag('')).toEqual([]);
+});
+
+test.each([
+  ['chicken by-product meal', ['chicken', 'poultry', 'animal by-products']],
+  ['Molkenpulver', ['dairy']],
+  ['pea protein', ['pea', 'pulses']],
+  ['corn gluten meal', ['corn', 'grains']],
+  ['colour (Red 40)', ['red 40', 'colours']],
+  ['barley grass', ['barley', 'grains']],
+  ['zinc sulphate', []],
+])('%j can be added as %j', (ingredient, tags) => {
+  expect(tagsFor(ingredient)).toEqual(tags);
 });

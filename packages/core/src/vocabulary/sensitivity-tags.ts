@@ -1,4 +1,7 @@
+import { unique } from '../values/lists';
 import type { Species } from '../values/species';
+import { isPresent, mentionsIn } from './mentions';
+import { nameOf } from './names';
 import { isIllness, isNotFood } from './tag-kinds';
 import { ADDITIVES } from './terms/additives';
 import { splitNames } from './terms/term';
@@ -16,6 +19,16 @@ export const COMMON_TAGS: Record<Species, string[]> = {
   dog: ['beef', 'dairy', 'chicken', 'wheat', 'lamb', 'soy', 'corn', 'egg', 'pork', 'fish'],
   cat: ['beef', 'fish', 'chicken', 'wheat', 'dairy', 'corn', 'lamb', 'egg'],
 };
+
+/** Groups that owners keep from a pet as a whole. */
+export const GROUP_TAGS = [
+  'colours',
+  'preservatives',
+  'sugars',
+  'animal by-products',
+  'gums',
+  'pulses',
+];
 
 export interface TagMeaning {
   /** The terms that it names, or is a likely misspelling of. */
@@ -38,6 +51,7 @@ const englishNames = once(() => {
   return [
     ...new Set([
       ...COMMON_TAGS.dog,
+      ...GROUP_TAGS,
       ...ids,
       ...ids.flatMap((id) =>
         id in ADDITIVES && termOf(id).kind !== 'class' ? [] : splitNames(termOf(id).en),
@@ -71,14 +85,27 @@ function termsPreferringEnglish({ senses }: Token): string[] {
   return english.length > 0 ? english : termsOf({ senses });
 }
 
+function byProductsMeantBy(ids: string[]): string {
+  const [ofAnimals, ofPlants] = ['animals', 'plants'].map((group) =>
+    ids.some((id) => isWithin(id, group)),
+  );
+  if (ofAnimals === ofPlants) return 'by-products';
+  return ofAnimals ? 'animal by-products' : 'vegetable by-products';
+}
+
 /** "Chicken fat" means chicken, and "tuna fish" tuna. "Liver" alone means liver. */
 function termsMeantBy(tokens: Token[]): string[] {
   const ids = tokens.filter(({ match }) => match !== 'unsure').flatMap(termsPreferringEnglish);
   const named = ids.filter((id) => !(id in VAGUE_TERMS) && id !== 'by-products');
   // "Meat by-products" means by-products, not all meat.
   if (ids.some((id) => isWithin(id, 'by-products')) && named.every((id) => id === 'meat'))
-    return ['by-products'];
-  const isNarrowed = (id: string) => named.some((other) => other !== id && isWithin(other, id));
+    return [byProductsMeantBy(ids)];
+  // "Pulses (peas)" and "pulses such as peas" still mean the whole group.
+  const givesExamples = tokens.some(
+    (token) => token.gap.includes('(') || hasRole(token, 'suchAs') || hasRole(token, 'including'),
+  );
+  const isNarrowed = (id: string) =>
+    !givesExamples && named.some((other) => other !== id && isWithin(other, id));
   return named.length > 0 ? named.filter((id) => !isNarrowed(id)) : ids;
 }
 
@@ -133,4 +160,23 @@ export function completeTag(typed: string): string[] {
   return englishNames()
     .filter((name) => ` ${name.toLowerCase()}`.includes(` ${start}`))
     .slice(0, MAX_COMPLETIONS);
+}
+
+const WIDER_TAGS = ['poultry', 'fish', 'shellfish', 'grains', ...GROUP_TAGS];
+
+function isParticularFood(id: string): boolean {
+  const { kind, en } = termOf(id);
+  return id in FOODS && id !== 'plants' && en !== undefined && kind !== 'class' && kind !== 'part';
+}
+
+/** The sensitivities that an ingredient could be added as: its foods, then their groups. */
+export function tagsFor(ingredient: string): string[] {
+  const mentions = mentionsIn(ingredient).filter(isPresent);
+  const foods = mentions
+    .filter(({ id }) => isParticularFood(id))
+    .map(({ id, token }) => nameOf(id, token.word).toLowerCase());
+  const groups = WIDER_TAGS.filter((tag) =>
+    meaningOfTag(tag).ids.some((group) => mentions.some(({ id }) => isWithin(id, group))),
+  );
+  return unique([...foods, ...groups]).filter((tag) => !isNotFood(tag));
 }

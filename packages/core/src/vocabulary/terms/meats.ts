@@ -16,14 +16,16 @@ export const MEATS: Terms = {
   },
   'by-products': {
     kind: 'class',
-    mayHide: ['meat'],
-    en: 'by-product, byproduct, derivative, derivate',
+    mayHide: ['meat', 'animal by-products', 'vegetable by-products'],
+    en: 'by-product, byproduct, bi-product, derivative, derivate',
     de: 'Nebenerzeugnis, Nebenerzeugnisse, Nebenprodukt',
     fr: 'sous-produit, dérivés',
     es: 'subproducto, derivados',
     it: 'sottoprodotto, derivati',
     nl: 'bijproduct, bijprodukt, nevenproduct, derivaten',
   },
+  'animal by-products': { parents: ['by-products'] },
+  'vegetable by-products': { parents: ['by-products'] },
   'red meat': {
     parents: ['meat'],
     mayHide: ['red meat'],

@@ -19,7 +19,8 @@ export function termOf(id: string): Term {
   return term;
 }
 
-function lineageOf(id: string): string[] {
+/** The term, then its groups, the nearest first. */
+export function lineageOf(id: string): string[] {
   return [id, ...(termOf(id).parents ?? []).flatMap(lineageOf)];
 }
 

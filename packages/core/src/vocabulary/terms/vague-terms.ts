@@ -2,7 +2,7 @@ import type { Terms } from './term';
 
 export const VAGUE_TERMS: Terms = {
   'meat and animal derivatives': {
-    parents: ['meat', 'by-products'],
+    parents: ['meat', 'animal by-products'],
     mayHide: ['meat'],
     kind: 'category',
     en: `meat and animal, meat and meat, meat and derivatives, meat and by-products,
@@ -46,7 +46,7 @@ export const VAGUE_TERMS: Terms = {
     nl: 'oliën en vetten, olie en vetten',
   },
   'vegetable derivatives': {
-    parents: ['plants', 'by-products'],
+    parents: ['plants', 'vegetable by-products'],
     mayHide: ['legumes', 'grains', 'potato', 'beet', 'tapioca'],
     kind: 'category',
     en: `derivatives of vegetable origin, products of vegetable origin, products of plant origin,
@@ -355,7 +355,9 @@ export const VAGUE_TERMS: Terms = {
   },
   'natural flavouring': {
     mayHide: ['meat', 'fish'],
-    en: 'natural flavour, natural flavor, natural flavouring, natural flavoring',
+    en: `natural flavour, natural flavor, natural flavouring, natural flavoring,
+      natural and artificial flavour, natural and artificial flavor, artificial and natural flavour,
+      artificial and natural flavor`,
   },
   flavouring: {
     mayHide: ['meat', 'fish'],

@@ -115,16 +115,30 @@ function ownsBrackets({ tokens }: Clause, at: number): boolean {
     .some((token, index) => opensAnother(token) && namesTerm(tokens[at + index]));
 }
 
-/** An additive's class is spelt out by the additive beside it, and by-products by any food. */
-function isSpeltOut(id: string, { tokens, head, details }: Clause, at: number): boolean {
-  const round = [
+function termsRound({ tokens, head, details }: Clause, at: number): string[] {
+  return [
     ...tokens.slice(Math.max(0, at - REACH), at + REACH),
     ...(head?.tokens.slice(-REACH) ?? []),
     ...details.slice(0, REACH).flatMap((detail) => detail.tokens.slice(0, REACH)),
+  ].flatMap(sureTermsOf);
+}
+
+/** By-products are an animal's, unless all that is named round them is plants, milk or egg. */
+export function kindsOfByProducts(clause: Clause, at: number): string[] {
+  const round = termsRound(clause, at);
+  const names = (group: string) => round.some((id) => isWithin(id, group));
+  const isAnimal = names('animals') || !['plants', 'dairy', 'egg'].some(names);
+  return [
+    ...(isAnimal ? ['animal by-products'] : []),
+    ...(names('plants') ? ['vegetable by-products'] : []),
   ];
+}
+
+/** An additive's class is spelt out by the additive beside it, and by-products by any food. */
+function isSpeltOut(id: string, clause: Clause, at: number): boolean {
   const canBeOne = (other: string) =>
     !(id in ADDITIVES) || !(isWithin(other, 'animals') || termOf(other).mayHide);
-  return round.flatMap(sureTermsOf).some((other) => !isClass(other) && canBeOne(other));
+  return termsRound(clause, at).some((other) => !isClass(other) && canBeOne(other));
 }
 
 /** Whether the label says what the vague term at this place in a clause is made from. */

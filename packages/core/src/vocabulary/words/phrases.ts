@@ -20,12 +20,14 @@ function spellsWord(token: Token, { words, stems, sense }: Phrase, offset: numbe
   const word = words[offset] ?? '';
   const { language } = sense;
   if (token.word === word) return true;
-  if (token.word[0] !== word[0]) return isAnd(token) && isAnd(exact(word));
+  // The "e" that ends "vitamin E" is no Italian "and".
+  const isSameLink = () => offset < words.length - 1 && isAnd(token) && isAnd(exact(word));
+  if (token.word[0] !== word[0]) return isSameLink();
   // An English plural ends a name: "minerals oils" holds no mineral oil. A vague term loses nothing.
   const isVague = sense.term !== undefined && termOf(sense.term).mayHide !== undefined;
   const mayBePlural = language !== 'en' || isVague || !namesTerm(exact(words[offset + 1] ?? ''));
   if (token.word === `${word}s`) return mayBePlural || !namesTerm(token);
-  if (stemOf(token.word) !== stems[offset]) return isAnd(token) && isAnd(exact(word));
+  if (stemOf(token.word) !== stems[offset]) return isSameLink();
   return (
     !termsOf(token).some(isFood) ||
     inflect(word, { language }).includes(token.word) ||
