@@ -35,7 +35,9 @@ test('acceptance 04: chicken is Avoid for the pet that reacts to it, as the pets
   await expect(verdictOf(page, 'Alfie')).toContainText('Suitable by data');
   await expect(verdictOf(page, 'Alfie')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('group')).toContainText(['Biscuit', 'Alfie']);
-  await expect(page.getByText('Chicken meal · Biscuit’s sensitivity')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Chicken meal, Lists chicken · Biscuit' }),
+  ).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Pets' }).click();

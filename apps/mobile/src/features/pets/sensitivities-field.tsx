@@ -3,11 +3,13 @@ import type { Species } from '@pfs/core/values/species';
 import {
   COMMON_TAGS,
   completeTag,
+  GROUP_TAGS,
   isKnownTag,
   nearestKnownTag,
 } from '@pfs/core/vocabulary/sensitivity-tags';
 import { isNotFood, limitsMeantBy } from '@pfs/core/vocabulary/tag-kinds';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { Field } from '../../ui/form/field';
@@ -39,6 +41,8 @@ export function SensitivitiesField({
 }) {
   const { value: tags, change: setTags, error } = useFormField<string[]>('sensitivities');
   const typed = useFormField<string>('typedTag');
+  const [showsGroups, setShowsGroups] = useState(false);
+  const offered = [...COMMON_TAGS[species], ...(showsGroups ? GROUP_TAGS : [])];
   const without = (tag: string) => tags.filter((other) => other !== tag);
 
   function add(text: string) {
@@ -51,7 +55,7 @@ export function SensitivitiesField({
     <Column>
       <Field label="Known sensitivities" error={error}>
         <Row wrap gap="sm" role="group" aria-label="Known sensitivities">
-          {[...new Set([...COMMON_TAGS[species], ...tags])].map((tag) => (
+          {[...new Set([...offered, ...tags])].map((tag) => (
             <Chip
               key={tag}
               role="checkbox"
@@ -60,6 +64,9 @@ export function SensitivitiesField({
               onPress={() => setTags(tags.includes(tag) ? without(tag) : [...tags, tag])}
             />
           ))}
+          {!showsGroups && (
+            <Chip icon={Plus} label="additives and groups" onPress={() => setShowsGroups(true)} />
+          )}
         </Row>
       </Field>
       {tags.map((tag) => (

@@ -1,142 +1,148 @@
-import { worstFinding, type Finding } from '@pfs/core/food/findings';
 import type { PetVerdict } from '@pfs/core/food/pet-verdicts';
 import type { Product } from '@pfs/core/food/product';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { capitalised, listOf } from '../../text/grammar';
-import { Card, Column, Row } from '../../ui/layout';
-import { Heading, Note, Text } from '../../ui/text';
-import { space, useColors } from '../../ui/theme';
+import { unique } from '@pfs/core/values/lists';
+import { tagsFor } from '@pfs/core/vocabulary/sensitivity-tags';
+import { supplementTailOf } from '@pfs/core/vocabulary/supplement-tail';
+import { useState, type ReactNode } from 'react';
+import { countOf } from '../../text/grammar';
+import type { PetFindings } from '../../text/ingredients';
+import { Button, type ButtonProps } from '../../ui/button';
+import { Card, Column } from '../../ui/layout';
+import { Heading, Note } from '../../ui/text';
+import { FoldRow, IngredientRow } from './ingredient-row';
+import { IngredientSheet } from './ingredient-sheet';
 
-type Flag = Finding & { petName: string };
-
-const REMARKS = {
-  lists: (names: string) => `${names}’s sensitivity`,
-  'may-hide': (names: string) => `May hide ${names}’s sensitivity`,
-  toxic: (names: string) => `Toxic to ${names}`,
-  'may-harm': (names: string) => `May harm ${names}`,
-};
-
-/** Outside the numbered list most findings only repeat it in another language. */
-function flagsOf({ pet, verdict: { findings, reasons } }: PetVerdict): Flag[] {
-  return findings
-    .filter((finding) => finding.position !== null || reasons.includes(finding))
-    .map((finding) => ({ ...finding, petName: pet.name }));
-}
-
-function kindOf({ code, level }: Flag): keyof typeof REMARKS {
-  return code === 'toxic' && level === 'caution' ? 'may-harm' : code;
-}
-
-/** One remark for each kind of flag, naming every pet that it concerns. */
-function remarksOn(flags: Flag[]): string[] {
-  return [...new Set(flags.map(kindOf))].map((kind) => {
-    const names = flags.filter((flag) => kindOf(flag) === kind).map(({ petName }) => petName);
-    return REMARKS[kind](listOf([...new Set(names)]));
-  });
-}
-
-interface IngredientRowProps {
-  /** Null for words printed outside the numbered list. */
-  number: number | null;
+interface Entry {
   words: string;
-  flags: Flag[];
+  /** Null for words printed outside the numbered list. */
+  position: number | null;
 }
 
-function IngredientRow({ number, words, flags }: IngredientRowProps) {
-  const colors = useColors();
-  const tint = { avoid: colors.dangerSoft, caution: colors.warningSoft, clear: undefined }[
-    worstFinding(flags)
-  ];
-
-  return (
-    <Row
-      role="listitem"
-      gap="sm"
-      align="flex-start"
-      style={[styles.row, { backgroundColor: tint }]}
-    >
-      {number !== null && (
-        <Text color="textMuted" style={styles.number}>
-          {number}
-        </Text>
-      )}
-      <Text>
-        <Text variant={tint ? 'bodyStrong' : 'body'}>{capitalised(words)}</Text>
-        {remarksOn(flags).map((remark) => ` · ${remark}`)}
-      </Text>
-    </Row>
-  );
+function petsFlaggedBy({ words, position }: Entry, verdicts: PetVerdict[]): PetFindings[] {
+  return verdicts
+    .map(({ pet, verdict }) => ({
+      petName: pet.name,
+      findings: verdict.findings.filter(
+        (finding) =>
+          finding.position === position && (position !== null || words.includes(finding.quote)),
+      ),
+    }))
+    .filter(({ findings }) => findings.length > 0);
 }
 
-function AlsoListed({ entries, flags }: { entries: string[]; flags: Flag[] }) {
-  const quotes = [...new Set(flags.map(({ quote }) => quote))];
-  if (entries.length === 0) return null;
+interface ListProps {
+  product: Product;
+  verdicts: PetVerdict[];
+  rowOf: (entry: Entry) => ReactNode;
+}
+
+function NumberedList({ product: { ingredients }, verdicts, rowOf }: ListProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  if (ingredients.length === 0) return <Note>No ingredient list was found.</Note>;
+
+  const entries = ingredients.map((words, position) => ({ words, position }));
+  const tail = supplementTailOf(ingredients).flatMap((position) => entries[position] ?? []);
+  const folded = tail.some((entry) => petsFlaggedBy(entry, verdicts).length > 0) ? [] : tail;
   return (
-    <Column gap="xs">
-      <Heading level={3} variant="secondaryStrong">
-        Also on the label
-      </Heading>
-      {quotes.length > 0 && (
-        <Column role="list" gap="none">
-          {quotes.map((quote) => (
-            <IngredientRow
-              key={quote}
-              number={null}
-              words={quote}
-              flags={flags.filter((flag) => flag.quote === quote)}
-            />
-          ))}
-        </Column>
+    <Column gap="none">
+      <Column role="list" aria-label="Ingredients" gap="none">
+        {entries.filter((entry) => isOpen || !folded.includes(entry)).map(rowOf)}
+      </Column>
+      {folded.length > 0 && (
+        <FoldRow
+          label={`${folded.length} vitamins and minerals`}
+          isOpen={isOpen}
+          onToggle={() => setIsOpen(!isOpen)}
+        />
       )}
-      <Note>{entries.join(', ')}</Note>
     </Column>
   );
 }
 
-interface IngredientsProps {
-  product: Product;
-  verdicts: PetVerdict[];
-  children?: ReactNode;
-}
+function AlsoListed({ product: { alsoListed }, verdicts, rowOf }: ListProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  if (alsoListed.length === 0) return null;
 
-export function Ingredients({ product, verdicts, children }: IngredientsProps) {
-  const { ingredients, alsoListed, namedElsewhere } = product;
-  const flags = verdicts.flatMap(flagsOf);
-  const flagsAt = (position: number | null) => flags.filter((flag) => flag.position === position);
+  // Most findings here only repeat the numbered list in another language. The rest are reasons.
+  const quotes = verdicts.flatMap(({ verdict: { findings, reasons } }) =>
+    findings
+      .filter((finding) => finding.position === null && reasons.includes(finding))
+      .map(({ quote }) => quote),
+  );
+  const shown = unique(isOpen ? alsoListed : quotes);
   return (
-    <Card gap="sm">
-      <Heading>Ingredients</Heading>
-      {ingredients.length === 0 ? (
-        <Note>No ingredient list was found.</Note>
-      ) : (
-        <Column role="list" aria-label="Ingredients" gap="none">
-          {ingredients.map((words, position) => (
-            <IngredientRow
-              key={position}
-              number={position + 1}
-              words={words}
-              flags={flagsAt(position)}
-            />
-          ))}
+    <Column gap="none">
+      <Heading level={3} variant="secondaryStrong">
+        Also on the label
+      </Heading>
+      {shown.length > 0 && (
+        <Column role="list" aria-label="Also on the label" gap="none">
+          {shown.map((words) => rowOf({ words, position: null }))}
         </Column>
       )}
-      <AlsoListed entries={alsoListed} flags={flagsAt(null)} />
-      {namedElsewhere.length > 0 && (
-        <Note>Named outside the list: {namedElsewhere.join('; ')}</Note>
-      )}
-      {children}
-    </Card>
+      <FoldRow
+        label={countOf(
+          unique(alsoListed).length,
+          'additive or other entry',
+          'additives and other entries',
+        )}
+        isOpen={isOpen}
+        onToggle={() => setIsOpen(!isOpen)}
+      />
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    marginHorizontal: -space.sm,
-    marginVertical: 1,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-    borderRadius: space.sm,
-  },
-  number: { minWidth: 20, flexShrink: 0, textAlign: 'right' },
-});
+export interface IngredientsProps {
+  product: Product;
+  verdicts: PetVerdict[];
+  /** For "Add as a sensitivity", given the tags that an ingredient could be added as. */
+  addAction?: (tags: string[]) => Pick<ButtonProps, 'locked' | 'onPress'>;
+  children?: ReactNode;
+}
+
+/** Needs no household, navigator or Pro gate, since the example shows it before sign-in. */
+export function Ingredients({ product, verdicts, addAction, children }: IngredientsProps) {
+  const [opened, setOpened] = useState<Entry | null>(null);
+  const tags = opened ? tagsFor(opened.words) : [];
+  const add = tags.length > 0 && addAction?.(tags);
+  const rowOf = (entry: Entry) => (
+    <IngredientRow
+      key={entry.position ?? entry.words}
+      {...entry}
+      flagged={petsFlaggedBy(entry, verdicts)}
+      onPress={() => setOpened(entry)}
+    />
+  );
+
+  return (
+    <Card gap="sm">
+      <Heading>Ingredients</Heading>
+      <NumberedList product={product} verdicts={verdicts} rowOf={rowOf} />
+      <AlsoListed product={product} verdicts={verdicts} rowOf={rowOf} />
+      {product.namedElsewhere.length > 0 && (
+        <Note>Named outside the list: {product.namedElsewhere.join('; ')}</Note>
+      )}
+      {children}
+      {opened && (
+        <IngredientSheet
+          words={opened.words}
+          flagged={petsFlaggedBy(opened, verdicts)}
+          onClose={() => setOpened(null)}
+        >
+          {add && (
+            <Button
+              label="Add as a sensitivity"
+              variant="secondary"
+              locked={add.locked}
+              onPress={() => {
+                setOpened(null);
+                add.onPress();
+              }}
+            />
+          )}
+        </IngredientSheet>
+      )}
+    </Card>
+  );
+}

@@ -16,7 +16,7 @@ import { SyncMark } from '../../ui/sync-mark';
 import { Analysis } from './analysis';
 import { Confirmation } from './confirmation';
 import { Glance } from './glance';
-import { Ingredients } from './ingredients';
+import { IngredientsForHousehold } from './ingredients-for-household';
 import { MissingData } from './missing-data';
 import { MissingPrint } from './missing-print';
 import { MoreActions } from './more-actions';
@@ -77,9 +77,9 @@ export function Reading({ shown, standing }: ReadingProps) {
       )}
       <MissingData {...shown} />
       <Glance food={food} />
-      <Ingredients product={food.product} verdicts={verdicts}>
+      <IngredientsForHousehold product={food.product} verdicts={verdicts} pets={pets}>
         <PhotoActions {...shown} />
-      </Ingredients>
+      </IngredientsForHousehold>
       <Analysis food={food} />
       <Confirmation {...shown} />
       <MoreActions food={food} verdicts={verdicts} />
