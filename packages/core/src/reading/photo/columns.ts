@@ -67,9 +67,10 @@ function markRow(
   const aligned = run.words.filter(({ left }) => Math.abs(left - x) <= slack);
   const word = leastBy(aligned, (other) => Math.abs(other.left - x) / slack - evidenceOf(other));
 
-  if (word && evidenceOf(word) >= EVIDENCE.wideSpace) return { x: (x + word.left) / 2, y, word };
-  if (run.right <= x + slack) return { x, y, word: null };
-  return word ? { x, y, word } : 'crossed';
+  const isSure = word !== null && evidenceOf(word) >= EVIDENCE.wideSpace;
+  if (!isSure && run.right <= x + slack) return { x, y, word: null };
+  // The edge is followed as it leans.
+  return word ? { x: (x + word.left) / 2, y, word } : 'crossed';
 }
 
 function nextRow(runs: Run[], { x, y }: Point, height: number, direction: 1 | -1): Run[] {
