@@ -107,14 +107,16 @@ test('mixed plan: two pouches leave 24 g of kibble, and one tap logs both as one
   await button(page, 'Add food').click();
   await page.getByRole('textbox', { name: 'Food' }).fill('Tuna pouch');
   await page.getByRole('radio', { name: 'kcal/100 g' }).click();
-  await fillSheet(page, { 'One pouch': '85', 'How many a day': '2', Calories: '85' });
+  await button(page, 'Cans, cups').click();
+  await page.getByRole('radio', { name: 'Pouches' }).click();
+  await fillSheet(page, { 'Amount a day': '2', 'One pouch weighs': '85', Calories: '85' });
   await expect(button(page, 'Grams per day, 24 g, about 0.21 cups')).toBeVisible();
 
   await page.getByRole('switch', { name: 'Treat allowance' }).click();
   await expect(portions(page)).toContainText('17 g a day');
 
   await button(page, 'Back').click();
-  await button(page, 'Log 9 g + 85 g for Miso').click();
+  await button(page, 'Log 9 g + 1 pouch for Miso').click();
   await expect(petCard(page, 'Miso')).toContainText('106 of 234 kcal today');
   await openPet(page, 'Miso');
   await expect(button(page, 'Salmon Kibble + Tuna pouch')).toHaveCount(1);

@@ -26,7 +26,7 @@ export function countText(count: number, formats: Formats): string {
 }
 
 /** A label's 13 oz is stored as 369 g, which must not come back as 13.02 oz. */
-function packWeightText(grams: number, { units: { food }, number }: Formats): string {
+export function packWeightText(grams: number, { units: { food }, number }: Formats): string {
   return `${number(Number((grams / food.storedPerUnit).toPrecision(3)), 2)} ${food.symbol}`;
 }
 
@@ -53,6 +53,12 @@ export function amountText(amount: Amount, formats: Formats): string {
 
 export function amountsText(foods: readonly { amount: Amount }[], formats: Formats): string {
   return foods.map(({ amount }) => amountText(amount, formats)).join(' + ');
+}
+
+/** "2 cans of 5.5 oz", where there is more than one can. */
+export function sizedAmountText(amount: Amount, formats: Formats): string {
+  const mark = 'size' in amount && sizeMark(amount.size, formats);
+  return mark ? `${amountText(amount, formats)} of ${mark}` : amountText(amount, formats);
 }
 
 /** "2 cans (312 g)", for a reader who hasn't seen the can. */

@@ -1,6 +1,8 @@
+import type { Amount } from '@pfs/core/diary/feeding/amount';
 import type { DayAmount } from '@pfs/core/diary/feeding/day-amount';
 import type { Basis, ComparedRow } from '@pfs/core/food/compare';
 import type { Figure, MissingFigure } from '@pfs/core/food/nutrient-amounts';
+import { amountText, sizedAmountText } from './amounts';
 import type { Formats } from './formats';
 import { NOT_LISTED } from './scans';
 
@@ -33,8 +35,15 @@ export function figureText({ value }: Figure, unit: ComparedRow['unit'], formats
   return formats.number(value, 4) + SHORT_UNITS[unit];
 }
 
-export function dayAmountText({ grams, isTreat }: DayAmount, formats: Formats): string {
-  return isTreat
-    ? `Up to ${formats.food(grams)} a day, as a treat`
-    : `About ${formats.food(grams)} a day`;
+/** The amount, then the same in up to two other measures. Of several sizes, each is named. */
+export function dayAmountTexts({ amount, others }: DayAmount, formats: Formats): [string, string] {
+  const hasSeveralSizes = [amount, ...others].filter((each) => 'size' in each).length > 1;
+  const textOf = (each: Amount) => (hasSeveralSizes ? sizedAmountText : amountText)(each, formats);
+  return [textOf(amount), others.slice(0, 2).map(textOf).join(' or ')];
+}
+
+export function dayAmountText(day: DayAmount, formats: Formats): string {
+  const [amount, others] = dayAmountTexts(day, formats);
+  const text = others ? `${amount} a day (${others})` : `${amount} a day`;
+  return day.isTreat ? `Up to ${text}, as a treat` : `About ${text}`;
 }

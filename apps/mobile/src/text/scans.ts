@@ -10,6 +10,7 @@ import {
   type ScanStep,
 } from '@pfs/core/reading/scan/queued-scan';
 import { forEachNutrient, NUTRIENTS } from '@pfs/core/vocabulary/pack/nutrients';
+import { packWeightText } from './amounts';
 import type { Formats } from './formats';
 
 export const SCAN_DISCLAIMER =
@@ -24,7 +25,7 @@ export const FIELD_NAMES = {
 };
 
 export function servingName({ unit, grams }: Serving, formats: Formats): string {
-  return grams === null ? unit : `${formats.food(grams)} ${unit}`;
+  return grams === null ? unit : `${packWeightText(grams, formats)} ${unit}`;
 }
 
 const KIND_NAMES: Record<FoodKind, string> = { dry: 'Dry', wet: 'Wet', treat: 'Complementary' };

@@ -79,7 +79,9 @@ test('every record opens with the fields, label and place in the outbox that it 
 test('a draft and a queued scan are as they were left', async () => {
   const device = await upgradedDevice();
   const [draft] = await loadMealDrafts(device, petId, exportedAt);
-  expect(draft).toMatchObject(lasting(thisDevice.mealDrafts[0]));
+  const left = lasting(thisDevice.mealDrafts[0]);
+  for (const food of left.entry.foods) food.amount = { typed: food.amount, measure: 'weight' };
+  expect(draft).toMatchObject(left);
 
   const [{ scan, ...queued }] = thisDevice.queuedScans;
   expect(await loadScan(device, queued.id)).toMatchObject({

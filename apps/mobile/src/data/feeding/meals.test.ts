@@ -34,7 +34,7 @@ test.each([
   [31, false],
 ])('%i minutes after a meal, it is recent: %s', async (minutes, recent) => {
   const { records, pet } = await fedOnce();
-  expect((await findRecentMeal(records, pet.id, at + minutes * MINUTE_MS)) !== null).toBe(recent);
+  expect((await findRecentMeal(records, pet, at + minutes * MINUTE_MS)) !== null).toBe(recent);
 });
 
 test('when two members each log breakfast, both are kept and flagged', async () => {
@@ -70,7 +70,8 @@ describe.each([
       const data = { records };
       const scanId = await add(data, 'scan', scanWith({ kcalPerKg: 380, ingredients: ['Salt'] }));
       const foods = [{ ...(await records.food(scanId)), amount: { grams: 30 }, kcalPerKg: 380 }];
-      await add(data, 'meal', sampleMeal(pet.id, { at: at + 1, foods }));
+      for (const later of [1, 2])
+        await add(data, 'meal', sampleMeal(pet.id, { at: at + later, foods }));
       await editScan(data, scanId, (seen) => ({
         ...mending('Salt', 'Salmon')(setting({ kcalPerKg: 3800 })(seen)),
         recipe,

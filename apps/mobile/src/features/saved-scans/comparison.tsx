@@ -9,6 +9,7 @@ import type { ScannedFood } from '../../data/household-data';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useKcalTarget } from '../../hooks/use-kcal-target';
 import { usePets } from '../../hooks/use-records';
+import { dayAmountTexts } from '../../text/analysis';
 import { limitText } from '../../text/limits';
 import { Card } from '../../ui/layout';
 import {
@@ -54,9 +55,10 @@ function DayAmountRow({ scans, pet }: { scans: ScannedFood[]; pet: KnownPet }) {
 
   function cellOf(scan: ScannedFood): Cell {
     const amount = amountOf(scan);
-    if (amount)
-      return valueCell(formats.food(amount.grams), amount.isTreat && 'at most, as a treat');
-    return noteCell(scan.product.kcalPerKg === null ? 'Calories not listed' : 'See the verdict');
+    if (!amount)
+      return noteCell(scan.product.kcalPerKg === null ? 'Calories not listed' : 'See the verdict');
+    const [text, others] = dayAmountTexts(amount, formats);
+    return valueCell(text, amount.isTreat ? 'at most, as a treat' : others);
   }
 
   return (

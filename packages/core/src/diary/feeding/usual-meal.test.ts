@@ -1,26 +1,26 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { mainFood, resolved, twoPouches } from '../../../test/sample-plans';
-import { sampleMeal } from '../../../test/sample-records';
+import { sampleMeal, served } from '../../../test/sample-records';
 import { namedFood } from '../../food/food';
 import { toShown, toStored, UNITS } from '../../values/units';
 import { mealSchema } from './meal';
 import { foodsToOffer, startingFoods, suggestServing, usualMeal, weighedOut } from './usual-meal';
 
 const kibble = mainFood({ kcalPerKg: 3500, ingredients: ['Lamb'], alsoListed: ['Taurine'] });
-const lastMeal = sampleMeal('pet');
+const habit = sampleMeal('pet').foods;
 const habits = {
   plan: resolved({ mainFood: kibble }),
   mealsPerDay: 2,
-  lastMeal,
-  recentFoods: lastMeal.foods,
+  habit,
+  recentFoods: habit,
 };
 
 test('one tap logs each planned food’s share of the day, with its own copy of the label', () => {
   const plan = resolved({ mainFood: kibble, fixedFoods: [twoPouches(850)] });
-  expect(weighedOut(usualMeal(plan, lastMeal)!, UNITS.metric.food)).toMatchObject([
+  expect(weighedOut(usualMeal(plan, habit)!, UNITS.metric.food)).toMatchObject([
     { product: kibble.product, amount: { grams: 131 }, kcalPerKg: 3500 },
-    { product: { name: 'Pouch' }, amount: { grams: 85 }, kcalPerKg: 850 },
+    { product: { name: 'Pouch' }, amount: { count: 1 }, kcalPerKg: 850 },
   ]);
 });
 
@@ -29,21 +29,21 @@ test('one tap logs the ounces that the plan shows', () => {
   const plan = resolved({
     mainFood: { ...kibble, amount: { per: 'meal', grams: toStored(1, ounce) } },
   });
-  const logged = weighedOut(usualMeal(plan, null)!, ounce);
-  expect(logged.map(({ grams }) => toShown(grams, ounce))).toEqual([1]);
+  const logged = weighedOut(usualMeal(plan, [])!, ounce);
+  expect(logged.map(({ amount }) => toShown(amount.grams, ounce))).toEqual([1]);
 });
 
-test('without a whole plan it repeats the last meal, if there is one', () => {
+test('without a whole plan it repeats the habit, if there is one', () => {
   const unfinished = resolved({ mainFood: mainFood({ name: 'Salmon kibble' }) });
-  expect(usualMeal(unfinished, lastMeal)).toEqual(lastMeal.foods);
-  expect(usualMeal(resolved({}), lastMeal)).toEqual(lastMeal.foods);
-  expect(usualMeal(unfinished, null)).toBeNull();
+  expect(usualMeal(unfinished, habit)).toEqual(habit);
+  expect(usualMeal(resolved({}), habit)).toEqual(habit);
+  expect(usualMeal(unfinished, [])).toBeNull();
 });
 
 test('a food that the plan has replaced is not repeated, nor is part of the new meal logged', () => {
   const mainOnly = { mainFood: mainFood({ name: 'Vet diet' }) };
-  expect(usualMeal(resolved(mainOnly), lastMeal)).toBeNull();
-  expect(usualMeal(resolved({ ...mainOnly, fixedFoods: [twoPouches(850)] }), lastMeal)).toBeNull();
+  expect(usualMeal(resolved(mainOnly), habit)).toBeNull();
+  expect(usualMeal(resolved({ ...mainOnly, fixedFoods: [twoPouches(850)] }), habit)).toBeNull();
 });
 
 test('whatever the plan, the usual meal can be stored', () => {
@@ -57,7 +57,7 @@ test('whatever the plan, the usual meal can be stored', () => {
     fc.property(inputs, ({ kcalTarget, kcalPerKg, mealsPerDay, unit }) => {
       const foods = usualMeal(
         resolved({ kcalTarget, mainFood: mainFood({ kcalPerKg }) }, { mealsPerDay }),
-        null,
+        [],
       );
       expect(
         mealSchema.shape.foods.nullable().safeParse(foods && weighedOut(foods, unit)).success,
@@ -66,15 +66,13 @@ test('whatever the plan, the usual meal can be stored', () => {
   );
 });
 
-test('a new entry takes its amount from the last meal only if that was the usual food', () => {
-  const smaller = sampleMeal('pet', {
-    foods: [{ ...namedFood('kibble'), kcalPerKg: null, grams: 120 }],
-  });
+test('a new entry takes its amount from the habit only if that is the usual food', () => {
+  const smaller = [served(namedFood('kibble'), 120)];
   expect(startingFoods(habits)).toMatchObject([
-    { product: kibble.product, grams: expect.closeTo(151.29) },
+    { product: kibble.product, amount: { grams: expect.closeTo(151.29) } },
   ]);
-  expect(startingFoods({ ...habits, lastMeal: smaller })).toMatchObject([
-    { kcalPerKg: 3500, grams: 120 },
+  expect(startingFoods({ ...habits, habit: smaller })).toMatchObject([
+    { kcalPerKg: 3500, amount: { grams: 120 } },
   ]);
 });
 
@@ -86,10 +84,10 @@ test.each([
   ['a treat', { name: 'Chew', kcalPerKg: 3000, completeness: 'complementary' }, true, null, 3000],
 ] as const)('the serving suggested for %s', (_name, product, alone, grams, kcalPerKg) => {
   const serving = suggestServing(mainFood(product), habits, { alone });
-  expect([serving.grams && Math.round(serving.grams), serving.food.product.kcalPerKg]).toEqual([
-    grams,
-    kcalPerKg,
-  ]);
+  expect([
+    serving.amount && Math.round(serving.amount.grams),
+    serving.food.product.kcalPerKg,
+  ]).toEqual([grams, kcalPerKg]);
 });
 
 test('a trial’s foods are offered once each, with the calories last logged', () => {

@@ -50,7 +50,8 @@ export function habitualMeal<Logged extends Meal>(meals: Logged[], pet: Pet): Lo
         .slice(index + 1, index + 1 + reach)
         .some((earlier) => areSameFoods(foods, earlier.foods)),
     );
-  return repeatedWithin(HABIT_WITHIN_MEALS) ?? repeatedWithin(Infinity) ?? proper.at(-1) ?? null;
+  const habit = repeatedWithin(HABIT_WITHIN_MEALS) ?? repeatedWithin(Infinity) ?? proper.at(-1);
+  return proper.find(({ foods }) => habit && areSameFoods(foods, habit.foods)) ?? null;
 }
 
 /** Served again, a food has its label's newest calories, and none that were for one meal only. */
