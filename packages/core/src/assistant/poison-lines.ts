@@ -1,3 +1,5 @@
+import { countryOf } from '../values/country';
+
 export interface PoisonLine {
   name: string;
   /** As it is written and dialled in its own country. */
@@ -27,6 +29,5 @@ const POISON_LINES: Partial<Record<string, PoisonLine[]>> = {
 
 /** None for other regions: a number that can't be reached would cost time. */
 export function poisonLinesFor(locale: string): PoisonLine[] {
-  const [, region = ''] = /-([A-Z]{2})\b/.exec(locale) ?? [];
-  return POISON_LINES[region] ?? [];
+  return POISON_LINES[countryOf(locale)] ?? [];
 }

@@ -146,3 +146,14 @@ describe('an answer', () => {
     );
   });
 });
+
+test.each([
+  [{ isOnTrial: true }, { code: 'trial' }],
+  [{ limits: [{ nutrient: 'fat' }, { nutrient: 'fat' }] }, { code: 'limit', tag: 'fat' }],
+])('even a carrot needs care with %j', (orders, concern) => {
+  const [carrot] = searchKitchen('carrot').foods;
+  expect(answerFor(carrot, { species: 'dog', sensitivities: [], ...orders })).toMatchObject({
+    level: 'care',
+    concerns: [concern],
+  });
+});

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { foodWith } from '../../../test/sample-foods';
 import { BLANK_PRODUCT } from '../../food/product';
 import { traitsAgainst, traitsOf } from '../../food/traits';
 import { checkTag } from '../../food/verdict';
@@ -35,4 +36,24 @@ test('where the catalogue’s index says that a food fits, the device finds noth
       },
     ),
   );
+});
+
+test('the household’s own label of a barcode counts, and so does the catalogue’s', () => {
+  const barcode = '4006381333931';
+  const product = { ...BLANK_PRODUCT, ingredients: ['lamb', 'wheat'] };
+  const listing = {
+    source: 'other-household',
+    enteredOn: null,
+    agreeingSources: 2,
+    disagreeing: [],
+  };
+  const food = foodOfListed({ barcode, product, listing }, [
+    foodWith({ ingredients: ['egg'] }, { barcode: '96385074' }),
+    foodWith({ ingredients: ['lamb', 'beef'] }, { barcode }),
+  ]);
+  expect(['beef', 'wheat', 'egg'].map((tag) => checkTag(food, tag, 'dog'))).toMatchObject([
+    { level: 'avoid' },
+    { level: 'avoid' },
+    'not-listed',
+  ]);
 });
