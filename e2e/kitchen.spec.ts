@@ -10,7 +10,7 @@ const answer = (page, food, pets) =>
 
 async function openKitchen(page) {
   await page.getByRole('tab', { name: 'Scan' }).click();
-  await page.getByRole('button', { name: 'Can they eat this?' }).click();
+  await page.getByRole('button', { name: 'Search' }).click();
   await expect(page.getByLabel('Kitchen food')).toBeVisible();
 }
 

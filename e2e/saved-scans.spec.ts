@@ -15,7 +15,7 @@ test('acceptance 05: three of four saved scans are compared, as fed and as dry m
   await signInWith(page, server, [miso('chicken'), ...saved(...compared)]);
   await openScanTab(page);
   await page.getByRole('button', { name: 'Search' }).click();
-  await page.getByRole('searchbox', { name: 'Name or brand' }).fill('kitchen LAM');
+  await page.getByRole('searchbox', { name: 'Pet food' }).fill('kitchen LAM');
   await page.getByRole('button', { name: lambKibble.name }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.getByRole('button', { name: 'Saved, open saved scans' }).click();

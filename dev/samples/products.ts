@@ -101,6 +101,18 @@ Complete food for adult dogs
 Composition: Dried duck, oats, rice, duck fat, dried beet pulp, natural flavouring, chicory root, salt, potassium chloride, zinc sulphate, ferrous sulphate, vitamin E, niacin, vitamin A, vitamin D3.
 Analytical constituents: Protein 26%, Fat content 14%, Crude fibre 3%, Crude ash 7%.`,
   },
+  porkKibble: {
+    name: 'Pork & Pumpkin',
+    brand: BRAND,
+    barcode: '9520000000097',
+    inCatalogue: true,
+    shows: 'A dog food for puppies too, which the catalogue offers in place of one with chicken',
+    label: `Pork & Pumpkin
+Complete food for dogs of all life stages
+Ingredients: Pork, pork meal, brown rice, pumpkin, pork fat, flaxseed, calcium carbonate, salt.
+Guaranteed Analysis: Crude Protein (min) 28%, Crude Fat (min) 16%, Crude Fiber (max) 4%, Moisture (max) 10%.
+Calorie Content: 3650 kcal/kg, 395 kcal/cup.`,
+  },
   turkeyStew: {
     name: 'Turkey Stew',
     brand: BRAND,

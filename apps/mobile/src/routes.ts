@@ -21,8 +21,7 @@ export type StackRoutes = {
   ScanResult: { scanId: string };
   ScanCorrection: { scanId: string; field?: string };
   TypeLabel: { scanId?: string } | undefined;
-  CatalogueSearch: undefined;
-  Kitchen: { food?: string } | undefined;
+  Search: { query?: string } | undefined;
   ExampleResult: undefined;
   SavedScans: undefined;
   /** Comma-separated. */

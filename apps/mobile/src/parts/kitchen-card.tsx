@@ -1,5 +1,4 @@
-import type { Eater } from '@pfs/core/food/findings';
-import { answerFor } from '@pfs/core/food/kitchen/answer';
+import { answerFor, type KitchenEater } from '@pfs/core/food/kitchen/answer';
 import {
   KITCHEN_LEVELS,
   type KitchenFood,
@@ -19,7 +18,7 @@ const LOOKS: Record<KitchenLevel, VerdictLevel> = {
   little: 'suitable',
 };
 
-type NamedEater = Eater & { name: string };
+type NamedEater = KitchenEater & { name: string };
 
 /** Pets with the same answer share a row. The gravest comes first. */
 function rowsFor(food: KitchenFood, eaters: readonly NamedEater[]) {

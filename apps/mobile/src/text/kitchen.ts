@@ -17,13 +17,15 @@ const CONCERNS: [Concern['code'], (tags: string) => string][] = [
   ['holds', (tags) => `Sensitive to ${tags}.`],
   ['may-hold', (tags) => `Sensitive to ${tags}, which this may hold. Check the pack.`],
   ['unchecked', (tags) => `Not checked for ${tags}, whose other names the app doesn’t know.`],
+  ['trial', () => 'On a food trial, so give none unless your vet allows it.'],
+  ['limit', (tags) => `Not checked against the vet’s limit for ${tags}.`],
 ];
 
 /** What bears on this pet alone, then the advice for its species. */
 export function linesOf({ concerns, advice }: KitchenAnswer): string[] {
   const personal = CONCERNS.flatMap(([code, sentence]) => {
-    const tags = concerns.filter((concern) => concern.code === code).map(({ tag }) => tag);
-    return tags.length > 0 ? [sentence(listOf(tags))] : [];
+    const found = concerns.filter((concern) => concern.code === code);
+    return found.length > 0 ? [sentence(listOf(found.flatMap(({ tag }) => tag ?? [])))] : [];
   });
   return advice === null ? personal : [...personal, advice];
 }

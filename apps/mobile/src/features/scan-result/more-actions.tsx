@@ -3,7 +3,9 @@ import { foodName } from '@pfs/core/food/food-name';
 import type { PetVerdict } from '@pfs/core/food/pet-verdicts';
 import { prescriptionFor } from '@pfs/core/food/prescription';
 import { hasIngredients } from '@pfs/core/food/product';
+import { sourcesOfKind } from '@pfs/core/reading/scan/scan';
 import Share from 'lucide-react-native/icons/share';
+import type { ShownScan } from '../../data/scans/scan-records';
 import { useToday } from '../../hooks/use-formats';
 import { useShareText } from '../../hooks/use-share-text';
 import { answerTexts } from '../../text/answer';
@@ -11,6 +13,7 @@ import { APP_NAME } from '../../text/app';
 import { SCAN_DISCLAIMER } from '../../text/scans';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Prescribed } from './prescribed';
+import { ReportEntry } from './report-entry';
 
 function resultText(food: Food, verdicts: PetVerdict[]): string {
   return [
@@ -21,9 +24,10 @@ function resultText(food: Food, verdicts: PetVerdict[]): string {
   ].join('\n\n');
 }
 
-export function MoreActions({ food, verdicts }: { food: Food; verdicts: PetVerdict[] }) {
+export function MoreActions({ scan, food, verdicts }: ShownScan & { verdicts: PetVerdict[] }) {
   const today = useToday();
   const share = useShareText();
+  const isListed = sourcesOfKind(scan, 'catalogue').length > 0;
 
   return (
     <RowGroup>
@@ -40,6 +44,7 @@ export function MoreActions({ food, verdicts }: { food: Food; verdicts: PetVerdi
         icon={Share}
         onPress={() => share(resultText(food, verdicts))}
       />
+      {isListed && scan.barcode !== null && <ReportEntry barcode={scan.barcode} />}
     </RowGroup>
   );
 }

@@ -1,8 +1,8 @@
 import { isProvisional, type QueuedScan } from '@pfs/core/reading/scan/queued-scan';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useProGate } from '../../hooks/use-pro-gate';
 import { useScanQueue } from '../../hooks/use-scan-queue';
 import { AnotherFoodQuestion } from '../../parts/another-food-question';
+import { OtherTries, PhotoAdvice } from '../../parts/failed-scan';
 import { queuedText } from '../../text/scans';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
@@ -17,7 +17,6 @@ export function QueueNotice({
   addsToRecord: boolean;
 }) {
   const queue = useScanQueue();
-  const { gated } = useProGate();
   const { id, status } = queued;
   const photographLabel = usePhotographLabel(id);
   const message = queuedText(queued);
@@ -36,11 +35,12 @@ export function QueueNotice({
   }
   return (
     <Notice tone="warning" message={message}>
+      <PhotoAdvice queued={queued} />
       <Row gap="sm" wrap>
         {!isProvisional(queued) && (
           <Button label="Photograph the label" grow {...photographLabel} />
         )}
-        <Button label="Retry" variant="secondary" grow {...gated(() => queue.retry(id))} />
+        <OtherTries queued={queued} />
         {addsToRecord && (
           <Button
             label={queued.mode === 'barcode' ? 'Dismiss' : 'Discard the new photo'}

@@ -13,6 +13,7 @@ import { Button } from '../../ui/button';
 import { Badge } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { SyncMark } from '../../ui/sync-mark';
+import { Alternatives } from './alternatives';
 import { Analysis } from './analysis';
 import { Confirmation } from './confirmation';
 import { Glance } from './glance';
@@ -76,13 +77,14 @@ export function Reading({ shown, standing }: ReadingProps) {
         />
       )}
       <MissingData {...shown} />
+      <Alternatives food={food} verdicts={verdicts} />
       <Glance food={food} />
       <IngredientsForHousehold product={food.product} verdicts={verdicts} pets={pets}>
         <PhotoActions {...shown} />
       </IngredientsForHousehold>
       <Analysis food={food} />
       <Confirmation {...shown} />
-      <MoreActions food={food} verdicts={verdicts} />
+      <MoreActions {...shown} verdicts={verdicts} />
       <SourceList {...shown} />
       <SourceCredit scan={scan} />
       {standing !== 'provisional' && <SyncMark state={standing} />}

@@ -7,7 +7,7 @@ import { usePlatform } from '../../hooks/use-platform';
 import type { ViewfinderHandle } from '../../ports/imaging';
 import { IconButton } from '../../ui/button';
 import { Text } from '../../ui/text';
-import { radius, space, useColors } from '../../ui/theme';
+import { BAR_TEXT_GROWTH, radius, space, useColors } from '../../ui/theme';
 import { useNewBarcodes } from './use-new-barcodes';
 
 const HINTS: Record<ScanMode, string> = {
@@ -56,7 +56,12 @@ export function CameraView({ ref, mode, active, onBarcode, onError }: CameraView
         />
       </View>
       <View style={[styles.hint, { backgroundColor: colors.scrim }]}>
-        <Text variant="secondaryStrong" color="onScrim" centered>
+        <Text
+          variant="secondaryStrong"
+          color="onScrim"
+          centered
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        >
           {HINTS[mode]}
         </Text>
       </View>
@@ -76,9 +81,9 @@ export function CameraView({ ref, mode, active, onBarcode, onError }: CameraView
 }
 
 const styles = StyleSheet.create({
-  view: { flex: 1, gap: space.md, padding: space.lg, backgroundColor: 'black' },
+  view: { flexGrow: 1, gap: space.md, padding: space.lg, backgroundColor: 'black' },
   // The frame and the hint let touches through, for the camera's tap to focus and pinch to zoom.
-  target: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
+  target: { flexGrow: 1, minHeight: 112, justifyContent: 'center', pointerEvents: 'none' },
   frame: {
     flex: 1,
     borderRadius: radius.card,

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useChosenPets } from '../../hooks/use-chosen-pets';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
-import { useChosenPets } from './use-chosen-pets';
 
 /** `openedFor` is the pet whose own page led here. */
 export function PetToggles({ openedFor }: { openedFor: string | undefined }) {

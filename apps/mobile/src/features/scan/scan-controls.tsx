@@ -1,9 +1,7 @@
 import type { ScanMode } from '@pfs/core/reading/scan/queued-scan';
-import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Lock from 'lucide-react-native/icons/lock';
-import Search from 'lucide-react-native/icons/search';
 import { useTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -70,7 +68,6 @@ export function ScanControls({
   reading,
   onType,
 }: ScanControlsProps) {
-  const navigation = useNavigation();
   return (
     <>
       <Segmented
@@ -82,15 +79,7 @@ export function ScanControls({
       />
       <Row gap="xs">
         <Tool label="Gallery" icon={Images} onPress={onPick} />
-        {mode !== 'barcode' && onShutter ? (
-          <Shutter onPress={onShutter} reading={reading} />
-        ) : (
-          <Tool
-            label="Search"
-            icon={Search}
-            onPress={() => navigation.navigate('CatalogueSearch')}
-          />
-        )}
+        {mode !== 'barcode' && onShutter && <Shutter onPress={onShutter} reading={reading} />}
         <Tool
           label={mode === 'barcode' ? 'Type barcode' : 'Type label'}
           icon={Keyboard}

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Carrot from 'lucide-react-native/icons/carrot';
 import PawPrint from 'lucide-react-native/icons/paw-print';
+import Search from 'lucide-react-native/icons/search';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { usePets } from '../../hooks/use-records';
 import { SEE_EXAMPLE } from '../../text/app';
-import { KITCHEN_TITLE } from '../../text/kitchen';
 import { Button, IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { EmptyState, Loaded } from '../../ui/states';
@@ -20,11 +19,7 @@ export function ScanScreen() {
 
   const actions = (
     <>
-      <IconButton
-        label={KITCHEN_TITLE}
-        icon={Carrot}
-        onPress={() => navigation.navigate('Kitchen')}
-      />
+      <IconButton label="Search" icon={Search} onPress={() => navigation.navigate('Search')} />
       <Button
         label="Saved"
         spokenLabel="Saved scans"

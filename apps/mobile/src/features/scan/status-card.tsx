@@ -7,9 +7,9 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
-import { useProGate } from '../../hooks/use-pro-gate';
 import { useQueuedScans, useScanQueue, useScanState } from '../../hooks/use-scan-queue';
 import { AnotherFoodQuestion } from '../../parts/another-food-question';
+import { OtherTries, PhotoAdvice } from '../../parts/failed-scan';
 import { countOf } from '../../text/grammar';
 import { queuedText } from '../../text/scans';
 import { Button } from '../../ui/button';
@@ -48,7 +48,6 @@ interface FailureCardProps {
 
 export function FailureCard({ queued, onPhotograph }: FailureCardProps) {
   const queue = useScanQueue();
-  const { gated } = useProGate();
   const { id, failure, scan, step, mode } = queued;
 
   if (failure?.code === 'another-food') return <AnotherFoodQuestion queued={queued} />;
@@ -69,11 +68,16 @@ export function FailureCard({ queued, onPhotograph }: FailureCardProps) {
       <Text role="alert" color={failure?.code === 'cancelled' ? 'text' : 'danger'}>
         {queuedText(queued)}
       </Text>
+      <PhotoAdvice queued={queued} />
       <Row gap="sm" wrap>
-        {step === 'read-photos' && (
-          <Button label="Retake" grow onPress={() => onPhotograph(mode)} />
-        )}
-        <Button label="Retry" variant="secondary" grow {...gated(() => queue.retry(id))} />
+        {step === 'read-photos' &&
+          // Barcode mode has no shutter to retake with.
+          (mode === 'barcode' ? (
+            <Button label="Photograph the label" grow onPress={() => onPhotograph('label')} />
+          ) : (
+            <Button label="Retake" grow onPress={() => onPhotograph(mode)} />
+          ))}
+        <OtherTries queued={queued} />
         <Button label="Discard" variant="plain" onPress={() => queue.discard(id)} />
       </Row>
     </Card>

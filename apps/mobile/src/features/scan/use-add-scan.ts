@@ -1,12 +1,12 @@
 import { MAX_PHOTOS_PER_SCAN } from '@pfs/core/reading/scan/scan';
 import type { ScanInput } from '../../data/scans/queue-entry';
+import { useChosenPets } from '../../hooks/use-chosen-pets';
 import { useModelConsent } from '../../hooks/use-model-consent';
 import { useScanQueue } from '../../hooks/use-scan-queue';
 import { useProfile } from '../../hooks/use-session';
 import { STORAGE_FAILED } from '../../text/saving';
 import { useDialog } from '../../ui/dialog';
 import { showToast } from '../../ui/toast';
-import { useChosenPets } from './use-chosen-pets';
 
 /** Queues a scan for the chosen pets. Gives null, after saying why, if it couldn't. */
 export function useAddScan() {

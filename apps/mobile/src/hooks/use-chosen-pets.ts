@@ -1,11 +1,11 @@
 import { chosenPets } from '@pfs/core/food/pet-verdicts';
 import { z } from 'zod';
-import type { LocalCollection } from '../../data/household-data';
-import { useData } from '../../hooks/use-data';
-import { useLiveQuery } from '../../hooks/use-live-query';
-import { usePets } from '../../hooks/use-records';
-import { STORAGE_FAILED } from '../../text/saving';
-import { showToast } from '../../ui/toast';
+import type { LocalCollection } from '../data/household-data';
+import { STORAGE_FAILED } from '../text/saving';
+import { showToast } from '../ui/toast';
+import { useData } from './use-data';
+import { useLiveQuery } from './use-live-query';
+import { usePets } from './use-records';
 
 /** Holds the pets that are left out, so that a pet added later starts ticked. */
 const UNTICKED_PETS: LocalCollection<string[]> = {
