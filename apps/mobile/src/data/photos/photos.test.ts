@@ -1,10 +1,11 @@
-import { deleteAccount, requestDeletionCode } from '@pfs/core/api/account';
+import { deleteAccount, previewDeletion, requestDeletionCode } from '@pfs/core/api/account';
 import { addPhoto, NO_PRINT } from '@pfs/core/reading/scan/add-source';
 import { newScan } from '@pfs/core/reading/scan/scan';
 import { backUpHousehold } from '@pfs/server/test/household-backup';
 import { ok } from '@pfs/server/test/test-server';
 import { expect, it, vi } from 'vitest';
 import { z } from 'zod';
+import { sampleSymptom } from '../../../../../packages/core/test/sample-records';
 import { add, edit, remove } from '../../../test/edit-records';
 import { memoryStorage } from '../../../test/memory-storage';
 import { SAMPLE_PHOTO } from '../../../test/sample-photo';
@@ -23,6 +24,12 @@ async function withPortrait() {
   const photoId = await household.first.photos.keep(SAMPLE_PHOTO);
   await edit(household.first, 'pet', household.petId, { photoId });
   return { ...household, photoId };
+}
+
+async function deleteAccountOf({ api }, choices = {}) {
+  const { requestId } = await ok(api.call(requestDeletionCode, {}));
+  const [code] = server.mail[0].text.match(/\d{6}/);
+  await ok(api.call(deleteAccount, { requestId, code, ...choices }));
 }
 
 it('retries an upload across a restart, and the other member then has the photo offline', async () => {
@@ -86,9 +93,7 @@ it("clears a deleted account's scans, photos and id from the other member's devi
   await second.photos.open(photoId);
   expect(filesIn(second.storage)).toEqual([photoId]);
 
-  const { requestId } = await ok(owner.api.call(requestDeletionCode, {}));
-  const [code] = server.mail[0].text.match(/\d{6}/);
-  await ok(owner.api.call(deleteAccount, { requestId, code }));
+  await deleteAccountOf(owner);
   await syncInTurn(second);
 
   expect(await second.records.list('pet')).toMatchObject([{ name: 'Miso', photoId: null }]);
@@ -97,3 +102,24 @@ it("clears a deleted account's scans, photos and id from the other member's devi
   const [{ file }] = second.storage.disks.values();
   expect(Buffer.from(file).toString('latin1')).not.toMatch(new RegExp(`Venison|${owner.id}`));
 });
+
+it.each([
+  [false, []],
+  [true, [{ signs: ['vomiting'], authorId: null, photoId: null }]],
+])(
+  'erases a symptom’s photo with its taker’s account, leaving records: %s',
+  async (leaveRecords, left) => {
+    const { owner, first, second, petId } = await sharedHousehold(server);
+    const photoId = await first.photos.keep(SAMPLE_PHOTO);
+    await add(first, 'symptom', sampleSymptom(petId, { photoId }));
+    await syncInTurn(first, second);
+    expect(await second.photos.open(photoId)).not.toBeNull();
+    const { losses } = await ok(owner.api.call(previewDeletion, {}));
+    expect(losses).toMatchObject({ entries: 1, photos: 1 });
+
+    await deleteAccountOf(owner, { leaveRecords });
+    await syncInTurn(second);
+    expect(await second.records.list('symptom')).toMatchObject(left);
+    await expectFiles(second.storage, []);
+  },
+);
