@@ -28,13 +28,18 @@ export function holesIn(row: Run, usualLetter: number): Gap[] {
     const at = indexAfter(row, before);
     const between = textOf(row).slice(at, indexAfter(row, word) - word.text.length);
     const gap: Gap = { sign: 'hole', row, at, length: 0, left: before.right, right: word.left };
-    return { gap, spare: (gap.right - gap.left) / letterNear(index) - widthInLetters(between) };
+    const count = between.split(' ').length - 1;
+    return {
+      gap,
+      count,
+      spare: (gap.right - gap.left) / letterNear(index) - widthInLetters(between),
+    };
   });
   // In a justified row every space may be wide.
   const wideSpaces = spaces.filter((space) =>
     exceeds(
       space.spare,
-      median(spaces.filter((other) => other !== space).map(({ spare }) => spare)),
+      space.count * median(spaces.filter((other) => other !== space).map(({ spare }) => spare)),
     ),
   );
   // A heading may be in a wider type.

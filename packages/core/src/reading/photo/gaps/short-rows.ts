@@ -23,7 +23,7 @@ const LONG_WORD = 14;
 
 const FEWEST_ON_MARGIN = 3;
 const CENTRED_LEAD = 1.3;
-const JUSTIFIED = { rows: 6, stretch: 0.25, strayShare: 0.25 };
+const JUSTIFIED = { rows: 6, stretch: 0.6, strayShare: 0.25 };
 /** Designers keep "4% lamb" and "(from fish)" on one row. */
 const FIRST_WORD = /^\([^)]{0,20}\)|^(?:[\d.,]+ ?% )?(?:\d,\d|[^\s,;])*[,;]?/;
 
@@ -39,7 +39,8 @@ function usualSpaceIn({ words }: Run): number {
 /** A few ragged rows can end in line by chance, but their spaces are then all alike. */
 function isJustified(onMargin: Run[], wrapped: Run[], column: Run[]): boolean {
   const strays = wrapped.filter((row) => !onMargin.includes(row));
-  if (onMargin.length < 2 || strays.length > JUSTIFIED.strayShare * wrapped.length) return false;
+  if (onMargin.length < FEWEST_ON_MARGIN || strays.length > JUSTIFIED.strayShare * wrapped.length)
+    return false;
   const spaces = column.filter(({ words }) => words.length > 3).map(usualSpaceIn);
   return (
     onMargin.length >= JUSTIFIED.rows ||
