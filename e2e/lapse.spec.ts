@@ -49,8 +49,20 @@ test('lapse: Pro ending under an open form or sheet loses nothing', async ({ pag
     await expect(page.getByRole('dialog')).toBeHidden();
   });
 
-  await test.step('a draft can be read and discarded without Pro', async () => {
+  await test.step('a save that was waiting on a question goes through after a purchase', async () => {
     await page.getByRole('tab', { name: 'Journal' }).click();
+    await press(page, 'Add meal');
+    await page.getByRole('tab', { name: 'Weight' }).click();
+    await field(page, 'Weight').fill('41');
+    await press(page, 'Save');
+    await endPro(page, email);
+    await press(page, 'Yes, save it');
+    await press(page, /^Subscribe/);
+    await expect(page.getByText('Weight saved')).toBeVisible();
+    await expect(row(page, /^Lamb stew/)).toBeVisible();
+  });
+
+  await test.step('a draft can be read and discarded without Pro', async () => {
     await press(page, 'Add meal');
     await field(page, 'Note').fill('Left the peas');
     await endPro(page, email);

@@ -10,6 +10,7 @@ import { useToday } from '../hooks/use-formats';
 import { useOpeningQuery } from '../hooks/use-opening-query';
 import { usePlatform } from '../hooks/use-platform';
 import { announce } from '../ui/announce';
+import { hideToast } from '../ui/toast';
 import { EmergencyButton } from './emergency-buttons';
 
 const ALARM = 'May be an emergency: get help';
@@ -31,7 +32,10 @@ export function UrgentSigns({ pet, entry }: UrgentSignsProps) {
   const isUrgent = entry.day >= yesterday && mayBeEmergency(entry, others, pet);
 
   useEffect(() => {
-    if (isUrgent) announce(ALARM);
+    if (!isUrgent) return;
+    // The last entry's "Saved" would cover the button.
+    hideToast();
+    announce(ALARM);
   }, [isUrgent]);
 
   if (!isUrgent) return null;

@@ -28,6 +28,10 @@ export function showToast(message: string, action?: ToastContent['action']): voi
   announce(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastCard({ message, action }: ToastContent) {
   const colors = useColors();
   return (
@@ -41,7 +45,7 @@ function ToastCard({ message, action }: ToastContent) {
           pressedFill="outline"
           style={styles.action}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         >

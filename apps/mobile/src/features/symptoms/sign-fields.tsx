@@ -8,6 +8,7 @@ import {
   type Stool,
 } from '@pfs/core/diary/symptoms/symptom';
 import { View } from 'react-native';
+import { FormSeverity } from '../../fields/form-severity';
 import { capitalised } from '../../text/grammar';
 import { SIGN_NAMES, STOOL_DESCRIPTIONS } from '../../text/symptoms';
 import { Chip } from '../../ui/chip';
@@ -27,6 +28,8 @@ export function SignFields() {
       <View ref={register} tabIndex={-1}>
         <SignGroup label="Signs" signs={EVERYDAY_SIGNS} error={error} />
       </View>
+      <FormSeverity />
+      <StoolField />
       <SignGroup label="Urgent signs" signs={URGENT_SIGNS} />
     </>
   );
@@ -66,7 +69,7 @@ function SignGroup({
   );
 }
 
-export function StoolField() {
+function StoolField() {
   const { value } = useFormField<Stool | null>('stool');
   return (
     <FormChoice

@@ -1,8 +1,6 @@
-import { isAllWell } from '@pfs/core/diary/symptoms/symptom';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
-import { FormSeverity } from '../../fields/form-severity';
 import { FormWhen } from '../../fields/form-when';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
@@ -10,9 +8,11 @@ import { usePlatform } from '../../hooks/use-platform';
 import { useWrite } from '../../hooks/use-write';
 import { EntryPage } from '../../parts/entry-page';
 import { UrgentSigns } from '../../parts/urgent-signs';
+import { observationText } from '../../text/symptoms';
 import { FormText } from '../../ui/form/form';
 import { useForm } from '../../ui/form/use-form';
-import { SignFields, StoolField } from './sign-fields';
+import { Note } from '../../ui/text';
+import { SignFields } from './sign-fields';
 import { symptomEntryOf, symptomFormSchema } from './symptom-entry';
 import { SymptomPhoto } from './symptom-photo';
 import { useSaveSymptom } from './use-save-symptom';
@@ -59,9 +59,8 @@ export function SymptomForm({ ref, pet, symptom, children }: SymptomFormProps) {
       alert={<UrgentSigns pet={pet} entry={{ ...values, id, day: values.when.day }} />}
       onDelete={() => removeWithUndo('symptom', id, 'Symptom deleted').then(leaveIf)}
     >
+      {symptom && <Note>{observationText(symptom)}</Note>}
       <SignFields />
-      <StoolField />
-      {!isAllWell(values) && <FormSeverity />}
       <FormWhen name="when" today={today} />
       <FormText name="note" label="Note" multiline />
       <SymptomPhoto />

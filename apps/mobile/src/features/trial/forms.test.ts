@@ -18,7 +18,7 @@ function parse(day, startTime, saved = null) {
 }
 
 test.each([
-  ['05', null, at('05T15:30')],
+  ['05', null, rules.now()],
   ['05', '08:00', at('05T08:00')],
   ['04', null, at('04T00:00')],
   ['03', null, rules.earliest],

@@ -1,6 +1,6 @@
 import type { Start } from '@pfs/core/diary/trial/records';
 import { startOf, type PossibleStarts } from '@pfs/core/diary/trial/spans';
-import { dayOf, instantOf, MINUTE_MS, timeOf } from '@pfs/core/values/days';
+import { dayOf, instantOf, MINUTE_MS, startOfDay, timeOf } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { z } from 'zod';
 import type { Formats } from '../../text/formats';
@@ -19,9 +19,19 @@ export interface StartRules extends PossibleStarts {
 }
 
 /** What starts today starts now, so that this morning stays in the stage before. */
-export function usualStartTime(day: Day, { saved, now, formats: { timeZone } }: StartRules) {
+function usualStart(day: Day, { saved, now, formats: { timeZone } }: StartRules): number {
   const at = saved?.startDay === day ? startOf(saved, timeZone) : now();
-  return dayOf(at, timeZone) === day ? timeOf(at, timeZone) : '00:00';
+  return dayOf(at, timeZone) === day ? at : startOfDay(day, timeZone);
+}
+
+/** What the time field shows until the owner sets it. */
+export function usualStartTime(day: Day, rules: StartRules): string {
+  const {
+    earliest,
+    formats: { timeZone },
+  } = rules;
+  const at = Math.max(usualStart(day, rules), earliest);
+  return day < dayOf(earliest, timeZone) ? '00:00' : timeOf(at, timeZone);
 }
 
 export function parseStart(
@@ -36,7 +46,10 @@ export function parseStart(
   const refuse = (field: string, message: string) =>
     context.addIssue({ code: 'custom', path: [field], message });
   const firstDay = dayOf(earliest, formats.timeZone);
-  const at = instantOf(startDay, startTime ?? usualStartTime(startDay, rules), formats.timeZone);
+  const at =
+    startTime === null
+      ? usualStart(startDay, rules)
+      : instantOf(startDay, startTime, formats.timeZone);
   if (startDay < firstDay || startDay > lastDay)
     refuse('startDay', `Choose a day from ${formats.date(firstDay)} to ${formats.date(lastDay)}`);
   else if (startTime !== null && at + MINUTE_MS <= earliest)
