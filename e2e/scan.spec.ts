@@ -164,7 +164,10 @@ test('bad input gets a message that names the cause, and nothing is lost', async
   const blank = await sharp({ create: { width: 320, height: 240, channels: 3, background: 'tan' } })
     .png()
     .toBuffer();
-  await page.getByRole('tab', { name: 'Label' }).click();
+  await pickFromGallery(page, blank);
+  await expect(alert).toContainText('No barcode or text found', OCR);
+  await expect(page.getByRole('button', { name: 'Type it instead' })).toBeVisible();
+  await page.getByRole('button', { name: 'Photograph the label' }).click();
   await pickFromGallery(page, blank);
   await expect(alert).toContainText('No text found in that photo', OCR);
   await page.getByRole('button', { name: 'Saved scans' }).click();

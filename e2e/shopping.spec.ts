@@ -55,9 +55,9 @@ test('foods that fit: search gives verdicts, and filters by sensitivity, species
   await page.getByRole('textbox', { name: 'What the pack says' }).fill('Protein is 28%');
   await press(page, 'Send report');
   await expect(page.getByText('Reported. Thank you.')).toBeVisible();
-  expect(await server.context.db.selectFrom('catalogueReports').selectAll().execute()).toMatchObject(
-    [{ barcode: chickenKibble.barcode, wrong: 'figures', note: 'Protein is 28%' }],
-  );
+  expect(
+    await server.context.db.selectFrom('catalogueReports').selectAll().execute(),
+  ).toMatchObject([{ barcode: chickenKibble.barcode, wrong: 'figures', note: 'Protein is 28%' }]);
 });
 
 test('foods that fit: an Avoid offers the household’s own first, and with backup off asks before sending', async ({

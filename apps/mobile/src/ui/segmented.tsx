@@ -16,6 +16,7 @@ interface SegmentedProps<Value> {
   /** Tabs switch what the screen shows; radios pick a value. */
   as?: 'radio' | 'tab';
   disabled?: boolean;
+  maxTextGrowth?: number;
 }
 
 const LOOKS = {
@@ -34,6 +35,7 @@ export function Segmented<Value>({
   onChange,
   as = 'radio',
   disabled,
+  maxTextGrowth,
 }: SegmentedProps<Value>) {
   const colors = useColors();
   const { group, fills, border } = LOOKS[as];
@@ -61,7 +63,12 @@ export function Segmented<Value>({
               { borderColor: colors[chosen ? 'accent' : border] },
             ]}
           >
-            <Text variant="secondaryStrong" color={chosen ? 'accent' : 'textMuted'} centered>
+            <Text
+              variant="secondaryStrong"
+              color={chosen ? 'accent' : 'textMuted'}
+              centered
+              maxFontSizeMultiplier={maxTextGrowth}
+            >
               {option.label}
             </Text>
           </Touchable>

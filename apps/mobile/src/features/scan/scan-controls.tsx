@@ -76,6 +76,7 @@ export function ScanControls({
         options={MODES}
         value={mode}
         onChange={onChangeMode}
+        maxTextGrowth={BAR_TEXT_GROWTH}
       />
       <Row gap="xs">
         <Tool label="Gallery" icon={Images} onPress={onPick} />

@@ -5,6 +5,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { useQueuedScans, useScanQueue, useScanState } from '../../hooks/use-scan-queue';
@@ -12,13 +13,13 @@ import { AnotherFoodQuestion } from '../../parts/another-food-question';
 import { OtherTries, PhotoAdvice } from '../../parts/failed-scan';
 import { countOf } from '../../text/grammar';
 import { queuedText } from '../../text/scans';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { BAR_TEXT_GROWTH, useColors, useLargeText } from '../../ui/theme';
 
 export function ReadingCard({ queued }: { queued: QueuedScan }) {
   const queue = useScanQueue();
@@ -84,9 +85,10 @@ export function FailureCard({ queued, onPhotograph }: FailureCardProps) {
   );
 }
 
-/** Says which scan the next photo joins. */
+/** Says which scan the next photo joins. It stays small, since the camera is needed beside it. */
 export function AddingCard({ scanId, onCancel }: { scanId: string; onCancel: () => unknown }) {
   const { shown, queued } = useScanState(scanId).data ?? {};
+  const largeText = useLargeText();
 
   function subject(): string {
     if (shown) return `Adding a photo to ${foodName(shown.food.product)}`;
@@ -97,11 +99,20 @@ export function AddingCard({ scanId, onCancel }: { scanId: string; onCancel: () 
 
   return (
     <Card>
-      <Row stacks spread>
-        <Text role="status" variant="secondary">
+      <Row spread>
+        <Text
+          role="status"
+          variant="secondary"
+          numberOfLines={3}
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        >
           {subject()}
         </Text>
-        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        {largeText ? (
+          <IconButton label="Cancel" icon={X} onPress={onCancel} />
+        ) : (
+          <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        )}
       </Row>
     </Card>
   );
