@@ -1,4 +1,4 @@
-import { usePhotoField } from '../../fields/use-photo-field';
+import { usePhotoField } from '../../hooks/use-photo-field';
 import { usePlatform } from '../../hooks/use-platform';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';

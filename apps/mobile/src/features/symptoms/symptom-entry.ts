@@ -1,6 +1,5 @@
 import { sortedSigns, symptomSchema, type Symptom } from '@pfs/core/diary/symptoms/symptom';
 import { momentAt } from '@pfs/core/values/moment';
-import { z } from 'zod';
 import { noteField } from '../../fields/note-field';
 import { whenField, whenOf, type When } from '../../fields/when-field';
 import type { Photo } from '../../ports/imaging';

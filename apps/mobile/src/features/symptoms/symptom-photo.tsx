@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { Image, StyleSheet } from 'react-native';
-import { usePhotoField } from '../../fields/use-photo-field';
+import { usePhotoField } from '../../hooks/use-photo-field';
 import { usePlatform } from '../../hooks/use-platform';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/form/field';

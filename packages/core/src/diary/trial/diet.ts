@@ -2,7 +2,6 @@ import type { Food } from '../../food/food';
 import { foodName } from '../../food/food-name';
 import { isAmong } from '../../food/same-food';
 import { addDays, daysBetween } from '../../values/days';
-import type { Kept } from '../../values/kept';
 import type { Moment } from '../../values/moment';
 import type { Day } from '../../values/schemas';
 import { CHALLENGE_DAYS, type Challenge, type Trial } from './records';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { usePhotoUri } from '../hooks/use-photo';
 import type { Photo, PickOutcome } from '../ports/imaging';
 import { PICK_PROBLEMS } from '../text/photos';
 import { useFormField } from '../ui/form/form';
+import { usePhotoUri } from './use-photo';
 
 /** Binds a form's one photo: `photoId` is the stored one, and `newPhoto` what is to replace it. */
 export function usePhotoField() {
