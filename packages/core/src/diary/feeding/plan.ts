@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { KCAL_PER_KG } from '../../food/energy-units';
 import { foodSchema } from '../../food/food';
-import { idSchema } from '../../values/schemas';
+import { daySchema, idSchema } from '../../values/schemas';
 import { amountSchema, countedSchema, measureSchema, weighedSchema } from './amount';
 
 export const KCAL_TARGET = { min: 10, max: 20_000 };
 export const MAX_FIXED_FOODS = 5;
+export const SWITCH_DAYS = { min: 7, max: 14 };
 
 const per = z.enum(['day', 'meal']);
 
@@ -28,12 +29,30 @@ export type MainFood = z.infer<typeof mainFoodSchema>;
 const fixedFoodSchema = planFoodSchema.extend({ perDay: amountSchema });
 export type FixedFood = z.infer<typeof fixedFoodSchema>;
 
+/** The main food is the new one from the start, so nothing has to be written when a switch ends. */
+export const foodSwitchSchema = z.object({
+  from: mainFoodSchema,
+  /** The new food's key. If another member chooses a third food, the old one isn't mixed into it. */
+  to: z.string().max(80),
+  startDay: daySchema,
+  lengthDays: z.int().min(SWITCH_DAYS.min).max(SWITCH_DAYS.max),
+});
+export type FoodSwitch = z.infer<typeof foodSwitchSchema>;
+
+const needSchema = z.enum(['pregnant', 'nursing', 'growing', 'slimming', 'usual']);
+export type Need = z.infer<typeof needSchema>;
+
 /** Only the owner's choices: every figure is derived by `resolvePlan`. */
 export const planSchema = z.object({
   petId: idSchema,
   kcalTarget: z.number().min(KCAL_TARGET.min).max(KCAL_TARGET.max).nullable(),
+  /** The pet's state when that target was typed. Null where it isn't known. */
+  targetSetFor: needSchema.nullable().default(null),
   /** Fills what the fixed foods and treats leave of the target. */
   mainFood: mainFoodSchema.nullable(),
+  foodSwitch: foodSwitchSchema.nullable().default(null),
+  /** Days on which the switch repeats the day before. Two members' holds of one day are one hold. */
+  heldDays: z.array(daySchema).default([]),
   fixedFoods: z.array(fixedFoodSchema),
   treats: z.boolean(),
 });
@@ -43,7 +62,10 @@ export function blankPlan(petId: string): Plan {
   return {
     petId,
     kcalTarget: null,
+    targetSetFor: null,
     mainFood: null,
+    foodSwitch: null,
+    heldDays: [],
     fixedFoods: [],
     treats: false,
   };
@@ -54,6 +76,7 @@ export function newMainFood(food: Omit<PlanFood, 'acceptsEstimate'>): MainFood {
   return { ...food, acceptsEstimate: false, amount: null, measure: null };
 }
 
-export function foodsOf({ mainFood, fixedFoods }: Plan): PlanFood[] {
-  return mainFood ? [mainFood, ...fixedFoods] : fixedFoods;
+/** The edit that makes a food the main one at once, ending any switch. */
+export function feedingOnly(mainFood: MainFood | null): Partial<Plan> {
+  return { mainFood, foodSwitch: null, heldDays: [] };
 }

@@ -2,6 +2,7 @@ import type { Food } from '../../food/food';
 import { estimateKcalPerKg } from '../../food/food-energy';
 import { foodName } from '../../food/food-name';
 import type { Pet } from '../../pets/pet';
+import { addDays } from '../../values/days';
 import type { Day } from '../../values/schemas';
 import {
   amountOf,
@@ -19,6 +20,7 @@ import {
   type Measure,
 } from './amount';
 import { estimateCalories, type CalorieEstimate } from './calories';
+import { switchDays, switchOf } from './food-switch';
 import { totalKcal } from './intake';
 import type { MainFood, Plan, PlanFood } from './plan';
 
@@ -36,6 +38,33 @@ export interface Portion extends ResolvedFood {
   perMeal: Amount | null;
 }
 
+/** The old and the new food, when the new one gives `newShare` of their calories. */
+export interface Mix {
+  newShare: number;
+  old: Portion;
+  next: Portion;
+  /** Those of the two that are in the bowl. */
+  portions: Portion[];
+}
+
+export interface SwitchStep extends Mix {
+  firstDay: Day;
+  lastDay: Day;
+}
+
+/** A switch as it stands today, with today's mix. */
+export interface Switching extends Mix {
+  startDay: Day;
+  /** The first day of the new food alone. */
+  endDay: Day;
+  /** 0 before the first day. */
+  dayNumber: number;
+  lengthDays: number;
+  /** Today's step has been given further days, which are still to come. */
+  isHeld: boolean;
+  steps: SwitchStep[];
+}
+
 export interface ResolvedPlan {
   choices: Plan;
   estimate: CalorieEstimate | null;
@@ -49,7 +78,9 @@ export interface ResolvedPlan {
   calculated: Portion | null;
   main: Portion | null;
   fixed: Portion[];
-  /** The main food, then the fixed ones. */
+  /** Null from the day after it ends. */
+  switching: Switching | null;
+  /** Today's foods: the one being switched from, the main food, then the fixed ones. */
   portions: Portion[];
 }
 
@@ -125,15 +156,48 @@ export function dailyKcal(portions: Portion[]): number | null {
   return helpings.length === portions.length ? totalKcal(helpings) : null;
 }
 
-function resolveMain(inputs: PlanInputs, kcal: number | null) {
-  const { plan, pet } = inputs;
-  if (plan.mainFood === null) return { main: null, calculated: null };
+function calculatedPortion(food: MainFood, kcal: number | null, inputs: PlanInputs): Portion {
+  return portionWith(kcal, resolveFood(food, inputs), mainMeasure(food), inputs.pet);
+}
 
-  const { amount } = plan.mainFood;
-  const food = resolveFood(plan.mainFood, inputs);
-  const calculated = portionWith(kcal, food, mainMeasure(plan.mainFood), pet);
-  const ownDay = amount && scaled(amount, amount.per === 'day' ? 1 : pet.mealsPerDay);
-  return { main: ownDay ? portionOf(food, ownDay, pet) : calculated, calculated };
+/** The owner's own amount is for a food that is fed alone. A mix goes by calories. */
+function shareOf(food: MainFood, share: number, kcal: number | null, inputs: PlanInputs): Portion {
+  const { amount } = food;
+  if (share < 1 || amount === null)
+    return calculatedPortion(food, kcal === null ? null : kcal * share, inputs);
+  const perDay = scaled(amount, amount.per === 'day' ? 1 : inputs.pet.mealsPerDay);
+  return portionOf(resolveFood(food, inputs), perDay, inputs.pet);
+}
+
+function resolveSwitch(inputs: PlanInputs, kcal: number | null): Switching | null {
+  const { plan, today } = inputs;
+  const { mainFood, heldDays } = plan;
+  const foodSwitch = switchOf(plan);
+  if (foodSwitch === null || mainFood === null) return null;
+  const days = switchDays(foodSwitch, heldDays);
+  const endDay = days.at(-1)?.day;
+  if (endDay === undefined || today > endDay) return null;
+
+  const { from, startDay, lengthDays } = foodSwitch;
+  const mixOf = (newShare: number): Mix => {
+    const old = shareOf(from, 1 - newShare, kcal, inputs);
+    const next = shareOf(mainFood, newShare, kcal, inputs);
+    return {
+      newShare,
+      old,
+      next,
+      portions: [...(newShare < 1 ? [old] : []), ...(newShare > 0 ? [next] : [])],
+    };
+  };
+  const steps: SwitchStep[] = [];
+  for (const { day, newShare } of days) {
+    const step = steps.at(-1);
+    if (step?.newShare === newShare) step.lastDay = day;
+    else steps.push({ ...mixOf(newShare), firstDay: day, lastDay: day });
+  }
+  const { dayNumber = 0, newShare = 0 } = days.find(({ day }) => day === today) ?? {};
+  const isHeld = newShare > 0 && newShare < 1 && heldDays.includes(addDays(today, 1));
+  return { ...mixOf(newShare), startDay, endDay, dayNumber, lengthDays, isHeld, steps };
 }
 
 export function resolvePlan(inputs: PlanInputs): ResolvedPlan {
@@ -150,7 +214,9 @@ export function resolvePlan(inputs: PlanInputs): ResolvedPlan {
     kcalTarget === null || fixedKcal === null
       ? null
       : Math.max(0, kcalTarget - treatKcal - fixedKcal);
-  const { main, calculated } = resolveMain(inputs, mainKcal);
+  const { mainFood } = plan;
+  const switching = resolveSwitch(inputs, mainKcal);
+  const main = switching?.next ?? (mainFood && shareOf(mainFood, 1, mainKcal, inputs));
 
   return {
     choices: plan,
@@ -159,11 +225,17 @@ export function resolvePlan(inputs: PlanInputs): ResolvedPlan {
     treatKcal,
     fixedKcal,
     mainKcal,
-    calculated,
+    calculated: mainFood && calculatedPortion(mainFood, mainKcal, inputs),
     main,
     fixed,
-    portions: main ? [main, ...fixed] : fixed,
+    switching,
+    portions: [...(switching?.portions ?? (main ? [main] : [])), ...fixed],
   };
+}
+
+/** Today's foods, and the new food of a switch that hasn't begun. */
+export function plannedFoods({ portions, main }: ResolvedPlan): Portion[] {
+  return main && !portions.includes(main) ? [...portions, main] : portions;
 }
 
 const ON_TARGET_WITHIN = 0.05;
