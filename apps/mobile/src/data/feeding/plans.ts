@@ -1,3 +1,4 @@
+import { targeting } from '@pfs/core/diary/feeding/own-target';
 import { blankPlan, type Plan } from '@pfs/core/diary/feeding/plan';
 import { resolvePlan, type ResolvedPlan } from '@pfs/core/diary/feeding/portions';
 import type { KnownPet } from '@pfs/core/food/pet-verdicts';
@@ -17,4 +18,16 @@ export function planChanges(before: Plan, after: Partial<Plan>): Change[] {
     { action: 'create', type: 'plan', id, fields: blankPlan(id) },
     { action: 'update', type: 'plan', id, before, after },
   ];
+}
+
+/** A target that release 0768e27 saved doesn't say what it was for. Until it is edited, the profile does. */
+export async function targetNoteChanges(
+  records: Records,
+  pet: KnownPet,
+  today: Day,
+): Promise<Change[]> {
+  const plan = await records.get('plan', pet.id);
+  return plan?.targetSetFor === null
+    ? planChanges(plan, targeting(plan.kcalTarget, pet, today))
+    : [];
 }

@@ -2,9 +2,10 @@ import { isUnusualAdultWeight, isUnusualWeight, type Pet } from '@pfs/core/pets/
 import type { Stored } from '@pfs/core/sync/record-types';
 import { momentAt } from '@pfs/core/values/moment';
 import { useState } from 'react';
+import { targetNoteChanges } from '../../data/feeding/plans';
 import type { Change } from '../../data/household-data';
 import { useData } from '../../hooks/use-data';
-import { useFormats } from '../../hooks/use-formats';
+import { useFormats, useToday } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
 import { useWeightCheck } from '../../hooks/use-weight-check';
 import { useWrite } from '../../hooks/use-write';
@@ -15,10 +16,11 @@ import { useDialog } from '../../ui/dialog';
 /** `opened` is the pet as the form first showed it, so that only the user's own changes are saved. */
 export function useSavePet(opened: Stored<'pet'> | null) {
   const { newId, clock } = usePlatform();
-  const { photos } = useData();
+  const { photos, records } = useData();
   const { write, wasSaved } = useWrite();
   const dialog = useDialog();
   const formats = useFormats();
+  const today = useToday();
   const { checkWeighing, confirmHeavy } = useWeightCheck();
   const [id] = useState(() => opened?.id ?? newId());
 
@@ -58,9 +60,10 @@ export function useSavePet(opened: Stored<'pet'> | null) {
   return async function save(pet: Pet, newPhoto: Photo | null): Promise<boolean> {
     const mends = await checkWeight(pet);
     if (mends === null || !(await isAdultWeightMeant(pet))) return false;
-    if (!newPhoto) return write([...changesFor(pet), ...mends]);
+    const others = [...mends, ...(opened ? await targetNoteChanges(records, opened, today) : [])];
+    if (!newPhoto) return write([...changesFor(pet), ...others]);
     return photos.keep(newPhoto).then(
-      (photoId) => write([...changesFor({ ...pet, photoId }), ...mends]),
+      (photoId) => write([...changesFor({ ...pet, photoId }), ...others]),
       () => wasSaved('storage-failed'),
     );
   };

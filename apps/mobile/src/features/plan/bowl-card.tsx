@@ -18,9 +18,11 @@ import { EnergyEditor, TargetEditor } from './value-editors';
 /** The amount to put in the bowl, or else the one thing that is needed to work it out. */
 export function BowlCard(props: SectionProps) {
   const { pet, plan, edit } = props;
-  const unknownFixed = plan.fixed.find((portion) => dailyKcal([portion]) === null);
+  const unknown = [...plan.fixed, ...(plan.switching?.portions ?? [])].find(
+    (portion) => dailyKcal([portion]) === null,
+  );
 
-  if (plan.portions.length > 0 && plan.main?.perDay !== null) {
+  if (plan.portions.length > 0 && plan.portions.every(({ perDay }) => perDay !== null)) {
     return (
       <Card role="group" aria-label="Portions">
         {plan.portions.map((portion, index) => (
@@ -47,13 +49,13 @@ export function BowlCard(props: SectionProps) {
       </Prompt>
     );
   }
-  if (unknownFixed) {
-    const index = plan.fixed.indexOf(unknownFixed);
+  if (unknown) {
+    const index = plan.fixed.indexOf(unknown);
     return (
       <Prompt
         title={ENTER_ENERGY}
-        why={`${unknownFixed.name} lists no calories.`}
-        onEdit={() => edit({ part: 'fixed', index })}
+        why={`${unknown.name} lists no calories.`}
+        onEdit={() => edit(index === -1 ? { part: 'switch' } : { part: 'fixed', index })}
       />
     );
   }

@@ -1,12 +1,15 @@
 import type { Plan } from '@pfs/core/diary/feeding/plan';
 import type { ResolvedPlan } from '@pfs/core/diary/feeding/portions';
-import type { Pet } from '@pfs/core/pets/pet';
+import type { Stored } from '@pfs/core/sync/record-types';
+import type { Change } from '../../data/household-data';
 
 export interface PlanProps {
-  pet: Pet;
+  pet: Stored<'pet'>;
   plan: ResolvedPlan;
+  /** The open one. */
+  trial: Stored<'trial'> | null;
   /** Gives true if the edit was saved. */
-  save: (edit: Partial<Plan>) => Promise<boolean>;
+  save: (edit: Partial<Plan>, alongWith?: Change[]) => Promise<boolean>;
 }
 
 export interface EditorProps extends PlanProps {
@@ -14,7 +17,7 @@ export interface EditorProps extends PlanProps {
 }
 
 export type Editing =
-  | { part: 'target' | 'food' | 'energy' }
+  | { part: 'target' | 'food' | 'energy' | 'goal' | 'switch' }
   | { part: 'amount'; per: 'day' | 'meal' }
   /** One past the last adds a food. */
   | { part: 'fixed'; index: number };

@@ -1,5 +1,6 @@
 import { amountOf, kcalOf, type Amount } from '@pfs/core/diary/feeding/amount';
 import type { CalorieEstimate, EnergyStage } from '@pfs/core/diary/feeding/calories';
+import type { MainFood } from '@pfs/core/diary/feeding/plan';
 import { TREAT_SHARE, type Portion, type ResolvedPlan } from '@pfs/core/diary/feeding/portions';
 import type { Pet } from '@pfs/core/pets/pet';
 import { amountText, SIZE_PLURALS } from '../../text/amounts';
@@ -17,6 +18,10 @@ export function amountLabel(
   if (amount && 'size' in amount)
     return `${capitalised(SIZE_PLURALS[amount.size.unit])} per ${per}`;
   return `${unitSystem === 'us' ? 'Ounces' : 'Grams'} per ${per}`;
+}
+
+export function ownAmountText(amount: NonNullable<MainFood['amount']>, formats: Formats): string {
+  return `${amountText(amount, formats)} a ${amount.per}`;
 }
 
 const STAGE_NAMES: Record<EnergyStage, (pet: Pet) => string> = {
@@ -89,6 +94,7 @@ function portionSteps(plan: ResolvedPlan, { mealsPerDay }: Pet, formats: Formats
   const { number } = formats;
   const kcalLeft = `${number(mainKcal, 1)} kcal`;
   const meal = `${'size' in calculated.perMeal ? '≈' : '='} ${amountText(calculated.perMeal, formats)}`;
+  const food = plan.switching ? 'New food alone,' : 'Food';
   const setAside = [
     treatKcal > 0 ? ` − ${number(treatKcal, 1)} in treats` : '',
     fixedKcal > 0 ? ` − ${number(fixedKcal, 1)} in fixed foods` : '',
@@ -98,14 +104,27 @@ function portionSteps(plan: ResolvedPlan, { mealsPerDay }: Pet, formats: Formats
       ? [{ what: 'Left for the main food', sum: `${kcalTarget}${setAside} leaves ${kcalLeft}` }]
       : []),
     {
-      what: 'Food for a day',
+      what: `${food} for a day`,
       sum: `${kcalLeft} ÷ ${divided.by} = ${divided.day}`,
     },
     {
-      what: 'Food for a meal',
+      what: `${food} for a meal`,
       sum: `${divided.day} ÷ ${countOf(mealsPerDay, 'meal')} ${meal}`,
     },
   ];
+}
+
+function mixSteps({ switching, mainKcal }: ResolvedPlan, formats: Formats): Step[] {
+  if (switching === null || mainKcal === null || switching.portions.length < 2) return [];
+  return switching.portions.flatMap((portion) => {
+    const share = portion === switching.next ? switching.newShare : 1 - switching.newShare;
+    const divided = division(mainKcal * share, portion, formats);
+    if (divided === null) return [];
+    return {
+      what: `${portion.name}, in today’s mix`,
+      sum: `${share * 100}% of ${kcalText(mainKcal)} ÷ ${divided.by} = ${divided.day}`,
+    };
+  });
 }
 
 export function estimateSteps(plan: ResolvedPlan, pet: Pet, formats: Formats): Step[] {
@@ -116,5 +135,6 @@ export function estimateSteps(plan: ResolvedPlan, pet: Pet, formats: Formats): S
       ? []
       : [{ what: 'Your own target, used below', sum: kcalText(ownTarget) }]),
     ...portionSteps(plan, pet, formats),
+    ...mixSteps(plan, formats),
   ];
 }

@@ -1,8 +1,11 @@
 import { planWarnings, type PlanWarning } from '@pfs/core/diary/feeding/plan-warnings';
+import { plannedFoods } from '@pfs/core/diary/feeding/portions';
 import type { Pet } from '@pfs/core/pets/pet';
+import { useToday } from '../../hooks/use-formats';
 import { FoodWarning } from '../../parts/food-warning';
 import { kcalText } from '../../text/feeding';
 import { Notice } from '../../ui/notice';
+import { OutlivedTarget } from './outlived-target';
 import type { PlanProps } from './plan-props';
 
 function PlanNotice({ warning, pet }: { warning: PlanWarning; pet: Pet }) {
@@ -22,6 +25,13 @@ function PlanNotice({ warning, pet }: { warning: PlanWarning; pet: Pet }) {
           message={`${pet.name} is ${pet.breeding}, and her needs change from week to week. Check these figures with your vet.`}
         />
       );
+    case 'goal-reached':
+      return (
+        <Notice
+          title={`${pet.name} is at the goal weight`}
+          message="The target is now for keeping it. A pet that has slimmed often needs less than this, so ask your vet and keep weighing."
+        />
+      );
     case 'off-target':
       return (
         <Notice
@@ -32,12 +42,14 @@ function PlanNotice({ warning, pet }: { warning: PlanWarning; pet: Pet }) {
 }
 
 export function PlanWarnings({ pet, plan }: PlanProps) {
+  const today = useToday();
   return (
     <>
-      {plan.portions.map((portion, index) => (
+      {plannedFoods(plan).map((portion, index) => (
         <FoodWarning key={index} food={portion} pet={pet} />
       ))}
-      {planWarnings(plan, pet).map((warning) => (
+      <OutlivedTarget pet={pet} plan={plan} />
+      {planWarnings(plan, pet, today).map((warning) => (
         <PlanNotice key={warning.code} warning={warning} pet={pet} />
       ))}
     </>

@@ -6,26 +6,20 @@ import {
   type Amount,
 } from '@pfs/core/diary/feeding/amount';
 import { foodEntryOf } from '@pfs/core/diary/feeding/entries';
-import { KCAL_TARGET, newMainFood } from '@pfs/core/diary/feeding/plan';
-import { isUnusualTarget } from '@pfs/core/diary/feeding/plausibility';
+import { targeting } from '@pfs/core/diary/feeding/own-target';
+import { KCAL_TARGET, UNNAMED_FOOD } from '@pfs/core/diary/feeding/plan';
 import { mainMeasure } from '@pfs/core/diary/feeding/portions';
-import { namedFood } from '@pfs/core/food/food';
 import { z } from 'zod';
 import { amountDoubtText, amountEntryOf, amountField } from '../../fields/amount-field';
 import { energyDoubtText, energyField, ENTER_ENERGY } from '../../fields/food-field';
 import { FormAmount } from '../../fields/form-amount';
 import { FormEnergy } from '../../fields/form-energy';
-import { fixedUnit, numberField } from '../../fields/number-field';
-import { useFormats } from '../../hooks/use-formats';
+import { numberField } from '../../fields/number-field';
+import { useFormats, useToday } from '../../hooks/use-formats';
 import { EditForm } from '../../parts/edit-form';
-import { kcalText } from '../../text/feeding';
 import { FormNumber } from '../../ui/form/form';
 import type { EditorProps } from './plan-props';
-
-const KCAL = fixedUnit('kcal');
-
-/** Lets an owner give calories or an amount without naming the food first. */
-const UNNAMED_FOOD = newMainFood({ ...namedFood('Usual food'), kcalPerKg: null });
+import { KCAL, targetDoubtText } from './target-field';
 
 const targetSchema = z.object({
   target: numberField({ range: KCAL_TARGET, unit: KCAL, missing: 'Enter the calories for a day' }),
@@ -37,18 +31,14 @@ const energySchema = z
 
 export function TargetEditor({ pet, plan, save, onClose }: EditorProps) {
   const formats = useFormats();
-  const size = `a ${pet.species} of ${formats.bodyWeight(pet.weightKg)}`;
+  const today = useToday();
   return (
     <EditForm
       title="Daily target"
       initialValues={{ target: formats.typed(plan.kcalTarget, KCAL) }}
       schema={targetSchema}
-      doubtOf={({ target }) =>
-        isUnusualTarget(target, pet)
-          ? `${kcalText(target)} a day is far from what ${size} usually needs.`
-          : null
-      }
-      onSave={({ target }) => save({ kcalTarget: Math.round(target) })}
+      doubtOf={({ target }) => targetDoubtText(target, pet, formats)}
+      onSave={({ target }) => save(targeting(target, pet, today))}
       onClose={onClose}
     >
       <FormNumber

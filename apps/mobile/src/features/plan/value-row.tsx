@@ -20,7 +20,7 @@ export interface Override {
 
 interface ValueRowProps {
   label: string;
-  value: string | null;
+  value: string;
   detail?: string | null;
   override?: Override | null;
   onEdit: () => void;
@@ -30,11 +30,10 @@ export function ValueRow({ label, value, detail, override, onEdit }: ValueRowPro
   const { gated } = useProGate();
   const { locked, onPress } = gated(onEdit);
   const largeText = useLargeText();
-  const shown = value ?? 'Not set';
   return (
     <>
       <Touchable
-        label={[label, shown, detail, override && 'edited'].filter(Boolean).join(', ')}
+        label={[label, value, detail, override && 'edited'].filter(Boolean).join(', ')}
         onPress={onPress}
         style={listRow}
       >
@@ -44,9 +43,7 @@ export function ValueRow({ label, value, detail, override, onEdit }: ValueRowPro
             {override && <Badge label="edited" icon={Pencil} tone="accent" />}
           </Row>
           <Column gap="none" align={largeText ? 'flex-start' : 'flex-end'} style={styles.value}>
-            <Text variant={value ? 'bodyStrong' : 'body'} color={value ? 'text' : 'textMuted'}>
-              {shown}
-            </Text>
+            <Text variant="bodyStrong">{value}</Text>
             {detail ? <Note>{detail}</Note> : null}
           </Column>
         </Row>

@@ -59,6 +59,6 @@ test('the months between the last weighing and the goal don’t count as dieting
 });
 
 test('a goal above the first weight has no band, and a puppy’s goal waits', () => {
-  expect(progressOf([[0, 17]])).toMatchObject({ goal: { aim: 'gain' }, toGoKg: 3, band: null });
+  expect(progressOf([[0, 17]])).toMatchObject({ goal: { aim: 'gain', toGoKg: 3 }, band: null });
   expect(progressOf([[0, 25]], { birthDate: '2026-10-01' })).toBeNull();
 });

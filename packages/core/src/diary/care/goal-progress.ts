@@ -24,7 +24,6 @@ export interface SafeBand {
 
 export interface GoalProgress {
   goal: ActiveGoal;
-  toGoKg: number;
   /** Null unless the pet began above its goal. */
   band: SafeBand | null;
   /** The newest weight against the band. Null while it is too soon to tell. */
@@ -74,7 +73,6 @@ export function goalProgress(
       : null;
   return {
     goal,
-    toGoKg: Math.abs(pet.weightKg - goal.weightKg),
     band,
     pace: band && latest && goal.aim === 'lose' ? paceOf(band, latest) : null,
   };

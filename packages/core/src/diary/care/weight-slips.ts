@@ -22,7 +22,7 @@ function isLeap(one: Reading, other: Reading): boolean {
   return changeBetween(one.weightKg, other.weightKg) > Math.min(most, atOnce + perWeek * weeks);
 }
 
-export function areFarApart(oneKg: number, otherKg: number): boolean {
+function areFarApart(oneKg: number, otherKg: number): boolean {
   return changeBetween(oneKg, otherKg) > USUAL_CHANGE.most;
 }
 

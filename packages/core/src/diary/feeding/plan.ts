@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { KCAL_PER_KG } from '../../food/energy-units';
-import { foodSchema } from '../../food/food';
+import { foodSchema, namedFood } from '../../food/food';
 import { daySchema, idSchema } from '../../values/schemas';
 import { amountSchema, countedSchema, measureSchema, weighedSchema } from './amount';
 
@@ -75,6 +75,9 @@ export function blankPlan(petId: string): Plan {
 export function newMainFood(food: Omit<PlanFood, 'acceptsEstimate'>): MainFood {
   return { ...food, acceptsEstimate: false, amount: null, measure: null };
 }
+
+/** Lets an owner give calories or an amount without naming the food first. */
+export const UNNAMED_FOOD = newMainFood({ ...namedFood('Usual food'), kcalPerKg: null });
 
 /** The edit that makes a food the main one at once, ending any switch. */
 export function feedingOnly(mainFood: MainFood | null): Partial<Plan> {

@@ -22,7 +22,7 @@ import {
 import { estimateCalories, type CalorieEstimate } from './calories';
 import { switchDays, switchOf } from './food-switch';
 import { totalKcal } from './intake';
-import type { MainFood, Plan, PlanFood } from './plan';
+import { KCAL_TARGET, type MainFood, type Plan, type PlanFood } from './plan';
 
 export const TREAT_SHARE = 0.1;
 
@@ -90,7 +90,7 @@ interface PlanInputs {
   today: Day;
 }
 
-function resolveFood(food: PlanFood, inputs: PlanInputs): ResolvedFood {
+function resolveFood(food: PlanFood, { species }: Pet): ResolvedFood {
   const { product } = food;
   const named = { ...food, name: foodName(product) };
   if (food.kcalPerKg !== null)
@@ -102,7 +102,7 @@ function resolveFood(food: PlanFood, inputs: PlanInputs): ResolvedFood {
       energySource: food.isEnergyEstimated ? 'estimate' : 'label',
     };
   }
-  const kcalPerKg = food.acceptsEstimate ? estimateKcalPerKg(product, inputs.pet.species) : null;
+  const kcalPerKg = food.acceptsEstimate ? estimateKcalPerKg(product, species) : null;
   return { ...named, kcalPerKg, energySource: kcalPerKg === null ? 'unknown' : 'estimate' };
 }
 
@@ -138,6 +138,10 @@ export function mainMeasure({ amount, measure, product }: MainFood): Measure {
   return currentMeasure(amount ? measureOf(amount) : (measure ?? usualMeasure(product)), product);
 }
 
+export function withoutOwnAmount(mainFood: MainFood): MainFood {
+  return { ...mainFood, amount: null, measure: mainMeasure(mainFood) };
+}
+
 /** The main food served in another measure. An amount of the owner's own is converted, if it can be. */
 export function withMeasure(mainFood: MainFood, measure: Measure, main: Portion): MainFood {
   const { amount: own } = mainFood;
@@ -156,21 +160,31 @@ export function dailyKcal(portions: Portion[]): number | null {
   return helpings.length === portions.length ? totalKcal(helpings) : null;
 }
 
-function calculatedPortion(food: MainFood, kcal: number | null, inputs: PlanInputs): Portion {
-  return portionWith(kcal, resolveFood(food, inputs), mainMeasure(food), inputs.pet);
+function calculatedPortion(food: MainFood, kcal: number | null, pet: Pet): Portion {
+  return portionWith(kcal, resolveFood(food, pet), mainMeasure(food), pet);
 }
 
-/** The owner's own amount is for a food that is fed alone. A mix goes by calories. */
-function shareOf(food: MainFood, share: number, kcal: number | null, inputs: PlanInputs): Portion {
+function wholePortion(food: MainFood, kcal: number | null, pet: Pet): Portion {
   const { amount } = food;
-  if (share < 1 || amount === null)
-    return calculatedPortion(food, kcal === null ? null : kcal * share, inputs);
-  const perDay = scaled(amount, amount.per === 'day' ? 1 : inputs.pet.mealsPerDay);
-  return portionOf(resolveFood(food, inputs), perDay, inputs.pet);
+  if (amount === null) return calculatedPortion(food, kcal, pet);
+  const perDay = scaled(amount, amount.per === 'day' ? 1 : pet.mealsPerDay);
+  return portionOf(resolveFood(food, pet), perDay, pet);
+}
+
+/** A mix goes by calories, whatever the owner's own amount. A cup of unknown size can't, so it is weighed. */
+function shareOf(food: MainFood, share: number, kcal: number | null, pet: Pet): Portion {
+  if (share === 1) return wholePortion(food, kcal, pet);
+  const ownKcal = kcal === null ? null : kcal * share;
+  const portion = calculatedPortion(food, ownKcal, pet);
+  return portion.perDay ? portion : portionWith(ownKcal, portion, 'weight', pet);
+}
+
+export function canBeMixed(food: MainFood, pet: Pet): boolean {
+  return shareOf(food, 0.5, KCAL_TARGET.min, pet).perDay !== null;
 }
 
 function resolveSwitch(inputs: PlanInputs, kcal: number | null): Switching | null {
-  const { plan, today } = inputs;
+  const { plan, pet, today } = inputs;
   const { mainFood, heldDays } = plan;
   const foodSwitch = switchOf(plan);
   if (foodSwitch === null || mainFood === null) return null;
@@ -180,8 +194,8 @@ function resolveSwitch(inputs: PlanInputs, kcal: number | null): Switching | nul
 
   const { from, startDay, lengthDays } = foodSwitch;
   const mixOf = (newShare: number): Mix => {
-    const old = shareOf(from, 1 - newShare, kcal, inputs);
-    const next = shareOf(mainFood, newShare, kcal, inputs);
+    const old = shareOf(from, 1 - newShare, kcal, pet);
+    const next = shareOf(mainFood, newShare, kcal, pet);
     return {
       newShare,
       old,
@@ -206,9 +220,7 @@ export function resolvePlan(inputs: PlanInputs): ResolvedPlan {
   const kcalTarget = plan.kcalTarget ?? estimate?.kcalPerDay ?? null;
   const treatKcal = plan.treats && kcalTarget !== null ? kcalTarget * TREAT_SHARE : 0;
 
-  const fixed = plan.fixedFoods.map((food) =>
-    portionOf(resolveFood(food, inputs), food.perDay, pet),
-  );
+  const fixed = plan.fixedFoods.map((food) => portionOf(resolveFood(food, pet), food.perDay, pet));
   const fixedKcal = dailyKcal(fixed);
   const mainKcal =
     kcalTarget === null || fixedKcal === null
@@ -216,7 +228,7 @@ export function resolvePlan(inputs: PlanInputs): ResolvedPlan {
       : Math.max(0, kcalTarget - treatKcal - fixedKcal);
   const { mainFood } = plan;
   const switching = resolveSwitch(inputs, mainKcal);
-  const main = switching?.next ?? (mainFood && shareOf(mainFood, 1, mainKcal, inputs));
+  const main = switching?.next ?? (mainFood && wholePortion(mainFood, mainKcal, pet));
 
   return {
     choices: plan,
@@ -225,7 +237,7 @@ export function resolvePlan(inputs: PlanInputs): ResolvedPlan {
     treatKcal,
     fixedKcal,
     mainKcal,
-    calculated: mainFood && calculatedPortion(mainFood, mainKcal, inputs),
+    calculated: mainFood && calculatedPortion(mainFood, mainKcal, pet),
     main,
     fixed,
     switching,
