@@ -5,11 +5,17 @@ import { Segmented } from '../ui/segmented';
 
 const UNIT_OPTIONS = ENERGY_UNITS.map((unit) => ({ value: unit, label: unit }));
 
-export function FormEnergy({ name, hint }: { name: string; hint?: string }) {
+interface FormEnergyProps {
+  name: string;
+  label?: string;
+  hint?: string;
+}
+
+export function FormEnergy({ name, label = 'Calories', hint }: FormEnergyProps) {
   const unit = useFormField<EnergyUnit>(`${name}.unit`);
   return (
     <Column gap="sm">
-      <FormNumber name={`${name}.typed`} label="Calories" unit={unit.value} hint={hint} />
+      <FormNumber name={`${name}.typed`} label={label} unit={unit.value} hint={hint} />
       <Segmented
         label="Unit of energy"
         options={UNIT_OPTIONS}

@@ -13,6 +13,8 @@ import { Sheet } from '../ui/sheet';
 interface EditFormProps<Values, Parsed> {
   title: string;
   saveLabel?: string;
+  /** Saves the initial values even if none was touched. */
+  isNew?: boolean;
   initialValues: Values;
   schema: z.ZodType<Parsed>;
   /** Why a value looks like a slip, if it does. */
@@ -26,6 +28,7 @@ interface EditFormProps<Values, Parsed> {
 export function EditForm<Values extends FormikValues, Parsed>({
   title,
   saveLabel = 'Save',
+  isNew,
   doubtOf,
   onSave,
   onClose,
@@ -50,7 +53,7 @@ export function EditForm<Values extends FormikValues, Parsed>({
       {/* Saving an untouched estimate would mark it as edited. */}
       <Button
         label={saveLabel}
-        {...(onClose && !form.dirty ? { onPress: onClose } : gated(form.submit))}
+        {...(onClose && !isNew && !form.dirty ? { onPress: onClose } : gated(form.submit))}
       />
     </Form>
   );

@@ -34,7 +34,7 @@ export function startOfDay(day: Day, timeZone: string): number {
 }
 
 export function addDays(day: Day, days: number): Day {
-  return toDay(onCalendar(day).plus({ days }));
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function addMonths(day: Day, months: number): Day {

@@ -1,3 +1,4 @@
+import { plannedFoods } from '@pfs/core/diary/feeding/portions';
 import { flareWindowStart, newFoods, type NewFood } from '@pfs/core/diary/history/new-foods';
 import { recheck, type Recheck } from '@pfs/core/diary/history/recheck';
 import type { Stored } from '@pfs/core/sync/record-types';
@@ -38,6 +39,6 @@ export async function loadRechecks(
     records.foods({ kind: 'saved' }),
     records.menus({ petId: pet.id }),
   ]);
-  const known = { planned: plan.portions, inTrial, saved, menus };
+  const known = { planned: plannedFoods(plan), inTrial, saved, menus };
   return tags.map((tag) => recheck(tag, pet.species, known));
 }

@@ -1,12 +1,17 @@
 import { kcalOverTarget, type Intake } from '@pfs/core/diary/feeding/intake';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { kcalText, uncountedText } from '../../text/feeding';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Note, Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 
 interface CaloriesTodayProps {
   intake: Intake;
   kcalTarget: number | null;
+  /** Follows the tally, on its line if there is room. */
+  children?: ReactNode;
 }
 
 function Tally({ intake: { kcal, uncountedMeals }, kcalTarget }: CaloriesTodayProps) {
@@ -27,11 +32,14 @@ function Tally({ intake: { kcal, uncountedMeals }, kcalTarget }: CaloriesTodayPr
   );
 }
 
-export function CaloriesToday({ intake, kcalTarget }: CaloriesTodayProps) {
+export function CaloriesToday({ intake, kcalTarget, children }: CaloriesTodayProps) {
   const kcalOver = kcalTarget === null ? null : kcalOverTarget(intake, kcalTarget);
   return (
-    <Column gap="sm">
-      <Tally intake={intake} kcalTarget={kcalTarget} />
+    <Column gap="xs">
+      <Row gap="none" align="baseline" spread wrap style={styles.line}>
+        <Tally intake={intake} kcalTarget={kcalTarget} />
+        {children}
+      </Row>
       {kcalTarget !== null && (
         <ProgressBar label="Calories today" fraction={intake.kcal / kcalTarget} />
       )}
@@ -39,3 +47,5 @@ export function CaloriesToday({ intake, kcalTarget }: CaloriesTodayProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ line: { columnGap: space.sm } });

@@ -3,7 +3,6 @@ import { weighedOut } from '@pfs/core/diary/feeding/usual-meal';
 import { areSameFoods } from '@pfs/core/food/same-food';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { loadFeedingToday, type FeedingToday } from '../../data/feeding/meals';
@@ -17,7 +16,6 @@ import { FoodWarning } from '../../parts/food-warning';
 import { amountsText } from '../../text/amounts';
 import { foodNamesText, partEatenText } from '../../text/feeding';
 import { Button } from '../../ui/button';
-import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Loaded } from '../../ui/states';
 import { SyncMark } from '../../ui/sync-mark';
@@ -55,12 +53,13 @@ function Summary({ pet, ...feeding }: FeedingToday & { pet: Stored<'pet'> }) {
 
   return (
     <Column>
-      <CaloriesToday intake={intake} kcalTarget={plan.kcalTarget} />
-      {logged && logged.at >= (newest?.at ?? 0) ? (
-        <JustLogged petName={pet.name} foods={logged.foods} onUndo={undo} />
-      ) : (
-        <LastFed {...feeding} />
-      )}
+      <CaloriesToday intake={intake} kcalTarget={plan.kcalTarget}>
+        {logged && logged.at >= (newest?.at ?? 0) ? (
+          <JustLogged petName={pet.name} foods={logged.foods} onUndo={undo} />
+        ) : (
+          <LastFed {...feeding} namesFoods={served === null || isChange} />
+        )}
+      </CaloriesToday>
       {newest?.syncState === 'refused' && <SyncMark state="refused" />}
       <LastSynced />
       {usual?.map((food, index) => (
@@ -93,15 +92,13 @@ interface JustLoggedProps {
 }
 
 function JustLogged({ petName, foods, onUndo }: JustLoggedProps) {
-  const amounts = amountsText(foods, useFormats());
+  const formats = useFormats();
   return (
-    <Row stacks>
-      <Row gap="xs" grow>
-        <Icon glyph={Check} color="accent" size={20} />
-        <Text role="status" aria-live="polite" variant="secondaryStrong">
-          Logged {amounts}
-        </Text>
-      </Row>
+    <Row gap="none" wrap>
+      <Text role="status" aria-live="polite" variant="secondaryStrong">
+        {/* Several amounts would push Undo, and the buttons with it, down a line. */}
+        Logged {foods.length === 1 ? amountsText(foods, formats) : 'meal'}
+      </Text>
       <View style={styles.undo}>
         <Button
           label="Undo"
@@ -114,7 +111,11 @@ function JustLogged({ petName, foods, onUndo }: JustLoggedProps) {
   );
 }
 
-function LastFed({ lastMeal: meal, refusedMeal }: FeedingToday) {
+function LastFed({
+  lastMeal: meal,
+  refusedMeal,
+  namesFoods,
+}: FeedingToday & { namesFoods: boolean }) {
   const today = useToday();
   const formats = useFormats();
   const authorName = useAuthorName();
@@ -124,9 +125,9 @@ function LastFed({ lastMeal: meal, refusedMeal }: FeedingToday) {
       {meal && (
         <Note numberOfLines={3}>
           {[
-            `Last fed ${momentText(meal, today, formats)} by ${authorName(meal.authorId)}`,
+            `Fed ${momentText(meal, today, formats)} by ${authorName(meal.authorId)}`,
             partEatenText(meal),
-            foodNamesText(meal.foods),
+            namesFoods && foodNamesText(meal.foods),
           ]
             .filter(Boolean)
             .join(' · ')}
@@ -161,5 +162,5 @@ function LastSynced() {
 
 const styles = StyleSheet.create({
   // Takes no more height than the line it replaces, so the buttons stay under the thumb.
-  undo: { marginVertical: -space.md },
+  undo: { marginVertical: -space.lg, marginLeft: -space.sm, marginRight: -space.lg },
 });

@@ -27,6 +27,7 @@ import { ExtraRows, MainRows } from './plan-rows';
 import { PlanWarnings } from './plan-warnings';
 import { SwitchCard } from './switch-card';
 import { SwitchEditor } from './switch-editor';
+import { useSavePlan } from './use-save-plan';
 import { AmountEditor, EnergyEditor, TargetEditor } from './value-editors';
 
 export function PlanSegment({ pet }: { pet: Stored<'pet'> }) {

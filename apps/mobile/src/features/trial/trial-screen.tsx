@@ -18,7 +18,7 @@ import { Note } from '../../ui/text';
 import { ChallengeCard } from './challenge-card';
 import { ItchCard } from './itch-card';
 import { PetScreen } from './pet-screen';
-import { PlanWarning } from './plan-warning';
+import { PlanOffer } from './plan-offer';
 import { TrialActions } from './trial-actions';
 import { TrialEntries } from './trial-entries';
 import { TrialProgress } from './trial-progress';
@@ -88,7 +88,7 @@ function TrialDetails({ pet, timeline }: { pet: Stored<'pet'>; timeline: TrialTi
   return (
     <>
       <TrialProgress pet={pet} timeline={timeline} />
-      {isOpen(trial) && <PlanWarning pet={pet} />}
+      {isOpen(trial) && <PlanOffer pet={pet} trial={trial} />}
       {stage.kind !== 'upcoming' && <ItchCard pet={pet} timeline={timeline} />}
       {challenges.length > 0 && (
         <Section title="Foods brought back">

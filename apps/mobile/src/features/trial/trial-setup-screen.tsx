@@ -1,8 +1,11 @@
+import type { Switching } from '@pfs/core/diary/feeding/portions';
 import { DEFAULT_TRIAL_DAYS } from '@pfs/core/diary/trial/records';
 import { nextTrialAt, possibleTrialStarts } from '@pfs/core/diary/trial/spans';
+import { foodSchema } from '@pfs/core/food/food';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { loadPlan } from '../../data/feeding/plans';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { usePlatform } from '../../hooks/use-platform';
@@ -22,21 +25,32 @@ import { trialFormSchema } from './forms';
 import { PetScreen } from './pet-screen';
 
 export function TrialSetupScreen({ route: { params } }: ScreenProps<'TrialSetup'>) {
+  const today = useToday();
   return (
     <PetScreen
       petId={params.petId}
       title="Food trial"
       query={{
-        key: ['trial-setup'],
-        load: (records, pet) => records.list('trial', { petId: pet.id }),
+        key: ['trial-setup', today],
+        load: (records, pet) =>
+          Promise.all([records.list('trial', { petId: pet.id }), loadPlan(records, pet, today)]),
       }}
     >
-      {(pet, trials) => <TrialForm pet={pet} trials={trials} />}
+      {(pet, [trials, { switching }]) => (
+        <TrialForm pet={pet} trials={trials} switching={switching} />
+      )}
     </PetScreen>
   );
 }
 
-function TrialForm({ pet, trials }: { pet: Stored<'pet'>; trials: Stored<'trial'>[] }) {
+interface TrialFormProps {
+  pet: Stored<'pet'>;
+  trials: Stored<'trial'>[];
+  /** A new trial opens with its food, from the day that it ends. */
+  switching: Switching | null;
+}
+
+function TrialForm({ pet, trials, switching }: TrialFormProps) {
   const navigation = useNavigation();
   const { newId, clock } = usePlatform();
   const formats = useFormats();
@@ -44,7 +58,11 @@ function TrialForm({ pet, trials }: { pet: Stored<'pet'>; trials: Stored<'trial'
   const { write } = useWrite();
   const { gated } = useProGate();
   const [edited] = useState(() => trials.find(({ endedAt }) => endedAt === null));
-  const { foods = [], startDay = today, lengthDays = DEFAULT_TRIAL_DAYS } = edited ?? {};
+  const {
+    foods = switching ? [foodSchema.parse(switching.next)] : [],
+    startDay = switching?.endDay ?? today,
+    lengthDays = DEFAULT_TRIAL_DAYS,
+  } = edited ?? {};
   const startRules = {
     ...possibleTrialStarts(startDay, trials, formats.timeZone),
     saved: edited ?? null,
@@ -91,6 +109,11 @@ function TrialForm({ pet, trials }: { pet: Stored<'pet'>; trials: Stored<'trial'
       </Note>
       {edited && (
         <Notice message="A change applies to past meals too. For a new diet, end this trial and start another." />
+      )}
+      {!edited && switching && (
+        <Notice
+          message={`The switch to ${switching.next.name} ends on ${formats.shortDate(switching.endDay)}. A trial that starts then moves with it if a step is held.`}
+        />
       )}
       <Form form={form}>
         <FoodChoice pet={pet} label="Allowed food" several />

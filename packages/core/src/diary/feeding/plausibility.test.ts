@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { DOG } from '../../../test/sample-plans';
-import { samplePet } from '../../../test/sample-records';
 import { BLANK_PRODUCT } from '../../food/product';
 import { energyDoubt, isUnusualMeal, isUnusualTarget } from './plausibility';
 
