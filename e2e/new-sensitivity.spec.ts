@@ -16,7 +16,7 @@ test('new sensitivity: saved foods, the plan and the journal are re-checked at o
   await page.getByRole('tab', { name: 'Pets' }).click();
   await openPet(page, 'Biscuit', 'Plan');
   await press(page, 'Choose food');
-  await page.getByRole('button', { name: chickenKibble.name }).click();
+  await page.getByRole('dialog').getByRole('button', { name: chickenKibble.name }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
   await press(page, 'Back');
   await press(page, /^Log \d+ g/);

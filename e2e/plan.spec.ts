@@ -1,3 +1,4 @@
+import { blankPlan } from '@pfs/core/diary/feeding/plan';
 import { newRecord } from '@pfs/dev-server/demo/timeline';
 import type { Page } from '@playwright/test';
 import { DOG } from '../packages/core/test/sample-plans';
@@ -75,9 +76,15 @@ test('acceptance 03: 3500 kcal/kg gives 303 g a day and 151 g a meal, and anothe
   await expect(button(page, 'Grams per day, 280 g, edited')).toBeVisible();
 
   await button(page, 'Food, Usual food').click();
-  await button(page, 'Change Usual food').click();
+  await fillSheet(page, { Food: 'Farm kibble' });
+  await expect(button(page, 'Calories, 3500 kcal/kg')).toBeVisible();
+  await expect(button(page, 'Grams per day, 280 g, edited')).toBeVisible();
+
+  await button(page, 'Food, Farm kibble').click();
+  await page.getByRole('textbox', { name: 'Food' }).fill('Chick');
   await button(page, 'Chicken Topper').click();
-  await fillSheet(page, {});
+  await button(page, 'Save').click();
+  await button(page, 'Another food').click();
   await button(page, 'Use the estimate').click();
   await expect(portions(page)).toContainText('477 g per meal');
   await expect(button(page, 'Calories, 1111 kcal/kg, estimated')).toBeVisible();
@@ -100,9 +107,7 @@ test('mixed plan: two pouches leave 24 g of kibble, and one tap logs both as one
   await openPet(page, 'Miso', 'Plan');
   await button(page, 'Daily target').click();
   await fillSheet(page, { 'Calories a day': '234' });
-  await button(page, 'Choose food').click();
   await button(page, 'Salmon Kibble').click();
-  await fillSheet(page, {});
 
   await button(page, 'Add food').click();
   await page.getByRole('textbox', { name: 'Food' }).fill('Tuna pouch');
@@ -120,4 +125,24 @@ test('mixed plan: two pouches leave 24 g of kibble, and one tap logs both as one
   await expect(petCard(page, 'Miso')).toContainText('106 of 234 kcal today');
   await openPet(page, 'Miso');
   await expect(button(page, 'Salmon Kibble + Tuna pouch')).toHaveCount(1);
+});
+
+test('a pregnancy’s target is queried once the pregnancy is over', async ({ page, server }) => {
+  const cat = newRecord('pet', samplePet({ neutered: false, breeding: 'pregnant' }));
+  await signInWith(page, server, [
+    cat,
+    newRecord('plan', { ...blankPlan(cat.id), kcalTarget: 450 }, cat.id),
+  ]);
+  await openPet(page, 'Miso');
+  await button(page, 'Edit Miso').click();
+  await page.getByRole('radio', { name: 'Neither' }).click();
+  await button(page, 'Save').click();
+  await button(page, 'Edit Miso').waitFor();
+  await button(page, 'Back').click();
+
+  const card = petCard(page, 'Miso');
+  await expect(card).toContainText('450 kcal a day was set while Miso was pregnant');
+  await button(page, 'Use 288 kcal').click();
+  await expect(card).toContainText('0 of 288 kcal');
+  await expect(card).not.toContainText('pregnant');
 });

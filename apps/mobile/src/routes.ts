@@ -16,7 +16,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   PetForm: { petId?: string } | undefined;
-  PetDetail: { petId: string; segment?: PetSegment };
+  PetDetail: { petId: string; segment?: PetSegment; editing?: 'switch' };
   LogEntry: { petId?: string; kind?: LogKind; recordId?: string; scanId?: string };
   ScanResult: { scanId: string };
   ScanCorrection: { scanId: string; field?: string };

@@ -1,5 +1,6 @@
 import type { CareDetail } from '@pfs/core/diary/care/care';
 import type { Amount, Size } from '@pfs/core/diary/feeding/amount';
+import { switchingTo } from '@pfs/core/diary/feeding/food-switch';
 import type { Meal, MealFood } from '@pfs/core/diary/feeding/meal';
 import { blankPlan, newMainFood } from '@pfs/core/diary/feeding/plan';
 import { DEFAULT_TRIAL_DAYS } from '@pfs/core/diary/trial/records';
@@ -20,6 +21,9 @@ interface Setting {
 
 const TRIAL_BEGAN_DAYS_AGO = 11;
 const SLIP_DAYS_AGO = 4;
+const GOAL_SET_DAYS_AGO = 44;
+const SWITCH_BEGAN_DAYS_AGO = 2;
+const WEEKLY_LOSS = 0.014;
 
 const ADULT = {
   neutered: true,
@@ -72,11 +76,15 @@ function recorder({ petId, ago }: Setting) {
 }
 
 /** Weekly, wandering a little, and ending at the pet's present weight. */
-function weighings(setting: Setting, weightKg: number): NewRecord[] {
+function weighings(setting: Setting, { weightKg, weightGoal }: Pet): NewRecord[] {
   return setting.days
     .filter(({ daysAgo }) => daysAgo % 7 === 2)
     .map(({ daysAgo, around }) => {
-      const drift = 0.02 * Math.sin((daysAgo - 2) / 40) + 0.004 * Math.sin(daysAgo - 2);
+      const dietWeeks = (Math.min(daysAgo, GOAL_SET_DAYS_AGO) - 2) / 7;
+      const trend = weightGoal
+        ? (1 - WEEKLY_LOSS) ** -dietWeeks - 1
+        : 0.02 * Math.sin((daysAgo - 2) / 40);
+      const drift = trend + 0.003 * Math.sin(daysAgo - 2);
       return recorder(setting).care(around(9), {
         kind: 'weight',
         weightKg: Number((weightKg * (1 + drift)).toFixed(2)),
@@ -89,8 +97,8 @@ function dogDay(setting: Setting, { daysAgo, day, around }: PastDay): NewRecord[
   const inTrial = daysAgo <= TRIAL_BEGAN_DAYS_AGO;
   const bowl = [
     inTrial
-      ? served(setting.scans.venisonKibble, { grams: 153 })
-      : served(setting.scans.lambKibble, { grams: 151 }),
+      ? served(setting.scans.venisonKibble, { grams: 88 })
+      : served(setting.scans.lambKibble, { grams: daysAgo > GOAL_SET_DAYS_AGO ? 151 : 87 }),
   ];
   const itched: Partial<Meal> = {
     reaction: { kind: 'itching', severity: 2 },
@@ -118,7 +126,7 @@ function dogDay(setting: Setting, { daysAgo, day, around }: PastDay): NewRecord[
   ];
 }
 
-/** An itchy dog, in the second week of a food trial. */
+/** An itchy dog, losing weight and in the second week of a food trial. */
 export function dogStory(setting: Setting): NewRecord[] {
   const { petId, name, days, ago, scans } = setting;
   const { vaccination } = recorder(setting);
@@ -130,6 +138,8 @@ export function dogStory(setting: Setting): NewRecord[] {
     sex: 'male',
     birthDate: ago(days.length + 1500).day,
     weightKg: 20,
+    weightGoal: { weightKg: 18, startDay: ago(GOAL_SET_DAYS_AGO).day },
+    bodyScore: 6,
     sensitivities: ['chicken'],
   };
   return [
@@ -155,12 +165,12 @@ export function dogStory(setting: Setting): NewRecord[] {
     }),
     vaccination('DHPP', 420, 36),
     vaccination('Leptospirosis', 55, 12),
-    ...weighings(setting, pet.weightKg),
+    ...weighings(setting, pet),
     ...days.flatMap((day) => dogDay(setting, day)),
   ];
 }
 
-/** A cat on pouches and kibble, with a booster coming up. */
+/** A cat on pouches and kibble, halfway to another kibble, with a booster coming up. */
 export function catStory(setting: Setting): NewRecord[] {
   const { petId, name, days, ago, scans } = setting;
   const { meal, vaccination } = recorder(setting);
@@ -171,30 +181,41 @@ export function catStory(setting: Setting): NewRecord[] {
     species: 'cat',
     sex: 'female',
     birthDate: ago(days.length + 2200).day,
+    roughBirthDate: ago(days.length + 2200).day,
     weightKg: 4.2,
     sensitivities: [],
     limits: [{ nutrient: 'phosphorus', side: 'ceiling', value: 250, unit: 'mg-per-100-kcal' }],
   };
   const size: Size = { unit: 'pouch', kcal: null, grams: 85 };
   const pouches = { ...planned(pouch), acceptsEstimate: true, perDay: { count: 2, size } };
-  const bowl = [served(kibble, { grams: 14 }), served(pouch, { count: 1, size })];
+  const dental = { ...namedFood('Dental kibble'), kcalPerKg: 3700 };
+  const bowl = (daysAgo: number): MealFood[] => {
+    const newGrams = [7, 4, 4][daysAgo] ?? 0;
+    return [
+      served(kibble, { grams: 14 - newGrams }),
+      ...(newGrams > 0 ? [{ ...dental, amount: { grams: newGrams }, usualKcalPerKg: null }] : []),
+      served(pouch, { count: 1, size }),
+    ];
+  };
+  const plan = { ...blankPlan(petId), fixedFoods: [pouches] };
+  const change = {
+    from: newMainFood(planned(kibble)),
+    startDay: ago(SWITCH_BEGAN_DAYS_AGO).day,
+    lengthDays: 7,
+  };
   const wasSick: Partial<Meal> = {
     reaction: { kind: 'vomiting', severity: 1 },
     note: 'Ate very fast.',
   };
   return [
     newRecord('pet', pet, petId),
-    newRecord(
-      'plan',
-      { ...blankPlan(petId), mainFood: newMainFood(planned(kibble)), fixedFoods: [pouches] },
-      petId,
-    ),
+    newRecord('plan', { ...plan, ...switchingTo(newMainFood(dental), change, plan) }, petId),
     vaccination('FVRCP', 353, 12),
-    ...weighings(setting, pet.weightKg),
+    ...weighings(setting, pet),
     ...days.flatMap(({ daysAgo, around }) => [
-      meal(around(7), bowl, daysAgo % 37 === 3 ? wasSick : {}),
+      meal(around(7), bowl(daysAgo), daysAgo % 37 === 3 ? wasSick : {}),
       ...(daysAgo > 0
-        ? [meal(around(19), bowl, daysAgo % 23 === 1 ? { eatenShare: 0.5 } : {})]
+        ? [meal(around(19), bowl(daysAgo), daysAgo % 23 === 1 ? { eatenShare: 0.5 } : {})]
         : []),
     ]),
   ];
