@@ -1,5 +1,6 @@
 import { dailyKcal, type Portion } from '@pfs/core/diary/feeding/portions';
 import { estimateKcalPerKg } from '@pfs/core/food/food-energy';
+import { isSameFood } from '@pfs/core/food/same-food';
 import type { ReactNode } from 'react';
 import { ENTER_ENERGY } from '../../fields/food-field';
 import { useFormats } from '../../hooks/use-formats';
@@ -21,6 +22,9 @@ export function BowlCard(props: SectionProps) {
   const unknown = [...plan.fixed, ...(plan.switching?.portions ?? [])].find(
     (portion) => dailyKcal([portion]) === null,
   );
+  const mainIndex = plan.portions.findIndex(
+    (portion) => plan.main && isSameFood(portion, plan.main),
+  );
 
   if (plan.portions.length > 0 && plan.portions.every(({ perDay }) => perDay !== null)) {
     return (
@@ -32,7 +36,7 @@ export function BowlCard(props: SectionProps) {
             mealsPerDay={pet.mealsPerDay}
             leads={index === 0}
           >
-            {portion === plan.main && <MeasureChoice {...props} />}
+            {index === mainIndex && <MeasureChoice {...props} />}
           </PortionFigure>
         ))}
       </Card>

@@ -116,8 +116,8 @@ function portionSteps(plan: ResolvedPlan, { mealsPerDay }: Pet, formats: Formats
 
 function mixSteps({ switching, mainKcal }: ResolvedPlan, formats: Formats): Step[] {
   if (switching === null || mainKcal === null || switching.portions.length < 2) return [];
-  return switching.portions.flatMap((portion) => {
-    const share = portion === switching.next ? switching.newShare : 1 - switching.newShare;
+  return switching.portions.flatMap((portion, index) => {
+    const share = index > 0 ? switching.newShare : 1 - switching.newShare;
     const divided = division(mainKcal * share, portion, formats);
     if (divided === null) return [];
     return {

@@ -246,8 +246,8 @@ export function resolvePlan(inputs: PlanInputs): ResolvedPlan {
 }
 
 /** Today's foods, and the new food of a switch that hasn't begun. */
-export function plannedFoods({ portions, main }: ResolvedPlan): Portion[] {
-  return main && !portions.includes(main) ? [...portions, main] : portions;
+export function plannedFoods({ portions, switching }: ResolvedPlan): Portion[] {
+  return switching?.newShare === 0 ? [...portions, switching.next] : portions;
 }
 
 const ON_TARGET_WITHIN = 0.05;

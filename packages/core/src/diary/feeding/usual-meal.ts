@@ -92,7 +92,7 @@ export interface FeedingHabits {
 /** What a new entry opens with: the usual foods, in the amounts last logged if they are the habit. */
 export function startingFoods({ plan, habit }: FeedingHabits): MealFood[] {
   const usual = usualMeal(plan, habit) ?? [];
-  if (!areSameFoods(usual, habit)) return usual;
+  if (plan.switching || !areSameFoods(usual, habit)) return usual;
   return usual.map((food) => ({
     ...food,
     amount: habit.find((last) => isSameFood(last, food))?.amount ?? food.amount,
