@@ -33,6 +33,7 @@ test('acceptance 02: a neutered 20 kg dog needs 1059 kcal, and an edited target 
   await button(page, 'Edit Biscuit').click();
   await page.getByRole('textbox', { name: 'Weight' }).fill('25');
   await button(page, 'Save').click();
+  await button(page, 'Yes, save it').click();
   await expect(button(page, 'Daily target, 900 kcal, edited')).toBeVisible();
   await expect(page.getByText('Estimate: 1252 kcal')).toBeVisible();
 

@@ -50,7 +50,7 @@ export function FirstFood({ pet, save }: PlanProps) {
         <ListRow
           icon={ScanLine}
           title="Scan a food"
-          detail="Save it, and it appears here"
+          detail="Its barcode or its label"
           {...gated(scan)}
         />
       </RowGroup>
