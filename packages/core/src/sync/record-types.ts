@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { chatSchema } from '../assistant/chat';
 import { careSchema } from '../diary/care/care';
 import { mealSchema, type MealFood } from '../diary/feeding/meal';
-import { planSchema, type FixedFood, type MainFood } from '../diary/feeding/plan';
+import {
+  foodSwitchSchema,
+  planSchema,
+  type FixedFood,
+  type FoodSwitch,
+  type MainFood,
+} from '../diary/feeding/plan';
 import { doseSchema, medicineSchema } from '../diary/medicine/records';
 import { symptomSchema, type Sign } from '../diary/symptoms/symptom';
 import { challengeSchema, itchScoreSchema, trialSchema } from '../diary/trial/records';
@@ -85,6 +91,8 @@ const foodKeySchema = z.object({
   product: foodSchema.shape.product.pick({ name: true, ingredients: true }),
 });
 
+const switchKeySchema = foodSwitchSchema.pick({ to: true });
+
 function foodWith<Held extends Food>(...parts: (keyof Held & string)[]): ItemOptions<Held> {
   function keyOf(stored: unknown): string {
     const { data } = foodKeySchema.safeParse(stored);
@@ -138,12 +146,20 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
         'main',
         foodWith<MainFood>('kcalPerKg', 'acceptsEstimate', 'amount', 'measure'),
       ),
+      foodSwitch: keyedItem<FoodSwitch>('switch', {
+        keyOf: (stored) => switchKeySchema.safeParse(stored).data?.to ?? '',
+        parts: ['from', 'startDay', 'lengthDays'],
+        pack: (foodSwitch) => ({ ...foodSwitch, from: packFood(foodSwitch.from) }),
+      }),
+      heldDays: set('held', itself),
       fixedFoods: keyedList('fixed', foodWith<FixedFood>('kcalPerKg', 'acceptsEstimate', 'perDay')),
     },
+    standIns: { targetSetFor: null },
     foods: {
       tense: 'current',
-      map: ({ mainFood, fixedFoods }, update) => ({
+      map: ({ mainFood, foodSwitch, fixedFoods }, update) => ({
         mainFood: mainFood && update(mainFood),
+        foodSwitch: foodSwitch && { ...foodSwitch, from: update(foodSwitch.from) },
         fixedFoods: fixedFoods.map(update),
       }),
     },

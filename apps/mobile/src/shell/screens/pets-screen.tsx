@@ -9,6 +9,7 @@ import { NewsNotice } from '../../features/household/news-notice';
 import { SyncStatusLine } from '../../features/household/sync-status-line';
 import { FeedingSummary } from '../../features/journal/feeding-summary';
 import { PetCard } from '../../features/pets/pet-card';
+import { PlanStatus } from '../../features/plan/plan-status';
 import { DueNow } from '../../features/reminders/due-now';
 import { TrialStatus } from '../../features/trial/trial-status';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -63,6 +64,7 @@ function PetList({ pets }: { pets: Stored<'pet'>[] }) {
         <PetCard key={pet.id} pet={pet}>
           <VaccinationNotice pet={pet} />
           <FeedingSummary pet={pet} />
+          <PlanStatus pet={pet} />
           <TrialStatus pet={pet} />
         </PetCard>
       ))}
