@@ -86,7 +86,7 @@ test('a scan is logged in three taps among two pets, repeating why it is Avoid',
   await signInWith(page, server, [...pets, scan]);
   await page.goto(`/scans/${scan.id}`);
 
-  await tapOnly(button(page, 'Log as meal'), button(page, 'Biscuit'));
+  await tapOnly(button(page, 'Log as meal'), button(page, 'Biscuit, Dog'));
   await expect(page.getByRole('alert')).toContainText(/Avoid for Biscuit.*chicken/is);
   await expect(field(page, 'Amount')).toHaveValue('143');
   await tapOnly(button(page, 'Save'));

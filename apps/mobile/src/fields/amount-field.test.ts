@@ -4,13 +4,14 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { amountText, sizeName } from '../text/amounts';
 import { createFormats } from '../text/formats';
-import { amountEntryOf, amountField } from './amount-field';
+import { amountEntryOf, amountField, sizeEntries } from './amount-field';
 
 const formatsOf = (locale, unitSystem) => createFormats({ locale, unitSystem, timeZone: 'UTC' });
 const [german, american] = [formatsOf('de-DE', 'metric'), formatsOf('en-US', 'us')];
 const CUP = { unit: 'cup', kcal: 380, grams: null };
 const CANS = [369, 156].map((grams) => ({ unit: 'can', kcal: null, grams }));
-const SIZES = [CUP, ...CANS];
+const TRAY = { ...ownSize('tray'), kcal: 72.5, grams: 85 };
+const SIZES = sizeEntries([CUP, ...CANS, TRAY], german, german.units.food);
 
 function read(entry, formats = german) {
   const { data, error } = amountField(formats.units.food).safeParse(entry);
@@ -24,6 +25,7 @@ test.each([
   ['½ a cup', { count: 0.5, size: CUP }],
   ['3/4 of a cup.', { count: 0.75, size: CUP }],
   ['٢ pouches', { count: 2, size: ownSize('pouch') }],
+  ['1 tray', { count: 1, size: TRAY }],
   ['85G', { grams: 85 }],
   ['3 oz', { grams: expect.closeTo(85.05) }],
   ['1 can', 'typed: This food comes in more than one size. Choose yours below'],

@@ -39,6 +39,10 @@ export function amountEntryOf(
   };
 }
 
+export function sizeEntries(sizes: readonly Size[], formats: Formats, unit: Unit): AmountEntry[] {
+  return sizes.map((size) => amountEntryOf(amountOf(1, size), formats, unit));
+}
+
 function weighedField(unit: Unit) {
   return z
     .object({ typed: numberField({ range: MEAL_GRAMS, unit, missing: MISSING }) })

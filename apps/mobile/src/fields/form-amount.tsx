@@ -4,6 +4,7 @@ import {
   handy,
   kcalOf,
   measuredIn,
+  quantityOf,
   type Helping,
   type Measure,
   type Size,
@@ -12,31 +13,25 @@ import { retyped, splitUnit, type AmountEntry } from '@pfs/core/diary/feeding/ty
 import type { Unit } from '@pfs/core/values/units';
 import { useState } from 'react';
 import { useFormats } from '../hooks/use-formats';
-import { SIZE_PLURALS } from '../text/amounts';
+import { sizeWord } from '../text/amounts';
 import { kcalText } from '../text/feeding';
 import type { Formats } from '../text/formats';
 import { Chip } from '../ui/chip';
 import { FormNumber, useFormField } from '../ui/form/form';
 import { Column, Halves, Row } from '../ui/layout';
 import { Note } from '../ui/text';
-import { amountEntryOf, amountField } from './amount-field';
+import { amountEntryOf, amountField, sizeEntries } from './amount-field';
 import { MeasureChips } from './measure-chips';
 
 /** A decimal keypad has no key for these. */
-const FRACTIONS = {
-  '¼': 'A quarter',
-  '⅓': 'A third',
-  '½': 'A half',
-  '⅔': 'Two thirds',
-  '¾': 'Three quarters',
-};
+const FRACTIONS = { '¼': '1/4', '⅓': '1/3', '½': '1/2', '⅔': '2/3', '¾': '3/4' };
 const WHOLE_NUMBER = /^\s*(\p{Nd}+)\s*\p{No}?\s*$/u;
 
 interface FormAmountProps {
   /** The form's field that holds an `AmountEntry`. */
   name: string;
   label?: string;
-  /** The food's sizes, from its label. */
+  /** Those known for the food. */
   sizes: readonly Size[];
   kcalPerKg: number | null;
   weightUnit: Unit;
@@ -64,9 +59,14 @@ export function FormAmount(props: FormAmountProps) {
   const amount = amountField(weightUnit).safeParse(entry).data;
   const figure = isTyped ? splitUnit(entry.typed).figure.trim() : '';
 
+  function unitText(): string | undefined {
+    if (entry.measure === 'weight') return (splitUnit(entry.typed).weightUnit ?? weightUnit).symbol;
+    return size ? sizeWord(size, amount ? quantityOf(amount) : 0) : undefined;
+  }
+
   function type(typed: string) {
     setIsTyped(true);
-    change(retyped(entry, typed, sizes));
+    change(retyped(entry, typed, sizeEntries(sizes, formats, weightUnit)));
   }
 
   function choose(measure: Measure) {
@@ -81,18 +81,17 @@ export function FormAmount(props: FormAmountProps) {
       <FormNumber
         name={`${name}.typed`}
         label={label}
-        unit={size ? SIZE_PLURALS[size.unit] : (entry.measure ?? undefined) && weightUnit.symbol}
+        unit={unitText()}
         hint={amount && comesToText({ amount, kcalPerKg }, formats)}
         autoFocus={autoFocus}
         onChangeText={type}
       />
       {size && !readOnly && (
         <Row role="group" aria-label="Fractions" gap="sm" wrap>
-          {Object.entries(FRACTIONS).map(([glyph, spoken]) => (
+          {Object.entries(FRACTIONS).map(([glyph, written]) => (
             <Chip
               key={glyph}
-              label={glyph}
-              spokenLabel={spoken}
+              label={written}
               onPress={() => type(`${WHOLE_NUMBER.exec(figure)?.[1] ?? ''}${glyph}`)}
             />
           ))}
@@ -117,7 +116,7 @@ export function FormAmount(props: FormAmountProps) {
             />
             <FormNumber name={`${name}.kcalInOne`} label={`One ${size.unit} has`} unit="kcal" />
           </Halves>
-          <Note>Fill in whichever you know.</Note>
+          <Note>To count its calories, fill in whichever you know.</Note>
         </>
       )}
     </Column>

@@ -50,7 +50,10 @@ export function MeasureChips({ sizes, value, onChange, weightUnit, offersOwn }: 
             role="radio"
             label={nameOf(measure)}
             selected={isChosen}
-            onPress={() => isChosen || onChange(measure)}
+            onPress={() => {
+              setShowsOwn(false);
+              if (!isChosen) onChange(measure);
+            }}
           />
         );
       })}

@@ -41,14 +41,17 @@ export function sizeName(size: Size, formats: Formats): string {
   return [sizeMark(size, formats), size.unit].filter(Boolean).join(' ');
 }
 
+export function sizeWord({ unit }: Size, count: number): string {
+  const isSingular = count.toFixed(2) === '1.00' || (count < 1 && asFraction(count) !== null);
+  return isSingular ? unit : SIZE_PLURALS[unit];
+}
+
 /** "151 g", "½ cup" or "2 cans". A nameless serving says less than its weight does. */
 export function amountText(amount: Amount, formats: Formats): string {
   if (!('size' in amount)) return formats.food(amount.grams);
   const { unit, grams } = amount.size;
   if (unit === 'serving' && grams !== null) return formats.food(amount.count * grams);
-  const count = countText(amount.count, formats);
-  const isSingular = count === '1' || (amount.count < 1 && asFraction(amount.count) !== null);
-  return `${count} ${isSingular ? unit : SIZE_PLURALS[unit]}`;
+  return `${countText(amount.count, formats)} ${sizeWord(amount.size, amount.count)}`;
 }
 
 export function amountsText(foods: readonly { amount: Amount }[], formats: Formats): string {

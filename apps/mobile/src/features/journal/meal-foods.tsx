@@ -1,14 +1,15 @@
+import { knownSizes, type Size } from '@pfs/core/diary/feeding/amount';
 import { foodEntryOf, type FoodEntry } from '@pfs/core/diary/feeding/entries';
 import { MAX_FOODS_PER_MEAL } from '@pfs/core/diary/feeding/meal';
 import { forFood, isCountedByWeight } from '@pfs/core/diary/feeding/typed-amount';
 import { suggestServing, type FeedingHabits } from '@pfs/core/diary/feeding/usual-meal';
 import { keyOfFood, type Food } from '@pfs/core/food/food';
-import { foodNamed, isAmong } from '@pfs/core/food/same-food';
+import { foodNamed, isAmong, isSameFood } from '@pfs/core/food/same-food';
 import type { Pet } from '@pfs/core/pets/pet';
 import type { Unit } from '@pfs/core/values/units';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { amountEntryOf } from '../../fields/amount-field';
+import { amountEntryOf, sizeEntries } from '../../fields/amount-field';
 import { typedEnergy } from '../../fields/food-field';
 import { FormAmount } from '../../fields/form-amount';
 import { FormEnergy } from '../../fields/form-energy';
@@ -70,11 +71,22 @@ function FoodCard({ name, pet, habits, known, unit, onRemove }: FoodCardProps) {
   // A label or the plan has the last word on later meals.
   const canKeepEnergy = food.scanId === null && !isAmong(habits.plan.portions, food);
 
+  function sizesOf(served: Food): Size[] {
+    const amounts = [
+      ...habits.plan.portions.flatMap(
+        (other) => (isSameFood(other, served) && other.perMeal) || [],
+      ),
+      ...habits.recentFoods.flatMap((other) => (isSameFood(other, served) ? other.amount : [])),
+    ];
+    return knownSizes(served.product, amounts);
+  }
+
   function entryFor(chosen: Food | null): FoodEntry {
     if (chosen === null) return foodEntryOf(null);
     const serving = suggestServing(chosen, habits, { alone: onRemove === null });
-    const suggested = amountEntryOf(serving.amount, formats);
-    return foodEntryOf(serving.food, forFood(entry.amount, suggested, chosen.product.servings));
+    const suggested = amountEntryOf(serving.amount, formats, unit);
+    const sizes = sizeEntries(sizesOf(chosen), formats, unit);
+    return foodEntryOf(serving.food, forFood(entry.amount, suggested, sizes));
   }
 
   function energyHint(): string | undefined {
@@ -89,7 +101,7 @@ function FoodCard({ name, pet, habits, known, unit, onRemove }: FoodCardProps) {
       <FormAmount
         key={entry.chosen && keyOfFood(entry.chosen)}
         name={`${name}.amount`}
-        sizes={product.servings}
+        sizes={sizesOf(food)}
         kcalPerKg={typedEnergy(entry) ?? product.kcalPerKg}
         weightUnit={unit}
       />

@@ -37,7 +37,7 @@ interface MealFormProps extends MealSubject {
 }
 
 export function MealForm(props: MealFormProps) {
-  const { query, reportTyping, startAfresh } = useMealOpening(props);
+  const { query, reportTyping } = useMealOpening(props);
   return (
     <Loaded query={query}>
       {(opening) => (
@@ -46,7 +46,7 @@ export function MealForm(props: MealFormProps) {
           {...props}
           {...opening}
           onTyping={reportTyping}
-          onDiscarded={startAfresh}
+          onDiscarded={() => void query.refetch()}
         />
       )}
     </Loaded>
@@ -87,7 +87,9 @@ function useMealForm(props: OpenMealFormProps) {
   // An old draft that was only looked at stays with its own pet.
   const movesWithPet = form.dirty || (resumed !== null && draftedAt === null);
   useEffect(() =>
-    onTyping(movesWithPet ? { mealId, edits: editsOf(form.values, untouched) } : null),
+    onTyping(
+      movesWithPet ? { mealId, petId: pet.id, edits: editsOf(form.values, untouched) } : null,
+    ),
   );
 
   function leave() {
@@ -111,7 +113,6 @@ function OpenMealForm(props: OpenMealFormProps) {
   const today = useToday();
   const observations = (
     <>
-      <EatenField />
       <ReactionFields />
       <FormText name="note" label="Note" multiline />
     </>
@@ -143,6 +144,7 @@ function OpenMealForm(props: OpenMealFormProps) {
         </Note>
       )}
       {/* A saved meal is most often opened to add a reaction. */}
+      {meal && <EatenField />}
       {meal && observations}
       <MealFoods
         pet={pet}
@@ -150,6 +152,7 @@ function OpenMealForm(props: OpenMealFormProps) {
         known={known}
         unit={UNITS[form.values.unitSystem].food}
       />
+      {!meal && <EatenField />}
       <FormWhen name="when" today={today} />
       {!meal && observations}
       {children}

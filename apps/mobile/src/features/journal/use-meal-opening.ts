@@ -35,6 +35,7 @@ export interface MealOpening {
 
 export interface Typing {
   mealId: string;
+  petId: string;
   edits: Partial<MealEntry>;
 }
 
@@ -60,7 +61,7 @@ export function useMealOpening({ pet, meal, scanId }: MealSubject) {
       : newMealEntry(habits, scanned, now, formats);
     const offered = { habits, known: foodsToOffer(habits, trialFoods, saved), untouched };
 
-    if (typing.current) {
+    if (typing.current && typing.current.petId !== pet.id) {
       const { mealId, edits } = typing.current;
       const entry = { ...untouched, ...edits };
       // Under the same id, it takes the place of the first pet's draft.
@@ -92,10 +93,5 @@ export function useMealOpening({ pet, meal, scanId }: MealSubject) {
     typing.current = typed;
   }
 
-  function startAfresh() {
-    reportTyping(null);
-    void query.refetch();
-  }
-
-  return { query, reportTyping, startAfresh };
+  return { query, reportTyping };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { servingSchema, type Product } from '../../food/product';
 import { handyCount } from '../../values/fractions';
+import { uniqueBy } from '../../values/lists';
 
 export const MEAL_GRAMS = { min: 1, max: 5000 };
 export const COUNT = { min: 0.01, max: 100 };
@@ -119,6 +120,14 @@ export function atOwnEnergy(measure: Measure, { kcalPerKg }: Product): Measure {
   if (measure === 'weight' || measure.isOwn) return measure;
   const grams = gramsOf({ amount: amountOf(1, measure), kcalPerKg });
   return grams === null ? measure : { ...measure, kcal: null, grams };
+}
+
+/** The label's sizes, and those of the owner's own among the amounts that the food was served in. */
+export function knownSizes({ servings }: Product, served: readonly Amount[]): Size[] {
+  const own = served.flatMap((amount) =>
+    'size' in amount && amount.size.isOwn ? amount.size : [],
+  );
+  return [...servings, ...uniqueBy(own, ({ unit }) => unit)];
 }
 
 /** Null if the label has several, since only the owner knows which they buy. */

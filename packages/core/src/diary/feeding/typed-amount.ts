@@ -54,28 +54,40 @@ export function splitUnit(typed: string): TypedParts {
   return { figure: sizeUnit || weightUnit ? typed.slice(0, start) : typed, sizeUnit, weightUnit };
 }
 
-/** A unit typed after the number wins over the chosen one. `sizes` are those known for the food. */
-export function retyped(entry: AmountEntry, typed: string, sizes: readonly Size[]): AmountEntry {
+function unitOf({ measure }: AmountEntry): Size['unit'] | undefined {
+  return measure === 'weight' ? undefined : measure?.unit;
+}
+
+function sizedEntry(unit: Size['unit'], typed: string, sizes: readonly AmountEntry[]): AmountEntry {
+  const [known, rival] = sizes.filter((size) => unitOf(size) === unit);
+  if (known && !rival) return { ...known, typed };
+  return { ...weightEntry(typed), measure: known ? null : ownSize(unit) };
+}
+
+/** A unit typed after the number wins over the chosen one. `sizes` has an entry for each of the food's. */
+export function retyped(
+  entry: AmountEntry,
+  typed: string,
+  sizes: readonly AmountEntry[],
+): AmountEntry {
   const { sizeUnit, weightUnit } = splitUnit(typed);
   if (weightUnit) return weightEntry(typed);
-  if (!sizeUnit || (entry.measure !== 'weight' && entry.measure?.unit === sizeUnit))
-    return { ...entry, typed };
-  const [size = ownSize(sizeUnit), rival] = sizes.filter(
-    ({ unit, isOwn }) => unit === sizeUnit && !isOwn,
-  );
-  return { ...weightEntry(typed), measure: rival ? null : size };
+  return sizeUnit && sizeUnit !== unitOf(entry)
+    ? sizedEntry(sizeUnit, typed, sizes)
+    : { ...entry, typed };
 }
 
 /** An amount that was entered before its food was chosen is kept, and "can" becomes that food's can. */
 export function forFood(
   entry: AmountEntry,
   suggested: AmountEntry,
-  sizes: readonly Size[],
+  sizes: readonly AmountEntry[],
 ): AmountEntry {
-  const { typed, measure, weightOfOne, kcalInOne } = entry;
+  const { typed, weightOfOne, kcalInOne } = entry;
+  const unit = unitOf(entry);
   if (typed === '') return suggested;
-  if (measure === 'weight' || measure === null || weightOfOne || kcalInOne) return entry;
-  return { ...retyped(suggested, measure.unit, sizes), typed };
+  if (!unit || weightOfOne || kcalInOne) return entry;
+  return sizedEntry(unit, typed, unit === unitOf(suggested) ? [suggested] : sizes);
 }
 
 /** Whether it takes the food's kcal/kg to count its calories. */

@@ -1,5 +1,4 @@
 import { foodSchema, keyOfFood, type Food } from '../../food/food';
-import { foodKind } from '../../food/food-kind';
 import type { Product } from '../../food/product';
 import { areSameFoods, isAmong, isSameFood } from '../../food/same-food';
 import type { Pet } from '../../pets/pet';
@@ -124,8 +123,10 @@ function firstAmount(
   alone: boolean,
 ): Amount | null {
   const measure = usualMeasure(product);
+  const isTreat =
+    product.completeness === 'complementary' || (measure !== 'weight' && measure.unit === 'piece');
   const wholeMeal =
-    alone && plan.kcalTarget !== null && foodKind(product) !== 'treat'
+    alone && plan.kcalTarget !== null && !isTreat
       ? amountWith((plan.kcalTarget - plan.treatKcal) / mealsPerDay, measure, product.kcalPerKg)
       : null;
   if (wholeMeal) return handy(wholeMeal);
