@@ -40,3 +40,16 @@ test('a booster settles the dose before it, however its name was typed', () => {
 test('the date given is the same in every time zone', () => {
   expect(careDay(dose('Rabies', '2026-03-01', null), 'Pacific/Honolulu')).toBe('2026-03-01');
 });
+
+test.each([
+  ['FVRCP booster', 1],
+  ['Annual FVRCP vaccine', 1],
+  ['FVRCP (3-year)', 1],
+  ['FVRCP, 2nd dose', 1],
+  ['FVRCP #2', 1],
+  ['FeLV booster', 2],
+  ['Booster', 2],
+])('after FVRCP, “%s” leaves %i still to come', (name, count) => {
+  const care = [dose('FVRCP', '2026-01-01', '2027-01-01'), dose(name, TODAY, '2028-01-07')];
+  expect(nextDoses(care, TODAY)).toHaveLength(count);
+});

@@ -1,12 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../values/days';
 import { unique } from '../../values/lists';
+import { keyOfName } from '../care/names';
 import { wasGiven, type Dose, type Schedule } from './records';
 
 const FEWEST_DAYS_IN = { day: 1, week: 7, month: 28 };
 /** For a medicine that is given as needed, when the vet named no gap. */
 const SAME_OCCASION_MS = 30 * MINUTE_MS;
-/** Two entries of one name may be a morning and an evening amount, or one medicine added twice. */
-const NAMESAKE_MS = 4 * HOUR_MS;
+const RECENTLY_MS = 4 * HOUR_MS;
 
 /** The least time that the schedule leaves between doses, if it says. */
 export function shortestGapMs(schedule: Schedule): number | null {
@@ -26,20 +26,31 @@ export function shortestGapMs(schedule: Schedule): number | null {
 }
 
 export function isSameName(first: { name: string }, second: { name: string }): boolean {
-  const keyOf = (name: string) =>
-    name
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(/[\u0300-\u036f\s.-]/g, '');
-  return first.name === second.name || keyOf(first.name) === keyOf(second.name);
+  return keyOfName(first.name) === keyOfName(second.name);
 }
 
-/** Whether two doses are of one medicine, and answer one time or are under `gapMs` apart. */
-export function areWithin(gapMs: number, first: Dose, second: Dose): boolean {
-  const apart = Math.abs(first.at - second.at);
-  if (first.medicineId !== second.medicineId)
-    return apart < Math.min(gapMs, NAMESAKE_MS) && isSameName(first, second);
-  return apart < gapMs || (first.dueAt !== null && first.dueAt === second.dueAt && apart < DAY_MS);
+function areWithin(gapMs: number, dose: Dose, other: Dose): boolean {
+  const apart = Math.abs(dose.at - other.at);
+  // Two entries of one name may be one medicine added twice, or a morning and an evening amount.
+  if (dose.medicineId !== other.medicineId)
+    return (
+      apart < Math.min(gapMs, Math.max(RECENTLY_MS, gapMs - DAY_MS)) && isSameName(dose, other)
+    );
+  const isForOneTurn =
+    dose.schedule.kind === 'daily' && dose.dueAt !== null && dose.dueAt === other.dueAt;
+  return isForOneTurn || apart < gapMs;
+}
+
+/** For the same turn, or under half the schedule's gap from the other. */
+export function doubles(dose: Dose, other: Dose): boolean {
+  const gap = shortestGapMs(dose.schedule);
+  return areWithin(gap === null ? SAME_OCCASION_MS : gap / 2, dose, other);
+}
+
+/** Near enough to ask first. A gap that the vet named has no leeway. */
+export function crowds(dose: Dose, other: Dose): boolean {
+  const gap = shortestGapMs(dose.schedule) ?? RECENTLY_MS;
+  return areWithin(dose.schedule.kind === 'as-needed' ? gap : 0.75 * gap, dose, other);
 }
 
 /** Each dose that was given on top of an earlier one, with that one. The earliest come first. */
@@ -49,10 +60,7 @@ export function doubledDoses<Logged extends Dose>(
   const pairs: [Logged, Logged][] = [];
   const latest = new Map<string, Logged>();
   for (const dose of doses.filter(wasGiven).sort((first, second) => first.at - second.at)) {
-    const gap = shortestGapMs(dose.schedule);
-    const earlier = [...latest.values()].find((other) =>
-      areWithin(gap === null ? SAME_OCCASION_MS : gap / 2, other, dose),
-    );
+    const earlier = [...latest.values()].find((other) => doubles(dose, other));
     if (earlier) pairs.push([earlier, dose]);
     latest.set(dose.medicineId, dose);
   }

@@ -1,15 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { sampleDose, sampleMedicine } from '../../../test/sample-medicines';
 import { addDays, dayOf, timeOf } from '../../values/days';
-import { dueReminders, MAX_PENDING_NOTIFICATIONS, scheduleAlerts } from './schedule';
-import { mealTimesOf, NO_REMINDERS } from './settings';
+import { MAX_PENDING_NOTIFICATIONS } from './kinds';
+import { dueReminders, scheduleAlerts } from './schedule';
+import { mealTimesOf, DEFAULT_REMINDERS } from './settings';
 
 function petWith(fields = {}) {
   const records = { recentMealsAt: [], trialStartDay: null, scoredDays: [], vaccinations: [] };
-  return { id: 'biscuit', name: 'Biscuit', mealsPerDay: 2, ...records, ...fields };
+  return { id: 'biscuit', name: 'Biscuit', mealsPerDay: 2, regimens: [], ...records, ...fields };
 }
 
-const agendaOf = (settings, ...pets) => ({ settings: { ...NO_REMINDERS, ...settings }, pets });
+const agendaOf = (settings, ...pets) => ({ settings: { ...DEFAULT_REMINDERS, ...settings }, pets });
 const iso = ({ at }) => `${new Date(at).toISOString().slice(0, 16)}Z`;
 const timesOf = (agenda, now, timeZone = 'UTC') =>
   scheduleAlerts(agenda, Date.parse(now), timeZone).map(iso);
@@ -142,4 +144,58 @@ test('any household fits the limit, keeps its vaccinations, and is told when the
     }),
     { numRuns: 30 },
   );
+});
+
+describe('medicines', () => {
+  const insulin = sampleMedicine('biscuit', { timeZone: 'Europe/London' });
+  const monthly = { kind: 'interval', count: 1, unit: 'month', time: '09:00' } as const;
+  const chew = sampleMedicine('biscuit', { schedule: { ...monthly, firstDueOn: '2027-03-31' } });
+  const taking = (medicine, ...doses) => petWith({ regimens: [{ medicine, doses }] });
+
+  test('ring by the pet’s clock wherever the member is, and not for a dose that is logged', () => {
+    const early = sampleDose(insulin, Date.parse('2027-01-07T07:30Z'), {
+      dueAt: Date.parse('2027-01-07T08:00Z'),
+    });
+    expect(
+      timesOf(agendaOf({}, taking(insulin, early)), '2027-01-07T07:31Z', 'Asia/Tokyo').slice(0, 2),
+    ).toEqual(['2027-01-07T20:00Z', '2027-01-08T08:00Z']);
+  });
+
+  test.each([
+    [{ lastDay: '2027-01-07' }, {}, ['2027-01-07T20:00Z']],
+    [
+      { startDay: '2027-12-01', lastDay: '2027-12-01' },
+      {},
+      ['2027-12-01T08:00Z', '2027-12-01T20:00Z'],
+    ],
+    [{ stoppedAt: 1 }, {}, []],
+    [{}, { medicines: false }, []],
+  ])('with %j and %j ring at %j', (course, settings, times) => {
+    expect(
+      timesOf(agendaOf(settings, taking({ ...insulin, ...course })), '2027-01-07T10:00Z'),
+    ).toEqual(times);
+  });
+
+  test.each([
+    ['2027-01-07T10:00Z', ['2027-03-31T09:00Z', '2027-04-01T09:00Z']],
+    ['2027-04-10T10:00Z', ['2027-04-11T09:00Z']],
+  ])('at %s, a monthly one is set to ring at %j', (now, times) => {
+    expect(timesOf(agendaOf({}, taking(chew)), now)).toEqual(times);
+  });
+
+  test('keep their places among any number of meals', () => {
+    const pets = [
+      taking(insulin),
+      taking(chew),
+      petWith({ mealsPerDay: 6 }),
+      petWith({ mealsPerDay: 4 }),
+    ];
+    const alerts = scheduleAlerts(
+      agendaOf({ meals: true }, ...pets),
+      Date.parse('2027-01-07'),
+      'UTC',
+    );
+    const count = (wanted) => alerts.filter(({ kind }) => kind === wanted).length;
+    expect(['dose', 'treatment', 'meal', 'paused'].map(count)).toEqual([28, 2, 33, 1]);
+  });
 });

@@ -1,76 +1,58 @@
-import { addDays, dayOf, daysBetween } from '../../values/days';
-import type { Day } from '../../values/schemas';
-import {
-  itchScoreRemindersOn,
-  mealRemindersOn,
-  VACCINATION_NOTICE_DAYS,
-  vaccinationReminders,
-  type Agenda,
-  type Reminder,
-} from './reminders';
+import { dayOf } from '../../values/days';
+import { MAX_PENDING_NOTIFICATIONS, REMINDER_RULES } from './kinds';
+import type { Agenda, Reminder, ReminderKind } from './reminders';
 
-/** iOS keeps this many for an app, and drops the rest without a word. */
-export const MAX_PENDING_NOTIFICATIONS = 64;
-const MAX_VACCINATION_ALERTS = 24;
+const KINDS = Object.keys(REMINDER_RULES) as ReminderKind[];
 
 /** One notification: the reminders of one kind that fall together, or the word that they ran out. */
 export type Alert =
-  { kind: Reminder['kind']; at: number; reminders: Reminder[] } | { kind: 'paused'; at: number };
+  { kind: ReminderKind; at: number; reminders: Reminder[] } | { kind: 'paused'; at: number };
 
 function soonestFirst(first: { at: number }, second: { at: number }): number {
   return first.at - second.at;
 }
 
-function alertsAfter(now: number, reminders: readonly Reminder[]): Alert[] {
-  const alerts = new Map<string, Alert & { reminders: Reminder[] }>();
-  for (const reminder of reminders.filter(({ at }) => at > now)) {
-    const { kind, at } = reminder;
-    const others = alerts.get(`${kind} ${at}`)?.reminders ?? [];
-    alerts.set(`${kind} ${at}`, { kind, at, reminders: [...others, reminder] });
-  }
-  return [...alerts.values()].sort(soonestFirst);
+function remindersOf<Kind extends ReminderKind>(
+  kind: Kind,
+  which: 'ahead' | 'due',
+  { settings, pets, now, timeZone }: Agenda & { now: number; timeZone: string },
+): Reminder<Kind>[] {
+  const { setting, [which]: find } = REMINDER_RULES[kind];
+  if (!settings[setting] || !find) return [];
+  const today = dayOf(now, timeZone);
+  return pets
+    .flatMap((pet) =>
+      find({ pet, settings, now, today, timeZone }).map((timed) => ({ ...timed, kind, pet })),
+    )
+    .sort(soonestFirst);
 }
 
-function dailyAlerts(room: number, agenda: Agenda, now: number, timeZone: string): Alert[] {
-  const today = dayOf(now, timeZone);
-  const alerts: Alert[] = [];
-  for (let ahead = 0; ahead <= 2 * room && alerts.length <= room; ahead += 1) {
-    const day = addDays(today, ahead);
-    alerts.push(
-      ...alertsAfter(now, [
-        ...mealRemindersOn(day, agenda, timeZone),
-        ...itchScoreRemindersOn(day, agenda, timeZone),
-      ]),
-    );
+function alertsOf(kind: ReminderKind, agenda: Agenda, now: number, timeZone: string): Alert[] {
+  const byTime = new Map<number, Reminder[]>();
+  for (const reminder of remindersOf(kind, 'ahead', { ...agenda, now, timeZone })) {
+    if (reminder.at > now) byTime.set(reminder.at, [...(byTime.get(reminder.at) ?? []), reminder]);
   }
-  const firstLeftOut = alerts[room - 1];
-  if (!firstLeftOut) return alerts;
-  return [...alerts.slice(0, room - 1), { kind: 'paused', at: firstLeftOut.at }];
+  return [...byTime].map(([at, reminders]) => ({ kind, at, reminders }));
 }
 
 /**
- * The notifications to have pending. Vaccinations get their places first: months away, they would
- * otherwise be crowded out by meals, and missed by an owner who doesn't open the app in between.
+ * The notifications to have pending. Each kind gets its reserved places first, or meals would crowd
+ * out next week's insulin and next month's flea chew. The soonest of the rest fill what is left.
  */
 export function scheduleAlerts(agenda: Agenda, now: number, timeZone: string): Alert[] {
-  const noticeDays = (dueOn: Day) => [addDays(dueOn, -VACCINATION_NOTICE_DAYS), dueOn];
-  const vaccinations = alertsAfter(now, vaccinationReminders(noticeDays, agenda, timeZone));
-  const reserved = vaccinations.slice(0, MAX_VACCINATION_ALERTS);
-  const daily = dailyAlerts(MAX_PENDING_NOTIFICATIONS - reserved.length, agenda, now, timeZone);
-  return [...reserved, ...daily].sort(soonestFirst);
+  const [kept, rest]: [Alert[], Alert[]] = [[], []];
+  for (const kind of KINDS) {
+    const alerts = alertsOf(kind, agenda, now, timeZone);
+    kept.push(...alerts.splice(0, REMINDER_RULES[kind].reserved));
+    rest.push(...alerts);
+  }
+  kept.push(...rest.sort(soonestFirst).splice(0, MAX_PENDING_NOTIFICATIONS - kept.length - 1));
+  const [firstLeftOut] = rest;
+  if (firstLeftOut) kept.push({ kind: 'paused', at: firstLeftOut.at });
+  return kept.sort(soonestFirst);
 }
 
 /** What has come due and hasn't been done, for showing in the app. */
 export function dueReminders(agenda: Agenda, now: number, timeZone: string): Reminder[] {
-  const today = dayOf(now, timeZone);
-  const meals = [addDays(today, -1), today]
-    .flatMap((day) => mealRemindersOn(day, agenda, timeZone))
-    .filter(({ until }) => now < until);
-  const daily = [...meals, ...itchScoreRemindersOn(today, agenda, timeZone)];
-  const todayIfNear = (dueOn: Day) =>
-    daysBetween(today, dueOn) <= VACCINATION_NOTICE_DAYS ? [today] : [];
-  return [
-    ...daily.filter(({ at }) => at <= now).sort(soonestFirst),
-    ...vaccinationReminders(todayIfNear, agenda, timeZone),
-  ];
+  return KINDS.flatMap((kind) => remindersOf(kind, 'due', { ...agenda, now, timeZone }));
 }

@@ -8,15 +8,22 @@ export const reminderSettingsSchema = z.object({
   itchScore: z.boolean(),
   itchScoreTime: timeSchema,
   vaccinations: z.boolean(),
+  /** On from the start: adding a medicine is the opting in. */
+  medicines: z.boolean().default(true),
 });
 export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 
-export const NO_REMINDERS: ReminderSettings = {
+export type ReminderSwitch = {
+  [Key in keyof ReminderSettings]: ReminderSettings[Key] extends boolean ? Key : never;
+}[keyof ReminderSettings];
+
+export const DEFAULT_REMINDERS: ReminderSettings = {
   meals: false,
   mealTimesByPet: {},
   itchScore: false,
   itchScoreTime: '20:00',
   vaccinations: false,
+  medicines: true,
 };
 
 const USUAL_MEAL_TIMES = [
@@ -37,6 +44,7 @@ export function mealTimesOf(
   return candidates.find((times) => times?.length === pet.mealsPerDay) ?? [];
 }
 
+/** Apart from those for medicines, which ring only in a household that has some. */
 export function wantsReminders({ meals, itchScore, vaccinations }: ReminderSettings): boolean {
   return meals || itchScore || vaccinations;
 }
