@@ -25,7 +25,7 @@ export interface RecordQuery {
   id?: string;
   /** For scans, any of the pets that it was made for. */
   petId?: string;
-  /** A care record's kind, `saved` for saved scans, `reaction` for meals with one. */
+  /** A care record's kind, a dose's medicine, `saved` for saved scans, `reaction` for meals with one. */
   kind?: string;
   barcode?: string;
   /** Only records that hold this scan's food. */
@@ -103,6 +103,8 @@ export interface SyncStatus {
   backupOn: boolean;
   syncing: boolean;
   lastSyncedAt: number | null;
+  /** The server's time less this device's, when they last spoke. */
+  clockOffsetMs: number;
   /** Records and photos. */
   waiting: number;
   /** For want of Pro. They are sent again when it returns. */

@@ -1,15 +1,17 @@
 import { MINUTE_MS } from '@pfs/core/values/days';
 import { useCallback, useSyncExternalStore } from 'react';
+import type { Clock } from '../ports/device';
 import { usePlatform } from './use-platform';
 
 const TICK_MS = 10_000;
 
-export function useThisMinute(): number {
+/** Reads the clock again as time passes, and at once on coming back to the app. */
+export function useClock<Value extends string | number>(read: (clock: Clock) => Value): Value {
   const { clock, foreground } = usePlatform();
-  const subscribe = useCallback(
-    (onTick: () => void) => {
-      const timer = setInterval(onTick, TICK_MS);
-      const unsubscribe = foreground.subscribe(onTick);
+  const onTimePassing = useCallback(
+    (check: () => void) => {
+      const timer = setInterval(check, TICK_MS);
+      const unsubscribe = foreground.subscribe(check);
       return () => {
         clearInterval(timer);
         unsubscribe();
@@ -17,5 +19,9 @@ export function useThisMinute(): number {
     },
     [foreground],
   );
-  return useSyncExternalStore(subscribe, () => Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS);
+  return useSyncExternalStore(onTimePassing, () => read(clock));
+}
+
+export function useThisMinute(): number {
+  return useClock(({ now }) => Math.floor(now() / MINUTE_MS) * MINUTE_MS);
 }

@@ -1,7 +1,8 @@
-import { dayOf, MINUTE_MS } from '@pfs/core/values/days';
+import { dayOf } from '@pfs/core/values/days';
 import type { UnitSystem } from '@pfs/core/values/units';
-import { useCallback, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { loadUnitSystem, UNIT_PREFERENCE } from '../data/unit-preference';
+import { useClock } from '../hooks/use-clock';
 import { FormatsContext, TodayContext } from '../hooks/use-formats';
 import { useLiveQuery } from '../hooks/use-live-query';
 import { usePlatform } from '../hooks/use-platform';
@@ -29,20 +30,9 @@ export function Localised({
   unitSystem: UnitSystem;
   children: ReactNode;
 }) {
-  const { locale, clock, foreground } = usePlatform();
-  const onTimePassing = useCallback(
-    (check: () => void) => {
-      const timer = setInterval(check, MINUTE_MS);
-      const unsubscribe = foreground.subscribe(check);
-      return () => {
-        clearInterval(timer);
-        unsubscribe();
-      };
-    },
-    [foreground],
-  );
-  const timeZone = useSyncExternalStore(onTimePassing, clock.timeZone);
-  const today = useSyncExternalStore(onTimePassing, () => dayOf(clock.now(), timeZone));
+  const { locale } = usePlatform();
+  const timeZone = useClock((clock) => clock.timeZone());
+  const today = useClock((clock) => dayOf(clock.now(), timeZone));
   const formats = useMemo(
     () => createFormats({ locale, timeZone, unitSystem }),
     [locale, timeZone, unitSystem],

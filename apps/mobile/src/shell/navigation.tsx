@@ -1,4 +1,12 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationAction,
+  type ParamListBase,
+  type Router,
+  type StackNavigationState,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { createStore } from 'zustand/vanilla';
@@ -28,6 +36,21 @@ function themeOf(colors: Colors): Theme {
   };
 }
 
+/** A screen that has closed can't go back again, as it would after a double tap or a slow delete. */
+function leavingOnce<Action extends NavigationAction>(
+  router: Router<StackNavigationState<ParamListBase>, Action>,
+): Partial<typeof router> {
+  return {
+    getStateForAction(state, action, options) {
+      const isFromClosed =
+        action.source !== undefined && state.routes.every(({ key }) => key !== action.source);
+      return action.type === 'GO_BACK' && isFromClosed
+        ? state
+        : router.getStateForAction(state, action, options);
+    },
+  };
+}
+
 function pageTitle(options?: { title?: string }): string {
   return options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME;
 }
@@ -44,7 +67,11 @@ export function Navigation({ home }: { home?: ReactNode }) {
         theme={themeOf(colors)}
         documentTitle={{ formatter: pageTitle }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={screenLayout}
+          UNSTABLE_router={leavingOnce}
+        >
           {home ? (
             <Stack.Screen name="Account">{() => home}</Stack.Screen>
           ) : (

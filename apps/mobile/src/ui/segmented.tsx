@@ -15,6 +15,8 @@ interface SegmentedProps<Value> {
   onChange: (value: Value) => void;
   /** Tabs switch what the screen shows; radios pick a value. */
   as?: 'radio' | 'tab';
+  /** For more options than fit on one line: three equal ones to a line. */
+  inThirds?: boolean;
   disabled?: boolean;
   maxTextGrowth?: number;
 }
@@ -34,6 +36,7 @@ export function Segmented<Value>({
   value,
   onChange,
   as = 'radio',
+  inThirds,
   disabled,
   maxTextGrowth,
 }: SegmentedProps<Value>) {
@@ -59,6 +62,7 @@ export function Segmented<Value>({
             pressedFill="divider"
             style={[
               styles.segment,
+              inThirds && styles.third,
               chosen && styles.chosen,
               { borderColor: colors[chosen ? 'accent' : border] },
             ]}
@@ -90,6 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  third: { minWidth: '33%' },
   chosen: { borderWidth: 2, padding: space.sm - 1 },
   apart: { gap: space.sm },
 });

@@ -192,7 +192,11 @@ export const RECORD_TYPES: { [T in RecordType]: Definition<T> } = {
     belongsTo: 'household',
     standIns: { ...UNKNOWN_SCHEDULE, timeZone: 'UTC' },
     foods: { tense: 'current', map: ({ label }, update) => ({ label: label && update(label) }) },
-    index: ({ petId, startDay }) => ({ petId, time: Date.parse(startDay) }),
+    // By its end, so that the current ones are found without reading years of finished ones.
+    index: ({ petId, lastDay, stoppedAt }) => ({
+      petId,
+      time: Math.min(Date.parse(lastDay ?? '9999-12-31'), stoppedAt ?? Infinity),
+    }),
   },
   dose: {
     schema: doseSchema,

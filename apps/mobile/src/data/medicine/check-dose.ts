@@ -1,4 +1,9 @@
-import { CLOCK_TOLERANCE_MS, concernsAbout, newDose, type Concern } from '@pfs/core/diary/medicine/concerns';
+import {
+  CLOCK_TOLERANCE_MS,
+  concernsAbout,
+  newDose,
+  type Concern,
+} from '@pfs/core/diary/medicine/concerns';
 import { wasGiven, type Dose, type Medicine } from '@pfs/core/diary/medicine/records';
 import { dueAtOf } from '@pfs/core/diary/medicine/turns';
 import { isSameValue } from '@pfs/core/sync/cells';
@@ -62,7 +67,12 @@ export async function checkDose(
   const { doses: petsDoses } = await loadMedication(records, petId, dayOf(entry.at, timeZone));
   const doses = petsDoses.filter(({ medicineId }) => medicineId === medicine.id);
   const dose = { ...newDose({ medicine, doses }, momentOf(entry)), ...entry };
-  const orderOf = ({ name, amount, schedule, instructions }: Medicine) => [name, amount, schedule, instructions];
+  const orderOf = ({ name, amount, schedule, instructions }: Medicine) => [
+    name,
+    amount,
+    schedule,
+    instructions,
+  ];
   const warnings: DoseWarning[] = concernsAbout(dose, { medicine, petsDoses, now });
   if (!isSameValue(orderOf(shown), orderOf(medicine))) warnings.push({ code: 'changed', medicine });
   if (isShared && wasGiven(dose)) warnings.push(...doubts);
@@ -70,7 +80,11 @@ export async function checkDose(
 }
 
 /** The turn that a logged dose answers once its time is corrected, under the schedule that it had. */
-export async function loadCorrectedDueAt(records: Records, dose: Stored<'dose'>, at: number): Promise<number | null> {
+export async function loadCorrectedDueAt(
+  records: Records,
+  dose: Stored<'dose'>,
+  at: number,
+): Promise<number | null> {
   const { id, petId, medicineId, schedule } = dose;
   const medicine = await records.get('medicine', medicineId);
   if (at === dose.at || schedule.kind !== 'daily' || !medicine) return dose.dueAt;

@@ -20,7 +20,10 @@ async function household() {
   const shared = await sharedHousehold(server);
   const { first, second, petId } = shared;
   const times = [now, now + 12 * HOUR_MS].map((at) => timeOf(at, 'UTC'));
-  const fields = sampleMedicine(petId, { schedule: { kind: 'daily', times }, startDay: '2020-01-01' });
+  const fields = sampleMedicine(petId, {
+    schedule: { kind: 'daily', times },
+    startDay: '2020-01-01',
+  });
   const id = await add(first, 'medicine', fields);
   await syncInTurn(first, second);
 
@@ -29,7 +32,11 @@ async function household() {
     const shown = await device.records.get('medicine', id);
     const circumstances = { now: at, online: true, isShared: true };
     const { dose, warnings } = await checkDose(device, shown, momentAt(at, 'UTC'), circumstances);
-    return { ...dose, id: await add(device, 'dose', dose), asked: warnings.map(({ code }) => code) };
+    return {
+      ...dose,
+      id: await add(device, 'dose', dose),
+      asked: warnings.map(({ code }) => code),
+    };
   }
   const seenBy = ({ records }) => loadMedication(records, petId, dayOf(now, 'UTC'));
   return { ...shared, id, give, seenBy };
@@ -55,7 +62,9 @@ test('of two doses at once, one giver was always warned, and both are kept and f
           given[member].push(dose);
         } else if (action !== 'undo') device.conditions.network = NETWORKS[action];
         else if (given[member].length > 0)
-          await device.records.write([{ action: 'delete', type: 'dose', id: given[member].pop().id }]);
+          await device.records.write([
+            { action: 'delete', type: 'dose', id: given[member].pop().id },
+          ]);
         await device.sync.run();
       }
 
@@ -115,5 +124,7 @@ test('a dose still counts once its giver’s account is deleted', async () => {
 test('a dose that is moved back to the evening before answers that turn', async () => {
   const { first, give } = await household();
   const dose = await give(first);
-  expect(await loadCorrectedDueAt(first.records, dose, now - 11 * HOUR_MS)).toBe(dose.dueAt - 12 * HOUR_MS);
+  expect(await loadCorrectedDueAt(first.records, dose, now - 11 * HOUR_MS)).toBe(
+    dose.dueAt - 12 * HOUR_MS,
+  );
 });

@@ -1,9 +1,8 @@
 import { isProperMeal } from '@pfs/core/diary/feeding/intake';
 import type { Agenda, PetAgenda } from '@pfs/core/diary/reminders/reminders';
 import {
-  NO_REMINDERS,
+  DEFAULT_REMINDERS,
   reminderSettingsSchema,
-  wantsReminders,
   type ReminderSettings,
 } from '@pfs/core/diary/reminders/settings';
 import type { Stored } from '@pfs/core/sync/record-types';
@@ -11,17 +10,18 @@ import { addDays, startOfDay } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { loadNextDoses } from '../care/care-log';
 import type { HouseholdData, LocalCollection, LocalStore, Records } from '../household-data';
+import { loadRegimens } from '../medicine/regimens';
 import { loadScores } from '../trial/scores';
 import { loadOpenTrial } from '../trial/trials';
 
-export const REMINDER_SETTINGS: LocalCollection<ReminderSettings> = {
+const REMINDER_SETTINGS: LocalCollection<ReminderSettings> = {
   name: 'reminder-settings',
   schema: reminderSettingsSchema,
 };
 const KEY = 'settings';
 
 export async function loadReminderSettings(local: LocalStore): Promise<ReminderSettings> {
-  return (await local.get(REMINDER_SETTINGS, KEY)) ?? NO_REMINDERS;
+  return (await local.get(REMINDER_SETTINGS, KEY)) ?? DEFAULT_REMINDERS;
 }
 
 export function saveReminderSettings(local: LocalStore, settings: ReminderSettings): Promise<void> {
@@ -31,15 +31,16 @@ export function saveReminderSettings(local: LocalStore, settings: ReminderSettin
 async function loadPetAgenda(
   records: Records,
   { id, name, mealsPerDay, weightKg }: Stored<'pet'>,
-  today: Day,
-  timeZone: string,
+  { settings, today, timeZone }: { settings: ReminderSettings; today: Day; timeZone: string },
 ): Promise<PetAgenda> {
-  const [meals, trial, scores, vaccinations] = await Promise.all([
-    records.list('meal', { petId: id, from: startOfDay(addDays(today, -2), timeZone) }),
-    loadOpenTrial(records, id),
+  const from = startOfDay(addDays(today, -2), timeZone);
+  const [meals, trial, scores, vaccinations, regimens] = await Promise.all([
+    settings.meals ? records.list('meal', { petId: id, from }) : [],
+    settings.itchScore ? loadOpenTrial(records, id) : null,
     // A member further east may have scored tomorrow already.
-    loadScores(records, id, today, addDays(today, 1)),
-    loadNextDoses(records, id, today),
+    settings.itchScore ? loadScores(records, id, today, addDays(today, 1)) : [],
+    settings.vaccinations ? loadNextDoses(records, id, today) : [],
+    settings.medicines ? loadRegimens(records, id, today) : [],
   ]);
   return {
     id,
@@ -51,6 +52,7 @@ async function loadPetAgenda(
     trialStartDay: trial?.startDay ?? null,
     scoredDays: scores.map(({ day }) => day),
     vaccinations,
+    regimens,
   };
 }
 
@@ -60,10 +62,12 @@ export async function loadAgenda(
   timeZone: string,
 ): Promise<Agenda> {
   const settings = await loadReminderSettings(local);
-  const pets = wantsReminders(settings) ? await records.list('pet') : [];
+  const pets = await records.list('pet');
   pets.sort((first, second) => first.name.localeCompare(second.name));
   return {
     settings,
-    pets: await Promise.all(pets.map((pet) => loadPetAgenda(records, pet, today, timeZone))),
+    pets: await Promise.all(
+      pets.map((pet) => loadPetAgenda(records, pet, { settings, today, timeZone })),
+    ),
   };
 }

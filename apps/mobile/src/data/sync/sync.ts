@@ -29,6 +29,7 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
     backupOn: backup.isOn(),
     syncing: false,
     lastSyncedAt: null,
+    clockOffsetMs: 0,
     waiting: 0,
     refused: 0,
     rejected: 0,
@@ -40,8 +41,11 @@ export async function startSync(options: SyncOptions): Promise<OwnedSync> {
   const failures: Record<'records' | 'photos', ApiFailure | null> = { records: null, photos: null };
 
   async function refreshStatus(): Promise<void> {
-    const [counts, { lastSyncedAt }] = await Promise.all([countUnsent(copy), readProgress(copy)]);
-    status.setState({ ...counts, lastSyncedAt, backupOn: backup.isOn() });
+    const [counts, { lastSyncedAt, clockOffsetMs }] = await Promise.all([
+      countUnsent(copy),
+      readProgress(copy),
+    ]);
+    status.setState({ ...counts, lastSyncedAt, clockOffsetMs, backupOn: backup.isOn() });
   }
 
   function showFailures(changes: Partial<typeof failures>): void {

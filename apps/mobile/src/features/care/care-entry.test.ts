@@ -46,3 +46,22 @@ test.each<[CareKind, Partial<CareEntry>, string]>([
 ])('a %s with %j is refused: %s', (kind, typed, message) => {
   expect(submit(kind, typed)).toBe(message);
 });
+
+test.each([
+  ['“1 year”', { dueInYears: 1 }, null, '2025-02-28'],
+  ['a saved term of three years', {}, '2029-05-01', '2027-02-28'],
+  ['a date that the vet gave', {}, '2026-06-12', '2026-06-12'],
+])(
+  'when the date given changes, %s becomes the right due date',
+  (_case, typed, savedDueOn, dueOn) => {
+    const saved = {
+      kind: 'vaccination',
+      name: 'Rabies',
+      givenOn: '2026-05-01',
+      dueOn: savedDueOn,
+    } as const;
+    expect(submit('vaccination', { ...typed, givenOn: '2024-02-29' }, metric, saved)).toMatchObject(
+      { dueOn },
+    );
+  },
+);

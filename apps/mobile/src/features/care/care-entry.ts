@@ -6,9 +6,11 @@ import {
   type CareDetail,
   type CareKind,
 } from '@pfs/core/diary/care/care';
+import { termInYears } from '@pfs/core/diary/care/vaccinations';
 import { WEIGHT_KG } from '@pfs/core/pets/pet';
-import { dayOf, instantOf } from '@pfs/core/values/days';
+import { addMonths, dayOf, instantOf } from '@pfs/core/values/days';
 import { momentAt, type Moment } from '@pfs/core/values/moment';
+import { daySchema } from '@pfs/core/values/schemas';
 import { z } from 'zod';
 import { fixedUnit, numberField, optionalNumberField } from '../../fields/number-field';
 import { dayField, whenField, whenOf, type When } from '../../fields/when-field';
@@ -24,6 +26,8 @@ export interface CareEntry {
   name: string;
   givenOn: string;
   dueOn: string;
+  /** While it is set, the due date follows the date given. */
+  dueInYears: number | null;
 }
 
 type TypedCare = Omit<Care, 'petId'>;
@@ -38,7 +42,12 @@ function detailFields(detail: CareDetail, { typed, units }: Formats): Partial<Ca
     case 'weight':
       return { weight: typed(detail.weightKg, units.bodyWeight) };
     case 'vaccination':
-      return { name: detail.name, givenOn: detail.givenOn, dueOn: detail.dueOn ?? '' };
+      return {
+        name: detail.name,
+        givenOn: detail.givenOn,
+        dueOn: detail.dueOn ?? '',
+        dueInYears: termInYears(detail),
+      };
   }
 }
 
@@ -56,6 +65,7 @@ export function careEntryOf(
     name: '',
     givenOn: when.day,
     dueOn: '',
+    dueInYears: null,
   };
   return { ...blank, ...(detail && detailFields(detail, formats)) };
 }
@@ -110,8 +120,17 @@ function weightSchema({ timeZone, units }: Formats, now: () => number) {
     }));
 }
 
+export function shownDueOn({
+  givenOn,
+  dueOn,
+  dueInYears,
+}: Pick<CareEntry, 'givenOn' | 'dueOn' | 'dueInYears'>): string {
+  if (dueInYears === null) return dueOn;
+  return daySchema.safeParse(givenOn).success ? addMonths(givenOn, 12 * dueInYears) : '';
+}
+
 function vaccinationSchema({ timeZone }: Formats, now: () => number) {
-  return z
+  const fields = z
     .object({
       name: z
         .string()
@@ -135,6 +154,7 @@ function vaccinationSchema({ timeZone }: Formats, now: () => number) {
       ...momentAt(Math.min(now(), instantOf(dose.givenOn, '12:00', timeZone)), timeZone),
       detail: { kind: 'vaccination', ...dose },
     }));
+  return z.preprocess((entry: CareEntry) => ({ ...entry, dueOn: shownDueOn(entry) }), fields);
 }
 
 export const CARE_FORM_SCHEMAS: Record<

@@ -33,7 +33,10 @@ export function ContentsNotice({ medicine, pet }: ContentsNoticeProps) {
       <>
         {reasons.length > 0 && <Note>The app couldn’t check all of its label.</Note>}
         {isInTrial && (
-          <Note>Chews and capsules can hold proteins that aren’t listed, so tell the vet who runs the food trial.</Note>
+          <Note>
+            Chews and capsules can hold proteins that aren’t listed, so tell the vet who runs the
+            food trial.
+          </Note>
         )}
       </>
     );

@@ -1,5 +1,9 @@
 import { isCurrent } from '@pfs/core/diary/medicine/courses';
-import { doseSchema, MAX_MEDICINE_NOTE_LENGTH, MAX_MEDICINE_TEXT_LENGTH } from '@pfs/core/diary/medicine/records';
+import {
+  doseSchema,
+  MAX_MEDICINE_NOTE_LENGTH,
+  MAX_MEDICINE_TEXT_LENGTH,
+} from '@pfs/core/diary/medicine/records';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { momentAt } from '@pfs/core/values/moment';
 import { useNavigation } from '@react-navigation/native';
@@ -134,9 +138,20 @@ export function DoseForm({
       record={dose}
       onDelete={() => dose && removeWithUndo('dose', dose.id, 'Dose deleted').then(leaveIf)}
     >
-      {dose ? <Heading variant="heading">{dose.name}</Heading> : <MedicineChoice medicines={medicines} onChoose={choose} />}
+      {dose ? (
+        <Heading variant="heading">{dose.name}</Heading>
+      ) : (
+        <MedicineChoice medicines={medicines} onChoose={choose} />
+      )}
       <FormChoice name="outcome" label="This dose was" options={OUTCOMES} />
-      {form.values.medicineId !== '' && <FormText name="amount" label="Dose" maxLength={MAX_MEDICINE_TEXT_LENGTH} autoCorrect={false} />}
+      {form.values.medicineId !== '' && (
+        <FormText
+          name="amount"
+          label="Dose"
+          maxLength={MAX_MEDICINE_TEXT_LENGTH}
+          autoCorrect={false}
+        />
+      )}
       <FormWhen name="when" today={today} />
       <FormText name="note" label="Note" hint="Optional" maxLength={MAX_MEDICINE_NOTE_LENGTH} />
       {!dose && <Button variant="plain" {...add} />}

@@ -26,7 +26,9 @@ export function DoseHistory({ petId, children }: { petId: string; children: Reac
         const doubled = new Set(doubledDoses(log).flat());
         return (
           <DayList
-            days={groupByDay(log, (dose) => loggedDay(dose, formats.timeZone)).map(([day, doses]) => ({ day, doses }))}
+            days={groupByDay(log, (dose) => loggedDay(dose, formats.timeZone)).map(
+              ([day, doses]) => ({ day, doses }),
+            )}
             renderDay={({ day, doses }) => (
               <DayGroup title={formats.relativeDay(day, today)}>
                 {doses.map((dose) => (

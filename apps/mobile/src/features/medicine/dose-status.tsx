@@ -7,6 +7,8 @@ import { useOnline } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { capitalised } from '../../text/grammar';
 import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import type { ColorName } from '../../ui/palette';
 import { Note } from '../../ui/text';
 import { doseText, turnText } from './medicine-text';
 import { useLogDose } from './use-log-dose';
@@ -17,34 +19,65 @@ export type StoredStanding = Standing<Stored<'medicine'>, Stored<'dose'>>;
 function useIsUnsent(dose: Stored<'dose'> | null): boolean {
   const isShared = useIsShared();
   const online = useOnline();
-  const isStuck = useStore(useData().sync.status, ({ backupOn, failure }) => !backupOn || failure !== null);
+  const isStuck = useStore(
+    useData().sync.status,
+    ({ backupOn, failure }) => !backupOn || failure !== null,
+  );
   if (!isShared || dose === null || !wasGiven(dose)) return false;
   return dose.syncState === 'refused' || (dose.syncState === 'waiting' && (isStuck || !online));
 }
 
+interface StatusLine {
+  text: string;
+  color: ColorName;
+}
+
 /** What is due, and who gave the last dose. It says "not logged", since it can't know "not given". */
-export function DoseStatus({ medicine, turn, isWaiting, isOverdue, passed, last }: StoredStanding) {
+export function useStatusLines({
+  medicine,
+  turn,
+  isWaiting,
+  isOverdue,
+  passed,
+  last,
+}: StoredStanding): StatusLine[] {
   const telling = useTelling();
   const isUnsent = useIsUnsent(last);
   const next = turn && turnText(turn, medicine, telling);
-  const logged = last && doseText(last, telling);
+  const lines: StatusLine[] = [];
+  const say = (text: string, color: ColorName = 'textMuted') => lines.push({ text, color });
+
+  if (medicine.needsUpdate) say('Update the app to see this in full', 'warning');
+  if (isOverdue) say(`Was due ${next}, not logged`, 'warning');
+  else if (isWaiting) say(`Due ${next}`, 'text');
+  if (passed) say(`Nothing was logged ${turnText(passed, medicine, telling)}`, 'warning');
+  if (last)
+    say(isWaiting ? `Last ${doseText(last, telling)}` : capitalised(doseText(last, telling)));
+  if (next && !isWaiting) say(`Next dose ${next}`);
+  if (isUnsent) say('The others can’t see this dose yet, so tell them', 'warning');
+  return lines;
+}
+
+export function DoseStatus({ lines }: { lines: StatusLine[] }) {
+  if (lines.length === 0) return null;
   return (
-    <>
-      {medicine.needsUpdate && <Note color="warning">Update the app to see this in full</Note>}
-      {isWaiting && (
-        <Note color={isOverdue ? 'warning' : 'text'}>
-          {isOverdue ? `Was due ${next}, not logged` : `Due ${next}`}
+    <Column gap="none">
+      {lines.map(({ text, color }) => (
+        <Note key={text} color={color}>
+          {text}
         </Note>
-      )}
-      {logged && <Note>{isWaiting ? `Last ${logged}` : capitalised(logged)}</Note>}
-      {passed && <Note color="warning">Not logged: the dose due {turnText(passed, medicine, telling)}</Note>}
-      {!isWaiting && next && <Note>Next {next}</Note>}
-      {isUnsent && <Note color="warning">The others can’t see this dose yet, so tell them</Note>}
-    </>
+      ))}
+    </Column>
   );
 }
 
-export function GiveButton({ medicine, petName }: { medicine: Stored<'medicine'>; petName: string }) {
+export function GiveButton({
+  medicine,
+  petName,
+}: {
+  medicine: Stored<'medicine'>;
+  petName: string;
+}) {
   const { log, busy } = useLogDose();
   return (
     <Button

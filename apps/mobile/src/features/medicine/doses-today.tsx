@@ -36,7 +36,9 @@ function Doses({ pet, regimens, doses }: Medication & { pet: Stored<'pet'> }) {
         <DoseRow key={standing.medicine.id} petName={pet.name} standing={standing} />
       ))}
       {!isPro && todays.some(({ isWaiting }) => isWaiting) && (
-        <Note color="warning">Doses can’t be logged without Pro, so one may have been given already.</Note>
+        <Note color="warning">
+          Doses can’t be logged without Pro, so one may have been given already.
+        </Note>
       )}
     </>
   );

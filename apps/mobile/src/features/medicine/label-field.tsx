@@ -30,17 +30,33 @@ export function LabelField() {
       <Field label="Scanned label">
         <Row spread stacks>
           <Text>{foodName(label.product)}</Text>
-          {!readOnly && <Button label="Remove" spokenLabel="Remove the label" variant="plain" onPress={() => change(null)} />}
+          {!readOnly && (
+            <Button
+              label="Remove"
+              spokenLabel="Remove the label"
+              variant="plain"
+              onPress={() => change(null)}
+            />
+          )}
         </Row>
       </Field>
     );
   }
   return (
     <>
-      {!readOnly && <Button label="Use a scanned label" icon={ScanLine} variant="secondary" onPress={() => setChoosing(true)} />}
+      {!readOnly && (
+        <Button
+          label="Use a scanned label"
+          icon={ScanLine}
+          variant="secondary"
+          onPress={() => setChoosing(true)}
+        />
+      )}
       {choosing && (
         <Sheet title="Which scan is its label?" onClose={() => setChoosing(false)}>
-          <Note>Photograph its ingredients on the Scan tab, and it will be at the top of this list.</Note>
+          <Note>
+            Photograph its ingredients on the Scan tab, and it will be at the top of this list.
+          </Note>
           <LatestScans onChoose={choose} />
           <Button label="Cancel" variant="plain" onPress={() => setChoosing(false)} />
         </Sheet>

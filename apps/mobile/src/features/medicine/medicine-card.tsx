@@ -1,6 +1,7 @@
 import { standingOf } from '@pfs/core/diary/medicine/standing';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import type { StoredRegimen } from '../../data/medicine/regimens';
 import { useToday } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
@@ -33,10 +34,20 @@ export function MedicineCard({ pet, regimen }: { pet: Stored<'pet'>; regimen: St
   async function stop() {
     const sure = await dialog.confirm({
       title: `Stop ${name}?`,
-      message: 'It will no longer be due for anyone, and its doses stay in the history. Some medicines mustn’t be stopped suddenly, so follow your vet’s advice.',
+      message:
+        'It will no longer be due for anyone, and its doses stay in the history. Some medicines mustn’t be stopped suddenly, so follow your vet’s advice.',
       confirmLabel: 'Stop it',
     });
-    if (sure) await write([{ action: 'update', type: 'medicine', id, before: medicine, after: { stoppedAt: clock.now() } }]);
+    if (sure)
+      await write([
+        {
+          action: 'update',
+          type: 'medicine',
+          id,
+          before: medicine,
+          after: { stoppedAt: clock.now() },
+        },
+      ]);
   }
 
   return (
@@ -53,8 +64,10 @@ export function MedicineCard({ pet, regimen }: { pet: Stored<'pet'>; regimen: St
       <ContentsNotice medicine={medicine} pet={pet} />
       <DoseStatus lines={lines} />
       <Row gap="sm" wrap>
-        {(standing.isWaiting || schedule.kind === 'as-needed') && <GiveButton medicine={medicine} petName={pet.name} />}
-        <Row gap="none" grow style={{ justifyContent: 'flex-end' }}>
+        {(standing.isWaiting || schedule.kind === 'as-needed') && (
+          <GiveButton medicine={medicine} petName={pet.name} />
+        )}
+        <Row gap="none" wrap style={styles.changes}>
           <Button label="Stop" spokenLabel={`Stop ${name}`} variant="plain" {...gated(stop)} />
           <Button
             label="Edit"
@@ -67,3 +80,5 @@ export function MedicineCard({ pet, regimen }: { pet: Stored<'pet'>; regimen: St
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ changes: { marginStart: 'auto' } });

@@ -1,5 +1,9 @@
 import { wasPrescribedDuring } from '@pfs/core/diary/medicine/courses';
-import { MAX_MEDICINE_NOTE_LENGTH, MAX_MEDICINE_TEXT_LENGTH, type Medicine } from '@pfs/core/diary/medicine/records';
+import {
+  MAX_MEDICINE_NOTE_LENGTH,
+  MAX_MEDICINE_TEXT_LENGTH,
+  type Medicine,
+} from '@pfs/core/diary/medicine/records';
 import { isSameName } from '@pfs/core/diary/medicine/spacing';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
@@ -10,9 +14,9 @@ import { loadRegimen, loadRegimens, type StoredRegimen } from '../../data/medici
 import { useData } from '../../hooks/use-data';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
-import { useNotificationAccess } from '../../hooks/use-notification-access';
 import { useOpeningQuery } from '../../hooks/use-opening-query';
 import { usePlatform } from '../../hooks/use-platform';
+import { useNotificationAccess } from '../../hooks/use-reminders';
 import { useWrite } from '../../hooks/use-write';
 import { EntryPage } from '../../parts/entry-page';
 import { WithPet } from '../../parts/with-pet';
@@ -87,10 +91,26 @@ function MedicineForm({ pet, regimen }: { pet: Stored<'pet'>; regimen: StoredReg
     <EntryPage form={form} record={saved} onDelete={() => remove().then(leaveIf)}>
       {shown.isStopped && <FormChoice name="isStopped" label="This medicine" options={STATES} />}
       <FormText name="name" label="Name" {...AS_WRITTEN} />
-      <FormText name="amount" label="Dose" hint="What to give each time, exactly as your vet wrote it" autoCapitalize="none" {...AS_WRITTEN} />
+      <FormText
+        name="amount"
+        label="Dose"
+        hint="What to give each time, exactly as your vet wrote it"
+        autoCapitalize="none"
+        {...AS_WRITTEN}
+      />
       <ScheduleFields entry={form.values} />
-      <FormText name="instructions" label="Instructions" hint="Optional, such as “with food”" maxLength={MAX_MEDICINE_NOTE_LENGTH} />
-      <FormText name="flavouring" label="Flavouring" hint={`Optional. Checked against ${pet.name}’s sensitivities and any food trial`} maxLength={MAX_MEDICINE_TEXT_LENGTH} />
+      <FormText
+        name="instructions"
+        label="Instructions"
+        hint="Optional, such as “with food”"
+        maxLength={MAX_MEDICINE_NOTE_LENGTH}
+      />
+      <FormText
+        name="flavouring"
+        label="Flavouring"
+        hint={`Optional. Checked against ${pet.name}’s sensitivities and any food trial`}
+        maxLength={MAX_MEDICINE_TEXT_LENGTH}
+      />
       <LabelField />
       <ContentsNotice medicine={form.values} pet={pet} />
     </EntryPage>

@@ -26,7 +26,9 @@ export function whenText(at: number, telling: Telling): string {
 export function spanText(ms: number): string {
   if (ms < MINUTE_MS) return 'under a minute';
   if (ms < 2 * HOUR_MS) return countOf(Math.floor(ms / MINUTE_MS), 'minute');
-  return ms < 2 * DAY_MS ? countOf(Math.round(ms / HOUR_MS), 'hour') : countOf(Math.round(ms / DAY_MS), 'day');
+  return ms < 2 * DAY_MS
+    ? countOf(Math.round(ms / HOUR_MS), 'hour')
+    : countOf(Math.round(ms / DAY_MS), 'day');
 }
 
 /** "given at 8:02 by you". */
@@ -35,7 +37,11 @@ export function doseText({ outcome, at, authorId }: Kept<Dose>, telling: Telling
 }
 
 /** A treatment is due on a day. Its time is only when the reminder rings. */
-export function turnText({ at }: Pick<Turn, 'at'>, { schedule }: Pick<Medicine, 'schedule'>, telling: Telling): string {
+export function turnText(
+  { at }: Pick<Turn, 'at'>,
+  { schedule }: Pick<Medicine, 'schedule'>,
+  telling: Telling,
+): string {
   return (schedule.kind === 'interval' ? dayText : whenText)(at, telling);
 }
 

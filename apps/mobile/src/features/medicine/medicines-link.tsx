@@ -16,11 +16,16 @@ export function MedicinesLink({ petId }: { petId: string }) {
     key: ['has-had-medicines', petId],
     load: async ({ records }) => {
       const one = { petId, limit: 1 };
-      return (await Promise.all([records.list('medicine', one), records.list('dose', one)])).flat().length > 0;
+      return (
+        (await Promise.all([records.list('medicine', one), records.list('dose', one)])).flat()
+          .length > 0
+      );
     },
   });
   if (!hasHadAny) return null;
-  const names = regimens.flatMap(({ medicine }) => (isCurrent(medicine, today) ? medicine.name : []));
+  const names = regimens.flatMap(({ medicine }) =>
+    isCurrent(medicine, today) ? medicine.name : [],
+  );
   return (
     <RowGroup>
       <ListRow

@@ -1,14 +1,14 @@
-import { loadFinishedMedicines } from '../../data/medicine/regimens';
 import { isCurrent } from '@pfs/core/diary/medicine/courses';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { loadFinishedMedicines } from '../../data/medicine/regimens';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useProGate } from '../../hooks/use-pro-gate';
-import { useReminderSettings } from '../../hooks/use-notification-access';
+import { useReminderSettings } from '../../hooks/use-reminders';
 import { NotificationsOffNotice } from '../../parts/notifications-off-notice';
 import { WithPet } from '../../parts/with-pet';
 import type { ScreenProps } from '../../routes';
@@ -91,7 +91,13 @@ function Finished({ petId }: { petId: string }) {
           />
         ))}
       </RowGroup>
-      {finished.length > count && <Button label="Show earlier medicines" variant="plain" onPress={() => setCount(count * 4)} />}
+      {finished.length > count && (
+        <Button
+          label="Show earlier medicines"
+          variant="plain"
+          onPress={() => setCount(count * 4)}
+        />
+      )}
     </Section>
   );
 }

@@ -31,7 +31,11 @@ const TIMES_A_DAY = Array.from({ length: MAX_TIMES_A_DAY }, (_option, index) => 
   label: String(index + 1),
 }));
 
-export function ScheduleFields({ entry: { schedule, startDay, end, timeZone } }: { entry: MedicineEntry }) {
+export function ScheduleFields({
+  entry: { schedule, startDay, end, timeZone },
+}: {
+  entry: MedicineEntry;
+}) {
   const deviceZone = useFormats().timeZone;
   const [openedZone] = useState(timeZone);
   const isInterval = schedule.kind === 'interval';
@@ -50,7 +54,9 @@ export function ScheduleFields({ entry: { schedule, startDay, end, timeZone } }:
           options={[openedZone, deviceZone].map((value) => ({ value, label: clockName(value) }))}
         />
       )}
-      {(!isInterval || startDay === '') && <FormMoment name="startDay" label="First day" mode="date" />}
+      {(!isInterval || startDay === '') && (
+        <FormMoment name="startDay" label="First day" mode="date" />
+      )}
       <FormChoice name="end.isSet" label="For how long" options={ENDS} />
       {end.isSet && (
         <FormMoment
@@ -81,7 +87,11 @@ function DailyTimes() {
       <Row wrap spread gap="sm" align="flex-start">
         {times.map((_time, index) => (
           <View key={index} style={largeText ? styles.whole : styles.half}>
-            <FormMoment name={`schedule.times.${index}`} label={times.length === 1 ? 'Time' : `Time ${index + 1}`} mode="time" />
+            <FormMoment
+              name={`schedule.times.${index}`}
+              label={times.length === 1 ? 'Time' : `Time ${index + 1}`}
+              mode="time"
+            />
           </View>
         ))}
       </Row>
@@ -93,7 +103,12 @@ function Interval() {
   return (
     <>
       <FormNumber name="schedule.count" label="Every" inputMode="numeric" />
-      <FormChoice name="schedule.unit" label="Days, weeks or months" hint="Counted from the day that each dose is given" options={UNITS} />
+      <FormChoice
+        name="schedule.unit"
+        label="Days, weeks or months"
+        hint="Counted from the day that each dose is given"
+        options={UNITS}
+      />
       <Halves>
         <FormMoment name="schedule.firstDueOn" label="Next dose" mode="date" />
         <FormMoment name="schedule.time" label="Remind at" mode="time" />
@@ -106,7 +121,12 @@ function Limits() {
   const optional = { inputMode: 'numeric', hint: 'If your vet gave a limit' } as const;
   return (
     <>
-      <FormNumber name="schedule.gapHours" label="Least time between doses" unit={HOURS.symbol} {...optional} />
+      <FormNumber
+        name="schedule.gapHours"
+        label="Least time between doses"
+        unit={HOURS.symbol}
+        {...optional}
+      />
       <FormNumber name="schedule.mostADay" label="Most doses in 24 hours" {...optional} />
     </>
   );

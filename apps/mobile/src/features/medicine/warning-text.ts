@@ -5,7 +5,11 @@ import { scheduleText } from '../../text/medicine';
 import { doseText, spanText, turnText, whenText, type Telling } from './medicine-text';
 
 /** Each gives the facts and points to the vet. None says how much to give, or to leave one out. */
-function wordsFor(warning: DoseWarning, dose: Dose, telling: Telling): [title: string, message: string] {
+function wordsFor(
+  warning: DoseWarning,
+  dose: Dose,
+  telling: Telling,
+): [title: string, message: string] {
   const { name } = dose;
   switch (warning.code) {
     case 'already-given':
@@ -50,11 +54,17 @@ function wordsFor(warning: DoseWarning, dose: Dose, telling: Telling): [title: s
     case 'changed': {
       const { amount, instructions } = warning.medicine;
       const schedule = scheduleText(warning.medicine, telling.formats);
-      return [`${name} has just been changed`, `The dose is now ${amount}. ${schedule}. ${instructions ?? ''}`.trim()];
+      return [
+        `${name} has just been changed`,
+        `The dose is now ${amount}. ${schedule}. ${instructions ?? ''}`.trim(),
+      ];
     }
     case 'unchecked': {
       const { backupOn, lastSyncedAt } = warning;
-      const synced = lastSyncedAt === null ? 'hasn’t synced yet' : `last synced ${whenText(lastSyncedAt, telling)}`;
+      const synced =
+        lastSyncedAt === null
+          ? 'hasn’t synced yet'
+          : `last synced ${whenText(lastSyncedAt, telling)}`;
       return [
         'Someone else may have given it',
         `This phone ${backupOn ? synced : 'has cloud backup off'}, so it can’t rule out another member’s dose, and they won’t see yours yet. Check with them.`,

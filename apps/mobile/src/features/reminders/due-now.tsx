@@ -1,34 +1,31 @@
-import type { Reminder } from '@pfs/core/diary/reminders/reminders';
+import type { ReminderKind } from '@pfs/core/diary/reminders/reminders';
 import { dueReminders } from '@pfs/core/diary/reminders/schedule';
-import { MINUTE_MS } from '@pfs/core/values/days';
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Pill from 'lucide-react-native/icons/pill';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useSyncExternalStore } from 'react';
+import { useThisMinute } from '../../hooks/use-clock';
 import { useFormats } from '../../hooks/use-formats';
-import { usePlatform } from '../../hooks/use-platform';
+import type { PetSegment } from '../../routes';
 import { reminderText } from '../../text/reminders';
+import type { Glyph } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Heading } from '../../ui/text';
 import { useAgenda } from './use-agenda';
 
-const ICONS = { meal: Utensils, 'itch-score': ClipboardList, vaccination: Syringe };
-const TICK_MS = 10_000;
-
-function subscribeToTicks(onTick: () => void) {
-  const timer = setInterval(onTick, TICK_MS);
-  return () => clearInterval(timer);
-}
-
-function useThisMinute(): number {
-  const { clock } = usePlatform();
-  return useSyncExternalStore(
-    subscribeToTicks,
-    () => Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS,
-  );
-}
+/** Where each kind is dealt with. */
+const PLACES: Record<
+  ReminderKind,
+  { icon: Glyph; screen: 'PetDetail' | 'Trial' | 'Medicines'; segment?: PetSegment }
+> = {
+  meal: { icon: Utensils, screen: 'PetDetail', segment: 'journal' },
+  'itch-score': { icon: ClipboardList, screen: 'Trial' },
+  dose: { icon: Pill, screen: 'Medicines' },
+  treatment: { icon: Pill, screen: 'Medicines' },
+  vaccination: { icon: Syringe, screen: 'PetDetail', segment: 'care' },
+};
 
 /** Reminders that have come due. It shows nothing until some are turned on. */
 export function DueNow() {
@@ -39,23 +36,19 @@ export function DueNow() {
   const due = agenda ? dueReminders(agenda, now, formats.timeZone) : [];
   if (due.length === 0) return null;
 
-  function open({ kind, pet: { id: petId } }: Reminder) {
-    if (kind === 'itch-score') navigation.navigate('Trial', { petId });
-    else navigation.navigate('PetDetail', { petId, segment: kind === 'meal' ? 'journal' : 'care' });
-  }
-
   return (
     <Column gap="sm" role="region" aria-label="Due now">
       <Heading>Due now</Heading>
       <RowGroup>
         {due.map((reminder) => {
           const title = reminderText(reminder, formats);
+          const { icon, screen, ...params } = PLACES[reminder.kind];
           return (
             <ListRow
               key={reminder.pet.id + title}
               title={title}
-              icon={ICONS[reminder.kind]}
-              onPress={() => open(reminder)}
+              icon={icon}
+              onPress={() => navigation.navigate(screen, { petId: reminder.pet.id, ...params })}
             />
           );
         })}

@@ -2,11 +2,11 @@ import { scheduleAlerts } from '@pfs/core/diary/reminders/schedule';
 import { useEffect } from 'react';
 import { useFormats } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
+import { useNotificationAccess } from '../../hooks/use-reminders';
 import { useProfile, useSession } from '../../hooks/use-session';
 import { alertText } from '../../text/reminders';
 import { showToast } from '../../ui/toast';
 import { useAgenda } from './use-agenda';
-import { useNotificationAccess } from './use-notification-access';
 
 const showFailure = () => showToast('Couldn’t update your reminders');
 

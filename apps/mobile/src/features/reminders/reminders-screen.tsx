@@ -1,33 +1,34 @@
 import {
   mealTimesOf,
-  wantsReminders,
   type ReminderSettings,
+  type ReminderSwitch,
 } from '@pfs/core/diary/reminders/settings';
-import { useState } from 'react';
-import {
-  loadReminderSettings,
-  REMINDER_SETTINGS,
-  saveReminderSettings,
-} from '../../data/reminders/agenda';
+import { useState, type ReactNode } from 'react';
+import { saveReminderSettings } from '../../data/reminders/agenda';
 import { useData } from '../../hooks/use-data';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { usePets } from '../../hooks/use-records';
+import { useNotificationAccess, useReminderSettings } from '../../hooks/use-reminders';
+import { NotificationsOffNotice } from '../../parts/notifications-off-notice';
 import { STORAGE_FAILED } from '../../text/saving';
 import { RowGroup } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Loaded } from '../../ui/states';
 import { Note } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { ToggleRow } from '../../ui/toggle-row';
-import { AccessNotice } from './access-notice';
 import { TimeFields } from './time-fields';
-import { useNotificationAccess } from './use-notification-access';
+
+const SWITCHES: Record<ReminderSwitch, { label: string; detail: string }> = {
+  meals: { label: 'Meal times', detail: 'Dropped once the meal is logged' },
+  medicines: { label: 'Medicines', detail: 'At each dose, unless it is logged' },
+  itchScore: { label: 'Daily itch score', detail: 'Only during a food trial' },
+  vaccinations: { label: 'Vaccinations', detail: 'A week before, and on the due date' },
+};
 
 export function RemindersScreen() {
-  const stored = useLiveQuery({
-    key: ['reminder-settings'],
-    load: ({ local }) => loadReminderSettings(local),
-  });
+  const stored = useReminderSettings();
   return (
     <Screen title="Reminders">
       <Loaded query={stored}>{(settings) => <ReminderChoices stored={settings} />}</Loaded>
@@ -57,55 +58,52 @@ function useSettingsEditor(stored: ReminderSettings) {
 
 function ReminderChoices({ stored }: { stored: ReminderSettings }) {
   const { data: pets = [] } = usePets();
+  const { access } = useNotificationAccess();
+  const { data: hasMedicines } = useLiveQuery({
+    key: ['has-medicines'],
+    load: async ({ records }) => (await records.list('medicine', { limit: 1 })).length > 0,
+  });
   const { settings, change } = useSettingsEditor(stored);
-  const { meals, mealTimesByPet, itchScore, itchScoreTime, vaccinations } = settings;
+  const { mealTimesByPet, itchScoreTime } = settings;
+  const offered = (Object.keys(SWITCHES) as ReminderSwitch[]).filter(
+    (name) => name !== 'medicines' || hasMedicines,
+  );
+
+  const times: Partial<Record<ReminderSwitch, ReactNode>> = {
+    meals: pets.map((pet) => (
+      <TimeFields
+        key={pet.id}
+        label={pet.name}
+        times={mealTimesOf(pet, settings)}
+        nameOf={(index) => `${pet.name}, meal ${index + 1}`}
+        onChange={(typed) => change({ mealTimesByPet: { ...mealTimesByPet, [pet.id]: typed } })}
+      />
+    )),
+    itchScore: (
+      <TimeFields
+        label="Time"
+        times={[itchScoreTime]}
+        nameOf={() => 'Time of the itch score'}
+        onChange={([time = itchScoreTime]) => change({ itchScoreTime: time })}
+      />
+    ),
+  };
   return (
     <>
-      <AccessNotice wanted={wantsReminders(settings)} />
-      <RowGroup>
-        <ToggleRow
-          label="Meal times"
-          detail="Dropped once the meal is logged"
-          value={meals}
-          onChange={(on) => change({ meals: on })}
-        />
-        {meals &&
-          pets.map((pet) => (
-            <TimeFields
-              key={pet.id}
-              label={pet.name}
-              times={mealTimesOf(pet, settings)}
-              nameOf={(index) => `${pet.name}, meal ${index + 1}`}
-              onChange={(times) =>
-                change({ mealTimesByPet: { ...mealTimesByPet, [pet.id]: times } })
-              }
-            />
-          ))}
-      </RowGroup>
-      <RowGroup>
-        <ToggleRow
-          label="Daily itch score"
-          detail="Only during a food trial"
-          value={itchScore}
-          onChange={(on) => change({ itchScore: on })}
-        />
-        {itchScore && (
-          <TimeFields
-            label="Time"
-            times={[itchScoreTime]}
-            nameOf={() => 'Time of the itch score'}
-            onChange={([time = itchScoreTime]) => change({ itchScoreTime: time })}
+      {access === 'unavailable' && (
+        <Notice message="In a browser, reminders show on the Pets tab. The phone app also sends notifications." />
+      )}
+      {offered.some((name) => settings[name]) && <NotificationsOffNotice />}
+      {offered.map((name) => (
+        <RowGroup key={name}>
+          <ToggleRow
+            {...SWITCHES[name]}
+            value={settings[name]}
+            onChange={(on) => change({ [name]: on })}
           />
-        )}
-      </RowGroup>
-      <RowGroup>
-        <ToggleRow
-          label="Vaccinations"
-          detail="A week before, and on the due date"
-          value={vaccinations}
-          onChange={(on) => change({ vaccinations: on })}
-        />
-      </RowGroup>
+          {settings[name] && times[name]}
+        </RowGroup>
+      ))}
       <Note>These are for this device only. Each member chooses their own.</Note>
     </>
   );

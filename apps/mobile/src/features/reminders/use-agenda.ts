@@ -1,5 +1,5 @@
 import type { Agenda } from '@pfs/core/diary/reminders/reminders';
-import { loadAgenda, REMINDER_SETTINGS } from '../../data/reminders/agenda';
+import { loadAgenda } from '../../data/reminders/agenda';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 

@@ -8,6 +8,7 @@ import { EarlierCopyOffer } from '../../features/household/earlier-copy-offer';
 import { NewsNotice } from '../../features/household/news-notice';
 import { SyncStatusLine } from '../../features/household/sync-status-line';
 import { FeedingSummary } from '../../features/journal/feeding-summary';
+import { DosesToday } from '../../features/medicine/doses-today';
 import { PetCard } from '../../features/pets/pet-card';
 import { PlanStatus } from '../../features/plan/plan-status';
 import { DueNow } from '../../features/reminders/due-now';
@@ -65,6 +66,7 @@ function PetList({ pets }: { pets: Stored<'pet'>[] }) {
           <VaccinationNotice pet={pet} />
           <FeedingSummary pet={pet} />
           <PlanStatus pet={pet} />
+          <DosesToday pet={pet} />
           <TrialStatus pet={pet} />
         </PetCard>
       ))}

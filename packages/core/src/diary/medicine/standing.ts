@@ -1,7 +1,7 @@
 import { dayOf, HOUR_MS } from '../../values/days';
+import type { Turn } from '../daily-turns';
 import type { Dose, Medicine } from './records';
 import { nextTurn, passedTurn, type Regimen } from './turns';
-import type { Turn } from '../../values/daily-turns';
 
 const OVERDUE_AFTER_MS = HOUR_MS;
 /** So that a bedtime dose is still in view for whoever comes home after midnight. */
@@ -35,5 +35,13 @@ export function standingOf<M extends Medicine, D extends Dose>(
   const isWaiting = turn !== null && (turn.opensAt <= now || (isToday(turn) && !isFresh));
   const isPast = turn !== null && now - turn.at > OVERDUE_AFTER_MS;
   const isOverdue = isPast && (medicine.schedule.kind === 'daily' || !isToday(turn));
-  return { medicine, turn, isWaiting, isOverdue, passed, last, isForToday: isWaiting || isFresh || passed !== null };
+  return {
+    medicine,
+    turn,
+    isWaiting,
+    isOverdue,
+    passed,
+    last,
+    isForToday: isWaiting || isFresh || passed !== null,
+  };
 }

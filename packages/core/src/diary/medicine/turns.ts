@@ -7,11 +7,11 @@ import {
   startOfDay,
   wholeMonthsBetween,
 } from '../../values/days';
-import { unique } from '../../values/lists';
 import type { Day } from '../../values/schemas';
+import { instantsAround, turnsOn, type Turn } from '../daily-turns';
 import { wasGiven, type Dose, type Medicine, type ScheduleOf } from './records';
 
-const EARLIEST_DOSE_MS = 3 * HOUR_MS;
+const EARLY_SHARE = 1 / 4;
 /** A schedule that is set just after one of its times still asks for that dose. */
 const SETTING_UP_MS = HOUR_MS;
 /** A bedtime dose that slips past midnight doesn't move the days that follow. */
@@ -21,20 +21,6 @@ const SAME_TURN_MS = 12 * HOUR_MS;
 export interface Regimen<M extends Medicine = Medicine, D extends Dose = Dose> {
   medicine: M;
   doses: readonly D[];
-}
-
-/** One scheduled dose. It can be given from `opensAt`, and is asked for until `closesAt`. */
-export interface Turn {
-  at: number;
-  opensAt: number;
-  closesAt: number;
-}
-
-function timesAround(day: Day, { times }: ScheduleOf<'daily'>, timeZone: string): number[][] {
-  return [-1, 0, 1].map((ahead) => {
-    const each = addDays(day, ahead);
-    return unique(times.map((time) => instantOf(each, time, timeZone)));
-  });
 }
 
 function nearest(instants: readonly number[], to: number): number {
@@ -48,24 +34,12 @@ export function unloggedTurnsOn(day: Day, { medicine, doses }: Regimen): Turn[] 
   const isInCourse = stoppedAt === null && day >= startDay && day <= (lastDay ?? day);
   if (schedule.kind !== 'daily' || !isInCourse) return [];
 
-  const days = timesAround(day, schedule, timeZone);
-  const [around, own = []] = [days.flat(), days[1]];
   // By the nearest, so that moving 8:00 to 9:00 doesn't ask again for a dose that was given.
+  const around = instantsAround(day, schedule.times, timeZone).flat();
   const logged = doses.map(({ at, dueAt }) => nearest(around, dueAt ?? at));
-
-  function opensAt(at: number): number {
-    const previous = Math.max(...around.filter((other) => other < at));
-    return at - Math.min(EARLIEST_DOSE_MS, (at - previous) / 4);
-  }
-
-  return own
-    .filter((at) => at >= scheduledAt - SETTING_UP_MS && !logged.includes(at))
-    .sort((first, second) => first - second)
-    .map((at) => ({
-      at,
-      opensAt: opensAt(at),
-      closesAt: opensAt(Math.min(...around.filter((other) => other > at))),
-    }));
+  return turnsOn(day, schedule.times, timeZone, EARLY_SHARE).filter(
+    ({ at }) => at >= scheduledAt - SETTING_UP_MS && !logged.includes(at),
+  );
 }
 
 function intervalAfter(day: Day, { count, unit, firstDueOn }: ScheduleOf<'interval'>): Day {
@@ -85,18 +59,26 @@ function countsFrom(dose: Dose): number {
 }
 
 /** A late or early dose moves the next one, so that a whole interval lies between them. */
-function intervalTurn({ medicine, doses }: Regimen, schedule: ScheduleOf<'interval'>): Turn | null {
-  const { timeZone, lastDay } = medicine;
-  const { firstDueOn, time } = schedule;
-  const dueOn = doses.reduce((latest, dose) => {
-    const day = dayOf(countsFrom(dose), timeZone);
-    const isUnderIt = dose.schedule.kind === 'interval' && dose.schedule.firstDueOn === firstDueOn;
-    const next = isUnderIt || day >= firstDueOn ? intervalAfter(day, schedule) : latest;
-    return next > latest ? next : latest;
-  }, firstDueOn);
+export function nextDueOn({ medicine, doses }: Regimen, schedule: ScheduleOf<'interval'>): Day {
+  const { firstDueOn } = schedule;
+  const from = startOfDay(firstDueOn, medicine.timeZone);
+  const isUnderIt = (dose: Dose) =>
+    dose.schedule.kind === 'interval' && dose.schedule.firstDueOn === firstDueOn;
+  const counted = doses.filter((dose) => isUnderIt(dose) || countsFrom(dose) >= from);
+  if (counted.length === 0) return firstDueOn;
+  const next = intervalAfter(
+    dayOf(Math.max(...counted.map(countsFrom)), medicine.timeZone),
+    schedule,
+  );
+  return next > firstDueOn ? next : firstDueOn;
+}
+
+function intervalTurn(regimen: Regimen, schedule: ScheduleOf<'interval'>): Turn | null {
+  const { timeZone, lastDay } = regimen.medicine;
+  const dueOn = nextDueOn(regimen, schedule);
   if (lastDay !== null && dueOn > lastDay) return null;
   return {
-    at: instantOf(dueOn, time, timeZone),
+    at: instantOf(dueOn, schedule.time, timeZone),
     opensAt: startOfDay(dueOn, timeZone),
     closesAt: lastDay === null ? Infinity : startOfDay(addDays(lastDay, 1), timeZone),
   };
@@ -136,5 +118,5 @@ export function dueAtOf(regimen: Regimen, at: number): number | null {
   const { schedule, timeZone } = regimen.medicine;
   const turn = nextTurn(regimen, at);
   if (schedule.kind !== 'daily' || (turn && turn.opensAt <= at)) return turn?.at ?? null;
-  return nearest(timesAround(dayOf(at, timeZone), schedule, timeZone).flat(), at);
+  return nearest(instantsAround(dayOf(at, timeZone), schedule.times, timeZone).flat(), at);
 }

@@ -1,12 +1,13 @@
 import { addDays, dayOf, daysBetween, instantOf } from '../../values/days';
 import type { Day } from '../../values/schemas';
+import { turnsOn } from '../daily-turns';
 import { nextTurn, unloggedTurnsOn, type Regimen } from '../medicine/turns';
-import { mealSlotsOn } from './meal-times';
 import type { PetAgenda, ReminderKind, Timed } from './reminders';
-import type { ReminderSettings, ReminderSwitch } from './settings';
+import { mealTimesOf, type ReminderSettings, type ReminderSwitch } from './settings';
 
 /** iOS keeps this many for an app, and drops the rest without a word. */
 export const MAX_PENDING_NOTIFICATIONS = 64;
+const MEAL_EARLY_SHARE = 1 / 2;
 const VACCINATION_NOTICE_DAYS = 7;
 const VACCINATION_TIME = '09:00';
 
@@ -37,8 +38,11 @@ function everyDay<Item>(first: Day, on: (day: Day) => Item[]): Item[] {
   return items;
 }
 
+/** Meal times that no logged meal has answered. */
 function mealsOn(day: Day, { pet, settings, timeZone }: Outlook) {
-  return mealSlotsOn(day, pet, settings, timeZone).filter(({ fed }) => !fed);
+  return turnsOn(day, mealTimesOf(pet, settings), timeZone, MEAL_EARLY_SHARE).filter(
+    ({ opensAt, closesAt }) => !pet.recentMealsAt.some((at) => at >= opensAt && at < closesAt),
+  );
 }
 
 function itchScoresOn(day: Day, { pet, settings, timeZone }: Outlook): Timed<'itch-score'>[] {
@@ -92,7 +96,7 @@ export const REMINDER_RULES: { [Kind in ReminderKind]: Rule<Kind> } = {
     due: (outlook) =>
       [addDays(outlook.today, -1), outlook.today]
         .flatMap((day) => mealsOn(day, outlook))
-        .filter(({ at, until }) => at <= outlook.now && outlook.now < until),
+        .filter(({ at, closesAt }) => at <= outlook.now && outlook.now < closesAt),
   },
   'itch-score': {
     setting: 'itchScore',

@@ -43,8 +43,3 @@ export function mealTimesOf(
   const candidates = [settings.mealTimesByPet[pet.id], ...USUAL_MEAL_TIMES];
   return candidates.find((times) => times?.length === pet.mealsPerDay) ?? [];
 }
-
-/** Apart from those for medicines, which ring only in a household that has some. */
-export function wantsReminders({ meals, itchScore, vaccinations }: ReminderSettings): boolean {
-  return meals || itchScore || vaccinations;
-}

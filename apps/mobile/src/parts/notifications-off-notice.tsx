@@ -1,20 +1,15 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { usePlatform } from '../../hooks/use-platform';
-import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
-import { useNotificationAccess } from './use-notification-access';
+import { usePlatform } from '../hooks/use-platform';
+import { useNotificationAccess } from '../hooks/use-reminders';
+import { Button } from '../ui/button';
+import { Notice } from '../ui/notice';
 
-/** Says so when reminders can't reach the user outside the app. */
-export function AccessNotice({ wanted }: { wanted: boolean }) {
+/** Says so when a phone's reminders can't reach the user outside the app. */
+export function NotificationsOffNotice() {
   const { openSettings } = usePlatform().notifications;
   const { access, requestAccess } = useNotificationAccess();
 
-  if (access === 'unavailable') {
-    return (
-      <Notice message="In a browser, reminders show on the Pets tab. The phone app also sends notifications." />
-    );
-  }
-  if (!wanted || access === undefined || access === 'granted') return null;
+  if (access !== 'denied' && access !== 'can-ask') return null;
   return (
     <Notice
       tone="warning"

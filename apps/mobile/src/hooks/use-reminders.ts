@@ -1,7 +1,16 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useForeground, usePlatform } from '../../hooks/use-platform';
+import { loadReminderSettings } from '../data/reminders/agenda';
+import { useLiveQuery } from './use-live-query';
+import { useForeground, usePlatform } from './use-platform';
 
 const KEY = 'notification-access';
+
+export function useReminderSettings() {
+  return useLiveQuery({
+    key: ['reminder-settings'],
+    load: ({ local }) => loadReminderSettings(local),
+  });
+}
 
 export function useNotificationAccess() {
   const { notifications } = usePlatform();

@@ -1,7 +1,7 @@
-import { addDays, HOUR_MS, instantOf } from './days';
-import { unique } from './lists';
-import { remember } from './remember';
-import type { Day } from './schemas';
+import { addDays, HOUR_MS, instantOf } from '../values/days';
+import { unique } from '../values/lists';
+import type { Day } from '../values/schemas';
+import { remember } from '../vocabulary/words/remember';
 
 const EARLIEST_MS = 3 * HOUR_MS;
 
@@ -15,16 +15,25 @@ export interface Turn {
 /** Reminders ask for weeks of the same times for every pet, and a zone's rules are slow to read. */
 const instantsOf = remember((key) => {
   const [day = '', timeZone = '', ...times] = key.split('\n');
-  return unique(times.map((time) => instantOf(day, time, timeZone))).sort((first, second) => first - second);
+  return unique(times.map((time) => instantOf(day, time, timeZone))).sort(
+    (first, second) => first - second,
+  );
 });
 
 /** These times on the day before, the day itself and the day after, in order. */
 export function instantsAround(day: Day, times: readonly string[], timeZone: string): number[][] {
-  return [addDays(day, -1), day, addDays(day, 1)].map((each) => instantsOf([each, timeZone, ...times].join('\n')));
+  return [addDays(day, -1), day, addDays(day, 1)].map((each) =>
+    instantsOf([each, timeZone, ...times].join('\n')),
+  );
 }
 
 /** Each opens three hours early, or by `earlyShare` of the gap before it, and closes as the next opens. */
-export function turnsOn(day: Day, times: readonly string[], timeZone: string, earlyShare: number): Turn[] {
+export function turnsOn(
+  day: Day,
+  times: readonly string[],
+  timeZone: string,
+  earlyShare: number,
+): Turn[] {
   const days = instantsAround(day, times, timeZone);
   const [around, own = []] = [days.flat(), days[1]];
 
