@@ -6,7 +6,7 @@ import {
 } from '@pfs/core/diary/medicine/records';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { momentAt } from '@pfs/core/values/moment';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
@@ -54,9 +54,10 @@ function typedDoseSchema(timeZone: string, now: () => number) {
   });
 }
 
+/** In place of the log sheet: coming back to a second Save would log a dose that wasn't given. */
 function useAddMedicine(petId: string) {
   const navigation = useNavigation();
-  const open = () => navigation.navigate('MedicineForm', { petId });
+  const open = () => navigation.dispatch(StackActions.replace('MedicineForm', { petId }));
   return { label: 'Add medicine', icon: Plus, ...useProGate().gated(open) };
 }
 

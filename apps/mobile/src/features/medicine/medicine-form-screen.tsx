@@ -6,7 +6,7 @@ import {
 } from '@pfs/core/diary/medicine/records';
 import { isSameName } from '@pfs/core/diary/medicine/spacing';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { LAST_DAY } from '../../data/day-pages';
@@ -84,7 +84,8 @@ function MedicineForm({ pet, regimen }: { pet: Stored<'pet'>; regimen: StoredReg
   function leaveIf(done: boolean): void {
     if (!done) return;
     release();
-    navigation.goBack();
+    if (saved) navigation.goBack();
+    else navigation.dispatch(StackActions.popTo('Medicines', { petId: pet.id }));
   }
 
   return (

@@ -1,6 +1,6 @@
+import type { Turn } from '@pfs/core/diary/daily-turns';
 import { endDayOf } from '@pfs/core/diary/medicine/courses';
 import type { Dose, Medicine } from '@pfs/core/diary/medicine/records';
-import type { Turn } from '@pfs/core/diary/medicine/turns';
 import { DAY_MS, dayOf, HOUR_MS, MINUTE_MS } from '@pfs/core/values/days';
 import type { Kept } from '@pfs/core/values/kept';
 import type { Day } from '@pfs/core/values/schemas';

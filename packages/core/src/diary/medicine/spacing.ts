@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../values/days';
-import { unique } from '../../values/lists';
+import { unique, uniqueBy } from '../../values/lists';
 import { keyOfName } from '../care/names';
 import { wasGiven, type Dose, type Schedule } from './records';
 
@@ -7,6 +7,7 @@ const FEWEST_DAYS_IN = { day: 1, week: 7, month: 28 };
 /** For a medicine that is given as needed, when the vet named no gap. */
 const SAME_OCCASION_MS = 30 * MINUTE_MS;
 const RECENTLY_MS = 4 * HOUR_MS;
+const STILL_URGENT_MS = 2 * DAY_MS;
 
 /** The least time that the schedule leaves between doses, if it says. */
 export function shortestGapMs(schedule: Schedule): number | null {
@@ -65,4 +66,10 @@ export function doubledDoses<Logged extends Dose>(
     latest.set(dose.medicineId, dose);
   }
   return pairs;
+}
+
+/** The latest such pair of each medicine, while a vet could still act on it. */
+export function recentlyDoubled<Logged extends Dose>(doses: readonly Logged[], now: number) {
+  const recent = doubledDoses(doses).filter(([, later]) => now - later.at < STILL_URGENT_MS);
+  return uniqueBy(recent.reverse(), ([, later]) => keyOfName(later.name));
 }
