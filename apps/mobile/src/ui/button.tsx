@@ -5,6 +5,7 @@ import type { ColorName } from './palette';
 import { Text } from './text';
 import { radius, size, space, useColors } from './theme';
 import { Touchable } from './touchable';
+import { useSingleTap } from './use-single-tap';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
 
@@ -54,7 +55,7 @@ export function Button({
     <Touchable
       label={spokenLabel}
       accessibilityHint={locked ? 'Needs Pro' : undefined}
-      onPress={onPress}
+      onPress={useSingleTap(onPress)}
       disabled={disabled || busy}
       aria-busy={busy}
       style={[styles.button, grow && styles.grow]}
@@ -101,9 +102,9 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, color = 'accent', ...rest }: IconButtonProps) {
+export function IconButton({ icon, color = 'accent', onPress, ...rest }: IconButtonProps) {
   return (
-    <Touchable style={styles.iconButton} {...rest}>
+    <Touchable style={styles.iconButton} onPress={useSingleTap(onPress)} {...rest}>
       <Icon glyph={icon} color={rest.disabled ? 'outline' : color} />
     </Touchable>
   );

@@ -1,7 +1,8 @@
-import type { ReactNode, Ref } from 'react';
+import { useId, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -21,6 +22,16 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
   children: ReactNode;
 }
 
+let lastPressedId: string | null = null;
+
+/** A browser changes screens at once, so half of a double click can land on the next one. */
+function isStrayClick({ nativeEvent }: GestureResponderEvent, id: string): boolean {
+  const isRepeat = Platform.OS === 'web' && 'detail' in nativeEvent && nativeEvent.detail === 2;
+  if (isRepeat && id !== lastPressedId) return true;
+  lastPressedId = id;
+  return false;
+}
+
 export function Touchable({
   label,
   role = 'button',
@@ -31,6 +42,7 @@ export function Touchable({
   ...rest
 }: TouchableProps) {
   const colors = useColors();
+  const id = useId();
 
   // React Native Web presses only buttons with the space bar, not checkboxes, radios or tabs.
   const spaceBar = role !== 'button' && {
@@ -46,7 +58,7 @@ export function Touchable({
       // VoiceOver has no word for a tab, and wouldn't say that it can be pressed.
       role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={(event) => isStrayClick(event, id) || onPress()}
       style={({ pressed }) => [
         style,
         fill && { backgroundColor: colors[fill] },

@@ -1,5 +1,10 @@
 import type { CareDetail } from '@pfs/core/diary/care/care';
-import { latestVaccinations, nextDoses, type NextDose } from '@pfs/core/diary/care/vaccinations';
+import {
+  latestVaccinations,
+  nextDoses,
+  type NextDose,
+  type Vaccination,
+} from '@pfs/core/diary/care/vaccinations';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Records } from '../household-data';
 
@@ -14,7 +19,7 @@ export async function loadNextDoses(
 /** What a new entry starts from. */
 export interface CareHabits {
   lastWalk: CareDetail | null;
-  vaccineNames: string[];
+  lastVaccinations: Vaccination[];
 }
 
 export async function loadCareHabits(records: Records, petId: string): Promise<CareHabits> {
@@ -24,6 +29,6 @@ export async function loadCareHabits(records: Records, petId: string): Promise<C
   ]);
   return {
     lastWalk: walk?.detail ?? null,
-    vaccineNames: latestVaccinations(vaccinations).map(({ name }) => name),
+    lastVaccinations: latestVaccinations(vaccinations),
   };
 }

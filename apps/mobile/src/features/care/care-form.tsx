@@ -1,10 +1,11 @@
 import type { CareDetail, CareKind } from '@pfs/core/diary/care/care';
+import { repeated } from '@pfs/core/diary/care/vaccinations';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { momentAt } from '@pfs/core/values/moment';
 import { useNavigation } from '@react-navigation/native';
 import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { loadCareHabits, type CareHabits } from '../../data/care/care-log';
-import { useFormats } from '../../hooks/use-formats';
+import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { useOpeningQuery } from '../../hooks/use-opening-query';
 import { usePlatform } from '../../hooks/use-platform';
@@ -25,6 +26,8 @@ interface CareFormProps {
   kind: CareKind;
   /** Null for a new record. */
   care: Stored<'care'> | null;
+  /** The name of a due vaccination that has now been given. */
+  vaccine?: string;
 }
 
 export function CareForm(props: CareFormProps) {
@@ -39,17 +42,20 @@ function OpenCareForm({
   pet,
   kind,
   care,
+  vaccine,
   lastWalk,
-  vaccineNames,
+  lastVaccinations,
 }: CareFormProps & CareHabits) {
   const navigation = useNavigation();
   const formats = useFormats();
   const { clock } = usePlatform();
   const { save, remove } = useCareActions(pet, care);
+  const today = useToday();
+  const due = lastVaccinations.find(({ name }) => name === vaccine);
   const lastEntries: Record<CareKind, CareDetail | null> = {
     walk: lastWalk,
     weight: { kind: 'weight', weightKg: pet.weightKg },
-    vaccination: null,
+    vaccination: due ? repeated(due, today) : null,
   };
   const [opened] = useState(
     () => care ?? { ...momentAt(clock.now(), formats.timeZone), detail: lastEntries[kind] },
@@ -78,7 +84,7 @@ function OpenCareForm({
         kind={kind}
         isNew={care === null}
         species={pet.species}
-        vaccineNames={vaccineNames}
+        vaccineNames={lastVaccinations.map(({ name }) => name)}
       />
     </EntryPage>
   );

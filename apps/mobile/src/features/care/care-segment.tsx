@@ -30,7 +30,7 @@ const CARE_ICONS: Record<CareKind, Glyph> = {
   vaccination: Syringe,
 };
 
-export function CareSegment({ pet }: { pet: Stored<'pet'> }) {
+export function CareSegment({ pet, header }: { pet: Stored<'pet'>; header: ReactNode }) {
   const navigation = useNavigation();
   const today = useToday();
   const { gated } = useProGate();
@@ -48,8 +48,9 @@ export function CareSegment({ pet }: { pet: Stored<'pet'> }) {
       <Loaded query={overview}>
         {({ weighings, doses }) => (
           <CareLog petId={pet.id}>
+            {header}
             <WeightCard pet={pet} weighings={weighings} />
-            <NextDoses doses={doses} />
+            <NextDoses petId={pet.id} doses={doses} />
           </CareLog>
         )}
       </Loaded>

@@ -2,6 +2,7 @@ import type { Stored } from '@pfs/core/sync/record-types';
 import { StyleSheet } from 'react-native';
 import { CareSegment } from '../../features/care/care-segment';
 import { JournalSegment } from '../../features/journal/journal-segment';
+import { MedicinesLink } from '../../features/medicine/medicines-link';
 import { PetActions, PetSummary } from '../../features/pets/pet-header';
 import { PlanSegment } from '../../features/plan/plan-segment';
 import { PetScans } from '../../features/saved-scans/pet-scans';
@@ -48,7 +49,7 @@ function Segment({ pet, segment }: { pet: Stored<'pet'>; segment: PetSegment }) 
     case 'journal':
       return <JournalSegment pet={pet} header={<TrialLinks pet={pet} />} />;
     case 'care':
-      return <CareSegment pet={pet} />;
+      return <CareSegment pet={pet} header={<MedicinesLink petId={pet.id} />} />;
     case 'plan':
       return <PlanSegment pet={pet} />;
     case 'scans':
