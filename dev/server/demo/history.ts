@@ -4,6 +4,7 @@ import { correctFields } from '@pfs/core/reading/scan/corrections';
 import { newScan } from '@pfs/core/reading/scan/scan';
 import type { Species } from '@pfs/core/values/species';
 import { SAMPLE_PRODUCTS, type SampleProduct } from '../../samples/products';
+import { itchyDogsMedicines } from './medicines';
 import { catStory, dogStory } from './stories';
 import { newRecord, pastDay, type NewRecord } from './timeline';
 
@@ -48,8 +49,13 @@ export function generateHistory({ now, timeZone, ...size }: HistoryOptions): New
   const stories = pets.flatMap(({ species, ...pet }) =>
     STORIES[species]({ ...pet, days, ago, scans }),
   );
+  const medicines = pets
+    .filter(({ species }) => species === 'dog')
+    .flatMap(({ petId }) => itchyDogsMedicines({ petId, days, ago, timeZone }));
   return [
     ...Object.values(scans),
-    ...stories.filter(({ fields }) => !('at' in fields) || (fields.at ?? 0) <= now),
+    ...[...stories, ...medicines].filter(
+      ({ fields }) => !('at' in fields) || (fields.at ?? 0) <= now,
+    ),
   ];
 }

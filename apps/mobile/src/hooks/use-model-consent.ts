@@ -7,8 +7,8 @@ import { useLiveQuery } from './use-live-query';
 const PROMPTS: Record<ModelUse, { title: string; sent: string; otherwise: string }> = {
   questions: {
     title: 'Send your questions to an AI service?',
-    sent: `It gets your question and the last hour’s messages; your pet’s species, age, weight, sensitivities, last ${MEALS_IN_CONTEXT} meals with any reactions and last ${SYMPTOMS_IN_CONTEXT} symptoms; and the label, if you ask about a scan.`,
-    otherwise: 'The app adds no names, notes or photos.',
+    sent: `It gets your question and the last hour’s messages; your pet’s species, age, weight, sensitivities, last ${MEALS_IN_CONTEXT} meals with any reactions and last ${SYMPTOMS_IN_CONTEXT} symptoms; the names of its medicines; and the label, if you ask about a scan.`,
+    otherwise: 'The app adds no one’s name, and no notes or photos.',
   },
   scans: {
     title: 'Let an AI service help with scans?',

@@ -36,3 +36,12 @@ export function useScannedFood(id: string | undefined) {
       id === undefined ? null : ((await records.foods({ id }))[0] ?? null),
   });
 }
+
+/** For keeping a feature out of the way of those who don't use it. */
+export function useHasAny(type: RecordType, petId?: string): boolean {
+  const { data = false } = useLiveQuery({
+    key: ['has-any', type, petId],
+    load: async ({ records }) => (await records.list(type, { petId, limit: 1 })).length > 0,
+  });
+  return data;
+}

@@ -84,7 +84,7 @@ export const previewDeletion = {
   path: '/api/account/deletion',
   access: 'user',
   input: emptySchema,
-  output: z.object({ profile: profileSchema, losses: lossesSchema }),
+  output: z.object({ profile: profileSchema, losses: lossesSchema, dosesKept: z.int() }),
 } satisfies Route;
 export type DeletionPreview = z.infer<typeof previewDeletion.output>;
 

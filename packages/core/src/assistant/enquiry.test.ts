@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { foodWith } from '../../test/sample-foods';
+import { sampleMedicine } from '../../test/sample-medicines';
 import { sampleMeal, samplePet, sampleSymptom } from '../../test/sample-records';
 import { askAssistant } from '../api/assistant';
 import { HOUR_MS, MINUTE_MS } from '../values/days';
@@ -19,6 +20,7 @@ const enquire = (circumstances) =>
     meals: [],
     symptoms: [],
     messages: [],
+    medicines: [],
     scannedFood: null,
     now,
     timeZone: 'UTC',
@@ -41,7 +43,9 @@ test('holds the profile and the last ten meals and symptoms, and no name, note o
     sampleSymptom('pet', { at, note, photoId: 'photo' }),
   );
 
-  expect(enquire({ meals, symptoms }).pet).toEqual({
+  const medicines = [sampleMedicine('pet'), sampleMedicine('pet', { name: 'Drops', stoppedAt: 1 })];
+
+  expect(enquire({ meals, symptoms, medicines }).pet).toEqual({
     species: 'dog',
     ageMonths: 26,
     weightKg: 20,
@@ -57,6 +61,7 @@ test('holds the profile and the last ten meals and symptoms, and no name, note o
       severity: 1,
       stool: null,
     })),
+    medicines: ['Insulin'],
     scannedFood: null,
   });
 });

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { gramsOf } from '../diary/feeding/amount';
 import { MAX_FOODS_PER_MEAL, mealSchema, shareEaten, type Meal } from '../diary/feeding/meal';
+import { isCurrent } from '../diary/medicine/courses';
+import { medicineSchema, type Medicine } from '../diary/medicine/records';
 import { SIGNS, symptomSchema, type Symptom } from '../diary/symptoms/symptom';
 import type { Food } from '../food/food';
 import { foodName } from '../food/food-name';
@@ -11,6 +13,7 @@ import { chatSchema, MAX_QUESTION_LENGTH, type ChatMessage } from './chat';
 
 export const MEALS_IN_CONTEXT = 10;
 export const SYMPTOMS_IN_CONTEXT = 10;
+export const MEDICINES_IN_CONTEXT = 20;
 export const MESSAGES_IN_CONTEXT = 6;
 
 const recentMealSchema = z.object({
@@ -36,6 +39,8 @@ const petContextSchema = petSchema
     ageMonths: z.int().min(0),
     recentMeals: z.array(recentMealSchema).max(MEALS_IN_CONTEXT),
     recentSymptoms: z.array(recentSymptomSchema).max(SYMPTOMS_IN_CONTEXT).optional(),
+    /** Names only, so that a model has no dose to comment on. */
+    medicines: z.array(medicineSchema.shape.name).max(MEDICINES_IN_CONTEXT).optional(),
     scannedFood: productSchema.nullable(),
   });
 
@@ -53,6 +58,7 @@ interface Circumstances {
   meals: Meal[];
   symptoms: Symptom[];
   messages: ChatMessage[];
+  medicines: Medicine[];
   scannedFood: Food | null;
   now: number;
   timeZone: string;
@@ -61,8 +67,9 @@ interface Circumstances {
 /** Picks each field by name, so that nothing leaves the device that the consent didn't list. */
 export function enquiryOf(
   question: string,
-  { pet, meals, symptoms, messages, scannedFood, now, timeZone }: Circumstances,
+  { pet, meals, symptoms, messages, medicines, scannedFood, now, timeZone }: Circumstances,
 ): Enquiry {
+  const today = dayOf(now, timeZone);
   const earlier = messages
     .slice(0, MESSAGES_IN_CONTEXT)
     .filter(({ at }) => now - at <= HOUR_MS)
@@ -90,11 +97,12 @@ export function enquiryOf(
     earlier: earlier[0]?.role === 'assistant' ? earlier.slice(1) : earlier,
     pet: {
       species: pet.species,
-      ageMonths: Math.max(0, wholeMonthsBetween(pet.birthDate, dayOf(now, timeZone))),
+      ageMonths: Math.max(0, wholeMonthsBetween(pet.birthDate, today)),
       weightKg: pet.weightKg,
       sensitivities: pet.sensitivities,
       recentMeals,
       recentSymptoms,
+      medicines: medicines.filter((medicine) => isCurrent(medicine, today)).map(({ name }) => name),
       scannedFood: scannedFood && {
         ...scannedFood.product,
         alsoListed: [

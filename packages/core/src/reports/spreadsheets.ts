@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { careDay, type Care, type CareDetail } from '../diary/care/care';
 import { gramsOf, kcalOf, quantityOf, scaled, type Helping } from '../diary/feeding/amount';
 import { shareEaten, type Meal } from '../diary/feeding/meal';
+import type { Dose } from '../diary/medicine/records';
 import { episodesOf, type EpisodeRecords } from '../diary/symptoms/episodes';
 import { isAllWell, sortedSigns, stoolScore } from '../diary/symptoms/symptom';
 import { foodName } from '../food/food-name';
@@ -50,6 +51,17 @@ const SYMPTOM_COLUMNS = [
   'logged_by',
   'meal_id',
 ] as const;
+const DOSE_COLUMNS = [
+  'pet',
+  'date',
+  'time',
+  'medicine',
+  'dose',
+  'outcome',
+  'note',
+  'logged_by',
+] as const;
+
 const CARE_COLUMNS = [
   'pet',
   'date',
@@ -171,4 +183,19 @@ export function careCsv(
     logged_by: authorName(record.authorId),
   }));
   return toCsv(CARE_COLUMNS, rows, decimalComma);
+}
+
+export function dosesCsv(doses: Kept<Dose>[], options: SpreadsheetOptions): string {
+  const { petName, authorName, timeZone, decimalComma } = options;
+  const rows = doses.map(({ petId, name, amount, outcome, note, authorId, ...moment }) => ({
+    pet: petName(petId),
+    date: loggedDay(moment, timeZone),
+    time: timeOf(moment.at, loggedZone(moment, timeZone)),
+    medicine: name,
+    dose: amount,
+    outcome,
+    note,
+    logged_by: authorName(authorId),
+  }));
+  return toCsv(DOSE_COLUMNS, rows, decimalComma);
 }

@@ -2,6 +2,7 @@ import { ANSWER_DEADLINE_MS, askAssistant } from '@pfs/core/api/assistant';
 import {
   enquiryOf,
   MEALS_IN_CONTEXT,
+  MEDICINES_IN_CONTEXT,
   MESSAGES_IN_CONTEXT,
   SYMPTOMS_IN_CONTEXT,
 } from '@pfs/core/assistant/enquiry';
@@ -30,8 +31,9 @@ export async function fetchAnswer(
   { records, api, clock, newId }: AnswerOptions,
   { id, petId, at, text, scanId, notAnEmergency }: OpenQuestion & { petId: string },
 ): Promise<Outcome> {
-  const [pets, scannedFood, meals, symptoms, messages] = await Promise.all([
+  const [pets, medicines, scannedFood, meals, symptoms, messages] = await Promise.all([
     records.list('pet'),
+    records.list('medicine', { petId, limit: MEDICINES_IN_CONTEXT }),
     scanId === null ? null : records.food(scanId),
     records.list('meal', { petId, limit: MEALS_IN_CONTEXT }),
     records.list('symptom', { petId, limit: SYMPTOMS_IN_CONTEXT }),
@@ -46,6 +48,7 @@ export async function fetchAnswer(
     meals,
     symptoms,
     messages,
+    medicines,
     scannedFood,
     ...when,
   });

@@ -1,8 +1,10 @@
+import { previewDeletion } from '@pfs/core/api/account';
 import { doubledDoses } from '@pfs/core/diary/medicine/spacing';
 import { nextTurn } from '@pfs/core/diary/medicine/turns';
 import { dayOf, HOUR_MS, timeOf } from '@pfs/core/values/days';
 import { momentAt } from '@pfs/core/values/moment';
 import { deleteAccountOf } from '@pfs/server/test/emailed-code';
+import { ok } from '@pfs/server/test/test-server';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sampleMedicine } from '../../../../../packages/core/test/sample-medicines';
@@ -115,6 +117,10 @@ test('a dose still counts once its giver’s account is deleted', async () => {
   const { first, second, member, give, seenBy } = await household();
   await give(second);
   await syncInTurn(second);
+  expect(await ok(member.api.call(previewDeletion, {}))).toMatchObject({
+    losses: { entries: 0 },
+    dosesKept: 1,
+  });
   await deleteAccountOf(server, member);
   await syncInTurn(first);
   expect((await seenBy(first)).doses).toMatchObject([{ authorId: null }]);

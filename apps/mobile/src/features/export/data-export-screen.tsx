@@ -66,6 +66,15 @@ const FILES = [
     onlyWith: 'symptom',
     write: (source: ExportSource) => recordsAsCsv('symptom', source),
   },
+  {
+    title: 'Medicine doses (CSV)',
+    detail: 'What was given or skipped, when and by whom, for a spreadsheet',
+    icon: FileSpreadsheet,
+    name: 'doses.csv',
+    mimeType: 'text/csv',
+    onlyWith: 'dose',
+    write: (source: ExportSource) => recordsAsCsv('dose', source),
+  },
 ] as const;
 
 /** Leaves out the files of features that this household doesn't use. */

@@ -43,10 +43,11 @@ export async function everythingAsJson(source: ExportSource): Promise<string> {
 }
 
 export async function recordsAsCsv(
-  type: 'meal' | 'symptom' | 'care',
+  type: 'meal' | 'symptom' | 'dose' | 'care',
   { data: { records }, profile, formats }: ExportSource,
 ): Promise<string> {
-  const { careCsv, mealsCsv, symptomsCsv } = await import('@pfs/core/reports/spreadsheets');
+  const { careCsv, dosesCsv, mealsCsv, symptomsCsv } =
+    await import('@pfs/core/reports/spreadsheets');
   const pets = await records.list('pet');
   const members = profile.household?.members ?? [];
   const options = {
@@ -56,6 +57,7 @@ export async function recordsAsCsv(
     timeZone: formats.timeZone,
     decimalComma: formats.number(0.5, 1).includes(','),
   };
+  if (type === 'dose') return dosesCsv(await records.list(type, OLDEST_FIRST), options);
   if (type === 'symptom') {
     const meals = await records.list('meal', { kind: 'reaction' });
     return symptomsCsv({ meals, symptoms: await records.list(type) }, options);

@@ -13,7 +13,7 @@ export function gainsOf({
   newPhotos,
   newDeviceValues,
 }: ImportPreview): string[] {
-  const { meal = 0, symptom = 0, scan = 0, ...others } = added;
+  const { meal = 0, symptom = 0, scan = 0, medicine = 0, dose = 0, ...others } = added;
   const otherCount = Object.values(others).reduce((total, count) => total + count, newDeviceValues);
   const counted = (count: number, noun: string, ending = '') =>
     count > 0 ? [countOf(count, noun) + ending] : [];
@@ -22,6 +22,8 @@ export function gainsOf({
     ...counted(meal, 'meal'),
     ...counted(symptom, 'symptom'),
     ...counted(scan, 'scan'),
+    ...counted(medicine, 'medicine'),
+    ...counted(dose, 'dose'),
     ...counted(otherCount, 'other record'),
     ...counted(newPhotos, 'photo'),
     ...counted(updated, 'record', ' with newer changes than yours'),

@@ -35,6 +35,7 @@ interface DeletionEffectsProps extends DeletionPreview {
 export function DeletionEffects({
   profile,
   losses,
+  dosesKept,
   leaveRecords,
   onLeaveRecords,
 }: DeletionEffectsProps) {
@@ -65,6 +66,12 @@ export function DeletionEffects({
         <Heading>Other people</Heading>
         {profile.household && <Text>{fateOf(profile.household, profile)}</Text>}
         {lost !== '' && <Text variant="bodyStrong">People you have shared with lose {lost}.</Text>}
+        {dosesKept > 0 && (
+          <Text>
+            They keep {countOf(dosesKept, 'dose')} of medicine that you logged, notes included,
+            under no name, so that none is given twice.
+          </Text>
+        )}
         {!leaveRecords && (
           <Text>
             Anyone who left with a copy loses what you logged too. Each pet’s newest weight stays,

@@ -39,11 +39,18 @@ export const OTHERS_MAY_ERASE =
 export function leavingWarning(
   household: Household,
   profile: Profile,
-  { status, withRecords }: { status: SyncStatus; withRecords: boolean },
+  {
+    status,
+    withRecords,
+    hasMedicines = false,
+  }: { status: SyncStatus; withRecords: boolean; hasMedicines?: boolean },
 ): string {
   const unsent = household.members.length > 1 && unsentChanges(status);
   return sentences(
     fateOf(household, profile),
+    hasMedicines &&
+      household.members.length > 1 &&
+      'Their medicines and doses stay too, but you will no longer see each other’s new doses.',
     profile.entitlement.source === 'household-owner' &&
       profile.entitlement.active &&
       'Its owner’s Pro will no longer cover you.',

@@ -1,6 +1,7 @@
 import { getProfile, rosterOf, type Profile, type Roster } from '@pfs/core/api/account';
 import { joinHousehold, leaveHousehold } from '@pfs/core/api/households';
 import { useData } from '../../hooks/use-data';
+import { useHasAny } from '../../hooks/use-records';
 import { useApi, useSession } from '../../hooks/use-session';
 import type { ApiResult } from '../../ports/api';
 import { useDialog } from '../../ui/dialog';
@@ -22,6 +23,7 @@ export function useDeparture() {
   const dialog = useDialog();
   const { id: householdId } = useHousehold();
   const { earlierCopies } = useData();
+  const hasMedicines = useHasAny('medicine');
   const checkBackup = useBackupCheck();
   const fetchForLastTime = useLastFetch();
   const { send, busy, failure } = useProfileChange();
@@ -42,7 +44,11 @@ export function useDeparture() {
 
     const agreed = await dialog.confirm({
       title: `Leave ${household.name}?`,
-      message: leavingWarning(household, fresh.value, { status: checked.value, withRecords }),
+      message: leavingWarning(household, fresh.value, {
+        status: checked.value,
+        withRecords,
+        hasMedicines,
+      }),
       confirmLabel,
       danger: true,
     });

@@ -6,8 +6,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { saveReminderSettings } from '../../data/reminders/agenda';
 import { useData } from '../../hooks/use-data';
-import { useLiveQuery } from '../../hooks/use-live-query';
-import { usePets } from '../../hooks/use-records';
+import { useHasAny, usePets } from '../../hooks/use-records';
 import { useNotificationAccess, useReminderSettings } from '../../hooks/use-reminders';
 import { NotificationsOffNotice } from '../../parts/notifications-off-notice';
 import { STORAGE_FAILED } from '../../text/saving';
@@ -59,10 +58,7 @@ function useSettingsEditor(stored: ReminderSettings) {
 function ReminderChoices({ stored }: { stored: ReminderSettings }) {
   const { data: pets = [] } = usePets();
   const { access } = useNotificationAccess();
-  const { data: hasMedicines } = useLiveQuery({
-    key: ['has-medicines'],
-    load: async ({ records }) => (await records.list('medicine', { limit: 1 })).length > 0,
-  });
+  const hasMedicines = useHasAny('medicine');
   const { settings, change } = useSettingsEditor(stored);
   const { mealTimesByPet, itchScoreTime } = settings;
   const offered = (Object.keys(SWITCHES) as ReminderSwitch[]).filter(

@@ -14,7 +14,7 @@ import { Refused } from '../../http/refusal';
 import { redeemCode, sendCode } from '../auth/emailed-codes';
 import { checkShown } from '../households/confirmations';
 import { endInvite } from '../households/invites';
-import { countLosses } from '../sync/erasure-losses';
+import { countDosesKept, countLosses } from '../sync/erasure-losses';
 import { eraseAccount, readDeletionFacts } from './deletion';
 import { readProfile } from './profile';
 import { readUser, updateUser } from './users';
@@ -40,7 +40,11 @@ export function mountAccountRoutes(api: Api, context: Context): void {
 
   api.mount(previewDeletion, async ({ caller: { userId } }) => {
     await spend(context, LOSS_COUNTS, userId);
-    return { profile: await readProfile(context, userId), losses: await countLosses(db, userId) };
+    return {
+      profile: await readProfile(context, userId),
+      losses: await countLosses(db, userId),
+      dosesKept: await countDosesKept(db, userId),
+    };
   });
 
   api.mount(requestDeletionCode, async ({ caller, request }) => {

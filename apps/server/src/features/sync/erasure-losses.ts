@@ -24,9 +24,25 @@ export function isNewestWeighingIn(householdIds: string[]) {
       substring(cells from '"at":\\[\\d+,(\\d{1,16})\\]')::bigint desc nulls last, id desc)`;
 }
 
+function othersCanSee(userId: string) {
+  return sql<boolean>`household_id in (select household_id from memberships where user_id <> ${userId})`;
+}
+
+export async function countDosesKept(db: Db, userId: string): Promise<number> {
+  const { doses } = await db
+    .selectFrom('records')
+    .select(({ fn }) => fn.count<number>('id').distinct().as('doses'))
+    .where('authorId', '=', userId)
+    .where('type', '=', 'dose')
+    .where('cells', 'is not', null)
+    .where(othersCanSee(userId))
+    .executeTakeFirstOrThrow();
+  return doses;
+}
+
 /** A record that has been brought into several households counts once. */
 export async function countLosses(db: Db, userId: string): Promise<Losses> {
-  const othersSeeIt = sql`household_id in (select household_id from memberships where user_id <> ${userId})`;
+  const othersSeeIt = othersCanSee(userId);
   // Read first: as a subquery, PostgreSQL may run it again for each weighing.
   const households = await db
     .selectFrom('records')

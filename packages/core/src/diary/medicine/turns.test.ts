@@ -78,6 +78,11 @@ describe('a daily medicine', () => {
     expect(shown(nextTurn(regimen, at('01-07 09:30')))).toBe('01-07 21:30');
   });
 
+  test('loses no turn to an early dose of the schedule before', () => {
+    const regimen = changed(after(['01-07 08:00'], every(1, 'week', '2027-01-09')), daily('08:00'));
+    expect(shown(nextTurn(regimen, at('01-09 08:00')))).toBe('01-09 08:00');
+  });
+
   test('names a turn that passed unlogged, until the next is logged', () => {
     expect(shown(passedTurn(after(['01-06 20:00']), at('01-07 19:00')))).toBe('01-07 08:00');
     expect(passedTurn(after(['01-07 19:00']), at('01-07 19:01'))).toBeNull();

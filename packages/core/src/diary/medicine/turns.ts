@@ -36,7 +36,9 @@ export function unloggedTurnsOn(day: Day, { medicine, doses }: Regimen): Turn[] 
 
   // By the nearest, so that moving 8:00 to 9:00 doesn't ask again for a dose that was given.
   const around = instantsAround(day, schedule.times, timeZone).flat();
-  const logged = doses.map(({ at, dueAt }) => nearest(around, dueAt ?? at));
+  const logged = doses.map((dose) =>
+    nearest(around, (dose.schedule.kind === 'daily' ? dose.dueAt : null) ?? dose.at),
+  );
   return turnsOn(day, schedule.times, timeZone, EARLY_SHARE).filter(
     ({ at }) => at >= scheduledAt - SETTING_UP_MS && !logged.includes(at),
   );
