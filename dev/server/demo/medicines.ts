@@ -17,7 +17,7 @@ interface Setting {
 /** A tablet twice a day, and a flea chew whose flavouring a food trial doesn't allow. */
 export function itchyDogsMedicines({ petId, days, ago, timeZone }: Setting): NewRecord[] {
   function given(
-    order: Pick<Medicine, 'name' | 'amount' | 'schedule' | 'instructions' | 'flavouring'>,
+    order: Pick<Medicine, 'name' | 'amount' | 'schedule' | 'flavouring'>,
     onDays: PastDay[],
     times: string[],
   ): NewRecord[] {
@@ -29,7 +29,14 @@ export function itchyDogsMedicines({ petId, days, ago, timeZone }: Setting): New
       lastDay: null,
       stoppedAt: null,
     };
-    const medicine = newRecord('medicine', { ...order, ...course, petId, timeZone, label: null });
+    const medicine = newRecord('medicine', {
+      ...order,
+      ...course,
+      petId,
+      timeZone,
+      instructions: null,
+      label: null,
+    });
     const copied = { petId, medicineId: medicine.id, name, amount, schedule };
     const doses = onDays.flatMap(({ day, around }) =>
       times.map((time): Dose => ({
@@ -50,7 +57,6 @@ export function itchyDogsMedicines({ petId, days, ago, timeZone }: Setting): New
         name: 'Itch tablet',
         amount: '1 tablet',
         schedule: { kind: 'daily', times: TABLET_TIMES },
-        instructions: 'With food',
         flavouring: null,
       },
       days,
@@ -67,7 +73,6 @@ export function itchyDogsMedicines({ petId, days, ago, timeZone }: Setting): New
           firstDueOn,
           time: CHEW_TIME,
         },
-        instructions: null,
         flavouring: 'Beef',
       },
       days.filter(({ daysAgo }) => daysAgo % (7 * CHEW_WEEKS) === LAST_CHEW_DAYS_AGO),

@@ -53,6 +53,7 @@ test('holds the profile and the last ten meals and symptoms, and no name, note o
     recentMeals: Array.from({ length: 10 }, (_, hoursAgo) => ({
       hoursAgo,
       foods: [{ name: 'Stew', grams: 90 }],
+      eatenShare: 1,
       reaction,
     })),
     recentSymptoms: Array.from({ length: 10 }, (_, hoursAgo) => ({

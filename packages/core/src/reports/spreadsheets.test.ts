@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { foodWith } from '../../test/sample-foods';
+import { sampleDose, sampleMedicine } from '../../test/sample-medicines';
 import { sampleMeal } from '../../test/sample-records';
 import { mealAt, symptomAt } from '../../test/trial-records';
-import { careCsv, mealsCsv, symptomsCsv } from './spreadsheets';
+import { careCsv, dosesCsv, mealsCsv, symptomsCsv } from './spreadsheets';
 
 const OPTIONS = {
   petName: () => 'Łatka',
@@ -82,5 +83,13 @@ test('symptoms and reactions to meals share one sheet, in order', () => {
     { date: '2027-01-07', signs: 'diarrhoea, wind', stool_score: '6', note: "'=1+1", meal_id: '' },
     { time: '18:30', signs: 'itching', severity: '2', stool: '', meal_id: meal.id },
     { signs: '', severity: '', stool: 'firm', stool_score: '2' },
+  ]);
+});
+
+test('a dose is exported as it was written, by the clock that it was logged on', () => {
+  const dose = sampleDose(sampleMedicine('pet', { amount: '0,5 ml' }), at, { note: '=spat' });
+  expect(dosesCsv([dose], OPTIONS).split('\r\n')).toEqual([
+    '\ufeffpet,date,time,medicine,dose,outcome,note,logged_by',
+    `Łatka,2027-01-08,02:30,Insulin,"0,5 ml",given,"'=spat",Owner`,
   ]);
 });

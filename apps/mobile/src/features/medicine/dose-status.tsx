@@ -27,7 +27,7 @@ function useIsUnsent(dose: Stored<'dose'> | null): boolean {
   return dose.syncState === 'refused' || (dose.syncState === 'waiting' && (isStuck || !online));
 }
 
-interface StatusLine {
+export interface StatusLine {
   text: string;
   color: ColorName;
 }

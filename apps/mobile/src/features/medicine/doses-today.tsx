@@ -1,4 +1,6 @@
+import { reasonsToAsk } from '@pfs/core/diary/medicine/contents';
 import { standingOf } from '@pfs/core/diary/medicine/standing';
+import { foodFoundBy } from '@pfs/core/food/reasons';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
@@ -6,13 +8,20 @@ import Pill from 'lucide-react-native/icons/pill';
 import { StyleSheet } from 'react-native';
 import type { Medication } from '../../data/medicine/regimens';
 import { useProGate } from '../../hooks/use-pro-gate';
+import { listOf } from '../../text/grammar';
 import { Icon } from '../../ui/icon';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Loaded } from '../../ui/states';
 import { Note, Text } from '../../ui/text';
 import { radius, size, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { DoseStatus, GiveButton, useStatusLines, type StoredStanding } from './dose-status';
+import {
+  DoseStatus,
+  GiveButton,
+  useStatusLines,
+  type StatusLine,
+  type StoredStanding,
+} from './dose-status';
 import { DoubledNotice } from './doubled-notice';
 import { useMedication, useTelling } from './use-medication';
 
@@ -33,7 +42,7 @@ function Doses({ pet, regimens, doses }: Medication & { pet: Stored<'pet'> }) {
     <>
       <DoubledNotice doses={doses} petName={pet.name} />
       {todays.map((standing) => (
-        <DoseRow key={standing.medicine.id} petName={pet.name} standing={standing} />
+        <DoseRow key={standing.medicine.id} pet={pet} standing={standing} />
       ))}
       {!isPro && todays.some(({ isWaiting }) => isWaiting) && (
         <Note color="warning">
@@ -44,11 +53,20 @@ function Doses({ pet, regimens, doses }: Medication & { pet: Stored<'pet'> }) {
   );
 }
 
-function DoseRow({ petName, standing }: { petName: string; standing: StoredStanding }) {
+function beforeGiving(medicine: Stored<'medicine'>, pet: Stored<'pet'>): StatusLine[] {
+  const found = reasonsToAsk(medicine, pet).flatMap((reason) => foodFoundBy(reason) ?? []);
+  const lines: StatusLine[] = [];
+  if (medicine.instructions) lines.push({ text: medicine.instructions, color: 'text' });
+  if (found.length > 0)
+    lines.push({ text: `Ask your vet about ${listOf(found)} in it`, color: 'warning' });
+  return lines;
+}
+
+function DoseRow({ pet, standing }: { pet: Stored<'pet'>; standing: StoredStanding }) {
   const navigation = useNavigation();
-  const lines = useStatusLines(standing);
   const { medicine, isWaiting, last } = standing;
   const { petId, name, amount } = medicine;
+  const lines = [...useStatusLines(standing), ...(isWaiting ? beforeGiving(medicine, pet) : [])];
   return (
     <>
       <Divider />
@@ -66,7 +84,7 @@ function DoseRow({ petName, standing }: { petName: string; standing: StoredStand
             <DoseStatus lines={lines} />
           </Column>
         </Touchable>
-        {isWaiting && <GiveButton medicine={medicine} petName={petName} />}
+        {isWaiting && <GiveButton medicine={medicine} petName={pet.name} />}
       </Row>
     </>
   );

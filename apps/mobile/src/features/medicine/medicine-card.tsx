@@ -13,6 +13,7 @@ import { useDialog } from '../../ui/dialog';
 import { Card, Column, Row } from '../../ui/layout';
 import { SyncMark } from '../../ui/sync-mark';
 import { Heading, Note, Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { ContentsNotice } from './contents-notice';
 import { DoseStatus, GiveButton, useStatusLines } from './dose-status';
 import { courseText } from './medicine-text';
@@ -51,7 +52,7 @@ export function MedicineCard({ pet, regimen }: { pet: Stored<'pet'>; regimen: St
   }
 
   return (
-    <Card gap="sm" role="group" aria-label={name}>
+    <Card gap="sm" role="group" aria-label={name} style={styles.card}>
       <Column gap="none">
         <Heading>
           {name} · {amount}
@@ -81,4 +82,7 @@ export function MedicineCard({ pet, regimen }: { pet: Stored<'pet'>; regimen: St
   );
 }
 
-const styles = StyleSheet.create({ changes: { marginStart: 'auto' } });
+const styles = StyleSheet.create({
+  changes: { marginStart: 'auto' },
+  card: { paddingBottom: space.sm },
+});

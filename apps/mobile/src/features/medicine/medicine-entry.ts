@@ -171,6 +171,8 @@ export function typedMedicineSchema(
       // The date of the last dose, typed here by mistake, would make it overdue at once.
       if (firstDueOn !== shown.schedule.firstDueOn && firstDueOn < dayOf(now(), typed.timeZone))
         refuse('Choose today or later', 'schedule', 'firstDueOn');
+      if (lastDay !== null && lastDay < firstDueOn)
+        refuse('This is before the next dose', 'end', 'day');
       if (!saved || firstDueOn < startDay) startDay = firstDueOn;
     }
     if (lastDay !== null && lastDay < startDay) refuse('This is before it starts', 'end', 'day');

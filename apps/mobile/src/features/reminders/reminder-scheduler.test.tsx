@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
+import { sampleMedicine } from '../../../../../packages/core/test/sample-medicines';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
 import { answerDialog } from '../../../test/answer-dialog';
 import { renderPhoneApp } from '../../../test/render-phone-app';
@@ -45,4 +46,31 @@ test('a phone asks at opt-in, drops the reminder of a logged meal, and clears al
   await press(/^Sign out/);
   await answerDialog('Keep and sign out');
   await waitFor(() => expect(pending).toEqual([]));
+});
+
+test('a medicine is reminded with no opting in, and Give drops that dose’s reminder', async () => {
+  let pending = [];
+  const notifications = {
+    access: async () => 'granted',
+    replaceAll: async (wanted) => void (pending = wanted),
+  };
+  const petId = randomUUID();
+  await renderPhoneApp({
+    path: '',
+    device: { notifications, clock: { now: () => BREAKFAST - 600_000, timeZone: () => 'UTC' } },
+    records: [
+      { type: 'pet', id: petId, fields: samplePet() },
+      { type: 'medicine', id: randomUUID(), fields: sampleMedicine(petId) },
+    ],
+  });
+  await waitFor(() =>
+    expect(pending[0]).toEqual({
+      at: BREAKFAST,
+      title: 'Medicine for Miso',
+      body: 'Miso’s Insulin is due. Open the app first, in case it has been given.',
+    }),
+  );
+
+  await press('Give Insulin to Miso');
+  await waitFor(() => expect(pending[0].at).toBe(Date.parse('2027-01-08T20:00Z')));
 });

@@ -82,12 +82,14 @@ test('whatever two members do, no dose is doubled unasked, and none that was dou
 
         function log(doses, outcome, zone) {
           const waiting = nextTurn({ medicine, doses }, now);
-          const dose = { ...newDose({ medicine, doses }, momentAt(now, zone)), outcome };
+          const dose = { ...newDose({ medicine, doses }, momentAt(now, zone)), outcome, doubleMs };
           const asked = concernsAbout(dose, { medicine, petsDoses: doses, now }).map(
             ({ code }) => code,
           );
           const isDoubledBy = (other) =>
-            wasGiven(dose) && wasGiven(other) && now - other.at < doubleMs;
+            wasGiven(dose) &&
+            wasGiven(other) &&
+            now - other.at < Math.min(doubleMs, other.doubleMs);
           const everyones = unique(phones.flat());
 
           if (doses.some(isDoubledBy)) expect(asked).toContain('already-given');

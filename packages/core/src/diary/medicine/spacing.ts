@@ -32,25 +32,31 @@ export function isSameName(first: { name: string }, second: { name: string }): b
 
 function areWithin(gapMs: number, dose: Dose, other: Dose): boolean {
   const apart = Math.abs(dose.at - other.at);
-  // Two entries of one name may be one medicine added twice, or a morning and an evening amount.
-  if (dose.medicineId !== other.medicineId)
-    return (
-      apart < Math.min(gapMs, Math.max(RECENTLY_MS, gapMs - DAY_MS)) && isSameName(dose, other)
-    );
+  if (dose.medicineId !== other.medicineId) {
+    // Two entries of one name may be one medicine added twice, or two amounts given in turn.
+    const couldAlternate = gapMs < 2 * DAY_MS && apart >= RECENTLY_MS;
+    return apart < gapMs && !couldAlternate && isSameName(dose, other);
+  }
   const isForOneTurn =
     dose.schedule.kind === 'daily' && dose.dueAt !== null && dose.dueAt === other.dueAt;
   return isForOneTurn || apart < gapMs;
 }
 
-/** For the same turn, or under half the schedule's gap from the other. */
-export function doubles(dose: Dose, other: Dose): boolean {
+/** The shorter of their schedules' gaps, so that a step down in a taper raises no alarm. */
+function gapBetween(dose: Dose, other: Dose): number | null {
   const gap = shortestGapMs(dose.schedule);
+  return gap && Math.min(gap, shortestGapMs(other.schedule) ?? gap);
+}
+
+/** For the same turn, or under half the gap from the other. */
+export function doubles(dose: Dose, other: Dose): boolean {
+  const gap = gapBetween(dose, other);
   return areWithin(gap === null ? SAME_OCCASION_MS : gap / 2, dose, other);
 }
 
 /** Near enough to ask first. A gap that the vet named has no leeway. */
 export function crowds(dose: Dose, other: Dose): boolean {
-  const gap = shortestGapMs(dose.schedule) ?? RECENTLY_MS;
+  const gap = gapBetween(dose, other) ?? RECENTLY_MS;
   return areWithin(dose.schedule.kind === 'as-needed' ? gap : 0.75 * gap, dose, other);
 }
 

@@ -3,6 +3,7 @@ import { MEDICINE_ID, sampleDose, sampleMedicine } from '../../../test/sample-me
 import { momentAt } from '../../values/moment';
 import { concernsAbout, newDose } from './concerns';
 import { doubledDoses } from './spacing';
+import { standingOf } from './standing';
 import { nextTurn, passedTurn } from './turns';
 
 /** "01-07 08:00" in 2027, in UTC. */
@@ -83,6 +84,13 @@ describe('a daily medicine', () => {
     expect(shown(nextTurn(regimen, at('01-09 08:00')))).toBe('01-09 08:00');
   });
 
+  test.each([daily('08:00'), every(2, 'day', '2027-01-08', '08:00')])(
+    'steps down to %j with no alarm',
+    (less) => {
+      expect(concernsAt('01-08 07:50', changed(after(['01-07 20:10']), less))).toEqual([]);
+    },
+  );
+
   test('names a turn that passed unlogged, until the next is logged', () => {
     expect(shown(passedTurn(after(['01-06 20:00']), at('01-07 19:00')))).toBe('01-07 08:00');
     expect(passedTurn(after(['01-07 19:00']), at('01-07 19:01'))).toBeNull();
@@ -148,4 +156,17 @@ test.each([
   expect(doubledDoses([other, sampleDose(regimen.medicine, at('01-07 08:00'))])).toHaveLength(
     Number(isDoubled),
   );
+});
+
+test.each([
+  [{}, ['01-06 20:00'], '01-07 00:30', { isForToday: true, isWaiting: false }],
+  [{}, ['01-07 08:00'], '01-07 12:00', { isForToday: true, isWaiting: false }],
+  [{}, ['01-06 20:00'], '01-07 09:30', { isWaiting: true, isOverdue: true }],
+  [daily('19:00'), ['01-06 19:00'], '01-07 09:00', { isWaiting: true, isOverdue: false }],
+  [every(1, 'month', '2027-01-07'), [], '01-06 22:00', { isForToday: false }],
+  [every(1, 'month', '2027-01-07'), [], '01-07 22:00', { isWaiting: true, isOverdue: false }],
+  [every(1, 'month', '2027-01-07'), [], '01-08 07:00', { isWaiting: true, isOverdue: true }],
+  [asNeeded(8, null), ['01-06 08:00'], '01-07 09:00', { isForToday: false }],
+])('with %j and doses at %j, the card at %s has %j', (changes, times, now, standing) => {
+  expect(standingOf(after(times, changes), at(now), 'UTC')).toMatchObject(standing);
 });
