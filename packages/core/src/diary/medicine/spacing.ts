@@ -64,14 +64,16 @@ export function crowds(dose: Dose, other: Dose): boolean {
 export function doubledDoses<Logged extends Dose>(
   doses: readonly Logged[],
 ): [earlier: Logged, later: Logged][] {
-  const pairs: [Logged, Logged][] = [];
-  const latest = new Map<string, Logged>();
-  for (const dose of doses.filter(wasGiven).sort((first, second) => first.at - second.at)) {
-    const earlier = [...latest.values()].find((other) => doubles(dose, other));
-    if (earlier) pairs.push([earlier, dose]);
-    latest.set(dose.medicineId, dose);
-  }
-  return pairs;
+  const given = doses.filter(wasGiven).sort((first, second) => first.at - second.at);
+  return given.flatMap((dose, index): [Logged, Logged][] => {
+    const since = dose.at - Math.max(shortestGapMs(dose.schedule) ?? 0, DAY_MS);
+    for (let back = index - 1; back >= 0; back -= 1) {
+      const earlier = given[back];
+      if (!earlier || earlier.at < since) break;
+      if (doubles(dose, earlier)) return [[earlier, dose]];
+    }
+    return [];
+  });
 }
 
 /** The latest such pair of each medicine, while a vet could still act on it. */
