@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type PetSegment = 'journal' | 'care' | 'plan' | 'scans';
-export type LogKind = 'meal' | 'symptom' | 'walk' | 'weight' | 'vaccination';
+export type LogKind = 'meal' | 'symptom' | 'dose' | 'walk' | 'weight' | 'vaccination';
 
 export type TabRoutes = {
   Pets: undefined;
@@ -17,7 +17,16 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   PetForm: { petId?: string } | undefined;
   PetDetail: { petId: string; segment?: PetSegment; editing?: 'switch' };
-  LogEntry: { petId?: string; kind?: LogKind; recordId?: string; scanId?: string };
+  /** `vaccine` names a due vaccination that has now been given. */
+  LogEntry: {
+    petId?: string;
+    kind?: LogKind;
+    recordId?: string;
+    scanId?: string;
+    vaccine?: string;
+  };
+  Medicines: { petId: string };
+  MedicineForm: { petId: string; medicineId?: string };
   ScanResult: { scanId: string };
   ScanCorrection: { scanId: string; field?: string };
   TypeLabel: { scanId?: string } | undefined;
