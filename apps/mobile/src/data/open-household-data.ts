@@ -6,6 +6,7 @@ import { createLocalStore } from './database/local-store';
 import { createFiles } from './files/files';
 import type { Announce, HouseholdData } from './household-data';
 import { createPhotos } from './photos/photos';
+import type { OnProgress } from './progress';
 import { openEarlierCopies } from './records/earlier-copies';
 import { indexNewerRecords } from './records/newer-records';
 import { createRecords } from './records/records';
@@ -16,6 +17,7 @@ import { startSync } from './sync/sync';
 
 /** Waits for a run of changes to end, so that a first sync doesn't sweep after every page. */
 const PHOTO_SWEEP_DELAY_MS = 1000;
+const TYPES_WITH_PHOTOS = ['pet', 'scan', 'symptom'];
 
 export interface HouseholdDataOptions extends StorageOwner {
   householdId: string;
@@ -30,6 +32,8 @@ export interface HouseholdDataOptions extends StorageOwner {
   pro: Signal;
   backupDefault: boolean;
   onWaitingForOtherTab: () => void;
+  /** After an update: first converting the records, then indexing them. */
+  onUpgrading?: OnProgress;
 }
 
 function createChangeFeed(): { announce: Announce; onChange: HouseholdData['onChange'] } {
@@ -51,7 +55,9 @@ async function assemble(
 ): Promise<HouseholdData> {
   const { copy } = options;
   // With the disk full they stay as they are, and the app says that some records can't be read.
-  await indexNewerRecords(copy).catch(() => undefined);
+  await indexNewerRecords(copy, (done) => options.onUpgrading?.((1 + done) / 2)).catch(
+    () => undefined,
+  );
   const { announce, onChange } = createChangeFeed();
   const local = createLocalStore(copy.query, announce);
   const photos = createPhotos({ ...options, announce });
@@ -76,7 +82,7 @@ async function assemble(
 
   let sweepTimer = setTimeout(sweepPhotos, PHOTO_SWEEP_DELAY_MS);
   const stopSweeping = onChange((topics) => {
-    if (!topics.has('pet') && !topics.has('scan')) return;
+    if (!TYPES_WITH_PHOTOS.some((type) => topics.has(type))) return;
     clearTimeout(sweepTimer);
     sweepTimer = setTimeout(sweepPhotos, PHOTO_SWEEP_DELAY_MS);
   });
@@ -107,7 +113,9 @@ export async function openHouseholdData(options: HouseholdDataOptions): Promise<
   const { store = { serverUrl, userId } } = options;
   const { database, photoFolder } = await storage.open(store, onWaitingForOtherTab);
   try {
-    const copy = await openHouseholdCopy(database, householdId);
+    const copy = await openHouseholdCopy(database, householdId, (done) =>
+      options.onUpgrading?.(done / 2),
+    );
     await takeOverStore(copy, { firstUserId: store.userId, userId });
     return await assemble({ ...options, copy, photoFolder });
   } catch (error) {

@@ -1,21 +1,24 @@
-import { useState } from 'react';
-import type { ApiFailure, ApiResult } from '../ports/api';
+import { useMutation } from '@tanstack/react-query';
+import type { ApiResult } from '../ports/api';
 
 /** Tracks a call that the user started, for a busy button and a failure notice. */
 export function useRequest() {
-  const [busy, setBusy] = useState(false);
-  const [failure, setFailure] = useState<ApiFailure | null>(null);
+  const {
+    mutateAsync,
+    isPending,
+    data: last,
+  } = useMutation({ mutationFn: (call: Promise<ApiResult<unknown>>) => call, gcTime: 0 });
 
   /** Null if the call failed. */
   async function track<Value>(call: Promise<ApiResult<Value>>): Promise<Value | null> {
-    setBusy(true);
-    setFailure(null);
+    await mutateAsync(call);
     const result = await call;
-    setBusy(false);
-    if (result.ok) return result.value;
-    if (result.code !== 'cancelled') setFailure(result);
-    return null;
+    return result.ok ? result.value : null;
   }
 
-  return { busy, failure, track };
+  return {
+    busy: isPending,
+    failure: last?.ok === false && last.code !== 'cancelled' ? last : null,
+    track,
+  };
 }

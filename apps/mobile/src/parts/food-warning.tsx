@@ -4,6 +4,7 @@ import { dailyWarnings } from '@pfs/core/food/prescription';
 import type { Pet } from '@pfs/core/pets/pet';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useAfterPaint } from '../hooks/use-after-paint';
 import { useToday } from '../hooks/use-formats';
 import { reasonText } from '../text/verdicts';
 import { Badge } from '../ui/chip';
@@ -16,8 +17,7 @@ interface FoodWarningProps {
   brief?: boolean;
 }
 
-/** The risks in a food that is planned or being logged. Missing figures are left to its scan. */
-export function FoodWarning({ food, pet, brief }: FoodWarningProps) {
+function Warning({ food, pet, brief }: FoodWarningProps) {
   const { risks, isPrescribed } = dailyWarnings(food, pet, useToday());
   const isAvoid = risks[0]?.level === 'avoid';
   const shown = risks.filter(({ level }) => !isAvoid || level === 'avoid');
@@ -35,4 +35,10 @@ export function FoodWarning({ food, pet, brief }: FoodWarningProps) {
   ) : (
     <Notice tone="warning" title={title} message={message} />
   );
+}
+
+/** The risks in a food that is planned or being logged. Missing figures are left to its scan. */
+export function FoodWarning(props: FoodWarningProps) {
+  // The first verdict after a start builds the vocabulary's index, which the Pets tab needn't wait for.
+  return (useAfterPaint() || !props.brief) && <Warning {...props} />;
 }

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { HouseholdData } from '../data/household-data';
@@ -8,6 +9,7 @@ import { DataContext } from '../hooks/use-data';
 import { keepQueriesLive } from '../hooks/use-live-query';
 import { useSession } from '../hooks/use-session';
 import { Button } from '../ui/button';
+import { ProgressBar } from '../ui/progress-bar';
 import { Loading } from '../ui/states';
 import { BackupOnContext } from '../ui/sync-mark';
 import { Interruption } from './interruption';
@@ -27,6 +29,15 @@ export function HouseholdScope({
   switch (opened.status) {
     case 'opening':
       return <Loading label="Opening your records" />;
+    case 'upgrading':
+      return (
+        <Interruption
+          icon={RefreshCw}
+          title="Updating your records"
+          detail="This happens once. Nothing is lost if you close the app meanwhile."
+          footer={<ProgressBar label="Updating" fraction={opened.fraction} />}
+        />
+      );
     case 'in-another-tab':
       return (
         <Interruption

@@ -8,6 +8,7 @@ import { StorageRefusedError } from '../ports/storage';
 
 type Opened =
   | { status: 'opening' | 'in-another-tab' | 'refused' | 'failed' }
+  | { status: 'upgrading'; fraction: number }
   | { status: 'open'; data: HouseholdData };
 
 /** The copy of a household that the user has left has nothing to sync with. */
@@ -32,6 +33,7 @@ export function useOpenedHousehold(householdId: string) {
       online: household ? platform.online : NEVER,
       backupDefault: user.backupOn,
       onWaitingForOtherTab: () => setOpened({ status: 'in-another-tab' }),
+      onUpgrading: (fraction) => fraction < 1 && setOpened({ status: 'upgrading', fraction }),
     }),
   );
 

@@ -1,4 +1,5 @@
 import type { Database } from '../../ports/storage';
+import type { OnProgress } from '../progress';
 import { connect, type Connection, type Query } from './connection';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './schema';
@@ -37,9 +38,10 @@ async function keyOfHousehold({ query }: Database, householdId: string): Promise
 export async function openHouseholdCopy(
   database: Database,
   householdId: string,
+  onMigrating?: OnProgress,
 ): Promise<HouseholdCopy> {
   await database.script(SETTINGS);
-  await migrate(database, MIGRATIONS);
+  await migrate(database, MIGRATIONS, onMigrating);
   const household = await keyOfHousehold(database, householdId);
   const connection = connect(database);
   return {

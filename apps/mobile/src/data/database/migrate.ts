@@ -1,10 +1,15 @@
 import type { Database } from '../../ports/storage';
+import type { OnProgress } from '../progress';
 import { inTransaction, type Query } from './connection';
 
-export type Migration = string | ((query: Query) => Promise<void>);
+export type Migration = string | ((query: Query, onProgress?: OnProgress) => Promise<void>);
 
 /** Throws, and changes nothing, if the database can't be read or a newer app wrote it. */
-export async function migrate(database: Database, migrations: Migration[]): Promise<void> {
+export async function migrate(
+  database: Database,
+  migrations: Migration[],
+  onProgress?: OnProgress,
+): Promise<void> {
   const [row] = await database.query<{ user_version: number }>('pragma user_version', []);
   const version = row?.user_version ?? 0;
   if (version > migrations.length) {
@@ -16,7 +21,7 @@ export async function migrate(database: Database, migrations: Migration[]): Prom
     for (const migration of migrations.slice(version)) {
       await (typeof migration === 'string'
         ? database.script(migration)
-        : migration(database.query));
+        : migration(database.query, onProgress));
     }
     await database.script(`pragma user_version = ${migrations.length}`);
   });

@@ -1,6 +1,7 @@
 import type { Cells } from '@pfs/core/sync/cells';
 import { upgradeCells, UPGRADED_TYPES } from '@pfs/core/sync/upgrade/format-1';
 import { upgradeMealDraft, upgradeQueuedScan } from '@pfs/core/sync/upgrade/format-1-drafts';
+import { countingTo, type OnProgress } from '../progress';
 import type { Query } from './connection';
 
 const BATCH_SIZE = 500;
@@ -11,6 +12,7 @@ async function rewrite(
   [table, column]: [string, string],
   condition: string,
   upgrade: (old: never) => unknown,
+  onBatch?: (count: number) => void,
 ): Promise<void> {
   for (let after: number | undefined = 0; after !== undefined;) {
     const rows: { row: number; json: string }[] = await query(
@@ -27,15 +29,25 @@ async function rewrite(
        from json_each(?) as upgraded where ${table}.rowid = upgraded.value ->> 0`,
       [JSON.stringify(upgraded)],
     );
+    if (rows.length > 0) onBatch?.(rows.length);
     after = rows.at(-1)?.row;
   }
 }
 
 /** Leaves each row's state alone, so what was unsent still is, and nothing else. */
-export async function upgradeFormat1(query: Query): Promise<void> {
+export async function upgradeFormat1(query: Query, onProgress?: OnProgress): Promise<void> {
+  const [{ total = 0 } = {}] = await query<{ total: number }>(
+    'select count(*) as total from records where deleted = 0 and type in (select value from json_each(?))',
+    [JSON.stringify(UPGRADED_TYPES)],
+  );
+  const onBatch = countingTo(total, onProgress);
   for (const type of UPGRADED_TYPES) {
-    await rewrite(query, ['records', 'cells'], `type = '${type}'`, (cells: Cells) =>
-      upgradeCells(type, cells),
+    await rewrite(
+      query,
+      ['records', 'cells'],
+      `type = '${type}'`,
+      (cells: Cells) => upgradeCells(type, cells),
+      onBatch,
     );
   }
   await rewrite(query, ['local_values', 'value'], `collection = 'meal-drafts'`, upgradeMealDraft);

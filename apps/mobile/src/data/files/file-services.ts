@@ -2,8 +2,6 @@ import type { HouseholdCopy } from '../database/household-copy';
 import type { LocalStore } from '../household-data';
 import type { OwnedPhotos } from '../photos/photos';
 
-export type OnProgress = (fraction: number) => void;
-
 export interface FileServices {
   copy: HouseholdCopy;
   local: LocalStore;

@@ -1,6 +1,7 @@
 import type { ExportHead } from '@pfs/core/sync/files/export-file';
+import type { OnProgress } from '../progress';
 import { exportArchive } from './export-archive';
-import type { FileServices, OnProgress } from './file-services';
+import type { FileServices } from './file-services';
 import { previewImport } from './import-file';
 
 /** Moves a household out to one file, and in from one. */

@@ -13,9 +13,10 @@ import { photoIdBy } from '@pfs/core/values/photo-id';
 import type { Rows } from '../database/household-copy';
 import { photosOfHousehold } from '../photos/photo-references';
 import { queueEveryPhoto } from '../photos/upload-queue';
+import type { OnProgress } from '../progress';
 import { findRecords, saveRecords, type LocalRecord } from '../records/record-rows';
 import { localRowsOf } from './device-values';
-import type { FileServices, OnProgress } from './file-services';
+import type { FileServices } from './file-services';
 
 export interface ImportCounts {
   newPetNames: string[];

@@ -1,18 +1,25 @@
 import type { Rows } from '../database/household-copy';
 import type { NewerRecords } from '../household-data';
+import { countingTo, type OnProgress } from '../progress';
 import { recordsInBatches, saveRecords } from './record-rows';
 
 const IS_NEWER = `readable <> 'whole' and cells is not null`;
 
 /** The app may have been updated since these rows came, and may now know where they belong. */
-export async function indexNewerRecords({ query }: Rows): Promise<void> {
-  const copies = await query<{ household: number }>(
-    `select distinct household from records where ${IS_NEWER}`,
+export async function indexNewerRecords({ query }: Rows, onProgress?: OnProgress): Promise<void> {
+  const copies = await query<{ household: number; count: number }>(
+    `select household, count(*) as count from records where ${IS_NEWER} group by household`,
     [],
+  );
+  const onBatch = countingTo(
+    copies.reduce((total, { count }) => total + count, 0),
+    onProgress,
   );
   for (const { household } of copies) {
     const rows = { query, household };
-    await recordsInBatches(rows, { where: IS_NEWER }, (batch) => saveRecords(rows, batch));
+    await recordsInBatches(rows, { where: IS_NEWER }, (batch) =>
+      saveRecords(rows, batch).then(() => onBatch(batch.length)),
+    );
   }
 }
 

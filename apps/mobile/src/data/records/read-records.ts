@@ -6,13 +6,8 @@ import type { SyncState } from '@pfs/core/values/kept';
 import type { SqlValue } from '../../ports/storage';
 import type { Rows } from '../database/household-copy';
 import type { RecordQuery } from '../household-data';
-import {
-  fromRow,
-  RECORD_COLUMNS,
-  selectRecords,
-  type LocalRecord,
-  type RecordRow,
-} from './record-rows';
+import { fromRow, RECORD_COLUMNS, type LocalRecord, type RecordRow } from './record-rows';
+import { selectTogether } from './select-together';
 
 /** A pet's records vanish with it at once, and return with it if the delete is undone. */
 export const IS_VISIBLE = `deleted = 0 and (pet_id is null or pet_id not in (
@@ -67,7 +62,7 @@ export async function getRecord<T extends RecordType>(
   type: T,
   id: string,
 ): Promise<Stored<T> | null> {
-  const [record] = await selectRecords(rows, `type = ? and id = ? and ${IS_VISIBLE}`, [type, id]);
+  const [record] = await selectTogether(rows, `type = ? and id = ? and ${IS_VISIBLE}`, [type, id]);
   return record ? toStored(type, record) : null;
 }
 
@@ -77,7 +72,7 @@ export async function listRecords<T extends RecordType>(
   query: RecordQuery = {},
 ): Promise<Stored<T>[]> {
   const { filter, parameters } = filterOf(type, query);
-  const records = await selectRecords(rows, `${filter} ${orderOf(query)}`, parameters);
+  const records = await selectTogether(rows, `${filter} ${orderOf(query)}`, parameters);
   return records.map((record) => toStored(type, record)).filter((stored) => stored !== null);
 }
 
