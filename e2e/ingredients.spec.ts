@@ -1,3 +1,4 @@
+import { setPro } from './support/account';
 import { expect, test } from './support/fixtures';
 import { press } from './support/household';
 import { signInWith } from './support/household-seed';
@@ -11,7 +12,7 @@ test('ingredient explained: offline, for the pet, with its source, and added as 
   server,
   context,
 }) => {
-  await signInWith(page, server, [biscuit('chicken'), miso()]);
+  const email = await signInWith(page, server, [biscuit('chicken'), miso()]);
   await openScanTab(page);
   await typeLabel(page, LABEL);
   await expect(verdictOf(page, 'Biscuit')).toHaveAccessibleName(/Caution/);
@@ -42,8 +43,13 @@ test('ingredient explained: offline, for the pet, with its source, and added as 
   await expect(sheet.getByRole('button')).toHaveText([/^Source: /, 'Close']);
   await press(page, 'Close');
 
+  await context.setOffline(false);
+  await setPro(page, email, false);
+  await page.reload();
   await press(page, 'Pea protein');
-  await press(page, 'Add as a sensitivity');
+  const lock = page.getByRole('button', { name: 'Add as a sensitivity' }).locator('svg');
+  await lock.click();
+  await press(page, /^Subscribe/);
   await page.getByRole('radio', { name: 'pulses' }).click();
   await page.getByRole('radio', { name: 'Biscuit' }).click();
   await press(page, 'Add for Biscuit');

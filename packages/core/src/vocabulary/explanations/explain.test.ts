@@ -28,13 +28,16 @@ const INGREDIENTS_BY_TITLES = {
   'Zinc sulphate':
     'zinc sulfate | Zinksulfat | sulfate de zinc | sulfato de zinc | solfato di zinco | zinksulfaat',
   'Beet pulp':
-    'dried beet pulp | Rübenschnitzel | pulpe de betterave | pulpa de remolacha | polpa di barbabietola | bietenpulp',
+    'beet pulp (sugar removed) | Rübenschnitzel | pulpe de betterave | pulpa de remolacha | polpa di barbabietola | bietenpulp',
   'Beef heart':
     'beef hearts | Rinderherzen | cœur de bœuf | corazón de vacuno | cuore di manzo | runderhart',
   'Chicken by-product meal': 'chicken by-product meal',
   'Chicken broth': 'chicken bone broth',
   'Sunflower seed oil': 'sunflower seed oil',
   'Copper chelate': 'copper amino acid chelate | copper lysine complex',
+  'Copper sulphate': 'copper (II) sulphate pentahydrate | Kupfer(II)-sulfat',
+  'Sodium butyrate': 'Natriumbutyrat',
+  'Chicken; Egg': 'Hühnereiweiß',
   Sorbates: 'potassium sorbate | E202',
   'Vitamin K': 'menadione sodium bisulfate complex',
   'Fish and its by-products': 'fish and fish derivatives',

@@ -10,7 +10,7 @@ import { CLAIMS, type Claim, type Source } from './texts/claims';
 import { namesIn } from './things';
 
 export interface Explanation {
-  /** In English, whatever the label's language. */
+  /** In English, but for a rare plant or fish that has no text of its own. */
   title: string;
   /** Two or three sentences. */
   text: string;
@@ -53,6 +53,9 @@ const SINGULARS: Record<string, string> = {
   vegetables: 'vegetable',
 };
 
+/** The brackets of "copper (II) sulphate" hold no ingredient. */
+const VALENCY = /\(I{2,3}\)/gi;
+
 function whatIsUnnamed(term: string, { details }: Clause): string {
   const { mayHide = [] } = termOf(term);
   if (details.some(({ sharePct, tokens }) => sharePct !== null && tokens.some(namesFood)))
@@ -77,7 +80,7 @@ function explain(fit: Fit, clause: Clause, isAllKnown: boolean): Explanation {
     text.replaceAll('{name}', name).replace(/^./, (first) => first.toUpperCase());
   const isInherited = things.length === 1 && entry.key !== subject.lineage[0];
   const ownTitle = entry.pieces.map(({ id, isGroup }) => (isGroup ? name : id)).join(' ');
-  const vague = isAllKnown ? things.find(({ isVague }) => isVague)?.term : null;
+  const vague = isAllKnown && subject.isVague && subject.term;
   const claim = claimOn(fit);
   return {
     title: worded((isInherited ? null : entry.title) ?? ownTitle),
@@ -101,7 +104,8 @@ function fitsIn(clause: Clause): Fit[] {
   );
 }
 
-export function explainIngredient(ingredient: string): ExplainedIngredient {
+export function explainIngredient(printed: string): ExplainedIngredient {
+  const ingredient = printed.replace(VALENCY, ' ');
   const tokens = readStances(tokenize(ingredient)).map((word): Token =>
     word.stance === 'denied' ? { ...word, senses: [] } : word,
   );

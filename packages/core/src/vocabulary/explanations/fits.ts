@@ -25,7 +25,7 @@ function fitOf(entry: Entry, name: Thing[]): Fit | null {
     (piece, at) =>
       exact[at] ?? name.find((thing) => fills(piece, thing) && !exact.includes(thing)) ?? [],
   );
-  if (new Set(things).size < entry.pieces.length) return null;
+  if (new Set(things.map(({ token }) => token)).size < entry.pieces.length) return null;
   const subject =
     things[entry.pieces.findIndex(({ isGroup }) => isGroup)] ??
     things.find(({ term }) => term !== null);

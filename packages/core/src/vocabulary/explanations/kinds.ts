@@ -166,6 +166,7 @@ export const KINDS: Record<string, Record<string, string>> = {
     oxide: 'oxyde, ossido',
     chloride: 'chlorure, cloruro',
     carbonate: 'Karbonat, carbonaat',
+    butyrate: 'butyraat',
     citrate: 'citraat',
     lactate: 'Laktat',
     chelate: 'glycinate, bisglycinate, chelate of protein hydrolysates, quelato, chelaat',
@@ -195,6 +196,7 @@ export const FORMS: Record<string, string> = {
   lactic: 'lactique, lattico',
   malic: 'malique',
   lipoic: '',
+  tree: '',
   fructo: '',
   mannan: 'manno, manano',
 };

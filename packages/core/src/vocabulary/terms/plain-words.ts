@@ -52,6 +52,7 @@ export const PLAIN_WORDS: Names = {
     animal welfare, fat soluble, composed, comprising, consisting, round, top, retention,
     free to roam, aromatic, ball, baker, butcher, digestibility, digestion, digestive, garden,
     intestinal, with bone, with ground bone, bone in, wheat gluten free, protein removed,
+    sugar removed, sugar reduced,
     fat removed, bone removed, bones removed, oil removed, heart shaped, bone shaped, fish shaped,
     T-bone, food grade, thin, thick, ring, sheet, absolutely, completely, entirely, totally,
     proudly, carefully, lightly, slowly, locally, responsibly, ethically, mechanically,

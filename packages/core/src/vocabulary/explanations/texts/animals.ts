@@ -112,6 +112,8 @@ const EGG_AND_DAIRY: Descriptions = {
     title: 'milk and milk derivatives',
     text: 'A European group name for milk and things made from it, such as whey or cheese. They add protein and taste.',
   },
+  '{dairy} + flavouring':
+    'A concentrated taste of {name}, which may be made from milk. Only a small amount is used.',
   '{dairy} + protein':
     'Protein separated from milk and dried. Most of the fat and milk sugar is gone.',
   '{red meat} + dairy': {
@@ -191,6 +193,8 @@ const MADE_FROM_ANIMALS: Descriptions = {
   '{animals} + liver':
     'An organ meat that is rich in vitamin A, iron, copper and B vitamins. It also gives a food a strong, savoury taste.',
   '{animals} + gelatin': 'Protein from {name} skin and bones. It sets a jelly or binds a treat.',
+  '{animals} + collagen':
+    'The protein of {name} skin, tendon and bone. It binds a food, or forms a chew or a casing.',
   '{animals} + greaves':
     'The solids that are left when {name} fat is melted down. They are rich in protein and taste.',
   '{animals} + skin':

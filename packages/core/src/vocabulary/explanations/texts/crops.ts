@@ -11,6 +11,8 @@ const GRAINS: Descriptions = {
     'A cereal grain that is mostly starch, with some protein. It supplies energy, and its gluten helps to bind the food.',
   spelt:
     'An old kind of wheat, used for its starch. It holds gluten, and the app counts it as wheat.',
+  wheatgrass:
+    'The young leaves of wheat, cut before any grain forms. They add a little fibre, and the app counts them as wheat.',
   triticale: 'A cross of wheat and rye, used for its starch. The app counts it as both.',
   barley:
     'A cereal grain that supplies starch and soluble fibre. Pearled barley has had its husk and bran polished off.',
@@ -55,6 +57,14 @@ const GRAINS: Descriptions = {
     '{name}, ground to a meal or flour. Its starch supplies energy and holds the food together.',
   '{grains} + bran':
     'The outer layer of the grain, taken off in milling. It adds fibre, with some oil and B vitamins.',
+  '{grains} + bran + oil':
+    'Oil taken from the outer layer of the grain. It supplies calories and omega-6 fat.',
+  '{grains} + germ + oil':
+    'Oil pressed from the germ of the grain. It supplies omega-6 fat and vitamin E.',
+  '{grains} + bread': {
+    title: '{name} bread or biscuit',
+    text: 'Baked {name} dough, dried and broken up. It adds starch and crunch.',
+  },
   '{grains} + germ':
     'The part of the grain that would sprout. It holds oil, protein and vitamin E.',
   '{grains} + germ + meal':

@@ -134,6 +134,15 @@ const MINERALS: Descriptions = {
     'Ground limestone or chalk. It supplies the calcium that meat lacks, without adding phosphorus.',
   'calcium + sulphate':
     'The mineral gypsum, ground. It supplies calcium, and helps a wet food to set.',
+  'sodium + bicarbonate': 'Baking soda. It makes a food less acid, or makes a biscuit rise.',
+  'sodium + butyrate':
+    'A salt of butyric acid, which gut bacteria also make from fibre. It is there for the acid, and not for its sodium.',
+  '{minerals} + hydroxide':
+    'An alkaline compound of {name}. It supplies that mineral or makes a food less acid.',
+  '{minerals} + acetate':
+    'A salt of the acid in vinegar. It supplies {name} or adjusts a food’s acidity.',
+  '{minerals} + fumarate': 'A salt of fumaric acid. It is added to supply {name}.',
+  'ammonium + chloride': 'A sharp-tasting salt. It is added to some cat foods as an acidifier.',
   'sodium + bisulphate':
     'A dry, sour salt that makes a food more acid. It is not one of the sulphite preservatives.',
 };

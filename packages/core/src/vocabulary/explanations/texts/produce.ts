@@ -108,6 +108,8 @@ const HERBS: Descriptions = {
     'A scented oil from rosemary leaves. A tiny amount adds smell and slows fat from going rancid.',
   '{other plants} + oil':
     'Oil pressed or distilled from {name}. Oils from seeds supply fat, and those from leaves are added for their scent.',
+  'tea + tree + oil':
+    'A strong-smelling oil distilled from an Australian shrub. It is unrelated to tea, and is not a food.',
   'borage + oil':
     'Oil pressed from the seeds of borage, or starflower. It is added for GLA, an omega-6 fat.',
   'primrose + oil':
@@ -198,6 +200,10 @@ const TOXINS: Descriptions = {
     'Tartaric acid or its salt, which comes from grapes. It is used in baking and to add sourness.',
   xylitol: 'A sweetener, also called birch sugar. It is found in sugar-free foods made for people.',
   chocolate: 'Cocoa, or something made from it. It holds the stimulants theobromine and caffeine.',
+  'chocolate + hulls': {
+    title: 'cocoa shells',
+    text: 'The husks of cocoa beans. Like chocolate, they hold theobromine.',
+  },
   caffeine: 'A stimulant found in coffee, guarana and cola nuts. It has no use in a pet’s food.',
   macadamia: 'An oily nut from Australia. It is found in biscuits and nut mixes made for people.',
   alcohol: 'Ethanol, or a drink that holds it. It has no use in a pet’s food.',
