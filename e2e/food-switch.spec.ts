@@ -73,7 +73,8 @@ test('food switch: starting a trial offers to plan its food, at once or graduall
 }) => {
   await signInWith(page, server, dogOnLamb());
   await openPet(page, 'Biscuit');
-  await button(page, 'food trial').click();
+  await button(page, 'Food trial').click();
+  await button(page, 'Start a food trial').click();
   await page.getByRole('checkbox', { name: 'Venison' }).click();
   await button(page, 'Start trial').click();
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { confirmProduct } from '@pfs/core/api/catalogue';
+import { switchingTo } from '@pfs/core/diary/feeding/food-switch';
 import { newMainFood } from '@pfs/core/diary/feeding/plan';
 import { readBarcode } from '@pfs/core/food/barcode';
 import { namedFood } from '@pfs/core/food/food';
@@ -206,6 +207,18 @@ const STEPS = {
     2,
     onScan(({ petId }, phone, food) =>
       editPlan(phone, petId, () => ({ mainFood: newMainFood({ ...food, kcalPerKg: 3500 }) })),
+    ),
+  ],
+  switchTo: [
+    2,
+    onScan(({ petId }, phone, food) =>
+      editPlan(phone, petId, (plan) => {
+        const to = newMainFood({ ...food, kcalPerKg: 3500 });
+        const from = plan.mainFood;
+        return from
+          ? switchingTo(to, { from, startDay: TODAY, lengthDays: 7 }, plan)
+          : { mainFood: to };
+      }),
     ),
   ],
   addToPlan: [

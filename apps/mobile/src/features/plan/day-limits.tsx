@@ -19,6 +19,7 @@ export function DayLimits({ pet, plan }: PlanProps) {
         </Text>
       ))}
       {checks === null && <Note>This can be checked once each food has an amount.</Note>}
+      {checks && plan.switching && <Note>This is for today’s step of the switch.</Note>}
       {checks && plan.treatKcal > 0 && <Note>Treats aren’t counted.</Note>}
     </Card>
   );

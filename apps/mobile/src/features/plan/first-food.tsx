@@ -10,6 +10,7 @@ import { useToday } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useSavedFoods } from '../../hooks/use-records';
 import { kcalPerKgText } from '../../text/feeding';
+import { reasonText } from '../../text/verdicts';
 import { Column } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Heading } from '../../ui/text';
@@ -18,6 +19,10 @@ import type { PlanProps } from './plan-props';
 const MOST_OFFERED = 3;
 const NEWEST_JUDGED = 30;
 
+function energyText({ product: { kcalPerKg } }: Food): string {
+  return kcalPerKg === null ? 'Calories not listed' : kcalPerKgText(kcalPerKg);
+}
+
 /** One tap plans a food, unseen, so a treat or an Avoid isn't offered. "Choose food" has them all. */
 export function FirstFood({ pet, save }: PlanProps) {
   const navigation = useNavigation();
@@ -25,10 +30,11 @@ export function FirstFood({ pet, save }: PlanProps) {
   const { gated } = useProGate();
   const saved = useSavedFoods().data ?? [];
 
-  const couldBeDiet = (food: Food) =>
-    foodKind(food.product) !== 'treat' &&
-    dailyWarnings(food, pet, today).risks[0]?.level !== 'avoid';
-  const offered = saved.slice(0, NEWEST_JUDGED).filter(couldBeDiet).slice(0, MOST_OFFERED);
+  const offered = saved
+    .slice(0, NEWEST_JUDGED)
+    .map((food) => ({ food, risk: dailyWarnings(food, pet, today).risks[0] }))
+    .filter(({ food, risk }) => foodKind(food.product) !== 'treat' && risk?.level !== 'avoid')
+    .slice(0, MOST_OFFERED);
   const scan = () =>
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Scan', params: { petId: pet.id } }));
 
@@ -36,14 +42,12 @@ export function FirstFood({ pet, save }: PlanProps) {
     <Column gap="sm">
       <Heading>What does {pet.name} eat?</Heading>
       <RowGroup>
-        {offered.map((food) => (
+        {offered.map(({ food, risk }) => (
           <ListRow
             key={keyOfFood(food)}
             icon={Bookmark}
             title={foodName(food.product)}
-            detail={
-              food.product.kcalPerKg === null ? undefined : kcalPerKgText(food.product.kcalPerKg)
-            }
+            detail={risk ? `Caution · ${reasonText(risk)}` : energyText(food)}
             {...gated(() => save(feedingOnly(newMainFood({ ...food, kcalPerKg: null }))))}
           />
         ))}

@@ -39,13 +39,17 @@ function TargetField({ pet, plan }: PlanProps) {
   const weightKg = shape.weightKg.safeParse(useFormField('weightKg').value).data;
   const estimate =
     weightKg && estimateCalories({ ...pet, weightGoal: { weightKg, startDay: today } }, today);
-  const now = plan.kcalTarget === null ? '' : ` The target is now ${kcalText(plan.kcalTarget)}.`;
+  const { kcalTarget } = plan;
+  const replaced =
+    kcalTarget !== null && estimate && kcalTarget !== estimate.kcalPerDay
+      ? `, in place of ${kcalText(kcalTarget)}`
+      : '';
   return (
     <FormNumber
       name="target"
       label="Calories a day, if your vet gave them"
       unit={KCAL.symbol}
-      hint={`Leave empty to use ${estimate ? `the estimate, ${kcalText(estimate.kcalPerDay)}` : 'an estimate'}.${now}`}
+      hint={`Leave empty to use ${estimate ? `the estimate, ${kcalText(estimate.kcalPerDay)}` : 'an estimate'}${replaced}.`}
     />
   );
 }

@@ -25,12 +25,12 @@ export function SwitchCard(props: SwitchProps) {
   const formats = useFormats();
   const { switching } = props;
   return (
-    <Card role="group" aria-label="Food switch">
+    <Card gap="sm" role="group" aria-label="Food switch">
       <Column gap="xs">
         <Heading>Switching to {switching.next.name}</Heading>
-        <Note>{capitalised(switchDayText(switching, formats))}</Note>
+        <Note>{capitalised(switchDayText(switching, formats))}. Amounts are per meal.</Note>
       </Column>
-      <Column gap="none" role="list" aria-label="Each meal, old food first">
+      <Column gap="none" role="list">
         {switching.steps.map((step) => (
           <Step key={step.newShare} step={step} isNow={step.newShare === switching.newShare} />
         ))}

@@ -4,6 +4,7 @@ import { canBeMixed } from '@pfs/core/diary/feeding/portions';
 import { mainFoodFor } from '@pfs/core/diary/trial/planning';
 import type { Food } from '@pfs/core/food/food';
 import { foodName } from '@pfs/core/food/food-name';
+import { dailyWarnings } from '@pfs/core/food/prescription';
 import { isAmong, isSameFood } from '@pfs/core/food/same-food';
 import { addDays } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
@@ -20,7 +21,6 @@ import { fixedUnit, numberField } from '../../fields/number-field';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useSavedFoods } from '../../hooks/use-records';
 import { EditForm } from '../../parts/edit-form';
-import { FoodWarning } from '../../parts/food-warning';
 import type { Formats } from '../../text/formats';
 import { FormMoment, FormNumber } from '../../ui/form/form';
 import { Halves } from '../../ui/layout';
@@ -105,7 +105,12 @@ function SwitchForm({ old, onClose, ...props }: EditorProps & { old: MainFood })
       onClose={onClose}
     >
       <Note>It takes the place of {oldName}, a quarter of the calories at a time.</Note>
-      <FoodWarning food={old} pet={pet} />
+      {dailyWarnings(old, pet, today).risks[0]?.level === 'avoid' && (
+        <Notice
+          tone="danger"
+          message={`${oldName} is Avoid for ${pet.name}, and a switch keeps it in the bowl for days. Ask your vet whether to stop it at once.`}
+        />
+      )}
       <PlanFoodFields
         pet={pet}
         except={[old, ...choices.fixedFoods]}
