@@ -8,7 +8,7 @@ import { biscuit, openScanTab, verdictOf } from './support/scans';
 
 const { chickenKibble, lambKibble, venisonKibble } = SAMPLE_PRODUCTS;
 
-const rows = (within) => within.getByRole('button', { name: /^Sample Kitchen .* & / });
+const rows = (within) => within.getByRole('button', { name: /^Sample Kitchen / });
 const row = (page, { name }) => page.getByRole('button', { name });
 const toggle = (page, name) => page.getByRole('checkbox', { name }).click();
 const othersFor = (page, name) => page.getByRole('group', { name: `Others for ${name}` });
@@ -36,7 +36,7 @@ test('foods that fit: search gives verdicts, and filters by sensitivity, species
   await expect(row(page, chickenKibble)).toHaveAccessibleName(/Biscuit: Avoid, Lists chicken/);
   await expect(rows(page)).toHaveCount(5);
   await toggle(page, 'Cat foods too');
-  await expect(rows(page)).toHaveCount(6);
+  await expect(rows(page)).toHaveCount(8);
   await toggle(page, 'Fits Biscuit');
   await expect(rows(page)).toHaveText(Array(3).fill(/Lamb|Venison|Pork/));
   await toggle(page, 'Fits Pepper');

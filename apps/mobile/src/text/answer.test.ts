@@ -61,3 +61,10 @@ test.each([
 ])('nothing is called "not listed" when the list %s', (_, petVerdict) => {
   expect(answerTexts(petVerdict).join()).not.toMatch(/No (chicken|known toxins).* listed/);
 });
+
+test('in a row, an unconfirmed source doesn’t stand for a possible trace', () => {
+  const flavoured = { ingredients: ['Lamb', 'Natural flavor'] };
+  expect(briefAnswer(judged(flavoured, {}, { distrust: ['unconfirmed-source'] }))).toBe(
+    'May hold a trace of chicken',
+  );
+});

@@ -5,10 +5,10 @@ import { samplePet } from '../../test/sample-records';
 import { chooseAlternatives, fits, petsNeedingOthers } from './fit';
 import { judgeForPets } from './pet-verdicts';
 import { prescriptionFor } from './prescription';
-import { judgeFood } from './verdict';
 
 const TODAY = '2027-01-08';
 const BISCUIT = { id: 'biscuit', ...samplePet({ species: 'dog', sensitivities: ['chicken'] }) };
+const PUPPY = { ...BISCUIT, birthDate: '2026-10-01' };
 const MISO = { id: 'miso', ...samplePet() };
 const LOW_FAT = [{ nutrient: 'fat', side: 'ceiling', value: 12, unit: 'pct-dry' }];
 
@@ -22,7 +22,6 @@ function kibble(meat, product = {}, food = {}) {
   };
   return foodWith({ ...label, ...product }, food);
 }
-const suits = (food, pet) => fits(food, { pet, verdict: judgeFood(food, pet, TODAY) });
 
 describe('fits', () => {
   test.each([
@@ -32,6 +31,7 @@ describe('fits', () => {
       kibble('lamb', {}, { distrust: ['unconfirmed-source'] }),
       BISCUIT,
     ],
+    ['is for growth, given to a puppy,', kibble('lamb', { lifeStage: 'growth' }), PUPPY],
     ['is within a limit', kibble('lamb', { fatPct: 8 }), { ...BISCUIT, limits: LOW_FAT }],
     [
       'is a treat without taurine',
@@ -39,7 +39,7 @@ describe('fits', () => {
       MISO,
     ],
   ])('a food that %s does', (_why, food, pet) => {
-    expect(suits(food, pet)).toBe(true);
+    expect(fits(food, pet, TODAY)).toBe(true);
   });
 
   test.each([
@@ -54,14 +54,12 @@ describe('fits', () => {
     ['gives no species', kibble('lamb', { species: null }), BISCUIT],
     ['is past a limit', kibble('lamb', { fatPct: 18 }), { ...BISCUIT, limits: LOW_FAT }],
     ['can’t be checked against a limit', kibble('lamb'), { ...BISCUIT, limits: LOW_FAT }],
-    [
-      'is for adults, given to a puppy,',
-      kibble('lamb', { lifeStage: 'adult' }),
-      { ...BISCUIT, birthDate: '2026-10-01' },
-    ],
+    ['is for adults, given to a puppy,', kibble('lamb', { lifeStage: 'adult' }), PUPPY],
+    ['names no life stage, given to a puppy,', kibble('lamb'), PUPPY],
+    ['is for growth, given to an adult,', kibble('lamb', { lifeStage: 'growth' }), BISCUIT],
     ['is a cat’s meal without taurine', kibble('lamb', { species: 'cat' }), MISO],
   ])('a food that %s doesn’t', (_why, food, pet) => {
-    expect(suits(food, pet)).toBe(false);
+    expect(fits(food, pet, TODAY)).toBe(false);
   });
 });
 

@@ -1,3 +1,4 @@
+import { needsGrowthFood } from '../pets/life-stage';
 import type { Pet } from '../pets/pet';
 import type { Day } from '../values/schemas';
 import type { Species } from '../values/species';
@@ -8,7 +9,7 @@ import type { KnownPet, PetVerdict } from './pet-verdicts';
 import { dailyWarnings } from './prescription';
 import type { Reason } from './reasons';
 import { isSameFood } from './same-food';
-import { judgeFood, type JudgedPet, type Verdict } from './verdict';
+import { judgeFood, type JudgedPet } from './verdict';
 
 /** The pack settles the first, and the others say nothing against a food. */
 const HARMLESS_GAPS: Reason['code'][] = ['unconfirmed-source', 'no-energy', 'no-protein'];
@@ -17,11 +18,20 @@ function isMadeFor({ product }: Food, species: Species): boolean {
   return product.species === species || product.species === 'both';
 }
 
+function isForLifeStage({ product: { lifeStage } }: Food, pet: Pet, today: Day): boolean {
+  return lifeStage === 'all' || (lifeStage === 'growth') === needsGrowthFood(pet, today);
+}
+
 /** Whether a food can be suggested for a pet. What the label can't tell counts against it. */
-export function fits(food: Food, { pet, verdict }: { pet: Pet; verdict: Verdict }): boolean {
+export function fits(food: Food, pet: JudgedPet, today: Day): boolean {
+  const isTreat = foodKind(food.product) === 'treat';
   const isHarmless = ({ code }: Reason) =>
-    HARMLESS_GAPS.includes(code) || (code === 'no-taurine' && foodKind(food.product) === 'treat');
-  return isMadeFor(food, pet.species) && verdict.reasons.every(isHarmless);
+    HARMLESS_GAPS.includes(code) || (isTreat && code === 'no-taurine');
+  return (
+    isMadeFor(food, pet.species) &&
+    (isTreat || isForLifeStage(food, pet, today)) &&
+    judgeFood(food, pet, today).reasons.every(isHarmless)
+  );
 }
 
 /** Not the cat when the dog's food is scanned, nor a pet whose vet prescribed it. */
@@ -61,7 +71,7 @@ export function chooseAlternatives<Candidate extends Food>(
     if (chosen.length === most) break;
     const isOffered =
       foodKind(food.product) === kind &&
-      fits(food, { pet, verdict: judgeFood(food, pet, today) }) &&
+      fits(food, pet, today) &&
       ![avoided, ...chosen].some((other) => looksTheSame(food, other));
     if (isOffered) chosen.push(food);
   }

@@ -61,11 +61,14 @@ export function topicOf(reason: Reason): string {
 
 const PRECEDENCE = ['avoid', 'unknown', 'caution'] as const;
 
-/** Hydrolysed chicken and a trace are worded more mildly, so neither may stand for anything worse. */
+/** These are worded more mildly, so none may stand for anything worse. */
+function isMilder(reason: Reason): boolean {
+  if (reason.code === 'lists') return reason.hydrolysed;
+  return reason.code === 'may-hide' ? reason.isTrace : reason.code === 'unconfirmed-source';
+}
+
 function rankOf(reason: Reason): number {
-  const isMilder =
-    reason.code === 'lists' ? reason.hydrolysed : reason.code === 'may-hide' && reason.isTrace;
-  return 3 * PRECEDENCE.indexOf(reason.level) + (isRisk(reason) ? Number(isMilder) : 2);
+  return 3 * PRECEDENCE.indexOf(reason.level) + (isRisk(reason) ? Number(isMilder(reason)) : 2);
 }
 
 export function gravestOfEachTopic(reasons: readonly Reason[]): Reason[] {

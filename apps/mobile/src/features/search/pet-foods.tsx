@@ -1,6 +1,7 @@
 import { BARCODE_FAULT_MESSAGES, readBarcode } from '@pfs/core/food/barcode';
+import type { Food } from '@pfs/core/food/food';
+import { foodKind } from '@pfs/core/food/food-kind';
 import { foodName } from '@pfs/core/food/food-name';
-import type { Product } from '@pfs/core/food/product';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -18,14 +19,25 @@ import { Touchable } from '../../ui/touchable';
 import type { Filters } from './filters';
 import type { FoodSearch, FoundFood } from './use-food-search';
 
-function detailOf(product: Product): string {
-  return [kindOfFood(product), product.species === null && 'Species not given']
+function detailOf({ product, barcode }: Food, sharesName: boolean): string {
+  const { species, completeness } = product;
+  return [
+    kindOfFood(product),
+    species === null && 'Species not given',
+    completeness === null && foodKind(product) === 'treat' && 'May not be a whole diet',
+    sharesName && `Barcode ${barcode}`,
+  ]
     .filter(Boolean)
     .join(' · ');
 }
 
-function FoodRow({ food: { product }, verdicts, onPress }: FoundFood & { onPress: () => void }) {
-  const [name, detail] = [foodName(product), detailOf(product)];
+interface FoodRowProps extends FoundFood {
+  sharesName: boolean;
+  onPress: () => void;
+}
+
+function FoodRow({ food, verdicts, sharesName, onPress }: FoodRowProps) {
+  const [name, detail] = [foodName(food.product), detailOf(food, sharesName)];
   return (
     <Touchable
       label={[name, detail, spokenVerdicts(verdicts)].join(', ')}
@@ -106,6 +118,7 @@ function NoFoods({ query, search, filters: { fitting, setFittingId } }: PetFoods
 export function PetFoods(props: PetFoodsProps) {
   const { openBarcode } = useOpenFood();
   const { rows, isEmpty, hasMore } = props.search;
+  const nameOf = ({ food }: FoundFood) => foodName(food.product).toLowerCase();
 
   if (isEmpty) return <NoFoods {...props} />;
   if (rows.length === 0) return <Loading label="Searching" />;
@@ -116,6 +129,7 @@ export function PetFoods(props: PetFoodsProps) {
           <FoodRow
             key={row.listed.barcode}
             {...row}
+            sharesName={rows.some((other) => other !== row && nameOf(other) === nameOf(row))}
             onPress={() =>
               openBarcode(
                 row.listed.barcode,

@@ -4,7 +4,7 @@ import type { Food } from '@pfs/core/food/food';
 import { judgeForPets, type PetVerdict } from '@pfs/core/food/pet-verdicts';
 import { foodOfListed } from '@pfs/core/reading/scan/listed-food';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useToday } from '../../hooks/use-formats';
 import { useOnline } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -13,6 +13,7 @@ import { useOwnFoods } from '../../hooks/use-shopping';
 import type { Filters } from './filters';
 
 const TYPING_PAUSE_MS = 150;
+const ROWS_IN_VIEW = 6;
 
 export interface FoundFood {
   listed: SearchResult;
@@ -60,19 +61,21 @@ export function useFoodSearch(typed: string, filters: Filters): FoodSearch {
   const answer = canAsk && ownFoods ? data : undefined;
   const found = answer?.ok ? answer.value : null;
 
+  // The rows in view are judged and drawn first, and the rest straight afterwards.
+  const isNew = useDeferredValue(found) !== found;
+  const count = isNew && !fitting ? ROWS_IN_VIEW : undefined;
   const judged = useMemo(
     () =>
-      (found?.results ?? []).map((listed): FoundFood => {
-        const food = foodOfListed(listed, ownFoods);
-        return { listed, food, verdicts: judgeForPets(food, pets, today) };
-      }),
-    [found, ownFoods, pets, today],
+      (found?.results.slice(0, count) ?? [])
+        .map((listed) => ({ listed, food: foodOfListed(listed, ownFoods) }))
+        .filter(({ food }) => !fitting || fits(food, fitting, today))
+        .map((row) => ({ ...row, verdicts: judgeForPets(row.food, pets, today) })),
+    [found, count, ownFoods, fitting, pets, today],
   );
-  const passes = ({ food, verdicts }: FoundFood) =>
-    verdicts.every((each) => each.pet !== fitting || fits(food, each));
-  const rows = judged
-    .filter(passes)
-    .map((row) => ({ ...row, verdicts: row.verdicts.filter(({ pet }) => isShown(pet)) }));
+  const rows = judged.map((row) => ({
+    ...row,
+    verdicts: row.verdicts.filter(({ pet }) => isShown(pet)),
+  }));
 
   function status(): FoodSearch['status'] {
     if (!isPro) return 'needs-pro';

@@ -175,3 +175,11 @@ test('a wrong value in any other field never loses the list', () => {
     }),
   );
 });
+
+test.each([
+  ['Wild Duck Adult', 'adult'],
+  ['Pâté pour chaton', 'growth'],
+  ['Wild Duck', null],
+])('the name “%s” gives the life stage %s', (name, lifeStage) => {
+  expect(read({ product_name: name })).toMatchObject({ product: { lifeStage } });
+});

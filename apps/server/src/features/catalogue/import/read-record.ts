@@ -123,11 +123,13 @@ export function readRecord(line: string): ImportedProduct | SkipReason {
   if (!label) return 'no ingredient recognised';
 
   const name = nameOf(textsOf(record, NAME_KEYS)[0]);
+  const title = readLabel(name ?? '');
   const { data: product } = productSchema.safeParse({
     ...label,
     name,
     brand: nameOf(record.brands.split(',')[0]),
-    species: species ?? label.species ?? readLabel(name ?? '').species,
+    species: species ?? label.species ?? title.species,
+    lifeStage: label.lifeStage ?? title.lifeStage,
   });
   if (!product) return 'ingredient list too long';
   const modifiedSeconds = record.last_modified_t;
