@@ -1,8 +1,8 @@
 import type { CareKind } from '@pfs/core/diary/care/care';
 import type { Species } from '@pfs/core/values/species';
-import { FormWeight } from '../../fields/form-weight';
 import { FormWhen } from '../../fields/form-when';
 import { useFormats, useToday } from '../../hooks/use-formats';
+import { FormWeight } from '../../parts/form-weight';
 import { FormNumber } from '../../ui/form/form';
 import { MINUTES } from './care-entry';
 import { VaccinationFields } from './vaccination-fields';

@@ -1,6 +1,6 @@
 import type { Pet } from '@pfs/core/pets/pet';
-import { FormWeight } from '../../fields/form-weight';
 import { useToday } from '../../hooks/use-formats';
+import { FormWeight } from '../../parts/form-weight';
 import { SPECIES_NAMES } from '../../text/pets';
 import { FormChoice, FormText, useFormField } from '../../ui/form/form';
 import { Column } from '../../ui/layout';

@@ -8,12 +8,12 @@ import { foodNamed, isAmong } from '@pfs/core/food/same-food';
 import type { Pet } from '@pfs/core/pets/pet';
 import { amountEntryOf } from '../../fields/amount-field';
 import { typedEnergy } from '../../fields/food-field';
-import { FormAmount } from '../../fields/form-amount';
 import { FormEnergy } from '../../fields/form-energy';
 import { useFormats } from '../../hooks/use-formats';
 import { useSavedFoods } from '../../hooks/use-records';
 import { FormFood } from '../../parts/food-picker';
 import { FoodWarning } from '../../parts/food-warning';
+import { FormAmount } from '../../parts/form-amount';
 import { kcalPerKgText } from '../../text/feeding';
 import { useFormField } from '../../ui/form/form';
 

@@ -1,7 +1,7 @@
 import { mainMeasure, withMeasure } from '@pfs/core/diary/feeding/portions';
-import { MeasureChips } from '../../fields/measure-chips';
 import { useFormats } from '../../hooks/use-formats';
 import { useProGate } from '../../hooks/use-pro-gate';
+import { MeasureChips } from '../../parts/measure-chips';
 import { Field } from '../../ui/form/field';
 import type { PlanProps } from './plan-props';
 

@@ -12,6 +12,7 @@ import {
 import { retyped, splitUnit, type AmountEntry } from '@pfs/core/diary/feeding/typed-amount';
 import type { Unit } from '@pfs/core/values/units';
 import { useState } from 'react';
+import { amountEntryOf, amountField, sizeEntries } from '../fields/amount-field';
 import { useFormats } from '../hooks/use-formats';
 import { sizeWord } from '../text/amounts';
 import { kcalText } from '../text/feeding';
@@ -20,7 +21,6 @@ import { Chip } from '../ui/chip';
 import { FormNumber, useFormField } from '../ui/form/form';
 import { Column, Halves, Row } from '../ui/layout';
 import { Note } from '../ui/text';
-import { amountEntryOf, amountField, sizeEntries } from './amount-field';
 import { MeasureChips } from './measure-chips';
 
 /** A decimal keypad has no key for these. */
