@@ -5,7 +5,7 @@ import { daysFromToday, reopenAt } from './support/clock';
 import { addMeal, fillMeal } from './support/feeding';
 import { expect, test } from './support/fixtures';
 import { createInviteCode, press, refresh } from './support/household';
-import { exportedPdfPages } from './support/pdf-text';
+import { downloadWith, pdfPages } from './support/pdf-text';
 import { addPet, openPet, petCard } from './support/pets';
 import { openScanTab, saveScan, typeBarcode, verdictOf } from './support/scans';
 
@@ -92,7 +92,9 @@ test('food trial: eight weeks, a member’s slip, a challenge and the PDF', asyn
 
   await test.step('the app and the PDF tell the same story', async () => {
     const facts = [
-      'Itch score 8 on day 1 and 7 on day 61, out of 10. 1 slip, 1 reaction and 1 food brought back.',
+      'Itch out of 10: start 8 (day 1)',
+      'Beef up to 7 (day 61)',
+      '1 slip, 1 reaction',
       'stopped on day 5',
       'Cheese',
     ];
@@ -100,9 +102,12 @@ test('food trial: eight weeks, a member’s slip, a challenge and the PDF', asyn
     await expect(page.getByRole('button', { name: /^Cheese, Day 12 .* by Member/ })).toBeVisible();
     await expect(page.getByRole('main').locator('canvas')).toBeVisible();
 
-    await press(page, 'Back');
+    const trialAddress = page.url();
+    await openOnTrialDay(page, 100);
     await expect(card(page)).not.toContainText('trial');
-    const report = (await exportedPdfPages(page)).join(' ');
+    await page.goto(trialAddress);
+    await press(page, 'Export PDF for the vet');
+    const report = (await pdfPages(await downloadWith(page, 'Download PDF'))).join(' ');
     for (const fact of facts) expect(report).toContain(fact);
   });
 });

@@ -40,6 +40,7 @@ export function screenVisits(records) {
     { path: 'settings/vet', shows: /Phone number/ },
     { path: 'settings/delete-account', shows: /code to confirm|Couldn’t check/ },
     { path: 'export/pdf', shows: /Everything/ },
+    { path: 'export/sitter', shows: /Never give/ },
     { path: 'export/data', shows: /JSON/ },
     { path: 'import', shows: /Choose a file/ },
   ];

@@ -45,7 +45,8 @@ export type StackRoutes = {
   Household: undefined;
   DeleteAccount: undefined;
   Reminders: undefined;
-  VetReport: { petId?: string } | undefined;
+  VetReport: { petId?: string; firstDay?: string; lastDay?: string } | undefined;
+  SitterSheet: { petId?: string } | undefined;
   DataExport: undefined;
   Import: undefined;
   VetForm: { vetId?: string } | undefined;

@@ -62,7 +62,7 @@ export async function loadSurfaces(data, petId) {
   }
 
   const report = await loadVetReport(
-    records,
+    data,
     { pet, today: TODAY, firstDay: TODAY, lastDay: TODAY },
     'UTC',
   );
@@ -81,7 +81,7 @@ export async function loadSurfaces(data, petId) {
         id,
       );
       saw('Foods eaten', food, notRuledOutBy(eaten), id);
-      saw('the PDF', food, notRuledOutBy(report.eaten), id);
+      saw('the PDF', food, notRuledOutBy(report.present.eaten), id);
     }
   }
   return { pet, scans, plan, openTrials, rechecks, eaten, sightings };

@@ -1,6 +1,7 @@
 import { lastEliminationDay, type TrialStage } from '@pfs/core/diary/trial/diet';
 import { CHALLENGE_DAYS, MAX_ITCH_SCORE, type Trial } from '@pfs/core/diary/trial/records';
-import type { ChallengeResult, TrialTimeline } from '@pfs/core/diary/trial/timeline';
+import { highestOf } from '@pfs/core/diary/trial/stage-summaries';
+import type { ChallengeResult, TrialScore, TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import type { Food } from '@pfs/core/food/food';
 import { foodName } from '@pfs/core/food/food-name';
 import { dayOf } from '@pfs/core/values/days';
@@ -37,18 +38,45 @@ export function trialDatesText(trial: Trial, formats: Formats): string {
   return `${formats.date(trial.startDay)} to ${formats.date(lastDay)}`;
 }
 
-function scoresText({ scores }: TrialTimeline): string {
-  const ends = scores.filter((_, index) => index === 0 || index === scores.length - 1);
-  if (ends.length === 0) return 'No itch scores.';
-  const readings = ends.map(({ score, dayNumber }) => `${score} on day ${dayNumber}`);
-  return `Itch score ${listOf(readings)}, out of ${MAX_ITCH_SCORE}.`;
+/** A score this near an end of the diet stands for that end. */
+const NEAR_DAYS = 7;
+
+/** Stage by stage, since the first and last scores alone would hide both recovery and flare. */
+export function itchText(
+  { trial, scores, challenges }: TrialTimeline,
+  remarkOn: (score: TrialScore) => string = () => '',
+): string {
+  const latest = scores.at(-1);
+  if (!latest) return 'No itch scores.';
+
+  const withFood = new Set(challenges.flatMap((result) => result.scores));
+  const dietEnd = challenges[0]?.dayNumber ?? Infinity;
+  const onDiet = scores.filter((score) => score.dayNumber <= dietEnd && !withFood.has(score));
+  const [first, last] = [onDiet[0], onDiet.at(-1)];
+  const isAtEnd = ({ dayNumber }: TrialScore) =>
+    dayNumber === trial.lengthDays || dietEnd - dayNumber <= NEAR_DAYS;
+
+  const readings: [stage: string, TrialScore][] = [];
+  if (first) readings.push([first.dayNumber <= NEAR_DAYS ? 'start' : 'first scored', first]);
+  if (last && last !== first) readings.push([isAtEnd(last) ? 'end of diet' : 'on the diet', last]);
+  for (const result of challenges) {
+    const peak = highestOf(result.scores);
+    if (peak) readings.push([`${foodName(result.challenge.food.product)} up to`, peak]);
+  }
+  if (latest !== last && !withFood.has(latest)) readings.push(['back on the diet', latest]);
+
+  const texts = readings.map(([stage, reading]) => {
+    const when = [`day ${reading.dayNumber}`, remarkOn(reading)].filter(Boolean).join(', ');
+    return `${stage} ${reading.score} (${when})`;
+  });
+  return `Itch out of ${MAX_ITCH_SCORE}: ${texts.join(' · ')}.`;
 }
 
 export function trialSummaryText(timeline: TrialTimeline): string {
   const { slips, reactions, challenges } = timeline;
   const counts = [countOf(slips.length, 'slip'), countOf(reactions.length, 'reaction')];
   if (challenges.length > 0) counts.push(`${countOf(challenges.length, 'food')} brought back`);
-  return `${scoresText(timeline)} ${listOf(counts)}.`;
+  return `${itchText(timeline)} ${listOf(counts)}.`;
 }
 
 function watchText(

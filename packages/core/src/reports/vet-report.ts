@@ -1,113 +1,147 @@
 import { careDay, type Care } from '../diary/care/care';
+import { goalProgress, type GoalProgress } from '../diary/care/goal-progress';
 import { nextDoses, type NextDose } from '../diary/care/vaccinations';
 import { weighingsOf, type Weighing } from '../diary/care/weight-trend';
 import { mealsByDay, type MealDay } from '../diary/feeding/intake';
-import type { Meal, Reaction } from '../diary/feeding/meal';
+import type { Meal } from '../diary/feeding/meal';
 import type { ResolvedPlan } from '../diary/feeding/portions';
 import { eatenSources, type EatenSources } from '../diary/history/eaten-sources';
-import { menusOf } from '../diary/history/menus';
-import { flareWindowStart, newFoods, type NewFood } from '../diary/history/new-foods';
+import type { Menu } from '../diary/history/menus';
+import { coursesOf, isCurrent, wasPrescribedDuring, type Course } from '../diary/medicine/courses';
+import type { Dose, Medicine } from '../diary/medicine/records';
+import { doubledDoses, isSameName } from '../diary/medicine/spacing';
+import { episodesOf, type Episode } from '../diary/symptoms/episodes';
+import type { Symptom } from '../diary/symptoms/symptom';
 import type { TrialTimeline } from '../diary/trial/timeline';
 import type { Pet } from '../pets/pet';
-import { addDays, daysBetween } from '../values/days';
+import type { Kept } from '../values/kept';
 import { loggedDay, type Moment } from '../values/moment';
 import type { Day } from '../values/schemas';
 import { foodsLogged, type LoggedFood } from './foods-logged';
+import { gapsBetween, within, type Dated, type Period } from './period';
+import { reportedTrials, type TrialsRecords } from './reported-trials';
 
-const REACTIONS_IN_SUMMARY = 4;
-
-export interface Period {
-  firstDay: Day;
-  lastDay: Day;
+/** Oldest first. Meals, symptoms, scores and doses reach back to the start of the period's trials. */
+export interface PetRecords extends TrialsRecords {
+  meals: Kept<Meal>[];
+  /** Every weighing and vaccination, and at least the period's walks. */
+  care: Care[];
+  medicines: Kept<Medicine>[];
+  doses: Dose[];
+  /** Of every meal ever logged. */
+  menus: Menu[];
 }
 
-interface Subject extends Period {
+export type ReportedTrial = TrialTimeline & { doses: Dated<Dose>[] };
+
+/** What happened in a period. It knows nothing of later days, and of earlier ones only where it says. */
+export interface PeriodReport extends Period {
+  journal: MealDay<Meal>[];
+  foods: LoggedFood[];
+  /** Healthy stools are among these, and not among the reactions. */
+  symptoms: Dated<Symptom>[];
+  reactions: Dated<Episode>[];
+  doses: Dated<Dose>[];
+  /** Those that were given on top of an earlier one. */
+  doubledDoses: Dated<Dose>[];
+  courses: (Course & { medicine?: Medicine })[];
+  /** Prescribed during the period, with no dose logged in it. */
+  unloggedMedicines: Medicine[];
+  careLog: Dated<Care>[];
+  weighings: Weighing[];
+  weighingBefore: Weighing | null;
+  /** Each from its own start, which may be before the period. */
+  trials: ReportedTrial[];
+  /** Stretches with no record of any kind. */
+  gaps: Period[];
+  /** Days with some record, but no meal. */
+  daysWithoutMeals: number;
+}
+
+/** What holds on the day when the report is made, whatever its period. */
+export interface PresentReport {
+  today: Day;
   pet: Pet;
   plan: ResolvedPlan;
-  trials: TrialTimeline[];
-  today: Day;
-}
-
-/** All that was ever logged for the pet, oldest first: the past decides what is new or due. */
-interface PetRecords {
-  meals: Meal[];
-  care: Care[];
-}
-
-interface LoggedReaction extends Reaction {
-  day: Day;
-  at: number;
-}
-
-export interface VetReport extends Subject {
-  journal: MealDay<Meal>[];
-  careLog: (Care & { day: Day })[];
-  foods: LoggedFood[];
-  reactions: LoggedReaction[];
-  /** Newest first. */
-  latestReactions: (LoggedReaction & { newFoods: NewFood[] })[];
-  /** The period's, after the last one before it. */
-  weighings: Weighing[];
+  medicines: Medicine[];
+  goal: GoalProgress | null;
   nextDoses: NextDose[];
-  daysWithNothing: Day[];
-  daysWithCareOnly: Day[];
-  /** From the first meal ever logged to the end of the period. */
   eaten: EatenSources;
 }
 
-function foodsNewBefore(reactionAt: number, meals: Meal[], timeZone: string): NewFood[] {
-  const windowStart = flareWindowStart(reactionAt, timeZone);
-  const recent = meals.filter(({ at }) => at >= windowStart && at <= reactionAt);
-  return newFoods(menusOf(recent), menusOf(meals.filter(({ at }) => at < windowStart)));
-}
+export function periodReport(period: Period, records: PetRecords, timeZone: string): PeriodReport {
+  const { firstDay, lastDay } = period;
+  const datedSoFar = <Entry extends Moment>(entries: readonly Entry[]) =>
+    entries
+      .map((entry) => ({ ...entry, day: loggedDay(entry, timeZone) }))
+      .filter(({ day }) => day <= lastDay);
+  const soFar = {
+    mealDays: mealsByDay(records.meals, timeZone).filter(({ day }) => day <= lastDay),
+    symptoms: datedSoFar(records.symptoms),
+    doses: datedSoFar(records.doses),
+    weighings: datedSoFar(weighingsOf(records.care)),
+  };
+  const seen = { meals: soFar.mealDays.flatMap(({ meals }) => meals), symptoms: soFar.symptoms };
 
-function daysOf({ firstDay, lastDay }: Period): Day[] {
-  const length = daysBetween(firstDay, lastDay) + 1;
-  return Array.from({ length }, (_, offset) => addDays(firstDay, offset));
-}
-
-export function vetReport(
-  subject: Subject,
-  { meals, care }: PetRecords,
-  timeZone: string,
-): VetReport {
-  const { pet, firstDay, lastDay, today } = subject;
-  const isBefore = (moment: Moment) => loggedDay(moment, timeZone) < firstDay;
-  const isNotAfter = (moment: Moment) => loggedDay(moment, timeZone) <= lastDay;
-  const mealsSoFar = meals.filter(isNotAfter);
-
-  const journal = mealsByDay(
-    mealsSoFar.filter((meal) => !isBefore(meal)),
-    timeZone,
+  const journal = within(period, soFar.mealDays);
+  const symptoms = within(period, soFar.symptoms);
+  const doses = within(period, soFar.doses);
+  const careLog = within(
+    period,
+    records.care.map((record) => ({ ...record, day: careDay(record, timeZone) })),
   );
-  const careLog = care
-    .map((record) => ({ ...record, day: careDay(record, timeZone) }))
-    .filter(({ day }) => day >= firstDay && day <= lastDay);
-  const reactions = journal.flatMap(({ day, meals: eaten }) =>
-    eaten.flatMap(({ at, reaction }) => (reaction ? [{ ...reaction, day, at }] : [])),
-  );
-
-  const weighings = weighingsOf(care).filter(isNotAfter);
-  const lastWeighingBefore = weighings.findLastIndex(isBefore);
-
-  const mealDays = new Set(journal.map(({ day }) => day));
-  const careDays = new Set(careLog.map(({ day }) => day));
-  const daysWithoutMeals = daysOf(subject).filter((day) => !mealDays.has(day));
+  const logged = [journal, symptoms, doses, careLog, within(period, records.scores)];
+  const loggedDays = new Set(logged.flat().map(({ day }) => day));
+  const courses = coursesOf(doses, timeZone);
+  // A medicine that was deleted and added again has its doses under another id.
+  const wasLogged = (medicine: Kept<Medicine>) =>
+    courses.some((course) => course.medicineId === medicine.id || isSameName(course, medicine));
 
   return {
-    ...subject,
+    firstDay,
+    lastDay,
     journal,
-    careLog,
     foods: foodsLogged(journal),
-    reactions,
-    latestReactions: reactions
-      .slice(-REACTIONS_IN_SUMMARY)
-      .map((reaction) => ({ ...reaction, newFoods: foodsNewBefore(reaction.at, meals, timeZone) }))
-      .reverse(),
-    weighings: weighings.slice(Math.max(0, lastWeighingBefore)),
+    symptoms,
+    reactions: within(period, datedSoFar(episodesOf(seen))),
+    doses,
+    doubledDoses: within(
+      period,
+      doubledDoses(soFar.doses).map(([, later]) => later),
+    ),
+    courses: courses.map((course) => ({
+      ...course,
+      medicine: records.medicines.find(({ id }) => id === course.medicineId),
+    })),
+    unloggedMedicines: records.medicines.filter(
+      (medicine) => wasPrescribedDuring(medicine, [firstDay, lastDay]) && !wasLogged(medicine),
+    ),
+    careLog,
+    weighings: within(period, soFar.weighings),
+    weighingBefore: soFar.weighings.findLast(({ day }) => day < firstDay) ?? null,
+    trials: reportedTrials(period, { ...records, ...seen }, timeZone).map((timeline) => ({
+      ...timeline,
+      doses: within(
+        { firstDay: timeline.trial.startDay, lastDay: timeline.reachedDay },
+        soFar.doses,
+      ),
+    })),
+    gaps: gapsBetween(loggedDays, period),
+    daysWithoutMeals: loggedDays.size - journal.length,
+  };
+}
+
+export function presentReport(
+  subject: Pick<PresentReport, 'today' | 'pet' | 'plan'>,
+  { care, medicines, menus }: PetRecords,
+  timeZone: string,
+): PresentReport {
+  const { pet, today } = subject;
+  return {
+    ...subject,
+    medicines: medicines.filter((medicine) => isCurrent(medicine, today)),
+    goal: goalProgress(pet, weighingsOf(care), today, timeZone),
     nextDoses: nextDoses(care, today),
-    daysWithNothing: daysWithoutMeals.filter((day) => !careDays.has(day)),
-    daysWithCareOnly: daysWithoutMeals.filter((day) => careDays.has(day)),
-    eaten: eatenSources(menusOf(mealsSoFar), pet.species),
+    eaten: eatenSources(menus, pet.species),
   };
 }

@@ -23,11 +23,9 @@ test.each([
   await editScan(data, scanId, adding('chicken fat'));
 
   const pet = await data.records.get('pet', petId);
-  const { eaten } = await loadVetReport(
-    data.records,
-    { pet, today, firstDay: today, lastDay: today },
-    'UTC',
-  );
+  const {
+    present: { eaten },
+  } = await loadVetReport(data, { pet, today, firstDay: today, lastDay: today }, 'UTC');
   expect(eaten.neverLogged.find(({ name }) => name === 'chicken')?.mayHideCount).toBe(mayHideCount);
   expect(eaten.neverLogged).toContainEqual({ name: 'beef', mayHideCount: 0 });
   expect(await loadRechecks(data.records, pet, ['chicken'], today, 'UTC')).toMatchObject([

@@ -7,7 +7,7 @@ import { loadPlan } from '../feeding/plans';
 import type { Records } from '../household-data';
 import { loadFoodsInTrial } from './trials';
 
-interface FoodsBeforeReaction {
+export interface FoodsBeforeReaction {
   foods: NewFood[];
   /** With no meal logged before these days, every food counts as new. */
   journalIsNew: boolean;

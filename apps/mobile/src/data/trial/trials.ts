@@ -79,23 +79,6 @@ export async function loadTrialTimeline(
   return trialTimeline({ ...diet, scores, meals, symptoms }, today, timeZone);
 }
 
-/** The whole of each trial that touches the given days, oldest first. */
-export async function loadTrialTimelines(
-  records: Records,
-  petId: string,
-  [firstDay, lastDay]: [Day, Day],
-  today: Day,
-  timeZone: string,
-): Promise<TrialTimeline[]> {
-  const from = startOfDay(firstDay, timeZone);
-  const trials = await records.list('trial', { petId, oldestFirst: true });
-  return Promise.all(
-    trials
-      .filter(({ startDay, endedAt }) => startDay <= lastDay && (endedAt ?? Infinity) >= from)
-      .map((trial) => loadTrialTimeline(records, trial, today, timeZone)),
-  );
-}
-
 async function loadDietAt(records: Records, petId: string, moment: Moment, timeZone: string) {
   const trials = await records.list('trial', { petId });
   const trial = trials.find((candidate) => trialCovers(candidate, moment, timeZone));

@@ -5,10 +5,10 @@ import { useFormats, useToday } from '../../hooks/use-formats';
 import { fastLossText, weightTrendText } from '../../text/care';
 import { goalProgressText } from '../../text/weight-goal';
 import { Chart } from '../../ui/chart/chart';
+import { weightPlot } from '../../ui/chart/weight-plot';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Heading } from '../../ui/text';
-import { weightPlot } from './weight-plot';
 
 export function WeightCard({ pet, weighings }: { pet: Pet; weighings: Weighing[] }) {
   const formats = useFormats();

@@ -1,4 +1,4 @@
-import type { Period } from '@pfs/core/reports/vet-report';
+import type { Period } from '@pfs/core/reports/period';
 import { addDays } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { z } from 'zod';
@@ -42,7 +42,7 @@ export function PeriodFields({ form, petId }: { form: FormState<Period>; petId: 
   const firstDays = {
     '30 days': lastDays(30, today).firstDay,
     '90 days': lastDays(90, today).firstDay,
-    Everything: firstLoggedDay ?? today,
+    Everything: firstLoggedDay && firstLoggedDay < today ? firstLoggedDay : today,
   };
   const presets = Object.entries(firstDays).map(([label, firstDay]) => ({
     label,

@@ -1,110 +1,107 @@
-import type { Period } from '@pfs/core/reports/vet-report';
+import type { Period } from '@pfs/core/reports/period';
 import type { Stored } from '@pfs/core/sync/record-types';
-import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { createPace, partOf } from '../../data/pace';
 import { loadVetReport } from '../../data/vet-report';
 import { useData } from '../../hooks/use-data';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { usePlatform } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
-import { usePets } from '../../hooks/use-records';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
-import { Field } from '../../ui/form/field';
 import { useForm } from '../../ui/form/use-form';
 import { ListRow, RowGroup, Section } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
-import { PetPicker } from '../../ui/pet-picker';
+import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
-import { EmptyState, Loaded } from '../../ui/states';
+import { pdfFile } from './pdf-file';
+import { PdfNotices } from './pdf-notices';
 import { lastDays, PeriodFields, periodSchema } from './period-fields';
-import { EXPORT_FAILED, useExport } from './use-export';
+import { useExport } from './use-export';
+import { WithChosenPet, type ChosenPet } from './with-chosen-pet';
 
 const TITLE = 'Export PDF';
 const DEFAULT_DAYS = 30;
-const MISSING_CHARACTERS_SHOWN = 12;
+/** Of the time that a long report takes. */
+const SHARE_FOR_READING = 0.5;
 
 export function VetReportScreen({ route, navigation }: ScreenProps<'VetReport'>) {
-  const pets = usePets();
-  const { gated } = useProGate();
-  const pet = pets.data?.find(({ id }) => id === route.params?.petId) ?? pets.data?.[0];
-
-  if (!pets.data || !pet) {
-    const action = { label: 'Add a pet', ...gated(() => navigation.navigate('PetForm')) };
-    return (
-      <Screen title={TITLE}>
-        <Loaded query={pets}>
-          {() => <EmptyState icon={FileText} title="A report needs a pet" action={action} />}
-        </Loaded>
-      </Screen>
-    );
-  }
-  const picker = (
-    <PetPicker
-      pets={pets.data}
-      chosenId={pet.id}
-      onChoose={(petId) => navigation.setParams({ petId })}
-    />
+  const { params } = route;
+  return (
+    <WithChosenPet
+      title={TITLE}
+      petId={params?.petId}
+      onChoose={(petId) => navigation.replaceParams({ petId })}
+    >
+      {(chosen) => <ReportForm {...chosen} asked={params} />}
+    </WithChosenPet>
   );
-  return <ReportForm pet={pet} picker={picker} />;
 }
 
-function useReportExport(pet: Stored<'pet'>) {
+function useReportExport(pet: Stored<'pet'>, onProgress: (fraction: number) => void) {
   const { documents } = usePlatform();
-  const { records } = useData();
+  const data = useData();
   const formats = useFormats();
   const today = useToday();
 
   return useExport(async (period: Period) => {
+    const pace = createPace(onProgress);
+    const reading = partOf(pace, 0, SHARE_FOR_READING);
     const [{ reportPdf }, report, fonts] = await Promise.all([
-      import('./report/report-pdf'),
-      loadVetReport(records, { ...period, pet, today }, formats.timeZone),
+      import('./pdfs'),
+      loadVetReport(data, { ...period, pet, today }, formats.timeZone, reading),
       documents.loadReportFonts(),
     ]);
-    const { bytes, missingCharacters } = await reportPdf(report, formats, fonts);
-    const nameWords = pet.name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-    const name = `${[...nameWords, period.firstDay, 'to', period.lastDay].join('-')}.pdf`;
-    return { name, mimeType: 'application/pdf' as const, content: bytes, missingCharacters };
+    const pdf = await reportPdf(report, {
+      formats,
+      fonts,
+      pace: partOf(pace, SHARE_FOR_READING, 1),
+    });
+    return pdfFile(pet.name, `${period.firstDay}-to-${period.lastDay}`, pdf);
   });
 }
 
-function ReportForm({ pet, picker }: { pet: Stored<'pet'>; picker: ReactNode }) {
+interface ReportFormProps extends ChosenPet {
+  /** A trial opens this screen with its own days. */
+  asked?: Partial<Period>;
+}
+
+function ReportForm({ pet, asked, picker }: ReportFormProps) {
   const { documents } = usePlatform();
   const { gated } = useProGate();
   const today = useToday();
-  const exporting = useReportExport(pet);
+  const [fraction, setFraction] = useState(0);
+  const exporting = useReportExport(pet, setFraction);
+  const schema = periodSchema(today);
   const form = useForm({
-    initialValues: lastDays(DEFAULT_DAYS, today),
-    schema: periodSchema(today),
-    onSubmit: (period) => Promise.resolve(exporting.mutate(period)),
+    initialValues: schema.safeParse(asked).data ?? lastDays(DEFAULT_DAYS, today),
+    schema,
+    onSubmit(period) {
+      setFraction(0);
+      return Promise.resolve(exporting.mutate(period));
+    },
   });
-  const missing = exporting.data?.missingCharacters.slice(0, MISSING_CHARACTERS_SHOWN) ?? [];
   const label = documents.delivery === 'share' ? 'Share PDF' : 'Download PDF';
+  const footer = (
+    <>
+      {exporting.isPending && <ProgressBar label="Making the PDF" fraction={fraction} />}
+      <Button label={label} busy={exporting.isPending} {...gated(form.submit)} />
+    </>
+  );
 
   return (
-    <Screen
-      title={TITLE}
-      footer={<Button label={label} busy={exporting.isPending} {...gated(form.submit)} />}
-    >
-      {exporting.isError && <Notice tone="danger" message={EXPORT_FAILED} />}
-      {missing.length > 0 && (
-        <Notice
-          tone="warning"
-          title="Some characters are shown as codes"
-          message={`The report’s font lacks ${missing.join(' ')}. “Export my data” keeps every character.`}
-        />
-      )}
-      <Field label="Pet">{picker}</Field>
+    <Screen title={TITLE} footer={footer}>
+      <PdfNotices exporting={exporting} alternative="Export my data" />
+      {picker}
       <PeriodFields form={form} petId={pet.id} />
       <Section title="What your vet gets">
         <RowGroup>
           <ListRow
             title="A one-page summary"
-            detail="Profile, sensitivities, current foods, weight, reactions against food changes and vaccinations due"
+            detail="Diet, medicines, weight, any food trial, and symptoms charted against foods and doses"
           />
           <ListRow
             title="The full records"
-            detail="Ingredients, any food trial, the journal with your notes, and the care log"
+            detail="Symptoms with photos, ingredients, the journal with your notes, and the care log"
           />
         </RowGroup>
       </Section>

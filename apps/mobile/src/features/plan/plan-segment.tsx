@@ -9,8 +9,10 @@ import { useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useRecord } from '../../hooks/use-records';
+import { SitterSheetRow } from '../../parts/sitter-sheet-row';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
+import { RowGroup } from '../../ui/list-row';
 import { Footer, PageScroll } from '../../ui/page';
 import { Loaded } from '../../ui/states';
 import { SyncMark } from '../../ui/sync-mark';
@@ -77,6 +79,9 @@ function PlanPage(subject: Omit<PlanProps, 'save'>) {
         <ExtraRows {...props} />
         <DayLimits {...props} />
         <EstimateSteps {...props} />
+        <RowGroup>
+          <SitterSheetRow petId={pet.id} />
+        </RowGroup>
         <Note>
           These are starting estimates. Ask your vet about weight goals and prescription diets.
         </Note>

@@ -5,6 +5,7 @@ import {
 } from '@pfs/core/diary/reminders/settings';
 import { useState, type ReactNode } from 'react';
 import { saveReminderSettings } from '../../data/reminders/agenda';
+import { TimeFields } from '../../fields/time-fields';
 import { useData } from '../../hooks/use-data';
 import { useHasAny, usePets } from '../../hooks/use-records';
 import { useNotificationAccess, useReminderSettings } from '../../hooks/use-reminders';
@@ -17,7 +18,6 @@ import { Loaded } from '../../ui/states';
 import { Note } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { ToggleRow } from '../../ui/toggle-row';
-import { TimeFields } from './time-fields';
 
 const SWITCHES: Record<ReminderSwitch, { label: string; detail: string }> = {
   meals: { label: 'Meal times', detail: 'Dropped once the meal is logged' },

@@ -24,6 +24,7 @@ export function TrialActions({ pet, timeline }: { pet: Stored<'pet'>; timeline: 
   const dialog = useDialog();
   const { trial, stage } = timeline;
   const params = { petId: pet.id };
+  const period = { firstDay: trial.startDay, lastDay: timeline.reachedDay };
 
   async function end() {
     const confirmed = await dialog.confirm({
@@ -53,7 +54,7 @@ export function TrialActions({ pet, timeline }: { pet: Stored<'pet'>; timeline: 
         <ListRow
           title="Export PDF for the vet"
           icon={FileText}
-          {...gated(() => navigation.navigate('VetReport', params))}
+          {...gated(() => navigation.navigate('VetReport', { ...params, ...period }))}
         />
         {stage.kind !== 'ended' && (
           <ListRow

@@ -12,6 +12,7 @@ import { UnitsSection } from '../../features/settings/units-section';
 import { VetsSection } from '../../features/vets/vets-section';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useProfile } from '../../hooks/use-session';
+import { SitterSheetRow } from '../../parts/sitter-sheet-row';
 import type { ScreenProps } from '../../routes';
 import { GENERAL_DISCLAIMER } from '../../text/app';
 import { countOf } from '../../text/grammar';
@@ -51,6 +52,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             detail="A report for your vet"
             {...gated(() => navigation.navigate('VetReport'))}
           />
+          <SitterSheetRow />
           <ListRow
             icon={Download}
             title="Export my data"

@@ -1,18 +1,8 @@
+import type { Pace } from '../../../data/pace';
+import type { Cell, Table } from './content';
 import type { Paper } from './paper';
 import { TEXT } from './styles';
-import { GAP, type Paragraph } from './text-blocks';
-
-export interface Cell extends Paragraph {
-  /** The cell takes all the columns from its own to the last. */
-  fillsRow?: boolean;
-}
-
-export interface Table {
-  /** The widths are shares of the page, and add up to 100. */
-  columns: { title: string; widthPct: number }[];
-  /** The rows of a group have no rule between them, and stay on one page where they can. */
-  groups: Cell[][][];
-}
+import { GAP } from './text-blocks';
 
 const LINE_HEIGHT = TEXT.body.lineHeight;
 const MOST_LINES_KEPT_TOGETHER = 20;
@@ -20,8 +10,8 @@ const MOST_LINES_KEPT_TOGETHER = 20;
 /** A function for each line of the row, which prints that line of every cell. */
 function linePrinters(paper: Paper, { columns }: Table, row: Cell[]): (() => void)[] {
   let x = paper.x;
-  const cells = row.map(({ text, style = TEXT.body, fillsRow }, index) => {
-    const left = x;
+  const cells = row.map(({ text, style: name = 'body', fillsRow }, index) => {
+    const [left, style] = [x, TEXT[name]];
     x += (paper.width * (columns[index]?.widthPct ?? 0)) / 100;
     const right = fillsRow ? paper.x + paper.width : x - GAP;
     return { left, style, lines: paper.linesOf(text, style, right - left) };
@@ -36,8 +26,8 @@ function linePrinters(paper: Paper, { columns }: Table, row: Cell[]): (() => voi
   });
 }
 
-export function printTable(paper: Paper, table: Table): void {
-  const titles = table.columns.map(({ title }) => ({ text: title, style: TEXT.label }));
+export async function printTable(paper: Paper, table: Table, pace: Pace): Promise<void> {
+  const titles = table.columns.map(({ title }): Cell => ({ text: title, style: 'label' }));
   const header = linePrinters(paper, table, titles);
 
   function printRule() {
@@ -57,14 +47,18 @@ export function printTable(paper: Paper, table: Table): void {
     printHeader();
   }
 
+  paper.y -= GAP / 2;
+  paper.reserve((header.length + 2) * LINE_HEIGHT);
   printHeader();
-  table.groups.forEach((rows, index) => {
-    const lines = rows.flatMap((row) => linePrinters(paper, table, row));
+  for (const [index, rows] of table.groups.entries()) {
+    const lines = rows().flatMap((row) => linePrinters(paper, table, row));
     if (index > 0) makeRoomFor(Math.min(lines.length, MOST_LINES_KEPT_TOGETHER));
     for (const printLine of lines) {
       makeRoomFor(1);
       printLine();
     }
     printRule();
-  });
+    await pace(index / table.groups.length);
+  }
+  paper.y -= GAP / 2;
 }

@@ -1,12 +1,13 @@
-import { PDFHexString, type PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
+import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
+import fontkit from '@pdf-lib/fontkit';
+import { subsetting } from './subset-font';
 
 interface Typeface {
   font: PDFFont;
   /** Writes a character that the font lacks as its code, so that none turns into a box. */
   printable: (text: string) => string;
-  /** At a size of one point. */
-  widthOf: (printableText: string) => number;
-  encode: (printableText: string) => PDFHexString;
+  /** Its glyphs in hexadecimal, and their width at a size of one point. */
+  set: (printableText: string) => { hex: string; width: number };
 }
 
 // Other scripts need their letters joined or reordered, which is not done here.
@@ -18,38 +19,39 @@ export function isInSupportedScript(text: string): boolean {
   return [...text].every((character) => UNSHAPED.test(character));
 }
 
-const codeOf = (character: string) => character.codePointAt(0) ?? 0;
-
 export async function embedTypeface(
   document: PDFDocument,
   file: Uint8Array,
   onMissing: (character: string) => void,
 ): Promise<Typeface> {
-  const font = await document.embedFont(file, {
-    // This fontkit's subsetter doesn't work with this pdf-lib.
-    subset: false,
-    // The font would split ị into glyphs that can't be searched for or copied.
-    features: { ccmp: false },
-  });
-  const codes = new Set(font.getCharacterSet());
-  const glyphs = new Map<string, { hex: string; width: number }>();
+  const outlines = fontkit.create(file);
+  document.registerFontkit(subsetting(outlines));
+  const font = await document.embedFont(file, { subset: true });
+  const alreadySet = new Map<string, ReturnType<Typeface['set']>>();
 
-  /** The font's layout engine is far too slow to run on each line of a long journal. */
-  function glyphOf(character: string) {
-    let glyph = glyphs.get(character);
-    if (!glyph) {
-      glyph = {
-        hex: font.encodeText(character).asString(),
-        width: font.widthOfTextAtSize(character, 1),
-      };
-      glyphs.set(character, glyph);
-    }
-    return glyph;
+  function setAfresh(text: string) {
+    const characters = [...text];
+    if (characters.length === 1)
+      return { hex: font.encodeText(text).asString(), width: font.widthOfTextAtSize(text, 1) };
+    const glyphs = characters.map(set);
+    return {
+      hex: glyphs.map(({ hex }) => hex).join(''),
+      width: glyphs.reduce((sum, { width }) => sum + width, 0),
+    };
+  }
+
+  /** A journal repeats the same few lines. */
+  function set(text: string): ReturnType<Typeface['set']> {
+    const known = alreadySet.get(text);
+    if (known) return known;
+    const fresh = setAfresh(text);
+    alreadySet.set(text, fresh);
+    return fresh;
   }
 
   function spell(character: string): string {
-    const code = codeOf(character);
-    if (codes.has(code) && isInSupportedScript(character)) return character;
+    const code = character.codePointAt(0) ?? 0;
+    if (outlines.hasGlyphForCodePoint(code) && isInSupportedScript(character)) return character;
     onMissing(character);
     return `[U+${code.toString(16).toUpperCase().padStart(4, '0')}]`;
   }
@@ -62,8 +64,6 @@ export async function embedTypeface(
         .replace(INVISIBLE, '')
         .replace(/\s+/g, ' ')
         .replace(/[^ -~]/gu, spell),
-    widthOf: (text) => [...text].reduce((width, character) => width + glyphOf(character).width, 0),
-    encode: (text) =>
-      PDFHexString.of([...text].map((character) => glyphOf(character).hex).join('')),
+    set,
   };
 }

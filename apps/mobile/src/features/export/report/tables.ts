@@ -1,23 +1,25 @@
-import { scaled } from '@pfs/core/diary/feeding/amount';
-import type { MealDay } from '@pfs/core/diary/feeding/intake';
-import { eatenFoods, type Meal } from '@pfs/core/diary/feeding/meal';
+import { FLARE_WINDOW_DAYS } from '@pfs/core/diary/history/new-foods';
 import type { Food } from '@pfs/core/food/food';
-import { foodName } from '@pfs/core/food/food-name';
 import { isWhollyKnown } from '@pfs/core/food/list-reasons';
+import { dailyWarnings } from '@pfs/core/food/prescription';
 import { allListed } from '@pfs/core/food/product';
-import type { VetReport } from '@pfs/core/reports/vet-report';
-import { amountText, totalText } from '../../../text/amounts';
+import { typicalDay } from '@pfs/core/reports/foods-logged';
+import type { PeriodReport } from '@pfs/core/reports/vet-report';
+import type { FoodsBeforeReaction } from '../../../data/trial/history';
+import type { VetReport } from '../../../data/vet-report';
+import { totalText } from '../../../text/amounts';
 import { CARE_NAMES, careDetailText } from '../../../text/care';
-import { intakeText, foodsKcalText, partEatenText, reactionText } from '../../../text/feeding';
 import type { Formats } from '../../../text/formats';
-import { capitalised } from '../../../text/grammar';
-import { mealCountText, neverLoggedLines } from '../../../text/history';
-import { TEXT } from '../pdf/styles';
-import type { Cell, Table } from '../pdf/table';
+import { mealCountText } from '../../../text/history';
+import { observationText, STOOL_SCALE } from '../../../text/symptoms';
+import { muted, plain, strong, type Block, type Cell } from '../pdf/content';
+import { firstFew } from './first-few';
 
-const cells = (...texts: string[]): Cell[] => texts.map((text) => ({ text }));
+const MOST_NEW_FOODS = 3;
 
-function contentsText(food: Food): string {
+export const noteCell = (text: string): Cell => ({ ...muted(text), fillsRow: true });
+
+export function contentsText(food: Food): string {
   const { product, otherLists, disputed } = food;
   const listed = allListed(product).join(', ');
   const others = [...product.namedElsewhere, ...otherLists, ...disputed].join(', ');
@@ -30,107 +32,111 @@ function contentsText(food: Food): string {
     .join('. ');
 }
 
-export function foodsTable({ foods }: VetReport, formats: Formats): Table {
-  return {
-    columns: [
-      { title: 'Food and ingredients', widthPct: 42 },
-      { title: 'Eaten', widthPct: 41 },
-      { title: 'On those days', widthPct: 17 },
-    ],
-    groups: foods.map((food) => [
-      [
-        { text: food.name, style: TEXT.strong },
-        ...cells(
-          mealCountText(food, formats),
-          `${totalText(
-            food.total.map((amount) => scaled(amount, 1 / food.days.size)),
-            formats,
-          )} a day`,
-        ),
-      ],
-      [
-        {
-          text: contentsText(food.food),
-          style: TEXT.muted,
-          fillsRow: true,
-        },
-      ],
-    ]),
-  };
-}
-
-export function sourcesTable({ eaten }: VetReport, formats: Formats): Table {
-  const rows = [
-    ...[...eaten.proteins, ...eaten.grains].map((source) =>
-      cells(capitalised(source.name), mealCountText(source, formats)),
-    ),
-    ...neverLoggedLines(eaten).map(({ names, doubt }) => cells(names, doubt)),
+export function foodsDetail(
+  { period, present: { pet, today } }: VetReport,
+  formats: Formats,
+): Block[] {
+  const isPrescribed = (food: Food) =>
+    pet.prescriptions.length > 0 && dailyWarnings(food, pet, today).isPrescribed;
+  const columns = [
+    { title: 'Food and ingredients', widthPct: 38 },
+    { title: 'Eaten', widthPct: 40 },
+    { title: 'A typical day', widthPct: 22 },
   ];
-  return {
-    columns: [
-      { title: 'Source', widthPct: 42 },
-      { title: 'Eaten', widthPct: 58 },
-    ],
-    groups: rows.map((row) => [row]),
-  };
-}
-
-function mealRows(meal: Meal, formats: Formats): Cell[][] {
-  const { foods, reaction, note } = meal;
-  const [eaten, partEaten] = [eatenFoods(meal), partEatenText(meal)];
-  const rows = foods.map((food, index) =>
-    cells(
-      index === 0 ? formats.loggedTime(meal) : '',
-      foodName(food.product),
-      amountText(food.amount, formats),
-      foodsKcalText(eaten.slice(index, index + 1)),
-    ),
-  );
-  if (partEaten) rows.push([{ text: '' }, { text: partEaten, style: TEXT.strong }]);
-  if (reaction) rows.push([{ text: '' }, { text: reactionText(reaction), style: TEXT.alert }]);
-  if (note) rows.push([{ text: '' }, { text: note, style: TEXT.muted, fillsRow: true }]);
-  return rows;
-}
-
-function dayRows({ day, meals, intake }: MealDay<Meal>, formats: Formats): Cell[][] {
-  const [first = [], ...rest] = meals.flatMap((meal) => mealRows(meal, formats));
-  return [
+  const groups = period.foods.map((logged) => () => [
     [
-      { text: formats.date(day), style: TEXT.strong },
-      ...first,
-      { text: intakeText(intake), style: TEXT.strong },
+      strong(logged.name + (isPrescribed(logged.food) ? ' (marked as prescribed)' : '')),
+      plain(mealCountText(logged, formats)),
+      plain(totalText(typicalDay(logged), formats)),
     ],
-    ...rest.map((row) => [{ text: '' }, ...row]),
+    [noteCell(contentsText(logged.food))],
+  ]);
+  return groups.length > 0 ? [{ columns, groups }] : [];
+}
+
+export function newFoodsLines(before: FoodsBeforeReaction | undefined, formats: Formats): Cell[] {
+  if (!before) return [];
+  const named = firstFew(
+    before.foods,
+    MOST_NEW_FOODS,
+    ({ name, first, previously }) =>
+      `${name}, ${previously === null ? 'first logged' : 'back on'} ${formats.loggedDate(first)}`,
+  );
+  const days = `${FLARE_WINDOW_DAYS} days before${before.journalIsNew && named.length > 0 ? ', in which the journal begins' : ''}`;
+  return [
+    {
+      text: `New foods in the ${days}: ${named.join('; ') || 'none logged'}`,
+      style: 'small',
+      fillsRow: true,
+    },
   ];
 }
 
-export function journalTable({ journal }: VetReport, formats: Formats): Table {
-  return {
-    columns: [
-      { title: 'Date', widthPct: 15 },
-      { title: 'Time', widthPct: 11 },
-      { title: 'Food, reaction and note', widthPct: 34 },
-      { title: 'Amount', widthPct: 10 },
-      { title: 'Energy', widthPct: 13 },
-      { title: 'Day’s total', widthPct: 17 },
+export function reactionsDetail(
+  { period: { reactions }, newFoods }: VetReport,
+  formats: Formats,
+): Block[] {
+  const columns = [
+    { title: 'Date', widthPct: 15 },
+    { title: 'Time', widthPct: 11 },
+    { title: 'Signs and note', widthPct: 58 },
+    { title: 'Logged', widthPct: 16 },
+  ];
+  const groups = reactions.map((reaction) => () => [
+    [
+      plain(formats.date(reaction.day)),
+      plain(formats.loggedTime(reaction)),
+      strong(observationText(reaction)),
+      plain(reaction.source === 'meal' ? 'With a meal' : 'By itself'),
     ],
-    groups: journal.map((day) => dayRows(day, formats)),
-  };
+    ...[
+      ...(reaction.note ? [noteCell(reaction.note)] : []),
+      ...newFoodsLines(newFoods.get(reaction), formats),
+    ].map((remark) => [plain(''), plain(''), remark]),
+  ]);
+  const scale = reactions.some(({ stool }) => stool) ? [muted(STOOL_SCALE)] : [];
+  return groups.length > 0 ? [...scale, { columns, groups }] : [];
 }
 
-export function careTable({ careLog }: VetReport, formats: Formats): Table {
-  return {
-    columns: [
-      { title: 'Date', widthPct: 15 },
-      { title: 'Time', widthPct: 11 },
-      { title: 'Record', widthPct: 16 },
-      { title: 'Details', widthPct: 58 },
-    ],
-    groups: careLog.map(({ day, detail, ...moment }) => {
-      const time = detail.kind === 'vaccination' ? '' : formats.loggedTime(moment);
-      return [
-        cells(formats.date(day), time, CARE_NAMES[detail.kind], careDetailText(detail, formats)),
-      ];
-    }),
-  };
+export function photosDetail({ period, photos }: VetReport, formats: Formats): Block[] {
+  if (photos.length === 0) return [];
+  const taken = period.symptoms.filter(({ photoId }) => photoId !== null).length;
+  return [
+    {
+      photos: photos.map(({ symptom, jpeg }) => ({
+        jpeg,
+        caption: `${formats.loggedDate(symptom)}, ${formats.loggedTime(symptom)}\n${observationText(symptom)}`,
+      })),
+    },
+    ...(taken > photos.length
+      ? [muted(`These are the latest ${photos.length} of ${taken}. The rest are in the app.`)]
+      : []),
+  ];
+}
+
+export function careDetail({ careLog, weighings }: PeriodReport, formats: Formats): Block[] {
+  const counted = new Set(weighings.map(({ at }) => at));
+  const columns = [
+    { title: 'Date', widthPct: 15 },
+    { title: 'Time', widthPct: 11 },
+    { title: 'Record', widthPct: 16 },
+    { title: 'Details', widthPct: 58 },
+  ];
+  const groups = careLog.map((record) => () => {
+    const { day, at, detail } = record;
+    const time = detail.kind === 'vaccination' ? '' : formats.loggedTime(record);
+    const doubt =
+      detail.kind === 'weight' && !counted.has(at)
+        ? ' · probably mistyped, so left out of the trend'
+        : '';
+    return [
+      [
+        formats.date(day),
+        time,
+        CARE_NAMES[detail.kind],
+        careDetailText(detail, formats) + doubt,
+      ].map(plain),
+    ];
+  });
+  return groups.length > 0 ? [{ columns, groups }] : [];
 }

@@ -1,72 +1,152 @@
-import type { TrialTimeline } from '@pfs/core/diary/trial/timeline';
-import { foodName } from '@pfs/core/food/food-name';
-import type { Formats } from '../../../text/formats';
-import { listOf } from '../../../text/grammar';
-import { observationText } from '../../../text/symptoms';
+import { wasGiven } from '@pfs/core/diary/medicine/records';
+import { CHALLENGE_DAYS } from '@pfs/core/diary/trial/records';
 import {
-  challengeText,
-  foodListText,
-  stageText,
-  trialDatesText,
-  trialSummaryText,
-} from '../../../text/trial';
-import { trialPlot } from '../../../ui/chart/trial-plot';
-import { drawChart } from '../pdf/chart';
-import type { Paper } from '../pdf/paper';
-import { TEXT } from '../pdf/styles';
-import { printTable, type Table } from '../pdf/table';
-import { GAP, indented, printHeading, printParagraphs, type Paragraph } from '../pdf/text-blocks';
+  highestOf,
+  stageSummaries,
+  type StageSummary,
+} from '@pfs/core/diary/trial/stage-summaries';
+import type { ChallengeResult } from '@pfs/core/diary/trial/timeline';
+import { foodName } from '@pfs/core/food/food-name';
+import { within, type Period } from '@pfs/core/reports/period';
+import type { PeriodReport, ReportedTrial } from '@pfs/core/reports/vet-report';
+import { addDays, dayOf } from '@pfs/core/values/days';
+import { unique } from '@pfs/core/values/lists';
+import type { Day } from '@pfs/core/values/schemas';
+import type { Formats } from '../../../text/formats';
+import { countOf, listOf } from '../../../text/grammar';
+import { observationText } from '../../../text/symptoms';
+import { foodListText, itchText } from '../../../text/trial';
+import { muted, plain, strong, type Paragraph, type Section, type Table } from '../pdf/content';
+import { trialChart } from './charts';
+import { BEFORE, daysText } from './outside';
 
-const LABEL_WIDTH = 88;
-const PLOT_HEIGHT = 90;
-const ROOM_FOR_CHART = 260;
+const isKept = ({ challenge, status }: ChallengeResult) => challenge.kept && status === 'watched';
 
-export function trialHeadline({ trial, stage }: TrialTimeline, formats: Formats): Paragraph {
-  return { text: `${trialDatesText(trial, formats)} · ${stageText(stage)}`, style: TEXT.strong };
+function headline({ trial, reachedDay, lastDayNumber }: ReportedTrial, formats: Formats): string {
+  const planned = lastDayNumber <= trial.lengthDays ? ` of ${trial.lengthDays}` : '';
+  const state = trial.endedAt === null ? 'Day' : 'Ended on day';
+  return `Began ${formats.date(trial.startDay)}. ${state} ${lastDayNumber}${planned} on ${formats.date(reachedDay)}.`;
 }
 
-function eventsTable({ slips, reactions, challenges }: TrialTimeline, formats: Formats): Table {
-  const events = [
-    ...challenges.map((result) => ({
-      ...result,
-      name: 'Food brought back',
-      details: `${foodName(result.challenge.food.product)}. ${challengeText(result, formats)}`,
-    })),
-    ...slips.map((slip) => ({ ...slip, name: 'Slip', details: listOf(slip.foodNames) })),
-    ...reactions.map((entry) => ({
-      ...entry,
-      name: 'Reaction',
-      details: observationText(entry),
-    })),
-  ].sort((first, second) => first.dayNumber - second.dayNumber);
+function dietText({ trial, challenges }: ReportedTrial, formats: Formats): string {
+  const kept = challenges.filter(isKept).map(({ day, challenge: { food, stoppedAt } }) => {
+    const until =
+      stoppedAt === null ? '' : ` until ${formats.date(dayOf(stoppedAt, formats.timeZone))}`;
+    return `${foodName(food.product)}, kept from ${formats.date(day)}${until}`;
+  });
+  return `Diet: ${[foodListText(trial.foods), ...kept].join('; ')}.`;
+}
 
+/** Counts the period's, as every other count in the report does. */
+function countText(entries: { day: Day }[], noun: string, period: Period): string {
+  const count = within(period, entries).length;
+  const earlier = entries.length - count;
+  return countOf(count, noun) + (earlier > 0 ? ` (and ${earlier} ${BEFORE})` : '');
+}
+
+export function trialLines(
+  timeline: ReportedTrial,
+  period: PeriodReport,
+  formats: Formats,
+): Paragraph[] {
+  const { slips, reactions } = timeline;
+  const counts = [countText(slips, 'slip', period), countText(reactions, 'reaction', period)];
+  return [
+    strong(itchText(timeline, ({ day }) => (day < period.firstDay ? BEFORE : ''))),
+    plain(`${headline(timeline, formats)} During the trial: ${counts.join(', ')}.`),
+    plain(dietText(timeline, formats)),
+  ];
+}
+
+function stageName({ result }: StageSummary, index: number): string {
+  if (!result) return index === 0 ? 'Diet' : 'Back on the diet';
+  const day = result.lastDayNumber - result.dayNumber + 1;
+  const outcome = {
+    stopped: `stopped on day ${day}`,
+    watching: `day ${day} of ${CHALLENGE_DAYS}`,
+    watched: isKept(result) ? 'kept in the diet' : `watched for ${CHALLENGE_DAYS} days`,
+  }[result.status];
+  return `${foodName(result.challenge.food.product)}, ${outcome}`;
+}
+
+/** The first and last scores, and the highest if it lies between them. */
+function stageItchText({ scores, result }: StageSummary): string {
+  const [first, peak, last] = [scores[0], highestOf(scores), scores.at(-1)];
+  if (!first || !peak || !last) return 'Not scored';
+  const shown = unique([first, peak.score > last.score ? peak : last, last]);
+  const before = result?.scoreBefore ?? null;
+  const readings = shown.map(({ score, dayNumber }) => `${score} on day ${dayNumber}`);
+  return [...(before === null ? [] : [`${before} before`]), ...readings].join('\n');
+}
+
+function stagesTable(timeline: ReportedTrial, period: Period, formats: Formats): Table {
+  const dayOfTrial = (dayNumber: number) => addDays(timeline.trial.startDay, dayNumber - 1);
   return {
     columns: [
-      { title: 'Date', widthPct: 16 },
-      { title: 'Day', widthPct: 8 },
-      { title: 'Event', widthPct: 20 },
-      { title: 'Details', widthPct: 56 },
+      { title: 'Stage', widthPct: 23 },
+      { title: 'When', widthPct: 27 },
+      { title: 'Itch', widthPct: 15 },
+      { title: 'Logged', widthPct: 18 },
+      { title: 'Medicines given', widthPct: 17 },
     ],
-    groups: events.map(({ day, dayNumber, name, details }) => [
-      [formats.date(day), String(dayNumber), name, details].map((text) => ({ text })),
-    ]),
+    groups: stageSummaries(timeline, formats.timeZone).map((stage, index) => () => {
+      const { firstDayNumber: first, lastDayNumber: last, slips, reactions } = stage;
+      const days = { firstDay: dayOfTrial(first), lastDay: dayOfTrial(last) };
+      const given = within(days, timeline.doses).filter(wasGiven);
+      return [
+        [
+          strong(stageName(stage, index)),
+          plain(
+            `${first === last ? 'Day' : `Days ${first} to`} ${last}\n${daysText(days, formats)}`,
+          ),
+          plain(stageItchText(stage)),
+          plain(`${countText(reactions, 'reaction', period)}\n${countText(slips, 'slip', period)}`),
+          plain(unique(given.map(({ name }) => name)).join(', ') || 'None logged'),
+        ],
+      ];
+    }),
   };
 }
 
-export function printTrial(paper: Paper, timeline: TrialTimeline, formats: Formats): void {
-  printHeading(paper, 'Food trial', ROOM_FOR_CHART);
-  printParagraphs(paper, [
-    trialHeadline(timeline, formats),
-    { text: `Allowed: ${foodListText(timeline.trial.foods)}.` },
-    { text: trialSummaryText(timeline) },
-  ]);
-  drawChart(paper, trialPlot(timeline), {
-    ...indented(paper, LABEL_WIDTH),
-    plotHeight: PLOT_HEIGHT,
-    formatY: (score) => `Itch ${score}`,
-  });
+function eventsTable({ slips, reactions }: ReportedTrial, period: Period, formats: Formats): Table {
+  const events = [
+    ...slips.map((slip) => ({
+      ...slip,
+      at: slip.meal.at,
+      name: 'Slip',
+      details: listOf(slip.foodNames),
+    })),
+    ...reactions.map((entry) => ({ ...entry, name: 'Reaction', details: observationText(entry) })),
+  ];
+  return {
+    columns: [
+      { title: 'In this period', widthPct: 16 },
+      { title: 'Day', widthPct: 7 },
+      { title: 'Event', widthPct: 12 },
+      { title: 'Details', widthPct: 65 },
+    ],
+    groups: within(period, events)
+      .sort((first, second) => first.dayNumber - second.dayNumber || first.at - second.at)
+      .map(({ day, dayNumber, name, details }) => () => [
+        [formats.date(day), String(dayNumber), name, details].map(plain),
+      ]),
+  };
+}
 
-  const events = eventsTable(timeline, formats);
-  paper.y -= GAP;
-  if (events.groups.length > 0) printTable(paper, events);
+export function trialSection(
+  timeline: ReportedTrial,
+  period: PeriodReport,
+  formats: Formats,
+): Section {
+  const events = eventsTable(timeline, period, formats);
+  return {
+    title: 'Food trial',
+    blocks: [
+      ...trialLines(timeline, period, formats),
+      muted('The owner scores the itch. A slip is a meal with food from outside the diet.'),
+      trialChart(timeline, period),
+      stagesTable(timeline, period, formats),
+      ...(events.groups.length > 0 ? [events] : []),
+    ],
+  };
 }

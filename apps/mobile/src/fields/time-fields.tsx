@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Field } from '../../ui/form/field';
-import { MomentInput } from '../../ui/form/moment-input';
-import { Row } from '../../ui/layout';
-import { space, useLargeText } from '../../ui/theme';
+import { Field } from '../ui/form/field';
+import { MomentInput } from '../ui/form/moment-input';
+import { Row } from '../ui/layout';
+import { space, useLargeText } from '../ui/theme';
 
 interface TimeFieldsProps {
   label: string;

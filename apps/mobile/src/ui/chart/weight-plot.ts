@@ -4,7 +4,7 @@ import { DAY_MS } from '@pfs/core/values/days';
 import { loggedDay, momentAt } from '@pfs/core/values/moment';
 import type { Formats } from '../../text/formats';
 import { safePaceText } from '../../text/weight-goal';
-import type { Plot } from '../../ui/chart/plot';
+import type { Plot } from './plot';
 
 /** Far enough to show where the next weighings should fall. */
 const LOOK_AHEAD_MS = 28 * DAY_MS;
@@ -12,8 +12,8 @@ const BAND_STEPS = 40;
 
 const heightOf = (kg: number, { units }: Formats) => kg / units.bodyWeight.storedPerUnit;
 
-function bandUntil(end: number, band: SafeBand, formats: Formats): Plot['band'] {
-  const from = band.start.at;
+function bandOver([start, end]: Plot['xRange'], band: SafeBand, formats: Formats): Plot['band'] {
+  const from = Math.max(start, band.start.at);
   const edge = (side: 'min' | 'max') =>
     Array.from({ length: BAND_STEPS + 1 }, (_, step) => {
       const x = from + ((end - from) * step) / BAND_STEPS;
@@ -31,13 +31,14 @@ export function weightPlot(
   weighings: Weighing[],
   progress: GoalProgress | null,
   formats: Formats,
+  { looksAhead } = { looksAhead: true },
 ): Plot | null {
   const [first, latest] = [weighings[0], weighings.at(-1)];
   if (!first || !latest || (first === latest && !progress)) return null;
 
   const { goal, band } = progress ?? {};
   const end =
-    goal && goal.aim !== 'keep'
+    looksAhead && goal && goal.aim !== 'keep'
       ? momentAt(Math.max(latest.at, band?.start.at ?? 0) + LOOK_AHEAD_MS, formats.timeZone)
       : latest;
   return {
@@ -51,6 +52,6 @@ export function weightPlot(
       y: heightOf(goal.weightKg, formats),
       label: `Goal, ${formats.bodyWeight(goal.weightKg)}`,
     },
-    band: band ? bandUntil(end.at, band, formats) : undefined,
+    band: band ? bandOver([first.at, end.at], band, formats) : undefined,
   };
 }
