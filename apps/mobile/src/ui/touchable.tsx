@@ -25,8 +25,9 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
 let lastPressedId: string | null = null;
 
 /** A browser changes screens at once, so half of a double click can land on the next one. */
-function isStrayClick({ nativeEvent }: GestureResponderEvent, id: string): boolean {
-  const isRepeat = Platform.OS === 'web' && 'detail' in nativeEvent && nativeEvent.detail === 2;
+function isStrayClick(event: GestureResponderEvent, id: string): boolean {
+  if (Platform.OS !== 'web') return false;
+  const isRepeat = 'detail' in event.nativeEvent && event.nativeEvent.detail === 2;
   if (isRepeat && id !== lastPressedId) return true;
   lastPressedId = id;
   return false;
