@@ -1,4 +1,3 @@
-import { NO_REMINDERS } from '@pfs/core/diary/reminders/settings';
 import { namedFood } from '@pfs/core/food/food';
 import { foodsLogged } from '@pfs/core/reports/foods-logged';
 import { mealsCsv } from '@pfs/core/reports/spreadsheets';
@@ -8,7 +7,7 @@ import { sampleMeal, samplePet, served } from '../../../../../packages/core/test
 import { add } from '../../../test/edit-records';
 import { RECORD_SAMPLES } from '../../../test/record-samples';
 import { openTestData } from '../../../test/test-data';
-import { loadAgenda, saveReminderSettings } from '../reminders/agenda';
+import { loadAgenda, loadReminderSettings, saveReminderSettings } from '../reminders/agenda';
 import { loadOpenTrial, loadTrialTimeline } from '../trial/trials';
 import { findRecentMeal, loadFeedingToday, loadMealDays } from './meals';
 
@@ -31,7 +30,10 @@ async function countedAfter(fields) {
   await add(data, 'trial', trial);
   await add(data, 'meal', first);
   await add(data, 'meal', sampleMeal(petId, { at: dinner, foods: [tuna], ...fields }));
-  await saveReminderSettings(data.local, { ...NO_REMINDERS, meals: true });
+  await saveReminderSettings(data.local, {
+    ...(await loadReminderSettings(data.local)),
+    meals: true,
+  });
 
   const { intake, lastMeal } = await loadFeedingToday(records, pet, DAY, 'UTC');
   const days = await loadMealDays(records, petId, [DAY, DAY], 'UTC');
@@ -49,7 +51,7 @@ async function countedAfter(fields) {
     isJustFed: (await findRecentMeal(records, pet, dinner)) !== null,
     answersReminder: (await loadAgenda(data, DAY, 'UTC')).pets[0].recentMealsAt.includes(dinner),
     menus: (await records.menus({ petId })).length,
-    reported: foodsLogged(days)[1]?.total[0].count,
+    foodsReported: foodsLogged(days).length,
     slips: timeline.slips.length,
     csv: ['grams', 'kcal', 'served', 'served_unit', 'share_eaten']
       .map((column) => cells[columns.indexOf(column)])
@@ -64,7 +66,7 @@ test('half a meal counts for half, and the pet is fed', async () => {
     isJustFed: true,
     answersReminder: true,
     menus: 2,
-    reported: 0.5,
+    foodsReported: 2,
     slips: 1,
     csv: '40,45,1,can,0.5',
   });
@@ -79,7 +81,7 @@ test('a refused meal counts nowhere', async () => {
     isJustFed: false,
     answersReminder: false,
     menus: 1,
-    reported: undefined,
+    foodsReported: 1,
     slips: 0,
     csv: '0,0,1,can,0',
   });

@@ -164,3 +164,8 @@ test('grams typed as pouches are queried, even with nothing known of a pouch', (
     true,
   );
 });
+
+test('a dinner that was logged with misread calories is a meal once the label is mended', () => {
+  const foods = [served(mainFood({ kcalPerKg: 3800 }), 30, 380)];
+  expect(isProperMeal(sampleMeal('pet', { foods }), samplePet())).toBe(true);
+});

@@ -52,7 +52,7 @@ export function scaled(amount: Amount, factor: number): Amount {
   return amountOf(quantityOf(amount) * factor, measureOf(amount));
 }
 
-export function isSameMeasure(first: Measure, second: Measure): boolean {
+function isSameMeasure(first: Measure, second: Measure): boolean {
   if (first === 'weight' || second === 'weight') return first === second;
   const { unit, grams, kcal } = first;
   return unit === second.unit && grams === second.grams && (grams !== null || kcal === second.kcal);

@@ -5,7 +5,7 @@ import { loggedDay } from '../../values/moment';
 import type { Day } from '../../values/schemas';
 import { gramsOf, kcalOf, type Helping } from './amount';
 import { restingKcalOf } from './calories';
-import { eatenFoods, wasRefused, type Meal } from './meal';
+import { eatenFoods, wasRefused, type Meal, type MealFood } from './meal';
 
 /** Calories are not rounded until they are shown. */
 export interface Intake {
@@ -42,9 +42,11 @@ const LEAST_SHARE_OF_A_MEAL = 1 / 3;
 const ROUGH_KCAL_PER_GRAM = 3;
 
 /** With neither calories nor a weight, a piece is taken for a treat, and a can or cup for a meal. */
-function roughKcal(food: Helping): number {
+function roughKcal({ amount, product, kcalPerKg }: MealFood): number {
+  // The label comes first, since the logged calories may be a misreading that has been mended.
+  const food = { amount, kcalPerKg: product.kcalPerKg ?? kcalPerKg };
   const grams = gramsOf(food);
-  const isPiece = 'size' in food.amount && food.amount.size.unit === 'piece';
+  const isPiece = 'size' in amount && amount.size.unit === 'piece';
   return kcalOf(food) ?? (grams ?? (isPiece ? 0 : Infinity)) * ROUGH_KCAL_PER_GRAM;
 }
 
