@@ -26,5 +26,5 @@ export async function addMeal(page: Page, petName: string, meal: TypedMeal) {
   await page.getByRole('button', { name: `Other entry for ${petName}` }).click();
   await fillMeal(page, meal);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(petCard(page, petName)).toContainText(/Fed .* by you/);
+  await expect(petCard(page, petName)).toContainText(meal.food);
 }

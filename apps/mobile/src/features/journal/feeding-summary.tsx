@@ -57,7 +57,7 @@ function Summary({ pet, ...feeding }: FeedingToday & { pet: Stored<'pet'> }) {
         {logged && logged.at >= (newest?.at ?? 0) ? (
           <JustLogged petName={pet.name} foods={logged.foods} onUndo={undo} />
         ) : (
-          <LastFed {...feeding} namesFoods={served === null || isChange} />
+          <LastFed {...feeding} namesFoods={plan.portions.length === 0 || !served || isChange} />
         )}
       </CaloriesToday>
       {newest?.syncState === 'refused' && <SyncMark state="refused" />}
