@@ -46,19 +46,18 @@ export async function updaterOf(
   copies: readonly Food[],
   tense: 'eaten' | 'current',
 ) {
-  const keyOf = ({ scanId, recipe }: Food) => `${scanId} ${recipe}`;
-  const distinct = new Map(
-    copies.filter(({ scanId }) => scanId !== null).map((copy) => [keyOf(copy), copy]),
-  );
-  const resolve = tense === 'eaten' ? foodAsEaten : currentFood;
-  const updated = new Map(
+  const distinct = new Map(copies.map((copy) => [copy.scanId, copy]));
+  const factsByScan = new Map(
     await Promise.all(
-      [...distinct].map(
-        async ([key, copy]) => [key, resolve(copy, await book.factsOf(copy))] as const,
-      ),
+      [...distinct].map(async ([scanId, copy]) => [scanId, await book.factsOf(copy)] as const),
     ),
   );
-  return <Held extends Food>(copy: Held): Held => ({ ...copy, ...updated.get(keyOf(copy)) });
+  const resolve = tense === 'eaten' ? foodAsEaten : currentFood;
+  // Only the facts are shared: with nothing newer known, a copy resolves to itself, amount and all.
+  return <Held extends Food>(copy: Held): Held => {
+    const facts = factsByScan.get(copy.scanId);
+    return { ...copy, ...(facts && resolve(copy, facts)) };
+  };
 }
 
 export async function withDerivedFields<T extends RecordType>(
