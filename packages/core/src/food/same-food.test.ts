@@ -72,9 +72,11 @@ test.each([
 
 test('a typed name is the known food of that name, and all its namesakes are checked', () => {
   const namesake = scannedFood('Venison Kibble', ['Venison', 'Chicken fat'], 'other');
-  expect(foodNamed('venison kibble', [namedFood('Venison kibble'), VENISON, namesake])).toEqual({
-    ...VENISON,
-    otherLists: ['Chicken fat'],
+  const rescan = { ...VENISON, scanId: 'again' };
+  expect(foodNamed('venison kibble', [namedFood('Venison kibble'), VENISON, rescan])).toBe(VENISON);
+  expect(foodNamed('venison kibble', [VENISON, namesake])).toMatchObject({
+    scanId: null,
+    otherLists: [...VENISON.product.ingredients, 'Chicken fat'],
   });
   expect(foodNamed('Cheese', [VENISON])).toEqual(namedFood('Cheese'));
 });

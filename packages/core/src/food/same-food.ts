@@ -57,9 +57,18 @@ export function areSameFoods(first: readonly Food[], second: readonly Food[]): b
   );
 }
 
-/** A typed name that is a known food's is that food. If several go by it, all are checked. */
+function countFindable({ product, otherLists, disputed, otherSpecies }: Food): number {
+  return [product.namedElsewhere, otherLists, disputed, otherSpecies].flat().length;
+}
+
+/**
+ * A typed name that is a known food's is that food. If different foods go by it, it is none of
+ * them, since a copy follows only its own scan, and all of them are checked.
+ */
 export function foodNamed(name: string, known: readonly Food[]): Food {
   const namesakes = known.filter((food) => goesBy(food, name));
   const [listed, ...others] = namesakes.filter(hasIngredients);
-  return listed ? alsoChecking(listed, others) : (namesakes[0] ?? namedFood(name));
+  if (!listed) return namesakes[0] ?? namedFood(name);
+  const saysItAll = countFindable(alsoChecking(listed, others)) === countFindable(listed);
+  return saysItAll ? listed : alsoChecking(namedFood(name), [listed, ...others]);
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { recogniseFoodPhoto } from '@pfs/core/api/labels';
 import { barcodeSchema } from '@pfs/core/food/barcode';
-import { BLANK_PRODUCT } from '@pfs/core/food/product';
+import { allListed, BLANK_PRODUCT } from '@pfs/core/food/product';
 import { correctFields } from '@pfs/core/reading/scan/corrections';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { edit } from '../../../test/edit-records';
@@ -152,6 +152,24 @@ describe('without the server', () => {
     scanner.online.set(true);
     expect(await scanner.stateOf(id)).toMatchObject({ queued: null, record: { id } });
     expect(scanner.readings).toEqual([id]);
+  });
+
+  test.each([
+    ['typed', { text: 'egg, guar gum' }],
+    [
+      'photographed',
+      { mode: 'label' as const, photos: [photoShowing({ text: 'salt, egg, guar gum' })] },
+    ],
+  ])('what is %s for a finished scan counts on every screen at once', async (_how, input) => {
+    const scanner = await openScanner();
+    const id = await scanner.scan(labelPhoto);
+    scanner.online.set(false);
+    await scanner.scan(input, id);
+
+    const { queued, food } = await scanner.stateOf(id);
+    expect(queued?.status).toBe('draft');
+    expect(allListed(food.product)).toContain('egg');
+    expect(await scanner.data.records.food(id)).toEqual(food);
   });
 
   test('a hanging request holds up neither the reading nor saving it', async () => {

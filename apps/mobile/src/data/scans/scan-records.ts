@@ -34,14 +34,25 @@ export interface ScanState {
   shown: ShownScan | null;
 }
 
+/** Each as it is by itself. As lists show them, they also hold what this scan says. */
+async function otherScansOf(records: Records, scanId: string, { barcode }: Scan): Promise<Food[]> {
+  const scans = barcode === null ? [] : await records.list('scan', { barcode, oldestFirst: true });
+  return scans.filter(({ id }) => id !== scanId).map((scan) => foodOfScan(scan.id, scan));
+}
+
 /** The food that a scan would give if it were saved like this. */
 export async function foodIfSaved(records: Records, scanId: string, scan: Scan): Promise<Food> {
-  const sameBarcode =
-    scan.barcode === null ? [] : await records.foods({ barcode: scan.barcode, oldestFirst: true });
-  return alsoChecking(
-    foodOfScan(scanId, scan),
-    sameBarcode.filter(({ id }) => id !== scanId),
-  );
+  return alsoChecking(foodOfScan(scanId, scan), await otherScansOf(records, scanId, scan));
+}
+
+/** What deleting a scan would make of another scan of its barcode. Null if there is none. */
+export async function twinIfDeleted(records: Records, scanId: string) {
+  const scan = await records.get('scan', scanId);
+  if (!scan) return null;
+  const [twin, ...others] = await otherScansOf(records, scanId, scan);
+  if (!twin) return null;
+  const after = alsoChecking(twin, others);
+  return { before: alsoChecking(foodOfScan(scanId, scan), [after]), after };
 }
 
 export async function loadScan(
@@ -126,4 +137,14 @@ export async function gatheredChanges(
   return before
     ? scanChanges(records, { id, before, after: withGathered(before, gathered) }, now)
     : [{ action: 'create', type: 'scan', id, fields: gathered }];
+}
+
+/** A finished scan may be in a plan, so what is read for it doesn't wait for the server's answer. */
+export async function saveReadSoFar(records: Records, queued: QueuedScan, now: number) {
+  const { id, scan } = queued;
+  const before = isProvisional(queued) ? await records.get('scan', id) : null;
+  if (!before) return;
+  const after = withGathered(before, scan);
+  if (!isSameValue(before, after))
+    await records.write(await scanChanges(records, { id, before, after }, now));
 }

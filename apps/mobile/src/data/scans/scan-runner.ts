@@ -10,7 +10,7 @@ import { createStore } from 'zustand/vanilla';
 import type { WriteOutcome } from '../household-data';
 import { createPhotoReader } from './read-photos';
 import { recallBarcode, rescanEntry } from './rescan';
-import { gatheredChanges, loadScan, QUEUED_SCANS } from './scan-records';
+import { gatheredChanges, loadScan, QUEUED_SCANS, saveReadSoFar } from './scan-records';
 import { createScanTurns } from './scan-turns';
 import { createServerSteps } from './server-steps';
 import { failed, type ScanServices, type Step, type StepOutcome } from './step';
@@ -110,7 +110,9 @@ export function createScanRunner(services: ScanServices, events: ScanEvents) {
     if (waiting === null || waiting.status === 'failed') return;
 
     let queued: QueuedScan | null = await store({ ...waiting, status: 'processing' });
-    while (queued && !signal.aborted) {
+    while (queued) {
+      await saveReadSoFar(records, queued, services.clock.now());
+      if (signal.aborted) return;
       queued = await takeStep(queued, signal);
     }
   }

@@ -43,7 +43,11 @@ export function QueueNotice({
         <OtherTries queued={queued} />
         {addsToRecord && (
           <Button
-            label={queued.mode === 'barcode' ? 'Dismiss' : 'Discard the new photo'}
+            label={
+              queued.mode === 'barcode' || isProvisional(queued)
+                ? 'Dismiss'
+                : 'Discard the new photo'
+            }
             variant="plain"
             grow
             onPress={() => queue.discard(id)}

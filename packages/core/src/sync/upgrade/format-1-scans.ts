@@ -33,8 +33,13 @@ function sourcesOf(old: OldScan) {
   );
   const isReadAgain = origin === 'label-photo' && !isListCorrected(old);
 
+  // What a photo added to another source's list must outlast a merge with that source as it was.
+  const { alsoListed, namedElsewhere } = old.product;
+  const additions = { ...blank, alsoListed, namedElsewhere };
   const photos = ids.map((id, index) => {
-    const holdsLabel = origin === 'label-photo' && id === ids.at(-1);
+    const isLast = id === ids.at(-1);
+    const holdsLabel = origin === 'label-photo' && isLast;
+    const ownProduct = holdsLabel ? product : additions;
     const isJoined = holdsLabel && isReadAgain && index > 0;
     return {
       id,
@@ -43,7 +48,7 @@ function sourcesOf(old: OldScan) {
       photoId: photoIds[index] ?? null,
       print: { text: texts[index] ?? '' },
       showsFood: origin === 'food-photo',
-      product: holdsLabel && !isJoined ? product : blank,
+      product: isLast && !isJoined ? ownProduct : blank,
       joined: isJoined ? { sourceIds: ids.slice(0, -1), product } : null,
       settled: !isReadAgain,
     };

@@ -1,0 +1,44 @@
+import { liftedAvoids } from '@pfs/core/food/pet-verdicts';
+import { foodNamed } from '@pfs/core/food/same-food';
+import { checkTag } from '@pfs/core/food/verdict';
+import { expect, test } from 'vitest';
+import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
+import { mending, scanAfter, setting, typing } from '../../../../../packages/core/test/scan-steps';
+import { add } from '../../../test/edit-records';
+import { openTestData } from '../../../test/test-data';
+import { foodIfSaved, twinIfDeleted } from './scan-records';
+
+const pet = { ...samplePet({ sensitivities: ['chicken'] }), id: 'pet' };
+const lifted = (foods) => liftedAvoids(foods, [pet], '2027-01-07');
+
+async function twoScansOfDinner(barcode) {
+  const data = await openTestData();
+  const scan = (list) =>
+    add(data, 'scan', { ...scanAfter(typing(list), setting({ name: 'Dinner' })), barcode });
+  return { ...data, plain: await scan('lamb, rice'), fuller: await scan('lamb, rice, chicken') };
+}
+
+test('an Avoid that only one scan of a barcode gives is seen to go with its ingredient', async () => {
+  const { records, fuller } = await twoScansOfDinner('12345670');
+  const mended = mending('chicken', 'chicory')(await records.get('scan', fuller));
+  const [before, after] = [await records.food(fuller), await foodIfSaved(records, fuller, mended)];
+  expect(lifted({ before, after })).toHaveLength(1);
+});
+
+test('it is also seen to go with that scan, and not with the other', async () => {
+  const { records, plain, fuller } = await twoScansOfDinner('12345670');
+  expect(lifted(await twinIfDeleted(records, fuller))).toHaveLength(1);
+  expect(lifted(await twinIfDeleted(records, plain))).toEqual([]);
+});
+
+test('a meal under a name that two foods share is still checked against both once it is saved', async () => {
+  const { records, plain, fuller } = await twoScansOfDinner(null);
+  const food = foodNamed('dinner', [await records.food(plain), await records.food(fuller)]);
+  const foods = [{ ...food, amount: { grams: 50 }, kcalPerKg: null }];
+  const petId = await add({ records }, 'pet', pet);
+  const meal = await records.get(
+    'meal',
+    await add({ records }, 'meal', sampleMeal(petId, { foods })),
+  );
+  expect(checkTag(meal.foods[0], 'chicken', pet.species)).toMatchObject({ level: 'avoid' });
+});
