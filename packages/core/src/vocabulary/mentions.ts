@@ -1,10 +1,11 @@
 import { isFood, termOf } from './terms/terms';
 import { splitClauses, type Clause } from './words/clauses';
+import { isOfASentence } from './words/denial-reach';
 import { isCounted } from './words/language';
 import { hasNamedSource, kindsOfByProducts } from './words/named-sources';
 import { namesTerm, termsOf } from './words/reading';
 import { remember } from './words/remember';
-import { rivalsOf } from './words/rivals';
+import { foodsMistakenFor, rivalsOf } from './words/rivals';
 import { readStances } from './words/stances';
 import { hasRole, isAmount, tokenize, type Token } from './words/tokens';
 
@@ -25,6 +26,7 @@ export interface Mention {
 }
 
 const LONGEST_QUOTE = 70;
+const MOST_WORDS_IN_A_NAME = 3;
 
 function quoteAround(text: string, { tokens }: Clause, token: Token): string {
   if (text.length <= LONGEST_QUOTE) return text.trim();
@@ -39,11 +41,21 @@ function statusOf(id: string, clause: Clause, at: number): Mention['status'] {
   return kind === 'class' ? 'named' : 'sourced';
 }
 
+/** A slip can spell a word that only sentences use, and which then has no sentence round it. */
+function isOutOfPlace(text: string, clause: Clause, token: Token): boolean {
+  if (!isOfASentence(token) || clause.tokens.filter(isCounted).length > MOST_WORDS_IN_A_NAME)
+    return false;
+  return tokenize(text).filter(isOfASentence).length === 1 && tokenize(text).some(namesTerm);
+}
+
 /** A repair is only the likeliest reading, so the others stay possible. */
 function rivalMentions(text: string, clause: Clause, token: Token): Mention[] {
   const isWholeIngredient = clause.head === null && clause.tokens.length === 1;
   if (token.match === 'unknown' && !isWholeIngredient) return [];
-  return rivalsOf(token, text.slice(token.start, token.end)).map((id) => ({
+  const rivals = isOutOfPlace(text, clause, token)
+    ? foodsMistakenFor(token)
+    : rivalsOf(token, text.slice(token.start, token.end));
+  return rivals.map((id) => ({
     id,
     status: 'possible',
     hydrolysed: false,
@@ -100,11 +112,14 @@ export function isRecognised(ingredient: string): boolean {
 
 /** Units, Roman numerals and a compound's joints are shorter. */
 const SHORTEST_STRANGE = { word: 3, inCompound: 4 };
+/** Chinese, Japanese and Korean. */
+const WORD_IN_ONE_SIGN = /[\u3041-\ud7a3]/;
 
 function isStrange({ match, senses, word }: Token, shortest: number): boolean {
   const isForeign = senses.every(({ role }) => role === 'foreign');
   const letterCount = word.replace(/\P{L}/gu, '').length;
-  return (match === 'unknown' || isForeign) && letterCount >= shortest && !/^\d\d/.test(word);
+  const isAWord = letterCount >= shortest || WORD_IN_ONE_SIGN.test(word);
+  return (match === 'unknown' || isForeign) && isAWord && !/^\d\d/.test(word);
 }
 
 /** Words that name nothing known and deny nothing: a rare food, or "Salon" for "Salmon". */
@@ -115,7 +130,8 @@ export const isUnknownFood = remember((ingredient): boolean => {
   const hasWords = tokens.some(
     (token) => isCounted(token) || (/\p{L}{2}/u.test(token.word) && !isAmount(token)),
   );
-  return hasWords && !tokens.some(isSure);
+  const isAScrap = /^\p{L}\d{0,2}(?![\p{L}\d])/u.test(ingredient);
+  return (hasWords || isAScrap) && !tokens.some(isSure);
 });
 
 export function strangeWordsIn(ingredient: string): Token[] {

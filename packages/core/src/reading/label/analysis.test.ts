@@ -188,3 +188,18 @@ test('the figures are the same wherever the lines break', () => {
     }),
   );
 });
+
+test.each([
+  ['Protein / Fat: 26% / 14%', { proteinPct: 26, fatPct: 14 }],
+  ['Protein 85% from animals. Analysis: protein 26%, fat 9%', { proteinPct: 26 }],
+  ['Digestible protein 22%, protein 26%, fat 9%', { proteinPct: 26 }],
+  ['Protein (Min);:%26.00, ash 9.,3%', { proteinPct: 26, ashPct: 9.3 }],
+  ['Protéine 8%, celulose brute 0,5%', { fibrePct: 0.5 }],
+  ['Protein 8%, fat 5%, phosphorus 1.8‰', { phosphorusPct: 0.18 }],
+  ['Protein 8 g, fat 5 g, phosphorus 0.4 g/MJ', { proteinPct: 8, phosphorusPct: null }],
+  ['Protein 40%, fat 25%. All values are on a dry matter basis.', { proteinPct: null }],
+  ['Protein* 40%, fat* 25%\n*dry matter basis', { proteinPct: null }],
+  ['Protein 26%, fat 14%\nDry matter\n90%', { proteinPct: 26 }],
+])('%j gives %j', (text, figures) => {
+  expect(readLabel(text)).toMatchObject(figures);
+});

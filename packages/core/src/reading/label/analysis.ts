@@ -1,4 +1,5 @@
 import { analysisOf, type Analysis } from '../../food/analysis';
+import { HEADINGS } from '../../vocabulary/pack/headings';
 import {
   forEachNutrient,
   MAIN_NUTRIENTS,
@@ -8,12 +9,20 @@ import {
 import { splitIntoRuns } from '../../vocabulary/words/runs';
 import { findFigures, type PrintedFigure } from './nutrient-figures';
 import { mayHaveSlipped, sharesOf, type Share } from './nutrient-shares';
-import { textBefore } from './patterns';
-import { findTableHeads, startsOfTables } from './table-heads';
+import { anyOf, textBefore, wholeWords } from './patterns';
+import {
+  findTableHeads,
+  hasDryMatterFootnote,
+  headAt,
+  type TableHead,
+  startsOfTables,
+} from './table-heads';
 
 const CERTAINTIES = ['sure', 'likely', 'ambiguous'];
 const AT_A_BREAK = /(?:^|[:.]\s?|(?<![,(])\n)$/;
 const WIDEST_GAP = 100;
+const HEADING = wholeWords(anyOf(HEADINGS.analysis));
+const MOST_BOASTS = 2;
 
 /** Only an oil is drier than this. */
 const LEAST_MOISTURE_PCT = 2;
@@ -39,6 +48,25 @@ function isAnalysis(folded: string, figures: PrintedFigure[]): boolean {
   if (second || first.certainty === 'sure') return true;
   const standsAlone = AT_A_BREAK.test(textBefore(folded, first.start));
   return standsAlone || (first.nutrient === 'proteinPct' && figures.length > 1);
+}
+
+/** "Protein 85% from animals", above an analysis that has a heading and gives the protein too. */
+function withoutBoasts<Figure extends PrintedFigure>(folded: string, figures: Figure[]): Figure[] {
+  const heading = figures.length > 1 ? folded.search(HEADING) : -1;
+  const below = figures.filter(({ start }) => start > heading);
+  if (figures.length - below.length > MOST_BOASTS) return figures;
+  return figures.filter(
+    ({ start, nutrient }) => start > heading || !below.some((other) => other.nutrient === nutrient),
+  );
+}
+
+/** A table with a head or a moisture figure says for itself what it is a share of. */
+function isOfDryMatter(folded: string, table: PrintedFigure[], heads: TableHead[]): boolean {
+  const last = table.at(-1)?.values[0];
+  const isPlain = ({ nutrient, values }: PrintedFigure) =>
+    nutrient !== 'moisturePct' && values.length === 1;
+  if (!last?.isAsFed || headAt(heads, last.start) || !table.every(isPlain)) return false;
+  return hasDryMatterFootnote(folded, last.end);
 }
 
 /** In a photo, that is too little to go on. */
@@ -99,13 +127,14 @@ export function readAnalysis(
   ];
 
   const shares = tables
+    .filter((table) => !isOfDryMatter(folded, table, heads))
     .flatMap((table) => sharesOf(table, heads))
     .filter(
       (share, _index, all) =>
         !fromPhoto || !(mayHaveSlipped(folded, share) || mayLackAMark(share, all)),
     );
-  const printed = tables.flat();
-  const chosen = forEachNutrient((nutrient) => surest(nutrient, shares, printed));
+  const [printed, readable] = [withoutBoasts(folded, tables.flat()), withoutBoasts(folded, shares)];
+  const chosen = forEachNutrient((nutrient) => surest(nutrient, readable, printed));
   if (fromPhoto && isTooDry(chosen)) chosen.moisturePct = undefined;
   return {
     analysis: analysisOf((nutrient) => chosen[nutrient]),

@@ -1,25 +1,27 @@
 import type { Doubt } from '../../food/product';
-import { isUnknownFood } from '../../vocabulary/mentions';
+import { isUnknownFood, strangeWordsIn } from '../../vocabulary/mentions';
 import { LIST_GOES_ON } from '../../vocabulary/pack/headings';
 import { KNOWN_LETTERS } from '../../vocabulary/terms/grammar';
 import { OFTEN_MISREAD } from '../../vocabulary/terms/often-printed';
 import { maskBrackets } from '../../vocabulary/words/brackets';
 import { fold } from '../../vocabulary/words/fold';
-import { isCounted, wordsIn } from '../../vocabulary/words/language';
-import { isPart } from '../../vocabulary/words/reading';
+import { isCounted, languagesOf, wordsIn } from '../../vocabulary/words/language';
+import { isPart, namesTerm } from '../../vocabulary/words/reading';
 import { hasRole, isUnderstood, type Token } from '../../vocabulary/words/tokens';
+import { isBrief, readsAsIngredient, type Item } from './items';
 import { DOSE, hasHeading, type Passage } from './passages';
 import { anyOf, wholeWords } from './patterns';
-import { endsInMidair, textOf } from './pieces';
+import { endsInMidair, textOf, wordsOf } from './pieces';
 import { countFoods, FOOTNOTE } from './sentences';
 
 /** In typed text an unknown word is mostly a rare herb. In a photo it may be a misread allergen. */
 const MOST_UNKNOWN_SHARE = { typed: 0.25, photo: 0.08 };
 const LEAST_FOREIGN_SHARE = 0.2;
 const FOREIGN_LETTER = new RegExp(`(?![${KNOWN_LETTERS}])\\p{L}`, 'iu');
-const GOES_ON = wholeWords(anyOf(LIST_GOES_ON));
+const GOES_ON = wholeWords(`(?:${anyOf(LIST_GOES_ON)}|\\d more)`);
 /** Dots that lead to a figure leave nothing out. */
 const ELLIPSIS = /…(?! ?\d)/;
+const SHARE_WITHOUT_A_NAME = /\p{L}{5}[.,;]\s?\([\d.,]{1,5} ?%\)[.,;]/u;
 const CLOSES_A_LIST: Passage['followedBy'][] = ['additives', 'analysis', 'ingredients'];
 
 export function isForeign(items: { text: string; words: Token[] }[], strayLetters = 0): boolean {
@@ -65,6 +67,16 @@ export function doubtsAboutWords(items: string[], fromPhoto: boolean): Doubt[] {
   return isGarbled(items, fromPhoto) ? ['garbled'] : [];
 }
 
+/** "Among others lamb, rice" and "lamb, rice and others". */
+function admitsToOthers({ pieces }: Passage): boolean {
+  const telling = wordsOf(pieces).filter((word) => namesTerm(word) || hasRole(word, 'others'));
+  const [first, last] = [telling[0], telling.at(-1)];
+  return (
+    (hasRole(first, 'others') && hasRole(first, 'including')) ||
+    (hasRole(last, 'others') && !last?.isInBrackets)
+  );
+}
+
 /** A web shop shows only "key ingredients", or folds the rest away behind "Read more". */
 function isExcerpt({ section, pieces, sequel }: Passage): boolean {
   const saysListGoesOn = (text: string) =>
@@ -76,7 +88,9 @@ function isExcerpt({ section, pieces, sequel }: Passage): boolean {
 function looksCutOff({ pieces, items, followedBy }: Passage, fromPhoto: boolean): boolean {
   const last = pieces.at(-1);
   const strays = maskBrackets(textOf(pieces));
-  const startsInside = /^,|^[^_(]{0,40}[)\]]/.test(strays) && !/^\d\)/.test(strays);
+  const opening = maskBrackets(items.map(({ text }) => text).join(', '));
+  const startsInside =
+    strays.startsWith(',') || (/^[^_(]{0,40}[)\]]/.test(opening) && !/^\d\)/.test(strays));
   if (!last || startsInside || countFoods(items) === 0) return true;
   if (last.mark === 'stop') return false;
   // Typed, a comma before the next heading is only untidy.
@@ -98,6 +112,7 @@ function showsWholeList(list: Passage): boolean {
   return (
     hasHeading(list) &&
     !lacksALine &&
+    !SHARE_WITHOUT_A_NAME.test(textOf(pieces)) &&
     (endsWithStop || hasOtherPrintBelow || CLOSES_A_LIST.includes(followedBy))
   );
 }
@@ -109,8 +124,26 @@ export function doubtsAboutList(list: Passage, fromPhoto: boolean): Doubt[] {
   );
   if (doubts.includes('unsupported-language')) return doubts;
   const isPartial =
-    isExcerpt(list) || looksCutOff(list, fromPhoto) || (fromPhoto && !showsWholeList(list));
+    isExcerpt(list) ||
+    admitsToOthers(list) ||
+    looksCutOff(list, fromPhoto) ||
+    (fromPhoto && !showsWholeList(list));
   return isPartial ? ['cut-off', ...doubts] : doubts;
+}
+
+/** Only the numbered list shows its unknown words, so one in a second recipe must raise a doubt. */
+export function doubtsAboutOtherLists(passages: Passage[], main: Passage): Doubt[] {
+  const languages = languagesOf(wordsOf(main.pieces));
+  const isStrangeName = (item: Item) =>
+    isBrief(item) && !/\d/.test(item.text) && strangeWordsIn(item.text).length > 0;
+  const hidesAFood = ({ kind, section, items }: Passage) =>
+    kind === 'list' &&
+    section === main.section &&
+    items.filter(readsAsIngredient).length * 2 >= items.length &&
+    items.some(isStrangeName) &&
+    !isForeign(items) &&
+    languagesOf(wordsOf(items)).some((language) => languages.includes(language));
+  return passages.slice(passages.indexOf(main) + 1).some(hidesAFood) ? ['garbled'] : [];
 }
 
 /** Text in a language that the vocabulary lacks has no list, and the result should say why. */

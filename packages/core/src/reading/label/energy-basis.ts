@@ -4,6 +4,7 @@ import {
   GRAMS_IN,
   HOLDS,
   METABOLISABLE,
+  NOT_ONE,
   PER,
   SERVINGS,
 } from '../../vocabulary/pack/energy';
@@ -25,7 +26,7 @@ const size = `${count}[\\s-]{0,2}(?:fl\\.?\\s?)?${weightUnit}\\.?`;
 const about = `(?:${anyOf(BOUNDS.typical)}[a-z.]{0,7}\\s?|~\\s?)?`;
 const sizeAside = `\\s?\\(${about}${size}(?:\\s?/\\s?${size})?\\)`;
 /** As in "standard 8 oz. (227 g) cup" and "can (85 g)". */
-const sizes = `(?:${size}[\\s/]?|${sizeAside}\\s?|[a-z]{4,10}\\s|1\\s){0,4}`;
+const sizes = `(?:${size}[\\s/]?|${sizeAside}\\s?|(?!${anyOf(NOT_ONE)}\\s)[a-z]{4,10}\\s|1\\s){0,4}`;
 export const anyServing = `${anyOf(...Object.values(SERVINGS))}s?(?![a-z])`;
 const serving = `${sizes}${anyServing}(?:${sizeAside}|\\s(?:of|de|da|van|a)\\s${size})?`;
 const qualifier = `(?:[\\s(*]{0,2}${anyOf(METABOLISABLE)}\\)?){0,2}[\\s(.*]{0,2}`;
@@ -38,7 +39,12 @@ const ENERGY_HEADING = new RegExp(`(?<![a-z])${anyOf(ENERGY)}|(?:^|\\n|\\.\\s)${
 const SERVING_BEFORE = new RegExp(
   `(?<![a-z\\d./-]|\\d\\s?[a-z]{2,8}\\s?${per}\\s?)(?:${serving}\\)?(?:${holds}|\\s)|${size}\\)?:\\s?)$`,
 );
+const AFTER_A_COUNT = new RegExp(`(?:(?<![\\d.,])\\d{1,2}|(?<![a-z])${anyOf(NOT_ONE)}) (?:an? )?$`);
 const WEIGHED_SERVING = wholeWords(`(?:1|one|an?|each)\\s${serving}${holds}${size}`, 'g');
+const SIZED_FIGURE = new RegExp(
+  `[\\s:=,;/|)]{1,4}(?:(${count})(${sizeAside})|(${size})\\s?[:=]\\s?(${count})(?![\\d.,]*\\s?(?:kcal|cal|kj)))`,
+  'gy',
+);
 const WEIGHT = new RegExp(`(${count})?[\\s-]{0,2}(?<![a-z])(${weightUnit})`, 'g');
 const WEIGHT_UNITS = GRAMS_IN.map(([names, grams]) => ({ grams, pattern: exactly(anyOf(names)) }));
 const SERVING_NAMES = (Object.keys(SERVINGS) as ServingName[]).map((name) => ({
@@ -46,9 +52,12 @@ const SERVING_NAMES = (Object.keys(SERVINGS) as ServingName[]).map((name) => ({
   pattern: wholeWords(`${anyOf(SERVINGS[name])}s?`),
 }));
 
+function servingIn(words: string): ServingName | null {
+  return SERVING_NAMES.find(({ pattern }) => pattern.test(words))?.name ?? null;
+}
+
 /** Of "3 oz (85 g)", the grams are the less rounded. A cup's ounces are its volume. */
-function basisOf(words: string): Basis {
-  const serving = SERVING_NAMES.find(({ pattern }) => pattern.test(words))?.name ?? null;
+function basisOf(words: string, serving = servingIn(words)): Basis {
   const weights = [...words.matchAll(WEIGHT)].map(([, printed = '1', unit = '']) => ({
     units: Number(printed.replace(/[.,](?=000)/, '').replace(',', '.')),
     gramsEach: WEIGHT_UNITS.find(({ pattern }) => pattern.test(unit))?.grams ?? 0,
@@ -64,10 +73,24 @@ export function readBasis(text: string): { basis: Basis; length: number } | null
   return match && { basis: basisOf(match[1] ?? match[0]), length: match[0].length };
 }
 
+/** Reads a figure for each size from the start of a text: ": 95 (3 oz), 174 (5.5 oz)", ": 85 g = 72". */
+export function readSizedFigures(
+  text: string,
+  serving: ServingName,
+): { printed: string; basis: Basis; end: number }[] {
+  return [...text.matchAll(SIZED_FIGURE)].map((match) => ({
+    printed: match[1] ?? match[4] ?? '',
+    basis: basisOf(match[2] ?? match[3] ?? '', serving),
+    end: match.index + match[0].length,
+  }));
+}
+
 /** The size that leads up to a figure: "3 oz can:", "one cup provides", "13 oz:". */
 export function sizeBefore(before: string): Basis | null {
   const match = SERVING_BEFORE.exec(before);
-  return match && basisOf(match[0]);
+  const isCounted =
+    !/^\d/.test(match?.[0] ?? '') && AFTER_A_COUNT.test(before.slice(0, match?.index));
+  return match && !isCounted ? basisOf(match[0]) : null;
 }
 
 /** The basis that a heading such as "Energy per kg:" gives to the figures after it. */

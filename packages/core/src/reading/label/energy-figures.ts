@@ -1,6 +1,18 @@
-import { GROSS_ENERGY, KILOCALORIES, METABOLISABLE, PER } from '../../vocabulary/pack/energy';
+import {
+  BODY_WEIGHT,
+  GROSS_ENERGY,
+  KILOCALORIES,
+  METABOLISABLE,
+  PER,
+} from '../../vocabulary/pack/energy';
 import { splitIntoRuns } from '../../vocabulary/words/runs';
-import { basisInHeading, readBasis, sizeBefore, type Basis } from './energy-basis';
+import {
+  basisInHeading,
+  readBasis,
+  readSizedFigures,
+  sizeBefore,
+  type Basis,
+} from './energy-basis';
 import { anyNutrient } from './nutrient-names';
 import { anyOf, textAfter, textBefore } from './patterns';
 import {
@@ -49,6 +61,9 @@ const BEFORE_ITS_OWN_UNIT = new RegExp(`^(?:[ -]?[a-z]|\\s${anyUnit})`);
 const SAME_IN_ANOTHER_UNIT = new RegExp(`^[\\s/(=,-]{1,3}${number}\\s?${anyUnit}\\)?|^\\)`);
 const PER_SOMETHING_ELSE = new RegExp(`^\\s?(?:/\\s?|${anyOf(PER)}\\s)[a-z]`);
 const AFTER_GROSS = new RegExp(`${anyOf(GROSS_ENERGY)}\\D{0,15}$`);
+const OF_BODY_WEIGHT = new RegExp(`^\\s${anyOf(BODY_WEIGHT)}(?![a-z])`);
+/** In "kcal/kg kcal/can 1100 170", the first number isn't the last unit's. */
+const AFTER_AN_UNREAD_UNIT = new RegExp(`${anyUnit} ?/ ?[a-z\\d ]{2,6}\\W{1,3}$`);
 const ASIDE_BEFORE = /\([^()]*\)[\s:]*$/;
 const WITHIN_A_ROW = /^[\s,;|/()"]{0,4}$/;
 
@@ -70,11 +85,7 @@ function withSize(own: Basis | null, unread: string): Basis | null {
 }
 
 /** The number comes before its unit, "3650 kcal/kg", or else after it, "kcal/kg: 3650". */
-function figureAt(
-  folded: string,
-  { 0: name, index }: RegExpExecArray,
-  readUpTo: number,
-): Found | null {
+function figuresAt(folded: string, { 0: name, index }: RegExpExecArray, readUpTo: number): Found[] {
   const unit = name === 'kj' || name === 'mj' ? name : 'kcal';
   const after = textAfter(folded, index + name.length);
   const { basis: own = null, length = 0 } = readBasis(after) ?? {};
@@ -92,28 +103,44 @@ function figureAt(
     trailing &&
     (trailing[0].startsWith(':') || (endsAnotherRow && !BEFORE_ITS_OWN_UNIT.test(rest)));
   if (leading?.[1] && !follows) {
-    return {
-      printed: leading[1],
-      cells: `${CELLS_BEFORE.exec(lead)?.[0] ?? ''}${leading[1]}`.match(CELL) ?? [],
-      unit,
-      basis: withSize(own, lead),
-      sharedBasis: basisNearby(textBefore(folded, index), after),
-      start: index - leading[0].length,
-      end: unitEnd,
-    };
+    return [
+      {
+        printed: leading[1],
+        cells: `${CELLS_BEFORE.exec(lead)?.[0] ?? ''}${leading[1]}`.match(CELL) ?? [],
+        unit,
+        basis: withSize(own, lead),
+        sharedBasis: basisNearby(textBefore(folded, index), after),
+        start: index - leading[0].length,
+        end: unitEnd,
+      },
+    ];
   }
-  if (!trailing?.[1]) return null;
+  const sized = own?.serving ? readSizedFigures(textAfter(folded, unitEnd), own.serving) : [];
+  if (sized.length > 0) {
+    return sized.map(({ printed, basis, end }) => ({
+      printed,
+      cells: [printed],
+      unit,
+      basis,
+      sharedBasis: null,
+      start: index,
+      end: unitEnd + end,
+    }));
+  }
+  if (!trailing?.[1] || AFTER_AN_UNREAD_UNIT.test(unread)) return [];
   const basis = own ?? readBasis(rest)?.basis ?? null;
-  if (!basis && BEFORE_ITS_OWN_UNIT.test(rest)) return null;
-  return {
-    printed: trailing[1],
-    cells: `${trailing[1]}${CELLS_AFTER.exec(rest)?.[0] ?? ''}`.match(CELL) ?? [],
-    unit,
-    basis,
-    sharedBasis: null,
-    start: index,
-    end: numberEnd,
-  };
+  if (!basis && BEFORE_ITS_OWN_UNIT.test(rest)) return [];
+  return [
+    {
+      printed: trailing[1],
+      cells: `${trailing[1]}${CELLS_AFTER.exec(rest)?.[0] ?? ''}`.match(CELL) ?? [],
+      unit,
+      basis,
+      sharedBasis: null,
+      start: index,
+      end: numberEnd,
+    },
+  ];
 }
 
 /** Gives each number of a row its column, and keeps those for the food as it is served. */
@@ -139,14 +166,16 @@ function underHead(row: Found[], head: TableHead | undefined): EnergyFigure[] {
 function isUsable(folded: string, { start, end }: EnergyFigure): boolean {
   const before = textBefore(folded, start);
   const aside = ASIDE_BEFORE.exec(before)?.[0] ?? '';
-  return !AFTER_GROSS.test(before) && !isMarkedNotAsFed(aside, textAfter(folded, end));
+  const after = textAfter(folded, end);
+  return (
+    !AFTER_GROSS.test(before) && !OF_BODY_WEIGHT.test(after) && !isMarkedNotAsFed(aside, after)
+  );
 }
 
 export function findEnergyFigures(folded: string): EnergyFigure[] {
   const found: Found[] = [];
   for (const unit of folded.matchAll(UNIT)) {
-    const figure = figureAt(folded, unit, Math.min(unit.index, found.at(-1)?.end ?? 0));
-    if (figure) found.push(figure);
+    found.push(...figuresAt(folded, unit, Math.min(unit.index, found.at(-1)?.end ?? 0)));
   }
   const heads = found.length > 0 ? findTableHeads(folded) : [];
   return splitIntoRuns(found, (last, next) => WITHIN_A_ROW.test(folded.slice(last.end, next.start)))

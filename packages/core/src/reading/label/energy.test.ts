@@ -46,6 +46,7 @@ test.each([
 
 test.each([
   '380 kcal/cup',
+  'Protein 2%, moisture 95%. Feed 110 kcal per kg body weight',
   '12 kcal per treat',
   '72 kcal per 85 g pouch',
   'Energy 370 kcal',
@@ -72,6 +73,10 @@ test.each([
   ['Sodium 0.1%, Carbohydrates 0.5\nME Calories/can 67', ['can', 67, null]],
   ['Carbohydrates 12 Calories per tub 67', ['tray', 67, null]],
   ['72 kcal per 85 g pouch. 72 kcal par sachet de 85 g', ['pouch', 72, 85]],
+  ['kcal/can: 95 (3 oz), 174 (5.5 oz)', ['can', 95, 85], ['can', 174, 156]],
+  ['kcal/can: 5.5 oz: 174, 12.5 oz: 390', ['can', 174, 156], ['can', 390, 354]],
+  ['kcal/pouch: 85 g = 72', ['pouch', 72, 85]],
+  ['kcal/cup: 380 (8 oz)', ['cup', 380, null]],
   ['1.5 kcal/treat', ['piece', 1.5, null]],
   ['95 kcal/3-oz can, 174 kcal/5.5 oz. can', ['can', 95, 85], ['can', 174, 156]],
   ['3 oz can: 95 kcal; 5.5 oz can: 174 kcal', ['can', 95, 85], ['can', 174, 156]],
@@ -81,4 +86,14 @@ test.each([
   expect(readLabel(text).servings.map(({ unit, kcal, grams }) => [unit, kcal, grams])).toEqual(
     sizes,
   );
+});
+
+test.each([
+  '190 kcal per half cup',
+  '1/2 cup = 190 kcal',
+  '2 cups = 760 kcal',
+  'Three treats: 30 kcal',
+  'kcal/kg kcal/can\n1100 170',
+])('%j gives no figure for one serving', (text) => {
+  expect(readLabel(text).servings).toEqual([]);
 });

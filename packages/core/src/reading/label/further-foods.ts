@@ -1,9 +1,11 @@
 import type { Product } from '../../food/product';
-import { foodsIn, mentionsIn, type Mention } from '../../vocabulary/mentions';
+import { isPresent, mentionsIn, type Mention } from '../../vocabulary/mentions';
 import { ADDITIVES } from '../../vocabulary/terms/additives';
+import type { Language } from '../../vocabulary/terms/term';
 import { isFood, termOf } from '../../vocabulary/terms/terms';
 import { fold } from '../../vocabulary/words/fold';
-import { isPart, namesFood, namesTerm, termsOf } from '../../vocabulary/words/reading';
+import { languagesOf } from '../../vocabulary/words/language';
+import { isPart, isWordOf, namesFood, namesTerm, termsOf } from '../../vocabulary/words/reading';
 import { splitIntoRuns } from '../../vocabulary/words/runs';
 import type { Word } from '../../vocabulary/words/stances';
 import { hasRole } from '../../vocabulary/words/tokens';
@@ -11,6 +13,7 @@ import { readsAsIngredient, trimItem, type Item } from './items';
 import { isList } from './main-list';
 import { hasHeading, type Passage } from './passages';
 import { isNamed, textOf, wordsOf } from './pieces';
+import { says } from './sentences';
 
 const MOST_ITEMS_IN_A_PHRASE = 2;
 const SHARE_IN_BRACKETS = /\([^()%]{1,60}%/;
@@ -78,7 +81,10 @@ function itemsListedIn(passage: Passage): Item[] {
     items.length > MOST_ITEMS_IN_A_PHRASE &&
     ingredients.length * 2 >= items.length &&
     namesMoreThanParts;
-  const isAnnounced = hasHeading(passage) || (section === 'additives' && passage.opensSection);
+  const isAnnounced =
+    hasHeading(passage) ||
+    (section === 'additives' && passage.opensSection) ||
+    hasRole(passage.pieces[0]?.words[0], 'holds');
   if (section === 'analysis') return foodsAmongFigures(isRecipe ? items : ingredients);
   if (!isList(passage)) return items.filter(hasShare);
   if (isRecipe || isAnnounced) return items;
@@ -105,9 +111,13 @@ function listedIn(passage: Passage): string[] {
     .map(({ text }) => text);
 }
 
-/** The liver in "No added sugar, liver, rice", which is a claim or else a recipe. */
+/** The fat in "It is coated with fat", and the liver in "No added sugar, liver, rice". */
 function vagueTermsLeftOpen({ kind, items }: Passage): string[] {
-  return (kind === 'claim' ? items.slice(1).filter(readsAsIngredient) : [])
+  const open =
+    kind === 'claim'
+      ? items.slice(1).filter(readsAsIngredient)
+      : items.filter(({ words }) => says(words, 'holds'));
+  return open
     .filter((item) => !isDeniedFromAfar(item))
     .flatMap(({ text }) =>
       mentionsIn(text)
@@ -116,12 +126,30 @@ function vagueTermsLeftOpen({ kind, items }: Passage): string[] {
     );
 }
 
-function foodsNamedIn(passage: Passage, listed: Set<string>): string[] {
+/** "BHA", but not "antioxidants", which sales copy is full of. */
+function isOneAdditive(id: string): boolean {
+  return id in ADDITIVES && id !== 'sugar' && !termOf(id).kind && !termOf(id).mayHide;
+}
+
+function foodsNamedIn(passage: Passage, listed: Set<string>, languages: Language[]): string[] {
+  // In the list's own language, even "Ei" and "ui" are words.
+  const isOfTheLabel = (word: Word) =>
+    word.match === 'exact' &&
+    isNamed(word) &&
+    !isPart(word) &&
+    languages.some((language) => isWordOf(language, word));
+  // Cut from its answer, the warning in "Egg free? No." would read as a denial.
+  const hasWarning = warningsIn(passage).length > 0;
+  const isWarnedOfFromAfar = (word: Word) => word.stance === 'warned' && !hasWarning;
   const mayOpenRecipe = (word: Word) =>
     passage.kind === 'claim' && /[,;]/.test(word.gap) && isNamed(word) && !isPart(word);
   const words = wordsOf(passage.pieces)
-    .filter((word) => isPlainlyFood(word) || mayOpenRecipe(word))
-    .filter((word) => termsOf(word).some((id) => isFood(id) && !listed.has(id)));
+    .filter((word) =>
+      [isPlainlyFood, isOfTheLabel, isWarnedOfFromAfar, mayOpenRecipe].some((is) => is(word)),
+    )
+    .filter((word) =>
+      termsOf(word).some((id) => (isFood(id) || isOneAdditive(id)) && !listed.has(id)),
+    );
   return printOf(
     passage,
     words.map((word) => [word]),
@@ -147,12 +175,20 @@ export function findFurtherFoods(
   const warnings = others
     .filter((passage) => passage.kind !== 'note' || isTitle(passage))
     .flatMap(warningsIn);
-  const listedFoods = new Set([...ingredients, ...listed].flatMap(foodsIn));
+  const listedFoods = new Set(
+    [...ingredients, ...listed]
+      .flatMap(mentionsIn)
+      .filter(isPresent)
+      .map(({ id }) => id),
+  );
+  const languages = languagesOf(wordsOf(main?.pieces ?? []));
   return {
     alsoListed: withoutRepeats(
       [...listed, ...warnings, ...others.flatMap(vagueTermsLeftOpen)],
       ingredients,
     ),
-    namedElsewhere: withoutRepeats(others.flatMap((passage) => foodsNamedIn(passage, listedFoods))),
+    namedElsewhere: withoutRepeats(
+      others.flatMap((passage) => foodsNamedIn(passage, listedFoods, languages)),
+    ),
   };
 }

@@ -30,6 +30,7 @@ export interface Item {
 const LEADING_CLUTTER = /^(?:[\s.:*"'•·+&-]|(?:and|und|et|en|y) |\d{1,2}[.)] (?=\p{L}))+/iu;
 /** A vitamin's letter or a batch, but no E number. */
 const CODE = /^(?!e\d{3})[a-z](?:\d\w*)?$/;
+const SCRAP = /^(?:[a-z]\d{0,2}|\d{1,2}[^\dg])$/;
 const LONGEST_SECOND_NAME = 6;
 const TRAILING_CLUTTER = ' .,;:-"…•·●▪、|/!?';
 
@@ -151,9 +152,18 @@ function isTreatment(word: Word | undefined): boolean {
   return hasRole(word, 'treated') || hasRole(word, 'hydrolysed');
 }
 
+/** After a food, a scrap such as "e99" or "50y" is no vitamin or amount, but a short name misread. */
+function isScrapAfterFood([word, ...rest]: Word[], previous: Word[]): boolean {
+  if (!word || !rest.every(isAmount) || !SCRAP.test(word.word)) return false;
+  return (
+    previous.some(namesFood) && !previous.flatMap(termsOf).some((id) => isWithin(id, 'vitamins'))
+  );
+}
+
 /** "Dried", "of which 4% duck", "to keep fresh" and "12%" describe the ingredient before the comma. */
-function describesPrevious(words: Word[]): boolean {
+function describesPrevious(words: Word[], previous: Word[]): boolean {
   const outside = words.filter(({ isInBrackets }) => !isInBrackets);
+  if (isScrapAfterFood(words, previous)) return false;
   if (
     hasRole(
       outside.find((word) => !hasRole(word, 'of')),
@@ -180,7 +190,9 @@ function describesPrevious(words: Word[]): boolean {
     hasRole(name[0], 'of') && name.length > 2 && !name.some((word) => hasRole(word, 'prose'));
   // Among more words there may be a misread food, which must stay in sight as an ingredient.
   const saysHowTreated =
-    isTreatment(name.at(-1)) && name.filter(isTreatment).length * 2 >= name.length;
+    isTreatment(name.at(-1)) &&
+    !hasRole(name[0], 'of') &&
+    name.filter(isTreatment).length * 2 >= name.length;
   return name.every(isUnderstood) && (saysWhatFor || saysHowTreated);
 }
 
@@ -200,7 +212,7 @@ function itemsOf(names: Piece[][]): Item[] {
     const hyphen = words[0]?.gap.endsWith(',-') && !words[0].standsApart ? '-' : '';
     const previous = items.at(-1);
     const opensWithAdjective = items.length === 1 && isOnlyAnAdjective(previous?.words ?? []);
-    if (previous && (hyphen || opensWithAdjective || describesPrevious(words))) {
+    if (previous && (hyphen || opensWithAdjective || describesPrevious(words, previous.words))) {
       previous.text += `, ${hyphen}${text}`;
       previous.words.push(...words);
     } else {

@@ -133,3 +133,38 @@ test('a biscuit that is only a serving lists no wheat', () => {
 test('the last of more ingredients than a product can number is still checked', () => {
   expect(levelFor('chicken', `${'rice, '.repeat(3000)}chicken.`)).toBe('avoid');
 });
+
+test.each([
+  ['caution', 'chicken', 'lamb\tliver\trice'],
+  ['caution', 'chicken', 'lamb ~ liver ~ rice'],
+  ['caution', 'chicken', '<span>lamb</span><span>liver</span><span>rice</span>'],
+  ['avoid', 'dairy', 'oats    rice    milk    peas'],
+  ['suitable', 'chicken', 'lamb\tliver, brown\trice'],
+  ['caution', 'chicken', 'rice, animal fat (usually pork)'],
+  ['caution', 'chicken', 'rice, animal fat (other than pork)'],
+  ['caution', 'chicken', 'Reis, Fleisch (außer Schwein)'],
+  ['caution', 'chicken', 'riz, viandes (bœuf et autres)'],
+  ['caution', 'chicken', 'rice, liver mostly from pork'],
+  ['caution', 'chicken', 'rice, non-pork liver'],
+  ['caution', 'chicken', 'rice, no-salt-added broth, peas'],
+  ['caution', 'chicken', 'oats without gluten and chicken, rice'],
+  ['caution', 'egg', 'lamb, rice. Egg free? No.'],
+  ['caution', 'egg', 'lamb, rice.\nEgg free\tno'],
+  ['caution', 'egg', 'Lamm, Reis. Kann Ei enthalten.'],
+  ['suitable', 'egg', 'Lamm, Reis. Ohne Ei.'],
+  ['caution', 'beef', 'lam, rijst. Kan ui bevatten.'],
+  ['caution', 'chicken', 'lamb, rice. The kibble is coated with animal fat.'],
+  ['caution', 'chicken', 'lamb, rice.\nFilling: digest.'],
+  ['caution', 'BHA', 'lamb, rice. This food is preserved with BHA.'],
+  ['caution', 'chicken', 'lamb, rice, peas.\nOther ingredients: zorblax, salt.'],
+  ['caution', 'chicken', 'lamb, rice, ???, peas'],
+  ['caution', 'chicken', 'lamb, rice, peas 鸡肉, oats, barley'],
+  ['caution', 'soy', 'lamb, rice, 50y, peas'],
+  ['caution', 'egg', 'Lamm, E (4%), Reis'],
+  ['caution', 'egg', 'Lamm, El getrocknet, Reis'],
+  ['suitable', 'egg', 'agneau, riz. Additifs : E1 (Fer) : 40 mg'],
+  ['caution', 'corn', 'duck, coin syrup, peas'],
+  ['suitable', 'beef', 'duck, coin syrup, peas'],
+])('the verdict is %s for %s on the list %j', (level, tag, list) => {
+  expect(levelFor(tag, `Ingredients: ${list}`)).toBe(level);
+});

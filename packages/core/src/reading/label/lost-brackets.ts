@@ -1,10 +1,19 @@
 import { isFood, isWithin } from '../../vocabulary/terms/terms';
 import { maskBrackets } from '../../vocabulary/words/brackets';
 import { termsOf } from '../../vocabulary/words/reading';
+import { hasRole } from '../../vocabulary/words/tokens';
 import { slicePiece, textOf, wordsOf, type Piece } from './pieces';
 
 const GROUPS = ['vitamins', 'minerals', 'amino acids'];
 const MOST_MEMBERS = 30;
+/** Any more, and a liver further on could be taken for this animal's. */
+const MOST_IN_AN_ASIDE = 2;
+
+/** Where the name before the brackets ends, and how many pieces they reach over. */
+interface Bracketed {
+  nameEnd: number;
+  count: number;
+}
 
 /** The group that a piece names first, in the plural, and where that name ends. */
 function groupOpenedBy({ words }: Piece): { id: string; end: number } | null {
@@ -38,6 +47,22 @@ function countMembers(id: string, [first, ...others]: Piece[]): number {
     : closing + 2;
 }
 
+/** "Duck 60% including 5% broth)". */
+function asideOpenedBy(pieces: Piece[]): Bracketed | null {
+  const words = pieces[0]?.words ?? [];
+  const opening = words.slice(1).find((word) => hasRole(word, 'including'));
+  if (!opening || words.some(({ isInBrackets }) => isInBrackets)) return null;
+  const count =
+    pieces.slice(0, MOST_IN_AN_ASIDE).findIndex((piece) => hasStray(piece, /[)\]]/)) + 1;
+  return count > 0 ? { nameEnd: opening.start, count } : null;
+}
+
+function groupIn(pieces: Piece[]): Bracketed | null {
+  const group = pieces[0] && groupOpenedBy(pieces[0]);
+  const count = group ? countMembers(group.id, pieces) : 0;
+  return group && count > 1 ? { nameEnd: group.end, count } : null;
+}
+
 function bracketed([first, ...others]: [Piece, ...Piece[]], nameEnd: number): Piece {
   const last = others.at(-1) ?? first;
   const members = [slicePiece(first, nameEnd), ...others];
@@ -49,7 +74,7 @@ function bracketed([first, ...others]: [Piece, ...Piece[]], nameEnd: number): Pi
   return {
     ...last,
     start: first.start,
-    text: `${name.text} (${inside})`,
+    text: `${name.text.trimEnd()} (${inside})`,
     words: [...name.words, ...wordsOf(members).map((word) => ({ ...word, isInBrackets: true }))],
   };
 }
@@ -59,10 +84,10 @@ export function restoreBrackets(pieces: Piece[]): Piece[] {
   let next = 0;
   return pieces.flatMap((piece, at) => {
     if (at < next) return [];
-    const group = groupOpenedBy(piece);
-    const count = group ? countMembers(group.id, pieces.slice(at, at + MOST_MEMBERS)) : 0;
-    if (!group || count < 2) return [piece];
-    next = at + count;
-    return [bracketed([piece, ...pieces.slice(at + 1, next)], group.end)];
+    const ahead = pieces.slice(at, at + MOST_MEMBERS);
+    const found = groupIn(ahead) ?? asideOpenedBy(ahead);
+    if (!found) return [piece];
+    next = at + found.count;
+    return [bracketed([piece, ...pieces.slice(at + 1, next)], found.nameEnd)];
   });
 }

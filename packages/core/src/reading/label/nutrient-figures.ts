@@ -82,7 +82,7 @@ export function findFigures(folded: string): PrintedFigure[] {
     last.values.length === 0 && isOnlyFiller(between(last, next));
   const areAPair = (last: Row, next: Row) =>
     last.nutrient !== next.nutrient &&
-    last.certainty === 'ambiguous' &&
+    (last.certainty === 'ambiguous' || last.values.every(({ start }) => start > next.start)) &&
     JOINS_A_PAIR.test(between(last, next));
 
   const names = findNutrientNames(folded).map((name) => ({

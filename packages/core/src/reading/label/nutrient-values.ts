@@ -29,7 +29,7 @@ const unit = `(?:%|(?<![a-z])(?:(?:[mμ]?g|gr|grams?)(?:${perAmount})?|ppm|kcal|
 const bound = `${anyOf(...Object.values(BOUNDS))}(?![a-z])`;
 const aside = '\\([^\\d()]{0,25}\\)';
 const translation = '/[a-z\\s]{3,25}';
-const filler = `(?:${aside}|${translation}|,?\\s?${bound}|${unit}|[\\s:.*()[\\]=|<>≤≥~'"-]){0,12}?`;
+const filler = `(?:${aside}|${translation}|,?\\s?${bound}|${unit}|;(?=:| ?%)|[\\s:.*()[\\]=|<>≤≥~'"-]){0,12}?`;
 const limit = `(?:(${anyOf(BOUNDS.min)}(?![a-z])|[>≥])|(${anyOf(BOUNDS.max)}(?![a-z])|[<≤]))`;
 /** In "2B%" and "2 6%", the 2 is only the start of the value. "1.2:1" is a ratio. */
 const brokenValue = `\\d(?:[a-z]|\\s\\d)\\s?%|${plainNumber}\\s?:\\s?1(?!\\d)`;

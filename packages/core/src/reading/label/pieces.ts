@@ -14,7 +14,7 @@ const MARKS = {
   comma: '(?<!\\d),|,(?!\\d)|[;•·●▪、]| \\|(?= )',
   stop: `\\.(?<!(?:${abbreviation}|${listNumber})\\.)(?!\\d| ?[,;])|\\.(?=\\n|$)|[!?](?!\\S)`,
   /** These separate only in a list that has few commas. */
-  dash: '(?<=\\S) [-/*](?=\\s)',
+  dash: '(?<=\\S) (?:[-/*](?=\\s)|-(?=\\p{L}))',
   line: '(?=\\n)',
 };
 export type Mark = keyof typeof MARKS;

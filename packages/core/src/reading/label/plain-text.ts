@@ -10,6 +10,10 @@ const WHOLE_PHRASES = /[\ufdf0-\ufdff\u3200-\u3357]/g;
 /** Raised digits mark a footnote, except in a vitamin's name. */
 const FOOTNOTE_NUMBER = /(?<!\b[BDK]|\d)[¹²³⁴-⁹]+⁾?/g;
 
+const WIDE_GAP = /(?<=\p{L})(?: ?\t[ \t]{0,9}| {3,40}| [~>] )(?=\p{L})/gu;
+/** A picture, or letters that didn't survive copying, in the place of an ingredient. */
+const LOST_NAME = /(?<=, ?)[\p{So}?\ufe0f]{1,30}(?= ?,)/gu;
+
 /** What Windows-1252 shows for the bytes from 0x80 to 0x9f. */
 const WINDOWS_LETTERS = '€\u0081‚ƒ„…†‡ˆ‰Š‹Œ\u008dŽ\u008f\u0090‘’“”•–—˜™š›œ\u009džŸ';
 const laterByte = `[\\u0080-\\u00bf${WINDOWS_LETTERS}]`;
@@ -28,11 +32,18 @@ function decodeAgain(letters: string): string {
 function withoutMarkup(text: string): string {
   return decodeHTMLStrict(text.replaceAll('&amp;', '&'))
     .replace(/<br ?\/?>|<\/(?:p|li|tr|div|h\d)>|(?:\\r)?\\n/gi, '\n')
-    .replace(/<\/t[dh]>|\\t/gi, ' ')
+    .replace(/<\/t[dh]>|<\/span>(?=<span)|\\t/gi, '\t')
     .replace(/<sup>\d\)?<\/sup>/gi, '*')
     .replace(TAG, '')
     .replace(WEB_ADDRESS, ' ')
     .replace(/[_®™©]/g, ' ');
+}
+
+/** Where a line has no commas, its tabs and wide gaps may be what separates its ingredients. */
+function markWideGaps(line: string): string {
+  const parts = line.split(WIDE_GAP);
+  const isOnlySpacing = /,(?!\d)/.test(line) || (parts.length < 3 && !/\p{L} \p{L}/u.test(line));
+  return isOnlySpacing ? line : parts.join(' - ');
 }
 
 /** Removes what web pages and word processors add to a label's words. */
@@ -44,6 +55,9 @@ export function plainText(text: string): string {
     .normalize('NFKC')
     .replace(LINE_BREAK, '\n')
     .replace(INVISIBLE, '')
+    .replace(/.+/g, markWideGaps)
+    .replace(LOST_NAME, '\ufffd')
+    .replace(/‰/g, ' g/kg')
     .replace(/[‐‑‒–—−]/g, '-')
     .replace(/(?<=\d)·(?=\d)/g, '.')
     .replace(/\.(?: ?\.){2,}/g, '… ')

@@ -3,7 +3,12 @@ import { splitOutsideBrackets } from '../../vocabulary/words/brackets';
 import { foldInPlace } from '../../vocabulary/words/fold';
 import { termsOf } from '../../vocabulary/words/reading';
 import { readAnalysis } from './analysis';
-import { doubtsAboutList, doubtsAboutWords, doubtsWithoutList } from './doubts';
+import {
+  doubtsAboutList,
+  doubtsAboutOtherLists,
+  doubtsAboutWords,
+  doubtsWithoutList,
+} from './doubts';
 import { readEnergy } from './energy';
 import { findFurtherFoods } from './further-foods';
 import { splitAtCommas } from './items';
@@ -52,7 +57,14 @@ export function readLabel(labelText: string, { fromPhoto = false }: ReadingOptio
     ingredients: withinLimits(main?.items.map((item) => item.text) ?? []),
     alsoListed: withinLimits(alsoListed),
     namedElsewhere: withinLimits(namedElsewhere),
-    doubts: main ? doubtsAboutList(main, fromPhoto) : doubtsWithoutList(passages),
+    doubts: main
+      ? [
+          ...new Set([
+            ...doubtsAboutList(main, fromPhoto),
+            ...doubtsAboutOtherLists(passages, main),
+          ]),
+        ]
+      : doubtsWithoutList(passages),
     ...analysis,
     ...energy,
     taurine: passages.some(namesTaurine),

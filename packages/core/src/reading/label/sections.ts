@@ -1,5 +1,5 @@
 import { isRecognised } from '../../vocabulary/mentions';
-import { HEADINGS } from '../../vocabulary/pack/headings';
+import { HEADINGS, PART_OF_LIST } from '../../vocabulary/pack/headings';
 import { allNames } from '../../vocabulary/terms/term';
 import { hasRole, isLink, tokenize } from '../../vocabulary/words/tokens';
 import { anyOf, textAfter, textBefore, wholeWords } from './patterns';
@@ -42,6 +42,11 @@ const TAIL = new RegExp(
 
 /** "…, nutrients and other ingredients: salt". */
 const IN_MID_LIST = /(?:,|\sand)\sother\s$/;
+
+const SAYS_PARTIAL = {
+  before: new RegExp(`(?<![a-z])${anyOf(PART_OF_LIST)} (?:\\d{1,2} |three |five |ten )?$`),
+  tail: wholeWords(anyOf(PART_OF_LIST)),
+};
 
 /** What is printed round a word that may be a heading. */
 interface Surroundings {
@@ -91,8 +96,11 @@ function findHeadings(text: string, folded: string): Heading[] {
         const listStart = isRecognised(tail) ? start + name.length : end;
         const [before, after] = [textBefore(folded, start, 30), textAfter(folded, end)];
         const standsOut = /(?:^| )\p{Ll}+ \p{Lu}$/u.test(textBefore(text, start + 1, 30));
+        const isPartial =
+          kind === 'ingredients' &&
+          (SAYS_PARTIAL.before.test(before) || SAYS_PARTIAL.tail.test(tail));
         return isHeading(kind, { before, tail, after, standsOut })
-          ? [{ kind, start, end: listStart }]
+          ? [{ kind: isPartial ? ('highlights' as const) : kind, start, end: listStart }]
           : [];
       }),
     )

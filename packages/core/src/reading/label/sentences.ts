@@ -24,6 +24,7 @@ export interface Sentence {
 export const FOOTNOTE = /^\(?[*†‡]+ ?\p{L}/u;
 
 const MOST_ITEMS_IN_PROSE = 4;
+const SHORTEST_SURE_REPAIR = 8;
 
 export function says(words: Word[], role: Role): boolean {
   return words.some((word) => hasRole(word, role));
@@ -79,7 +80,10 @@ function givesZeroShares(words: Word[]): boolean {
 }
 
 export function isProseWord(word: Word): boolean {
-  return !word.isInBrackets && word.match === 'exact' && hasRole(word, 'prose');
+  const isSure =
+    word.match === 'exact' ||
+    (word.match === 'repaired' && word.word.length >= SHORTEST_SURE_REPAIR && !namesTerm(word));
+  return !word.isInBrackets && isSure && hasRole(word, 'prose');
 }
 
 function isProse(words: Word[], items: Item[]): boolean {

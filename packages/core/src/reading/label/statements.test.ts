@@ -15,6 +15,8 @@ test.each([
   ['Hundekekse. Für Katzen nicht geeignet.', 'dog', null, null],
   ['Chews for dogs. See our range for cats and dogs.', null, null, null],
   ['Croquettes chat stérilisé', 'cat', null, null],
+  ['Complete food for adult dogs. Try our puppy food too.', 'dog', 'complete', 'adult'],
+  ['Complete food for adult dogs and puppies.', 'dog', 'complete', 'all'],
   ['Kitten food', 'cat', null, 'growth'],
   ['Alleinfuttermittel für Welpen', 'dog', 'complete', 'growth'],
   ['Katzenfutter', 'cat', null, null],

@@ -75,11 +75,19 @@ function completenessOf(folded: string): Product['completeness'] {
   return COMPLETE.test(folded) ? 'complete' : null;
 }
 
-function lifeStageOf(folded: string): Product['lifeStage'] {
-  const stages = STAGES.filter(({ pattern }) => affirmed(folded, pattern).length > 0).map(
+function stagesNamedIn(folded: string): NonNullable<Product['lifeStage']>[] {
+  return STAGES.filter(({ pattern }) => affirmed(folded, pattern).length > 0).map(
     ({ stage }) => stage,
   );
-  return stages.includes('growth') && stages.includes('adult') ? 'all' : (stages[0] ?? null);
+}
+
+/** A passing "try our puppy food" doesn't make a complete food for adults fit for a puppy. */
+function lifeStageOf(folded: string): Product['lifeStage'] {
+  const named = stagesNamedIn(folded);
+  const namesBoth = named.includes('growth') && named.includes('adult');
+  if (!namesBoth || named.includes('all')) return named[0] ?? null;
+  const statements = folded.split(/[.!?]/).filter((sentence) => COMPLETE.test(sentence));
+  return stagesNamedIn(statements.join('. '))[0] === 'adult' ? 'adult' : 'all';
 }
 
 export function readStatements(folded: string): Statements {

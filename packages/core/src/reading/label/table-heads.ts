@@ -29,7 +29,7 @@ interface Mark {
 const asFed = anyOf(SHARES_OF.food);
 const dry = anyOf(SHARES_OF['dry matter']);
 const ofCalories = anyOf(SHARES_OF.calories);
-export const perCalories = `${per}\\s?(?:1[.,\\s]?000?\\s?${anyOf(KILOCALORIES)}|mcal)`;
+export const perCalories = `${per}\\s?(?:1[.,\\s]?000?\\s?${anyOf(KILOCALORIES)}|mcal|mj)`;
 /** A footnote's raised digit has become a plain one: "dry matter1". */
 const markEnd = '(?:\\sbasis)?(?![a-z])(?:\\d(?![\\d.,]))?';
 const smallWords = '(?:[a-z]{1,3}\\s){0,2}';
@@ -61,6 +61,11 @@ const SAID_OF_DRY_MATTER = new RegExp(
   `^(?:(?: |\\s?\\()${smallWords}${dry}(?![a-z]|\\s?:|\\s?\\d[\\d.,]*\\s?%(?![\\s(]*${asFed}))` +
     `|\\n${smallWords}${dry}[,.;)])`,
 );
+/** With no figures of its own to head, it speaks of those above. */
+const DRY_MATTER_FOOTNOTE = new RegExp(
+  `^[^\\d]{0,20}[.*\\n][^\\d]{0,40}(?<![a-z])${dry}(?:\\sbasis)?\\)?(?:\\.|\\s*$|\\n\\D{30})`,
+);
+const LONGEST_FOOTNOTE = 140;
 const PERCENT: Column = { unit: '%', basis: { grams: 100, serving: null } };
 
 export function namesAnotherFooting(folded: string): boolean {
@@ -70,6 +75,11 @@ export function namesAnotherFooting(folded: string): boolean {
 /** Whether a figure's own words put it on another footing: "Protein (DM) 45%", "45% dry matter". */
 export function isMarkedNotAsFed(lead: string, after: string): boolean {
   return namesAnotherFooting(lead) || SAID_OF_DRY_MATTER.test(after);
+}
+
+/** Whether a table is followed by words such as "All values are on a dry matter basis". */
+export function hasDryMatterFootnote(folded: string, tableEnd: number): boolean {
+  return DRY_MATTER_FOOTNOTE.test(textAfter(folded, tableEnd, LONGEST_FOOTNOTE));
 }
 
 function markAt(folded: string, match: RegExpExecArray): Mark | null {

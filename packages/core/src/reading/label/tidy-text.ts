@@ -1,4 +1,4 @@
-import { MINOR_INGREDIENTS } from '../../vocabulary/pack/headings';
+import { HEADINGS, MINOR_INGREDIENTS } from '../../vocabulary/pack/headings';
 import { PACK_WORDS } from '../../vocabulary/pack/pack-words';
 import { allNames } from '../../vocabulary/terms/term';
 import { isFood } from '../../vocabulary/terms/terms';
@@ -7,10 +7,10 @@ import { fold } from '../../vocabulary/words/fold';
 import { isKnownWord, sensesOf } from '../../vocabulary/words/lexicon';
 import { PRINTED_WORD } from '../../vocabulary/words/printed-words';
 import { readAsSpelt } from '../../vocabulary/words/read-word';
-import { namesTerm } from '../../vocabulary/words/reading';
+import { namesTerm, type Reading } from '../../vocabulary/words/reading';
 import { once, remember } from '../../vocabulary/words/remember';
 import { foodsWithALetterBetween } from '../../vocabulary/words/rivals';
-import { lookAlikesOf, nearestWords } from '../../vocabulary/words/slips';
+import { countSlips, lookAlikesOf, nearestWords } from '../../vocabulary/words/slips';
 import { restoreLineBreaks } from './lost-line-breaks';
 import { anyOf } from './patterns';
 import { plainText } from './plain-text';
@@ -26,20 +26,38 @@ const HYPHEN_BREAK = /(?<!\p{L})(\p{L}{2,30}) ?-(\s{1,2})(?=(\p{L}{2,30}))/gu;
 const TWO_WORDS_AND_A_VALUE = /(?<!\p{L})(\p{L}{2,10}) (\p{L}{2,10})(?=:? [\d.,]{1,5} ?%)/gu;
 /** A percentage in which OCR has put a letter for a digit: "1O,2 %", "l5%". */
 const MISREAD_SHARE = /(?<![\p{L}\d])(?=[oil.,]{0,3}\d)[\doil]{1,2}(?:[.,][\doil]{1,2})?(?= ?%)/giu;
+const MISREAD_DOSE = /(?<![\p{L}\d])\d[\do]{1,4}(?= ?mg)/giu;
+const DOUBLED_DECIMAL_MARK = /(?<=\d)(?:\.,|,\.)(?=\d{1,2} ?%)/g;
 const MARK_IN_A_WORD = /(?<![^\s(,])(\p{L}{0,12})[.'](?!s\b)(\p{L}{1,12})(?![\p{L}'])/giu;
 const DOMAIN = /(?<![\p{L}\d])([\p{L}\d]{3,40}) ?\.com\b(?:[./][^\s,;)]*)?/giu;
 const LONGEST_ABBREVIATION = 4;
 const SHORTEST_PACK_WORD = 5;
+/** In letters. Its start and its end must be sound. */
+const GARBLED_HEADING = { shortest: 10, start: 4, end: 2, slips: 3 };
 
 const packWords = once(
   () => new Set(PACK_WORDS.flatMap(allNames).flatMap((name) => fold(name).split(' '))),
 );
+
+const LIST_HEADINGS = allNames(HEADINGS.ingredients).map(fold);
+
+/** Thin strokes in bold type run together, which takes several letters at once: "COMPOSmON". */
+function headingMeantBy(word: string): string | undefined {
+  return LIST_HEADINGS.find(
+    (heading) =>
+      heading.startsWith(word.slice(0, GARBLED_HEADING.start)) &&
+      heading.endsWith(word.slice(-GARBLED_HEADING.end)) &&
+      heading.length >= GARBLED_HEADING.shortest &&
+      countSlips(word, heading) <= GARBLED_HEADING.slips,
+  );
+}
 
 /** A slip that could as well be a food is left for the matcher to weigh. */
 const packWordMeantBy = remember((word): string | null => {
   if (/\d$|^\d\d/.test(word) || readAsSpelt(word)) return null;
   const lookAlikes = lookAlikesOf(word);
   const candidates = lookAlikes.length > 0 ? lookAlikes : nearestWords(word);
+  if (candidates.length === 0) return headingMeantBy(word) ?? null;
   if (candidates.flatMap(sensesOf).some(({ term }) => term && isFood(term))) return null;
   return (
     candidates.find((known) => known.length >= SHORTEST_PACK_WORD && packWords().has(known)) ?? null
@@ -71,7 +89,9 @@ function markLostLetter(whole: string, head: string, tail: string): string {
 
 /** OCR's "com" is corn, so "example.com" loses its ending, while "rice.com" may be two foods. */
 function dropDomain(whole: string, name: string): string {
-  return readAsSpelt(fold(name))?.some(namesTerm) ? whole : `${name}.`;
+  const isOfAList = (reading: Reading) =>
+    namesTerm(reading) || reading.senses.some(({ role }) => role === 'treated');
+  return readAsSpelt(fold(name))?.some(isOfAList) ? whole : `${name}.`;
 }
 
 /** Removes what web pages, line breaks and OCR add, and mends slips in headings and nutrients. */
@@ -81,6 +101,9 @@ export function tidyText(text: string): string {
     .replace(HYPHEN_BREAK, mendHyphenBreak)
     .replace(MARK_IN_A_WORD, markLostLetter)
     .replace(MISREAD_SHARE, (figure) => figure.replace(/o/gi, '0').replace(/[il]/gi, '1'))
+    .replace(MISREAD_DOSE, (figure) => figure.replace(/o/gi, '0'))
+    .replace(DOUBLED_DECIMAL_MARK, '.')
+    .replace(/\bU\.[1l]\./g, 'U.I.')
     .replace(MINOR_LEAD_IN, '')
     .replace(TWO_WORDS_AND_A_VALUE, mendSplitName)
     .replace(PRINTED_WORD, (word) => packWordMeantBy(fold(word)) ?? word)

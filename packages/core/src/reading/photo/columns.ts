@@ -84,6 +84,12 @@ function nextRow(runs: Run[], { x, y }: Point, height: number, direction: 1 | -1
   return reached.filter((run) => rowsAway(run) < nearest + NEXT_ROW.nearest);
 }
 
+/** Past two rows with nothing at the edge, words in line with it are another paragraph's. */
+function upToABreak(marked: Mark['word'][]): Mark['word'][] {
+  const end = marked.findIndex((word, index) => word === null && marked[index + 1] === null);
+  return end === -1 ? marked : marked.slice(0, end);
+}
+
 /** Follows an edge up or down, row by row, until the print ends or a word crosses it. */
 function followEdge(page: Page, start: Point, height: number, direction: 1 | -1) {
   const markAfter = (from: Point) =>
@@ -104,7 +110,9 @@ function followEdge(page: Page, start: Point, height: number, direction: 1 | -1)
   const hasStrayed =
     mark === 'crossed' || (!unsure[0] && unsure.filter(Boolean).length < MIN_RUNS_IN_COLUMN);
   return {
-    words: (hasStrayed ? marked.slice(0, sureCount) : marked).filter((word) => word !== null),
+    words: [...marked.slice(0, sureCount), ...(hasStrayed ? [] : upToABreak(unsure))].filter(
+      (word) => word !== null,
+    ),
     reached: marked.filter((word) => word !== null),
     endsAtWholeLine: mark === 'crossed' || unsure.some(Boolean),
   };

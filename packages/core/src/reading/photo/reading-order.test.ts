@@ -54,6 +54,15 @@ describe('columns', () => {
     ).toEqual(list);
   });
 
+  test("words that happen to stand above another paragraph's gutter stay in their rows", () => {
+    const list = ['lamb, rice, beef,', 'duck, corn, tuna,', 'pork, whey, sage,'];
+    const between = ['oats, peas,', 'kelp, salt.'];
+    const left = setColumn(Array(5).fill('cool, dry'), 0, 5);
+    const right = setColumn(Array(5).fill('frais, sec'), 120, 5);
+    const lines = [...setColumn([...list, ...between]), ...left, ...right];
+    expect(paragraphsOf(lines)[0].slice(0, 3)).toEqual(list);
+  });
+
   test('ordinary spaces that happen to line up are no gutter', () => {
     const texts = [
       'lamb, rice, beef,',

@@ -3,12 +3,12 @@ import type { Names } from '../terms/term';
 /** Their values aren't kept, but must not be taken for a neighbour's. */
 export const OTHER_NUTRIENTS: Names = {
   en: `taurine, starch, carbohydrate, carbohydrates, NFE, saturated fat, linoleic acid, trans fat,
-    chloride`,
-  de: 'Taurin, Stärke, Kohlenhydrate',
-  fr: 'amidon, glucides, acides gras',
-  es: 'taurina',
+    chloride, digestible protein, soluble fibre, soluble fiber, insoluble fibre, insoluble fiber`,
+  de: 'Taurin, Stärke, Kohlenhydrate, verdauliches Protein, verdauliches Rohprotein',
+  fr: 'amidon, glucides, acides gras, protéines digestibles',
+  es: 'taurina, proteína digestible',
   it: 'acidi grassi',
-  nl: 'zetmeel, koolhydraten',
+  nl: 'zetmeel, koolhydraten, verteerbaar eiwit',
   any: 'omega 9, DHA, EPA',
 };
 

@@ -82,3 +82,23 @@ export const HOLDS: Names = {
   es: 'contiene, aporta',
   nl: 'bevat',
 };
+
+/** Before a serving, these make a figure that of more or less than one. */
+export const NOT_ONE: Names = {
+  en: 'half, third, quarter, two, three, four, five, six, seven, eight, nine, ten, twelve',
+  de: 'halbe, halbem, zwei, drei, vier, fünf',
+  fr: 'demi, deux, trois, quatre, cinq',
+  es: 'media, medio, tres, cuatro, cinco',
+  it: 'mezza, mezzo, quattro, cinque',
+  nl: 'half, halve, twee, drie, vier, vijf',
+};
+
+/** After a figure per kg: what a pet needs, and not what the food holds. */
+export const BODY_WEIGHT: Names = {
+  en: 'body weight, of body weight, BW',
+  de: 'Körpergewicht',
+  fr: 'de poids',
+  es: 'de peso',
+  it: 'di peso',
+  nl: 'lichaamsgewicht',
+};

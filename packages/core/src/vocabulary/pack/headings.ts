@@ -15,8 +15,7 @@ export const HEADINGS = {
   /** A shop's pick of the ingredients, which isn't the whole list. */
   highlights: {
     en: `key ingredients, main ingredients, top ingredients, featured ingredients,
-      primary ingredients, top 5 ingredients, first 5 ingredients, first five ingredients,
-      ingredients include`,
+      primary ingredients, active ingredients, some of the ingredients, ingredients include`,
     de: 'Hauptzutaten, Hauptbestandteile, wichtigste Zutaten',
     fr: 'ingrédients principaux, principaux ingrédients, ingrédients clés',
     es: 'ingredientes principales, principales ingredientes, ingredientes clave',
@@ -74,9 +73,20 @@ export const HEADINGS = {
   },
 } satisfies Record<string, Names>;
 
+/** In a list's heading, these make it a pick: "Top 3 ingredients", "Ingredients (partial list)". */
+export const PART_OF_LIST: Names = {
+  en: 'top, first, partial, excerpt, selection, incomplete',
+  de: 'Auszug, Auswahl',
+  fr: 'liste partielle',
+  es: 'lista parcial',
+  it: 'elenco parziale',
+  nl: 'selectie, gedeeltelijk',
+};
+
 /** In a list or right after it, these say that there is more of it. */
 export const LIST_GOES_ON: Names = {
-  en: 'etc, and more, read more, see more, show more, view more, full list',
+  en: `etc, and more, read more, see more, show more, view more, full list, complete list,
+    full ingredients`,
   de: 'usw, mehr anzeigen, mehr lesen, weiterlesen',
   fr: 'voir plus, lire la suite',
   es: 'ver más, leer más',

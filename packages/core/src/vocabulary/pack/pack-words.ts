@@ -9,6 +9,7 @@ import { COMPLEMENTARY, COMPLETE, LIFE_STAGES } from './statements';
 export const PACK_WORDS: Names[] = [
   ...Object.values(HEADINGS),
   ...MAIN_NUTRIENTS.map((nutrient) => NUTRIENTS[nutrient].names),
+  NUTRIENTS.fibrePct.ambiguousNames ?? {},
   ...Object.values(LIFE_STAGES),
   ...Object.values(BOUNDS),
   COMPLEMENTARY,

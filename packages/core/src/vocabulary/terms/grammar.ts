@@ -66,12 +66,12 @@ export const GRAMMAR = {
   },
   /** Takes back the denial before it: "egg-free cannot be guaranteed". */
   unpromised: {
-    en: "cannot be, can't be, can not be, not guaranteed, isn't guaranteed",
-    de: 'kann nicht, nicht garantiert',
+    en: "cannot be, can't be, can not be, not guaranteed, isn't guaranteed, false",
+    de: 'kann nicht, nicht garantiert, nein',
     fr: "non garanti, n'est pas, ne peut",
     es: 'no se, no garantizado',
     it: 'non garantito, non può',
-    nl: 'kan niet, niet gegarandeerd',
+    nl: 'kan niet, niet gegarandeerd, nee',
   },
   /** Gives examples of what is denied: "no fillers such as corn". */
   suchAs: { en: 'such, like', de: 'wie', fr: 'tels que', nl: 'zoals' },
@@ -106,6 +106,24 @@ export const GRAMMAR = {
     nl: `waarvan, daarvan, waaronder, o.a., inclusief, minstens, minimaal, voornamelijk, bijv,
       zoals, onder andere`,
   },
+  /** Leaves room for foods that aren't named: "pork and others", "except pork". */
+  others: {
+    en: 'other, others, and others, other ingredients, similar, except, for example',
+    de: 'andere, weitere, u.a., u.v.m., unter anderem, teilweise, außer, zum Beispiel',
+    fr: 'autres, entre autres, sauf, hors, par exemple, en partie',
+    es: 'otros, otras, entre otros, excepto, por ejemplo',
+    it: 'altri, altre, tranne, eccetto, ad es, ad esempio, per esempio',
+    nl: 'andere, o.a., onder andere, vooral, deels, behalve, bijvoorbeeld',
+  },
+  /** A sentence with one of these tells what else is in the food: "It is coated with fat". */
+  holds: {
+    en: 'contain, coated, coating, filling, sprayed, basted',
+    de: 'enthalten, ummantelt, Füllung',
+    fr: 'enrobé, enrobage, fourrage',
+    es: 'recubierto, relleno',
+    it: 'ricoperto, ripieno',
+    nl: 'bevatten, omhuld, vulling',
+  },
   contains: { en: 'contains', de: 'enthält', fr: 'contient', es: 'contiene', nl: 'bevat' },
   traces: {
     en: `may contain, may also contain, traces of, also handles, also processes, that handles,
@@ -113,7 +131,7 @@ export const GRAMMAR = {
       cannot guarantee`,
     de: 'kann Spuren, Spuren von',
     fr: 'peut contenir, traces de, traces d, traces éventuelles',
-    es: 'puede contener, trazas',
+    es: 'puede contener, trazas, no libre de, no exento de',
     it: 'può contenere, tracce, non privo, non senza',
     nl: 'kan sporen, sporen van',
   },
@@ -204,6 +222,9 @@ export type Role = keyof typeof GRAMMAR;
 
 /** Words that only ever stand between others. */
 export const LINKS: Role[] = ['and', 'or', 'with', 'of'];
+
+/** After one of these, a label names only some of a source: "animal fat (usually pork)". */
+export const NAMING_ONLY_SOME: Role[] = ['including', 'others', 'hedge', 'suchAs', 'contains'];
 
 /** Languages that close a denied list with "and", where the others say "or" or "nor". */
 export const DENYING_WITH_AND: Language[] = ['de', 'nl'];

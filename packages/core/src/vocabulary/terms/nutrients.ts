@@ -203,8 +203,8 @@ const PROCESSING_AIDS: Terms = {
   'additive classes': {
     kind: 'assorted',
     en: `acidity regulator, anti-caking agent, binder, emulsifier, firming agent, flavor enhancer,
-      flavour enhancer, flour treatment agent, food acid, glazing agent, humectant, raising agent,
-      sweetener`,
+      flavour enhancer, flour treatment agent, food acid, glazing agent, humectant, improver,
+      raising agent, sweetener`,
     de: `Backtriebmittel, Bindemittel, Emulgator, Feuchthaltemittel, Geschmacksverstärker,
       Mehlbehandlungsmittel, Säuerungsmittel, Säureregulator, Süßstoff, Süßungsmittel,
       Überzugsmittel`,

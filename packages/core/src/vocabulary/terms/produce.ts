@@ -276,7 +276,7 @@ export const PRODUCE: Terms = {
     fr: `achillée, alpiste, aneth, aubépine, bardane, basilic, bourrache, camomille, cannelle,
       caroube, carvi, chanvre, chardon, curcuma, épice, fenugrec, gingembre, girofle, guimauve,
       herbe, huile essentielle, lavande, marjolaine, mélisse, menthe, origan, ortie, oseille,
-      pépins de raisin, persil, pissenlit, rose d'Inde, sauge, saule, souci, tagète, thé vert,
+      pépins de raisin, persil, pissenlit, rose d'Inde, sauge, saule, souci, tagète, thé noir, thé vert,
       thym, valériane, réglisse, trèfle, genièvre, beurre de karité, dent de lion, millepertuis,
       genévrier, chardon-Marie, coriandre, échinacée, foin, navette, châtaigne, estragon, onagre,
       carthame, prêle, tilleul, verveine, graminée, sarriette, bambou, cameline, armoise,

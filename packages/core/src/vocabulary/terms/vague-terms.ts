@@ -277,8 +277,8 @@ export const VAGUE_TERMS: Terms = {
     en: 'tripe, rawhide, hide, pizzle, hoof, hooves, udder',
     de: 'Pansen, Blättermagen, Euter, Ziemer, Huf, Hufe',
     fr: 'tripe, panse',
-    es: 'tripa, callos',
-    it: 'trippa',
+    es: 'tripa, callos, ubre',
+    it: 'trippa, mammella',
     nl: 'pens, uier, kauwhuid',
   },
   liver: {

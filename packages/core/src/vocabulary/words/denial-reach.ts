@@ -1,5 +1,6 @@
 import { DENYING_WITH_AND, type Role } from '../terms/grammar';
 import { isFood, termOf } from '../terms/terms';
+import { canBeMadeFrom } from './parts';
 import { isPart, namesTerm, termsOf } from './reading';
 import { followsClosely, hasRole, isAmount, isLink, isUnderstood, type Token } from './tokens';
 
@@ -73,11 +74,14 @@ export function membersAfter(tokens: Token[], at: number): Member[] {
   return members;
 }
 
-/** As the last words of "chicken by-product meal" and "corn syrup" do. */
-function endsName(token: Token): boolean {
+/** As the last words of "chicken by-product meal" and "corn syrup" do, unlike "salt broth". */
+function endsName(token: Token, before: Token[]): boolean {
+  const isItsSource = (id: string) =>
+    termOf(id).mayHide !== undefined || termsOf(token).some((part) => canBeMadeFrom(part, id));
+  if (isPart(token)) return before.some(isPart) || before.flatMap(termsOf).some(isItsSource);
   const isOwnName = (id: string) =>
     (isFood(id) || termOf(id).mayHide) && termOf(id).kind !== 'class';
-  return isPart(token) || !termsOf(token).some(isOwnName);
+  return !termsOf(token).some(isOwnName);
 }
 
 /** The food must come at once: "never frozen chicken" denies only the freezing. */
@@ -91,7 +95,7 @@ function endOfDenied({ tokens }: Member, isPastComma: boolean): number {
     const isItsSource =
       isLink(before.at(-1)) &&
       before.some((word) => isPart(word) || termsOf(word).includes('by-products'));
-    const isAnotherName = before.some(namesTerm) && !isItsSource && !endsName(token);
+    const isAnotherName = before.some(namesTerm) && !isItsSource && !endsName(token, before);
     return isAnotherName || !before.every(describes);
   });
 }

@@ -57,6 +57,10 @@ function denialAfter(tokens: Token[], at: number): Denial {
   if (!opensWithFood && describesIngredient(tokens, at)) return { denied: first, unclear: [] };
 
   const links = members.map(({ link }) => link);
+  // In "oats without gluten and chicken", the chicken may be the next ingredient.
+  if (links[1] === 'and' && describesIngredient(tokens, at))
+    return { denied: first, unclear: tokensOf(members.slice(1, 2)) };
+
   const beforeComma = links.includes('comma') ? links.indexOf('comma') : links.length;
   const bound = opensWithFood || first.every(isUnderstood) ? beforeComma : 1;
   const count = Math.max(bound, links.lastIndexOf('or') + 1);
@@ -64,6 +68,14 @@ function denialAfter(tokens: Token[], at: number): Denial {
   // In "rice (no wheat, chicken)", the chicken may be absent or listed.
   const isUnclear = /[([{]$/.test(tokens[at]?.gap ?? '') && !rest.some(isAmount);
   return { denied: tokensOf(members.slice(0, count)), unclear: isUnclear ? rest : [] };
+}
+
+/** "Non-pork liver" is still liver. */
+function denialInAWord(tokens: Token[], at: number): Denial | null {
+  const [next, rest] = [tokens[at + 1], tokens[at + 2]];
+  const isAPrefix =
+    next?.gap === '-' && followsClosely(next) && rest?.gap === '' && namesTerm(rest);
+  return isAPrefix ? { denied: [next], unclear: [] } : null;
 }
 
 /** "0% beef" and "0% beef, egg or soy", though the zero may be a cropped "40%". */
@@ -101,7 +113,7 @@ function deniedBefore(tokens: Token[], at: number): Token[] {
 
 /** What the word at this place says is absent, if it is a word that denies. */
 export function denialAt(tokens: Token[], at: number): Denial | null {
-  if (hasRole(tokens[at], 'without')) return denialAfter(tokens, at);
+  if (hasRole(tokens[at], 'without')) return denialInAWord(tokens, at) ?? denialAfter(tokens, at);
   if (hasRole(tokens[at], 'free')) return { denied: deniedBefore(tokens, at), unclear: [] };
   return isZeroShare(tokens, at) ? { denied: [], unclear: givenNoShare(tokens, at) } : null;
 }

@@ -6,6 +6,7 @@ import {
   FLAVOURINGS,
   givesOnlyTasteOf,
   hasSourceBeside,
+  namesOnlySome,
   sureTermsOf,
 } from './parts';
 import { isPart, namesTerm, termsOf } from './reading';
@@ -98,8 +99,7 @@ function isNamedInBrackets(id: string, { details, sharePct }: Clause): boolean {
 
   const sumPct = sumOf(naming);
   if (addsUpTo(sumPct, 100)) return true;
-  if (details.some(({ tokens }) => tokens.some((token) => hasRole(token, 'including'))))
-    return false;
+  if (details.some(({ tokens }) => tokens.some(namesOnlySome))) return false;
   if (sumPct === 0) return termOf(id).kind !== 'category';
   // "90% meat and fish (50% pork, 40% sardines)" leaves no room for other meat.
   return [naming, details.filter(namesOneFood)].some((named) => addsUpTo(sumOf(named), sharePct));

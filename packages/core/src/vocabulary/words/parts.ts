@@ -1,4 +1,4 @@
-import { ROMANCE_LANGUAGES } from '../terms/grammar';
+import { NAMING_ONLY_SOME, ROMANCE_LANGUAGES } from '../terms/grammar';
 import { couldHide, isWithin, termOf } from '../terms/terms';
 import { exact, isEnglishWord, isPart, termsOf } from './reading';
 import { hasRole, isAmount, type Token } from './tokens';
@@ -24,6 +24,10 @@ export function sureTermsOf(token: Token | undefined): string[] {
 export function givesOnlyTasteOf(id: string, token: Token | undefined): boolean {
   const isFlavour = (other: string) => FLAVOURINGS.includes(other);
   return !isFlavour(id) && (hasRole(token, 'flavoured') || sureTermsOf(token).some(isFlavour));
+}
+
+export function namesOnlySome(token: Token): boolean {
+  return NAMING_ONLY_SOME.some((role) => hasRole(token, role));
 }
 
 /** "Heart", and "vegetable oils" too. */
@@ -77,6 +81,10 @@ function hasSourceAfter(partId: string, part: Token, outwards: Token[]): boolean
   const [source, next] = [outwards[distance], outwards[distance + 1]];
   if (!source || (source.start > part.start && givesOnlyTasteOf(partId, next))) return false;
   const words = [part, ...outwards.slice(0, distance + 1)];
+  const leavesRoom =
+    hasRole(next, 'others') || (hasRole(next, 'and') && hasRole(outwards[distance + 2], 'others'));
+  if (leavesRoom || words.slice(1, -1).some(namesOnlySome)) return false;
+
   const opensAnotherName = (token: Token, at: number) =>
     isPart(token) &&
     token.gap === '' &&

@@ -45,8 +45,8 @@ function hedgeBefore(tokens: Token[], at: number): number {
 /** "Egg-free cannot be guaranteed", and a table's "Grain free: no". */
 function hedgeAfter(tokens: Token[], end: number): number {
   const [next, afterNext] = [tokens[end + 1], tokens[end + 2]];
-  if (hasRole(next, 'without') && /^[:?]$/.test(next?.gap ?? '') && !followsClosely(afterNext))
-    return end + 1;
+  const isAnAnswer = /^[:?=|-]$/.test(next?.gap ?? '') && !followsClosely(afterNext);
+  if (isAnAnswer && (hasRole(next, 'without') || hasRole(next, 'unpromised'))) return end + 1;
   for (let index = end + 1; index <= end + HEDGE_REACH.after; index += 1) {
     if (!followsClosely(tokens[index]) || tokens[index]?.lineBreaks) break;
     if (hasRole(tokens[index], 'unpromised')) return index;
