@@ -30,6 +30,8 @@ export async function loadSurfaces(data, petId) {
       pet,
       scannedFood,
       meals: [],
+      symptoms: [],
+      medicines: [],
       messages: [],
       now: 0,
       timeZone: 'UTC',
