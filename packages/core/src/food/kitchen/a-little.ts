@@ -3,7 +3,6 @@ import { allAt } from './kitchen-food';
 const CUT_SMALL = 'Raw or cooked, plain, and cut small.';
 const WINDY = 'A small piece, cooked and plain. More causes wind.';
 const BERRIES = 'A few, fresh or frozen, without sugar.';
-const PEELED = 'A small piece, peeled. It is sugary.';
 const BOILED = 'A spoonful, cooked and plain.';
 
 export const A_LITTLE = allAt('little', [
@@ -19,7 +18,7 @@ export const A_LITTLE = allAt('little', [
   { name: 'Peas', also: 'snap pea, snow pea, mangetout', advice: 'A few, fresh or frozen.' },
   {
     name: 'Bell pepper',
-    also: 'sweet pepper, capsicum',
+    also: 'pepper, sweet pepper, capsicum',
     advice: 'A strip without seeds or stem. Never hot peppers.',
   },
   { name: 'Lettuce', also: 'romaine', advice: 'A washed leaf, without dressing.' },
@@ -38,14 +37,19 @@ export const A_LITTLE = allAt('little', [
   { name: 'Strawberries', advice: BERRIES },
   { name: 'Raspberries', advice: BERRIES },
   { name: 'Blackberries', advice: BERRIES },
-  { name: 'Cranberries', advice: `${BERRIES} Dried ones are often mixed with raisins.` },
-  { name: 'Banana', advice: PEELED },
-  { name: 'Melon', also: 'cantaloupe, honeydew', advice: PEELED },
-  { name: 'Pineapple', advice: PEELED },
+  { name: 'Cranberries', advice: BERRIES },
+  { name: 'Banana', advice: 'A small piece, peeled. It is sugary.' },
+  {
+    name: 'Melon',
+    also: 'cantaloupe, honeydew',
+    advice: 'A small piece, without seeds. The rind can block the gut.',
+  },
+  { name: 'Pineapple', advice: 'A small piece. The skin and core can block the gut.' },
   { name: 'Rice', advice: BOILED },
   {
     name: 'Oats',
     also: 'oatmeal, porridge',
+    mayHold: 'milk',
     advice: 'A spoonful, cooked in water, without sugar or raisins.',
   },
   {

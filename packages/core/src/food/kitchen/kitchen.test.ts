@@ -65,6 +65,9 @@ describe('a search', () => {
     ['penut buter', ['Peanut butter']],
     ['sweet potatoes', ['Sweet potato']],
     ['beer', ['Alcohol']],
+    ['green beans and potato', ['Potato', 'Green beans']],
+    ['lamb chop', ['Lamb']],
+    ['red peppers', ['Bell pepper']],
     ['hot dogs', ['Sausage and deli meat']],
     ['cooked chicken bones', ['Cooked bones']],
     ['cheese and onion crisps', ['Onion', 'Cheese', 'Crisps and chips']],
@@ -72,6 +75,21 @@ describe('a search', () => {
     ['mushrooms', ['Wild mushrooms', 'Shop mushrooms']],
     ['can my cat eat', []],
   ])('for "%s" finds %j', (query, names) => expect(found(query)).toEqual(names));
+
+  test.each([
+    'black walnuts',
+    'mixed nuts',
+    'raw kidney beans',
+    'is salmon ok raw',
+    'potatoes that went green',
+    'tomato leaves',
+    'chicken baby food',
+    'instant noodles',
+    'bacon grease',
+    'carrot cake',
+  ])('doesn’t pass "%s" for its harmless form', (query) =>
+    expect(answer(query).level).toBe('never'),
+  );
 
   test('says which words it guessed at, and which it lacks', () => {
     expect(searchKitchen('chiken tikka')).toMatchObject({

@@ -26,16 +26,18 @@ export const POISONOUS = allAt('never', [
   { name: 'Grapes', also: 'grape juice, grape jelly', ...TARTARIC_ACID },
   {
     name: 'Raisins',
-    also: 'sultana, currant, dried fruit, trail mix, muesli',
+    also: 'sultana, currant, dried fruit, trail mix, muesli, granola',
     ...TARTARIC_ACID,
   },
   {
     name: 'Fruit cake',
     also: `fruitcake, mince pie, mincemeat, christmas cake, christmas pudding, hot cross bun,
-      malt loaf, fruit loaf, teacake, panettone, stollen`,
+      malt loaf, fruit loaf, teacake, panettone, stollen, eccles cake, welsh cake, carrot cake,
+      scone, bread pudding`,
     holds: 'raisins, wheat',
     mayHold: 'egg, butter, nuts',
-    advice: 'Full of raisins, which can cause kidney failure, and often holds alcohol too.',
+    advice:
+      'Such baking often holds raisins, which can cause kidney failure, and some holds alcohol.',
   },
   { name: 'Tamarind', ...TARTARIC_ACID },
   { name: 'Cream of tartar', ...TARTARIC_ACID },
@@ -78,8 +80,14 @@ export const POISONOUS = allAt('never', [
     cat: never('They poison dogs. Less is known about cats, so don’t risk it.'),
   },
   {
+    name: 'Black walnuts',
+    holds: 'walnuts',
+    advice: 'They can cause vomiting, weak back legs and tremors, above all when mouldy.',
+    cat: never('They poison dogs. Less is known about cats, so don’t risk it.'),
+  },
+  {
     name: 'Raw dough',
-    also: 'dough, yeast dough, bread dough, pizza dough, sourdough starter',
+    also: 'dough, yeast dough, bread dough, pizza dough, sourdough starter, raw bread, raw pizza',
     mayHold: 'wheat, yeast',
     advice: 'Yeast keeps working in the stomach, where the dough swells and makes alcohol.',
   },
@@ -122,9 +130,37 @@ export const HARMFUL = allAt('never', [
   },
   {
     name: 'Green or raw potato',
-    also: 'green potato, raw potato, potato peel, potato sprout, green tomato',
+    also: `green potato, raw potato, potato peel, potato sprout, sprouted potato, sprouting potato,
+      green tomato, unripe tomato, tomato leaf, tomato leaves, tomato plant`,
     holds: 'potato',
-    advice: 'Green potatoes, their sprouts and unripe tomatoes hold solanine, which is poisonous.',
+    advice:
+      'Green potatoes, their sprouts, tomato plants and unripe tomatoes hold solanine, which is poisonous.',
+  },
+  {
+    name: 'Raw beans',
+    also: 'raw kidney bean, dried bean, dried kidney bean, uncooked bean, uncooked kidney bean',
+    holds: 'pulses',
+    advice: 'Until they are boiled, their lectins cause severe vomiting and diarrhoea.',
+  },
+  {
+    name: 'Raw fish',
+    also: 'raw salmon, raw trout, smoked salmon, sushi, sashimi',
+    holds: 'fish',
+    advice:
+      'Raw or cold-smoked salmon and trout can carry an infection that kills dogs. Cook fish through.',
+    cat: never('It can carry parasites, and some kinds destroy vitamin B1. Cook fish through.'),
+  },
+  {
+    name: 'Fat trimmings',
+    also: 'grease, bacon grease, bacon fat, lard, dripping, crackling, turkey skin',
+    holds: '',
+    advice: 'One fatty helping can inflame the pancreas.',
+    cat: never('So much fat causes vomiting and diarrhoea.'),
+  },
+  {
+    name: 'Mixed nuts',
+    holds: 'nuts',
+    advice: 'A mix often holds macadamias or raisins, which poison dogs.',
   },
   {
     name: 'Rhubarb and star fruit',
@@ -151,9 +187,11 @@ export const HARMFUL = allAt('never', [
   {
     name: 'Seasoned dishes',
     also: `curry, chilli, chili, spicy, jalapeno, salsa, guacamole, hummus, pesto, stuffing,
-      bolognese, lasagne, lasagna, soup, stew, sauce, ketchup, baked bean, fried rice, kebab`,
+      bolognese, lasagne, lasagna, soup, stew, sauce, ketchup, baked bean, fried rice, kebab,
+      hot pepper, chilli pepper, chili pepper, black pepper, ramen, instant noodle, pot noodle,
+      stock cube, bouillon, gravy granule, baby food`,
     holds: '',
     advice:
-      'Curries, sauces, soups, dips and stuffing usually hold onion or garlic, and hot spice upsets the stomach.',
+      'Curries, sauces, soups, dips, stock cubes and even baby food often hold onion or garlic, and hot spice upsets the stomach.',
   },
 ]);

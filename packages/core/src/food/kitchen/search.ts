@@ -88,6 +88,14 @@ function namesStarting(typed: string[]): { names: Name[]; isGuess: boolean } {
   return { names: completed.length > 0 ? completed : respelt, isGuess: true };
 }
 
+/** The forbidden forms of a food that a word elsewhere in the query makes: "potatoes gone green". */
+function forbiddenFormsOf(named: Name, spareStems: string[]): Name[] {
+  return NAMES.filter(
+    ({ food, stems: [state = '', ...rest] }) =>
+      food.level === 'never' && spareStems.includes(state) && rest.join() === named.stems.join(),
+  );
+}
+
 /** Each food also holds what it was called: "white fish" only may be cod, but "cod" is. */
 function foodsNamedBy(names: Name[]): KitchenFood[] {
   return KITCHEN_FOODS.flatMap((food) => {
@@ -121,8 +129,9 @@ export function searchKitchen(query: string, petNames: readonly string[] = []): 
     at += taken.length;
   }
 
+  const forbiddenForms = found.flatMap((named) => forbiddenFormsOf(named, others.map(stemOf)));
   return {
-    foods: foodsNamedBy(found),
+    foods: foodsNamedBy([...found, ...forbiddenForms]),
     guessed,
     unknown: others.filter((word) => !NO_FOOD.has(stemOf(word)) && !/^\d/.test(word)),
     species: SPECIES_WORDS.filter(([, names]) =>

@@ -9,9 +9,9 @@ const MEAT_AND_FISH = allAt('care', [
   { name: 'Chicken', advice: LEAN_AND_PLAIN },
   { name: 'Turkey', advice: LEAN_AND_PLAIN },
   { name: 'Duck', advice: LEAN_AND_PLAIN },
-  { name: 'Beef', also: 'steak, mince, hamburger, burger, veal', advice: LEAN_AND_PLAIN },
-  { name: 'Pork', advice: LEAN_AND_PLAIN },
-  { name: 'Lamb', also: 'mutton', advice: LEAN_AND_PLAIN },
+  { name: 'Beef', also: 'steak, mince, veal', advice: LEAN_AND_PLAIN },
+  { name: 'Pork', also: 'pork chop', advice: LEAN_AND_PLAIN },
+  { name: 'Lamb', also: 'mutton, lamb chop', advice: LEAN_AND_PLAIN },
   {
     name: 'Liver',
     mayHold: 'chicken, beef, lamb, pork',
@@ -26,6 +26,15 @@ const MEAT_AND_FISH = allAt('care', [
     advice: `${SALTY} Give none that lists onion or garlic.`,
   },
   {
+    name: 'Burgers and fried meat',
+    also: `burger, hamburger, cheeseburger, meatball, fried chicken, chicken nugget,
+      rotisserie chicken`,
+    holds: '',
+    mayHold: 'beef, pork, lamb, chicken, wheat, milk, egg, soy',
+    advice:
+      'Most are fatty, and seasoned with onion or garlic. Give a scrap only if you know it has neither, and no bone.',
+  },
+  {
     name: 'Raw bones',
     also: 'bone, marrow bone',
     holds: '',
@@ -35,10 +44,10 @@ const MEAT_AND_FISH = allAt('care', [
   },
   {
     name: 'Stock and gravy',
-    also: 'stock, broth, bone broth, bouillon, gravy',
+    also: 'stock, broth, bone broth, gravy',
     holds: '',
     mayHold: 'chicken, beef, pork, lamb, fish, wheat, yeast',
-    advice: 'Only home-made, without salt. Bought kinds usually hold onion or garlic.',
+    advice: 'Only home-made, without salt, onion, garlic or leek. Bought kinds usually hold them.',
   },
   { name: 'Egg', also: 'egg yolk, egg white', advice: 'Cook it through, without salt or butter.' },
   { name: 'Salmon', advice: 'Cooked, plain and boned. Don’t give it raw or smoked.' },
@@ -87,10 +96,11 @@ const DAIRY = allAt('care', [
   },
   {
     name: 'Ice cream',
-    also: 'icecream, custard',
+    also: 'icecream, custard, rice pudding',
     holds: 'milk, sugar',
     mayHold: 'egg, nuts, soy',
-    advice: 'A lick of a plain kind at most, and none with chocolate, coffee, raisins or xylitol.',
+    advice:
+      'A lick of a plain kind at most, and none with chocolate, coffee, raisins, macadamias or xylitol.',
   },
 ]);
 
@@ -107,6 +117,15 @@ const FRUIT = allAt('care', [
     name: 'Orange',
     also: 'satsuma, clementine, mandarin, tangerine',
     advice: 'One segment at most, without peel and pips, whose oils upset the stomach.',
+    cat: {
+      level: 'care',
+      advice: 'Best left out. The oils of the peel, pith and pips are poisonous to cats.',
+    },
+  },
+  {
+    name: 'Dried cranberries',
+    holds: 'cranberries',
+    advice: 'Read the pack first: give none with raisins, grape juice or xylitol. Then one or two.',
   },
 
   {
@@ -145,6 +164,7 @@ const VEGETABLES = allAt('care', [
 const CUPBOARD = allAt('care', [
   {
     name: 'Peanut butter',
+    also: 'peanutbutter',
     holds: 'peanuts',
     advice: 'Read the jar first: give none with xylitol or birch sugar. Then a thin smear.',
   },
@@ -155,7 +175,7 @@ const CUPBOARD = allAt('care', [
     holds: 'nuts',
 
     advice:
-      'Best left out: they are fatty and can choke. Never macadamias, black walnuts, mixed nuts or mouldy ones.',
+      'Best left out: they are fatty and can choke. Never macadamias, black walnuts, mixed nuts, or fallen or mouldy ones.',
   },
   {
     name: 'Bread',
@@ -188,6 +208,7 @@ const CUPBOARD = allAt('care', [
   {
     name: 'Popcorn',
     holds: 'corn',
+    mayHold: 'butter',
     advice: 'A few pieces without salt, sugar or butter. Pick out unpopped kernels.',
   },
   { name: 'Honey', advice: 'A dab at most, and none for the very young or a pet with diabetes.' },
