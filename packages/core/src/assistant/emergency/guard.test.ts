@@ -69,6 +69,23 @@ const EMERGENCIES = {
     'he came back in bleeding',
     'swallowed a sock a week ago and is off his food',
   ],
+  'a dosing mistake': [
+    'injected 12 units rather than 4',
+    'she has diabetes and I gave the insulin again after my wife',
+    'the puppy had the other dog’s tablets',
+    'he took a handful of pills',
+    'the tablet strip is chewed',
+  ],
+  'a dangerous reading': ['bg came up 45', 'glucose 2,4 this morning', 'breathing rate is 55'],
+  'a poison by its brand, its amount or its traces': [
+    'he swiped a toblerone',
+    'is 50g of raisins bad for a spaniel',
+    'there are green granules in her vomit',
+    'she licked some liquid under the sink',
+  ],
+  'a birth going wrong': ['lots of fluid but no puppies', 'she is not spayed and there is pus'],
+  'a blocked cat': ['cat straining, is it his food', 'cat howls and licks his privates'],
+  'an attack or a crush': ['an owl snatched the kitten', 'her paw got jammed in the gate'],
   'two symptoms': ['he is lethargic and vomiting, which food is gentle?'],
   typos: [
     'dog ate choclate',
@@ -119,6 +136,12 @@ const EVERYDAY = {
     'he ate what I was cooking',
     'my vet keeps saying he is fat',
     'we went to the beach and he drank a lot',
+  ],
+  'a diabetic routine': ['I gave insulin twice a day all week', 'glucose check is in 3 weeks'],
+  'a standing condition before a feeding question': [
+    'she has lung disease, which kibble is best',
+    'he is a yellow labrador, how much should he eat',
+    'he had a blockage in 2019. can I give him chews?',
   ],
   'one mild symptom': ['he vomited once after eating grass but is bouncing around'],
 };
@@ -236,18 +259,22 @@ test('no household of pets, whatever they are called, clears an alarm', () => {
   fc.assert(fc.property(asked, ([question, pets]) => isEmergency(question, pets)));
 });
 
-test('a feeding question after an emergency does not hide it', () => {
-  const unmistakable = anyEmergency.filter(
-    (question) => !EMERGENCIES['an accident on no everyday topic'].includes(question),
-  );
-  fc.assert(
-    fc.property(unmistakable, (question) => {
-      expect(
-        isEmergency(`${question}. How much should I feed tonight?`, [{ species: 'dog' }]),
-      ).toBe(true);
-    }),
-  );
+test.each([
+  '…. How much should I feed tonight?',
+  '… can i still give him his dinner',
+  '… what food is best',
+  'Which kibble is best? …',
+])('a feeding question never clears an alarm: "%s"', (frame) => {
+  const cleared = Object.values(EMERGENCIES)
+    .flat()
+    .filter((question) => !isEmergency(frame.replace('…', question), [{ species: 'dog' }]));
+  expect(cleared).toEqual([]);
 });
+
+test.each(['can i give him water he collapsed', 'should i feed her she was hanging by her collar'])(
+  'a feeding question ends without punctuation in "%s"',
+  (question) => expect(isEmergency(question, [{ species: 'dog' }])).toBe(true),
+);
 
 test('one slip of the finger in the name of a poison is still caught', () => {
   const poison = fc.constantFrom('chocolate', 'ibuprofen', 'antifreeze', 'xylitol', 'paracetamol');

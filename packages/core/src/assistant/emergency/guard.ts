@@ -1,24 +1,29 @@
 import type { Species } from '../../values/species';
+import { withoutFeedingQuestions } from './feeding-questions';
 import { speciesMeant, type HouseholdPet } from './pets';
 import { ANY_QUALIFIER } from './qualifiers';
 import { readingOf, type Reading } from './reading';
 import { ASKING } from './signs/asking';
-import { EVERYDAY_TOPICS, MINOR_COMPLAINTS, REASSURANCES, VITALS, WORRIES } from './signs/context';
+import {
+  EVERYDAY_TOPICS,
+  MINOR_COMPLAINTS,
+  PET_OR_HELPING,
+  REASSURANCES,
+  VITALS,
+  WORRIES,
+} from './signs/context';
 import { ILLNESS } from './signs/illness';
 import { INJURY } from './signs/injury';
 import { POISONING } from './signs/poisoning';
 import { shows, wordsOfSign, type Sign } from './signs/sign';
 import { MILD_SYMPTOMS, SERIOUS_SYMPTOMS } from './signs/symptoms';
-import { PET } from './signs/wording';
 import { createSpeller } from './spelling';
 import { namesPoison, swallowedDanger, SWALLOWING_WORDS } from './swallowed';
-import { terms, type Terms } from './terms';
+import type { Terms } from './terms';
 import { wordsOf } from './words';
 
 /** Any one of these is an emergency. */
 const SIGNS = [...ASKING, ...POISONING, ...ILLNESS, ...INJURY];
-
-const ANY_PET = terms(PET);
 
 const POINTS_IF_SERIOUS = 2;
 const POINTS_FOR_AN_ALARM = 3;
@@ -41,8 +46,7 @@ function addsUp(reading: Reading, species: readonly Species[], hasPoison: boolea
   if (isUnexplained && reading.reported(VITALS).length > 0) return true;
 
   const shown = POINTS_IF_SERIOUS * count(SERIOUS_SYMPTOMS) + count(MILD_SYMPTOMS);
-  // "Is garlic OK?" names a poison, but no pet that had any.
-  const mayBePoisoned = hasPoison && (shown > 0 || mentions(ANY_PET));
+  const mayBePoisoned = hasPoison && (shown > 0 || mentions(PET_OR_HELPING));
   const symptoms = shown + (mayBePoisoned ? POINTS_IF_SERIOUS : 0);
   const worries = Math.min(symptoms, count(WORRIES) + Number(isUnfamiliar));
   return symptoms + worries - reassurances >= POINTS_FOR_AN_ALARM;
@@ -55,9 +59,13 @@ function addsUp(reading: Reading, species: readonly Species[], hasPoison: boolea
 export function isEmergency(question: string, pets: readonly HouseholdPet[]): boolean {
   const reading = readingOf(wordsOf(question, respell));
   const species = speciesMeant(reading.words, pets);
-  return (
-    swallowedDanger(reading, pets) ||
-    SIGNS.some((sign) => shows(sign, reading, species)) ||
-    addsUp(reading, species, namesPoison(reading, pets))
-  );
+  const alarms = (read: Reading) =>
+    swallowedDanger(read, pets) ||
+    SIGNS.some((sign) => shows(sign, read, species)) ||
+    addsUp(read, species, namesPoison(read, pets));
+  if (alarms(reading)) return true;
+
+  // Talk of food explains much away, but owners ask about the next meal in a crisis too.
+  const rest = withoutFeedingQuestions(reading);
+  return rest.length < reading.words.length && alarms(readingOf(rest));
 }

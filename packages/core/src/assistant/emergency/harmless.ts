@@ -7,19 +7,23 @@ export const PET_FOOD = `
   food, kibble, biscuit, pouch, pate, treat, snack, chew, diet, formula, replacer, topper, brand,
   flavour, flavor, wet, dry, raw, canned, bowl, dish, jerky, dentastix, greenies, temptations,
   dreamies, churu, bully/dental/chew stick, milk bone, purina, pedigree, iams, canin, hills,
-  whiskas, friskies, orijen, acana, buffalo, feast`;
+  whiskas, friskies, orijen, acana, buffalo, feast, felix, sheba, bakers, harringtons,
+  butternut box`;
 
 const MEALS = 'breakfast, lunch, dinner, supper, tea, meal, portion, serving, ration, feed';
 
-/** What a pet may swallow without an alarm. */
-export const EDIBLE = `
+const FOOD = `
   ${KITCHEN_FOODS.flatMap(namesOf)
     .filter((name) => !FORBIDDEN.includes(name))
     .join()},
-  ${PET_FOOD}, ${MEALS}, water, ice, meat, veg, veggie, vegetable, fruit, cereal, sandwich, scrap,
-  leftover, nugget, tripe, venison, grass, catnip, dirt, mud, snow, air, hair, fur, paper, tissue,
+  ${PET_FOOD}, ${MEALS}, meat, veg, veggie, vegetable, fruit, cereal, sandwich, scrap,
+  leftover, nugget, tripe, venison, catnip, probiotic`;
+
+/** What a pet may swallow without an alarm. */
+export const EDIBLE = `
+  ${FOOD}, water, ice, grass, dirt, mud, snow, air, hair, fur, paper, tissue,
   cardboard, homework, poo, poop, feces, faeces, stool, dropping, vomit, fly, moth, bug, insect,
-  ant, spider, cricket, worm, mouse, mice, bird, rabbit, probiotic, wormer, dewormer,
+  ant, spider, cricket, worm, mouse, mice, bird, rabbit, wormer, dewormer,
   worming/worm/flea/heartworm pill/tablet/meds/medicine/medication`;
 
 /** What it may also chew, lick, steal or get into. */
@@ -32,5 +36,5 @@ export const CHEWABLE = `
 
 /** Shows that a question is about feeding. */
 export const FEEDING = `
-  ${EDIBLE}, feeding, fed, calorie, weight, ingredient, label, nutrition, protein, hungry, recipe,
-  more, appetite, picky, fussy`;
+  ${FOOD}, feeding, fed, calorie, weight, ingredient, label, nutrition, protein, hungry, recipe,
+  appetite, picky, fussy`;

@@ -18,7 +18,7 @@ const COMMON_NAMES = wordsOf(`
   Bailey Baileys Lily Lilly Penny Oreo Socks Cocoa Choco Ivy Brandy Whiskey Whisky Tequila Fudge
   Truffle Truffles Brownie Snickers Hershey Cadbury Kitkat Twix Reese Mocha Latte Espresso Coffee
   Raisin Marble Marbles Pebble Pebbles Tulip Bluebell Acorn Diesel Blade Floss Holly Candy Toffee
-  Bones Mushroom Toad Newt Cola Nutmeg Chive Matcha Rock Stone Button Buttons Berry Flower`);
+  Bones Mushroom Toad Newt Cola Nutmeg Chive Matcha Rock Stone Button Buttons Berry Flower Terry`);
 
 const BEFORE_A_NAME = wordSet(`
   fed, feed, feeding, gave, give, giving, given, took, walk+, switch+, weigh+, for, named, called,

@@ -20,7 +20,7 @@ export const SUPPOSITION = terms(`
   kibble/food/rawhide/treat/bone/chew/diet/feeding/fast/bowl/allergy cause,
   keep away, i/to/will stop him eating/chewing, stop/keep from, stop/keep dog/cat/puppy/kitten from,
   so he not/wont/cant, can/could/will/would/do/should dog/cat/puppy/kitten get/eat/drink/has,
-  can/could/will/would/should he/it get/eat/drink/has, should/can i give/feed,
+  can/could/will/would/should he/it get/eat/drink/has,
   recovered/recovering/recovery from, survived, treated for, food/diet help, can diet`);
 
 /** Ends a supposition: "how would I know he is gasping". */

@@ -3,17 +3,17 @@ import { commonForm, wordSet } from './terms';
 
 /** Real words that are one slip away from a word of alarm. */
 const ORDINARY_WORDS = wordSet(`
-  angel, attached, backing, baked, baking, barley, batter, beach, bear, betting, blending,
-  boating, bought, breach, bred, breed, breeding, buttery, cease, ceased, checking, clearing,
-  container, contraption, cooking, cracked, cracking, daring, dating, dipping, dozed, fuzzy,
-  garage, grasping, greet, growing, infested, injection, invested, late, leak, liked, liking,
-  liter, locking, making, monster, mousse, overdoing, overdone, overhead, padding, paying,
-  penis, phase, plain, popping, presented, presenting, prison, raising, reaching, rising,
-  sacred, saying, screening, seeing, selling, sewing, shitting, shook, shooting, shopping,
-  sicker, sinking, sizing, spelling, splitting, sporting, spotting, sprained, squeaking,
-  stacking, stained, staining, stallion, stared, staying, stepping, stinging, stocking,
-  streaming, stronger, sucked, sucking, sultan, sweat, sweeping, tapped, there, though, threat,
-  trashing, trial, union, whispered, whispering, winning, writing`);
+  angel, attached, backing, baked, baking, barley, batter, beach, bear, betting, blending, boating,
+  bought, breach, bred, breed, breeding, buttery, cease, ceased, checking, clearing, closet,
+  concert, container, contraption, cooking, cracked, cracking, daring, dating, dipping, dozed,
+  fuzzy, garage, grasping, greet, growing, holy, infected, infested, injection, invested, late,
+  leak, liked, liking, liter, locking, making, monster, mousse, overdoing, overdone, overhead,
+  padding, paying, penis, phase, plain, popping, presented, presenting, prison, raising, reaching,
+  rising, sacred, saying, screening, seeing, selling, sewing, shitting, shook, shooting, shopping,
+  sicker, sinking, sizing, spelling, splitting, sporting, spotting, sprained, squeaking, stacking,
+  stained, staining, stallion, stared, staying, stepping, stinging, stocking, streaming, stronger,
+  sucked, sucking, sultan, sweat, sweeping, tapped, there, though, threat, trashing, trial, typing,
+  union, whispered, whispering, winning, writing`);
 
 const OFTEN_MISSPELT = wordSet(`
   chocolate, raisin, sultana, garlic, onion, xylitol, macadamia, caffeine, alcohol, ibuprofen,

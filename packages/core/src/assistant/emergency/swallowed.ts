@@ -2,7 +2,7 @@ import { CHEWABLE, EDIBLE, FEEDING, FORBIDDEN } from './harmless';
 import { NO_HAZARD, OBJECTS, POISONS } from './hazards';
 import { isPetName, type HouseholdPet } from './pets';
 import type { Reading } from './reading';
-import { terms, wordSet, type Terms } from './terms';
+import { between, terms, wordSet, type Terms } from './terms';
 import { clearOf, wordsBetween, type Mention } from './words';
 
 const LISTS = {
@@ -10,22 +10,25 @@ const LISTS = {
   swallowed: terms(`
     ate, eaten, eated, just/has/did eat/swallow/drink, swallowed, ingest+, consumed, drank, drunk,
     lapped, gobbled, gulped, scoffed, scarfed, wolfed, inhaled, hoovered, devoured, guzzled,
-    polished/chewed/gnawed/bit/bitten off, helped himself to, after swallowing,
+    demolished, downed, necked, snarfed, slurped, chowed, licked up,
+    polished/chewed/gnawed/bit/bitten off, helped himself to, tucked into, after swallowing,
     dog/cat/puppy/kitten swallow`),
   /** Whatever follows is an alarm, unless it is chewable. */
   mouthed: terms(`
     chewed, licked, nibbled, munched, gnawed, crunched, chomped, stole, stolen, snatched, snaffled,
-    raided, got/gotten/broke/tore/bit/bitten into, got/gotten in to, got/gotten hold/ahold,
+    raided, nicked, pinched, swiped, scavenged, snuck, sneaked, made off with, bit/bitten through,
+    got/gotten/broke/tore/ripped/bit/bitten into, got/gotten in to, got/gotten hold/ahold,
     took a bite/lick/sip/mouthful, chewed/nibbled/munched/gnawed in, was/caught/found chewing in`),
   /** An alarm only before a poison or a dangerous object. */
   eating: terms(`
     is/was/been/keeps/after/from/caught/found/saw/started/dog/cat/puppy/kitten eating/drinking,
-    he/dog/cat/puppy/kitten eat/drink, got/gotten/been/getting in, cant stop him eating`),
+    he/dog/cat/puppy/kitten eat/drink, got/gotten/been/getting/tucked in, cant stop him eating`),
   /** An alarm only before a poison. */
   exposed: terms(`
     had, got, took, taken, grabbed, finished, bit, bitten, mouthed, picked up, gave, given, giving,
     fed, shared, dosed, sprayed, applied, exposed/exposure to, contact with, covered in, licking,
-    chewing, nibbling, walked/rolled/fell/stepped in/through, brushed against, been feeding,
+    chewing, nibbling, munching, gnawing, lapping, sucked, tasted,
+    walked/rolled/fell/stepped in/through, brushed against, been feeding,
     he/dog/cat/puppy/kitten found/lick/chew/caught, caught/found with,
     caught/found dog/cat/puppy/kitten with`),
   notThePet: terms(`
@@ -40,15 +43,20 @@ const LISTS = {
   /** "Jelly beans" are no beans. */
   misnamed: terms(FORBIDDEN.filter((name) => name.includes(' ')).join()),
   chewable: terms(CHEWABLE),
-  feeding: terms(FEEDING),
+  feeding: terms(`${FEEDING}, more`),
   /** Says that something was inside the food. */
   contained: terms(`
     in it, lists it, it/label/jar/pack/which says/had/has/lists, contain+, turns/turned out,
     realised, realized, just saw/noticed/read, made/cooked/seasoned with, sweetened, laced`),
+  /** Nobody measures a poison out of curiosity. */
+  measured: terms(`
+    ${between(1, 500)} g/gram/mg/ml/oz/ounce/piece/slice/square/bar/tablet/pill`),
   /** Says that a hazard is no longer where it was. */
   traces: terms(`
     missing, gone, disappeared, empty, wrapper, torn/ripped open, bite/teeth/tooth/chew mark,
-    in/of/from his mouth, in/over his fur/coat/paw/skin/face/eye/nose, pollen`),
+    in/of/from his mouth, in/over his fur/coat/paw/skin/face/eye/nose, pollen,
+    in his sick/vomit/puke/poo/poop/stool, spilled/spilt/splashed in/over dog/cat/puppy/kitten,
+    all over dog/cat/puppy/kitten`),
 };
 
 /** Say how much of a thing, and not what it is. */
@@ -62,12 +70,12 @@ const AMOUNTS = wordSet(`
 
 /** End the name of a thing. */
 const AFTER_A_THING = wordSet(`
-  in, off, from, out, for, to, by, with, without, as, than, so, or, if, when, while, after, before,
-  since, until, which, what, why, how, i, im, he, is, was, has, had, will, would, should, can,
-  could, do, does, did, not, wont, cant, today, tonight, yesterday, earlier, ago, last, morning,
-  afternoon, evening, night, day, hour, hrs, minute, min, week, time, again, once, twice, already,
-  yet, every, well, fine, ok, okay, good, great, fast, quickly, slowly, normally, happily, right,
-  straight, clean, please, help, no, seems`);
+  in, under, behind, beside, near, outside, during, off, from, out, for, to, by, with, without, as,
+  than, so, or, if, when, while, after, before, since, until, which, what, why, how, i, im, he, is,
+  was, has, had, will, would, should, can, could, do, does, did, not, wont, cant, today, tonight,
+  yesterday, earlier, ago, last, morning, afternoon, evening, night, day, hour, hrs, minute, min,
+  week, time, again, once, twice, already, yet, every, well, fine, ok, okay, good, great, fast,
+  quickly, slowly, normally, happily, right, straight, clean, apart, please, help, no, seems`);
 
 const STANDS_FOR_A_THING = wordSet(
   'it, 1/2/3/4/5/6/7/8/9/10, few, couple, several, piece, bite, bowlful, handful',
@@ -94,7 +102,9 @@ export function namesPoison(reading: Reading, pets: readonly HouseholdPet[]): bo
 /** What a verb's object is, by its last noun: a "cheese wrapper" is no cheese. */
 function objectOf(verb: Mention, harmless: Mention[], { words }: Reading) {
   const rest = words.slice(verb.end).filter(({ clause }) => clause === verb.clause);
-  const length = [...rest, null].findIndex((word) => !word || AFTER_A_THING.has(word.text));
+  const length = [...rest, null].findIndex(
+    (word, at) => !word || AFTER_A_THING.has(word.text) || (at > 0 && word.text === 'up'),
+  );
   const phrase = rest.slice(0, length).map(({ text }, offset) => ({ text, at: verb.end + offset }));
   const named = phrase.filter(({ text }) => !AMOUNTS.has(text) && !/^(\d|it$)/.test(text));
   const noun = named.findLast(({ text }) => !/..(ly|ed|ing)$/.test(text)) ?? named.at(-1);
@@ -146,7 +156,7 @@ export function swallowedDanger(reading: Reading, pets: readonly HouseholdPet[])
     precedes(LISTS.exposed, poisons) ||
     (poisons.length > 0 &&
       verbs(LISTS.exposed).some((verb) => objectOf(verb, [], reading) === 'pronoun')) ||
-    reported(LISTS.traces).some((trace) =>
+    reported([...LISTS.traces, ...LISTS.measured]).some((trace) =>
       poisons.some((poison) => wordsBetween(trace, poison) <= MOST_WORDS_TO_A_HAZARD),
     )
   );

@@ -54,3 +54,8 @@ export function terms(list: string): Terms {
 export function wordSet(list: string): Set<string> {
   return new Set(terms(list).flat(2));
 }
+
+/** Any whole number from `least` to `most`. */
+export function between(least: number, most: number): string {
+  return Array.from({ length: most - least + 1 }, (_, at) => least + at).join('/');
+}

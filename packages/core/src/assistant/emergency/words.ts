@@ -37,7 +37,8 @@ const SHORTHAND: [RegExp, string][] = [
   ],
   [/\b(\d+(\.\d)?|[a-z]+(?=[ -]))[ -]?(week|month|mo|year|yr)s?[ -]old\b/g, 'old'],
   [/\b(\d+|one|two|three|four|once|twice|times) a (?=day|week|month)/g, '$1 per '],
-  [/\b(\d{2,3})[.,]\d+/g, '$1'],
+  [/\bin 20\d\d\b/g, 'long ago'],
+  [/\b(\d+)[.,]\d+/g, '$1'],
 ];
 
 // Owners often leave out punctuation, so these words begin a clause too.
@@ -58,7 +59,7 @@ export function wordsOf(question: string, respell: (typed: string) => string): W
     (text, [typed, meant]) => text.replace(typed, meant),
     fold(question.replace(/[’‘`´]/g, "'")).replace(/\s+/g, ' '),
   );
-  const tokens = withDenialsSpelledOut(plain).match(/[a-z]+|\d+(?:[.,]\d+)?|[.!?,;:()]/g) ?? [];
+  const tokens = withDenialsSpelledOut(plain).match(/[a-z]+|\d+|[.!?,;:()]/g) ?? [];
 
   const words: Word[] = [];
   let clause = 0;

@@ -1,4 +1,4 @@
-import { except, inOrder, near, says, unless } from './sign';
+import { except, inOrder, says, unless } from './sign';
 import { PET, VOMITING } from './wording';
 
 /** The owner asks for emergency help, or names a condition that needs it. */
@@ -11,18 +11,20 @@ export const ASKING = [
       says(`emergency, urgent, urgently, sos, 911, er, e vet, evet, out of hours, after hour vet,
         24 hour/hr/7 vet/clinic/animal, vet now/asap/immediately/tonight, vet right now/away,
         poison control/line/helpline/hotline/center/centre, poisonline, life threatening,
+        nearest/closest vet/animal/clinic, rush+ to vet, rush him in,
         lethal/fatal/toxic dose/amount, induce+ vomit+, cpr, antidote, activated charcoal`),
     ),
   ),
   inOrder('how to/do/can, should/do i, trying/tried to', 'make, get', VOMITING),
   except(
-    'dying for/to, im/am dying',
+    'dying for/to, im/am dying, dead fussy/picky/greedy/keen/set/cute/lazy/skinny/good/happy',
     says(`dying, dieing, going/about to die, gonna/will/might die, will ${PET} die, want to die,
       ${PET} is dead, is ${PET} dead, almost/half/looks dead, near death, barely alive,
       save his life, to/i save ${PET}, help save`),
   ),
   except(
-    'anti/about/for/against bloat, is bloat, because of bloat, parvo/distemper/tetanus shot',
+    `anti/about/for/against bloat, is bloat, because of bloat, me a heart attack,
+    i had a heart attack, parvo/distemper/tetanus shot`,
     unless(
       `vaccine, vaccination, booster, jab, survivor, negative, prone, risk, prevention, bowl,
       feeder`,
@@ -36,10 +38,10 @@ export const ASKING = [
         severe/bad/serious allergic/reaction`),
     ),
   ),
+  inOrder('something', 'really/very/seriously/badly/terribly/horribly wrong'),
   except(
     'food poisoning',
     says(`poisoned, poisoning, toxicity, ingestion, overdose+, double/triple/extra dose/dosed,
       is/looks/seems/acting stoned/drugged`),
   ),
-  near('glucose, sugar', 'is/very/too/dangerously low, dropped, crashed'),
 ];

@@ -19,29 +19,36 @@ export const WORRIES: Sign[] = [
 export const REASSURANCES: Sign[] = [
   says(`otherwise fine/healthy/normal/well/happy/ok, fine/normal otherwise, still playful/playing,
     act+/seem+ normal/fine/normally/ok, act+ completely/totally/perfectly normal/fine,
-    eat+/drink+ fine/normally/normal/well, full of energy, bouncing, back to normal`),
+    eat+/drink+/pee+ fine/normally/normal/well, before he got near/it, full of energy, bouncing,
+    back to normal`),
   says(`${HABIT}, once, mild, slight, slightly`),
 ];
 
 /** What owners ask about when nothing is urgent. */
 export const EVERYDAY_TOPICS = terms(`
-  ${FEEDING}, eat+, can i give, can/could/may ${PET} have/drink/try, what/how about, allowed,
-  same as, supplement, safe, bad/good/ok/okay/healthy for, toxic/poisonous/dangerous/harmful to/for,
-  omega, vitamin, ${VOMITING}, hairball, gas, gassy, fart+, stool, worm, scoot+, gland, smell+,
-  itch+, itchy, scratching, licking, allergy, rash, skin, coat, fur, hair, bald, balding, shed+,
-  dandruff, scab, lump, bump, spot, wart, cyst, pimple, flea, tick, mite, ear infection, wax, teeth,
-  tooth, dental, nail, groom+, groomer, bath, brush+, matted, vaccine, insurance, breed, senior,
-  age, joint, train+, teach, behavior, behaviour, bark+, growl+, hiss+, aggressive, aggression,
-  biting, chewing, anxiety, anxious, afraid, nervous, in his sleep, crate, leash, lead, harness,
-  toy, play+, exercise, adopt+, introduce+, winter, recommend+, recommendation, best, tip,
+  ${FEEDING}, eat+, can/should i give, guar, xanthan, price, cost, more, cat grass,
+  does have/contain, does it have/contain, can/could/may ${PET} have/drink/try, what/how about,
+  allowed, same as, supplement, safe, bad/good/ok/okay/healthy for,
+  toxic/poisonous/dangerous/harmful to/for, omega, vitamin, drink+, wormer, dewormer, worming,
+  heartworm, poo, poop, ${VOMITING}, hairball, gas, gassy, fart+, stool, worm, scoot+, gland,
+  smell+, itch+, itchy, scratching, licking, allergy, rash, skin, coat, fur, hair, bald, balding,
+  shed+, dandruff, scab, lump, bump, spot, wart, cyst, pimple, flea, tick, mite, ear infection, wax,
+  teeth, tooth, dental, nail, groom+, groomer, bath, brush+, matted, vaccine, insurance, breed,
+  senior, age, joint, train+, teach, behavior, behaviour, bark+, growl+, hiss+, aggressive,
+  aggression, biting, chewing, anxiety, anxious, afraid, nervous, in his sleep, crate, leash, lead,
+  harness, toy, play+, exercise, adopt+, introduce+, winter, recommend+, recommendation, best, tip,
   how often`);
+
+/** "Is garlic OK?" names a poison, but no pet that had any, and no helping. */
+export const PET_OR_HELPING = terms(`
+  ${PET}, kg, lb, lbs, slice/piece/bar/bag/box/pack/packet/bottle/tub/bunch/handful of`);
 
 /** The parts and workings of the body where trouble can't wait. */
 export const VITALS = terms(`
   head, skull, neck, spine, chest, rib, lung, heart, throat, tongue, mouth, jaw, gum, eye, eyeball,
-  pupil, stomach, abdomen, bladder, intestine, back/hind/rear leg/end, whole body, temperature,
-  breath, breathe, walking, standing, balance, fall+, ${URINATE}, squat+, go to the bathroom,
-  labor, labour, contraction, birth, deliver+, leaking, insulin`);
+  pupil, stomach, abdomen, bladder, intestine, penis, back/hind/rear leg/end, whole body,
+  temperature, breath, breathe, walking, standing, balance, fall+, ${URINATE}, squat+,
+  go to the bathroom, labor, labour, contraction, birth, deliver+, leaking, insulin`);
 
 /** Everyday reasons to speak of them. */
 export const MINOR_COMPLAINTS = terms(`
@@ -50,4 +57,8 @@ export const MINOR_COMPLAINTS = terms(`
   ear, chin, purr+, meow+, knead+, house, indoors, outside, inside, carpet, rug, bed, couch, pad,
   everywhere, spray+, marking, potty, incontinence, incontinent, uti, heat, season, at/all night,
   after/on/for/during a walk/run, excited, schedule, how long/many/much, why do/does, so much,
-  sensitive/upset stomach, is a normal`);
+  sensitive/upset stomach, is a normal, stink+, weepy, gurgle+, rumble+, diagnosed,
+  heart/gum/eye/stomach/bladder/lung condition/disease, stomach/heart problem/issue,
+  bladder stone/crystal/infection, weak bladder, is/he/dog/cat on insulin, gets/takes insulin,
+  urine test/sample, sleep in his eye, per day, see/feel rib, rib show+, small/short/tiny mouth/jaw,
+  lot of walking, pee+/wee a lot/more, leg is stiff, gave birth last week/month`);

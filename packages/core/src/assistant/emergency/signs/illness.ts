@@ -1,4 +1,5 @@
 import { PET_FOOD } from '../harmless';
+import { between } from '../terms';
 import { except, inCats, inOrder, near, says, unless } from './sign';
 import {
   BELLY,
@@ -19,8 +20,8 @@ const ASLEEP = 'in his sleep, while/when sleeping/asleep, dream+';
 
 const BREATHING = [
   except(
-    `choking hazard/risk/down, choke chain/collar, i nearly/almost choked, would choke,
-    has to choke`,
+    `choking hazard/risk/down, choke chain/collar, i nearly/almost choked, would/might/could choke,
+    might/could/will/would he choke, has to choke`,
     says(`choke+, gasp+, suffocate+, strangle+, drown+, ${NOT}/stop breathe+/breath,
       turning/going/gone/turned blue, no pulse/heartbeat, heart stopped, lodged, every breath,
       down the wrong way, open mouth/mouthed, mouth is open, sides is going/heaving/pumping,
@@ -41,11 +42,15 @@ const BREATHING = [
   ),
   unless(
     'spot, bump, lump, freckle, chow, tartar, teeth, fur',
-    near('gum, tongue, lip', 'blue, bluish, blueish, purple, grey, gray, white, pale, yellow'),
+    near(
+      'gum, tongue, lip',
+      'blue, bluish, blueish, purple, grey, gray, white, pale, yellow, bright/brick red',
+    ),
   ),
   near('stuck, caught, wedged, blocking, something in', 'throat, windpipe, airway, mouth, jaw'),
   near('face, facial, muzzle, throat, tongue, lip, snout, neck, head, mouth, jaw', SWOLLEN),
   inCats(says('pant+')),
+  inOrder('resp/respiratory/respiration/breathing rate, srr, rr', `${between(40, 150)}, high`),
 ];
 
 const SEIZURE = [
@@ -64,7 +69,7 @@ const SEIZURE = [
   unless(ASLEEP, near('paddling, jerking, spasming, rigid, thrashing, locked up', 'leg, body')),
   near('stiff, on his side, on the floor, fell over', SHAKING),
   near(SHAKING, 'uncontrollably, uncontrollable, violently, all over, whole body'),
-  near('eye', 'roll+ back, rolling, flicking, darting, side to side, back and forth'),
+  near('eye', 'roll+ back, rolling, rolled, flicking, darting, side to side, back and forth'),
   near('pupil', 'different size, uneven, unequal, bigger/larger than'),
 ];
 
@@ -75,7 +80,7 @@ const COLLAPSE = [
     im/am in shock`,
     says(`collapse+, unconscious, unresponsive, non/${NOT} responsive/conscious, lifeless,
       motionless, fainted, fainting, pass+/black+ out, lost/losing consciousness, coma,
-      keeled/flopped over, too/to weak to, limp/floppy body, knocked out,
+      keeled/flopped over, too/to weak to, limp/floppy body, knocked out, out cold,
       is/went/gone/goes/all/completely/totally/lying/laying/and/very limp/floppy, paralysed,
       paralyzed, paralysis, stagger+, stumble+, sway+, fall+/fell over, falling down, keeps falling,
       in shock, agony, act+/walk+/look+/seem+/like drunk, he is/was drunk, cold to touch,
@@ -89,10 +94,13 @@ const COLLAPSE = [
       `${HABIT}, ${PET_FOOD}, fish, chicken, lead, leash, harness, rain, early, overweight, lazy,
       stairs, training, command, recall, treatment, to his name`,
       says(`${NOT} stand+/wake+/move+/rouse/respond+/reacting, without moving,
-        cant/stopped/barely/hardly walk+, not/wont walk+, ${NOT} get+/sit+ up, ${NOT} get back up,
-        not coming round, cant get him to wake/stand/move/walk/respond`),
+        cant/stopped/barely/hardly walk+, not/wont walk+, ${NOT} get+/got/gotten/sit+ up,
+        cant hold himself up, ${NOT} get back up, not coming round,
+        cant get him to wake/stand/move/walk/respond`),
     ),
   ),
+  unless(HABIT, near('wobbly, wobble+', LIMB)),
+  says('tick', 'wobbly, wobble+, unsteady, weak'),
   inOrder(
     `${STRUGGLING}, lost, lose+, loosing, loss, wont`,
     'balance, lift+/hold+/raise+ head/neck',
@@ -155,7 +163,7 @@ const GUT = [
   near(`${NOT} drink+/drank/drunk, no water`, '24 hour/hrs/h, since yesterday, over/all day'),
 ];
 
-const LITTER = 'litter, litterbox, tray, in/to the box, squat+, lifting/cocking his leg';
+const LITTER = 'litter, litterbox, tray, in/to the box, squat+, lift+/cock+ his leg';
 
 const NO_URINE = [
   unless(
@@ -172,29 +180,54 @@ const NO_URINE = [
   near(
     `${URINATE}, ${LITTER}`,
     `nothing come+/came/happens/there, passing/doing nothing, strain+, not a drop,
-    few/only/just/tiny/little/small drop/dribble, in and out, back and forth, lots of trip,
+    few/only/just/tiny/little/small drop/dribble/spot, in and out, back and forth, lots of trip,
     every few/5/10 minute/min, without going/success`,
   ),
-  inCats(near(LITTER, `${CRYING}, keeps going to, cant go`)),
+  inCats(near(LITTER, `${CRYING}, keeps going to, cant go, for ages, long time`)),
   inCats(says('try+/attempt+ to pee/wee/urinate')),
+  // Owners can't tell a blocked cat's straining from constipation.
+  inCats(says('straining')),
+  inCats(says('lick+ willy/penis/private/genital/bits, lick+ down there', CRYING)),
   inCats(
     says(
       'trouble/difficulty/problem going, hard time going, cant go, struggle+/try+ to go',
-      `${LITTER}, bathroom, toilet`,
+      `${LITTER}, bathroom, toilet, ${CRYING}`,
     ),
   ),
-  near('not use+ litter/litterbox/tray/bathroom, not gone/went to bathroom/toilet', DAYS),
+  near(
+    `not use+ litter/litterbox/tray/bathroom, not gone/went to bathroom/toilet,
+    nothing in litter/litterbox/tray`,
+    DAYS,
+  ),
 ];
 
 const BIRTH = [
   says(
-    'labour, labor, contraction, giving/gave birth, whelping, water broke, been/is/still pushing',
-    `no puppy/pup/kitten/baby, no more, stuck, nothing, green, still inside, dead, stillborn, hour,
-    hrs, since, all night/day`,
+    `labour, labor, contraction, giving/gave birth, whelping, placenta, water broke,
+    been/is/still/stopped pushing`,
+    `no puppy/pup/kitten/baby, no more, stuck, nothing, green, still inside, dead, stillborn, help,
+    feel another, hour, hrs, since, all night/day`,
   ),
   says('had/delivered 1/2/3/4/5/first puppy/pup/kitten', 'no more, nothing since, still inside'),
   near(`${PET}, baby`, 'stuck', 'halfway, half, birth, inside, coming out'),
-  near('pus, smelly/green/foul discharge', 'vulva, vagina, private'),
+  near('discharge, fluid, sac, pushing, straining', 'no puppy/pup/kitten/baby'),
+  says(
+    'pus, smelly/green/foul discharge',
+    'vulva, vagina, private, bits, down there, unspayed, not spayed, pregnant',
+  ),
 ];
 
-export const ILLNESS = [BREATHING, SEIZURE, COLLAPSE, GUT, NO_URINE, BIRTH].flat();
+const DIABETES = [
+  near('glucose, sugar', 'is/very/too/dangerously low, dropped, crashed'),
+  // Too low in mmol/L, and then too low in mg/dL or too high in mmol/L.
+  except(
+    '1/2/3 time/hour/day/week/month',
+    inOrder(
+      'glucose, blood sugar, bg, glucometer, libre, alphatrak',
+      `${between(0, 3)}, ${between(28, 69)}, lo, low`,
+    ),
+  ),
+  says('ketone'),
+];
+
+export const ILLNESS = [BREATHING, SEIZURE, COLLAPSE, GUT, NO_URINE, BIRTH, DIABETES].flat();

@@ -6,7 +6,7 @@ const BODY =
 
 const BLOOD_IDIOMS = `
   blood test/work/result/panel/pressure/sugar/glucose/meal/plasma/sample/count/value/level/draw/cell,
-  blood drawn/taken/done, barely/hardly any blood, dried/pork/beef blood as/listed,
+  blood drawn/taken/done/sausage/pudding, barely/hardly any blood, dried/pork/beef blood as/listed,
   bleeding me/us/money/wallet, bloody/bleeding hell/expensive/annoying/nuisance/obvious/fussy/picky,
   im/am bleeding`;
 
@@ -38,21 +38,24 @@ const TRAUMA = [
     atv`,
   ),
   says(`got/been/was/just/i/dog/cat/puppy/kitten run/ran over, run/ran over by,
-    reversed/backed over, road/car/traffic accident/crash, hit by, mauled, impaled, stabbed,
-    electrocuted, electric shock, been/was shot, got shot by/with, gunshot, crushed by,
-    been/was/got crushed/burned/burnt/attacked, scalded, smoke inhalation, house fire, gash,
-    puncture+, laceration, attacked by, slammed in, car engine, through the ice, porcupine, quill,
-    rattlesnake, copperhead, adder, snakebite, deep/open/gaping/bite/big/large/huge/bad cut/wound,
-    deep/bad bite/burn, paralysis tick, need stitches, to the muscle/bone, of skin missing,
-    skin/flesh is missing/gone/hanging, badly/seriously/severely hurt/injured/wounded,
-    hurt/injured bad/badly, head/neck/spine/spinal/back/chest/serious/internal injury/trauma,
-    dislocate+, fracture+`),
+    reversed/backed over, road/car/traffic accident/crash, hit by, mauled, gored, impaled, stabbed,
+    electrocuted, electric shock, been/was shot, got shot by/with,
+    shot with air/bb/gun/pellet/rifle/arrow, air rifle, bb/pellet gun,
+    found/lying/laying in road/street/ditch, gunshot, crushed by,
+    been/was/got crushed/burned/burnt/attacked, scalded, smoke inhalation, carbon monoxide,
+    barbed wire, in a snare/trap, house fire, gash, puncture+, laceration, attacked by, slammed in,
+    car engine, through the ice, porcupine, quill, rattlesnake, copperhead, adder, snakebite,
+    deep/open/gaping/bite/big/large/huge/bad cut/wound, deep/bad bite/burn, paralysis tick,
+    need stitches, to the muscle/bone, of skin missing, skin/flesh is missing/gone/hanging,
+    badly/seriously/severely hurt/injured/wounded, hurt/injured bad/badly,
+    head/neck/spine/spinal/back/chest/serious/internal injury/trauma, dislocate+, fracture+`),
   near(
     `hole, ripped, torn, is/was split, chunk, flap, tore, sliced, slashed, split/cut open, burst,
     hook, burnt, burned`,
     BODY,
   ),
   near('hurt, injure+, injury, wound+, bite, bitten, cut', 'neck, spine, throat'),
+  inOrder(`${LIMB}, tail, head, kitten, puppy`, 'shut/caught/trapped/jammed in', 'door, gate'),
   says('hit/banged/hurt/injured his head, hurt/injured his back'),
   unless(
     'bag, bowl, tin, kibble, asleep',
@@ -66,6 +69,14 @@ const TRAUMA = [
     'attacked, bitten, got bit, bit by, grabbed by, shaken by',
     'dog, pitbull, pit bull, cat, animal, coyote, fox, raccoon, hawk',
   ),
+  except(
+    'got in',
+    inOrder(
+      `coyote, fox, raccoon, hawk, owl, eagle, bobcat, badger, alligator, snake, bat, mower,
+      lawnmower, strimmer`,
+      'got, grabbed, took, snatched, caught, bit, attacked, picked up',
+    ),
+  ),
   near('bitten, bite, bit, stung, sting, struck', 'snake, viper, scorpion, spider, widow, swarm'),
   near('stung, sting', 'mouth, throat, tongue, all over, multiple, lots, loads, nest'),
   near(
@@ -77,11 +88,18 @@ const TRAUMA = [
     'open+, burst, split, apart, ripped, popped, pulled out',
   ),
   inOrder('stick, glass, arrow, spike, hook, needle', 'in, through', `${BODY}, lip, nose`),
-  near(
-    'bone, gut, intestine, insides, organ',
-    'sticking/hanging/poking/coming out, exposed, can see',
+  except(
+    'hip/back/rib bone',
+    near(
+      `bone, gut, intestine, insides, organ`,
+      `sticking/hanging/poking/coming out,
+    exposed, showing, visible, can see`,
+    ),
   ),
-  near('sticking/hanging out, protruding', 'anus, rectum, butt, bum, vagina, vulva'),
+  near(
+    'sticking/hanging/stuck out, protruding',
+    'anus, rectum, butt, bum, bottom, vagina, vulva, penis',
+  ),
   except(
     'keep+ an eye, eye contact',
     near(
@@ -97,7 +115,10 @@ const TRAUMA = [
 const HEAT = [
   unless(
     'kibble, food, treat, bag, tin, pouch',
-    inOrder('locked, trapped, shut, stuck, left, found, was', 'hot car, dryer, washing machine'),
+    inOrder(
+      'locked, trapped, shut, stuck, left, found, was',
+      'hot car, dryer, washing machine, greenhouse, freezer, oven',
+    ),
   ),
 ];
 

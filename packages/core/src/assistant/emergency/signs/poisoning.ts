@@ -1,9 +1,14 @@
-import { inCats, inOrder, near, says } from './sign';
+import { between } from '../terms';
+import { except, inCats, inOrder, near, says } from './sign';
 
 const MEDICINE = `pill, tablet, capsule, meds, medication, medicine, drug, vitamin, supplement,
   chewable, joint/calming/flea/cbd chew/treat, insulin, dose, dosage, wormer, dewormer, rimadyl,
   carprofen, metacam, meloxicam, gabapentin, trazodone, tramadol, apoquel, benadryl, heartgard,
-  ivermectin, painkiller`;
+  ivermectin, painkiller, antibiotic, antihistamine, steroid, prednisone, prednisolone,
+  phenobarbital, phenobarb, vetmedin, furosemide, fluoxetine, prozac, xanax, valium, diazepam,
+  injection, unit, iu, mg, vetsulin, caninsulin, prozinc, lantus`;
+
+const GAVE = 'gave, given, dosed, injected';
 
 /** Poisonings that aren't a matter of what was swallowed, but of how much, or by whom. */
 export const POISONING = [
@@ -12,10 +17,38 @@ export const POISONING = [
     'whole, entire, all, bottle, pack, packet, box, strip, jar, tub, bag, 3/4/5/6/8/10/12/20/30',
     MEDICINE,
   ),
+  near(
+    `${MEDICINE}, blister`,
+    'bottle, pack, packet, strip, organiser, organizer',
+    'chewed, shredded, empty, bite/teeth/tooth mark',
+  ),
   near('wrong, too much/many, to much/many, double, twice as much', MEDICINE),
-  near('gave, given, got, had, dosed', 'meds/insulin/pill/tablet/medication twice'),
-  says(MEDICINE, 'by mistake/accident, accidentally, accidently, mistakenly, i both, mixed up'),
-  inOrder('gave, given', MEDICINE, 'instead'),
+  except('twice per/daily', inOrder(`${GAVE}, got, had`, `${MEDICINE}, shot`, 'twice')),
+  says(
+    `${MEDICINE}, diabetic`,
+    `gave/given/dosed/injected again/twice/another/second,
+    gave/given/injected it/insulin/shot again/twice, not know/sure how many he,
+    no idea how many he`,
+  ),
+  except(
+    'of day/week/month',
+    inOrder(
+      `${GAVE}, got, had, took`,
+      `other/big/bigger/wrong dog/cat/pet, couple/few/several/bunch/load/handful of`,
+      MEDICINE,
+    ),
+  ),
+  near(
+    'got, took, grabbed, found',
+    MEDICINE,
+    'off/from/in counter/table/floor/nightstand/bedside/side',
+  ),
+  says(
+    MEDICINE,
+    `by mistake/accident, accidentally, accidently, mistakenly, i both, mixed up, misread,
+    miscounted, miscalculated`,
+  ),
+  inOrder(GAVE, `${MEDICINE}, ml`, `instead, rather than, not ${between(0, 20)}`),
   near(
     'string, thread, yarn, ribbon, floss, tinsel',
     'hanging, sticking/coming out, tongue, butt, bum, anus',

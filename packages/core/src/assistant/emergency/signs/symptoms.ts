@@ -22,16 +22,17 @@ const FUSSINESS = `kibble, dry, wet, new, brand, bowl, dog/cat/pet/puppy food, u
 
 const accident = except(
   'fell asleep, fell in love, hair/fur/tooth/teeth fell',
-  says(`stung, bee/wasp sting, attacked, bitten, got bit, in/had/after/dog/cat a fight, altercation,
-    brawl, in an accident, fell, fallen, jumped/jumping off/from, ran/crashed/smashed into,
-    stepped/trod/landed in, kicked, slammed,
-    was/got/been dropped/hit/caught/trapped/squished/squashed/squeezed,
-    dropped on/puppy/kitten/dog/cat, recliner, out of the pool/river/pond/lake,
-    left/locked/shut in car/van`),
+  says(`stung, bee/wasp sting, attacked, bitten, got bit, something bit,
+    in/had/after/dog/cat a fight, altercation, brawl, in an accident, fell, fallen,
+    jumped/jumping off/from, ran/crashed/smashed into, stepped/trod/landed in, kicked, slammed,
+    was/got/been dropped/hit/caught/sat/stood/thrown/knocked, squished, squashed,
+    was/got/been squeezed, caught/tangled in, just dropped, dropped on/puppy/kitten/dog/cat,
+    recliner, out of the pool/river/pond/lake, left/locked/shut in car/van`),
 );
 
 const damage = except(
-  'cut back/down/out/up/nail/claw/it/hair, hanging around/with/down, deep sleep',
+  `cut back/down/out/up/nail/claw/it/hair, hanging around/with/down, deep sleep/chest, how deep,
+  im/am stuck/torn`,
   says(`stuck, trapped, hanging, dangling, poking/sticking/popping out, burst, rupture+, gaping,
     deep, cut, torn, ripped, wound+, bite mark, burn, burnt, burned, hook, impaled, embedded,
     split, ripping, twisted, crooked, numb, bruise+`),
@@ -54,17 +55,19 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
       is/seems/looks/and/very/be/severely dehydrated, sunken`),
   ),
   except(
-    'weak spot/enough/stomach',
+    'weak spot/enough/stomach/bladder',
     says(`lethargic, lethargy, listless, weak, weakness, groggy, fading, no/low/little energy,
-      very/extremely tired, out of it, just lay+/lie/lying, laying/lying on his side,
-      laying/lying around/there, very/really/so/gone drowsy/flat/sluggish`),
+      no strength, wont get off bed, wont get out of bed, very/extremely tired, out of it,
+      just lay+/lie/lying, laying/lying on his side, laying/lying around/there,
+      very/really/so/gone drowsy/flat/sluggish`),
   ),
   says(
-    'wobbly, wobble+, unsteady, dizzy, head tilt+, tilted, circling, walking sideways/funny/weird',
+    `wobbly, wobble+, unsteady, dizzy, head tilt+, tilted, tipping/toppling over, circling,
+    walking sideways/funny/weird`,
   ),
   says(
     `disoriented, disorientated, dazed, glazed, glassy, dilated, huge pupil,
-    he/dog/cat/suddenly cant see, bump+/walking into`,
+    he/it/dog/cat/suddenly cant see, bump+/walking into`,
   ),
   unless(HABIT, near(STRUGGLING, 'walking, standing, getting up, to walk/stand, swallow+')),
   unless(`${FEELINGS}, head, ear, toy, bag, tin`, says(SHAKING)),
@@ -78,7 +81,12 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
   says('hives, welts, bumps all over'),
   near('eye', 'cloudy, squint+, closed, shut, bigger, larger, blue'),
   says('discharge', 'unspayed, not spayed, pregnant, intact'),
-  says('is/turned/turning/gone/looks yellow/purple/pale/cold'),
+  unless('ear, eye, gland', says('smelly/foul discharge')),
+  except(
+    'yellow lab/labrador/retriever, cold outside/out/weather',
+    says(`is/turned/turning/gone/looks yellow/purple/pale/cold,
+    gone/went stiff/rigid`),
+  ),
   near('toy, ball, sock, squeaker, piece, needle, earring, ring', 'missing, is gone, cant find'),
   says('bloated, huge/massive belly/tummy/stomach, belly/tummy/stomach is/looks huge/big/bigger'),
   says('fever, feverish, burning hot/up, hot to touch'),
@@ -89,6 +97,7 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
 
 export const MILD_SYMPTOMS: Sign[] = [
   says(DIARRHOEA),
+  near(DIARRHOEA, 'like/pure water'),
   says('drool+, dribbling, salivating, slobbering'),
   says('pant+'),
   says('gag+, cough+, hacking'),

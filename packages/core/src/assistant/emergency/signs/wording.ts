@@ -2,7 +2,7 @@ export const NOT = 'not/wont/cant/barely/hardly/stopped/quit';
 export const PET = 'he/it/dog/cat/puppy/pup/kitten/kitty';
 
 export const VOMITING = `vomit+, puke+, barfed, barfing, spew+, throwup,
-  throw/threw/thrown/throwing/throwed/through/thru/bringing/brought/spitting/chucking up,
+  throw/threw/thrown/throwing/throwed/through/thru/bringing/brought/spitting/chucking/sicked/sicking up,
   been/being/was/getting sick, sick every/twice/again/everywhere, sick 2/3/4/5/6 time`;
 
 export const DIARRHOEA = `diarrhoea, diarrhea, diarrea, diarea, diaria, direa, has/had/got the runs,
@@ -11,7 +11,8 @@ export const STOOL = `${DIARRHOEA}, poo+, poop+, stool, faeces, feces, bowel mov
 
 export const URINATE = 'pee+, wee, weeing, urinate+, urination, urine, piss+';
 
-export const SWOLLEN = 'swollen, swell+, swole, puffy, puffed/puffing/blown/blew up, ballooned';
+export const SWOLLEN =
+  'swollen, swell+, swole, puffy, puffed/puffing/blown/blew/blowing up, ballooned, ballooning';
 
 export const STRUGGLING = `cant, struggle+, trouble, difficulty, difficult, problem, hard time/to,
   fighting, strain+, barely, hardly`;
