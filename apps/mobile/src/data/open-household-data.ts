@@ -73,7 +73,12 @@ async function assemble(
     announce([...EVERY_RECORD_TYPE, ...otherTopics]);
     return sync.onOutboxChange();
   }
-  const earlierCopies = await openEarlierCopies({ ...options, local, onChange: onRecordsBrought });
+  const earlierCopies = await openEarlierCopies({
+    ...options,
+    local,
+    sync,
+    onChange: onRecordsBrought,
+  });
   const files = createFiles({ ...options, local, photos, onChange: onRecordsBrought });
 
   // Tidying can wait for the next time if the disk is full. Reading and syncing must not.

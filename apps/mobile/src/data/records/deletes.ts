@@ -19,6 +19,14 @@ export function listHeldDeletes({ query, household }: Rows): Promise<RecordKey[]
   return query(`select type, id from records where household = ? and ${IS_HELD}`, [household]);
 }
 
+export async function listDeletedPetIds({ query, household }: Rows): Promise<string[]> {
+  const pets = await query<{ id: string }>(
+    `select id from records where household = ? and type = 'pet' and deleted <> 0`,
+    [household],
+  );
+  return pets.map(({ id }) => id);
+}
+
 export async function isAnyDeleted(
   { query, household }: Rows,
   keys: RecordKey[],

@@ -8,8 +8,9 @@ import {
 import { newScan } from '@pfs/core/reading/scan/scan';
 import { ok } from '@pfs/server/test/test-server';
 import { expect, it } from 'vitest';
+import { sampleDose, sampleMedicine } from '../../../../../packages/core/test/sample-medicines';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
-import { add, edit, remove } from '../../../test/edit-records';
+import { add, edit, editPlan, remove } from '../../../test/edit-records';
 import { SAMPLE_PHOTO } from '../../../test/sample-photo';
 import { serverForThisFile, sharedHousehold } from '../../../test/shared-household';
 import { openDevice, syncInTurn } from '../../../test/test-device';
@@ -115,6 +116,56 @@ it('revives nothing that was deleted while a second device was away', async () =
   await ok(device.earlierCopies.carryIn());
   expect(await device.records.list('pet')).toMatchObject([{ id: petId }]);
   expect(await device.records.list('meal')).toMatchObject([{ id: unsentId }]);
+});
+
+/** A member moves out with the cat, the others delete it, and the member comes back with it. */
+async function comeBack() {
+  const { owner, member, first, second, petId } = await sharedHousehold(server);
+  await edit(second, 'pet', petId, { photoId: await second.photos.keep(SAMPLE_PHOTO) });
+  await add(second, 'meal', sampleMeal(petId));
+  await editPlan(second, petId, () => ({ kcalTarget: 200 }));
+  const medicine = sampleMedicine(petId);
+  const medicineId = await add(second, 'medicine', medicine);
+  await syncInTurn(second, first);
+  const reopen = async (device, householdId) => {
+    await device.close();
+    return openDevice(server, { ...member, householdId }, { storage: device.storage });
+  };
+
+  await ok(member.api.call(leaveHousehold, {}));
+  const flat = await ok(member.api.call(createHousehold, { name: 'New flat' }));
+  const away = await reopen(second, flat.household.id);
+  await ok(away.earlierCopies.carryIn());
+  await add(away, 'dose', { ...sampleDose(medicine, 0), medicineId });
+  await add(away, 'pet', samplePet({ name: 'Tofu' }));
+  await remove(first, 'pet', petId);
+  await syncInTurn(first, away);
+
+  await away.earlierCopies.bringAlong(true);
+  const { household } = await ok(owner.api.call(createInvite, {}));
+  await ok(member.api.call(joinHousehold, { code: household.invite.code }));
+  const back = await reopen(away, household.id);
+  await syncInTurn(back, first);
+  return { first, back };
+}
+
+it('neither loses nor revives unasked a pet that the new household once deleted', async () => {
+  const { first, back } = await comeBack();
+  await ok(back.earlierCopies.carryIn(async () => false));
+  await syncInTurn(back, first);
+  expect(await first.records.list('pet')).toMatchObject([{ name: 'Tofu' }]);
+  expect((await back.earlierCopies.held()).petNames).toEqual(['Miso']);
+
+  await ok(back.earlierCopies.carryIn(async (names) => names.join() === 'Miso'));
+  await syncInTurn(back, first);
+  const { records, photos } = first;
+  const { id: petId, photoId } = (await records.list('pet')).find(({ name }) => name === 'Miso');
+  const [medicine] = await records.list('medicine', { petId });
+  expect(await records.list('dose', { petId, kind: medicine.id })).toHaveLength(1);
+  expect(await records.list('meal', { petId })).toHaveLength(1);
+  expect(await records.get('plan', petId)).toMatchObject({ kcalTarget: 200 });
+  expect(await photos.open(photoId)).not.toBeNull();
+  expect((await back.earlierCopies.held()).petNames).toEqual([]);
 });
 
 it('offers saved scans when there is no pet', async () => {

@@ -1,15 +1,12 @@
 import { getEarlierDeletes } from '@pfs/core/api/households';
-import { mergeCells } from '@pfs/core/sync/cells';
-import { keyOf } from '@pfs/core/sync/synced-record';
 import { z } from 'zod';
 import type { Api, ApiResult } from '../../ports/api';
 import type { HouseholdCopy, Rows } from '../database/household-copy';
-import type { LocalStore } from '../household-data';
-import { queueEveryPhoto } from '../photos/upload-queue';
+import type { LocalStore, Sync } from '../household-data';
 import { STORAGE_FAILURE } from '../sync/server-link';
-import { listHeldDeletes, makeDeletesFinal } from './deletes';
+import { carryExcept, carryRenewing, dropCopy } from './carry-records';
+import { listDeletedPetIds } from './deletes';
 import { listRecords } from './read-records';
-import { findRecords, saveRecords, recordsInBatches, type LocalRecord } from './record-rows';
 
 const KEY = 'household';
 const broughtAlong = { name: 'brought-along', schema: z.int() };
@@ -46,34 +43,17 @@ async function dropDeleted({ query, household }: Rows, keys: string[]): Promise<
   );
 }
 
-async function offer(rows: Rows, records: LocalRecord[]): Promise<void> {
-  const stored = await findRecords(rows, records);
-  const offered = records.flatMap((record): LocalRecord[] => {
-    const known = stored.get(keyOf(record));
-    const cells = known ? mergeCells(known.cells, record.cells) : record.cells;
-    return cells === known?.cells ? [] : [{ ...record, cells, state: 'waiting' }];
-  });
-  await saveRecords(rows, offered);
-}
-
-/** Deletes stay behind: the new household may hold the same pet, brought by someone else. */
-async function carry(from: Rows, to: Rows): Promise<void> {
-  await makeDeletesFinal(from, await listHeldDeletes(from));
-  await recordsInBatches(from, { where: 'cells is not null' }, (batch) => offer(to, batch));
-  await queueEveryPhoto(to);
-}
-
-async function drop({ query, household }: Rows): Promise<void> {
-  await query('delete from records where household = ?', [household]);
-  await query('delete from uploads where household = ?', [household]);
-  await query('delete from households where key = ?', [household]);
-}
+/** Whether pets that this household has deleted should come in all the same. */
+type WantsBack = (petNames: string[]) => Promise<boolean>;
 
 /** What this device still holds of households that the user has left. It is never sent unasked. */
 export interface EarlierCopies {
   held: () => Promise<Belongings>;
-  /** First asks the server what had been deleted there, so it needs a connection. */
-  carryIn: () => Promise<ApiResult<true>>;
+  /**
+   * First asks the server what has been deleted there and here, so it needs a connection. A pet
+   * that was deleted here stays on offer, unless it is wanted back.
+   */
+  carryIn: (wantsBack?: WantsBack) => Promise<ApiResult<true>>;
   discard: () => Promise<void>;
   /** What this household's copy would bring to another. */
   toBring: () => Promise<Belongings>;
@@ -85,27 +65,39 @@ interface EarlierCopiesOptions {
   copy: HouseholdCopy;
   local: LocalStore;
   api: Api;
+  sync: Sync;
+  newId: () => string;
   onChange: () => Promise<void>;
 }
 
 export async function openEarlierCopies(options: EarlierCopiesOptions): Promise<EarlierCopies> {
-  const { copy, local, api, onChange } = options;
+  const { copy, local, api, sync, newId, onChange } = options;
 
-  async function moveIn(household: number, deletedKeys: string[]): Promise<void> {
-    await copy.transaction(async (rows) => {
-      const earlier = { ...rows, household };
-      await dropDeleted(earlier, deletedKeys);
-      await carry(earlier, rows);
-      await drop(earlier);
-    });
+  async function moveIn(household: number, wantsBack?: WantsBack): Promise<ApiResult<unknown>> {
+    const synced = await sync.check();
+    if (!synced.ok) return synced;
+    const deletedHere = await listDeletedPetIds(copy);
+    const pets = await listRecords({ query: copy.query, household }, 'pet');
+    const gone = pets.filter(({ id }) => deletedHere.includes(id));
+    const goneIds = gone.map(({ id }) => id);
+    const takesAll = gone.length === 0 || (await wantsBack?.(gone.map(({ name }) => name)));
+
+    await copy.transaction((rows) =>
+      takesAll
+        ? carryRenewing({ ...rows, household }, rows, goneIds, newId)
+        : carryExcept({ ...rows, household }, rows, goneIds),
+    );
     await onChange();
+    return synced;
   }
 
-  async function carryIn(): Promise<ApiResult<true>> {
-    for (const { id, household } of await earlierThan(copy)) {
-      const deletes = await api.call(getEarlierDeletes, { householdId: id });
+  async function carryIn(wantsBack?: WantsBack): Promise<ApiResult<true>> {
+    for (const earlier of await earlierThan(copy)) {
+      const deletes = await api.call(getEarlierDeletes, { householdId: earlier.id });
       if (!deletes.ok) return deletes;
-      await moveIn(household, deletes.value.keys);
+      await dropDeleted(earlier, deletes.value.keys);
+      const moved = await moveIn(earlier.household, wantsBack);
+      if (!moved.ok) return moved;
     }
     return { ok: true, value: true };
   }
@@ -115,17 +107,17 @@ export async function openEarlierCopies(options: EarlierCopiesOptions): Promise<
 
   const brought = await local.get(broughtAlong, KEY);
   if (brought !== null) {
-    // It was synced just before leaving. With the disk full it stays where it is, and on offer.
-    const moving = brought === copy.household ? Promise.resolve() : moveIn(brought, []);
+    // It was synced just before leaving. If it can't be moved now, it stays on offer.
+    const moving = brought === copy.household ? Promise.resolve() : moveIn(brought);
     await moving.then(() => bringAlong(false)).catch(() => undefined);
   }
 
   return {
     held: async () => belongingsIn(await earlierThan(copy)),
-    carryIn: () => carryIn().catch(() => ({ ...STORAGE_FAILURE, ok: false })),
+    carryIn: (wantsBack) => carryIn(wantsBack).catch(() => ({ ...STORAGE_FAILURE, ok: false })),
     async discard() {
       await copy.transaction(async (rows) => {
-        for (const earlier of await earlierThan(rows)) await drop(earlier);
+        for (const earlier of await earlierThan(rows)) await dropCopy(earlier);
       });
       await onChange();
     },

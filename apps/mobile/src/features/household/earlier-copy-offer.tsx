@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { useData } from '../../hooks/use-data';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useRequest } from '../../hooks/use-request';
+import { listOf } from '../../text/grammar';
 import { STORAGE_FAILED } from '../../text/saving';
 import { Button } from '../../ui/button';
 import { useDialog } from '../../ui/dialog';
@@ -39,9 +40,17 @@ export function EarlierCopyOffer({ canPostpone = false }: { canPostpone?: boolea
       () => showToast(STORAGE_FAILED),
     );
 
+  const wantsBack = (petNames: string[]) =>
+    dialog.confirm({
+      title: `Bring back ${listOf(petNames)}?`,
+      message: `Someone deleted ${listOf(petNames)} from ${household.name}. If you cancel, those records stay on this device only.`,
+      confirmLabel: 'Bring back',
+    });
+
   async function carryIn() {
-    if (!(await track(earlierCopies.carryIn()))) return;
-    showToast(`Added to ${household.name}`);
+    if (!(await track(earlierCopies.carryIn(wantsBack)))) return;
+    const { petNames } = await earlierCopies.held();
+    showToast(petNames.length > 0 ? `Left out ${listOf(petNames)}` : `Added to ${household.name}`);
     await syncThenRefresh();
   }
 
