@@ -1,36 +1,17 @@
 import { isCurrent } from '@pfs/core/diary/medicine/courses';
 import { nextTurn } from '@pfs/core/diary/medicine/turns';
 import { mealTimesOf } from '@pfs/core/diary/reminders/settings';
-import {
-  loggedMealTimes,
-  type SitterNotes,
-  type SitterSheet,
-} from '@pfs/core/reports/sitter-sheet';
+import { loggedMealTimes, type SitterSheet } from '@pfs/core/reports/sitter-sheet';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { addDays, startOfDay } from '@pfs/core/values/days';
-import { timeSchema, type Day } from '@pfs/core/values/schemas';
-import { z } from 'zod';
+import type { Day } from '@pfs/core/values/schemas';
 import { loadFeedingToday, loadMealDays } from './feeding/meals';
-import type { HouseholdData, LocalCollection, LocalStore, Records } from './household-data';
+import type { HouseholdData, Records } from './household-data';
 import { loadRegimens } from './medicine/regimens';
 import { loadReminderSettings } from './reminders/agenda';
 import { loadFoodsInTrial, loadOpenTrial } from './trial/trials';
 
 const DAYS_OF_HABIT = 14;
-
-/** By pet. The times are empty until the owner changes one. */
-const SITTER_NOTES: LocalCollection<SitterNotes> = {
-  name: 'sitter-notes',
-  schema: z.object({ mealTimes: z.array(timeSchema), note: z.string() }),
-};
-
-export async function loadSitterNotes(local: LocalStore, petId: string): Promise<SitterNotes> {
-  return (await local.get(SITTER_NOTES, petId)) ?? { mealTimes: [], note: '' };
-}
-
-export function saveSitterNotes(local: LocalStore, petId: string, notes: SitterNotes) {
-  return local.put(SITTER_NOTES, petId, notes);
-}
 
 /** The owner's own reminder times, or else the journal's, or else the usual ones. */
 async function loadMealTimes(

@@ -2,6 +2,7 @@ import type { ExportHead } from '@pfs/core/sync/files/export-file';
 import { MEAL_DRAFTS } from '../feeding/meal-drafts';
 import type { LocalCollection, LocalStore } from '../household-data';
 import { QUEUED_SCANS } from '../scans/scan-records';
+import { SITTER_NOTES } from '../sitter-notes';
 import { loadTrainingHistory, TRAINING_HISTORY } from '../training-history';
 
 type DeviceValues = ExportHead['thisDevice'];
@@ -17,6 +18,7 @@ export async function loadDeviceValues(local: LocalStore): Promise<DeviceValues>
     trainingSessions: await loadTrainingHistory(local),
     mealDrafts: await local.list(MEAL_DRAFTS),
     queuedScans: await local.list(QUEUED_SCANS),
+    sitterNotes: await local.list(SITTER_NOTES),
   };
 }
 
@@ -35,10 +37,12 @@ export function localRowsOf({
   trainingSessions,
   mealDrafts,
   queuedScans,
+  sitterNotes,
 }: DeviceValues): LocalRow[] {
   return [
     ...rowsOf(TRAINING_HISTORY, trainingSessions, ({ id }) => id),
     ...rowsOf(MEAL_DRAFTS, mealDrafts, ({ mealId }) => mealId),
     ...rowsOf(QUEUED_SCANS, queuedScans, ({ id }) => id),
+    ...rowsOf(SITTER_NOTES, sitterNotes, ({ petId }) => petId),
   ];
 }

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { switchingTo } from '@pfs/core/diary/feeding/food-switch';
+import { newMainFood } from '@pfs/core/diary/feeding/plan';
 import { addPhoto, NO_PRINT } from '@pfs/core/reading/scan/add-source';
 import { photoIdsIn } from '@pfs/core/reading/scan/scan';
 import { deleteAccountOf } from '@pfs/server/test/emailed-code';
@@ -6,18 +8,20 @@ import { RELEASED_EXPORT, releasedDeviceFile } from '@pfs/server/test/release-1/
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { mainFood } from '../../../../../packages/core/test/sample-plans';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
 import { adding, scanAfter, typing } from '../../../../../packages/core/test/scan-steps';
-import { add, edit, editScan, remove } from '../../../test/edit-records';
+import { add, edit, editPlan, editScan, remove, removeScan } from '../../../test/edit-records';
 import { memoryStorage } from '../../../test/memory-storage';
 import { RECORD_SAMPLES } from '../../../test/record-samples';
 import { SAMPLE_PHOTO } from '../../../test/sample-photo';
-import { serverForThisFile } from '../../../test/shared-household';
+import { serverForThisFile, sharedHousehold } from '../../../test/shared-household';
 import { openTestData, TEST_USER_ID } from '../../../test/test-data';
 import { openDevice, syncInTurn } from '../../../test/test-device';
 import { testSignal } from '../../../test/test-signal';
 import { everythingAsJson, everythingWithPhotos } from '../../features/export/data-files';
 import { EVERY_RECORD_TYPE } from '../records/topics';
+import { loadSitterNotes, saveSitterNotes } from '../sitter-notes';
 import { loadDeviceValues } from './device-values';
 
 const server = await serverForThisFile();
@@ -130,6 +134,43 @@ test('the records and photos of a deleted account sync from a new one', async ()
   }
   expect(await preview(phone, bytes, after.id)).toMatchObject(NOTHING_NEW);
 });
+
+test('another member’s file brings their unsent meal, and leaves their chat', async () => {
+  const { owner, member, first, second, petId } = await sharedHousehold(server);
+  await add(first, 'chat', RECORD_SAMPLES.chat.create(petId));
+  await syncInTurn(first);
+  await add(first, 'meal', sampleMeal(petId));
+  const bytes = await FILES.archive(first, owner.id);
+  await (await second.files.previewImport(bytes, [owner.id, member.id], () => {})).apply(() => {});
+  await syncInTurn(second);
+
+  expect(await second.records.list('meal')).toMatchObject([{ authorId: owner.id }]);
+  expect([await second.records.list('chat'), second.status().rejected]).toEqual([[], 0]);
+});
+
+test.each(Object.keys(FILES))(
+  'the %s keeps a food switch, cans, a deleted scan’s food and the sitter’s note',
+  async (kind) => {
+    const { data, petId, scanId } = await fill(await openTestData());
+    const food = { ...(await data.records.food(scanId)), kcalPerKg: null };
+    const amount = { count: 0.5, size: { unit: 'can', kcal: 180, grams: null } };
+    const from = { ...mainFood({ name: 'Old tin' }), amount: { ...amount, per: 'meal' } };
+    await editPlan(data, petId, (plan) => ({
+      ...switchingTo(newMainFood(food), { from, startDay: '2027-01-01', lengthDays: 10 }, plan),
+      heldDays: ['2027-01-03'],
+      fixedFoods: [{ ...mainFood({ name: 'Broth' }), perDay: amount }],
+    }));
+    await add(data, 'meal', sampleMeal(petId, { foods: [{ ...food, amount }], eatenShare: 0.5 }));
+    await add(data, 'medicine', { ...RECORD_SAMPLES.medicine.create(petId), label: food });
+    await removeScan(data, scanId);
+    await saveSitterNotes(data.local, petId, { mealTimes: [], note: 'Hides under the bed' });
+    const newPhone = await openTestData();
+    await importInto(newPhone, await FILES[kind](data));
+
+    expect(await contentsOf(newPhone)).toEqual(await contentsOf(data));
+    expect((await loadSitterNotes(newPhone.local, petId)).note).toBe('Hides under the bed');
+  },
+);
 
 test('the released JSON export gives what upgrading its device does', async () => {
   const storage = memoryStorage();

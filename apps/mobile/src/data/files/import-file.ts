@@ -14,6 +14,7 @@ import type { Rows } from '../database/household-copy';
 import { photosOfHousehold } from '../photos/photo-references';
 import { queueEveryPhoto } from '../photos/upload-queue';
 import type { OnProgress } from '../progress';
+import { listDeletedPetIds } from '../records/deletes';
 import { findRecords, saveRecords, type LocalRecord } from '../records/record-rows';
 import { localRowsOf } from './device-values';
 import type { FileServices } from './file-services';
@@ -29,7 +30,8 @@ export interface ImportCounts {
 
 interface Source {
   file: ExportFile;
-  adopt: (record: FileRecord) => FileRecord;
+  /** Null for a record that isn't the importer's to have. */
+  adopt: (record: FileRecord) => FileRecord | null;
 }
 
 async function mergeFile(
@@ -38,18 +40,15 @@ async function mergeFile(
   onBatch: (merged: LocalRecord[], fraction: number) => unknown,
 ): Promise<ImportCounts> {
   const counts: ImportCounts = { newPetNames: [], added: {}, updated: 0, held: 0, deleted: 0 };
-  const deletedPets = await rows.query<{ id: string }>(
-    `select id from records where household = ? and type = 'pet' and deleted <> 0`,
-    [rows.household],
-  );
+  const deletedPetIds = await listDeletedPetIds(rows);
 
   for (const [index, readBatch] of file.batches.entries()) {
-    const records = readBatch().map((record) => adopt(checkedRecord(record, file)));
+    const records = readBatch().flatMap((record) => adopt(checkedRecord(record, file)) ?? []);
     const stored = await findRecords(rows, records);
     const merged = records.flatMap((record): LocalRecord[] => {
       const { type } = record;
       const known = stored.get(keyOf(record));
-      const isOrphan = deletedPets.some(({ id }) => id === indexOf(type, record.cells)?.petId);
+      const isOrphan = deletedPetIds.some((id) => id === indexOf(type, record.cells)?.petId);
       const cells = isOrphan ? 'deleted' : mergeImported(record, known?.cells, file);
       const isShown = Number(type !== 'keptFood');
       if (typeof cells === 'string') counts[cells] += isShown;
@@ -82,16 +81,22 @@ async function adoptionOf(
     [...file.photos.keys()].filter((id) => !keepsId(id)).map((id) => [id, photoIdBy(userId, id)]),
   );
 
-  function authorOf({ type, authorId }: FileRecord): string | null {
-    if (RECORD_TYPES[type].belongsTo === 'private') return userId;
+  // The server holds a housemate's chat as theirs, and would refuse it for good.
+  const isHousemates = file.user.id !== userId && (isFromHere || memberIds.includes(file.user.id));
+
+  function authorOf({ authorId }: FileRecord): string | null {
     if (authorId === null || memberIds.includes(authorId)) return authorId;
     return authorId === file.user.id ? userId : null;
   }
-  const adopt = (record: FileRecord) => ({
-    ...record,
-    authorId: authorOf(record),
-    cells: withPhotosRenamed(record.cells, newPhotoIds),
-  });
+  function adopt(record: FileRecord): FileRecord | null {
+    const isPrivate = RECORD_TYPES[record.type].belongsTo === 'private';
+    if (isPrivate && isHousemates) return null;
+    return {
+      ...record,
+      authorId: isPrivate ? userId : authorOf(record),
+      cells: withPhotosRenamed(record.cells, newPhotoIds),
+    };
+  }
   return { adopt, newPhotoIds };
 }
 

@@ -26,6 +26,7 @@ export const exportHeadSchema = z.object({
     trainingSessions: z.array(z.unknown()),
     mealDrafts: z.array(z.unknown()),
     queuedScans: z.array(z.unknown()),
+    sitterNotes: z.array(z.unknown()).default([]),
   }),
 });
 export type ExportHead = z.infer<typeof exportHeadSchema>;
