@@ -16,6 +16,7 @@ test('acceptance 05: three of four saved scans are compared, as fed and as dry m
   await openScanTab(page);
   await page.getByRole('button', { name: 'Search' }).click();
   await page.getByRole('searchbox', { name: 'Pet food' }).fill('kitchen LAM');
+  await page.getByRole('checkbox', { name: 'Dog foods too' }).click();
   await page.getByRole('button', { name: lambKibble.name }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.getByRole('button', { name: 'Saved, open saved scans' }).click();

@@ -35,12 +35,16 @@ interface OthersProps {
   ownFoods: ScannedFood[];
 }
 
+function sourceName(own: ScannedFood | undefined): string {
+  if (!own) return 'Catalogue';
+  return own.saved ? 'Saved' : 'Scanned';
+}
+
 function AlternativeRow({ food, pet, ownFoods }: OthersProps) {
   const { openScan, openBarcode } = useOpenFood();
   const { withPro } = useProGate();
   const { lines } = answerOf({ pet, verdict: judgeFood(food, pet, useToday()) });
   const own = ownFoods.find(({ id }) => id === food.scanId);
-  const source = own ? (own.saved ? 'Saved' : 'Scanned') : 'Catalogue';
 
   function open() {
     const { barcode } = food;
@@ -51,7 +55,7 @@ function AlternativeRow({ food, pet, ownFoods }: OthersProps) {
   return (
     <ListRow
       title={foodName(food.product)}
-      detail={[source, ...lines.slice(0, 1).map(briefText)].join(' · ')}
+      detail={[sourceName(own), ...lines.slice(0, 1).map(briefText)].join(' · ')}
       onPress={open}
     />
   );

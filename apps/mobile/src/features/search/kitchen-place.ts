@@ -12,7 +12,7 @@ function isHarmful(food: KitchenFood): boolean {
   return [food, food.dog, food.cat].some((guidance) => guidance?.level === 'never');
 }
 
-/** "Cheese" asks about the kitchen, and "lamb and rice" more likely about a bag. A poison is never folded. */
+/** "Cheese" asks about the kitchen, and "lamb and rice" more likely about a bag. A named poison leads. */
 export function kitchenPlace(
   { foods, guessed, unknown }: KitchenSearch,
   { isEmpty, isFiltered }: PetFoodList,
