@@ -5,10 +5,11 @@ import { foundHousehold } from '@pfs/server/features/households/membership';
 import type { Context } from '@pfs/server/http/context';
 import { seedRecords } from '@pfs/server/test/seed-records';
 import { generateHistory } from './history';
-import type { NewRecord } from './timeline';
+import { newRecord, type NewRecord } from './timeline';
 
 export const DEMO_EMAIL = 'demo@example.com';
 const DEMO_DAYS = 92;
+const DEMO_VET = { name: 'Sample Vet Clinic', phone: '202-555-0100' };
 
 /** Makes a Pro owner whose household holds `records`. One who has a household is left alone. */
 export async function seedAccount(
@@ -34,5 +35,5 @@ export async function seedAccount(
 export function seedDemo(context: Context): Promise<void> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const history = generateHistory({ pets: 2, days: DEMO_DAYS, now: context.clock.now(), timeZone });
-  return seedAccount(context, DEMO_EMAIL, history);
+  return seedAccount(context, DEMO_EMAIL, [...history, newRecord('vet', DEMO_VET)]);
 }

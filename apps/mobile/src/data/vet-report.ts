@@ -12,7 +12,7 @@ import {
 } from '@pfs/core/reports/vet-report';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { oldestFirst } from '@pfs/core/values/lists';
-import { loggedDay, widestSpanOf } from '@pfs/core/values/moment';
+import { loggedDay, momentAt, widestSpanOf } from '@pfs/core/values/moment';
 import type { Day } from '@pfs/core/values/schemas';
 import type { EntryType } from './day-pages';
 import { loadPlan } from './feeding/plans';
@@ -38,16 +38,19 @@ export interface VetReport {
 async function listInSteps<Type extends EntryType>(
   records: Records,
   type: Type,
-  query: RecordQuery & { from: number; to: number },
+  { timeZone, ...query }: RecordQuery & { from: number; to: number; timeZone: string },
   pace: Pace,
 ): Promise<Stored<Type>[]> {
+  // Looking up a time zone is slow, so it is done here, a page at a time.
+  const withClock = (entry: Stored<Type>) =>
+    entry.utcOffsetMinutes === null ? { ...entry, ...momentAt(entry.at, timeZone) } : entry;
   const entries: Stored<Type>[] = [];
   let after: RecordQuery['after'];
   do {
     const step = { ...query, after, oldestFirst: true, limit: RECORDS_AT_ONCE };
     const page = await records.list(type, { ...step, from: after?.time ?? query.from });
     const last = page[RECORDS_AT_ONCE - 1];
-    entries.push(...page);
+    entries.push(...page.map(withClock));
     after = last && { time: last.at, id: last.id };
     await pace(last ? (last.at - query.from) / (query.to - query.from) : 1);
   } while (after);
@@ -64,7 +67,7 @@ async function loadPetRecords(
   const trials = await records.list('trial', all);
   const starts = trials.filter((trial) => ranDuring(trial, period, timeZone));
   const [since = ''] = [period.firstDay, ...starts.map(({ startDay }) => startDay)].sort();
-  const span = { petId, ...widestSpanOf(since, period.lastDay) };
+  const span = { petId, timeZone, ...widestSpanOf(since, period.lastDay) };
 
   return {
     trials,

@@ -29,6 +29,11 @@ export interface SitterSheet extends SitterNotes {
   vets: Vet[];
 }
 
+/** The owner's times hold for as long as the pet has that many meals a day. */
+export function withNotes(sheet: SitterSheet, { mealTimes, note }: SitterNotes): SitterSheet {
+  return { ...sheet, note, ...(mealTimes.length === sheet.pet.mealsPerDay && { mealTimes }) };
+}
+
 /** The median time of each meal, to the quarter hour. Null without a few days of every meal logged. */
 export function loggedMealTimes(
   days: MealDay<Meal>[],

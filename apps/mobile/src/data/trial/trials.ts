@@ -10,7 +10,7 @@ import { isScoreOf, trialCovers } from '@pfs/core/diary/trial/spans';
 import { trialTimeline, type StoredDiet, type TrialTimeline } from '@pfs/core/diary/trial/timeline';
 import type { Food } from '@pfs/core/food/food';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { dayOf, startOfDay } from '@pfs/core/values/days';
+import { dayOf } from '@pfs/core/values/days';
 import { widestSpanOf, type Moment } from '@pfs/core/values/moment';
 import type { Day } from '@pfs/core/values/schemas';
 import type { Change, Records } from '../household-data';

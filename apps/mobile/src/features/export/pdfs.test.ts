@@ -6,7 +6,6 @@ import { expect, test } from 'vitest';
 import { sampleDose, sampleMedicine } from '../../../../../packages/core/test/sample-medicines';
 import {
   sampleMeal,
-  samplePet,
   sampleSymptom,
   served,
 } from '../../../../../packages/core/test/sample-records';
@@ -15,7 +14,6 @@ import { add } from '../../../test/edit-records';
 import { photoOf } from '../../../test/memory-storage';
 import { petWith } from '../../../test/pet-with';
 import { reportFonts } from '../../../test/report-fonts';
-import { openTestData } from '../../../test/test-data';
 import { loadSitterSheet } from '../../data/sitter-sheet';
 import { loadVetReport } from '../../data/vet-report';
 import { createFormats } from '../../text/formats';

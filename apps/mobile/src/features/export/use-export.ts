@@ -15,11 +15,8 @@ const INCOMPLETE = {
     'Some records were saved by a newer version of the app, and the file may lack them. Update the app first.',
 };
 
-/** Makes a file and hands it to the user. Gives null if they would rather wait for a whole one. */
-export function useExport<Input, File extends ExportedFile>(
-  make: (input: Input, complete: boolean) => Promise<File>,
-) {
-  const { documents } = usePlatform();
+/** Fetches what this device lacks, and if it can't, asks whether to go on without it. */
+export function useCompletenessCheck() {
   const { sync, records } = useData();
   const dialog = useDialog();
 
@@ -30,13 +27,27 @@ export function useExport<Input, File extends ExportedFile>(
     return (await records.newer()).count > 0 ? INCOMPLETE.newer : null;
   }
 
+  return async function check(): Promise<'complete' | 'incomplete' | 'cancelled'> {
+    const message = await whyIncomplete();
+    if (message === null) return 'complete';
+    const prompt = { title: 'Some records may be missing', confirmLabel: 'Export anyway' };
+    return (await dialog.confirm({ ...prompt, message })) ? 'incomplete' : 'cancelled';
+  };
+}
+
+/** Makes a file and hands it to the user. Gives null if they would rather wait for a whole one. */
+export function useExport<Input, File extends ExportedFile>(
+  make: (input: Input, complete: boolean) => Promise<File>,
+) {
+  const { documents } = usePlatform();
+  const checkCompleteness = useCompletenessCheck();
+
   return useMutation({
     async mutationFn(input: Input) {
-      const message = await whyIncomplete();
-      const prompt = { title: 'Some records may be missing', confirmLabel: 'Export anyway' };
-      if (message && !(await dialog.confirm({ ...prompt, message }))) return null;
+      const outcome = await checkCompleteness();
+      if (outcome === 'cancelled') return null;
 
-      const file = await make(input, message === null);
+      const file = await make(input, outcome === 'complete');
       await documents.deliver(file);
       if (documents.delivery === 'download') showToast(`Downloaded ${file.name}`);
       return file;

@@ -86,7 +86,7 @@ function drawPlot(canvas: Canvas, { plot, yAxis, lanesAbove = [] }: Chart) {
   const yOf = (value: number) => bottom + fractionOf(value, [low, high]) * height;
   // In a path, y counts downwards.
   const pathOf = (points: ChartPoint[]) =>
-    `M ${points.map(({ x, y }) => `${xOf(x).toFixed(1)} ${-yOf(y).toFixed(1)}`).join(' L ')}`;
+    `M ${points.map(({ x, y }) => `${xOf(x).toFixed(1)} ${(-yOf(y)).toFixed(1)}`).join(' L ')}`;
   const [origin, color] = [{ x: 0, y: 0 }, ink('accent')];
 
   for (const { spans, tone } of lanesAbove) {

@@ -172,4 +172,4 @@ test('a report’s counts agree, other days are labelled, and later events chang
     }),
     RUNS,
   );
-}, 600_000);
+});

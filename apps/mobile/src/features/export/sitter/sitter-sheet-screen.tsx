@@ -1,5 +1,5 @@
 import { MAX_NOTE_LENGTH } from '@pfs/core/diary/feeding/meal';
-import type { SitterNotes, SitterSheet } from '@pfs/core/reports/sitter-sheet';
+import { withNotes, type SitterNotes, type SitterSheet } from '@pfs/core/reports/sitter-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { loadSitterNotes, saveSitterNotes } from '../../../data/sitter-notes';
@@ -11,23 +11,21 @@ import { useLiveQuery } from '../../../hooks/use-live-query';
 import { useOpeningQuery } from '../../../hooks/use-opening-query';
 import { usePlatform } from '../../../hooks/use-platform';
 import { useProGate } from '../../../hooks/use-pro-gate';
-import { useShareText } from '../../../hooks/use-share-text';
 import type { ScreenProps } from '../../../routes';
 import { STORAGE_FAILED } from '../../../text/saving';
 import { Button } from '../../../ui/button';
 import { TextField } from '../../../ui/form/text-field';
-import { Card, Halves } from '../../../ui/layout';
+import { Card, Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Loaded } from '../../../ui/states';
 import { showToast } from '../../../ui/toast';
-import { pdfFile } from '../pdf-file';
 import { PdfNotices } from '../pdf-notices';
-import { useExport } from '../use-export';
 import { WithChosenPet, type ChosenPet } from '../with-chosen-pet';
 import { clashes } from './meals';
 import { SheetPreview } from './sheet-preview';
-import { sitterContent, sitterMessage } from './sitter-content';
+import { sitterContent } from './sitter-content';
+import { useSheetSharing } from './use-sheet-sharing';
 
 const TITLE = 'Sheet for the sitter';
 
@@ -74,23 +72,9 @@ function SheetEditor({
   const { local } = useData();
   const { gated } = useProGate();
   const formats = useFormats();
-  const shareText = useShareText();
   const [notes, setNotes] = useState(savedNotes);
-  const { mealTimes } = notes.mealTimes.length === pet.mealsPerDay ? notes : recorded;
-  const sheet = { ...recorded, mealTimes, note: notes.note };
-  const content = sitterContent(sheet, formats);
-
-  const exporting = useExport(async (shown: SitterSheet) => {
-    const [{ sitterPdf }, fonts] = await Promise.all([
-      import('../pdfs'),
-      documents.loadReportFonts(),
-    ]);
-    return pdfFile(
-      pet.name,
-      `sitter-sheet-${shown.today}`,
-      await sitterPdf(shown, { formats, fonts }),
-    );
-  });
+  const { exporting, messaging } = useSheetSharing(pet);
+  const sheet = withNotes(recorded, notes);
 
   function edit(change: Partial<SitterNotes>) {
     const edited = { ...notes, ...change };
@@ -99,18 +83,21 @@ function SheetEditor({
   }
 
   const footer = (
-    <Halves>
+    <Row wrap gap="sm">
       <Button
+        grow
         label="Share as text"
+        busy={messaging.isPending}
         variant="secondary"
-        {...gated(() => shareText(sitterMessage(content)))}
+        {...gated(() => messaging.mutate(notes))}
       />
       <Button
         label={documents.delivery === 'share' ? 'Share PDF' : 'Download PDF'}
+        grow
         busy={exporting.isPending}
-        {...gated(() => exporting.mutate(sheet))}
+        {...gated(() => exporting.mutate(notes))}
       />
-    </Halves>
+    </Row>
   );
   return (
     <Screen title={TITLE} footer={footer}>
@@ -120,7 +107,7 @@ function SheetEditor({
       <Card flush>
         <TimeFields
           label="Meal times"
-          times={mealTimes}
+          times={sheet.mealTimes}
           nameOf={(index) => `Meal ${index + 1}`}
           onChange={(times) => edit({ mealTimes: times })}
         />
@@ -133,7 +120,7 @@ function SheetEditor({
         value={notes.note}
         onChangeText={(note) => edit({ note })}
       />
-      <SheetPreview content={content} />
+      <SheetPreview content={sitterContent(sheet, formats)} />
     </Screen>
   );
 }
