@@ -22,6 +22,8 @@ const GOES_ON = wholeWords(`(?:${anyOf(LIST_GOES_ON)}|\\d more)`);
 /** Dots that lead to a figure leave nothing out. */
 const ELLIPSIS = /…(?! ?\d)/;
 const SHARE_WITHOUT_A_NAME = /\p{L}{5}[.,;]\s?\([\d.,]{1,5} ?%\)[.,;]/u;
+/** A bracket that opens near the end of a row, and never closes, lost the rest of that row. */
+const ROW_LEFT_OPEN = /\((?:[^,;\n]|,\d){0,30}\n/;
 const CLOSES_A_LIST: Passage['followedBy'][] = ['additives', 'analysis', 'ingredients'];
 
 export function isForeign(items: { text: string; words: Token[] }[], strayLetters = 0): boolean {
@@ -94,7 +96,9 @@ function looksCutOff({ pieces, items, followedBy }: Passage, fromPhoto: boolean)
   if (!last || startsInside || countFoods(items) === 0) return true;
   if (last.mark === 'stop') return false;
   // Typed, a comma before the next heading is only untidy.
-  const isUntidy = !fromPhoto && followedBy !== null && /[,;:-]$/.test(strays);
+  const runsIntoAdditives = followedBy === 'additives' && !last.joint.includes('\n');
+  const isUntidy =
+    (!fromPhoto || runsIntoAdditives) && followedBy !== null && /[,;:-]$/.test(strays);
   return /[([]/.test(strays) || (endsInMidair(last) && !isUntidy);
 }
 
@@ -112,6 +116,7 @@ function showsWholeList(list: Passage): boolean {
   return (
     hasHeading(list) &&
     !lacksALine &&
+    !ROW_LEFT_OPEN.test(maskBrackets(textOf(pieces))) &&
     !SHARE_WITHOUT_A_NAME.test(textOf(pieces)) &&
     (endsWithStop || hasOtherPrintBelow || CLOSES_A_LIST.includes(followedBy))
   );

@@ -20,6 +20,8 @@ function spellsWord(token: Token, { words, stems, sense }: Phrase, offset: numbe
   const word = words[offset] ?? '';
   const { language } = sense;
   if (token.word === word) return true;
+  // OCR loses one of a pair of letters, and the rest of the name vouches for it: "pomme de tere".
+  if (token.match === 'unknown' && token.word === word.replace(/([a-z])\1/, '$1')) return true;
   // The "e" that ends "vitamin E" is no Italian "and".
   const isSameLink = () => offset < words.length - 1 && isAnd(token) && isAnd(exact(word));
   if (token.word[0] !== word[0]) return isSameLink();

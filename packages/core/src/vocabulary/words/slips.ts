@@ -58,7 +58,8 @@ function withLostLetters(word: string): string[] {
 export function lookAlikesOf(word: string): string[] {
   const letterCount = word.replace(/\d/g, '').length;
   if (word.length < 3 || word.length > LONGEST_MISSPELT || letterCount * 2 < word.length) return [];
-  const isTelling = (known: string) => known.length > 3 || letterCount < word.length;
+  const isTelling = (known: string) =>
+    known.length > 3 || letterCount < word.length || known.replace('i', 'l') === word;
   const sameShape = wordsByShape().get(shapeOf(word))?.filter(isTelling);
   const fewestSlips = Math.min(...(sameShape ?? []).map((known) => countSlips(word, known)));
   return (
