@@ -113,6 +113,21 @@ test.each(Object.keys(FILES))(
   },
 );
 
+test.each(Object.keys(FILES))('the %s brings a later amount of a planned food', async (kind) => {
+  let now = 1000;
+  const oldPhone = await openTestData({ clock: { now: () => ++now, timeZone: () => 'UTC' } });
+  const [newPhone, petId] = [await openTestData(), await add(oldPhone, 'pet', samplePet())];
+  const weighOut = (grams) =>
+    editPlan(oldPhone, petId, () => ({
+      mainFood: { ...mainFood({}), amount: { per: 'day', grams } },
+    }));
+  await weighOut(140);
+  await importInto(newPhone, await FILES.archive(oldPhone));
+  await weighOut(100);
+  await importInto(newPhone, await FILES[kind](oldPhone));
+  expect((await newPhone.records.get('plan', petId)).mainFood.amount).toMatchObject({ grams: 100 });
+});
+
 test('the records and photos of a deleted account sync from a new one', async () => {
   const [before, after] = [await server.signUpOwner(), await server.signUpOwner()];
   const { data, petId, scanId } = await fill(await openDevice(server, before));

@@ -1,7 +1,8 @@
 import { isSameValue, mergeCells, type Cells } from '../cells';
 import { readRecord } from '../newer-records';
+import { changedValues, toFields } from '../record-fields';
 import { isRecordType, type RecordType } from '../record-types';
-import { latestStamp } from '../stamps';
+import { isBlank, latestStamp, stampEdit } from '../stamps';
 import { MAX_RECORD_CHARS, type SyncedRecord } from '../synced-record';
 import { UnreadableFile } from './export-file';
 
@@ -21,17 +22,26 @@ export function checkedRecord(
   throw new UnreadableFile(hasStamps ? 'newer' : 'damaged');
 }
 
+/** A JSON export has no cell for a food's amount, so an older cell here would outrank its own. */
+function withEditedParts({ type, cells }: FileRecord, held: Cells): Cells {
+  const [before, after] = [toFields(type, held), toFields(type, cells)];
+  const changes = Object.entries(before && after ? changedValues(type, before, after) : {});
+  const chosen = Object.fromEntries(changes.filter(([, value]) => !isBlank(value)));
+  return { ...cells, ...stampEdit({}, chosen, latestStamp(cells)) };
+}
+
 /** The cells to store, or why there are none. An import is a merge, so running it again adds nothing. */
 export function mergeImported(
-  { type, cells }: FileRecord,
+  record: FileRecord,
   held: Cells | null | undefined,
   { hasStamps }: { hasStamps: boolean },
 ): Cells | 'held' | 'deleted' {
+  const { type, cells } = record;
   if (held === undefined) return cells;
   if (held === null) return 'deleted';
   if (!hasStamps && latestStamp(held) >= latestStamp(cells)) return 'held';
 
-  const merged = mergeCells(held, cells) ?? held;
+  const merged = mergeCells(held, hasStamps ? cells : withEditedParts(record, held)) ?? held;
   return merged === held || isSameValue(readRecord(type, merged), readRecord(type, held))
     ? 'held'
     : merged;
