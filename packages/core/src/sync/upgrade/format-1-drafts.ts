@@ -15,6 +15,10 @@ export function upgradeMealDraft(draft: { entry: { foods: OldFoodEntry[] } }) {
   return { ...draft, entry: { ...draft.entry, foods } };
 }
 
-export function upgradeQueuedScan(queued: { scan: OldScan }) {
-  return { ...queued, scan: upgradeScan(queued.scan) };
+/** Format 1 read new text into the label in place, so those sources are newer than the record's. */
+export function upgradeQueuedScan(queued: { step: string; scan: OldScan }) {
+  const scan = upgradeScan(queued.scan);
+  const lead = queued.step === 'read-photos' ? 0 : 1;
+  const sources = scan.sources.map((source) => ({ ...source, at: source.at + lead }));
+  return { ...queued, scan: { ...scan, sources } };
 }

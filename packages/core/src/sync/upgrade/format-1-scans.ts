@@ -29,7 +29,7 @@ function sourcesOf(old: OldScan) {
   const texts = origin === 'label-text' ? labelTexts.slice(1) : labelTexts;
   const ids = Array.from(
     { length: Math.max(photoIds.length, texts.length) },
-    (_, index) => `photo-${index}`,
+    (_, index) => photoIds[index] ?? `text-${fingerprint([index, texts[index]])}`,
   );
   const isReadAgain = origin === 'label-photo' && !isListCorrected(old);
 
