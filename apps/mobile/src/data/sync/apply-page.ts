@@ -4,6 +4,7 @@ import { byKey, keyOf, type SyncedRecord } from '@pfs/core/sync/synced-record';
 import type { Rows } from '../database/household-copy';
 import { queueWantedPhotos } from '../photos/upload-queue';
 import { findRecords, saveRecords, type LocalRecord } from '../records/record-rows';
+import { keepLastLabels } from './keep-last-labels';
 import { resendRefused } from './outbox';
 import { saveCursor } from './progress';
 import { keepReceipts } from './receipts';
@@ -34,6 +35,10 @@ export async function applyPage(rows: Rows, page: SyncPage, sent: SyncedRecord[]
     changed.set(key, reconcile(pulled, changed.get(key) ?? local.get(key)));
   }
   await saveRecords(rows, [...changed.values()]);
+  const deleted = page.records.flatMap(
+    (pulled) => (!pulled.cells && local.get(keyOf(pulled))) || [],
+  );
+  await keepLastLabels(rows, deleted, page.serverTime);
   await keepReceipts(rows, page.receipts);
   await queueWantedPhotos(rows, page.wantedPhotoIds);
   await saveCursor(rows, page.cursor);
