@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Square from 'lucide-react-native/icons/square';
 import Triangle from 'lucide-react-native/icons/triangle';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../icon';
 import { Row } from '../layout';
 import { Text } from '../text';
@@ -27,7 +27,7 @@ export function ChartKey({
   return (
     <Row wrap>
       {target && (
-        <Row gap="xs">
+        <Row gap="xs" style={styles.entry}>
           <Icon glyph={Ellipsis} size={18} />
           <Text variant="caption" color="textMuted">
             {target.label}
@@ -35,7 +35,7 @@ export function ChartKey({
         </Row>
       )}
       {band && (
-        <Row gap="xs">
+        <Row gap="xs" style={styles.entry}>
           <View style={{ opacity: BAND_OPACITY }}>
             <Marker shape="square" tone="accent" />
           </View>
@@ -45,7 +45,7 @@ export function ChartKey({
         </Row>
       )}
       {markers.map(({ label, shape, tone }) => (
-        <Row key={label} gap="xs">
+        <Row key={label} gap="xs" style={styles.entry}>
           <Marker shape={shape} tone={tone} />
           <Text variant="caption" color="textMuted">
             {label}
@@ -55,3 +55,5 @@ export function ChartKey({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ entry: { maxWidth: '100%' } });
