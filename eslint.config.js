@@ -62,7 +62,7 @@ const deviceModules = {
   message: 'Reach the device through a port.',
 };
 const runtimes = {
-  group: ['node:*', 'react', 'react-*', 'expo*', '@pfs/*'],
+  group: ['node:*', 'react', 'react-*', 'expo', 'expo-*', '@pfs/*'],
   message: 'Core is pure rules.',
 };
 
