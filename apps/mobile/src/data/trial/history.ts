@@ -1,6 +1,7 @@
 import { plannedFoods } from '@pfs/core/diary/feeding/portions';
 import { flareWindowStart, newFoods, type NewFood } from '@pfs/core/diary/history/new-foods';
 import { recheck, type Recheck } from '@pfs/core/diary/history/recheck';
+import { isCurrent } from '@pfs/core/diary/medicine/courses';
 import type { Stored } from '@pfs/core/sync/record-types';
 import type { Day } from '@pfs/core/values/schemas';
 import { loadPlan } from '../feeding/plans';
@@ -33,12 +34,19 @@ export async function loadRechecks(
   today: Day,
   timeZone: string,
 ): Promise<Recheck[]> {
-  const [plan, inTrial, saved, menus] = await Promise.all([
+  const [plan, inTrial, saved, menus, medicines] = await Promise.all([
     loadPlan(records, pet, today),
     loadFoodsInTrial(records, pet.id, today, timeZone),
     records.foods({ kind: 'saved' }),
     records.menus({ petId: pet.id }),
+    records.list('medicine', { petId: pet.id }),
   ]);
-  const known = { planned: plannedFoods(plan), inTrial, saved, menus };
+  const known = {
+    planned: plannedFoods(plan),
+    inTrial,
+    saved,
+    menus,
+    medicines: medicines.filter((medicine) => isCurrent(medicine, today)),
+  };
   return tags.map((tag) => recheck(tag, pet.species, known));
 }

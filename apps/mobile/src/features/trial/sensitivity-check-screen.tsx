@@ -66,6 +66,14 @@ function TagCheck({ pet, recheck }: { pet: Stored<'pet'>; recheck: Recheck }) {
   return (
     <>
       {planned && <PlanNotice pet={pet} tag={tag} planned={planned} />}
+      {recheck.medicines.map(({ name, match }, index) => (
+        <Notice
+          key={index}
+          tone="warning"
+          title={name}
+          message={`${reasonText(match)}\nAsk your vet before you change this medicine.`}
+        />
+      ))}
       <Section title={`${capitalised(tag)} in saved and planned foods`}>
         <RowGroup>
           {foods.map((matched) => (

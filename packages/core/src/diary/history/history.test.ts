@@ -72,7 +72,7 @@ describe('what a pet has eaten', () => {
 });
 
 describe('a new sensitivity', () => {
-  const nothing = { planned: [], inTrial: [], saved: [], menus: [] };
+  const nothing = { medicines: [], planned: [], inTrial: [], saved: [], menus: [] };
 
   test('finds the planned and saved foods that list it or may hide it', () => {
     const { foods } = recheck('chicken', 'dog', {
@@ -157,4 +157,15 @@ describe('foods that were new before a reaction', () => {
       { name: 'Chicken kibble', previously: on('2027-01-01'), ...span(1, '2027-03-08') },
     ]);
   });
+});
+
+test('a new sensitivity is also looked for in the pet’s medicines', () => {
+  const medicines = [
+    { name: 'Flea chew', flavouring: 'beef', label: null },
+    { name: 'Tablet', flavouring: null, label: null },
+  ];
+  const known = { planned: [], inTrial: [], saved: [], menus: [], medicines };
+  expect(recheck('beef', 'dog', known).medicines).toMatchObject([
+    { name: 'Flea chew', match: { code: 'lists' } },
+  ]);
 });

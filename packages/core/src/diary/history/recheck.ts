@@ -4,12 +4,17 @@ import { checkTag } from '../../food/verdict';
 import { unique } from '../../values/lists';
 import type { Moment } from '../../values/moment';
 import type { Species } from '../../values/species';
+import { medicinesWith } from '../medicine/contents';
+import type { Medicine } from '../medicine/records';
 import { mealsIn, type Menu } from './menus';
 
 const USES = ['planned', 'inTrial', 'saved'] as const;
 export type FoodUse = (typeof USES)[number];
 
-export type KnownFoods = Record<FoodUse, readonly Food[]> & { menus: readonly Menu[] };
+export type KnownFoods = Record<FoodUse, readonly Food[]> & {
+  menus: readonly Menu[];
+  medicines: readonly Medicine[];
+};
 
 export interface MatchedFood {
   food: Food;
@@ -26,6 +31,7 @@ export interface Recheck {
   /** The last meal that listed it, and a later one that may have held it. */
   lastEaten: { moment: Moment; food: Food; match: Reason }[];
   uncheckedMealCount: number;
+  medicines: ReturnType<typeof medicinesWith>;
 }
 
 function foodsInUse(known: KnownFoods): Omit<MatchedFood, 'match'>[] {
@@ -64,6 +70,7 @@ export function recheck(tag: string, species: Species, known: KnownFoods): Reche
     foods: foods
       .filter(isFound)
       .sort((first, second) => Number(listsIt(second)) - Number(listsIt(first))),
+    medicines: medicinesWith(tag, species, known.medicines),
     uncheckedCount: foods.filter(isUnchecked).length,
     lastEaten: [lastListed, laterPossible].filter((meal) => meal !== undefined),
     uncheckedMealCount: mealsIn(

@@ -1,7 +1,7 @@
 import { findInIngredients, type Eater } from '../../food/findings';
 import { namedFood, type Food } from '../../food/food';
 import { findInFood, knownContents, reasonsBeyondList } from '../../food/list-reasons';
-import { gravestOfEachTopic, type Reason } from '../../food/reasons';
+import { foodFoundBy, gravestOfEachTopic, type Reason } from '../../food/reasons';
 import { sourcesOf } from '../../vocabulary/made-from';
 import type { Medicine } from './records';
 
@@ -20,6 +20,19 @@ export function reasonsToAsk(medicine: Contents, pet: Eater): Reason[] {
     ...findInFood(namedFood(name), pet),
     ...(label ? [...findInFood(label, pet), ...reasonsBeyondList(label, pet)] : []),
   ]);
+}
+
+/** Those that list or may hide one sensitivity. */
+export function medicinesWith(
+  tag: string,
+  species: Eater['species'],
+  medicines: readonly Contents[],
+): { name: string; match: Reason }[] {
+  return medicines.flatMap((medicine) =>
+    reasonsToAsk(medicine, { species, sensitivities: [tag] })
+      .filter((reason) => foodFoundBy(reason) === tag)
+      .map((match) => ({ name: medicine.name, match })),
+  );
 }
 
 /** The proteins, grains and vague terms in it that none of a trial's foods names. */
