@@ -1,10 +1,12 @@
+import type { OnProgress } from './progress';
+
 const LONGEST_STRETCH_MS = 40;
 
 /** Long work awaits this between its steps, saying how far it has come, from 0 to 1. */
 export type Pace = (fraction: number) => Promise<void>;
 
 /** Lets the screen draw and take taps whenever the work has held it for a few frames. */
-export function createPace(onProgress?: (fraction: number) => void): Pace {
+export function createPace(onProgress?: OnProgress): Pace {
   let resumedAt = performance.now();
   return async (fraction) => {
     if (performance.now() - resumedAt < LONGEST_STRETCH_MS) return;

@@ -1,2 +1,2 @@
-/** Labels that a device has cached are derived again when this changes. */
-export const READER_EDITION = '1';
+/** A digest of the rules' source, kept by `edition.test.ts`. What they derived is redone when it changes. */
+export const RULES_EDITION = '9900b9c0';

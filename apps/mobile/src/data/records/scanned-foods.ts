@@ -1,4 +1,4 @@
-import { READER_EDITION } from '@pfs/core/reading/edition';
+import { RULES_EDITION } from '@pfs/core/reading/edition';
 import { foodOfScan } from '@pfs/core/reading/scan/label';
 import type { SqlValue } from '../../ports/storage';
 import type { Rows } from '../database/household-copy';
@@ -27,7 +27,7 @@ async function deriveAndCache({ query, household }: Rows, rows: FoodRow[]): Prom
     `update records set food = cached.value ->> 2, food_edition = ? from json_each(?) as cached
      where household = ? and records.type = 'scan' and records.id = cached.value ->> 0
        and cells = cached.value ->> 1 and readable = 'whole'`,
-    [READER_EDITION, cached, household],
+    [RULES_EDITION, cached, household],
   ).catch(() => undefined);
 }
 
@@ -37,7 +37,7 @@ export async function selectScannedFoods(
   clauses: string,
   parameters: SqlValue[],
 ): Promise<ScannedFood[]> {
-  const isCached = `food is not null and food_edition = '${READER_EDITION}'`;
+  const isCached = `food is not null and food_edition = '${RULES_EDITION}'`;
   const found = await rows.query<FoodRow>(
     `select type, id, author_id as authorId, state,
             iif(${isCached}, food, null) as food, iif(${isCached}, null, cells) as cells

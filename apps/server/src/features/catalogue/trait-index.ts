@@ -1,28 +1,15 @@
-import { hash } from 'node:crypto';
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import type { SearchResult } from '@pfs/core/api/catalogue';
 import type { Eater } from '@pfs/core/food/findings';
 import { foodKind, type FoodKind } from '@pfs/core/food/food-kind';
 import { traitsAgainst, traitsOf, traitsOfTag, type Trait } from '@pfs/core/food/traits';
+import { RULES_EDITION } from '@pfs/core/reading/edition';
 import { speciesSchema, type Species } from '@pfs/core/values/species';
-import { KIND_WORDS } from '@pfs/core/vocabulary/pack/food-kinds';
 import { COMMON_TAGS } from '@pfs/core/vocabulary/sensitivity-tags';
-import { ENDINGS } from '@pfs/core/vocabulary/terms/endings';
-import { GRAMMAR } from '@pfs/core/vocabulary/terms/grammar';
-import { PLAIN_WORDS } from '@pfs/core/vocabulary/terms/plain-words';
-import { TERMS } from '@pfs/core/vocabulary/terms/terms';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { homeCountries } from './countries';
 import { lookUpAll } from './look-up';
-
-/** Raise this when a change of code, and not of words, gives foods other traits or shelves. */
-const RULES_VERSION = 1;
-const VOCABULARY = [TERMS, GRAMMAR, ENDINGS, PLAIN_WORDS, KIND_WORDS, COMMON_TAGS];
-export const INDEX_VERSION = hash('sha256', JSON.stringify([RULES_VERSION, VOCABULARY])).slice(
-  0,
-  8,
-);
 
 const BATCH_SIZE = 200;
 /** More than any count of common allergens. */
@@ -68,7 +55,7 @@ export async function reindex(db: Db, barcodes: string[]): Promise<void> {
   // This locks the rows before they are read, so that of two writers the later sees both changes.
   await sql`
     insert into catalogue_index (barcode, version)
-    select unnest(${barcodes}::text[]), ${INDEX_VERSION}
+    select unnest(${barcodes}::text[]), ${RULES_EDITION}
     on conflict (barcode) do update set version = excluded.version`.execute(db);
   const imported = await db
     .selectFrom('importedProducts')
@@ -102,7 +89,7 @@ export async function reindexOutdated({ db }: { db: Db }, stopped: AbortSignal):
       // An index can't serve "<>".
       const { rows } = await sql<{ barcode: string }>`
         select barcode from catalogue_index
-        where version < ${INDEX_VERSION} or version > ${INDEX_VERSION}
+        where version < ${RULES_EDITION} or version > ${RULES_EDITION}
         limit ${BATCH_SIZE} for update skip locked`.execute(transaction);
       const barcodes = rows.map(({ barcode }) => barcode);
       if (barcodes.length > 0) await reindex(transaction, barcodes);
