@@ -92,5 +92,6 @@ test('accessibility: every screen fits 320 px with 200% text', async ({
 }) => {
   await visitFirstRun(await withLargeText(await newDevice()), expectNothingOffScreen);
   await visitHousehold(await withLargeText(page), server, expectNothingOffScreen);
+  await page.goto('/export/data');
   await expect(page.getByText('Meals (CSV)')).toHaveCSS('font-size', '34px');
 });
