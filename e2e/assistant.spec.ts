@@ -58,6 +58,7 @@ test('a question waits for consent, survives a failure, and gets the app’s own
   await openScanTab(page);
   await typeBarcode(page, SAMPLE_PRODUCTS.lambKibble.barcode);
   await page.getByRole('button', { name: 'Ask the assistant' }).click();
+  await expect(page.getByText(/^About .*Lamb/)).toBeVisible();
 
   await ask(page, question);
   await expect(page.getByRole('dialog')).toContainText('species, age, weight, sensitivities');
