@@ -77,12 +77,15 @@ export function totalText(total: readonly Amount[], formats: Formats): string {
   return total.map((amount) => weighedAmountText({ amount, kcalPerKg: null }, formats)).join(' + ');
 }
 
-/** A count as a weight, or a weight in the label's one size. Null if that isn't known. */
+/** A count as a weight, or a weight in the label's one size. Null if unknown, or no help by eye. */
 export function otherMeasureText(
   helping: Helping & { product: Product },
   formats: Formats,
 ): string | null {
   const measure = 'size' in helping.amount ? 'weight' : onlySize(helping.product);
   const other = measure && measuredIn(measure, helping);
-  return other && `about ${amountText(handy(other), formats)}`;
+  if (!other) return null;
+  const amount = handy(other);
+  const isOddPart = 'size' in amount && amount.count < 1 && asFraction(amount.count) === null;
+  return isOddPart ? null : `about ${amountText(amount, formats)}`;
 }
