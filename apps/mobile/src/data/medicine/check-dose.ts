@@ -1,3 +1,4 @@
+import { REFUSAL_COUNTS_FOR_MS, standingRefusal } from '@pfs/core/diary/medicine/appetite';
 import {
   CLOCK_TOLERANCE_MS,
   concernsAbout,
@@ -19,6 +20,7 @@ const SYNC_WAIT_MS = 4000;
 export type DoseWarning =
   | Concern<Stored<'dose'>>
   | { code: 'changed'; medicine: Medicine }
+  | { code: 'not-eating'; refusedAt: number }
   | { code: 'unchecked'; lastSyncedAt: number | null; backupOn: boolean }
   | { code: 'wrong-clock'; aheadMs: number };
 
@@ -49,6 +51,18 @@ async function hearFromOthers(sync: Sync, online: boolean): Promise<DoseWarning[
   return isOut ? [{ code: 'wrong-clock', aheadMs: -clockOffsetMs }] : [];
 }
 
+async function checkAppetite(records: Records, { petId, at }: Dose): Promise<DoseWarning[]> {
+  // A typed time has no seconds, and another member's clock may run fast.
+  const lately = { petId, from: at - REFUSAL_COUNTS_FOR_MS, to: at + CLOCK_TOLERANCE_MS };
+  const [pet, meals, symptoms] = await Promise.all([
+    records.get('pet', petId),
+    records.list('meal', lately),
+    records.list('symptom', lately),
+  ]);
+  const refusedAt = pet && standingRefusal(meals, symptoms, pet);
+  return refusedAt === null ? [] : [{ code: 'not-eating', refusedAt }];
+}
+
 /**
  * Syncs if it can, then gives the dose to save and all that the owner should hear first.
  * `shown` is the medicine as they saw it. Null if it has been deleted.
@@ -75,6 +89,7 @@ export async function checkDose(
   ];
   const warnings: DoseWarning[] = concernsAbout(dose, { medicine, petsDoses, now });
   if (!isSameValue(orderOf(shown), orderOf(medicine))) warnings.push({ code: 'changed', medicine });
+  if (wasGiven(dose)) warnings.push(...(await checkAppetite(records, dose)));
   if (isShared && wasGiven(dose)) warnings.push(...doubts);
   return { dose, warnings };
 }

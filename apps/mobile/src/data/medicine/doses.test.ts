@@ -8,6 +8,7 @@ import { ok } from '@pfs/server/test/test-server';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sampleMedicine } from '../../../../../packages/core/test/sample-medicines';
+import { sampleMeal, sampleSymptom } from '../../../../../packages/core/test/sample-records';
 import { add, edit } from '../../../test/edit-records';
 import { serverForThisFile, sharedHousehold } from '../../../test/shared-household';
 import { NETWORKS, syncInTurn } from '../../../test/test-device';
@@ -103,6 +104,27 @@ test('a new amount and new times, set apart, both hold, and an earlier dose keep
   expect((await seenBy(second)).regimens).toMatchObject([
     { medicine: { amount: '3 units', schedule }, doses: [{ amount: '2 units' }] },
   ]);
+});
+
+const REFUSED = { reaction: { kind: 'refused', severity: 1 } };
+const TREAT = { foods: [{ ...sampleMeal('').foods[0], amount: { grams: 2 } }] };
+const meal = (hoursAgo, differences) => (petId) => [
+  'meal',
+  sampleMeal(petId, { at: now - hoursAgo * HOUR_MS, ...differences }),
+];
+const offFood = (petId) => ['symptom', sampleSymptom(petId, { at: now, signs: ['refused'] })];
+
+test.each([
+  ['a refused meal', ['not-eating'], [meal(3), meal(1, REFUSED)]],
+  ['refusal logged as a symptom', ['not-eating'], [offFood]],
+  ['a refused meal and then a treat', ['not-eating'], [meal(2, REFUSED), meal(1, TREAT)]],
+  ['a refused meal and then one eaten', [], [meal(2, REFUSED), meal(1)]],
+  ['a meal refused at the dose before', [], [meal(12, REFUSED)]],
+])('after %s, the member who gives insulin is asked %j', async (_story, asked, entries) => {
+  const { first, second, petId, give } = await household();
+  for (const entry of entries) await add(first, ...entry(petId));
+  await syncInTurn(first);
+  expect((await give(second)).asked).toEqual(asked);
 });
 
 test('a wrong clock, and backup that is off, are each said', async () => {

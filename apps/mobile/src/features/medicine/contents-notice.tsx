@@ -1,34 +1,20 @@
-import { reasonsToAsk, sourcesOutside } from '@pfs/core/diary/medicine/contents';
-import type { Medicine } from '@pfs/core/diary/medicine/records';
-import { foodFoundBy } from '@pfs/core/food/reasons';
+import type { Contents } from '@pfs/core/diary/medicine/contents';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { loadFoodsInTrial } from '../../data/trial/trials';
-import { useFormats, useToday } from '../../hooks/use-formats';
-import { useLiveQuery } from '../../hooks/use-live-query';
 import { listOf } from '../../text/grammar';
 import { reasonText } from '../../text/verdicts';
 import { Notice } from '../../ui/notice';
 import { Note } from '../../ui/text';
+import { useContents } from './use-contents';
 
 interface ContentsNoticeProps {
-  medicine: Pick<Medicine, 'name' | 'flavouring' | 'label'>;
+  medicine: Contents;
   pet: Stored<'pet'>;
 }
 
 /** It gives no verdict: going without a medicine can do more harm than its flavouring. */
 export function ContentsNotice({ medicine, pet }: ContentsNoticeProps) {
-  const today = useToday();
-  const { timeZone } = useFormats();
-  const { data: trialFoods = [] } = useLiveQuery({
-    key: ['trial-foods-for-medicine', pet.id, today, timeZone],
-    load: ({ records }) => loadFoodsInTrial(records, pet.id, today, timeZone),
-  });
-  const isInTrial = trialFoods.length > 0;
-  const reasons = reasonsToAsk(medicine, pet);
-  const outside = isInTrial ? sourcesOutside(trialFoods, medicine) : [];
-  const lines = reasons.map((reason) => reasonText(reason));
-
-  if (outside.length === 0 && reasons.every((reason) => foodFoundBy(reason) === null)) {
+  const { isInTrial, reasons, outside, toAskAbout } = useContents(medicine, pet);
+  if (toAskAbout.length === 0) {
     return (
       <>
         {reasons.length > 0 && <Note>The app couldn’t check all of its label.</Note>}
@@ -41,6 +27,7 @@ export function ContentsNotice({ medicine, pet }: ContentsNoticeProps) {
       </>
     );
   }
+  const lines = reasons.map((reason) => `${reasonText(reason)}.`);
   if (outside.length > 0) lines.push(`The food trial doesn’t include ${listOf(outside, 'or')}.`);
   const isToxic = reasons.some(({ code, level }) => code === 'toxic' && level === 'avoid');
   return (

@@ -1,6 +1,4 @@
-import { reasonsToAsk } from '@pfs/core/diary/medicine/contents';
 import { standingOf } from '@pfs/core/diary/medicine/standing';
-import { foodFoundBy } from '@pfs/core/food/reasons';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
@@ -23,6 +21,7 @@ import {
   type StoredStanding,
 } from './dose-status';
 import { DoubledNotice } from './doubled-notice';
+import { useContents } from './use-contents';
 import { useMedication, useTelling } from './use-medication';
 
 /** The medicines' part of a pet's card. It shows nothing unless one is due or was given today. */
@@ -53,12 +52,11 @@ function Doses({ pet, regimens, doses }: Medication & { pet: Stored<'pet'> }) {
   );
 }
 
-function beforeGiving(medicine: Stored<'medicine'>, pet: Stored<'pet'>): StatusLine[] {
-  const found = reasonsToAsk(medicine, pet).flatMap((reason) => foodFoundBy(reason) ?? []);
+function beforeGiving(medicine: Stored<'medicine'>, toAskAbout: string[]): StatusLine[] {
   const lines: StatusLine[] = [];
   if (medicine.instructions) lines.push({ text: medicine.instructions, color: 'text' });
-  if (found.length > 0)
-    lines.push({ text: `Ask your vet about ${listOf(found)} in it`, color: 'warning' });
+  if (toAskAbout.length > 0)
+    lines.push({ text: `Ask your vet about ${listOf(toAskAbout)} in it`, color: 'warning' });
   return lines;
 }
 
@@ -66,7 +64,11 @@ function DoseRow({ pet, standing }: { pet: Stored<'pet'>; standing: StoredStandi
   const navigation = useNavigation();
   const { medicine, isWaiting, last } = standing;
   const { petId, name, amount } = medicine;
-  const lines = [...useStatusLines(standing), ...(isWaiting ? beforeGiving(medicine, pet) : [])];
+  const { toAskAbout } = useContents(isWaiting ? medicine : null, pet);
+  const lines = [
+    ...useStatusLines(standing),
+    ...(isWaiting ? beforeGiving(medicine, toAskAbout) : []),
+  ];
   return (
     <>
       <Divider />

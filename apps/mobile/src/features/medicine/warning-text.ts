@@ -59,6 +59,11 @@ function wordsFor(
         `The dose is now ${amount}. ${schedule}. ${instructions ?? ''}`.trim(),
       ];
     }
+    case 'not-eating':
+      return [
+        `Food was refused ${whenText(warning.refusedAt, telling)}`,
+        'No meal is logged since food was refused. Some medicines, such as insulin, can do harm without one. Ask your vet if you’re unsure.',
+      ];
     case 'unchecked': {
       const { backupOn, lastSyncedAt } = warning;
       const synced =

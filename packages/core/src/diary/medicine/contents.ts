@@ -5,7 +5,7 @@ import { foodFoundBy, gravestOfEachTopic, type Reason } from '../../food/reasons
 import { sourcesOf } from '../../vocabulary/made-from';
 import type { Medicine } from './records';
 
-type Contents = Pick<Medicine, 'name' | 'flavouring' | 'label'>;
+export type Contents = Pick<Medicine, 'name' | 'flavouring' | 'label'>;
 
 function flavoursOf({ flavouring }: Contents): string[] {
   return flavouring?.split(/[,;]/).map((flavour) => flavour.trim()) ?? [];
