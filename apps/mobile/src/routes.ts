@@ -23,6 +23,7 @@ export type StackRoutes = {
     kind?: LogKind;
     recordId?: string;
     scanId?: string;
+    draftId?: string;
     vaccine?: string;
   };
   Medicines: { petId: string };

@@ -31,7 +31,7 @@ export function DraftRows({ petId }: { petId: string }) {
             navigation.navigate('LogEntry', {
               petId,
               ...(scanId && { scanId }),
-              ...(opened && { kind: 'meal', recordId: mealId }),
+              ...(opened ? { kind: 'meal', recordId: mealId } : { draftId: mealId }),
             })
           }
         />

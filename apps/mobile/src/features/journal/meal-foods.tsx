@@ -97,7 +97,7 @@ function FoodCard({ name, pet, habits, known, unit, onRemove }: FoodCardProps) {
   return (
     <Card>
       <FormFood name={name} species={pet.species} known={known} entryFor={entryFor} />
-      <FoodWarning food={food} pet={pet} />
+      {(entry.chosen !== null || entry.name !== '') && <FoodWarning food={food} pet={pet} />}
       <FormAmount
         key={entry.chosen && keyOfFood(entry.chosen)}
         name={`${name}.amount`}

@@ -19,6 +19,8 @@ export interface MealSubject {
   meal: Stored<'meal'> | null;
   /** The food that a new meal starts with. */
   scanId: string | null;
+  /** Which of the pet's drafts a new meal resumes. Otherwise it is the newest. */
+  draftId?: string;
 }
 
 export interface MealOpening {
@@ -40,7 +42,7 @@ export interface Typing {
 }
 
 /** Loads what the meal form opens with. The form reports its typing, to carry it to another pet. */
-export function useMealOpening({ pet, meal, scanId }: MealSubject) {
+export function useMealOpening({ pet, meal, scanId, draftId }: MealSubject) {
   const { clock, newId } = usePlatform();
   const formats = useFormats();
   const today = useToday();
@@ -76,9 +78,10 @@ export function useMealOpening({ pet, meal, scanId }: MealSubject) {
       return { ...offered, mealId, resumed: entry, draftedAt: null };
     }
 
-    const draft = drafts.find((other) =>
+    const candidates = drafts.filter((other) =>
       meal ? other.mealId === meal.id : other.opened === null && other.scanId === scanId,
     );
+    const draft = candidates.find(({ mealId }) => mealId === draftId) ?? candidates[0];
     return {
       ...offered,
       mealId: meal?.id ?? draft?.mealId ?? newId(),

@@ -65,7 +65,7 @@ export function PlanFoodFields({
   return (
     <>
       <FormFood name="food" species={pet.species} known={known} entryFor={entryFor} />
-      <FoodWarning food={food} pet={pet} />
+      {(entry.chosen !== null || entry.name !== '') && <FoodWarning food={food} pet={pet} />}
       {entry.name !== '' && asksAmount && (
         <FormAmount
           name="food.amount"

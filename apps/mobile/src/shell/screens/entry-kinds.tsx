@@ -18,6 +18,7 @@ interface NewEntry {
   ref: Ref<{ unsaved: boolean }>;
   pet: Stored<'pet'>;
   scanId?: string;
+  draftId?: string;
   vaccine?: string;
 }
 
@@ -72,8 +73,8 @@ function careOf(kind: CareKind): EntryKind {
 export const ENTRY_KINDS: Record<LogKind, EntryKind> = {
   meal: {
     label: 'Meal',
-    New: ({ pet, scanId = null }) => (
-      <MealForm key={scanId} pet={pet} meal={null} scanId={scanId} />
+    New: ({ pet, scanId = null, draftId }) => (
+      <MealForm key={scanId} pet={pet} meal={null} scanId={scanId} draftId={draftId} />
     ),
     Saved: (entry) => (
       <WithRecord type="meal" {...entry}>

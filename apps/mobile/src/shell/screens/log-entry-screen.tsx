@@ -32,13 +32,13 @@ export function LogEntryScreen({ route: { params = {} }, navigation }: Props) {
   if (petId === undefined) return <PetChoice navigation={navigation} />;
 
   const kind = KINDS.find(({ value }) => value === params.kind)?.value ?? 'meal';
-  const { recordId, scanId, vaccine } = params;
+  const { recordId, scanId, draftId, vaccine } = params;
   const { Saved } = ENTRY_KINDS[kind];
   return (
     <WithPet petId={petId}>
       {(pet) =>
         recordId === undefined ? (
-          <NewEntry {...{ pet, pets, kind, scanId, vaccine, navigation }} />
+          <NewEntry {...{ pet, pets, kind, scanId, draftId, vaccine, navigation }} />
         ) : (
           <Screen title={`${pet.name}’s ${kind}`} scrolls={false}>
             <Saved key={recordId} pet={pet} kind={kind} recordId={recordId} />
@@ -84,6 +84,7 @@ interface NewEntryProps extends Pick<Props, 'navigation'> {
   pets: Stored<'pet'>[];
   kind: LogKind;
   scanId?: string;
+  draftId?: string;
   vaccine?: string;
 }
 
