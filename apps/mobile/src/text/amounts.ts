@@ -77,7 +77,9 @@ export function totalText(total: readonly Amount[], formats: Formats): string {
   return total.map((amount) => weighedAmountText({ amount, kcalPerKg: null }, formats)).join(' + ');
 }
 
-/** A count as a weight, or a weight in the label's one size. Null if unknown, or no help by eye. */
+const LEAST_BY_EYE = 1 / 8;
+
+/** A count as a weight, or a weight in the label's one size. Null if unknown, or too small to serve. */
 export function otherMeasureText(
   helping: Helping & { product: Product },
   formats: Formats,
@@ -86,6 +88,6 @@ export function otherMeasureText(
   const other = measure && measuredIn(measure, helping);
   if (!other) return null;
   const amount = handy(other);
-  const isOddPart = 'size' in amount && amount.count < 1 && asFraction(amount.count) === null;
-  return isOddPart ? null : `about ${amountText(amount, formats)}`;
+  const isTooSmall = 'size' in amount && amount.count < LEAST_BY_EYE;
+  return isTooSmall ? null : `about ${amountText(amount, formats)}`;
 }
