@@ -25,8 +25,9 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
 let lastPressedId: string | null = null;
 
 /** A browser changes screens at once, so half of a double click can land on the next one. */
-function isStrayClick({ nativeEvent }: Partial<GestureResponderEvent>, id: string): boolean {
+function isStrayClick(event: Partial<GestureResponderEvent>, id: string): boolean {
   if (Platform.OS !== 'web') return false;
+  const { nativeEvent } = event;
   // Enter on a tab or radio gives the browser's own event, which wraps none.
   const isRepeat = nativeEvent && 'detail' in nativeEvent && nativeEvent.detail === 2;
   if (isRepeat && id !== lastPressedId) return true;

@@ -3,6 +3,7 @@ import { newRecord } from '@pfs/dev-server/demo/timeline';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DOG } from '../../../../../packages/core/test/sample-plans';
 import { samplePet } from '../../../../../packages/core/test/sample-records';
+import { answerDialog } from '../../../test/answer-dialog';
 import { PHONE_NOW, renderPhoneApp } from '../../../test/render-phone-app';
 
 const press = async (name) =>
@@ -25,7 +26,7 @@ test('typing that moves to a pet with a draft leaves that draft within reach', a
   await typeFood('Sausage');
   now += 1000;
   await press('Change pet');
-  await press('Biscuit');
+  await answerDialog('Biscuit');
   await screen.findByText('Log for Biscuit');
   await screen.findByDisplayValue('Sausage');
   await press('Back');
