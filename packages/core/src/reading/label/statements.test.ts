@@ -41,6 +41,8 @@ test.each([
   ['Meadow DietTm Lamb is formulated to meet the levels.', 'Meadow Diet Lamb'],
   ['MEADOWTM Lamb\nIngredients: lamb, rice.', 'MEADOW Lamb'],
   ['This food is formulated to meet the levels.', null],
+  ['Active Lamb\nIngredients: lamb, rice.', 'Active Lamb'],
+  ['Active ingredient: afoxolaner. Inactive ingredients: corn starch, beef flavor.', null],
   ['Lamb\nRice\nPeas', null],
   ['Lamb, rice,\npeas', null],
   ['Complete food for adult dogs\nIngredients: lamb, rice.', null],

@@ -30,6 +30,8 @@ const STAGES = (['all', 'senior', 'growth', 'adult'] as const).map((stage) => ({
 const AFTER_THE_NAME = wholeWords(anyOf(words.AFTER_THE_NAME));
 const UP_TO_THE_NAME = new RegExp(`^[^]*(?::|\\n\\n|\\.\\s|${anyOf(words.BEFORE_THE_NAME)})`);
 const TITLE = /^\p{L}[^\n:.!?%]{3,79}(?=\n|$)/u;
+/** As in a medicine's "Active ingredient:". */
+const START_OF_A_HEADING = /^(?:(?:in)?active|main|other)\s*$/i;
 const MISREAD_TRADEMARK = /(?<=\p{L}{2})tm(?!\p{L})/giu;
 const NOT_A_NAME = new RegExp(`^\\s?${anyOf(words.NOT_A_NAME)}\\s|%|kcal`);
 
@@ -112,6 +114,6 @@ export function readStatedName(text: string, folded: string, isWrapped: boolean)
 /** People who type or paste a label put its name on the first line, above the list's heading. */
 export function readTitle([opening, ...sections]: Section[]): string | null {
   const title = TITLE.exec(opening?.text ?? '')?.[0].replace(MISREAD_TRADEMARK, '');
-  if (!title || completenessOf(foldInPlace(title))) return null;
+  if (!title || START_OF_A_HEADING.test(title) || completenessOf(foldInPlace(title))) return null;
   return sections.some(({ kind }) => kind === 'ingredients') ? title : null;
 }
