@@ -1,7 +1,7 @@
 import { dayOf } from '@pfs/core/values/days';
 import type { UnitSystem } from '@pfs/core/values/units';
 import { useMemo, type ReactNode } from 'react';
-import { loadUnitSystem, UNIT_PREFERENCE } from '../data/unit-preference';
+import { loadUnitSystem } from '../data/unit-preference';
 import { useClock } from '../hooks/use-clock';
 import { FormatsContext, TodayContext } from '../hooks/use-formats';
 import { useLiveQuery } from '../hooks/use-live-query';

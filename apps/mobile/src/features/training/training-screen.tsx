@@ -7,7 +7,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useState } from 'react';
-import { loadTrainingHistory, TRAINING_HISTORY } from '../../data/training-history';
+import { loadTrainingHistory } from '../../data/training-history';
 import { useFormats, useToday } from '../../hooks/use-formats';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { usePets } from '../../hooks/use-records';
