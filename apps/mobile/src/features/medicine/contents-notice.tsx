@@ -27,7 +27,7 @@ export function ContentsNotice({ medicine, pet }: ContentsNoticeProps) {
       </>
     );
   }
-  const lines = reasons.map((reason) => `${reasonText(reason)}.`);
+  const lines = reasons.map((reason) => reasonText(reason).replace(/\.?$/, '.'));
   if (outside.length > 0) lines.push(`The food trial doesn’t include ${listOf(outside, 'or')}.`);
   const isToxic = reasons.some(({ code, level }) => code === 'toxic' && level === 'avoid');
   return (
