@@ -16,7 +16,7 @@ export function screenVisits(records) {
     { path: `pets/${petId}?segment=care`, shows: /Walk/ },
     { path: `pets/${petId}?segment=plan`, shows: /How this was estimated/ },
     { path: `pets/${petId}?segment=scans`, shows: /Avoid|Caution|Suitable by data/ },
-    { path: `pets/${petId}/trial`, shows: /Day \d+ of 56/ },
+    { path: `pets/${petId}/trial`, shows: /Flea chew has beef/ },
     { path: `pets/${otherPetId}/trial/setup`, shows: /Start/ },
     { path: `pets/${petId}/foods-eaten`, shows: /lamb/i },
     { path: `pets/${petId}/recheck?tags=${encodeURIComponent('["lamb"]')}`, shows: /Lists/ },

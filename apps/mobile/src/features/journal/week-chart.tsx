@@ -52,8 +52,8 @@ export function WeekChart({ firstDay, days, episodes, kcalTarget }: Week) {
     bars: days.map((day) => ({ x: xOf(day), y: day.intake.kcal })),
     target: kcalTarget === null ? undefined : { y: kcalTarget, label: 'Target' },
     markers: [
-      { label: 'Reaction', shape: 'triangle', tone: 'warning', at: reactionDays.map(xOf) },
-      { label: 'Not all counted', shape: 'circle', tone: 'textMuted', at: uncountedDays.map(xOf) },
+      { label: 'Reaction', shape: 'circle', tone: 'danger', at: reactionDays.map(xOf) },
+      { label: 'Not all counted', shape: 'square', tone: 'textMuted', at: uncountedDays.map(xOf) },
     ],
   };
   return (

@@ -1,10 +1,10 @@
 import type { Contents } from '@pfs/core/diary/medicine/contents';
 import type { Stored } from '@pfs/core/sync/record-types';
+import { useMedicineContents } from '../../hooks/use-medicine-contents';
 import { listOf } from '../../text/grammar';
 import { reasonText } from '../../text/verdicts';
 import { Notice } from '../../ui/notice';
 import { Note } from '../../ui/text';
-import { useContents } from './use-contents';
 
 interface ContentsNoticeProps {
   medicine: Contents;
@@ -13,7 +13,7 @@ interface ContentsNoticeProps {
 
 /** It gives no verdict: going without a medicine can do more harm than its flavouring. */
 export function ContentsNotice({ medicine, pet }: ContentsNoticeProps) {
-  const { isInTrial, reasons, outside, toAskAbout } = useContents(medicine, pet);
+  const { isInTrial, reasons, outside, toAskAbout } = useMedicineContents(medicine, pet);
   if (toAskAbout.length === 0) {
     return (
       <>

@@ -3,16 +3,13 @@ import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Pill from 'lucide-react-native/icons/pill';
-import { StyleSheet } from 'react-native';
 import type { Medication } from '../../data/medicine/regimens';
+import { useMedicineContents } from '../../hooks/use-medicine-contents';
 import { useProGate } from '../../hooks/use-pro-gate';
+import { DueRow } from '../../parts/due-row';
 import { listOf } from '../../text/grammar';
-import { Icon } from '../../ui/icon';
-import { Column, Divider, Row } from '../../ui/layout';
 import { Loaded } from '../../ui/states';
 import { Note, Text } from '../../ui/text';
-import { radius, size, space } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 import {
   DoseStatus,
   GiveButton,
@@ -21,7 +18,6 @@ import {
   type StoredStanding,
 } from './dose-status';
 import { DoubledNotice } from './doubled-notice';
-import { useContents } from './use-contents';
 import { useMedication, useTelling } from './use-medication';
 
 /** The medicines' part of a pet's card. It shows nothing unless one is due or was given today. */
@@ -64,42 +60,22 @@ function DoseRow({ pet, standing }: { pet: Stored<'pet'>; standing: StoredStandi
   const navigation = useNavigation();
   const { medicine, isWaiting, last } = standing;
   const { petId, name, amount } = medicine;
-  const { toAskAbout } = useContents(isWaiting ? medicine : null, pet);
+  const { toAskAbout } = useMedicineContents(isWaiting ? medicine : null, pet);
   const lines = [
     ...useStatusLines(standing),
     ...(isWaiting ? beforeGiving(medicine, toAskAbout) : []),
   ];
   return (
-    <>
-      <Divider />
-      <Row gap="sm" stacks>
-        <Touchable
-          label={[`${name} · ${amount}`, ...lines.map(({ text }) => text)].join(', ')}
-          style={styles.link}
-          onPress={() => navigation.navigate('Medicines', { petId })}
-        >
-          <Icon glyph={!isWaiting && last?.outcome === 'given' ? Check : Pill} color="accent" />
-          <Column gap="none" grow>
-            <Text>
-              <Text variant="bodyStrong">{name}</Text> · {amount}
-            </Text>
-            <DoseStatus lines={lines} />
-          </Column>
-        </Touchable>
-        {isWaiting && <GiveButton medicine={medicine} petName={pet.name} />}
-      </Row>
-    </>
+    <DueRow
+      label={[`${name} · ${amount}`, ...lines.map(({ text }) => text)].join(', ')}
+      icon={!isWaiting && last?.outcome === 'given' ? Check : Pill}
+      onPress={() => navigation.navigate('Medicines', { petId })}
+      button={isWaiting && <GiveButton medicine={medicine} petName={pet.name} />}
+    >
+      <Text>
+        <Text variant="bodyStrong">{name}</Text> · {amount}
+      </Text>
+      <DoseStatus lines={lines} />
+    </DueRow>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: size.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    borderRadius: radius.control,
-  },
-});

@@ -79,9 +79,11 @@ function PlanPage(subject: Omit<PlanProps, 'save'>) {
         <ExtraRows {...props} />
         <DayLimits {...props} />
         <EstimateSteps {...props} />
-        <RowGroup>
-          <SitterSheetRow petId={pet.id} />
-        </RowGroup>
+        {plan.portions.length > 0 && (
+          <RowGroup>
+            <SitterSheetRow petId={pet.id} />
+          </RowGroup>
+        )}
         <Note>
           These are starting estimates. Ask your vet about weight goals and prescription diets.
         </Note>

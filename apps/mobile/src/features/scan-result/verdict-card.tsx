@@ -44,10 +44,10 @@ export function VerdictRow({
       <Column gap="xs">
         <Column accessible role="group" aria-label={spoken.join(', ')} gap="xs">
           <Row gap="sm" wrap>
-            {avatar}
-            <Text variant="bodyStrong" style={styles.name}>
-              {pet.name}
-            </Text>
+            <Row gap="sm" grow style={styles.name}>
+              {avatar}
+              <Text variant="bodyStrong">{pet.name}</Text>
+            </Row>
             <VerdictChip level={verdict.level} quiet={lacksOnlyFigures(verdict)} />
           </Row>
           {lines.map((line) => (
@@ -79,4 +79,4 @@ export function VerdictCard({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: 80 } });
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

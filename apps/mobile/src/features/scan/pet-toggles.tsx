@@ -19,6 +19,7 @@ export function PetToggles({ openedFor }: { openedFor: string | undefined }) {
     else showToast('A scan needs at least one pet');
   }
 
+  if (pets.length < 2) return null;
   return (
     <Row role="group" aria-label="Check the food for" gap="sm" wrap>
       {pets.map(({ id, name }) => (

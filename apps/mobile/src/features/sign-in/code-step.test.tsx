@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { SessionContext } from '../../hooks/use-session';
@@ -7,7 +8,9 @@ test('Android’s back button returns to the email address, and an iPhone has no
   const onBack = jest.fn();
   render(
     <SessionContext value={{}}>
-      <CodeStep sent={{ email: 'owner@example.com' }} onBack={onBack} />
+      <QueryClientProvider client={new QueryClient()}>
+        <CodeStep sent={{ email: 'owner@example.com' }} onBack={onBack} />
+      </QueryClientProvider>
     </SessionContext>,
   );
   DeviceEventEmitter.emit('hardwareBackPress');

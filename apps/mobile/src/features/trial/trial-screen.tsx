@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { Note } from '../../ui/text';
 import { ChallengeCard } from './challenge-card';
+import { FlavouredMedicines } from './flavoured-medicines';
 import { ItchCard } from './itch-card';
 import { PetScreen } from './pet-screen';
 import { PlanOffer } from './plan-offer';
@@ -89,6 +90,7 @@ function TrialDetails({ pet, timeline }: { pet: Stored<'pet'>; timeline: TrialTi
     <>
       <TrialProgress pet={pet} timeline={timeline} />
       {isOpen(trial) && <PlanOffer pet={pet} trial={trial} />}
+      {isOpen(trial) && <FlavouredMedicines pet={pet} />}
       {stage.kind !== 'upcoming' && <ItchCard pet={pet} timeline={timeline} />}
       {challenges.length > 0 && (
         <Section title="Foods brought back">

@@ -1,4 +1,4 @@
-import { againstLimit, type LimitCheck } from '../../food/limits';
+import { againstLimit, checkLimit, type LimitCheck } from '../../food/limits';
 import { amountInMix } from '../../food/nutrient-amounts';
 import type { Pet } from '../../pets/pet';
 import { gramsOf } from './amount';
@@ -21,4 +21,11 @@ export function checkDayLimits({ portions }: ResolvedPlan, { limits }: Pet): Lim
     .filter(({ grams }) => grams > 0);
   if (day.length === 0) return null;
   return limits.map((limit) => againstLimit(amountInMix(day, limit.nutrient, limit.unit), limit));
+}
+
+/** The foods that lack a figure which one of the limits needs. */
+export function foodsLackingFigures({ portions }: ResolvedPlan, { limits }: Pet): Portion[] {
+  return portions.filter((portion) =>
+    limits.some((limit) => typeof checkLimit(withKnownEnergy(portion), limit).figure === 'string'),
+  );
 }

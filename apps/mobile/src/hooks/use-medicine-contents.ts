@@ -1,12 +1,12 @@
 import { reasonsToAsk, sourcesOutside, type Contents } from '@pfs/core/diary/medicine/contents';
 import { foodFoundBy } from '@pfs/core/food/reasons';
 import type { Stored } from '@pfs/core/sync/record-types';
-import { loadFoodsInTrial } from '../../data/trial/trials';
-import { useFormats, useToday } from '../../hooks/use-formats';
-import { useLiveQuery } from '../../hooks/use-live-query';
+import { loadFoodsInTrial } from '../data/trial/trials';
+import { useFormats, useToday } from './use-formats';
+import { useLiveQuery } from './use-live-query';
 
 /** Checks a medicine against the pet's sensitivities and any food trial. Null checks nothing. */
-export function useContents(medicine: Contents | null, pet: Stored<'pet'>) {
+export function useMedicineContents(medicine: Contents | null, pet: Stored<'pet'>) {
   const today = useToday();
   const { timeZone } = useFormats();
   const { data: trialFoods = [] } = useLiveQuery({
