@@ -28,7 +28,7 @@ const opened = typedCorrectionOf(
 function save(edits: Partial<TypedCorrection>, current = scan) {
   const typed = { ...opened, ...edits };
   const form = { opened, typed, correction: correctionSchema.parse(typed) };
-  const after = applyCorrection(scan, form, () => ({ id: randomUUID(), at: 0 }));
+  const after = applyCorrection(scan, form, () => ({ id: randomUUID(), at: Date.now() }));
   return labelOf(withChange('scan', current, { before: scan, after }));
 }
 
