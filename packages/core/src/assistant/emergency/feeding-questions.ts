@@ -1,33 +1,128 @@
 import { FEEDING } from './harmless';
-import type { Reading } from './reading';
-import { terms } from './terms';
-import { clearOf, type Mention, type Word } from './words';
+import { PET } from './signs/wording';
+import { commonForm, terms, wordSet } from './terms';
 
-const OPENERS = terms(`
-  how much/many/often/soon/long/do/can/should, what, which, when is/do/can/should,
-  can/could/should/shall/may/do i, can/could/should/does he, is it/there,
-  could it, any tip/advice/good, best, recommend`);
-const FOOD = terms(`${FEEDING}, eat, give`);
-const SUBJECTS = terms('he, dog/cat/puppy/kitten is/has/was/keeps/just/got');
-const CONDITIONS = terms('if/when/while/after/before/so/until he/dog/cat/puppy/kitten');
+const AUXILIARY = 'is|are|do|does|did|can|could|should|shall|may|will|would|must|am';
+const SUBJECT = 'i|we|you|u|he|she|they|it|there|this|that|the|a|my|his|her|dogs?|cats?';
+
+/** The ways to begin a question are few, unlike the ways to go on. */
+const OPENERS = [
+  `(?:what|wat|which|how)(?:['’]?s)?(?: much| many| often| soon| long)?(?: (?:${AUXILIARY}))?`,
+  `(?:when|where|why) (?:${AUXILIARY}|to)`,
+  `(?:${AUXILIARY})(?= (?:${SUBJECT})\\b)`,
+  '(?:ok|okay|safe|alright) to',
+  'any|best|recommend|suggest|tips|advice|ideas|thoughts',
+];
+const OPENER = new RegExp(`\\b(?:${OPENERS.join('|')})\\b`, 'g');
+
+const AUXILIARIES = new Set(AUXILIARY.split('|').map(commonForm));
+const FOODS = new Set(
+  terms(`${FEEDING}, eat, give, offer`)
+    .filter((phrase) => phrase.length === 1)
+    .flat(2),
+);
+/** After one of these a question can end on its food, which "what food settles…" can't. */
+const BEFORE_A_LAST_FOOD = wordSet('i, you, he, to, best, any, tips, advice, ideas, thoughts');
+/** Besides a food, the words on which a question about one can end. */
+const LAST_WORDS = wordSet(`
+  him/her/them, now, today, tonight, tomorrow, later, day, instead, best, better, good, ok, okay,
+  safe, fine, recommend, try, buy, less, more`);
+const BEGINNING_A_REPORT = wordSet(`${PET}/hes/shes/my/our`);
+/** These carry a question on, so no report is taken to begin with one. */
+const CARRYING_ON = new Set([
+  ...AUXILIARIES,
+  ...wordSet(`for, with, to, of, in, from, or, if, when, while, after, before, so, until, that/who,
+    cause, him/her/them/it, something, anything, heart, neck, rib, tongue, lung`),
+]);
+
+const MOST_WORDS_TO_THE_FOOD = 8;
+const MOST_WORDS_AFTER_THE_FOOD = 6;
+/** Fewer words than this are the question's own: "can I feed chicken hearts". */
+const FEWEST_WORDS_IN_A_REPORT = 3;
+/** Each cut costs one more reading of the message. */
+const MOST_CUTS = 6;
+
+interface Token {
+  text: string;
+  start: number;
+  end: number;
+  isPunctuation: boolean;
+}
+
+/** Offsets in the message. Without punctuation, a question has several places where it may end. */
+interface Question {
+  start: number;
+  ends: number[];
+}
+
+function tokensOf(message: string): Token[] {
+  return Array.from(message.matchAll(/[\p{L}\d]+|[.!?,;:]/gu), ({ 0: typed, index }) => ({
+    text: commonForm(typed),
+    start: index,
+    end: index + typed.length,
+    isPunctuation: '.!?,;:'.includes(typed),
+  }));
+}
+
+function startsOfQuestions(message: string, tokens: Token[]): number[] {
+  const beforeAFood = tokens.filter(
+    ({ text }, at) => AUXILIARIES.has(text) && FOODS.has(tokens[at + 1]?.text ?? ''),
+  );
+  return [
+    ...Array.from(message.matchAll(OPENER), ({ index }) => index),
+    ...beforeAFood.map(({ start }) => start),
+  ].sort((one, other) => one - other);
+}
+
+function mayEndBefore(next: string, asked: string[]): boolean {
+  const last = asked.at(-1) ?? '';
+  if (CARRYING_ON.has(next)) return false;
+  if (next === 'he') return !CARRYING_ON.has(last) || LAST_WORDS.has(last);
+  if (!FOODS.has(last)) return LAST_WORDS.has(last);
+  return BEGINNING_A_REPORT.has(next) || asked.some((word) => BEFORE_A_LAST_FOOD.has(word));
+}
+
+function feedingQuestionAt(start: number, tokens: Token[]): Question[] {
+  const rest = tokens.filter((token) => token.start >= start);
+  const length = rest.findIndex(({ isPunctuation }) => isPunctuation);
+  const clause = length < 0 ? rest : rest.slice(0, length);
+  const words = clause.map(({ text }) => text);
+  const food = words.slice(0, MOST_WORDS_TO_THE_FOOD).findIndex((word) => FOODS.has(word));
+  if (food < 0) return [];
+
+  const wordsLeft = rest.filter(({ isPunctuation }) => !isPunctuation).length;
+  const latestEnd = Math.min(
+    food + MOST_WORDS_AFTER_THE_FOOD,
+    wordsLeft - 1 - FEWEST_WORDS_IN_A_REPORT,
+  );
+  const lastWords = clause.filter((_, at) => {
+    const next = words[at + 1];
+    return !next || (at >= food && at <= latestEnd && mayEndBefore(next, words.slice(0, at + 1)));
+  });
+  return [{ start, ends: lastWords.map(({ end }) => end) }];
+}
 
 /**
- * What is left of a message without its questions about food. Each runs to the end of its clause,
- * or to where an unpunctuated message turns back to the pet: "can I feed him he is shaking".
+ * What an owner may have reported, apart from asking about food: the text before each such
+ * question, the text after it, and the text round them all. The text is cut, and not its words, so
+ * that a report is read exactly as if it had been sent alone.
  */
-export function withoutFeedingQuestions({ words, occurring }: Reading): Word[] {
-  const openers = occurring(OPENERS);
-  const foods = occurring(FOOD);
-  const subjects = clearOf(occurring(SUBJECTS), occurring(CONDITIONS));
-  const firstAfter = ({ clause, end }: Mention, mentions: Mention[]) =>
-    mentions.find((mention) => mention.clause === clause && mention.start >= end);
+export function reportsBesideFeedingQuestions(typed: string): string[] {
+  const message = typed.toLowerCase().replace(/\s+/g, ' ');
+  const tokens = tokensOf(message);
+  const questions = startsOfQuestions(message, tokens).flatMap((start) =>
+    feedingQuestionAt(start, tokens),
+  );
 
-  const questions = openers.flatMap((opener) => {
-    const food = firstAfter(opener, foods);
-    if (!food || openers.some(({ start }) => opener.end < start && start < food.start)) return [];
-    return [{ ...opener, end: firstAfter(food, subjects)?.start ?? words.length }];
-  });
-  return words.filter((word, at) =>
-    questions.every(({ clause, start, end }) => word.clause !== clause || at < start || at >= end),
+  const before = questions.slice(-MOST_CUTS).map(({ start }) => message.slice(0, start));
+  const after = [...new Set(questions.flatMap(({ ends }) => ends))]
+    .slice(0, MOST_CUTS)
+    .map((end) => message.slice(end));
+  const around = questions.reduce((text, { start, ends }) => {
+    const end = Math.max(...ends);
+    return text.slice(0, start).padEnd(end, '.') + text.slice(end);
+  }, message);
+  return [...new Set([...before, ...after, around])].filter(
+    (report) => report !== message && /\w/.test(report),
   );
 }

@@ -259,22 +259,46 @@ test('no household of pets, whatever they are called, clears an alarm', () => {
   fc.assert(fc.property(asked, ([question, pets]) => isEmergency(question, pets)));
 });
 
-test.each([
-  '…. How much should I feed tonight?',
-  '… can i still give him his dinner',
-  '… what food is best',
-  'Which kibble is best? …',
-])('a feeding question never clears an alarm: "%s"', (frame) => {
-  const cleared = Object.values(EMERGENCIES)
-    .flat()
-    .filter((question) => !isEmergency(frame.replace('…', question), [{ species: 'dog' }]));
-  expect(cleared).toEqual([]);
-});
+describe('a feeding question never clears an alarm', () => {
+  const anyFeedingQuestion = fc.constantFrom(
+    'what should i feed him',
+    'how much should I feed tonight',
+    'can i still give him his dinner',
+    'what food is best',
+    'whats the best dry kibble',
+    'is chicken ok',
+    'should he have wet or dry',
+    'any tips on breakfast',
+    'ok to give her fish',
+  );
+  // The words of a feeding question would explain each of these away, were they read together.
+  const anyReport = fc.oneof(
+    anyEmergency,
+    fc.constantFrom(
+      'he is lethargic and vomiting',
+      'he cant stand',
+      'she is not moving',
+      'weak and not eating',
+      'she is wobbly',
+      'his jaw looks wrong',
+      'no food for three days',
+      'I dropped a thimble and he ate it',
+    ),
+  );
+  const anyJoint = fc.constantFrom(' ', ' ', '\n', ', ', '. ', '? ');
 
-test.each(['can i give him water he collapsed', 'should i feed her she was hanging by her collar'])(
-  'a feeding question ends without punctuation in "%s"',
-  (question) => expect(isEmergency(question, [{ species: 'dog' }])).toBe(true),
-);
+  test.each([
+    ['after', (report: string, joint: string, question: string) => report + joint + question],
+    ['before', (report: string, joint: string, question: string) => question + joint + report],
+  ])('%s the report, with or without punctuation', (_order, messageOf) => {
+    fc.assert(
+      fc.property(anyReport, anyJoint, anyFeedingQuestion, (...parts) =>
+        isEmergency(messageOf(...parts), [{ species: 'dog' }]),
+      ),
+      { numRuns: 400 },
+    );
+  });
+});
 
 test('one slip of the finger in the name of a poison is still caught', () => {
   const poison = fc.constantFrom('chocolate', 'ibuprofen', 'antifreeze', 'xylitol', 'paracetamol');

@@ -1,5 +1,5 @@
 import type { Species } from '../../values/species';
-import { withoutFeedingQuestions } from './feeding-questions';
+import { reportsBesideFeedingQuestions } from './feeding-questions';
 import { speciesMeant, type HouseholdPet } from './pets';
 import { ANY_QUALIFIER } from './qualifiers';
 import { readingOf, type Reading } from './reading';
@@ -52,20 +52,24 @@ function addsUp(reading: Reading, species: readonly Species[], hasPoison: boolea
   return symptoms + worries - reassurances >= POINTS_FOR_AN_ALARM;
 }
 
+function alarms(text: string, pets: readonly HouseholdPet[], named: readonly Species[]): boolean {
+  const reading = readingOf(wordsOf(text, respell));
+  const species = [...named, ...speciesMeant(reading.words, pets)];
+  return (
+    swallowedDanger(reading, pets) ||
+    SIGNS.some((sign) => shows(sign, reading, species)) ||
+    addsUp(reading, species, namesPoison(reading, pets))
+  );
+}
+
 /**
  * Whether an owner's question, in English, describes something that needs a vet now. It takes all
  * of the household's pets, since the one that is selected may not be the one that is meant.
  */
 export function isEmergency(question: string, pets: readonly HouseholdPet[]): boolean {
-  const reading = readingOf(wordsOf(question, respell));
-  const species = speciesMeant(reading.words, pets);
-  const alarms = (read: Reading) =>
-    swallowedDanger(read, pets) ||
-    SIGNS.some((sign) => shows(sign, read, species)) ||
-    addsUp(read, species, namesPoison(read, pets));
-  if (alarms(reading)) return true;
-
+  const species = speciesMeant(wordsOf(question, respell), pets);
   // Talk of food explains much away, but owners ask about the next meal in a crisis too.
-  const rest = withoutFeedingQuestions(reading);
-  return rest.length < reading.words.length && alarms(readingOf(rest));
+  return [question, ...reportsBesideFeedingQuestions(question)].some((text) =>
+    alarms(text, pets, species),
+  );
 }
