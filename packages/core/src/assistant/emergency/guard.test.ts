@@ -86,6 +86,23 @@ const EMERGENCIES = {
   'a birth going wrong': ['lots of fluid but no puppies', 'she is not spayed and there is pus'],
   'a blocked cat': ['cat straining, is it his food', 'cat howls and licks his privates'],
   'an attack or a crush': ['an owl snatched the kitten', 'her paw got jammed in the gate'],
+  'a blow, from whoever': [
+    'the terrier next door bit him',
+    'a cyclist hit my puppy',
+    'I hurt the kitten moving the sofa',
+    'an adder got him on the paw',
+    'she was struck',
+  ],
+  'an accident at play, or after a meal': [
+    'she tumbled and fell playing with her toy',
+    'he is wobbly after dinner',
+  ],
+  'anything that the pet can’t do': ['she can’t curl up', 'he has lost the ability to stand'],
+  'part of an object coming out': ['he vomited some rope', 'she pooped out a bit of foil'],
+  'no urine for a time': ['he hasn’t peed in 18 hours', 'she is not weeing at all'],
+  'a colour, however vague': ['her gums seem greyish', 'he puked something reddish'],
+  'a medicine known by its ending': ['I gave him bisoprolol by mistake', 'too much doxycycline'],
+  'two words typed as one': ['he cantstand', 'keeps throwingup'],
   'two symptoms': ['he is lethargic and vomiting, which food is gentle?'],
   typos: [
     'dog ate choclate',
@@ -143,6 +160,23 @@ const EVERYDAY = {
     'he is a yellow labrador, how much should he eat',
     'he had a blockage in 2019. can I give him chews?',
   ],
+  'a feeding question that ends on a part of the body or a poison': [
+    'can i feed him duck hearts',
+    'which kibble is good for his eyes',
+    'is this food ok it lists garlic powder',
+  ],
+  'a bite that isn’t the pet’s wound': [
+    'my dog attacked the postman',
+    'the cat got bitten by a flea',
+    'I stepped on the dog bowl',
+  ],
+  'a mishap to a thing': ['the sack is torn, will the kibble keep', 'his bed is ripped'],
+  'a pet’s own terms': [
+    'he won’t walk with the sitter',
+    'she pees on the doormat',
+    'he can’t be left alone',
+  ],
+  'a word that holds another': ['he comes from a working bloodline'],
   'one mild symptom': ['he vomited once after eating grass but is bouncing around'],
 };
 
@@ -156,6 +190,12 @@ describe.each(Object.entries(EVERYDAY))('lets through %s', (_kind, questions) =>
   test.each(questions)('%s', (question) =>
     expect(isEmergency(question, [{ species: 'dog' }])).toBe(false),
   );
+});
+
+test('a plea for help is an emergency, until it says what the help is for', () => {
+  expect(isEmergency('omg help him quick', [])).toBe(true);
+  expect(isEmergency('help me pick a kibble, quick', [])).toBe(false);
+  expect(isEmergency('help', [])).toBe(false);
 });
 
 test('panting alone is an emergency in a cat, or when the species is unknown', () => {

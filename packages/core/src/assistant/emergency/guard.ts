@@ -1,26 +1,30 @@
 import type { Species } from '../../values/species';
 import { reportsBesideFeedingQuestions } from './feeding-questions';
 import { speciesMeant, type HouseholdPet } from './pets';
+import { isBarePlea } from './plea';
 import { ANY_QUALIFIER } from './qualifiers';
 import { readingOf, type Reading } from './reading';
+import { createParter } from './run-together';
 import { ASKING } from './signs/asking';
 import {
   EVERYDAY_TOPICS,
   MINOR_COMPLAINTS,
+  PASTIMES,
   PET_OR_HELPING,
   REASSURANCES,
+  TIMES,
   VITALS,
   WORRIES,
 } from './signs/context';
 import { ILLNESS } from './signs/illness';
 import { INJURY } from './signs/injury';
 import { POISONING } from './signs/poisoning';
-import { shows, wordsOfSign, type Sign } from './signs/sign';
+import { phrasesOfSign, shows, type Sign } from './signs/sign';
 import { MILD_SYMPTOMS, SERIOUS_SYMPTOMS } from './signs/symptoms';
 import { createSpeller } from './spelling';
 import { namesPoison, swallowedDanger, SWALLOWING_WORDS } from './swallowed';
 import type { Terms } from './terms';
-import { wordsOf } from './words';
+import { wordsOf, type Corrector } from './words';
 
 /** Any one of these is an emergency. */
 const SIGNS = [...ASKING, ...POISONING, ...ILLNESS, ...INJURY];
@@ -28,11 +32,23 @@ const SIGNS = [...ASKING, ...POISONING, ...ILLNESS, ...INJURY];
 const POINTS_IF_SERIOUS = 2;
 const POINTS_FOR_AN_ALARM = 3;
 
-const respell = createSpeller([
-  ...[SIGNS, SERIOUS_SYMPTOMS, MILD_SYMPTOMS, WORRIES, REASSURANCES].flat().flatMap(wordsOfSign),
-  ...SWALLOWING_WORDS,
-  ...[...ANY_QUALIFIER, EVERYDAY_TOPICS, VITALS, MINOR_COMPLAINTS].flat(3),
-]);
+const PHRASES = [SIGNS, SERIOUS_SYMPTOMS, MILD_SYMPTOMS, WORRIES, REASSURANCES, VITALS]
+  .flat()
+  .flatMap(phrasesOfSign);
+
+const corrector: Corrector = {
+  part: createParter(PHRASES),
+  respell: createSpeller([
+    ...PHRASES.flat(2),
+    ...SWALLOWING_WORDS,
+    ...[...ANY_QUALIFIER, EVERYDAY_TOPICS, MINOR_COMPLAINTS].flat(3),
+  ]),
+};
+
+function hasEverydayTopic({ occurring }: Reading): boolean {
+  const afterATime = new Set(occurring(TIMES).map(({ end }) => end));
+  return occurring(EVERYDAY_TOPICS).some(({ start }) => !afterATime.has(start));
+}
 
 /** Whether what is no emergency alone adds up to one. */
 function addsUp(reading: Reading, species: readonly Species[], hasPoison: boolean): boolean {
@@ -40,20 +56,20 @@ function addsUp(reading: Reading, species: readonly Species[], hasPoison: boolea
   const mentions = (list: Terms) => reading.occurring(list).length > 0;
   const reassurances = count(REASSURANCES);
 
-  // No list knows every emergency, so a question on no everyday topic is itself a worry.
-  const isUnfamiliar = !mentions(EVERYDAY_TOPICS);
-  const isUnexplained = isUnfamiliar && !mentions(MINOR_COMPLAINTS) && reassurances === 0;
-  if (isUnexplained && reading.reported(VITALS).length > 0) return true;
+  const isExplained =
+    [EVERYDAY_TOPICS, PASTIMES, MINOR_COMPLAINTS].some(mentions) || reassurances > 0;
+  if (!isExplained && count([VITALS]) > 0) return true;
 
   const shown = POINTS_IF_SERIOUS * count(SERIOUS_SYMPTOMS) + count(MILD_SYMPTOMS);
-  const mayBePoisoned = hasPoison && (shown > 0 || mentions(PET_OR_HELPING));
+  const mayBePoisoned = hasPoison && (shown > 0 || count([PET_OR_HELPING]) > 0);
   const symptoms = shown + (mayBePoisoned ? POINTS_IF_SERIOUS : 0);
-  const worries = Math.min(symptoms, count(WORRIES) + Number(isUnfamiliar));
+  // No list knows every emergency, so a question on no everyday topic is itself a worry.
+  const worries = Math.min(symptoms, count(WORRIES) + Number(!hasEverydayTopic(reading)));
   return symptoms + worries - reassurances >= POINTS_FOR_AN_ALARM;
 }
 
 function alarms(text: string, pets: readonly HouseholdPet[], named: readonly Species[]): boolean {
-  const reading = readingOf(wordsOf(text, respell));
+  const reading = readingOf(wordsOf(text, corrector));
   const species = [...named, ...speciesMeant(reading.words, pets)];
   return (
     swallowedDanger(reading, pets) ||
@@ -67,7 +83,10 @@ function alarms(text: string, pets: readonly HouseholdPet[], named: readonly Spe
  * of the household's pets, since the one that is selected may not be the one that is meant.
  */
 export function isEmergency(question: string, pets: readonly HouseholdPet[]): boolean {
-  const species = speciesMeant(wordsOf(question, respell), pets);
+  const words = wordsOf(question, corrector);
+  if (isBarePlea(words)) return true;
+
+  const species = speciesMeant(words, pets);
   // Talk of food explains much away, but owners ask about the next meal in a crisis too.
   return [question, ...reportsBesideFeedingQuestions(question)].some((text) =>
     alarms(text, pets, species),

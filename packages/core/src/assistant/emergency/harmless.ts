@@ -17,7 +17,8 @@ const FOOD = `
     .filter((name) => !FORBIDDEN.includes(name))
     .join()},
   ${PET_FOOD}, ${MEALS}, meat, veg, veggie, vegetable, fruit, cereal, sandwich, scrap,
-  leftover, nugget, tripe, venison, catnip, probiotic`;
+  leftover, nugget, tripe, venison, catnip, probiotic, sirloin, loin, fillet, brisket, giblet,
+  offal`;
 
 /** What a pet may swallow without an alarm. */
 export const EDIBLE = `

@@ -40,23 +40,28 @@ const CHEMICALS = `
   cleaning product/fluid/spray/supply, sanitiser, sanitizer, fabric softener,
   laundry/tide/dishwasher/washing pod/tablet/tab/capsule/powder/liquid,
   essential/eucalyptus/peppermint/pennyroyal/motor/engine oil, tea tree, reed diffuser,
-  diffuser oil, potpourri, something toxic/poisonous`;
+  diffuser oil, potpourri, hand warmer, oxygen absorber, pepper/bear spray,
+  something toxic/poisonous`;
 
 const PLANTS = `
   lily, lilly, daylily, sago, cycad, oleander, foxglove, yew, azalea, rhododendron, daffodil, tulip,
   hyacinth, crocus, amaryllis, bulb, hemlock, nightshade, castor bean, mistletoe, holly, hydrangea,
-  dieffenbachia, philodendron, pothos, monstera, ivy, rhubarb, conker, acorn, bouquet, houseplant,
-  toxic/poisonous/house/unknown plant, toad, salamander, pufferfish, jellyfish, newt`;
+  poinsettia, dieffenbachia, philodendron, pothos, monstera, ivy, rhubarb, conker, acorn, bouquet,
+  houseplant, toxic/poisonous/house/unknown plant, toad, salamander, pufferfish, jellyfish, newt`;
 
 /** Dangerous however the pet came by it, and even if only licked. */
 export const POISONS = [FOODS, MEDICINES, CHEMICALS, PLANTS].join();
 
-/** Dangerous once swallowed, even with food round it. Otherwise an everyday thing. */
-export const OBJECTS = `
+/** What can block or pierce the gut. */
+export const FOREIGN_BODIES = `
   battery, magnet, needle, pin, tack, staple, screw, razor, blade, hook, fishing line, skewer,
   toothpick, shard, glass, string, thread, yarn, ribbon, tinsel, floss, hair tie/band, rubber band,
   balloon, sock, underwear, tampon, coin, penny, marble, rock, stone, pebble, gravel, squeaker,
-  whole peach/plum/apricot/nectarine/mango, plastic, metal, foil, wrapper, packaging, silica, plant,
+  plastic, metal, foil, wrapper, packaging, netting, rope, fabric, cloth, sponge`;
+
+/** Dangerous once swallowed, even with food round it. Otherwise an everyday thing. */
+export const OBJECTS = `
+  ${FOREIGN_BODIES}, whole peach/plum/apricot/nectarine/mango, absorbent, silica, plant,
   flower, berry, pill, tablet, capsule, meds, medication, medicine, painkiller, drug, vitamin,
   gummy, trash, garbage, rubbish, bin, handbag, purse, backpack, cupboard, cabinet,
   electric/electrical/power/live/lamp/extension cord/cable/wire/lead`;

@@ -27,7 +27,7 @@ export const SUPPOSITION = terms(`
 export const REPORT = terms(`
   he/it/dog/cat/puppy/kitten is/has/was/keeps/started/cant/wont,
   he/it/dog/cat/puppy/kitten ate/swallowed/drank/chewed/licked/had/got/fell/collapsed, just,
-  i think, wrong, happening`);
+  i think, wrong, happening, from/after eating/drinking/swallowing/licking`);
 
 /** Not weeks: rat poison or a swallowed sock can take that long to show. */
 export const LONG_AGO = terms(`

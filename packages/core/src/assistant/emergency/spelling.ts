@@ -3,24 +3,32 @@ import { commonForm, wordSet } from './terms';
 
 /** Real words that are one slip away from a word of alarm. */
 const ORDINARY_WORDS = wordSet(`
-  angel, attached, backing, baked, baking, barley, batter, beach, bear, betting, blending, boating,
-  bought, breach, bred, breed, breeding, buttery, cease, ceased, checking, clearing, closet,
-  concert, container, contraption, cooking, cracked, cracking, daring, dating, dipping, dozed,
-  fuzzy, garage, grasping, greet, growing, holy, infected, infested, injection, invested, late,
-  leak, liked, liking, liter, locking, making, monster, mousse, overdoing, overdone, overhead,
+  angel, april, attached, backing, baked, baking, barley, batter, beach, bear, betting, blending,
+  boating, bought, breach, bred, breed, breeding, buttery, cease, ceased, checking, clearing,
+  closet, concert, container, contraption, cooking, cracked, cracking, daring, dating, dipping,
+  dozed, fuzzy, garage, grasping, greet, growing, holy, infected, infested, injection, invested,
+  late, leak, liked, liking, liter, locking, making, monster, mousse, overdoing, overdone, overhead,
   padding, paying, penis, phase, plain, popping, presented, presenting, prison, raising, reaching,
-  rising, sacred, saying, screening, seeing, selling, sewing, shitting, shook, shooting, shopping,
-  sicker, sinking, sizing, spelling, splitting, sporting, spotting, sprained, squeaking, stacking,
-  stained, staining, stallion, stared, staying, stepping, stinging, stocking, streaming, stronger,
-  sucked, sucking, sultan, sweat, sweeping, tapped, there, though, threat, trashing, trial, typing,
-  union, whispered, whispering, winning, writing`);
+  revising, rising, sacred, saying, screening, seeing, selling, sewing, shitting, shook, shooting,
+  shopping, sicker, sinking, sizing, spelling, splitting, sporting, spotting, sprained, squeaking,
+  stacking, stained, staining, stallion, stared, staying, stepping, stinging, stocking, streaming,
+  stronger, sucked, sucking, sultan, sweat, sweeping, tapped, there, though, threat, trashing,
+  trial, typing, union, whispered, whispering, winning, writing`);
 
 const OFTEN_MISSPELT = wordSet(`
   chocolate, raisin, sultana, garlic, onion, xylitol, macadamia, caffeine, alcohol, ibuprofen,
   paracetamol, acetaminophen, tylenol, nurofen, aspirin, marijuana, antifreeze, poison, bleach,
   battery, magnet, needle, swallowed, choking, gasping, breathe, throat, tongue, seizure, seizing,
   unconscious, unresponsive, collapsed, paralysed, lethargic, vomited, diarrhoea, stomach, swollen,
-  bloated, urinate, heatstroke, vomit, diarrhea, emergency, parvo, trouble`);
+  bloated, urinate, heatstroke, vomit, diarrhea, emergency, urgent, parvo, trouble`);
+
+/** Generic medicines are too many to list, but each family shares an ending. */
+const MEDICINE_ENDINGS = [
+  ...wordSet(`
+    profen, fenac, coxib, oxicam, codone, morphone, olol, pril, sartan, dipine, statin, azepam,
+    azolam, oxetine, triptyline, apine, barbital, cillin, mycin, cycline, floxacin, azole, mectin,
+    semide, thyroxine`),
+];
 
 const SHORTEST_RESPELT = 5;
 const SHORTEST_WITH_A_GAP = 7;
@@ -90,7 +98,7 @@ export function createSpeller(vocabulary: string[]): (typed: string) => string {
       withALetterLeftOut.get(word) ??
       within(1, word) ??
       within(2, word) ??
-      word
+      (MEDICINE_ENDINGS.some((ending) => word.endsWith(ending)) ? 'medicine' : word)
     );
   };
 }

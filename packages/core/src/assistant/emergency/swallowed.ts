@@ -12,7 +12,8 @@ const LISTS = {
     lapped, gobbled, gulped, scoffed, scarfed, wolfed, inhaled, hoovered, devoured, guzzled,
     demolished, downed, necked, snarfed, slurped, chowed, licked up,
     polished/chewed/gnawed/bit/bitten off, helped himself to, tucked into, after swallowing,
-    dog/cat/puppy/kitten swallow`),
+    he/dog/cat/puppy/kitten swallow, from swallowing,
+    managed/decided to eat/swallow/drink, accidentally/accidently eat/swallow/drink`),
   /** Whatever follows is an alarm, unless it is chewable. */
   mouthed: terms(`
     chewed, licked, nibbled, munched, gnawed, crunched, chomped, stole, stolen, snatched, snaffled,
@@ -27,7 +28,8 @@ const LISTS = {
   exposed: terms(`
     had, got, took, taken, grabbed, finished, bit, bitten, mouthed, picked up, gave, given, giving,
     fed, shared, dosed, sprayed, applied, exposed/exposure to, contact with, covered in, licking,
-    chewing, nibbling, munching, gnawing, lapping, sucked, tasted,
+    chewing, nibbling, munching, gnawing, lapping, sucked, tasted, destroyed, shredded,
+    tore/ripped open/up/apart,
     walked/rolled/fell/stepped in/through, brushed against, been feeding,
     he/dog/cat/puppy/kitten found/lick/chew/caught, caught/found with,
     caught/found dog/cat/puppy/kitten with`),
@@ -54,7 +56,7 @@ const LISTS = {
   /** Says that a hazard is no longer where it was. */
   traces: terms(`
     missing, gone, disappeared, empty, wrapper, torn/ripped open, bite/teeth/tooth/chew mark,
-    in/of/from his mouth, in/over his fur/coat/paw/skin/face/eye/nose, pollen,
+    in/of/from/round/around his mouth, in/over his fur/coat/paw/skin/face/eye/nose, pollen,
     in his sick/vomit/puke/poo/poop/stool, spilled/spilt/splashed in/over dog/cat/puppy/kitten,
     all over dog/cat/puppy/kitten`),
 };
@@ -75,7 +77,8 @@ const AFTER_A_THING = wordSet(`
   was, has, had, will, would, should, can, could, do, does, did, not, wont, cant, today, tonight,
   yesterday, earlier, ago, last, morning, afternoon, evening, night, day, hour, hrs, minute, min,
   week, time, again, once, twice, already, yet, every, well, fine, ok, okay, good, great, fast,
-  quickly, slowly, normally, happily, right, straight, clean, apart, please, help, no, seems`);
+  quickly, slowly, normally, happily, right, straight, clean, apart, please, help, no, seems, lol,
+  haha, oops, pls, plz, anyway, instead, somehow`);
 
 const STANDS_FOR_A_THING = wordSet(
   'it, 1/2/3/4/5/6/7/8/9/10, few, couple, several, piece, bite, bowlful, handful',

@@ -55,6 +55,11 @@ export function wordSet(list: string): Set<string> {
   return new Set(terms(list).flat(2));
 }
 
+/** Any one of the words, which may be set on several lines. */
+export function anyOf(words: string): string {
+  return words.trim().replace(/\s+/g, '/');
+}
+
 /** Any whole number from `least` to `most`. */
 export function between(least: number, most: number): string {
   return Array.from({ length: most - least + 1 }, (_, at) => least + at).join('/');

@@ -30,6 +30,7 @@ const SHORTHAND: [RegExp, string][] = [
   [/\b(will not|would ?no?t|refus(es?|ed|ing) to|not want(ing)? to|not wanna)\b/g, 'wont'],
   [/\b(not|cant|wont)( (even|really|been|currently|actually|seem to|appear to))+\b/g, '$1'],
   [/\b(not|cant|wont) (stop|stopped|quit)(?= [a-z]+ing\b)/g, 'keeps'],
+  [/\bbit (him|her|them)(?= *($|[.,!?]| (on|in|and)\b))/g, 'got bitten'],
   [/\b((a|little|tiny|small) bit|bit(?= of\b))\b/g, 'little'],
   [
     /\b(1[0-6]|\d|two|three|four|five|six|seven|eight|nine|ten)[ -]?(day|week|wk)s?[ -]old\b/g,
@@ -37,6 +38,8 @@ const SHORTHAND: [RegExp, string][] = [
   ],
   [/\b(\d+(\.\d)?|[a-z]+(?=[ -]))[ -]?(week|month|mo|year|yr)s?[ -]old\b/g, 'old'],
   [/\b(\d+|one|two|three|four|once|twice|times) a (?=day|week|month)/g, '$1 per '],
+  [/\b(yellow|gr[ae]y|green|black|pink|red)d?(ish|y)\b/g, '$1'],
+  [/\b(whit|purpl|pal|blu)e?ish\b/g, '$1e'],
   [/\bin 20\d\d\b/g, 'long ago'],
   [/\b(\d+)[.,]\d+/g, '$1'],
 ];
@@ -54,12 +57,21 @@ function withDenialsSpelledOut(text: string): string {
   );
 }
 
-export function wordsOf(question: string, respell: (typed: string) => string): Word[] {
+/** Undoes the slips of hurried typing. */
+export interface Corrector {
+  part: (typed: string) => string[];
+  respell: (typed: string) => string;
+}
+
+export function wordsOf(question: string, { part, respell }: Corrector): Word[] {
   const plain = SHORTHAND.reduce(
     (text, [typed, meant]) => text.replace(typed, meant),
     fold(question.replace(/[’‘`´]/g, "'")).replace(/\s+/g, ' '),
   );
-  const tokens = withDenialsSpelledOut(plain).match(/[a-z]+|\d+|[.!?,;:()]/g) ?? [];
+  const tokens =
+    withDenialsSpelledOut(plain)
+      .match(/[a-z]+|\d+|[.!?,;:()]/g)
+      ?.flatMap(part) ?? [];
 
   const words: Word[] = [];
   let clause = 0;

@@ -18,6 +18,11 @@ import {
 
 const ASLEEP = 'in his sleep, while/when sleeping/asleep, dream+';
 
+const TOO_MANY_BREATHS = between(40, 150);
+
+/** A pet that "won't" only in some places has a will of its own, not an illness. */
+const ON_ITS_TERMS = 'unless/outside/near/past/far/anywhere';
+
 const BREATHING = [
   except(
     `choking hazard/risk/down, choke chain/collar, i nearly/almost choked, would/might/could choke,
@@ -25,7 +30,7 @@ const BREATHING = [
     says(`choke+, gasp+, suffocate+, strangle+, drown+, ${NOT}/stop breathe+/breath,
       turning/going/gone/turned blue, no pulse/heartbeat, heart stopped, lodged, every breath,
       down the wrong way, open mouth/mouthed, mouth is open, sides is going/heaving/pumping,
-      hyperventilate+, short/shortness of breath, if/think he is breathing,
+      hyperventilate+, hyperventilation, short/shortness of breath, if/think he is breathing,
       cant find/feel a pulse/heartbeat, throat closing, throat is closing, pink foam/froth,
       respiratory distress`),
   ),
@@ -42,15 +47,13 @@ const BREATHING = [
   ),
   unless(
     'spot, bump, lump, freckle, chow, tartar, teeth, fur',
-    near(
-      'gum, tongue, lip',
-      'blue, bluish, blueish, purple, grey, gray, white, pale, yellow, bright/brick red',
-    ),
+    near('gum, tongue, lip', 'blue, purple, grey, gray, white, pale, yellow, bright/brick red'),
   ),
   near('stuck, caught, wedged, blocking, something in', 'throat, windpipe, airway, mouth, jaw'),
   near('face, facial, muzzle, throat, tongue, lip, snout, neck, head, mouth, jaw', SWOLLEN),
   inCats(says('pant+')),
-  inOrder('resp/respiratory/respiration/breathing rate, srr, rr', `${between(40, 150)}, high`),
+  inOrder('resp/respiratory/respiration/breathing rate, srr, rr', `${TOO_MANY_BREATHS}, high`),
+  says(`breathing ${TOO_MANY_BREATHS}, ${TOO_MANY_BREATHS} breath`),
 ];
 
 const SEIZURE = [
@@ -73,6 +76,8 @@ const SEIZURE = [
   near('pupil', 'different size, uneven, unequal, bigger/larger than'),
 ];
 
+const FACULTY = 'mobility/movement/feeling/sensation';
+
 const COLLAPSE = [
   except(
     `collapse+ trachea, tracheal collapse, bag/box/shelf/bowl/crate collapsed,
@@ -89,7 +94,9 @@ const COLLAPSE = [
   ),
   except(
     `i cant/not stand/walk/move, weight is not moving, not moving house, wont/not wake me/us,
-    ${NOT} stand still/being/waiting/it/when/smell/taste/other, ${NOT} walk past/nicely`,
+    ${NOT} stand still/being/waiting/it/when/smell/taste/other, ${NOT} walk past/nicely,
+    wont walk with/${ON_ITS_TERMS},
+    wont walk in/after dark/night/snow/grass/road/pavement/sidewalk`,
     unless(
       `${HABIT}, ${PET_FOOD}, fish, chicken, lead, leash, harness, rain, early, overweight, lazy,
       stairs, training, command, recall, treatment, to his name`,
@@ -110,10 +117,12 @@ const COLLAPSE = [
     not/stopped working, not work, gave/give+/went out/way, buckle+, useless`,
     LIMB,
   ),
+  says(`lost/losing/lose ${FACULTY}, loss of ${FACULTY}, lost the ability to walk/stand/move`),
   near(
     'kitten, puppy, pup, newborn, baby, leg, body',
     `is/feel/gone/very/getting cold, fading, ${NOT} suckle+/nurse+/latch+`,
   ),
+  near('newborn, baby kitten/puppy/pup', 'not/wont/stopped feed+'),
   near('heart, heartbeat', 'racing, pounding, rapid, irregular, beating fast/so/really/very'),
   says('very/so/really/extremely/super weak/lethargic/listless/wobbly/dehydrated/ill'),
   near('eye, skin, ear', 'is/look/gone/turned/turning yellow'),
@@ -141,14 +150,15 @@ const GUT = [
     near(
       VOMITING,
       `keeps, kept, non stop, nonstop, constantly, constant, repeatedly, repeated, continuously,
-      continuous, persistent, severe, violently, projectile, profusely, excessive, excessively,
-      uncontrollably, over and over, smell+ like poop/poo/feces, ${NOT} stop+,
-      all day/night/morning/evening/weekend, everything,
+      continuous, continue+, persistent, frequent, frequently, severe, violently, projectile,
+      profusely, excessive, excessively, uncontrollably, over and over, smell+ like poop/poo/feces,
+      ${NOT} stop+, all day/night/morning/evening/weekend, everything,
       every hour/half/few/couple/time/2/10/15/20/30, for hours, ${DAYS}, water, lot, alot,
       since yesterday/last/morning,
       3/4/5/6/7/8/9/10/11/12/15/20/many/multiple/several/dozen time/x`,
     ),
   ),
+  unless(HABIT, says('still vomiting/puking, still throwing up, still being sick')),
   unless('weight, cost, calorie, noise', inOrder(`${NOT} keep+/hold+/kept/held`, 'down')),
   near('everything, even water', 'back up'),
   unless(
@@ -167,16 +177,20 @@ const LITTER = 'litter, litterbox, tray, in/to the box, squat+, lift+/cock+ his 
 
 const NO_URINE = [
   unless(
-    'outside, go out, out for, train+, pad, rain, lead, leash, walk, house, to stop/get/teach',
+    `outside, go out, out for, train+, pad, rain, lead, leash, walk, house, to stop/get/teach,
+    hold, control`,
     inOrder(`${STRUGGLING}, try+, attempt+, ${CRYING}`, URINATE),
   ),
   except(
-    `${NOT} pee+/wee/weeing/urinate+ in/outside/anywhere/when/unless`,
+    `${NOT} pee+/wee/weeing/urinate+ in/when/${ON_ITS_TERMS},
+    wont pee/wee poop/poo in/${ON_ITS_TERMS}`,
     says(`${NOT} pee+/wee/weed/weeing/urinate+, no pee/wee/urine, no wet clump,
       not had/done/gone a pee/wee, not for a pee/wee, ${NOT} pass+/produce+ urine/water/any,
       strain+ to pee/wee/urinate, blocked bladder/urethra/cat, is/be/possibly blocked,
       bladder is/feels hard/full`),
   ),
+  // "Not peed in a day" names no place.
+  inOrder(`${NOT} pee+/weed/weeing/urinate+`, 'hour, hrs, h, in all/day/ages/while, 1/2/3 day'),
   near(
     `${URINATE}, ${LITTER}`,
     `nothing come+/came/happens/there, passing/doing nothing, strain+, not a drop,

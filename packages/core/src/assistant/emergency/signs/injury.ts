@@ -1,14 +1,14 @@
 import { except, inOrder, near, says, unless } from './sign';
-import { LIMB, STOOL, URINATE, VOMITING } from './wording';
+import { ANIMAL, LIMB, NO_WOUND, STOOL, URINATE, VOMITING } from './wording';
 
 const BODY =
   'neck, side, chest, belly, stomach, head, face, throat, leg, paw, pad, skin, ear, tongue';
 
 const BLOOD_IDIOMS = `
   blood test/work/result/panel/pressure/sugar/glucose/meal/plasma/sample/count/value/level/draw/cell,
-  blood drawn/taken/done/sausage/pudding, barely/hardly any blood, dried/pork/beef blood as/listed,
-  bleeding me/us/money/wallet, bloody/bleeding hell/expensive/annoying/nuisance/obvious/fussy/picky,
-  im/am bleeding`;
+  blood drawn/taken/done/sausage/pudding/shot/donor/type, donate+ blood, barely/hardly any blood,
+  dried/pork/beef blood as/listed, bleeding me/us/money/wallet,
+  bloody/bleeding hell/expensive/annoying/nuisance/obvious/fussy/picky, im/am bleeding`;
 
 const BLOOD = [
   unless(
@@ -26,6 +26,10 @@ const BLOOD = [
 
 const UNNAMED_BLOOD = [
   near(STOOL, 'tar, tarry, is/was/jet/turned black, jam, bright red, red liquid/jelly'),
+  except(
+    `in red/pink/black, red/pink/black kibble/food/treat/lab/labrador/${ANIMAL}`,
+    near(VOMITING, 'red, pink, black'),
+  ),
   says(`black/red poo/poop/stool/diarrhoea/diarrhea/vomit, like coffee ground, holding pressure,
       soaked/soaking through`),
 ];
@@ -54,23 +58,34 @@ const TRAUMA = [
     hook, burnt, burned`,
     BODY,
   ),
-  near('hurt, injure+, injury, wound+, bite, bitten, cut', 'neck, spine, throat'),
+  except(NO_WOUND, near('hurt, injure+, injury, wound+, bite, bitten, cut', 'neck, spine, throat')),
   inOrder(`${LIMB}, tail, head, kitten, puppy`, 'shut/caught/trapped/jammed in', 'door, gate'),
   says('hit/banged/hurt/injured his head, hurt/injured his back'),
   unless(
     'bag, bowl, tin, kibble, asleep',
     near(
-      'fell, fallen, fall, jumped/leapt off/out/from, dropped',
+      'fell, fallen, fall, jumped/leapt off/out/from/through, dropped',
       `balcony, window, roof, storey, story, st/nd/rd/th/second/third floor, cliff, tree, stairs,
       steps, deck, wall, bridge, height, feet, ft, metre, meter, on his head, truck, moving car`,
     ),
   ),
-  near(
-    'attacked, bitten, got bit, bit by, grabbed by, shaken by',
-    'dog, pitbull, pit bull, cat, animal, coyote, fox, raccoon, hawk',
-  ),
   except(
-    'got in',
+    NO_WOUND,
+    near(
+      'attacked, bitten, got bit, bit by, grabbed by, shaken by',
+      'dog, pitbull, pit bull, cat, animal, coyote, fox, raccoon, hawk',
+    ),
+  ),
+  inOrder('dog/cat/animal bite in/to', BODY),
+  // "Him" and "her" aren't read, so these need the pet to be named.
+  except(
+    NO_WOUND,
+    says(`bit/attacked/hit/kicked/punched/beat/shook/crushed/injured ${ANIMAL},
+    bit/attacked other/little/small/older/new ${ANIMAL}, sat/stood/stepped/trod/fell in ${ANIMAL}`),
+  ),
+  unless('will, can, could, would, does, do, might, may, not, wont, to', says(`hurt ${ANIMAL}`)),
+  except(
+    'got in house/garden/yard/bin/trash/garage/food',
     inOrder(
       `coyote, fox, raccoon, hawk, owl, eagle, bobcat, badger, alligator, snake, bat, mower,
       lawnmower, strimmer`,
@@ -80,7 +95,8 @@ const TRAUMA = [
   near('bitten, bite, bit, stung, sting, struck', 'snake, viper, scorpion, spider, widow, swarm'),
   near('stung, sting', 'mouth, throat, tongue, all over, multiple, lots, loads, nest'),
   near(
-    `${LIMB}, jaw, tail, spine, hip, neck, rib, arm, pelvis`,
+    `${LIMB}, jaw, tail, spine, hip, neck, rib, arm, pelvis, skull, shoulder, elbow, knee, hock,
+    wrist, ankle, femur, tibia`,
     'broken, broke, snapped, dangling, angle, bent',
   ),
   near(

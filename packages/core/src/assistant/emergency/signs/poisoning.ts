@@ -1,5 +1,7 @@
+import { FOREIGN_BODIES } from '../hazards';
 import { between } from '../terms';
-import { except, inCats, inOrder, near, says } from './sign';
+import { except, inCats, inOrder, near, says, unless } from './sign';
+import { VOMITING } from './wording';
 
 const MEDICINE = `pill, tablet, capsule, meds, medication, medicine, drug, vitamin, supplement,
   chewable, joint/calming/flea/cbd chew/treat, insulin, dose, dosage, wormer, dewormer, rimadyl,
@@ -53,6 +55,19 @@ export const POISONING = [
     'string, thread, yarn, ribbon, floss, tinsel',
     'hanging, sticking/coming out, tongue, butt, bum, anus',
   ),
+  inOrder(
+    'chew+, bit, biting, puncture+',
+    'battery, electric/electrical/power/live cord/cable/wire',
+  ),
+  // What came out may not be all that went in.
+  unless(
+    'like, size, sized',
+    except(
+      'up/vomit+/puke+/sick in',
+      inOrder(`${VOMITING}, poo+/poop+ out`, `${FOREIGN_BODIES}, of toy/ball`),
+    ),
+  ),
+  inOrder('licked, licking', 'flea/tick treatment/medicine/meds/medication/drop', 'off'),
   says('algae, scum', 'pond, lake, river, canal, reservoir, swam, swim, swimming, blue green'),
   inCats(
     says(

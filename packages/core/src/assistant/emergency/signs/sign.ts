@@ -51,8 +51,8 @@ export function inCats(sign: Sign): Sign {
   return { ...sign, species: 'cat' };
 }
 
-export function wordsOfSign({ parts, idioms = [], excuses = [] }: Sign): string[] {
-  return [...parts, idioms, excuses].flat(3);
+export function phrasesOfSign({ parts, idioms = [], excuses = [] }: Sign): Terms {
+  return [...parts, idioms, excuses].flat();
 }
 
 export function shows(sign: Sign, reading: Reading, species: readonly Species[]): boolean {

@@ -1,9 +1,14 @@
+import { FOREIGN_BODIES } from '../hazards';
+import { between } from '../terms';
 import { except, inOrder, near, says, unless, type Sign } from './sign';
 import {
+  ANIMAL,
   DAYS,
   DIARRHOEA,
   HABIT,
+  NO_WOUND,
   NOT,
+  PET,
   SHAKING,
   STRUGGLING,
   SWOLLEN,
@@ -20,9 +25,15 @@ const FUSSINESS = `kibble, dry, wet, new, brand, bowl, dog/cat/pet/puppy food, u
   fussy, hungry, vegetable, pill, tablet, medicine, lunch, lunchtime, breakfast, if, when, enough,
   not eat it/any/much`;
 
+/** Mishaps befall these too. */
+const THINGS = 'bag/sack/tin/pouch/packet/bowl/bed/toy/food/kibble/treat/dinner/breakfast';
+const SPOILT = 'torn/ripped/split/burst/burnt/swollen';
+
 const accident = except(
-  'fell asleep, fell in love, hair/fur/tooth/teeth fell',
-  says(`stung, bee/wasp sting, attacked, bitten, got bit, something bit,
+  `fell asleep, fell in love, hair/fur/tooth/teeth/${THINGS} fell, ${NO_WOUND},
+  attacked ${THINGS}, has kicked in, hit and/or miss, is/big/huge a hit,
+  hit target/goal/ideal/plateau/puberty/adolescence, hit ${between(1, 99)} kg/lb/lbs/month/year`,
+  says(`stung, bee/wasp sting, attacked, bitten, got/something/and/${ANIMAL} bit, hit, struck,
     in/had/after/dog/cat a fight, altercation, brawl, in an accident, fell, fallen,
     jumped/jumping off/from, ran/crashed/smashed into, stepped/trod/landed in, kicked, slammed,
     was/got/been dropped/hit/caught/sat/stood/thrown/knocked, squished, squashed,
@@ -32,10 +43,24 @@ const accident = except(
 
 const damage = except(
   `cut back/down/out/up/nail/claw/it/hair, hanging around/with/down, deep sleep/chest, how deep,
-  im/am stuck/torn`,
+  im/am stuck/torn, small/tiny/little/minor/shallow cut, ripped/torn up,
+  ripped/torn ${THINGS}, ${THINGS} ${SPOILT},
+  ${THINGS} is/was/has/got ${SPOILT}`,
   says(`stuck, trapped, hanging, dangling, poking/sticking/popping out, burst, rupture+, gaping,
     deep, cut, torn, ripped, wound+, bite mark, burn, burnt, burned, hook, impaled, embedded,
-    split, ripping, twisted, crooked, numb, bruise+`),
+    split, ripping, twisted, crooked, numb, bruise+, blistered, ooze+, peel+ off`),
+);
+
+/** Whatever a pet can't do is serious, unless it is a matter of leave, luck or manners. */
+const inability = unless(
+  HABIT,
+  except(
+    `cant has/be/stand/wait/resist/tolerate/digest/handle/reach/find/decide/tell/understand/learn,
+    cant figure/focus/behave/come/stay/live/play/wear/share/relax/calm/sleep/hear/help/cope/eat,
+    cant get enough/along/used, cant hold it/pee/wee/bladder, cant lose/gain/finish/fit/jump,
+    cant swim/catch/fetch/chew/take, cant sit still, cant go in/out/outside/for`,
+    says(`${PET}/suddenly cant, ${PET} just/still/now cant`),
+  ),
 );
 
 /** Each entry counts once, however many of its words are used. */
@@ -46,6 +71,7 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
     says('had an accident'),
   ),
   damage,
+  inability,
   unless(`${FEELINGS}, normal, normally, fine, ok, snore+`, says('breathing')),
   except('up hairball/furball', says(VOMITING)),
   unless(FUSSINESS, says(OFF_FOOD)),
@@ -73,12 +99,16 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
   unless(`${FEELINGS}, head, ear, toy, bag, tin`, says(SHAKING)),
   except(
     `pain med/meds/medication/medicine/relief/killer/management/trying/to, for pain,
-    is/such/proper/real pain, hurt me`,
-    says(`pain, painful, hurting, is hurt, hunched, yelp+, scream+, cry+ out,
-      ${NOT} put+/bear+ weight/pressure/any, ${NOT} let me touch, injured, injury, distress+`),
+    is/such/proper/real pain, pain in bum/butt/ass/arse/backside, hurt me,
+    scream+ for, scream+ in crate/kennel/car, scream+ when i leave/go`,
+    says(`pain, painful, hurting, is/got hurt, hurt his leg/paw/foot/tail/himself, hunched, yelp+,
+      scream+, cry+ out, ${NOT} put+/bear+ weight/pressure/any, ${NOT} let me touch, injured,
+      injury, distress+`),
   ),
-  says(SWOLLEN),
-  says('hives, welts, bumps all over'),
+  except(`${THINGS} is/was/has/looks swollen, swollen ${THINGS}`, says(SWOLLEN)),
+  says('hives, welts, bumps all over, allergic reaction'),
+  says('pawing/clawing in his mouth/throat'),
+  except('high in/energy/strung/maintenance', says(`he/${ANIMAL} is/got/seems/looks high`)),
   near('eye', 'cloudy, squint+, closed, shut, bigger, larger, blue'),
   says('discharge', 'unspayed, not spayed, pregnant, intact'),
   unless('ear, eye, gland', says('smelly/foul discharge')),
@@ -87,8 +117,11 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
     says(`is/turned/turning/gone/looks yellow/purple/pale/cold,
     gone/went stiff/rigid`),
   ),
-  near('toy, ball, sock, squeaker, piece, needle, earring, ring', 'missing, is gone, cant find'),
-  says('bloated, huge/massive belly/tummy/stomach, belly/tummy/stomach is/looks huge/big/bigger'),
+  near(`${FOREIGN_BODIES}, toy, ball, piece, earring, ring`, 'missing, is gone, cant find'),
+  says(`bloated, huge/massive belly/tummy/stomach, belly/tummy/stomach is/looks huge/big/bigger,
+    full of air/fluid`),
+  near('got/gone/looks/is fat/fatter/huge/round/wide', 'overnight, in 1 night/day, in few hour'),
+  says('lost/losing/lose sight/vision/eyesight, loss of sight/vision'),
   says('fever, feverish, burning hot/up, hot to touch'),
   says('retch+, heaving, wheeze+, foam+, foamy, froth+, frothy'),
   near('pant+', 'heavy, heavily, hard, keeps, nonstop, excessive, excessively, like crazy'),
@@ -118,5 +151,6 @@ export const MILD_SYMPTOMS: Sign[] = [
   says(`act+ weird/strange/strangely/odd/funny/different/sick, not himself/right, not act+ himself,
     not act+ like/right/normal, not usual/normal self, something is/was wrong, episode, stiffness,
     very/really/so/gone quiet/sleepy/tired, is/was/seem+/act+/look+/and depressed/confused, stiff,
-    sleep+ all day, is/seems/looks sick/ill/unwell/poorly, wet/peed/pooped himself`),
+    sleep+ all day, is/seems/looks sick/ill/unwell/poorly, wet/peed/pooped himself,
+    peed/pooped in himself`),
 ];

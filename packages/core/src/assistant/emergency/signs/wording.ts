@@ -1,5 +1,19 @@
+import { anyOf } from '../terms';
+
 export const NOT = 'not/wont/cant/barely/hardly/stopped/quit';
-export const PET = 'he/it/dog/cat/puppy/pup/kitten/kitty';
+export const ANIMAL = 'dog/cat/puppy/pup/kitten/kitty';
+export const PET = `he/it/${ANIMAL}`;
+
+const PEOPLE = anyOf(`
+  me us you people person human someone somebody anyone stranger guest visitor neighbour neighbor
+  friend family vet groomer postman mailman man woman child children kid toddler son daughter wife
+  husband partner boyfriend girlfriend mum mom dad mother father hand finger ankle`);
+const PARASITE = 'tick/flea/mosquito/mite/midge';
+
+/** Bites and blows that leave the pet with no wound. */
+export const NO_WOUND = `bit/bitten/attacked/hit/kicked ${PEOPLE},
+  i got/was/get bit/bitten/attacked, bit/bitten by ${PARASITE}, ${PARASITE} bit/bitten/bite,
+  ${PARASITE} has bitten, ${ANIMAL} food/bowl/bed/toy/treat/poo/poop/litter/flap/tree`;
 
 export const VOMITING = `vomit+, puke+, barfed, barfing, spew+, throwup,
   throw/threw/thrown/throwing/throwed/through/thru/bringing/brought/spitting/chucking/sicked/sicking up,
