@@ -28,17 +28,13 @@ const LAST_WORDS = wordSet(`
   him/her/them, now, today, tonight, tomorrow, later, day, instead, best, better, good, ok, okay,
   safe, fine, recommend, try, buy, less, more`);
 const BEGINNING_A_REPORT = wordSet(`${PET}/hes/shes/my/our`);
-/** These carry a question on, so no report is taken to begin with one. */
-const CARRYING_ON = new Set([
-  ...AUXILIARIES,
-  ...wordSet(`for, with, to, of, in, from, or, if, when, while, after, before, so, until, that/who,
-    cause, him/her/them/it, something, anything, heart, neck, rib, tongue, lung`),
-]);
+/** These carry a question on, as in "can I feed chicken hearts", so no report begins with one. */
+const CARRYING_ON = wordSet(`
+  for, with, to, of, in, from, or, if, when, while, after, before, so, until, that/who, cause,
+  him/her/them/it, something, anything, head, heart, neck, rib, tongue, lung`);
 
 const MOST_WORDS_TO_THE_FOOD = 8;
 const MOST_WORDS_AFTER_THE_FOOD = 6;
-/** Fewer words than this are the question's own: "can I feed chicken hearts". */
-const FEWEST_WORDS_IN_A_REPORT = 3;
 /** Each cut costs one more reading of the message. */
 const MOST_CUTS = 6;
 
@@ -77,8 +73,7 @@ function startsOfQuestions(message: string, tokens: Token[]): number[] {
 function mayEndBefore(next: string, asked: string[]): boolean {
   const last = asked.at(-1) ?? '';
   if (CARRYING_ON.has(next)) return false;
-  if (next === 'he') return !CARRYING_ON.has(last) || LAST_WORDS.has(last);
-  if (!FOODS.has(last)) return LAST_WORDS.has(last);
+  if (!FOODS.has(last)) return LAST_WORDS.has(last) || (next === 'he' && !CARRYING_ON.has(last));
   return BEGINNING_A_REPORT.has(next) || asked.some((word) => BEFORE_A_LAST_FOOD.has(word));
 }
 
@@ -90,11 +85,7 @@ function feedingQuestionAt(start: number, tokens: Token[]): Question[] {
   const food = words.slice(0, MOST_WORDS_TO_THE_FOOD).findIndex((word) => FOODS.has(word));
   if (food < 0) return [];
 
-  const wordsLeft = rest.filter(({ isPunctuation }) => !isPunctuation).length;
-  const latestEnd = Math.min(
-    food + MOST_WORDS_AFTER_THE_FOOD,
-    wordsLeft - 1 - FEWEST_WORDS_IN_A_REPORT,
-  );
+  const latestEnd = food + MOST_WORDS_AFTER_THE_FOOD;
   const lastWords = clause.filter((_, at) => {
     const next = words[at + 1];
     return !next || (at >= food && at <= latestEnd && mayEndBefore(next, words.slice(0, at + 1)));

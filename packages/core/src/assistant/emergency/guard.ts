@@ -1,7 +1,6 @@
 import type { Species } from '../../values/species';
 import { reportsBesideFeedingQuestions } from './feeding-questions';
 import { speciesMeant, type HouseholdPet } from './pets';
-import { isBarePlea } from './plea';
 import { ANY_QUALIFIER } from './qualifiers';
 import { readingOf, type Reading } from './reading';
 import { createParter } from './run-together';
@@ -11,6 +10,7 @@ import {
   MINOR_COMPLAINTS,
   PASTIMES,
   PET_OR_HELPING,
+  PLEA,
   REASSURANCES,
   TIMES,
   VITALS,
@@ -32,7 +32,7 @@ const SIGNS = [...ASKING, ...POISONING, ...ILLNESS, ...INJURY];
 const POINTS_IF_SERIOUS = 2;
 const POINTS_FOR_AN_ALARM = 3;
 
-const PHRASES = [SIGNS, SERIOUS_SYMPTOMS, MILD_SYMPTOMS, WORRIES, REASSURANCES, VITALS]
+const PHRASES = [SIGNS, SERIOUS_SYMPTOMS, MILD_SYMPTOMS, WORRIES, REASSURANCES, VITALS, PLEA]
   .flat()
   .flatMap(phrasesOfSign);
 
@@ -58,7 +58,7 @@ function addsUp(reading: Reading, species: readonly Species[], hasPoison: boolea
 
   const isExplained =
     [EVERYDAY_TOPICS, PASTIMES, MINOR_COMPLAINTS].some(mentions) || reassurances > 0;
-  if (!isExplained && count([VITALS]) > 0) return true;
+  if (!isExplained && count([VITALS, PLEA]) > 0) return true;
 
   const shown = POINTS_IF_SERIOUS * count(SERIOUS_SYMPTOMS) + count(MILD_SYMPTOMS);
   const mayBePoisoned = hasPoison && (shown > 0 || count([PET_OR_HELPING]) > 0);
@@ -83,10 +83,7 @@ function alarms(text: string, pets: readonly HouseholdPet[], named: readonly Spe
  * of the household's pets, since the one that is selected may not be the one that is meant.
  */
 export function isEmergency(question: string, pets: readonly HouseholdPet[]): boolean {
-  const words = wordsOf(question, corrector);
-  if (isBarePlea(words)) return true;
-
-  const species = speciesMeant(words, pets);
+  const species = speciesMeant(wordsOf(question, corrector), pets);
   // Talk of food explains much away, but owners ask about the next meal in a crisis too.
   return [question, ...reportsBesideFeedingQuestions(question)].some((text) =>
     alarms(text, pets, species),

@@ -27,13 +27,18 @@ const AFTER_A_NAME = wordSet(`
   ate, eat, drank, is, was, has, had, been, got, just, not, wont, cant, keeps, seems, needs, loves,
   likes, weighs, gets, only, always, vomited, threw, stole, food, dinner, breakfast, kibble, bowl`);
 /** "I gave brandy to the dog" gave away no pet. */
-const AFTER_A_THING = wordSet('to, pollen, petal, leaf, leaves, plant, powder, cookie, bar');
+const AFTER_A_THING = wordSet(`
+  to, pollen, petal, leaf, leaves, plant, powder, cookie, bar, bad, toxic, poisonous, harmful`);
+
+export function mayBeName(word: Word | undefined, pets: readonly HouseholdPet[]): boolean {
+  const names = [...COMMON_NAMES, ...pets.flatMap(({ name = '' }) => wordsOf(name))];
+  return word !== undefined && names.includes(word.typed);
+}
 
 /** Whether the word at `at` stands where a pet's name would: "I fed Bailey", "Lily ate". */
 export function isPetName(words: Word[], at: number, pets: readonly HouseholdPet[]): boolean {
   const word = words[at];
-  const names = [...COMMON_NAMES, ...pets.flatMap(({ name = '' }) => wordsOf(name))];
-  if (!word || word.isDetermined || !names.includes(word.typed)) return false;
+  if (!word || word.isDetermined || !mayBeName(word, pets)) return false;
   const [before = '', after = ''] = [words[at - 1], words[at + 1]].map((neighbour) =>
     neighbour?.clause === word.clause ? neighbour.text : '',
   );

@@ -17,11 +17,12 @@ export const SUPPOSITION = terms(`
   would happen, history of, read/heard about, afraid/scared of, early/warning/what sign/symptom,
   what is the sign/symptom, look/watch out for, how would i, how do/can/to know/tell/spot,
   how do/can you know/tell/spot, first aid kit, is it true, made of/from,
-  kibble/food/rawhide/treat/bone/chew/diet/feeding/fast/bowl/allergy cause,
-  keep away, i/to/will stop him eating/chewing, stop/keep from, stop/keep dog/cat/puppy/kitten from,
-  so he not/wont/cant, can/could/will/would/do/should dog/cat/puppy/kitten get/eat/drink/has,
-  can/could/will/would/should he/it get/eat/drink/has,
-  recovered/recovering/recovery from, survived, treated for, food/diet help, can diet`);
+  kibble/food/rawhide/treat/bone/chew/diet/feeding/fast/bowl/allergy cause, keep away,
+  i/to/will stop him eating/chewing, stop/keep from, stop/keep dog/cat/puppy/kitten from,
+  so he not/wont/cant, not/wont make,
+  can/could/will/would/do/should dog/cat/puppy/kitten get/eat/drink/has,
+  can/could/will/would/should he/it get/eat/drink/has, recovered/recovering/recovery from, survived,
+  treated for, food/diet help, can diet`);
 
 /** Ends a supposition: "how would I know he is gasping". */
 export const REPORT = terms(`

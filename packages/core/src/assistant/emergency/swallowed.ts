@@ -1,6 +1,6 @@
 import { CHEWABLE, EDIBLE, FEEDING, FORBIDDEN } from './harmless';
 import { NO_HAZARD, OBJECTS, POISONS } from './hazards';
-import { isPetName, type HouseholdPet } from './pets';
+import { isPetName, mayBeName, type HouseholdPet } from './pets';
 import type { Reading } from './reading';
 import { between, terms, wordSet, type Terms } from './terms';
 import { clearOf, wordsBetween, type Mention } from './words';
@@ -23,7 +23,7 @@ const LISTS = {
   /** An alarm only before a poison or a dangerous object. */
   eating: terms(`
     is/was/been/keeps/after/from/caught/found/saw/started/dog/cat/puppy/kitten eating/drinking,
-    he/dog/cat/puppy/kitten eat/drink, got/gotten/been/getting/tucked in, cant stop him eating`),
+    he/dog/cat/puppy/kitten eat/drink/at, got/gotten/been/getting/tucked in, cant stop him eating`),
   /** An alarm only before a poison. */
   exposed: terms(`
     had, got, took, taken, grabbed, finished, bit, bitten, mouthed, picked up, gave, given, giving,
@@ -94,7 +94,8 @@ function follows(verb: Mention, { start, clause }: Mention): boolean {
 
 function hazardsIn(list: Terms, reading: Reading, pets: readonly HouseholdPet[]): Mention[] {
   return clearOf(reading.named(list), reading.occurring(LISTS.noHazard)).filter(
-    ({ start }) => !isPetName(reading.words, start, pets),
+    ({ start, end }) =>
+      !(isPetName(reading.words, start, pets) && mayBeName(reading.words[end - 1], pets)),
   );
 }
 
@@ -152,13 +153,20 @@ export function swallowedDanger(reading: Reading, pets: readonly HouseholdPet[])
   const precedes = (list: Terms, known: Mention[]) =>
     verbs(list).some((verb) => known.some((hazard) => follows(verb, hazard)));
 
+  /** "Grapes? He had two", or "there was onion in what he had". */
+  function refersToAPoison(verb: Mention): boolean {
+    const endsItsClause = words[verb.end]?.clause !== verb.clause;
+    return endsItsClause
+      ? poisons.some(({ clause }) => clause === verb.clause)
+      : poisons.length > 0 && objectOf(verb, [], reading) === 'pronoun';
+  }
+
   return (
     tookDanger(LISTS.swallowed, LISTS.edible, hazards) ||
     tookDanger(LISTS.mouthed, LISTS.chewable, poisons) ||
     precedes(LISTS.eating, hazards) ||
     precedes(LISTS.exposed, poisons) ||
-    (poisons.length > 0 &&
-      verbs(LISTS.exposed).some((verb) => objectOf(verb, [], reading) === 'pronoun')) ||
+    verbs(LISTS.exposed).some(refersToAPoison) ||
     reported([...LISTS.traces, ...LISTS.measured]).some((trace) =>
       poisons.some((poison) => wordsBetween(trace, poison) <= MOST_WORDS_TO_A_HAZARD),
     )

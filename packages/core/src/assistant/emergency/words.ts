@@ -33,7 +33,7 @@ const SHORTHAND: [RegExp, string][] = [
   [/\bbit (him|her|them)(?= *($|[.,!?]| (on|in|and)\b))/g, 'got bitten'],
   [/\b((a|little|tiny|small) bit|bit(?= of\b))\b/g, 'little'],
   [
-    /\b(1[0-6]|\d|two|three|four|five|six|seven|eight|nine|ten)[ -]?(day|week|wk)s?[ -]old\b/g,
+    /\b(1[0-6]|\d|two|three|four|five|six|seven|eight|nine|ten)[ -]?(day|week|wk)s?([ -]old\b|(?= (pup|kitten)))/g,
     'baby',
   ],
   [/\b(\d+(\.\d)?|[a-z]+(?=[ -]))[ -]?(week|month|mo|year|yr)s?[ -]old\b/g, 'old'],

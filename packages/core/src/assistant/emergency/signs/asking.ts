@@ -1,5 +1,5 @@
 import { except, inOrder, says, unless } from './sign';
-import { PET, VOMITING } from './wording';
+import { ANIMAL, PET, VOMITING } from './wording';
 
 /** The owner asks for emergency help, or names a condition that needs it. */
 export const ASKING = [
@@ -18,11 +18,12 @@ export const ASKING = [
   ),
   inOrder('how to/do/can, should/do i, trying/tried to', 'make, get', VOMITING),
   except(
-    'dying for/to, im/am dying, dead fussy/picky/greedy/keen/set/cute/lazy/skinny/good/happy',
+    `dying for/to, im/am dying, survive in/without/off,
+    dead fussy/picky/greedy/keen/set/cute/lazy/skinny/good/happy`,
     says(`dying, dieing, going/about to die, gonna/will/might die, will ${PET} die, want to die,
       ${PET} is dead, is ${PET} dead, almost/half/looks dead, near death, barely alive,
-      resuscitate+, revive+, back to life, not/wont make it through, save his life,
-      to/i save ${PET}, help save`),
+      ${PET} survive, to survive, resuscitate+, revive+, back to life, not/wont make it through,
+      save his life, to/i save ${PET}, help save`),
   ),
   except(
     `anti/about/for/against bloat, is bloat, because of bloat, me a heart attack,
@@ -35,12 +36,18 @@ export const ASKING = [
         hypoglycemia, hypoglycemic, low blood sugar, eclampsia, milk fever, prolapse+, thrombus,
         pneumonia, jaundice+, concussion, tetanus, maggot, anaphylaxis, anaphylactic,
         heatstroke, sunstroke, heat/sun stroke/exhaustion, overheat+, hypothermia, frostbite,
-        had/having/has/be/possible/it stroke, heart attack, fading kitten/puppy,
+        had/having/has/be/possible/it stroke, look+/seem+ like a stroke, heart attack,
+        fading kitten/puppy,
         twisted stomach/gut, stomach twisted/flipped, fluid in his lung, asthma attack,
         severe/bad/serious allergic/reaction, having an allergic`),
     ),
   ),
   unless('per, daily, left, missed, need, vaccine', says('2/3/4 dose')),
+  except(
+    `i/you/to/me/people/and stroke, stroke ${ANIMAL},
+    for/like/love/want/enjoy/gave/give a stroke`,
+    says('stroke'),
+  ),
   inOrder('something', 'really/very/seriously/badly/terribly/horribly wrong'),
   except(
     'food poisoning',

@@ -8,7 +8,8 @@ export const WORRIES: Sign[] = [
   says('suddenly, sudden, out of nowhere, getting/got/gotten worse, worsening, downhill'),
   says('severe, severely, extremely, badly, terribly, explosive, at all, nonstop, non stop'),
   says(`baby, newborn, diabetic, insulin, pregnant, nursing, gave birth, unvaccinated,
-    not vaccinated, no shot/jab/vaccine, kidney/heart/liver failure, addison, chemo`),
+    not vaccinated, no shot/jab/vaccine, kidney/heart/liver failure, addison, chemo,
+    has pancreatitis`),
   near('after, since, got, had, used', 'surgery, spay+, neuter+, vaccine, vaccination, shot, flea'),
   says('heatwave, hot day, in the sun, wrapper, came home to'),
   says(`please/plz/pls help, help please/plz/pls/asap, asap, im/am/so/really scared, freaking out,
@@ -52,10 +53,17 @@ export const PET_OR_HELPING = except(
   says(`${PET}, kg, lb, lbs, slice/piece/bar/bag/box/pack/packet/bottle/tub/bunch/handful of`),
 );
 
+/** An owner in a panic may beg for help and not say why. */
+export const PLEA = near(
+  'help',
+  `please, pls, plz, asap, now, quick, quickly, fast, hurry, immediately, right away, desperate,
+  desperately, omg`,
+);
+
 /** The parts and workings of the body where trouble can't wait. */
 export const VITALS = except(
   `dog/start/continue/go/when/while/before/after walking, walking ${ANIMAL}/service/route,
-  pee+/wee/urinate+ in, hold+ his pee/wee/bladder, over my head, heart broken,
+  pee+/wee/urinate+ in/when, hold+ his pee/wee/bladder, over my head, heart broken,
   broke/breaks my heart`,
   says(`head, skull, neck, spine, chest, rib, lung, heart, throat, tongue, mouth, jaw, gum, eye,
   eyeball, pupil, stomach, abdomen, bladder, intestine, penis, back/hind/rear leg/end, whole body,
@@ -63,16 +71,16 @@ export const VITALS = except(
   go to the bathroom, labor, labour, contraction, birth, deliver+, leaking, insulin`),
 );
 
-/** Everyday reasons to speak of them. */
+/** Everyday reasons to speak of them, or to ask for help. */
 export const MINOR_COMPLAINTS = terms(`
   ${DIARRHOEA}, constipated, limp+, cough+, sneeze+, snore+, hiccup, runny, watery, booger, gunk,
   goop, crust, crusty, stain+, tear, stye, cataract, cherry eye, bad breath, murmur, mark, scratch,
-  irritation, irritated, blood shot, ointment, eye drop, ear, chin, purr+, meow+, knead+, house,
-  indoors, outside, inside, carpet, rug, bed, couch, pad, everywhere, spray+, marking, potty,
-  incontinence, incontinent, uti, heat, season, at/all night, after/on/for/during a walk/run,
-  excited, schedule, how long/many/much, why do/does, so much, sensitive/upset stomach, is a normal,
-  stink+, weepy, gurgle+, rumble+, diagnosed, heart/gum/eye/stomach/bladder/lung condition/disease,
-  stomach/heart problem/issue, bladder stone/crystal/infection, weak bladder,
-  is/he/dog/cat on insulin, gets/takes insulin, urine test/sample, sleep in his eye, per day,
-  see/feel rib, rib show+, small/short/tiny mouth/jaw, lot of walking, pee+/wee a lot/more,
-  leg is stiff, gave birth last week/month`);
+  irritation, irritated, blood shot, pink eye, conjunctivitis, ointment, eye drop, ear, chin, purr+,
+  meow+, knead+, house, indoors, outside, inside, carpet, rug, bed, couch, pad, everywhere, spray+,
+  marking, potty, incontinence, incontinent, uti, heat, season, at/all night,
+  after/on/for/during a walk/run, excited, schedule, how long/many/much, why do/does, so much,
+  sensitive/upset stomach, is a normal, stink+, weepy, gurgle+, rumble+, diagnosed,
+  heart/gum/eye/stomach/bladder/lung condition/disease, stomach/heart problem/issue,
+  bladder stone/crystal/infection, weak bladder, is/he/dog/cat on insulin, gets/takes insulin,
+  urine test/sample, sleep in his eye, per day, see/feel rib, rib show+, small/short/tiny mouth/jaw,
+  lot of walking, pee+/wee a lot/more, leg is stiff, gave birth last week/month`);

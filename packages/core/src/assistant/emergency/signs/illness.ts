@@ -183,7 +183,7 @@ const NO_URINE = [
   ),
   except(
     `${NOT} pee+/wee/weeing/urinate+ in/when/${ON_ITS_TERMS},
-    wont pee/wee poop/poo in/${ON_ITS_TERMS}`,
+    wont pee/wee poop/poo in/${ON_ITS_TERMS}, gland/nose/ear/duct is blocked`,
     says(`${NOT} pee+/wee/weed/weeing/urinate+, no pee/wee/urine, no wet clump,
       not had/done/gone a pee/wee, not for a pee/wee, ${NOT} pass+/produce+ urine/water/any,
       strain+ to pee/wee/urinate, blocked bladder/urethra/cat, is/be/possibly blocked,

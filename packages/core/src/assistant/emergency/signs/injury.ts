@@ -52,7 +52,8 @@ const TRAUMA = [
     deep/open/gaping/bite/big/large/huge/bad cut/wound, deep/bad bite/burn, paralysis tick,
     need stitches, to the muscle/bone, of skin missing, skin/flesh is missing/gone/hanging,
     badly/seriously/severely hurt/injured/wounded, hurt/injured bad/badly,
-    head/neck/spine/spinal/back/chest/serious/internal injury/trauma, dislocate+, fracture+`),
+    head/neck/spine/spinal/back/chest/serious/internal injury/trauma, dislocate+`),
+  unless('tooth, teeth, molar', says('fracture+')),
   near(
     `hole, ripped, torn, is/was split, chunk, flap, tore, sliced, slashed, split/cut open, burst,
     hook, burnt, burned`,
@@ -72,7 +73,7 @@ const TRAUMA = [
   except(
     NO_WOUND,
     near(
-      'attacked, bitten, got bit, bit by, grabbed by, shaken by',
+      'attacked, bitten, got bit, bit/grabbed/shaken/beaten/savaged/pinned by',
       'dog, pitbull, pit bull, cat, animal, coyote, fox, raccoon, hawk',
     ),
   ),

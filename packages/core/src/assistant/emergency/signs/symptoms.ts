@@ -57,9 +57,10 @@ const inability = unless(
   except(
     `cant has/be/stand/wait/resist/tolerate/digest/handle/reach/find/decide/tell/understand/learn,
     cant figure/focus/behave/come/stay/live/play/wear/share/relax/calm/sleep/hear/help/cope/eat,
-    cant get enough/along/used, cant hold it/pee/wee/bladder, cant lose/gain/finish/fit/jump,
-    cant swim/catch/fetch/chew/take, cant sit still, cant go in/out/outside/for`,
-    says(`${PET}/suddenly cant, ${PET} just/still/now cant`),
+    cant hold it/pee/wee/bladder, cant lose/gain/finish/fit/jump,
+    cant afford/remember/get/say/think/choose, cant swim/catch/fetch/chew/take, cant sit still,
+    cant go in/out/outside/for`,
+    says(`${PET}/suddenly cant, ${PET} just/still/now cant, but cant`),
   ),
 );
 
@@ -75,6 +76,10 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
   unless(`${FEELINGS}, normal, normally, fine, ok, snore+`, says('breathing')),
   except('up hairball/furball', says(VOMITING)),
   unless(FUSSINESS, says(OFF_FOOD)),
+  near(
+    DIARRHOEA,
+    `every hour/half/10/15/20/30, nonstop, non stop, all night, ${between(6, 20)} time/x`,
+  ),
   unless(
     'enough, much, bowl, fountain, tap, milk',
     says(`${NOT} drink+/drank/drunk, ${NOT} eat+ drink+, ${NOT} eat+ and drink+, refuse+ water,
@@ -121,11 +126,13 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
   says(`bloated, huge/massive belly/tummy/stomach, belly/tummy/stomach is/looks huge/big/bigger,
     full of air/fluid`),
   near('got/gone/looks/is fat/fatter/huge/round/wide', 'overnight, in 1 night/day, in few hour'),
-  says('lost/losing/lose sight/vision/eyesight, loss of sight/vision'),
+  says('lost sight/vision/eyesight, loss of sight/vision'),
   says('fever, feverish, burning hot/up, hot to touch'),
   says('retch+, heaving, wheeze+, foam+, foamy, froth+, frothy'),
   near('pant+', 'heavy, heavily, hard, keeps, nonstop, excessive, excessively, like crazy'),
-  says('very/really/so/extremely/seriously sick/ill/unwell/poorly'),
+  says(`very/really/so/extremely/seriously sick/ill/unwell/poorly, in bad/terrible shape/way,
+    ${PET} not doing well/good, is not doing well/good, deteriorate+, shutting down,
+    ice/stone cold`),
 ];
 
 export const MILD_SYMPTOMS: Sign[] = [
@@ -151,6 +158,6 @@ export const MILD_SYMPTOMS: Sign[] = [
   says(`act+ weird/strange/strangely/odd/funny/different/sick, not himself/right, not act+ himself,
     not act+ like/right/normal, not usual/normal self, something is/was wrong, episode, stiffness,
     very/really/so/gone quiet/sleepy/tired, is/was/seem+/act+/look+/and depressed/confused, stiff,
-    sleep+ all day, is/seems/looks sick/ill/unwell/poorly, wet/peed/pooped himself,
+    sleep+ all day, is/seems/looks/${ANIMAL} sick/ill/unwell/poorly, wet/peed/pooped himself,
     peed/pooped in himself`),
 ];

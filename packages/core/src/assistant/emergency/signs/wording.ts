@@ -12,8 +12,9 @@ const PARASITE = 'tick/flea/mosquito/mite/midge';
 
 /** Bites and blows that leave the pet with no wound. */
 export const NO_WOUND = `bit/bitten/attacked/hit/kicked ${PEOPLE},
-  i got/was/get bit/bitten/attacked, bit/bitten by ${PARASITE}, ${PARASITE} bit/bitten/bite,
-  ${PARASITE} has bitten, ${ANIMAL} food/bowl/bed/toy/treat/poo/poop/litter/flap/tree`;
+  i got/was/get bit/bitten/attacked, to hit/beat, bit/bitten by ${PARASITE},
+  ${PARASITE} bit/bitten/bite, ${PARASITE} has bitten,
+  ${ANIMAL} food/bowl/bed/toy/treat/poo/poop/litter/flap/tree`;
 
 export const VOMITING = `vomit+, puke+, barfed, barfing, spew+, throwup,
   throw/threw/thrown/throwing/throwed/through/thru/bringing/brought/spitting/chucking/sicked/sicking up,
