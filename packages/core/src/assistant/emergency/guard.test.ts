@@ -362,6 +362,14 @@ describe('a feeding question never clears an alarm', () => {
   });
 });
 
+test.each(['four or five', '3 to 6', 'at least two', 'more than one of the', 'ten or so'])(
+  'a guess at the amount hides nothing that was swallowed: "%s"',
+  (amount) => {
+    expect(isEmergency(`he ate ${amount} thimbles with his dinner`, [])).toBe(true);
+    expect(isEmergency(`he ate ${amount} carrots with his dinner`, [])).toBe(false);
+  },
+);
+
 test('"at" is read as "ate" only before a hazard', () => {
   expect(isEmergency('he at some raisins with his dinner', [])).toBe(true);
   expect(isEmergency('is he at a good weight', [])).toBe(false);

@@ -53,6 +53,10 @@ const LISTS = {
   /** Nobody measures a poison out of curiosity. */
   measured: terms(`
     ${between(1, 500)} g/gram/mg/ml/oz/ounce/piece/slice/square/bar/tablet/pill`),
+  /** Amounts that hold a word which would otherwise end the name of a thing. */
+  estimates: terms(`
+    at least, up/close to, more/less than, as much/many as, or so,
+    ${between(1, 20)} or/to ${between(2, 30)}`),
   /** Says that a hazard is no longer where it was. */
   traces: terms(`
     missing, gone, disappeared, empty, wrapper, torn/ripped open, bite/teeth/tooth/chew mark,
@@ -104,13 +108,20 @@ export function namesPoison(reading: Reading, pets: readonly HouseholdPet[]): bo
 }
 
 /** What a verb's object is, by its last noun: a "cheese wrapper" is no cheese. */
-function objectOf(verb: Mention, harmless: Mention[], { words }: Reading) {
+function objectOf(verb: Mention, harmless: Mention[], { words, occurring }: Reading) {
+  const estimates = occurring(LISTS.estimates);
+  const isEstimate = (at: number) => estimates.some(({ start, end }) => start <= at && at < end);
   const rest = words.slice(verb.end).filter(({ clause }) => clause === verb.clause);
   const length = [...rest, null].findIndex(
-    (word, at) => !word || AFTER_A_THING.has(word.text) || (at > 0 && word.text === 'up'),
+    (word, at) =>
+      !word ||
+      (!isEstimate(verb.end + at) &&
+        (AFTER_A_THING.has(word.text) || (at > 0 && word.text === 'up'))),
   );
   const phrase = rest.slice(0, length).map(({ text }, offset) => ({ text, at: verb.end + offset }));
-  const named = phrase.filter(({ text }) => !AMOUNTS.has(text) && !/^(\d|it$)/.test(text));
+  const named = phrase.filter(
+    ({ text, at }) => !isEstimate(at) && !AMOUNTS.has(text) && !/^(\d|it$)/.test(text),
+  );
   const noun = named.findLast(({ text }) => !/..(ly|ed|ing)$/.test(text)) ?? named.at(-1);
 
   if (!noun) return phrase.some(({ text }) => STANDS_FOR_A_THING.has(text)) ? 'pronoun' : 'none';
