@@ -12,6 +12,10 @@ function plainFood({ id, syncState, createdAt, petIds, saved, ...food }: Scanned
   return food;
 }
 
+function twinsOf(food: ScannedFood, among: ScannedFood[]): ScannedFood[] {
+  return among.filter(({ id, barcode }) => barcode === food.barcode && id !== food.id);
+}
+
 /** Knows what the household's scans now say of any food. It remembers until told to forget. */
 export function createFoodBook(rows: Rows) {
   let known = new Map<string, Promise<unknown>>();
@@ -40,22 +44,18 @@ export function createFoodBook(rows: Rows) {
     );
 
   async function loadFacts(scanId: string, copiedBarcode: string | null): Promise<FoodFacts> {
-    const [[scanned], kept] = await Promise.all([
+    const [[scanned], kept, sharing] = await Promise.all([
       selectScannedFoods(rows, `${IS_LIVE_SCAN} and id = ?`, [scanId]),
       getRecord(rows, 'keptFood', scanId),
+      scansSharingBarcodes(),
     ]);
-    const barcode = scanned
-      ? scanned.barcode
-      : (kept?.versions.at(-1)?.food.barcode ?? copiedBarcode);
-    const twins =
-      barcode === null
-        ? []
-        : await selectScannedFoods(
-            rows,
-            `${IS_LIVE_SCAN} and barcode = ? and id <> ? order by time, id`,
-            [barcode, scanId],
-          );
-    return { scanned: scanned ? plainFood(scanned) : null, versions: kept?.versions ?? [], twins };
+    const versions = kept?.versions ?? [];
+    if (scanned) return { scanned: plainFood(scanned), versions, twins: twinsOf(scanned, sharing) };
+
+    const barcode = versions.at(-1)?.food.barcode ?? copiedBarcode;
+    const withBarcode = `${IS_LIVE_SCAN} and barcode = ? order by time, id`;
+    const twins = barcode === null ? [] : await selectScannedFoods(rows, withBarcode, [barcode]);
+    return { scanned: null, versions, twins };
   }
 
   return {
@@ -66,17 +66,11 @@ export function createFoodBook(rows: Rows) {
 
     async list(query: RecordQuery = {}): Promise<ScannedFood[]> {
       const { filter, parameters } = filterOf('scan', query);
-      const [foods, twins] = await Promise.all([
+      const [foods, sharing] = await Promise.all([
         selectScannedFoods(rows, `${filter} ${orderOf(query)}`, parameters),
         scansSharingBarcodes(),
       ]);
-      return foods.map((food) => ({
-        ...food,
-        ...alsoChecking(
-          food,
-          twins.filter(({ id, barcode }) => barcode === food.barcode && id !== food.id),
-        ),
-      }));
+      return foods.map((food) => ({ ...food, ...alsoChecking(food, twinsOf(food, sharing)) }));
     },
 
     forget() {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { foodSchema } from '../../food/food';
 import { momentSchema } from '../../values/moment';
 import { daySchema, idSchema, instantSchema, timeSchema } from '../../values/schemas';
+import { remember } from '../../vocabulary/words/remember';
 
 export const MAX_MEDICINE_TEXT_LENGTH = 80;
 export const MAX_MEDICINE_NOTE_LENGTH = 500;
@@ -33,6 +34,9 @@ const scheduleSchema = z.discriminatedUnion('kind', [
 export type Schedule = z.infer<typeof scheduleSchema>;
 export type ScheduleOf<Kind extends Schedule['kind']> = Extract<Schedule, { kind: Kind }>;
 
+// Each check builds a date formatter, which takes longer than reading the whole record.
+const isTimeZone = remember((name) => IANAZone.isValidZone(name));
+
 /** What the owner was told to give, as it stands now. */
 export const medicineSchema = z.object({
   petId: idSchema,
@@ -41,10 +45,7 @@ export const medicineSchema = z.object({
   amount: textSchema,
   schedule: scheduleSchema,
   /** The schedule's clock: a dose is due at one instant for every member, wherever they are. */
-  timeZone: z
-    .string()
-    .max(64)
-    .refine((name) => IANAZone.isValidZone(name)),
+  timeZone: z.string().max(64).refine(isTimeZone),
   /** When the schedule was set or resumed. Nothing is asked for from before then. */
   scheduledAt: instantSchema,
   startDay: daySchema,
