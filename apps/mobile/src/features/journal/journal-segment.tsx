@@ -17,7 +17,12 @@ import { DraftRows } from './draft-rows';
 import { JournalDay } from './journal-day';
 import { useWeek, WeekChart } from './week-chart';
 
-export function JournalSegment({ pet, header }: { pet: Stored<'pet'>; header?: ReactNode }) {
+interface JournalSegmentProps {
+  pet: Stored<'pet'>;
+  renderLinks: (journal: { isEmpty: boolean }) => ReactNode;
+}
+
+export function JournalSegment({ pet, renderLinks }: JournalSegmentProps) {
   const navigation = useNavigation();
   const { timeZone } = useFormats();
   const { gated } = useProGate();
@@ -45,7 +50,7 @@ export function JournalSegment({ pet, header }: { pet: Stored<'pet'>; header?: R
               <>
                 {week.data && <WeekChart {...week.data} />}
                 <DraftRows petId={pet.id} />
-                {header}
+                {renderLinks({ isEmpty: days.length === 0 })}
               </>
             }
             empty={

@@ -9,7 +9,7 @@ import { ListRow, RowGroup } from '../../ui/list-row';
 import { useTrialToday } from './use-trial-today';
 
 /** Two quiet links in the journal, which grow into rows only while a trial is on. */
-export function TrialLinks({ pet }: { pet: Stored<'pet'> }) {
+export function TrialLinks({ pet, hasHistory }: { pet: Stored<'pet'>; hasHistory: boolean }) {
   const navigation = useNavigation();
   const current = useTrialToday(pet.id);
   const openTrial = () => navigation.navigate('Trial', { petId: pet.id });
@@ -23,12 +23,14 @@ export function TrialLinks({ pet }: { pet: Stored<'pet'> }) {
         icon={ClipboardList}
         onPress={openTrial}
       />
-      <ListRow title="Foods eaten" icon={Drumstick} onPress={openHistory} />
+      {hasHistory && <ListRow title="Foods eaten" icon={Drumstick} onPress={openHistory} />}
     </RowGroup>
   ) : (
     <Row gap="none" wrap>
       <Button grow label="Food trial" variant="plain" icon={ClipboardList} onPress={openTrial} />
-      <Button grow label="Foods eaten" variant="plain" icon={Drumstick} onPress={openHistory} />
+      {hasHistory && (
+        <Button grow label="Foods eaten" variant="plain" icon={Drumstick} onPress={openHistory} />
+      )}
     </Row>
   );
 }

@@ -47,7 +47,12 @@ export function PetDetailScreen({ route, navigation }: ScreenProps<'PetDetail'>)
 function Segment({ pet, segment }: { pet: Stored<'pet'>; segment: PetSegment }) {
   switch (segment) {
     case 'journal':
-      return <JournalSegment pet={pet} header={<TrialLinks pet={pet} />} />;
+      return (
+        <JournalSegment
+          pet={pet}
+          renderLinks={({ isEmpty }) => <TrialLinks pet={pet} hasHistory={!isEmpty} />}
+        />
+      );
     case 'care':
       return <CareSegment pet={pet} header={<MedicinesLink petId={pet.id} />} />;
     case 'plan':
