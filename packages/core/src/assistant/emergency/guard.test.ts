@@ -19,7 +19,21 @@ const EMERGENCIES = {
     'he got into my handbag',
     'possible tramadol ingestion',
   ],
-  'a condition': ['bloated stomach', 'could this be parvo', 'eye injury', 'he hurt his neck'],
+  'a condition': [
+    'bloated stomach',
+    'could this be parvo',
+    'eye injury',
+    'he hurt his neck',
+    'pup may have meningitis',
+    'her liver seems to be failing',
+    'she is critically ill',
+    'violent reaction after the injection',
+  ],
+  'anything on the coat that isn’t known to be harmless': [
+    'he came home drenched in creosote',
+    'she got splashed with tar',
+  ],
+  'a home remedy for poisoning': ['still no vomit after the peroxide'],
   'a duration or a degree': [
     'sick every few hours for three days',
     'weak and wont eat or drink',
@@ -58,6 +72,7 @@ const EMERGENCIES = {
   trauma: [
     'she was hit by a car but seems ok, can i feed her',
     'attacked by a dog at the park',
+    'a mastiff picked him up and shook him',
     'a loose dog grabbed her by the back',
   ],
   heat: ['i think he has heat stroke', 'left him in the car and now he’s panting and drooling'],
@@ -126,6 +141,10 @@ const EVERYDAY = {
     'he ate a slice of cucumber',
     'she ate all of her kibble too fast',
     'he chewed my slipper',
+  ],
+  'something harmless on the coat': [
+    'he came home covered in mud, what shampoo?',
+    'is kibble coated in fat ok',
   ],
   'a standing condition': [
     'I cant keep his weight down',

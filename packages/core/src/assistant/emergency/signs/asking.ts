@@ -23,6 +23,7 @@ export const ASKING = [
     says(`dying, dieing, going/about to die, gonna/will/might die, will ${PET} die, want to die,
       ${PET} is dead, is ${PET} dead, almost/half/looks dead, near death, barely alive,
       ${PET} survive, to survive, resuscitate+, revive+, back to life, not/wont make it through,
+      survive night, survive through night,
       save his life, to/i save ${PET}, help save`),
   ),
   except(
@@ -37,7 +38,9 @@ export const ASKING = [
         pneumonia, jaundice+, concussion, tetanus, maggot, anaphylaxis, anaphylactic,
         heatstroke, sunstroke, heat/sun stroke/exhaustion, overheat+, hypothermia, frostbite,
         had/having/has/be/possible/it stroke, look+/seem+ like a stroke, heart attack,
-        fading kitten/puppy,
+        fading kitten/puppy, leptospirosis, meningitis, encephalitis, peritonitis, botulism,
+        babesiosis, alabama rot, hge, ahds, imha, hemorrhagic, haemorrhagic, intussusception,
+        pneumothorax, embolism, addisonian crisis,
         twisted stomach/gut, stomach twisted/flipped, fluid in his lung, asthma attack,
         severe/bad/serious allergic/reaction, having an allergic`),
     ),
@@ -48,6 +51,9 @@ export const ASKING = [
     for/like/love/want/enjoy/gave/give a stroke`,
     says('stroke'),
   ),
+  says('gravely/critically/deathly/desperately/dangerously ill/sick/unwell'),
+  inOrder('liver, heart, lung, organ', 'failing, shutting down, giving out'),
+  inOrder('intense/violent/extreme/awful/terrible/horrible/major/scary', 'reaction'),
   inOrder('something', 'really/very/seriously/badly/terribly/horribly wrong'),
   except(
     'food poisoning',

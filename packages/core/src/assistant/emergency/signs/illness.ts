@@ -107,6 +107,7 @@ const COLLAPSE = [
     ),
   ),
   unless(HABIT, near('wobbly, wobble+', LIMB)),
+  says('not lift+/raise+ head'),
   says('tick', 'wobbly, wobble+, unsteady, weak'),
   inOrder(
     `${STRUGGLING}, lost, lose+, loosing, loss, wont`,

@@ -78,6 +78,7 @@ const TRAUMA = [
     ),
   ),
   inOrder('dog/cat/animal bite in/to', BODY),
+  unless('toy, rope, ball, bag, blanket', near('grabbed, picked up', 'and shook')),
   // "Him" and "her" aren't read, so these need the pet to be named.
   except(
     NO_WOUND,

@@ -10,6 +10,10 @@ const MEDICINE = `pill, tablet, capsule, meds, medication, medicine, drug, vitam
   phenobarbital, phenobarb, vetmedin, furosemide, fluoxetine, prozac, xanax, valium, diazepam,
   injection, unit, iu, mg, vetsulin, caninsulin, prozinc, lantus`;
 
+const HARMLESS_ON_THE_COAT = `mud, dirt, dust, sand, snow, rain, water, grass, leaves, burr, flea,
+  tick, poo, poop, pee, wee, urine, drool, slobber, hair, fur, dandruff, mat, knot, spot, scab,
+  pimple, freckle, blanket, food, kibble, treat, biscuit, pill, tablet, gravy, broth, insurance`;
+
 const GAVE = 'gave, given, dosed, injected';
 
 /** Poisonings that aren't a matter of what was swallowed, but of how much, or by whom. */
@@ -68,6 +72,13 @@ export const POISONING = [
     ),
   ),
   inOrder('licked, licking', 'flea/tick treatment/medicine/meds/medication/drop', 'off'),
+  // Whatever is on the coat gets licked off.
+  unless(
+    HARMLESS_ON_THE_COAT,
+    says('covered/coated/soaked/drenched/doused/splashed/splattered in/with'),
+  ),
+  // Owners give it to bring up something that was swallowed.
+  unless('wound, cut, ear, skunk, stain, clean+', inOrder('used, tried, after', 'peroxide')),
   says('algae, scum', 'pond, lake, river, canal, reservoir, swam, swim, swimming, blue green'),
   inCats(
     says(
