@@ -10,6 +10,9 @@ export type NewRecord = {
   [T in RecordType]: { type: T; id: string; authorId: string; fields: Fields<T> };
 }[RecordType];
 
+/** Years of records in one statement would miss the database's deadline. */
+const RECORDS_A_COMMIT = 2000;
+
 export function stamped({ type, id, authorId, fields }: NewRecord, now: number): SyncedRecord {
   return { type, id, authorId, cells: stampNew({}, toValues(type, fields), now) };
 }
@@ -19,6 +22,7 @@ export function seedRecords(db: Db, householdId: string, records: NewRecord[], n
   const revisions = records.map((record) => ({ record: stamped(record, now), replacedBytes: 0 }));
   return db.transaction().execute(async (transaction) => {
     await lockHouseholds(transaction, [householdId]);
-    await commitUnderLock(transaction, householdId, revisions);
+    do await commitUnderLock(transaction, householdId, revisions.splice(0, RECORDS_A_COMMIT));
+    while (revisions.length > 0);
   });
 }
