@@ -1,4 +1,5 @@
 import type { ExportHead } from '@pfs/core/sync/files/export-file';
+import type { ReturningPets } from '@pfs/core/sync/returning-pets';
 import { MEAL_DRAFTS } from '../feeding/meal-drafts';
 import type { LocalCollection, LocalStore } from '../household-data';
 import { QUEUED_SCANS } from '../scans/scan-records';
@@ -33,12 +34,11 @@ function rowsOf<Value>(
 }
 
 /** Throws on a value that doesn't fit its collection. */
-export function localRowsOf({
-  trainingSessions,
-  mealDrafts,
-  queuedScans,
-  sitterNotes,
-}: DeviceValues): LocalRow[] {
+export function localRowsOf(values: DeviceValues, { moved }: ReturningPets): LocalRow[] {
+  const { trainingSessions, queuedScans, sitterNotes } = moved(values);
+  const mealDrafts = values.mealDrafts
+    .map((draft) => MEAL_DRAFTS.schema.parse(draft))
+    .map((draft) => moved(draft, draft.petId, [draft.mealId]));
   return [
     ...rowsOf(TRAINING_HISTORY, trainingSessions, ({ id }) => id),
     ...rowsOf(MEAL_DRAFTS, mealDrafts, ({ mealId }) => mealId),

@@ -128,6 +128,86 @@ test.each(Object.keys(FILES))('the %s brings a later amount of a planned food', 
   expect((await newPhone.records.get('plan', petId)).mainFood.amount).toMatchObject({ grams: 100 });
 });
 
+async function deletePet(data) {
+  await remove(data, 'pet', (await data.records.list('pet')).find(({ photoId }) => photoId).id);
+  await data.records.settleDeletes();
+}
+
+/** A pet that has come back differs only in how its ids, and those of its records, begin. */
+const withShortIds = (records) =>
+  records.map((record) => JSON.stringify(record).replace(/"[\da-f]{8}-/g, '"')).sort();
+
+test.each(Object.keys(FILES))(
+  'the %s brings back a deleted pet with all its records, once, each time it is deleted',
+  async (kind) => {
+    const { data, petId, scanId } = await fill(await openTestData());
+    const [{ id: medicineId }] = await data.records.list('medicine');
+    await add(data, 'dose', { ...RECORD_SAMPLES.dose.create(petId), medicineId });
+    await edit(data, 'scan', scanId, { petIds: [petId] });
+    await editPlan(data, petId, () => ({ kcalTarget: 222 }));
+    await saveSitterNotes(data.local, petId, { mealTimes: [], note: 'Hides under the bed' });
+    const petsRecords = async () =>
+      withShortIds((await contentsOf(data)).filter((record) => !('petIds' in record)));
+    const [bytes, before] = [await FILES[kind](data), await petsRecords()];
+
+    for (let round = 0; round < 2; round++) {
+      await deletePet(data);
+      expect(await preview(data, bytes)).toMatchObject({
+        returningPetNames: ['Miso'],
+        updated: 0,
+        deleted: 0,
+      });
+      await importInto(data, bytes);
+      expect(await preview(data, bytes)).toMatchObject(NOTHING_NEW);
+      await importInto(data, bytes);
+
+      expect(await petsRecords()).toEqual(before);
+      const [medicine] = await data.records.list('medicine');
+      const { petId: newId } = medicine;
+      expect(await data.records.get('pet', newId)).toMatchObject({ sensitivities: ['beef'] });
+      expect(await data.records.get('plan', newId)).toMatchObject({ kcalTarget: 222 });
+      expect(await data.records.list('dose', { petId: newId, kind: medicine.id })).toHaveLength(1);
+      expect((await data.records.get('scan', scanId)).petIds).toContain(newId);
+      expect((await loadSitterNotes(data.local, newId)).note).toBe('Hides under the bed');
+    }
+  },
+);
+
+test('files from before and after a pet came back give one pet, in either order', async () => {
+  const { data } = await fill(await openTestData());
+  const earlier = await FILES.archive(data);
+  await deletePet(data);
+  await importInto(data, earlier);
+  const later = await FILES.archive(data);
+
+  for (const [first, second] of [
+    [earlier, later],
+    [later, earlier],
+  ]) {
+    const newPhone = await openTestData();
+    await importInto(newPhone, first);
+    const again = await preview(newPhone, second);
+    expect([again, again.added]).toEqual([expect.objectContaining(NOTHING_NEW), {}]);
+  }
+});
+
+test('two devices that each bring back a pet while apart have it once', async () => {
+  const owner = await server.signUpOwner();
+  const devices = [await openDevice(server, owner), await openDevice(server, owner)];
+  const { data: phone } = await fill(devices[0]);
+  await syncInTurn(...devices);
+  const [bytes, { length }] = [await FILES.archive(phone, owner.id), await contentsOf(phone)];
+  await deletePet(phone);
+  await syncInTurn(...devices);
+  for (const device of devices) await importInto(device, bytes, owner.id);
+  const third = await openDevice(server, owner);
+  await syncInTurn(...devices, third);
+
+  expect(await contentsOf(third)).toHaveLength(length);
+  const { photoId } = (await third.records.list('pet')).find((pet) => pet.photoId);
+  expect(await third.photos.bytes(photoId)).not.toBeNull();
+});
+
 test('the records and photos of a deleted account sync from a new one', async () => {
   const [before, after] = [await server.signUpOwner(), await server.signUpOwner()];
   const { data, petId, scanId } = await fill(await openDevice(server, before));

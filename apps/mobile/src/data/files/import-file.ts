@@ -2,11 +2,12 @@ import { orDamaged, type ExportFile } from '@pfs/core/sync/files/export-file';
 import {
   checkedRecord,
   mergeImported,
+  withPetsOf,
   withPhotosRenamed,
   type FileRecord,
 } from '@pfs/core/sync/files/import-record';
 import { openExport } from '@pfs/core/sync/files/open-export';
-import { indexOf, toFields } from '@pfs/core/sync/record-fields';
+import { toFields } from '@pfs/core/sync/record-fields';
 import { RECORD_TYPES, type RecordType } from '@pfs/core/sync/record-types';
 import { keyOf } from '@pfs/core/sync/synced-record';
 import { photoIdBy } from '@pfs/core/values/photo-id';
@@ -14,17 +15,19 @@ import type { Rows } from '../database/household-copy';
 import { photosOfHousehold } from '../photos/photo-references';
 import { queueEveryPhoto } from '../photos/upload-queue';
 import type { OnProgress } from '../progress';
-import { listDeletedPetIds } from '../records/deletes';
+import { listHeldDeletes, loadReturningPets, makeDeletesFinal } from '../records/deletes';
 import { findRecords, saveRecords, type LocalRecord } from '../records/record-rows';
 import { localRowsOf } from './device-values';
 import type { FileServices } from './file-services';
 
 export interface ImportCounts {
   newPetNames: string[];
+  /** Those of the new pets that this household had deleted. */
+  returningPetNames: string[];
   added: Partial<Record<RecordType, number>>;
   updated: number;
   held: number;
-  /** In this household since the file was made. A delete is final. */
+  /** In this household since the file was made. Only a whole pet comes back. */
   deleted: number;
 }
 
@@ -39,23 +42,41 @@ async function mergeFile(
   { file, adopt }: Source,
   onBatch: (merged: LocalRecord[], fraction: number) => unknown,
 ): Promise<ImportCounts> {
-  const counts: ImportCounts = { newPetNames: [], added: {}, updated: 0, held: 0, deleted: 0 };
-  const deletedPetIds = await listDeletedPetIds(rows);
+  const counts: ImportCounts = {
+    newPetNames: [],
+    returningPetNames: [],
+    added: {},
+    updated: 0,
+    held: 0,
+    deleted: 0,
+  };
+  const { movedRecord, isGone } = await loadReturningPets(rows);
+
+  function countNewPet({ id, cells }: FileRecord): void {
+    const name = toFields('pet', cells)?.name ?? '';
+    counts.newPetNames.push(name);
+    if (isGone(id)) counts.returningPetNames.push(name);
+  }
 
   for (const [index, readBatch] of file.batches.entries()) {
-    const records = readBatch().flatMap((record) => adopt(checkedRecord(record, file)) ?? []);
+    const records = readBatch()
+      .flatMap((record) => adopt(checkedRecord(record, file)) ?? [])
+      .map(movedRecord);
     const stored = await findRecords(rows, records);
     const merged = records.flatMap((record): LocalRecord[] => {
       const { type } = record;
       const known = stored.get(keyOf(record));
-      const isOrphan = deletedPetIds.some((id) => id === indexOf(type, record.cells)?.petId);
-      const cells = isOrphan ? 'deleted' : mergeImported(record, known?.cells, file);
+      const held = known?.cells && withPetsOf(record, known.cells, isGone);
+      const cells = mergeImported(record, held, file);
       const isShown = Number(type !== 'keptFood');
       if (typeof cells === 'string') counts[cells] += isShown;
       else if (known) counts.updated += isShown;
-      else if (type === 'pet') counts.newPetNames.push(toFields(type, cells)?.name ?? '');
+      else if (type === 'pet') countNewPet(record);
       else counts.added[type] = (counts.added[type] ?? 0) + isShown;
-      return typeof cells === 'string' ? [] : [{ ...(known ?? record), cells, state: 'waiting' }];
+      const kept = typeof cells === 'string' ? held : cells;
+      return kept && kept !== known?.cells
+        ? [{ ...(known ?? record), cells: kept, state: 'waiting' }]
+        : [];
     });
     await onBatch(merged, (index + 1) / file.batches.length);
   }
@@ -110,7 +131,10 @@ export async function previewImport(
   const { copy, photos, onChange } = services;
   const file = openExport(bytes);
   const { adopt, newPhotoIds } = await adoptionOf(file, services, memberIds);
-  const localRows = orDamaged(() => localRowsOf(withPhotosRenamed(file.thisDevice, newPhotoIds)));
+  const pets = await loadReturningPets(copy);
+  const localRows = orDamaged(() =>
+    localRowsOf(withPhotosRenamed(file.thisDevice, newPhotoIds), pets),
+  );
   const counts = await mergeFile(copy, { file, adopt }, (_merged, fraction) => onRead(fraction));
 
   const newPhotos = new Map<string, () => Uint8Array<ArrayBuffer>>();
@@ -132,6 +156,11 @@ export async function previewImport(
     // Photos go first. If the records then fail, nothing names them and they are swept away.
     for (const [photoId, read] of newPhotos) await photos.put(photoId, read());
     await copy.transaction(async (rows) => {
+      // An Undo afterwards would leave the pet here twice.
+      await makeDeletesFinal(
+        rows,
+        (await listHeldDeletes(rows)).filter(({ type }) => type === 'pet'),
+      );
       await mergeFile(rows, { file, adopt }, (merged, fraction) =>
         saveRecords(rows, merged).then(() => onProgress(fraction)),
       );

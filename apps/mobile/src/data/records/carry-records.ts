@@ -3,10 +3,9 @@ import { keyOf } from '@pfs/core/sync/synced-record';
 import type { Rows } from '../database/household-copy';
 import { queueEveryPhoto } from '../photos/upload-queue';
 import { saveCursor } from '../sync/progress';
-import { listHeldDeletes, makeDeletesFinal } from './deletes';
+import { listHeldDeletes, loadReturningPets, makeDeletesFinal } from './deletes';
 import { findRecords, recordsInBatches, saveRecords, type LocalRecord } from './record-rows';
 
-const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 const IS_OF_LISTED_PET = 'coalesce(pet_id, id) in (select value from json_each(?))';
 
 async function idsOfPetsRecords({ query, household }: Rows, petIds: string[]): Promise<string[]> {
@@ -15,12 +14,6 @@ async function idsOfPetsRecords({ query, household }: Rows, petIds: string[]): P
     [household, JSON.stringify(petIds)],
   );
   return records.map(({ id }) => id);
-}
-
-function withIds(record: LocalRecord, newIds: ReadonlyMap<string, string>): LocalRecord {
-  if (newIds.size === 0) return record;
-  const renamed = JSON.stringify(record).replace(ANY_ID, (id) => newIds.get(id) ?? id);
-  return JSON.parse(renamed) as LocalRecord;
 }
 
 async function offer(rows: Rows, records: LocalRecord[]): Promise<void> {
@@ -34,10 +27,11 @@ async function offer(rows: Rows, records: LocalRecord[]): Promise<void> {
 }
 
 /** Deletes stay behind: the new household may hold the same pet, brought by someone else. */
-async function copyLive(from: Rows, to: Rows, prepare: (batch: LocalRecord[]) => LocalRecord[]) {
+async function copyLive(from: Rows, to: Rows, staying: ReadonlySet<string> = new Set()) {
+  const { movedRecord } = await loadReturningPets(to);
   await makeDeletesFinal(from, await listHeldDeletes(from));
   await recordsInBatches(from, { where: 'cells is not null' }, (batch) =>
-    offer(to, prepare(batch)),
+    offer(to, batch.filter(({ id }) => !staying.has(id)).map(movedRecord)),
   );
   await queueEveryPhoto(to);
 }
@@ -49,16 +43,15 @@ export async function dropCopy({ query, household }: Rows): Promise<void> {
 }
 
 /** Moves a whole copy. A delete is final, so pets that `to` has deleted come under new ids. */
-export async function carryRenewing(from: Rows, to: Rows, petIds: string[], newId: () => string) {
-  const newIds = new Map((await idsOfPetsRecords(from, petIds)).map((id) => [id, newId()]));
-  await copyLive(from, to, (batch) => batch.map((record) => withIds(record, newIds)));
+export async function carryRenewing(from: Rows, to: Rows) {
+  await copyLive(from, to);
   await dropCopy(from);
 }
 
 /** Moves a copy, but for these pets and their records, which stay in it. */
 export async function carryExcept(from: Rows, to: Rows, petIds: string[]) {
   const staying = new Set(await idsOfPetsRecords(from, petIds));
-  await copyLive(from, to, (batch) => batch.filter(({ id }) => !staying.has(id)));
+  await copyLive(from, to, staying);
   await from.query(`delete from records where household = ? and not ${IS_OF_LISTED_PET}`, [
     from.household,
     JSON.stringify(petIds),

@@ -1,3 +1,4 @@
+import { returningPets, type ReturningPets } from '@pfs/core/sync/returning-pets';
 import type { RecordKey } from '@pfs/core/sync/synced-record';
 import type { Rows } from '../database/household-copy';
 import { HAS_LISTED_KEY, keysParameter } from './record-rows';
@@ -19,12 +20,12 @@ export function listHeldDeletes({ query, household }: Rows): Promise<RecordKey[]
   return query(`select type, id from records where household = ? and ${IS_HELD}`, [household]);
 }
 
-export async function listDeletedPetIds({ query, household }: Rows): Promise<string[]> {
-  const pets = await query<{ id: string }>(
-    `select id from records where household = ? and type = 'pet' and deleted <> 0`,
+export async function loadReturningPets({ query, household }: Rows): Promise<ReturningPets> {
+  const pets = await query<{ id: string; deleted: number }>(
+    `select id, deleted from records where household = ? and type = 'pet' order by id`,
     [household],
   );
-  return pets.map(({ id }) => id);
+  return returningPets(pets.map(({ id, deleted }) => ({ id, isDeleted: deleted !== 0 })));
 }
 
 export async function isAnyDeleted(

@@ -5,7 +5,7 @@ import type { HouseholdCopy, Rows } from '../database/household-copy';
 import type { LocalStore, Sync } from '../household-data';
 import { STORAGE_FAILURE } from '../sync/server-link';
 import { carryExcept, carryRenewing, dropCopy } from './carry-records';
-import { listDeletedPetIds } from './deletes';
+import { loadReturningPets } from './deletes';
 import { listRecords } from './read-records';
 
 const KEY = 'household';
@@ -66,25 +66,24 @@ interface EarlierCopiesOptions {
   local: LocalStore;
   api: Api;
   sync: Sync;
-  newId: () => string;
   onChange: () => Promise<void>;
 }
 
 export async function openEarlierCopies(options: EarlierCopiesOptions): Promise<EarlierCopies> {
-  const { copy, local, api, sync, newId, onChange } = options;
+  const { copy, local, api, sync, onChange } = options;
 
   async function moveIn(household: number, wantsBack?: WantsBack): Promise<ApiResult<unknown>> {
     const synced = await sync.check();
     if (!synced.ok) return synced;
-    const deletedHere = await listDeletedPetIds(copy);
+    const { isGone } = await loadReturningPets(copy);
     const pets = await listRecords({ query: copy.query, household }, 'pet');
-    const gone = pets.filter(({ id }) => deletedHere.includes(id));
+    const gone = pets.filter(({ id }) => isGone(id));
     const goneIds = gone.map(({ id }) => id);
     const takesAll = gone.length === 0 || (await wantsBack?.(gone.map(({ name }) => name)));
 
     await copy.transaction((rows) =>
       takesAll
-        ? carryRenewing({ ...rows, household }, rows, goneIds, newId)
+        ? carryRenewing({ ...rows, household }, rows)
         : carryExcept({ ...rows, household }, rows, goneIds),
     );
     await onChange();

@@ -32,7 +32,8 @@ export function gainsOf({
 
 export function Preview({ preview }: { preview: ImportPreview }) {
   const formats = useFormats();
-  const { householdName, exportedAt, held, deleted, complete, hasPhotos } = preview;
+  const { householdName, exportedAt, held, deleted, returningPetNames, complete, hasPhotos } =
+    preview;
   const gains = gainsOf(preview);
   const date = formats.date(dayOf(exportedAt, formats.timeZone));
   return (
@@ -46,6 +47,12 @@ export function Preview({ preview }: { preview: ImportPreview }) {
           <Text key={gain}>{gain}</Text>
         ))}
       </Column>
+      {returningPetNames.map((name, place) => (
+        <Note key={place} color="warning">
+          {name} was deleted here, and comes back as on {date}. Later changes aren’t in this file,
+          so check {name}’s sensitivities and medicines.
+        </Note>
+      ))}
       {held > 0 && <Note>Already here, and left alone: {countOf(held, 'record')}.</Note>}
       {deleted > 0 && (
         <Note>Deleted here since, and not brought back: {countOf(deleted, 'record')}.</Note>

@@ -47,6 +47,19 @@ export function mergeImported(
     : merged;
 }
 
+/** A scan outlives its pet, and is that pet's again when it comes back, even from an older file. */
+export function withPetsOf(
+  { type, cells }: FileRecord,
+  held: Cells,
+  isBack: (petId: string) => boolean,
+): Cells {
+  if (type !== 'scan') return held;
+  const links = Object.entries(cells).filter(
+    ([name, [, id]]) => typeof id === 'string' && name === `pet:${id}` && isBack(id),
+  );
+  return mergeCells(held, Object.fromEntries(links)) ?? held;
+}
+
 /** Every field that names a photo is called `photoId`, or ends in `PhotoIds`. */
 export function withPhotosRenamed<Value>(
   value: Value,
