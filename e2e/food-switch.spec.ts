@@ -92,3 +92,28 @@ test('food switch: starting a trial offers to plan its food, at once or graduall
   await button(page, 'Log 113 g + 33 g').click();
   await expect(petCard(page, 'Biscuit')).toContainText('528 of 1059 kcal');
 });
+
+test('food switch: a label with calories only for two sizes of can is asked which', async ({
+  page,
+  server,
+}) => {
+  const loaf = savedScan({
+    name: 'Duck Loaf',
+    kcalPerKg: null,
+    servings: [
+      { unit: 'can', kcal: 530, grams: 400 },
+      { unit: 'can', kcal: 265, grams: 200 },
+    ],
+  });
+  await signInWith(page, server, [...dogOnLamb(), loaf]);
+  await openPet(page, 'Biscuit', 'Plan');
+  await button(page, 'Switch food').click();
+  await button(page, 'Duck Loaf').click();
+  await button(page, 'Start the switch').click();
+  await expect(page.getByRole('alert')).toHaveText('Choose a size, or enter the kcal/kg');
+  await page.getByRole('radio', { name: '200 g can' }).click();
+  await button(page, 'Start the switch').click();
+  await button(page, 'Back').click();
+  await button(page, 'Log 113 g + ½ can').click();
+  await expect(petCard(page, 'Biscuit')).toContainText('528 of 1059 kcal');
+});

@@ -4,6 +4,7 @@ import { useProGate } from '../../hooks/use-pro-gate';
 import { MeasureChips } from '../../parts/measure-chips';
 import { Field } from '../../ui/form/field';
 import type { PlanProps } from './plan-props';
+import { WHICH_SIZE } from './plan-text';
 
 /** Offers the sizes on the main food's label, and asks if there are several. */
 export function MeasureChoice({ plan: { main, choices }, save }: PlanProps) {
@@ -15,7 +16,7 @@ export function MeasureChoice({ plan: { main, choices }, save }: PlanProps) {
   const { servings } = main.product;
   const isOpen = servings.length > 1 && mainFood.measure === null && mainFood.amount === null;
   return (
-    <Field label={isOpen ? 'Which size do you serve?' : 'Served in'}>
+    <Field label={isOpen ? WHICH_SIZE : 'Served in'}>
       <MeasureChips
         sizes={servings}
         value={isOpen ? null : mainMeasure(mainFood)}

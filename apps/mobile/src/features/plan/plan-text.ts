@@ -8,6 +8,8 @@ import { kcalText } from '../../text/feeding';
 import type { Formats } from '../../text/formats';
 import { capitalised, countOf } from '../../text/grammar';
 
+export const WHICH_SIZE = 'Which size do you serve?';
+
 export const TREAT_PERCENT = `${TREAT_SHARE * 100}%`;
 
 export function amountLabel(

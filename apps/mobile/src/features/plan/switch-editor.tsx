@@ -1,11 +1,13 @@
+import type { Size } from '@pfs/core/diary/feeding/amount';
 import { switchingTo, switchOf, USUAL_SWITCH_DAYS } from '@pfs/core/diary/feeding/food-switch';
 import { newMainFood, SWITCH_DAYS, type MainFood } from '@pfs/core/diary/feeding/plan';
 import { canBeMixed } from '@pfs/core/diary/feeding/portions';
 import { mainFoodFor } from '@pfs/core/diary/trial/planning';
-import type { Food } from '@pfs/core/food/food';
+import { keyOfFood, type Food } from '@pfs/core/food/food';
 import { foodName } from '@pfs/core/food/food-name';
 import { dailyWarnings } from '@pfs/core/food/prescription';
 import { isAmong, isSameFood } from '@pfs/core/food/same-food';
+import type { Pet } from '@pfs/core/pets/pet';
 import { addDays } from '@pfs/core/values/days';
 import type { Day } from '@pfs/core/values/schemas';
 import { z } from 'zod';
@@ -29,6 +31,7 @@ import { Note } from '../../ui/text';
 import { estimateHint, PlanFoodFields, plannedEntry } from './food-fields';
 import type { EditorProps, PlanProps } from './plan-props';
 import { ownAmountText } from './plan-text';
+import { answeredMeasure, sizeField, SizeField } from './size-field';
 
 const MOST_DAYS_AHEAD = 30;
 
@@ -42,11 +45,18 @@ function startDayField(saved: Day | undefined, today: Day, { shortDate }: Format
     );
 }
 
+/** A label may give calories only by the can. */
+function needsSize(food: MainFood, pet: Pet): boolean {
+  const isEnough = (measure: Size) => canBeMixed({ ...food, measure }, pet);
+  return food.measure === null && !canBeMixed(food, pet) && food.product.servings.some(isEnough);
+}
+
 function useSwitchSchema({ pet, plan }: PlanProps, known: readonly Food[], old: MainFood) {
   const { mainFood, fixedFoods } = plan.choices;
   return z
     .object({
       food: foodFields,
+      size: sizeField,
       oldEnergy: energyField,
       startDay: startDayField(plan.switching?.startDay, useToday(), useFormats()),
       lengthDays: numberField({
@@ -56,16 +66,18 @@ function useSwitchSchema({ pet, plan }: PlanProps, known: readonly Food[], old: 
         missing: 'Enter the number of days',
       }),
     })
-    .transform(({ food, oldEnergy, ...days }, context) => {
+    .transform(({ food, size, oldEnergy, ...days }, context) => {
       const entered = enteredFood(food, known);
       const kept = mainFood && isSameFood(mainFood, entered) ? mainFood : newMainFood(entered);
-      const to = { ...kept, ...entered, acceptsEstimate: true };
+      const measure = answeredMeasure(size, entered) ?? kept.measure;
+      const to = { ...kept, ...entered, measure, acceptsEstimate: true };
       const from = { ...old, kcalPerKg: oldEnergy, acceptsEstimate: true };
 
       const refuse = (field: string, message: string) =>
         context.addIssue({ code: 'custom', path: [field], message });
       if (isAmong([from, ...fixedFoods], to))
         refuse('food.name', 'This food is in the plan already');
+      else if (needsSize(to, pet)) refuse('size', 'Choose a size, or enter the kcal/kg');
       else if (!canBeMixed(to, pet)) refuse('food.energy.typed', ENTER_ENERGY);
       if (!canBeMixed(from, pet)) refuse('oldEnergy.typed', ENTER_ENERGY);
       return { ...days, from, to };
@@ -83,7 +95,8 @@ function SwitchForm({ old, onClose, ...props }: EditorProps & { old: MainFood })
   const { choices, switching } = plan;
   const formats = useFormats();
   const today = useToday();
-  const schema = useSwitchSchema(props, useSavedFoods().data ?? [], old);
+  const known = useSavedFoods().data ?? [];
+  const schema = useSwitchSchema(props, known, old);
   const suggested = switching ? choices.mainFood : trial && mainFoodFor(trial, choices);
   const { startDay = today, lengthDays = USUAL_SWITCH_DAYS[pet.species] } = switching ?? {};
   const oldName = foodName(old.product);
@@ -95,6 +108,9 @@ function SwitchForm({ old, onClose, ...props }: EditorProps & { old: MainFood })
       isNew={!switching}
       initialValues={{
         food: plannedEntry(suggested === old ? null : suggested),
+        size: suggested?.measure
+          ? { foodKey: keyOfFood(suggested), measure: suggested.measure }
+          : null,
         oldEnergy: plannedEntry(old).energy,
         startDay,
         lengthDays: String(lengthDays),
@@ -116,6 +132,7 @@ function SwitchForm({ old, onClose, ...props }: EditorProps & { old: MainFood })
         except={[old, ...choices.fixedFoods]}
         energyHint={(food) => estimateHint(food, pet)}
       />
+      <SizeField known={known} />
       {(old.kcalPerKg === null ? !canBeMixed(old, pet) : switching) && (
         <FormEnergy
           name="oldEnergy"
