@@ -45,6 +45,29 @@ test('what the confirmation said is what happens, or nothing does', async ({ pag
   await expect(petCard(member, 'Biscuit')).toContainText('Lamb stew');
 });
 
+test('deleting an account warns of changes that the others haven’t got', async ({
+  page,
+  newDevice,
+}) => {
+  await signUp(page);
+  await joinWithCode(await newDevice(), await createInviteCode(page));
+  const backup = page.getByRole('switch', { name: 'Cloud backup' });
+  const warning = page.getByText(/This device hasn’t sent \d changes?/);
+  await press(page, 'Settings');
+  await backup.click();
+  await press(page, 'Back');
+  await addPet(page);
+
+  await press(page, 'Settings');
+  await press(page, 'Delete account and data');
+  await expect(warning).toBeVisible();
+  await press(page, 'Back');
+  await backup.click();
+  await press(page, 'Delete account and data');
+  await expect(page.getByText(/Member becomes its owner/)).toBeVisible();
+  await expect(warning).toBeHidden();
+});
+
 test('a removed member is told why, and can export and erase their copy', async ({
   page,
   newDevice,

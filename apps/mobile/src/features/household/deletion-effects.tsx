@@ -1,14 +1,15 @@
 import type { DeletionPreview, Entitlement, Losses } from '@pfs/core/api/account';
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
-import { useSession } from '../../hooks/use-session';
+import { useProfile, useSession } from '../../hooks/use-session';
 import { countOf, listOf } from '../../text/grammar';
 import { Card } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
 import { ToggleRow } from '../../ui/toggle-row';
-import { fateOf } from './household-text';
+import { fateOf, unsentChanges } from './household-text';
+import { useSyncStatus } from './use-sync-status';
 
 const STORES: Partial<Record<Entitlement['source'], string>> = {
   'app-store': 'the App Store',
@@ -27,6 +28,19 @@ function lossesInWords({ meals, entries, scans, photos }: Losses): string {
   );
 }
 
+/** The server's preview can't count these, and one may be a dose or a new sensitivity. */
+function UnsentNotice() {
+  const unsent = unsentChanges(useSyncStatus());
+  if (unsent === '') return null;
+  return (
+    <Notice
+      tone="warning"
+      title={`This device hasn’t sent ${unsent}`}
+      message="The others will never get what isn’t sent, even a dose or a sensitivity. Sending needs Pro, with cloud backup on."
+    />
+  );
+}
+
 interface DeletionEffectsProps extends DeletionPreview {
   leaveRecords: boolean;
   onLeaveRecords: (leave: boolean) => void;
@@ -42,6 +56,7 @@ export function DeletionEffects({
   const navigation = useNavigation();
   const hasCopy = useSession().keptStores.find(profile.user).lastHousehold !== null;
   const lost = lossesInWords(leaveRecords ? { ...losses, meals: 0, entries: 0 } : losses);
+  const isShared = useProfile().household !== null && (profile.household?.members.length ?? 0) > 1;
   const store = STORES[profile.entitlement.source];
 
   return (
@@ -53,6 +68,7 @@ export function DeletionEffects({
           message={`Deleting your account doesn’t stop the payments. Cancel them in ${store}.`}
         />
       )}
+      {isShared && <UnsentNotice />}
       <Card gap="sm">
         <Heading>Deleted for good</Heading>
         <Text>Your account, scans, photos and chat, and everything on this device.</Text>
