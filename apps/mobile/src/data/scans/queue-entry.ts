@@ -8,12 +8,23 @@ import type { ScanServices } from './step';
 export type ScanInput =
   { barcode: string } | { text: string } | { photos: Photo[]; mode: ScanMode };
 
-type SoFar = Pick<QueuedScan, 'id' | 'scan' | 'unreadPhotoIds'>;
+interface SoFar extends Pick<QueuedScan, 'id' | 'scan' | 'unreadPhotoIds'> {
+  /** Photos that couldn't be read. The input takes their place. */
+  failedPhotoIds: string[];
+}
+
+/** A photo that looks like another food was read well enough, and waits for the owner's answer. */
+export function photosLeftBy(queued: QueuedScan | null): Omit<SoFar, 'id' | 'scan'> {
+  const photoIds = queued?.unreadPhotoIds ?? [];
+  return queued?.failure && queued.failure.code !== 'another-food'
+    ? { unreadPhotoIds: [], failedPhotoIds: photoIds }
+    : { unreadPhotoIds: photoIds, failedPhotoIds: [] };
+}
 
 /** Photos are copied to lasting storage first, so that an entry never names one that is gone. */
 export async function createEntry(
   { data: { photos }, clock, newId }: ScanServices,
-  soFar: SoFar,
+  { failedPhotoIds, ...soFar }: SoFar,
   input: ScanInput,
 ): Promise<QueuedScan | 'too-many-photos'> {
   const started = { ...soFar, status: 'processing' as const, failure: null, isOneFood: false };
@@ -23,13 +34,14 @@ export async function createEntry(
   }
   if ('text' in input) {
     // Photos that couldn't be read are kept, to check the typing against.
-    const withPhotos = soFar.unreadPhotoIds.reduce(
+    const withPhotos = failedPhotoIds.reduce(
       (scan, photoId) =>
         addPhoto(scan, { photoId, print: NO_PRINT, showsFood: false }, clock.now()),
       soFar.scan,
     );
     const scan = addTypedLabel(withPhotos, input.text, { id: newId(), at: clock.now() });
-    return { ...started, mode: 'label', step: 'parse-label', scan, unreadPhotoIds: [] };
+    const step = soFar.unreadPhotoIds.length > 0 ? 'read-photos' : 'parse-label';
+    return { ...started, mode: 'label', step, scan };
   }
 
   if (photoIdsOf(soFar).length + input.photos.length > MAX_PHOTOS_PER_SCAN)

@@ -136,9 +136,48 @@ describe.each([
       food: { product: { ingredients: INGREDIENTS } },
     });
   });
+
+  test.each([
+    ['typed', { text: ANALYSIS }],
+    ['photographed', { mode: 'label' as const, photos: [photoShowing({ text: ANALYSIS })] }],
+  ])('is still asked about after more is %s', async (_how, input) => {
+    const { scanner, id } = await addIt();
+    const doubted = scanner.storedPhotoIds()[1];
+    await scanner.scan(input, id);
+    expect((await scanner.stateOf(id)).queued).toMatchObject({
+      failure: { code: 'another-food' },
+      unreadPhotoIds: expect.arrayContaining([doubted]),
+    });
+  });
 });
 
 describe('without the server', () => {
+  test.each([
+    ['separate', { text: 'Ingredients: salmon, potato, lentils, salt.' }],
+    ['discard', {}],
+  ] as const)('a draft stays when the owner chooses to %s a further photo', async (how, shown) => {
+    const scanner = await openScanner({ online: false });
+    const id = await scanner.scan(labelPhoto);
+    await scanner.scan({ mode: 'label', photos: [photoShowing(shown)] }, id);
+    await scanner.queue[how](id);
+    expect((await scanner.stateOf(id)).record).toMatchObject({
+      product: { ingredients: INGREDIENTS },
+      photoIds: [scanner.storedPhotoIds()[0]],
+    });
+  });
+
+  test('typing counts at once, and a photo that waits for the OCR engine is still read', async () => {
+    const scanner = await openScanner({ online: false });
+    scanner.ocr.prepare.mockImplementation(async () => scanner.online.get());
+    const id = await scanner.scan({ text: LIST });
+    await scanner.scan({ mode: 'label', photos: [photoShowing({ text: 'peas, salt, egg' })] }, id);
+    await scanner.scan({ text: ANALYSIS }, id);
+    expect((await scanner.stateOf(id)).food?.product.proteinPct).toBe(25);
+
+    scanner.online.set(true);
+    expect(allListed((await scanner.stateOf(id)).food.product)).toContain('egg');
+  });
+
   test('a draft has its reading at once, and is done on reconnecting', async () => {
     const scanner = await openScanner({ online: false });
     const id = await scanner.scan(labelPhoto);

@@ -2,9 +2,9 @@ import { isProvisional, photoIdsOf, type QueuedScan } from '@pfs/core/reading/sc
 import { newScan, photoIdsIn } from '@pfs/core/reading/scan/scan';
 import type { Unsubscribe } from '../../ports/device';
 import type { WriteOutcome } from '../household-data';
-import { createEntry, type ScanInput } from './queue-entry';
+import { createEntry, photosLeftBy, type ScanInput } from './queue-entry';
 import { findScanId } from './rescan';
-import { loadScan, QUEUED_SCANS } from './scan-records';
+import { gatheredChanges, loadScan, QUEUED_SCANS } from './scan-records';
 import { createScanRunner, type ScanEvents } from './scan-runner';
 import type { ScanServices } from './step';
 
@@ -37,13 +37,18 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
   async function storeEntry(id: string, { input, petIds }: ScanRequest): Promise<AddOutcome> {
     const { queued, shown } = await loadScan(data, id);
     const scan = shown?.scan ?? newScan({ createdAt: clock.now(), ...queued?.scan, petIds });
-    const isRetake = queued?.status === 'failed' && 'photos' in input;
-    const unreadPhotoIds = isRetake ? [] : (queued?.unreadPhotoIds ?? []);
-    const entry = await createEntry(services, { id, scan, unreadPhotoIds }, input);
+    const photos = photosLeftBy(queued);
+    const entry = await createEntry(services, { id, scan, ...photos }, input);
     if (entry === 'too-many-photos') return { status: entry };
 
+    // Unread photos may yet be discarded or made scans of their own, and the reading must outlast that.
+    if (shown && entry.step === 'read-photos') {
+      const changes = await gatheredChanges(data.records, id, entry.scan, clock.now());
+      const outcome = await data.records.write(changes);
+      if (outcome === 'storage-failed') return { status: outcome };
+    }
     await runner.store(entry);
-    if (isRetake) await discardPhotos(queued.unreadPhotoIds);
+    if ('photos' in input) await discardPhotos(photos.failedPhotoIds);
     return { status: 'queued', id };
   }
 
