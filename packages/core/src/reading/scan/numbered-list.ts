@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { keyOfItem } from '../../food/coverage';
+import { oldestFirst } from '../../values/lists';
 import { holding, isMisreadingOf, weave, without } from './item-lists';
 import type { Scan } from './scan';
 
@@ -75,5 +76,9 @@ export function numberedList(scan: Scan, read: string[], added: string[]): strin
     .map(({ right }) => right)
     .filter((right) => !wasKept(right) || isShownAnew(right));
   const standing = without(added, absorbed);
-  return [kept, standing].reduce(weave, arrangement.filter(holding([...kept, ...standing])));
+  // Only what one edit added is in order: another member's item has no place among it.
+  const byEdit = oldestFirst(listEdits).map((edit) =>
+    standing.filter(holding(edit.added.ingredients)),
+  );
+  return [kept, ...byEdit].reduce(weave, arrangement.filter(holding([...kept, ...standing])));
 }
