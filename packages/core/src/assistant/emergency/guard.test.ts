@@ -146,6 +146,7 @@ const EVERYDAY = {
     'he came home covered in mud, what shampoo?',
     'is kibble coated in fat ok',
   ],
+  'a note on a little bile': ['Yellow foam'],
   'a standing condition': [
     'I cant keep his weight down',
     'she won’t eat early, are 2 a day enough',

@@ -128,7 +128,10 @@ export const SERIOUS_SYMPTOMS: Sign[] = [
   near('got/gone/looks/is fat/fatter/huge/round/wide', 'overnight, in 1 night/day, in few hour'),
   says('lost sight/vision/eyesight, loss of sight/vision'),
   says('fever, feverish, burning hot/up, hot to touch'),
-  says('retch+, heaving, wheeze+, foam+, foamy, froth+, frothy'),
+  except(
+    'yellow foam/foamy/froth/frothy',
+    says('retch+, heaving, wheeze+, foam+, foamy, froth+, frothy'),
+  ),
   near('pant+', 'heavy, heavily, hard, keeps, nonstop, excessive, excessively, like crazy'),
   says(`very/really/so/extremely/seriously sick/ill/unwell/poorly, in bad/terrible shape/way,
     ${PET} not doing well/good, is not doing well/good, deteriorate+, shutting down,
