@@ -82,10 +82,13 @@ test('food switch: starting a trial offers to plan its food, at once or graduall
   await expect(page.getByText('plan still has Lamb')).toBeHidden();
   await button(page, 'Undo').click();
   await button(page, 'Switch gradually, then start').click();
+  const slipWarning = page.getByText('Each meal with Lamb');
+  await expect(slipWarning).toBeAttached();
   await button(page, 'Start the switch').click();
   await expect(page.getByRole('group', { name: 'Food switch' })).toContainText(
     'The food trial starts on',
   );
+  await expect(slipWarning).not.toBeAttached();
 
   await page.goto('/');
   await expect(petCard(page, 'Biscuit')).toContainText('Starts in 6 days');

@@ -1,9 +1,11 @@
 import { planWarnings, type PlanWarning } from '@pfs/core/diary/feeding/plan-warnings';
-import { plannedFoods } from '@pfs/core/diary/feeding/portions';
+import { plannedFoods, type Portion } from '@pfs/core/diary/feeding/portions';
 import type { Pet } from '@pfs/core/pets/pet';
 import { useToday } from '../../hooks/use-formats';
+import { useOutsideTrial } from '../../hooks/use-slip-check';
 import { FoodWarning } from '../../parts/food-warning';
 import { kcalText } from '../../text/feeding';
+import { NOT_IN_TRIAL } from '../../text/trial';
 import { Notice } from '../../ui/notice';
 import { OutlivedTarget } from './outlived-target';
 import type { PlanProps } from './plan-props';
@@ -41,6 +43,18 @@ function PlanNotice({ warning, pet }: { warning: PlanWarning; pet: Pet }) {
   }
 }
 
+function TrialWarning({ pet, food }: Pick<PlanProps, 'pet'> & { food: Portion }) {
+  return (
+    useOutsideTrial(pet.id, food) && (
+      <Notice
+        tone="warning"
+        title={NOT_IN_TRIAL}
+        message={`Each meal with ${food.name} will be a slip in ${pet.name}’s food trial.`}
+      />
+    )
+  );
+}
+
 export function PlanWarnings({ pet, plan }: PlanProps) {
   const today = useToday();
   return (
@@ -48,6 +62,9 @@ export function PlanWarnings({ pet, plan }: PlanProps) {
       {plannedFoods(plan).map((portion, index) => (
         <FoodWarning key={index} food={portion} pet={pet} />
       ))}
+      {[plan.main, ...plan.fixed].map(
+        (food, index) => food && <TrialWarning key={index} pet={pet} food={food} />,
+      )}
       <OutlivedTarget pet={pet} plan={plan} />
       {planWarnings(plan, pet, today).map((warning) => (
         <PlanNotice key={warning.code} warning={warning} pet={pet} />
