@@ -422,6 +422,67 @@ describe('a barcode', () => {
   });
 });
 
+describe('a look-up that was cut short', () => {
+  const rivals = [{ ...BLANK_PRODUCT, ingredients: ['lamb', 'chicken'] }];
+  const photoWith = (text?: string) => ({
+    mode: 'label' as const,
+    photos: [photoShowing({ text })],
+  });
+
+  async function rescanOffline(storage = memoryStorage()) {
+    const scanner = await openScanner({ storage });
+    const id = await scanner.scan({ barcode: CATALOGUE_BARCODE });
+    scanner.online.set(false);
+    scanner.listed.listing.disagreeing = rivals;
+    await scanner.scan({ barcode: CATALOGUE_BARCODE });
+    return { scanner, id };
+  }
+
+  test('by saving the scan is made later, also after a restart', async () => {
+    const storage = memoryStorage();
+    const { scanner, id } = await rescanOffline(storage);
+    await scanner.queue.accept(id);
+    await scanner.quit();
+
+    const after = await openScanner({ storage, online: false });
+    after.listed.listing.disagreeing = rivals;
+    after.online.set(true);
+    expect((await after.stateOf(id)).food?.disputed).toEqual(['chicken']);
+    await vi.advanceTimersByTimeAsync(15_000);
+    expect(after.call).toHaveBeenCalledOnce();
+  });
+
+  test.each([
+    ['typing', { text: ANALYSIS }],
+    ['a photo', photoWith(ANALYSIS)],
+  ])('by %s is made later', async (_how, input) => {
+    const { scanner, id } = await rescanOffline();
+    await scanner.scan(input, id);
+    scanner.online.set(true);
+    expect((await scanner.stateOf(id)).food).toMatchObject({
+      disputed: ['chicken'],
+      product: { proteinPct: 25 },
+    });
+  });
+
+  test('by a photo that failed earlier is made at once', async () => {
+    const scanner = await openScanner();
+    const id = await scanner.scan({ barcode: CATALOGUE_BARCODE });
+    await scanner.scan(photoWith(), id);
+    scanner.listed.listing.disagreeing = rivals;
+    await scanner.scan({ barcode: CATALOGUE_BARCODE });
+    expect((await scanner.stateOf(id)).food?.disputed).toEqual(['chicken']);
+  });
+
+  test('is not made for a barcode that the owner has since taken off', async () => {
+    const { scanner, id } = await rescanOffline();
+    await scanner.queue.accept(id);
+    await edit(scanner.data, 'scan', id, { barcode: null });
+    scanner.online.set(true);
+    expect((await scanner.stateOf(id)).food).toMatchObject({ barcode: null, disputed: [] });
+  });
+});
+
 describe('a food photo', () => {
   const bowl = { mode: 'food' as const, photos: [photoShowing({})] };
 

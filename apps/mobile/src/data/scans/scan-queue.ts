@@ -2,6 +2,7 @@ import { isProvisional, photoIdsOf, type QueuedScan } from '@pfs/core/reading/sc
 import { newScan, photoIdsIn } from '@pfs/core/reading/scan/scan';
 import type { Unsubscribe } from '../../ports/device';
 import type { WriteOutcome } from '../household-data';
+import { awaitsCatalogue, createOwedLookUps } from './owed-look-ups';
 import { createEntry, photosLeftBy, type ScanInput } from './queue-entry';
 import { findScanId } from './rescan';
 import { gatheredChanges, loadScan, QUEUED_SCANS } from './scan-records';
@@ -25,9 +26,11 @@ export type AddOutcome =
 export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDone']) {
   const { data, online, clock, newId } = services;
   const listeners = new Set<ScanEvents['onReading']>();
+  const owedLookUps = createOwedLookUps(services);
   const runner = createScanRunner(services, {
     onReading: (...ids) => listeners.forEach((listener) => listener(...ids)),
     onDone,
+    onLookUpOwed: (id) => owedLookUps.add(id),
   });
 
   async function discardPhotos(photoIds: string[]): Promise<void> {
@@ -47,6 +50,7 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
       const outcome = await data.records.write(changes);
       if (outcome === 'storage-failed') return { status: outcome };
     }
+    if (queued && awaitsCatalogue(queued)) await owedLookUps.add(id);
     await runner.store(entry);
     if ('photos' in input) await discardPhotos(photos.failedPhotoIds);
     return { status: 'queued', id };
@@ -69,6 +73,7 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
   async function runDrafts(): Promise<void> {
     const scans = await data.local.list(QUEUED_SCANS).catch(() => []);
     for (const { id } of scans) void runner.run(id);
+    await owedLookUps.runAll();
   }
 
   function start(): Unsubscribe {
@@ -80,6 +85,7 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
       unsubscribe();
       clearInterval(timer);
       runner.haltAll();
+      owedLookUps.haltAll();
     };
   }
 
@@ -96,6 +102,7 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
     if (shown === null || !isProvisional(shown)) return 'saved';
     return runner.interrupt(id, async () => {
       const queued = await data.local.get(QUEUED_SCANS, id);
+      if (queued && awaitsCatalogue(queued)) await owedLookUps.add(id);
       return queued ? runner.finish(queued, queued.scan) : 'saved';
     });
   }

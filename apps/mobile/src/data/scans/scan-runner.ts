@@ -19,6 +19,8 @@ export interface ScanEvents {
   /** The scan has verdicts to show, provisional or final. */
   onReading: (id: string, startedAs?: string) => void;
   onDone: (mode: ScanMode) => void;
+  /** A rescan found the scan's turn taken by photos, which may wait for the owner. */
+  onLookUpOwed: (id: string) => Promise<void>;
 }
 
 function whenAborted(signal: AbortSignal): Promise<null> {
@@ -63,9 +65,10 @@ export function createScanRunner(services: ScanServices, events: ScanEvents) {
   /** Asks the catalogue again about a scan that the household has, since others may have added to it. */
   async function rescan(id: string, gathered: Scan): Promise<void> {
     await turns.interrupt(id, async () => {
-      await store(rescanEntry(await loadScan(services.data, id), id, gathered));
+      const { step } = await store(rescanEntry(await loadScan(services.data, id), id, gathered));
       // Lists show the added pets and photo without waiting for a connection.
       await records.write(await gatheredChanges(records, id, gathered, services.clock.now()));
+      if (step !== 'look-up') await events.onLookUpOwed(id);
     });
     void run(id);
   }
