@@ -1,5 +1,7 @@
+import { newRecord } from '@pfs/dev-server/demo/timeline';
 import type { Page } from '@playwright/test';
 import { renderLabel } from '../dev/samples/pictures';
+import { scanWith } from '../packages/core/test/sample-foods';
 import { signIn } from './support/account';
 import { expect, test } from './support/fixtures';
 import { press, refresh } from './support/household';
@@ -80,6 +82,31 @@ test('allergen stays through more photos, typing, corrections and deleting the s
   await press(page, 'Delete scan');
   await page.getByRole('tab', { name: 'Pets' }).click();
   await expect(petCard(page, 'Biscuit')).toContainText('Avoid for Biscuit');
+});
+
+test('allergen stays on another scan of the barcode, unless the owner agrees to lose it', async ({
+  page,
+  server,
+}) => {
+  const [plain, fuller] = [['lamb'], ['lamb', 'chicken fat']].map((ingredients) =>
+    newRecord('scan', scanWith({ ingredients }, { barcode: '12345670' })),
+  );
+  await signInWith(page, server, [biscuit('chicken'), plain, fuller]);
+  const question = page.getByRole('dialog', { name: /will lose a reason to avoid it/ });
+
+  await page.goto(`/scans/${fuller.id}`);
+  await press(page, 'Delete scan');
+  await expect(question).toContainText(/Biscuit.*chicken fat/);
+  await press(page, 'Cancel');
+
+  await press(page, 'Correct this scan');
+  await page.getByRole('textbox', { name: 'Barcode' }).clear();
+  await press(page, 'Save corrections');
+  await expect(question).toContainText(/Biscuit.*chicken fat/);
+  await press(page, 'Change the barcode');
+  await expect(verdictOf(page, 'Biscuit')).toContainText('Avoid');
+  await page.goto(`/scans/${plain.id}`);
+  await expect(verdictOf(page, 'Biscuit')).toContainText('No chicken listed');
 });
 
 test('corrections merge when two members edit one scan apart', async ({

@@ -1,6 +1,6 @@
-import { changesBeforeDeleting, twinIfDeleted } from '../data/scans/scan-records';
+import { changesBeforeDeleting } from '../data/scans/scan-records';
 import { useDialog } from '../ui/dialog';
-import { useAgreesToLift } from './use-agrees-to-lift';
+import { useAgreesToLeaveTwins } from './use-agrees-to-lift';
 import { useData } from './use-data';
 import { usePlatform } from './use-platform';
 import { useScanQueue } from './use-scan-queue';
@@ -13,10 +13,7 @@ export function useDeleteScan(): (scanId: string) => Promise<boolean> {
   const queue = useScanQueue();
   const dialog = useDialog();
   const { removeWithUndo } = useWrite();
-  const agreesToLift = useAgreesToLift({
-    title: 'Your other scan of this food will lose a reason to avoid it',
-    confirmLabel: 'Delete anyway',
-  });
+  const agreesToLeaveTwins = useAgreesToLeaveTwins('Delete anyway');
 
   const agreesToDelete = () =>
     dialog.confirm({
@@ -29,8 +26,7 @@ export function useDeleteScan(): (scanId: string) => Promise<boolean> {
   return async (scanId) => {
     const isFinished = async () => (await records.get('scan', scanId)) !== null;
     if (!(await isFinished()) && !(await agreesToDelete())) return false;
-    const twin = await twinIfDeleted(records, scanId);
-    if (twin && !(await agreesToLift(twin))) return false;
+    if (!(await agreesToLeaveTwins(scanId))) return false;
     await queue.discard(scanId);
     // It may have finished while the question was open.
     if (!(await isFinished())) return true;

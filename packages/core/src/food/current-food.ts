@@ -78,7 +78,7 @@ export function alsoChecking(food: Food, others: readonly Food[]): Food {
   };
 }
 
-function mergeVersions(versions: readonly FoodVersion[]): Food | undefined {
+export function mergeVersions(versions: readonly FoodVersion[]): Food | undefined {
   const isOutdated = (version: FoodVersion) =>
     versions.some((other) => knowsAllOf(other, version) && !knowsAllOf(version, other));
   const foods = oldestFirst(versions.filter((version) => !isOutdated(version))).map(

@@ -6,7 +6,7 @@ import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-
 import { mending, scanAfter, setting, typing } from '../../../../../packages/core/test/scan-steps';
 import { add } from '../../../test/edit-records';
 import { openTestData } from '../../../test/test-data';
-import { foodIfSaved, twinIfDeleted } from './scan-records';
+import { changesBeforeDeleting, foodIfSaved, twinsWithout } from './scan-records';
 
 const pet = { ...samplePet({ sensitivities: ['chicken'] }), id: 'pet' };
 const lifted = (foods) => liftedAvoids(foods, [pet], '2027-01-07');
@@ -27,8 +27,17 @@ test('an Avoid that only one scan of a barcode gives is seen to go with its ingr
 
 test('it is also seen to go with that scan, and not with the other', async () => {
   const { records, plain, fuller } = await twoScansOfDinner('12345670');
-  expect(lifted(await twinIfDeleted(records, fuller))).toHaveLength(1);
-  expect(lifted(await twinIfDeleted(records, plain))).toEqual([]);
+  expect((await twinsWithout(records, fuller)).flatMap(lifted)).toHaveLength(1);
+  expect((await twinsWithout(records, plain)).flatMap(lifted)).toEqual([]);
+});
+
+test('it is seen to go from a meal whose own scan of that barcode was deleted earlier', async () => {
+  const { records, plain, fuller } = await twoScansOfDinner('12345670');
+  const foods = [{ ...(await records.food(plain)), amount: { grams: 50 }, kcalPerKg: null }];
+  await add({ records }, 'meal', sampleMeal(await add({ records }, 'pet', pet), { foods }));
+  const kept = await changesBeforeDeleting(records, plain, 0);
+  await records.write([...kept, { action: 'delete', type: 'scan', id: plain }]);
+  expect((await twinsWithout(records, fuller)).flatMap(lifted)).toHaveLength(1);
 });
 
 test('a meal under a name that two foods share is still checked against both once it is saved', async () => {

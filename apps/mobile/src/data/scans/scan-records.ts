@@ -1,4 +1,4 @@
-import { alsoChecking, withVersion } from '@pfs/core/food/current-food';
+import { alsoChecking, mergeVersions, withVersion } from '@pfs/core/food/current-food';
 import type { Food } from '@pfs/core/food/food';
 import { withGathered } from '@pfs/core/reading/scan/add-source';
 import { foodOfScan } from '@pfs/core/reading/scan/label';
@@ -45,14 +45,27 @@ export async function foodIfSaved(records: Records, scanId: string, scan: Scan):
   return alsoChecking(foodOfScan(scanId, scan), await otherScansOf(records, scanId, scan));
 }
 
-/** What deleting a scan would make of another scan of its barcode. Null if there is none. */
-export async function twinIfDeleted(records: Records, scanId: string) {
+/** Deleted scans of the barcode that a plan, meal or trial still holds, each as it is by itself. */
+async function deletedScansOf(records: Records, { barcode }: Scan): Promise<Food[]> {
+  const foods: Food[] = [];
+  for (const { id, versions } of barcode === null ? [] : await records.list('keptFood')) {
+    const food = mergeVersions(versions);
+    if (food?.barcode !== barcode || (await records.get('scan', id))) continue;
+    if (await isInUse(records, id)) foods.push(food);
+  }
+  return foods;
+}
+
+/**
+ * What the other foods of a scan's barcode would become if it were deleted or lost that barcode.
+ * Live scans go on checking all the rest, so deleted ones matter only when none is left.
+ */
+export async function twinsWithout(records: Records, scanId: string) {
   const scan = await records.get('scan', scanId);
-  if (!scan) return null;
+  if (!scan) return [];
   const [twin, ...others] = await otherScansOf(records, scanId, scan);
-  if (!twin) return null;
-  const after = alsoChecking(twin, others);
-  return { before: alsoChecking(foodOfScan(scanId, scan), [after]), after };
+  const left = twin ? [alsoChecking(twin, others)] : await deletedScansOf(records, scan);
+  return left.map((after) => ({ before: alsoChecking(after, [foodOfScan(scanId, scan)]), after }));
 }
 
 export async function loadScan(
@@ -115,6 +128,11 @@ export async function isHeldBy(
   return (await records.list(type, { scanId, limit: 1 })).length > 0;
 }
 
+async function isInUse(records: Records, scanId: string): Promise<boolean> {
+  const holders = EVERY_RECORD_TYPE.filter((type) => RECORD_TYPES[type].foods);
+  return (await Promise.all(holders.map((type) => isHeldBy(records, type, scanId)))).includes(true);
+}
+
 /** Plans, meals and trials that hold the food go on with its label as it last was. */
 export async function changesBeforeDeleting(
   records: Records,
@@ -122,9 +140,7 @@ export async function changesBeforeDeleting(
   now: number,
 ): Promise<Change[]> {
   const scan = await records.get('scan', id);
-  const holders = EVERY_RECORD_TYPE.filter((type) => RECORD_TYPES[type].foods);
-  const uses = await Promise.all(holders.map((type) => isHeldBy(records, type, id)));
-  return scan && uses.includes(true) ? keepChanges(records, id, [scan], now) : [];
+  return scan && (await isInUse(records, id)) ? keepChanges(records, id, [scan], now) : [];
 }
 
 export async function gatheredChanges(

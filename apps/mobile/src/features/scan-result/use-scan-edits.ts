@@ -1,7 +1,7 @@
 import { changesContents } from '@pfs/core/reading/scan/corrections';
 import type { Mark, Scan } from '@pfs/core/reading/scan/scan';
 import { foodIfSaved, isHeldBy, scanChanges, type ShownScan } from '../../data/scans/scan-records';
-import { useAgreesToLift } from '../../hooks/use-agrees-to-lift';
+import { useAgreesToLeaveTwins, useAgreesToLift } from '../../hooks/use-agrees-to-lift';
 import { useData } from '../../hooks/use-data';
 import { usePlatform } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
@@ -19,6 +19,7 @@ export function useScanEdits({ scanId, scan, food }: ShownScan) {
     title: 'This removes a reason to avoid it',
     confirmLabel: 'The pack doesn’t say that',
   });
+  const agreesToLeaveTwins = useAgreesToLeaveTwins('Change the barcode');
   const { write, wasSaved } = useWrite();
   const { obtainPro } = useProGate();
 
@@ -45,6 +46,7 @@ export function useScanEdits({ scanId, scan, food }: ShownScan) {
   /** `change` gets the scan as it is on the screen. Only what it changes is saved. */
   async function edit(change: (seen: Scan, newMark: () => Mark) => Scan): Promise<boolean> {
     const changed = change(scan, () => ({ id: newId(), at: clock.now() }));
+    if (changed.barcode !== scan.barcode && !(await agreesToLeaveTwins(scanId))) return false;
     const foods = { before: food, after: await foodIfSaved(records, scanId, changed) };
     const recipe = (await agreesToLift(foods)) ? await recipeFor(changed) : null;
     if (recipe === null || !(await accept())) return false;
