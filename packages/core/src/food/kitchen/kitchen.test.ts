@@ -74,6 +74,7 @@ describe('a search', () => {
     ['sugar-free yogurt', ['Xylitol', 'Yoghurt']],
     ['mushrooms', ['Wild mushrooms', 'Shop mushrooms']],
     ['can my cat eat', []],
+    ['Whiskas', []],
   ])('for "%s" finds %j', (query, names) => expect(found(query)).toEqual(names));
 
   test.each([

@@ -52,13 +52,17 @@ const NO_FOOD = new Set([
     fresh frozen tinned canned ground white brown dark red green black baby breast food`),
 ]);
 
+/** Words from a pack that are a slip away from a food: Whiskas is no whisky. */
+const ON_PACKS = new Set(stemsOf('whiskas butchers stick free'));
+
 /** After these a pet's name is the pet, even if it is called Biscuit. */
 const BEFORE_A_PET = new Set(stemsOf('can could may should will does is for to give feed'));
 const AFTER_A_PET = new Set(stemsOf('eat ate drink drank have has had just'));
 
 function isSlipFor(typed: string, meant: string): boolean {
   if (typed === meant) return true;
-  if (typed.length < SHORTEST_RESPELT || typed[0] !== meant[0] || NO_FOOD.has(typed)) return false;
+  if (NO_FOOD.has(typed) || ON_PACKS.has(typed)) return false;
+  if (typed.length < SHORTEST_RESPELT || typed[0] !== meant[0]) return false;
   const isShuffled = typed.split('').sort().join() === meant.split('').sort().join();
   return distance(typed, meant) <= (isShuffled || typed.length >= SHORTEST_WITH_TWO_SLIPS ? 2 : 1);
 }
