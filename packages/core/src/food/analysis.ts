@@ -64,13 +64,23 @@ function isUnusual(figures: Figures, nutrient: Nutrient): boolean {
   return nutrient !== 'moisturePct' && (figures[nutrient] ?? 0) > mostUsualPct;
 }
 
-/** Of figures that can't all be right, drops those too large for the dry matter, or else all. */
-export function withoutImpossible<Known extends Figures>(figures: Known): Known {
-  const suspects = whyImpossible(figures)?.nutrients;
-  if (!suspects) return figures;
+/**
+ * Of figures that can't all be right, drops those too large for the dry matter, or else all.
+ * Those `vouchedFor` go only if they contradict each other.
+ */
+export function withoutImpossible<Known extends Figures>(
+  figures: Known,
+  vouchedFor: readonly string[] = [],
+): Known {
+  const why = whyImpossible(figures);
+  if (!why) return figures;
+  const unvouched = [why.nutrients, 'whole' in why ? [why.whole] : []]
+    .map((nutrients) => nutrients.filter((nutrient) => !vouchedFor.includes(nutrient)))
+    .find((nutrients) => nutrients.length > 0);
+  const suspects = unvouched ?? why.nutrients;
   const unusual = suspects.filter((nutrient) => isUnusual(figures, nutrient));
   const dropped = (unusual.length > 0 ? unusual : suspects).map((key) => [key, null] as const);
-  return withoutImpossible({ ...figures, ...Object.fromEntries(dropped) });
+  return withoutImpossible({ ...figures, ...Object.fromEntries(dropped) }, vouchedFor);
 }
 
 /** A product's figures and their bounds, without those that are impossible. */

@@ -228,6 +228,19 @@ describe('the label', () => {
     });
   });
 
+  test.each([
+    ['a later photo’s', photo('Analytical constituents: Protein 8%, Moisture 78%'), [60, null]],
+    ['another member’s', setting({ moisturePct: 78 }), [null, 78]],
+  ])('shows no impossible mix of a corrected figure and %s', (_whose, later, figures) => {
+    const { product } = label(photo(LIST), setting({ proteinPct: 60 }), later);
+    expect([product.proteinPct, product.moisturePct]).toEqual(figures);
+  });
+
+  test('keeps the maker’s phosphorus when a later photo gives less ash than that', () => {
+    const { product } = label(setting({ phosphorusPct: 1.2 }), photo('Protein 25%, Crude ash 1%'));
+    expect(product).toMatchObject({ phosphorusPct: 1.2, ashPct: null, proteinPct: 25 });
+  });
+
   test('shows the pack’s list in place of the catalogue’s, under the catalogue’s name', () => {
     expect(label(entry(SUPPER), photo(LIST))).toMatchObject({
       origin: 'label-photo',

@@ -54,11 +54,16 @@ function fieldsOf({ corrections }: Scan, readings: Reading[]): Product {
     servings: products.find(({ servings }) => servings.length > 0)?.servings ?? [],
     taurine: products.some(({ taurine }) => taurine),
   });
-  return {
+  const corrected: Product = {
     ...asRead,
     ...Object.fromEntries(corrections.map(({ field, value }) => [field, value])),
     bounds: Object.fromEntries(bounds),
   };
+  // The form checks a correction, but not against a later source or another member's correction.
+  return withoutImpossible(
+    corrected,
+    corrections.map(({ field }) => field),
+  );
 }
 
 /** The catalogue's newest answer replaces its earlier species, which a household can take back. */
