@@ -59,6 +59,11 @@ describe('an intact list is not doubted', () => {
     expect(doubtsOf(photograph(words, { frame: { ...SHEET, x: -2, width: 404 } }))).toEqual([]);
   });
 
+  test('in two centred rows', () => {
+    const list = `Ingredients: ${ITEMS.slice(0, 7).join(', ')}.`;
+    expect(doubtsOf(photograph(printLabel([list], { width: 500, align: 'centred' })))).toEqual([]);
+  });
+
   test('on a tin that shows all of it', () => {
     expect(doubtsOf(photograph(WORDS, { tin: { middle: 250, radius: 320 } }))).toEqual([]);
   });
@@ -88,10 +93,42 @@ describe('missing print is noticed', () => {
     expect(doubtsOf(photograph(without(WORDS, ...underThumb)))).toEqual(['missing-print']);
   });
 
+  test('after the end of a share that opens a row', () => {
+    const list = [
+      'Lamb, Brown Rice, Oats, Duck (4',
+      '%), Egg, Carrots, Barley, Linseed, Dried Kelp.',
+    ];
+    const words = printLabel([`Ingredients: ${list[0]}`, list[1]], { width: 500 });
+    const egg = words.find(({ text }) => text === 'Egg,');
+    expect(doubtsOf(photograph(words))).toEqual([]);
+    expect(doubtsOf(photograph(without(words, egg)))).toEqual(['missing-print']);
+  });
+
+  test("before a last row that holds only the covered food's share", () => {
+    const rows = [
+      'Ingredients: Lamb, Brown Rice, Oats, Peas,',
+      'Carrots, Barley, Dried Kelp, Salt, Anchovies',
+      '(2%).',
+    ];
+    const words = printLabel(rows, { width: 500 });
+    const fish = words.find(({ text }) => text === 'Anchovies');
+    expect(doubtsOf(photograph(words))).toEqual([]);
+    expect(doubtsOf(photograph(without(words, fish)))).toContain('missing-print');
+  });
+
   test('where rows run out of the picture', () => {
     expect(doubtsOf(photograph(WORDS, { frame: { ...SHEET, width: 370 - SHEET.x } }))).toContain(
       'missing-print',
     );
+  });
+
+  test('where the edge cuts rows that start unevenly, and happens to break no word', () => {
+    const words = printLabel(labelOf(ITEMS), { width: 400 });
+    const endOfRow = ({ y }) =>
+      Math.max(...words.filter((other) => other.y === y).map(({ x, width }) => x + width));
+    const cut = words.map((each) => ({ ...each, x: each.x + 400 - endOfRow(each) }));
+    const { gaps } = photograph(cut, { frame: { ...SHEET, width: 402 - SHEET.x } });
+    expect(gaps.map(({ sign }) => sign)).toContain('edge');
   });
 
   test('where rows go round a tin', () => {

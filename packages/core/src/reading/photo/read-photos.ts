@@ -29,7 +29,9 @@ function printedList(text: string, ingredients: string[]) {
   const block = longestBlock(letters, listed);
   const indexOf = (letter: number) =>
     indices[Math.max(0, block.first - block.second + letter)] ?? text.length;
-  const [start, end] = [indexOf(MENDED_LETTERS), indexOf(listed.length - 1 - MENDED_LETTERS)];
+  const endsAsPrinted = block.second + block.length === listed.length;
+  const start = indexOf(MENDED_LETTERS);
+  const end = indexOf(listed.length - 1 - (endsAsPrinted ? 0 : MENDED_LETTERS));
   const rowEnd = `${text}\n`.indexOf('\n', indexOf(listed.length - MENDED_LETTERS));
   return {
     inside: text.slice(start, end),

@@ -210,3 +210,24 @@ test('a ragged paragraph is never cut', () => {
     }),
   );
 });
+
+test('a word that two overlapping runs both read appears once', () => {
+  const lines = [setLine('Ingredients: dried', 0, 0), setLine('dried duck, rice', 125, 0)];
+  expect(paragraphsOf(lines)).toEqual([['Ingredients: dried duck, rice']]);
+});
+
+test('widely set rows of capitals are one paragraph, unless there is room for another between', () => {
+  const rowsAt = (step) => [setLine('DUCK, BROWN RICE,', 0, 0), setLine('PEAS, SALT.', 0, step)];
+  expect(paragraphsOf(rowsAt(2))).toHaveLength(1);
+  expect(paragraphsOf(rowsAt(2.5))).toHaveLength(2);
+});
+
+test('the last word of a loosely justified row stays in it, with no whole line near', () => {
+  const lines = [
+    setLine('Rice,', 0, 0),
+    setLine('buckwheat,', 100, 0),
+    setLine('duck,', 250, 0),
+    setLine('peas, oats and salt.', 0, 1),
+  ];
+  expect(paragraphsOf(lines)).toEqual([['Rice, buckwheat, duck,', 'peas, oats and salt.']]);
+});

@@ -1,6 +1,6 @@
 import { linkChains } from './chains';
 import { formRows } from './rows';
-import { drop, levelAt, levelPages, overlap, type Run } from './runs';
+import { drop, levelAt, levelPages, overlap, type Run, textOf } from './runs';
 import { leastBy, median } from './statistics';
 import type { TextLine } from './text-line';
 
@@ -16,16 +16,31 @@ export interface Page {
 const LINE_STEP = { least: 0.4, most: 1.9 };
 const MAX_TIMES_USUAL_STEP = 1.7;
 const MIN_SHARED_WIDTH = 1;
+const SAME_TYPE_WITHIN = 1.25;
+const CAPITALS_SHARE_OF_HEIGHT = 0.85;
 
 function shareWidth(first: Run, second: Run): boolean {
   const narrower = Math.min(first.right - first.left, second.right - second.left);
   return overlap(first, second) > Math.min(narrower / 2, MIN_SHARED_WIDTH * first.height);
 }
 
+/** Capitals have no tails below the line, so a row of them seems lower than its type is. */
+function fullHeightOf(row: Run): number {
+  const isInCapitals = /[A-Z]{4}/.test(textOf(row)) && !/[gjpqy]/.test(textOf(row));
+  return isInCapitals ? row.height / CAPITALS_SHARE_OF_HEIGHT : row.height;
+}
+
+/** Heights that are nearly alike are two rough measures of one type. */
+function sharedHeightOf(...rows: Run[]): number {
+  const heights = rows.map(fullHeightOf);
+  const [low, high] = [Math.min(...heights), Math.max(...heights)];
+  return high < SAME_TYPE_WITHIN * low ? (low + high) / 2 : low;
+}
+
 function formParagraphs(rows: Run[]): Paragraph[] {
   return linkChains(rows, (upper, lower) => {
     if (!shareWidth(upper, lower)) return null;
-    const height = Math.min(upper.height, lower.height);
+    const height = sharedHeightOf(upper, lower);
     const step = drop(upper, lower) / height;
     if (step < LINE_STEP.least || step > LINE_STEP.most) return null;
     // Of two lines under a wide one, the one that starts where it starts goes on from it.

@@ -12,6 +12,7 @@ const NEXT_ROW_WITHIN = 1.7;
 const NEXT_FIGURE_WITHIN = 3;
 const GUIDE_WITHIN = 5;
 const GLARE_ROWS = 8;
+const EVEN_WITHIN = 0.2;
 
 const MAX_WORDS_IN_NAME = 5;
 const MAX_SLOPE = 0.2;
@@ -106,14 +107,43 @@ function isWithinParagraph(left: Run, right: Run, runs: Run[]): boolean {
   return isEnclosed || rowsAway.some((rows) => Math.abs(rows) < NEXT_ROW_WITHIN);
 }
 
-function belongTogether(left: Run, right: Run, runs: Run[], columnStarts: Set<Word>): boolean {
+function belongTogether(
+  row: [Run, ...Run[]],
+  right: Run,
+  runs: Run[],
+  columnStarts: Set<Word>,
+): boolean {
+  const left = joinRuns(row);
   if (isTableRow(left, right, runs)) return true;
   const isBullet = !/\w/.test(textOf(left));
   if (!isBullet && right.words.some((word) => columnStarts.has(word))) return false;
 
   const [low, high] = [Math.min(left.height, right.height), Math.max(left.height, right.height)];
   if (high > MAX_HEIGHT_RATIO * low) return false;
-  return -overlap(left, right) < WORD_GAP * high || isWithinParagraph(left, right, runs);
+  return (
+    -overlap(left, right) < WORD_GAP * high ||
+    isEvenlySpaced(row, right) ||
+    isWithinParagraph(left, right, runs)
+  );
+}
+
+/** A justified row of long words has spaces as wide as gutters, but all alike. */
+function isEvenlySpaced(row: Run[], next: Run): boolean {
+  const [before, last] = row.slice(-2);
+  if (!before || !last) return false;
+  return Math.abs(overlap(before, last) - overlap(last, next)) < EVEN_WITHIN * next.height;
+}
+
+/** Where two runs of a row overlap, both have read the word in between. */
+function withoutRepeatedWord(run: Run, runs: Run[]): Run {
+  const [first, second] = run.words;
+  if (!first || !second) return run;
+  const endsWithIt = (other: Run) =>
+    other.words.at(-1)?.text === first.text &&
+    other.left < run.left &&
+    Math.abs(other.right - first.right) < run.height &&
+    Math.abs(drop(other, run)) < SAME_ROW_WITHIN * run.height;
+  return runs.some(endsWithIt) ? { ...run, words: run.words.slice(1), left: second.left } : run;
 }
 
 function joinRuns(parts: [Run, ...Run[]]): Run {
@@ -133,7 +163,8 @@ function joinRuns(parts: [Run, ...Run[]]): Run {
 }
 
 /** Makes each run one whole line of one column, or one whole row of a table. */
-export function formRows(page: Run[]): Run[] {
+export function formRows(asRead: Run[]): Run[] {
+  const page = asRead.map((run) => withoutRepeatedWord(run, asRead));
   const columnStarts = findColumnStarts(page);
   const runs = page.flatMap((run) => splitAtColumns(run, columnStarts));
 
@@ -143,7 +174,7 @@ export function formRows(page: Run[]): Run[] {
     let row: [Run, ...Run[]] = [first];
     const rows = [row];
     for (const run of rest) {
-      if (belongTogether(joinRuns(row), run, runs, columnStarts)) row.push(run);
+      if (belongTogether(row, run, runs, columnStarts)) row.push(run);
       else rows.push((row = [run]));
     }
     return rows.map(joinRuns);

@@ -4,6 +4,7 @@ import { type Run, textOf, type Word } from '../runs';
 import { median } from '../statistics';
 import { letterWidthOf } from '../type-size';
 import { type Gap, gapAtEnd, gapAtStart, gapOver, listsSeveralItems } from './gap';
+import { findMargin } from './margins';
 
 /** How far inside the picture a row is at `x`, in pixels. */
 export type Depth = (row: Run, x: number) => number;
@@ -34,7 +35,9 @@ function endsWhole(row: Run): boolean {
 function unlessFramed(rows: Run[]): Run[] {
   const listing = rows.filter(listsSeveralItems);
   const needed = Math.max(CLOSE_FRAME.fewestRows - 1, CLOSE_FRAME.wholeShare * listing.length);
-  return listing.filter(endsWhole).length > needed ? [] : rows;
+  // Rows that all end at the edge and start unevenly are centred ones, cut.
+  const startInLine = findMargin(rows, 'left').rows.length >= CLOSE_FRAME.wholeShare * rows.length;
+  return startInLine && listing.filter(endsWhole).length > needed ? [] : rows;
 }
 
 /** An edge that cuts through a column falls in a space of some rows, which then only come near it. */

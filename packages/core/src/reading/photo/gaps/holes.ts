@@ -14,7 +14,7 @@ function exceeds(width: number, expected: number): boolean {
 
 /** The rim of a thumb or a glint is often read as a stray mark or letter. */
 function isSolid({ text }: Word): boolean {
-  return /\w.*[\w%]/.test(text);
+  return /\w.*[\w%]|%[),;]/.test(text);
 }
 
 /** A space much wider than the row's others, or two words that were read as one across it. */

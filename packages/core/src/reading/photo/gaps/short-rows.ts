@@ -77,7 +77,7 @@ export function gapsAtMargins(row: Run, setting: Setting): Gap[] {
   // Justified rows are centred too, so it takes a clear lead.
   if (
     support(middle.rows) > CENTRED_LEAD * support(left.rows) &&
-    middle.rows.length >= FEWEST_ON_MARGIN
+    middle.rows.length >= Math.min(FEWEST_ON_MARGIN, column.length)
   ) {
     const lost = 2 * middle.offsetOf(row);
     if (Math.abs(lost) < LEAST_LOSS * letter) return [];
