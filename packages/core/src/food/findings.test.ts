@@ -71,6 +71,22 @@ describe('a sensitivity', () => {
     dairy: `rice - milk | haver en boter | filling (coconut. milk)`,
   });
 
+  testAll("a plant's imitation of it", 'caution', {
+    dairy: `cashew milk | oat cream 2% | cream of rice | beurre d'amande | Mandelbutter`,
+  });
+
+  testAll('the real thing beside a plant', 'avoid', {
+    dairy: `garlic butter | peas milk | wheat milk protein | riz au lait |
+      Kräuterbutter | rice cheese`,
+  });
+
+  testAll('namesakes', 'clear', {
+    dairy: `butter lettuce | custard apple`,
+    wheat: `pastazzo di agrumi | breadfruit | St John's bread`,
+    fish: `duck (sole source of protein) | chlorure de colin`,
+    beef: `bull kelp`,
+  });
+
   testAll('slips of OCR and typing', 'avoid', {
     chicken: `chick-\nen liver | chick en | chic ken meal | CHICKFN | chiken | chlckenmeal |
       Hiihnerfleisch | Huanerbrustfilet | chikenmeal | kipqenlever | pou1et | p0llo | 4%chicken |

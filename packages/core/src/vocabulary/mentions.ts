@@ -1,6 +1,7 @@
 import { isFood, termOf } from './terms/terms';
 import { splitClauses, type Clause } from './words/clauses';
 import { isOfASentence } from './words/denial-reach';
+import { mayBeImitation } from './words/imitations';
 import { isCounted } from './words/language';
 import { hasNamedSource, kindsOfByProducts } from './words/named-sources';
 import { namesTerm, termsOf } from './words/reading';
@@ -79,7 +80,8 @@ export const mentionsIn = remember((text): Mention[] => {
 
     const mentions = clause.tokens.flatMap((token, at) =>
       termsOf(token).flatMap((id): Mention[] => {
-        const status = token.match === 'unsure' ? 'possible' : statusOf(id, clause, at);
+        const isUnsure = token.match === 'unsure' || mayBeImitation(clause.tokens, at);
+        const status = isUnsure ? 'possible' : statusOf(id, clause, at);
         const mention = { id, status, hydrolysed, quote: quoteAround(text, clause, token), token };
         if (id === 'by-products' && status === 'named')
           return [

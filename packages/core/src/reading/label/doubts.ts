@@ -22,8 +22,11 @@ const GOES_ON = wholeWords(`(?:${anyOf(LIST_GOES_ON)}|\\d more)`);
 /** Dots that lead to a figure leave nothing out. */
 const ELLIPSIS = /…(?! ?\d)/;
 const SHARE_WITHOUT_A_NAME = /\p{L}{5}[.,;]\s?\([\d.,]{1,5} ?%\)[.,;]/u;
-/** A bracket that opens near the end of a row, and never closes, lost the rest of that row. */
-const ROW_LEFT_OPEN = /\((?:[^,;\n]|,\d){0,30}\n/;
+const share = '(?:mind?\\.? ?)?[\\d.,]{1,5} ?%';
+/** Where a row ends with a share and the next starts with one, a name between them is missing. */
+const SHARES_THAT_MEET = new RegExp(`%\\n${share}|%[.,;]\\n${share}[.,;]`, 'i');
+/** A bracket that never closes lost the rest of its row, if that ends soon or with a share. */
+const ROW_LEFT_OPEN = /\((?:[^,;\n]|,\d){0,30}\n|\(.{0,80}%\n/;
 const CLOSES_A_LIST: Passage['followedBy'][] = ['additives', 'analysis', 'ingredients'];
 
 export function isForeign(items: { text: string; words: Token[] }[], strayLetters = 0): boolean {
@@ -118,6 +121,7 @@ function showsWholeList(list: Passage): boolean {
     !lacksALine &&
     !ROW_LEFT_OPEN.test(maskBrackets(textOf(pieces))) &&
     !SHARE_WITHOUT_A_NAME.test(textOf(pieces)) &&
+    !(pieces.some(({ mark }) => mark === 'comma') && SHARES_THAT_MEET.test(textOf(pieces))) &&
     (endsWithStop || hasOtherPrintBelow || CLOSES_A_LIST.includes(followedBy))
   );
 }
@@ -149,6 +153,15 @@ export function doubtsAboutOtherLists(passages: Passage[], main: Passage): Doubt
     !isForeign(items) &&
     languagesOf(wordsOf(items)).some((language) => languages.includes(language));
   return passages.slice(passages.indexOf(main) + 1).some(hidesAFood) ? ['garbled'] : [];
+}
+
+/** Where rows have lost their ends, "protein 21%" reads as an analysis, and more foods follow it. */
+export function doubtsAboutEnd(passages: Passage[], main: Passage): Doubt[] {
+  if (main.pieces.at(-1)?.mark === 'stop') return [];
+  const later = passages.slice(passages.indexOf(main) + 1);
+  const end = later.findIndex(({ section, kind }) => section !== 'analysis' || kind !== 'list');
+  const figures = later.slice(0, end === -1 ? later.length : end).flatMap(({ items }) => items);
+  return countFoods(figures.filter(readsAsIngredient)) > 1 ? ['cut-off'] : [];
 }
 
 /** Text in a language that the vocabulary lacks has no list, and the result should say why. */

@@ -32,6 +32,7 @@ const LEADING_CLUTTER = /^(?:[\s.:*"'•·+&-]|(?:and|und|et|en|y) |\d{1,2}[.)] 
 const CODE = /^(?!e\d{3})[a-z](?:\d\w*)?$/;
 const SCRAP = /^(?:[a-z]\d{0,2}|\d{1,2}[^\dg])$/;
 const LONGEST_SECOND_NAME = 6;
+const LONGEST_BY_CHANCE = 5;
 const TRAILING_CLUTTER = ' .,;:-"…•·●▪、|/!?';
 
 export function trimItem(item: string): string {
@@ -160,19 +161,20 @@ function isScrapAfterFood([word, ...rest]: Word[], previous: Word[]): boolean {
   );
 }
 
+/** A short word must be spelt right, since "Weich" is no "which". */
+function opensAside(words: Word[]): boolean {
+  const opening = words.find((word) => !hasRole(word, 'of'));
+  if (!opening || !hasRole(opening, 'including')) return false;
+  return opening.match === 'exact' || opening.word.length > LONGEST_BY_CHANCE;
+}
+
 /** "Dried", "of which 4% duck", "to keep fresh" and "12%" describe the ingredient before the comma. */
 function describesPrevious(words: Word[], previous: Word[]): boolean {
   const outside = words.filter(({ isInBrackets }) => !isInBrackets);
   if (isScrapAfterFood(words, previous)) return false;
-  if (
-    hasRole(
-      outside.find((word) => !hasRole(word, 'of')),
-      'including',
-    )
-  )
-    return true;
-  if (outside.every((word) => isAmount(word) || (CODE.test(word.word) && !namesTerm(word))))
-    return true;
+  if (opensAside(outside)) return true;
+  const isCode = (word: Word) => isAmount(word) || (CODE.test(word.word) && !namesTerm(word));
+  if (outside.every((word, at) => isCode(word) || (at > 0 && hasRole(word, 'and')))) return true;
 
   // "No colours, flavours or preservatives" stays whole, but a food is never talked out of a list.
   const terms = outside.filter(namesTerm);
@@ -196,6 +198,17 @@ function describesPrevious(words: Word[], previous: Word[]): boolean {
   return name.every(isUnderstood) && (saysWhatFor || saysHowTreated);
 }
 
+/** "50% duck consisting of duck hearts, duck necks" goes on while parts of that animal follow. */
+function isMemberOf(group: Word[], words: Word[]): boolean {
+  const opening = group.slice(0, LONGEST_SECOND_NAME);
+  const leadIn = opening.findIndex((word) => !word.isInBrackets && hasRole(word, 'consisting'));
+  if (leadIn === -1 || words.some(isAmount) || !words.some(namesTerm)) return false;
+  const wholes = opening.slice(0, leadIn).flatMap(termsOf);
+  return words
+    .filter((word) => namesTerm(word) && !isPart(word))
+    .every((word) => termsOf(word).some((id) => wholes.some((whole) => isWithin(id, whole))));
+}
+
 function isFootnote(pieces: Piece[]): boolean {
   const isPlain = (word: Word) => word.match === 'exact' && !namesTerm(word);
   return textOf(pieces).startsWith('*') && wordsOf(pieces).every(isPlain);
@@ -212,7 +225,9 @@ function itemsOf(names: Piece[][]): Item[] {
     const hyphen = words[0]?.gap.endsWith(',-') && !words[0].standsApart ? '-' : '';
     const previous = items.at(-1);
     const opensWithAdjective = items.length === 1 && isOnlyAnAdjective(previous?.words ?? []);
-    if (previous && (hyphen || opensWithAdjective || describesPrevious(words, previous.words))) {
+    const belongsTo = (item: Item) =>
+      describesPrevious(words, item.words) || isMemberOf(item.words, words);
+    if (previous && (hyphen || opensWithAdjective || belongsTo(previous))) {
       previous.text += `, ${hyphen}${text}`;
       previous.words.push(...words);
     } else {

@@ -165,6 +165,18 @@ test.each([
   ['suitable', 'egg', 'agneau, riz. Additifs : E1 (Fer) : 40 mg'],
   ['caution', 'corn', 'duck, coin syrup, peas'],
   ['suitable', 'beef', 'duck, coin syrup, peas'],
+  ['avoid', 'chicken', 'duck*, rice, *equivalent to 9% duck and 4% chicken'],
+  ['caution', 'chicken', 'duck*, rice, *with 2% animal fat'],
+  ['caution', 'chicken', 'duck*, rice, peas, oats, *with 2% zorblax'],
+  ['avoid', 'BHA', 'duck, rice, vitamin A 900 IU, zinc 20 mg, BHA'],
+  ['caution', 'chicken', 'duck, rice, vitamin A 900 IU, zinc 20 mg, zorblax'],
+  ['caution', 'fish', 'duck, rice, vitamin A 900 IU, zinc 20 mg, salon'],
+  ['avoid', 'colours', 'duck, rice. Colourants, antioxidants.'],
+  ['caution', 'chicken', 'duck consisting of duck hearts, liver, rice'],
+  ['caution', 'chicken', 'duck, rice, oats, peas, dried vole flakes with rice'],
+  ['caution', 'beef', 'duck, rice, cheese (milk, salt, rennet)'],
+  ['suitable', 'chicken', 'duck, rice, cheese (milk, salt, rennet)'],
+  ['avoid', 'sweet potato', 'Ente, SuBkartoffel, Reis'],
 ])('the verdict is %s for %s on the list %j', (level, tag, list) => {
   expect(levelFor(tag, `Ingredients: ${list}`)).toBe(level);
 });

@@ -1,8 +1,8 @@
 import { isCounted } from '../../vocabulary/words/language';
 import { hasRole, isLink } from '../../vocabulary/words/tokens';
-import { withoutCaption } from './captions';
+import { joinCaptions, withoutCaption } from './captions';
 import { isBrief, splitItems, type Item } from './items';
-import { captionOf, endsInMidair, nameOf, readPieces, type Piece } from './pieces';
+import { captionOf, endsInMidair, nameOf, opensSentence, readPieces, type Piece } from './pieces';
 import type { Section } from './sections';
 import { countRecognised, splitSentences, type Sentence } from './sentences';
 
@@ -53,8 +53,7 @@ function isWellKnown(sentence: Sentence): boolean {
 /** "With lamb", on a line of its own above that flavour's list. */
 function isFlavourName({ pieces, first, last, words }: Sentence): boolean {
   const opensWithLink = hasRole(words[0], 'with') || (isLink(words[0]) && isLink(words[1]));
-  const opensSentence = first.start === 0 || words[0]?.gap.endsWith('.') === true;
-  return pieces.length === 1 && last.mark === 'line' && opensWithLink && opensSentence;
+  return pieces.length === 1 && last.mark === 'line' && opensWithLink && opensSentence(first);
 }
 
 function startsSomethingElse(last: Sentence, next: Sentence): boolean {
@@ -126,7 +125,7 @@ function groupSentences({
 }: Section): { kind: Sentence['kind']; sentences: Sentence[] }[] {
   const promisesList = section !== 'opening' && section !== 'other';
   const groups: ReturnType<typeof groupSentences> = [];
-  splitSentences(readPieces(text)).forEach((next, index, sentences) => {
+  splitSentences(joinCaptions(readPieces(text))).forEach((next, index, sentences) => {
     const [group, last] = [groups.at(-1), sentences[index - 1]];
     const continues =
       group &&

@@ -117,6 +117,12 @@ export function isNamed(word: Word): boolean {
   return word.stance === 'affirmed' && word.match !== 'unsure' && namesTerm(word);
 }
 
+/** At the start of a section, after a full stop, or under an empty line. */
+export function opensSentence({ words: [first] }: { words: Word[] }): boolean {
+  if (!first) return false;
+  return first.start <= first.gap.length || first.gap.includes('.') || first.lineBreaks > 1;
+}
+
 /** Whether it stops where a sentence can't: at a comma, a hyphen or a word such as "and". */
 export function endsInMidair({ text, start, words, mark }: Piece): boolean {
   if (mark === 'stop' || mark === 'comma') return mark === 'comma';

@@ -4,6 +4,7 @@ import { foldInPlace } from '../../vocabulary/words/fold';
 import { termsOf } from '../../vocabulary/words/reading';
 import { readAnalysis } from './analysis';
 import {
+  doubtsAboutEnd,
   doubtsAboutList,
   doubtsAboutOtherLists,
   doubtsAboutWords,
@@ -13,6 +14,8 @@ import { readEnergy } from './energy';
 import { findFurtherFoods } from './further-foods';
 import { splitAtCommas } from './items';
 import { withinLimits } from './list-limits';
+import { splitOffTail } from './list-tail';
+import { withLostCommas } from './lost-commas';
 import { chooseMainList } from './main-list';
 import { splitPassages, type Passage } from './passages';
 import { repairPhotographed } from './photo-repair';
@@ -45,23 +48,25 @@ export function readLabel(labelText: string, { fromPhoto = false }: ReadingOptio
   const { energy, starts: energyStarts } = readEnergy(folded, analysis);
   const sections = splitSections(text, folded, [...analysisStarts, ...energyStarts]);
   const asRead = splitPassages(sections);
-  const passages = fromPhoto ? repairPhotographed(asRead) : asRead;
+  const passages = fromPhoto ? repairPhotographed(asRead) : asRead.map(withLostCommas);
   const main = chooseMainList(passages);
   const { alsoListed, namedElsewhere } = findFurtherFoods(passages, main);
+  const { numbered, tail } = splitOffTail(main?.items ?? []);
   const title = fromPhoto ? null : readTitle(sections);
 
   return {
     name: readStatedName(text, folded, fromPhoto) ?? title,
     brand: null,
     ...readStatements(folded),
-    ingredients: withinLimits(main?.items.map((item) => item.text) ?? []),
-    alsoListed: withinLimits(alsoListed),
+    ingredients: withinLimits(numbered.map((item) => item.text)),
+    alsoListed: withinLimits([...tail.map((item) => item.text), ...alsoListed]),
     namedElsewhere: withinLimits(namedElsewhere),
     doubts: main
       ? [
           ...new Set([
             ...doubtsAboutList(main, fromPhoto),
             ...doubtsAboutOtherLists(passages, main),
+            ...(fromPhoto ? doubtsAboutEnd(passages, main) : []),
           ]),
         ]
       : doubtsWithoutList(passages),

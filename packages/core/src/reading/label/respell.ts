@@ -5,6 +5,7 @@ import { isEnglishWord, namesTerm, type Reading } from '../../vocabulary/words/r
 import { isOftenPrinted } from '../../vocabulary/words/repairs';
 import { rivalsOf } from '../../vocabulary/words/rivals';
 import { shapeOf } from '../../vocabulary/words/slips';
+import { tokenize } from '../../vocabulary/words/tokens';
 
 const MISREAD_LIGATURE = /(?<=\b[bc]?)ce(?=ufs?\b|urs?\b)/gi;
 
@@ -45,7 +46,15 @@ function repairWord(printed: string, isInEnglish: boolean): string {
 
 /** Respells what OCR surely misread or ran together: "Ch1cken", "BrownRice". */
 export function respell(item: string, isInEnglish: boolean): string {
+  // The "ment" of "supple-ment" is no misread "meat".
+  const isInSoundWord = (at: number) =>
+    tokenize(item).some(
+      ({ match, start, end }) =>
+        match === 'exact' && start <= at && at < end && item.slice(start, end).includes('-'),
+    );
   return item
-    .replace(MISREAD_LIGATURE, (letters) => inCaseOf(letters, 'œ'))
-    .replace(PRINTED_WORD, (printed) => repairWord(printed, isInEnglish));
+    .replace(PRINTED_WORD, (printed, at: number) =>
+      isInSoundWord(at) ? printed : repairWord(printed, isInEnglish),
+    )
+    .replace(MISREAD_LIGATURE, (letters) => inCaseOf(letters, 'œ'));
 }

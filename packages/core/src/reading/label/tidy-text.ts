@@ -26,7 +26,9 @@ const HYPHEN_BREAK = /(?<!\p{L})(\p{L}{2,30}) ?-(\s{1,2})(?=(\p{L}{2,30}))/gu;
 const TWO_WORDS_AND_A_VALUE = /(?<!\p{L})(\p{L}{2,10}) (\p{L}{2,10})(?=:? [\d.,]{1,5} ?%)/gu;
 /** A percentage in which OCR has put a letter for a digit: "1O,2 %", "l5%". */
 const MISREAD_SHARE = /(?<![\p{L}\d])(?=[oil.,]{0,3}\d)[\doil]{1,2}(?:[.,][\doil]{1,2})?(?= ?%)/giu;
-const MISREAD_DOSE = /(?<![\p{L}\d])\d[\do]{1,4}(?= ?mg)/giu;
+/** The same in a dose or a dye's number: "15O mg", "Red 4O". */
+const MISREAD_NUMBER = /(?<![\p{L}\d])\d[\do]{1,4}(?= ?mg|[\s,.;)]|$)/giu;
+const ZERO_AMONG_INITIALS = /(?<=\b[A-Z]\.)0(?=\.[A-Za-z]\b)/g;
 const DOUBLED_DECIMAL_MARK = /(?<=\d)(?:\.,|,\.)(?=\d{1,2} ?%)/g;
 const MARK_IN_A_WORD = /(?<![^\s(,])(\p{L}{0,12})[.'](?!s\b)(\p{L}{1,12})(?![\p{L}'])/giu;
 const DOMAIN = /(?<![\p{L}\d])([\p{L}\d]{3,40}) ?\.com\b(?:[./][^\s,;)]*)?/giu;
@@ -101,7 +103,8 @@ export function tidyText(text: string): string {
     .replace(HYPHEN_BREAK, mendHyphenBreak)
     .replace(MARK_IN_A_WORD, markLostLetter)
     .replace(MISREAD_SHARE, (figure) => figure.replace(/o/gi, '0').replace(/[il]/gi, '1'))
-    .replace(MISREAD_DOSE, (figure) => figure.replace(/o/gi, '0'))
+    .replace(MISREAD_NUMBER, (figure) => figure.replace(/o/gi, '0'))
+    .replace(ZERO_AMONG_INITIALS, 'O')
     .replace(DOUBLED_DECIMAL_MARK, '.')
     .replace(/\bU\.[1l]\./g, 'U.I.')
     .replace(MINOR_LEAD_IN, '')

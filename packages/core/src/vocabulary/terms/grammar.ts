@@ -106,6 +106,15 @@ export const GRAMMAR = {
     nl: `waarvan, daarvan, waaronder, o.a., inclusief, minstens, minimaal, voornamelijk, bijv,
       zoals, onder andere`,
   },
+  /** Opens the parts of an ingredient, also without brackets. */
+  consisting: {
+    en: 'consisting, comprising, composed',
+    de: 'bestehend',
+    fr: 'composé',
+    es: 'compuesto',
+    it: 'composto',
+    nl: 'bestaande',
+  },
   /** Leaves room for foods that aren't named: "pork and others", "except pork". */
   others: {
     en: 'other, others, and others, other ingredients, similar, except, for example',

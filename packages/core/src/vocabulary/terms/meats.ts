@@ -1,4 +1,4 @@
-import type { Terms } from './term';
+import type { Names, Terms } from './term';
 
 export const MEATS: Terms = {
   animals: {},
@@ -309,8 +309,19 @@ export const MEATS: Terms = {
       caseinato, lactosa, requesón, calostro, cuajada, parmesano, mazada`,
     it: `latte, latte vaccino, latticini, lattiero, caseari, formaggio, formaggi, panna, burro,
       lattosio, parmigiano, pecorino, colostro, caseina, caseinato, grana padano, latticello,
-      caciotta, caciocavallo, fontina, scamorza, stracchino, taleggio, asiago, burrata`,
+      caciotta, caciocavallo, fontina, scamorza, stracchino, taleggio, asiago, burrata,
+      pecorino romano, parmigiano reggiano`,
     nl: `melk, koemelk, zuivel, kaas, wei, kwark, boter, karnemelk, slagroom, caseïnaat, biest,
       caseïne, yoghurt, lactose, weicultuur, wrongel, hangop, zure room, roompoeder`,
   },
+};
+
+/** Names of dairy foods that are also given to ones made from plants. */
+export const IMITATED_DAIRY: Names = {
+  en: 'milk, butter, cream, yogurt, yoghurt',
+  de: 'Milch, Butter, Creme, Joghurt',
+  fr: 'lait, beurre, crème',
+  es: 'leche, mantequilla',
+  it: 'latte, burro',
+  nl: 'melk, boter',
 };

@@ -35,4 +35,5 @@ export const MISREAD_NAMES: Terms = {
   },
   corn: { en: 'malze' },
   egg: { fr: 'ceuf, euf' },
+  'sweet potato': { de: 'Sübkartoffel' },
 };

@@ -204,7 +204,7 @@ export const SEAFOOD: Terms = {
     parents: ['seafood'],
     mayHide: ['shellfish'],
     en: 'shellfish, shell fish',
-    de: 'Schalentier',
+    de: 'Schalentier, Weich- und Krebstiere, Krebs- und Weichtiere',
     fr: 'coquillage',
     es: 'marisco',
     nl: 'schaal en schelpdieren',

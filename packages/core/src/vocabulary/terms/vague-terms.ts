@@ -333,6 +333,15 @@ export const VAGUE_TERMS: Terms = {
     it: 'gelatina, collagene',
     nl: 'gelatine, collageen',
   },
+  rennet: {
+    mayHide: ['beef', 'lamb', 'goat'],
+    kind: 'part',
+    en: 'rennet',
+    fr: 'présure',
+    es: 'cuajo',
+    it: 'caglio',
+    nl: 'stremsel',
+  },
   digest: {
     mayHide: ['meat', 'fish'],
     kind: 'part',

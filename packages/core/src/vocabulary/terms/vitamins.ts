@@ -93,6 +93,6 @@ export const VITAMINS: Terms = {
     es: 'menadiona',
     any: 'vitamin K, vitamin K1, vitamin K3',
   },
-  choline: { parents, en: 'choline', de: 'Cholin', es: 'colina' },
+  choline: { parents, en: 'choline', de: 'Cholin', fr: 'chlorure de colin', es: 'colina' },
   inositol: { parents, en: 'inositol' },
 };

@@ -1,5 +1,6 @@
 import { createSplitter, type Piece } from './compounds';
 import { isKnownWord, lexicon } from './lexicon';
+import { readMisread } from './misread-letters';
 import { isShort, isUnlikelyPiece, readPartlyKnown } from './partly-known';
 import { exact, namesTerm, shareLanguage, unknown, type Reading } from './reading';
 import { once, remember } from './remember';
@@ -48,6 +49,7 @@ function readLetters(word: string): Reading[] {
   const misshapen = asCompound(shapeSplitter()(shapeOf(word.replace(MISREAD_UMLAUT, 'u'))));
   return (
     misshapen?.map((reading) => ({ ...reading, match: 'repaired' })) ??
+    readMisread(word, readAsSpelt) ??
     readPartlyKnown(word, piecesOf(word))
   );
 }

@@ -1,5 +1,6 @@
 import { OFTEN_PRINTED } from '../terms/often-printed';
 import { allNames } from '../terms/term';
+import { isWithin } from '../terms/terms';
 import { fold } from './fold';
 import { sensesOf, type Sense } from './lexicon';
 import { exact, namesTerm, termsOf, type Reading } from './reading';
@@ -18,17 +19,19 @@ function withoutDenial(sense: Sense): Sense {
   return sense.role === 'free' || sense.role === 'without' ? { language: sense.language } : sense;
 }
 
-function belongsInAList(word: string): boolean {
+export function belongsInAList(word: string): boolean {
   return sensesOf(word).some(({ role }) => role !== 'prose' && role !== 'foreign');
 }
 
-function repairedAs(nearWords: string[]): Reading | null {
+export function repairedAs(nearWords: string[]): Reading | null {
   const candidates = nearWords.some(belongsInAList) ? nearWords.filter(belongsInAList) : nearWords;
   const [word] = candidates;
   if (word === undefined) return null;
   const meanings = new Set(candidates.map((candidate) => termsOf(exact(candidate)).join()));
   const senses = candidates.flatMap(sensesOf).map(withoutDenial);
-  return { word, senses, match: meanings.size === 1 ? 'repaired' : 'unsure' };
+  // Whether it is tocopherol or tocopheryl changes no verdict.
+  const isMoot = senses.every(({ term }) => term === undefined || isWithin(term, 'vitamins'));
+  return { word, senses, match: meanings.size === 1 || isMoot ? 'repaired' : 'unsure' };
 }
 
 export function repairShape(word: string): Reading | null {

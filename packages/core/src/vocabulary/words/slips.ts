@@ -22,7 +22,6 @@ const SAME_SHAPE: Record<string, string> = {
   8: 'b',
   9: 'g',
   q: 'g',
-  f: 't',
 };
 const CONFUSABLE = /rn|vv|ii|[l1|!03c4@5$689q]/g;
 

@@ -246,6 +246,8 @@ const UNNAMED: Descriptions = {
     'The solids that are left when animal fat is melted down. They are rich in protein and taste.',
   gelatin: 'Protein boiled out of skin and bones. It sets a jelly or binds a treat.',
   collagen: 'The protein of skin, tendon and bone. It binds a food, or forms a chew or a casing.',
+  rennet:
+    'Enzymes that curdle milk for cheese. They come from the stomach of a calf, lamb or kid, or from microbes.',
   digest:
     'Animal tissue that enzymes or acid have broken down into a savoury liquid or powder. It is usually sprayed on kibble for taste.',
   broth:
