@@ -3,14 +3,26 @@ import { withGathered } from '@pfs/core/reading/scan/add-source';
 import { labelOf } from '@pfs/core/reading/scan/label';
 import type { QueuedScan } from '@pfs/core/reading/scan/queued-scan';
 import { MAX_PHOTOS_PER_SCAN, photoIdsIn, type Scan } from '@pfs/core/reading/scan/scan';
-import type { Records } from '../household-data';
-import type { ScanState } from './scan-records';
+import type { LocalStore, Records } from '../household-data';
+import { QUEUED_SCANS, type ScanState } from './scan-records';
 import type { StepOutcome } from './step';
 
 /** A barcode has one scan, which each rescan adds to. Of several, the newest saved one is it. */
 export async function findScanId(records: Records, barcode: string): Promise<string | undefined> {
   const scans = await records.foods({ barcode });
   return (scans.find(({ saved }) => saved) ?? scans[0])?.id;
+}
+
+/** A barcode that is waiting, or wasn't found, is tried again in the same entry. */
+export async function findQueuedId(
+  local: LocalStore,
+  barcode: string,
+): Promise<string | undefined> {
+  const isBare = (queued: QueuedScan) =>
+    queued.scan.sources.length + queued.unreadPhotoIds.length === 0;
+  return (await local.list(QUEUED_SCANS))
+    .filter(isBare)
+    .find(({ scan }) => scan.barcode === barcode)?.id;
 }
 
 /** A picture of a known barcode opens its scan. A whole list beside it may be a new recipe, and stays apart. */

@@ -379,6 +379,13 @@ describe('a barcode', () => {
     });
   });
 
+  test('that is tried again leaves no earlier failure behind', async () => {
+    const scanner = await openScanner();
+    const first = await scanner.scan({ barcode: '12345670' });
+    await scanner.scan(labelPhoto, await scanner.scan({ barcode: '12345670' }));
+    expect((await scanner.stateOf(first)).queued).toBeNull();
+  });
+
   test.each(['042563008123', '0042563008123', '00042563008123'])(
     'that the household corrected is found offline as %s',
     async (typed) => {

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../../ports/device';
 import type { WriteOutcome } from '../household-data';
 import { awaitsCatalogue, createOwedLookUps } from './owed-look-ups';
 import { createEntry, photosLeftBy, type ScanInput } from './queue-entry';
-import { findScanId } from './rescan';
+import { findQueuedId, findScanId } from './rescan';
 import { gatheredChanges, loadScan, QUEUED_SCANS } from './scan-records';
 import { createScanRunner, type ScanEvents } from './scan-runner';
 import type { ScanServices } from './step';
@@ -50,20 +50,22 @@ export function createScanQueue(services: ScanServices, onDone: ScanEvents['onDo
       const outcome = await data.records.write(changes);
       if (outcome === 'storage-failed') return { status: outcome };
     }
-    if (queued && awaitsCatalogue(queued)) await owedLookUps.add(id);
+    if (queued && awaitsCatalogue(queued) && !awaitsCatalogue(entry)) await owedLookUps.add(id);
     await runner.store(entry);
     if ('photos' in input) await discardPhotos(photos.failedPhotoIds);
     return { status: 'queued', id };
   }
 
   async function enqueue(request: ScanRequest): Promise<AddOutcome> {
-    const { input, petIds, scanId: id = newId() } = request;
+    const { input, petIds, scanId } = request;
     const knownId = 'barcode' in input && (await findScanId(data.records, input.barcode));
     if (knownId) {
       await runner.rescan(knownId, newScan({ createdAt: clock.now(), petIds }));
       return { status: 'known', id: knownId };
     }
 
+    const queuedId = 'barcode' in input ? await findQueuedId(data.local, input.barcode) : undefined;
+    const id = scanId ?? queuedId ?? newId();
     const outcome = await runner.interrupt(id, () => storeEntry(id, request));
     void runner.run(id);
     return outcome;
