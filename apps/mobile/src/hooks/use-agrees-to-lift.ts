@@ -27,7 +27,7 @@ export function useAgreesToLift(wording: { title: string; confirmLabel: string }
 export function useAgreesToLeaveTwins(confirmLabel: string) {
   const { records } = useData();
   const agreesToLift = useAgreesToLift({
-    title: 'Your other records of this food will lose a reason to avoid it',
+    title: 'Other and future scans of this food will lose a reason to avoid it',
     confirmLabel,
   });
   return async (scanId: string) => agreesToLift(...(await twinsWithout(records, scanId)));

@@ -3,7 +3,14 @@ import { foodNamed } from '@pfs/core/food/same-food';
 import { checkTag } from '@pfs/core/food/verdict';
 import { expect, test } from 'vitest';
 import { sampleMeal, samplePet } from '../../../../../packages/core/test/sample-records';
-import { mending, scanAfter, setting, typing } from '../../../../../packages/core/test/scan-steps';
+import {
+  adding,
+  entry,
+  mending,
+  scanAfter,
+  setting,
+  typing,
+} from '../../../../../packages/core/test/scan-steps';
 import { add } from '../../../test/edit-records';
 import { openTestData } from '../../../test/test-data';
 import { changesBeforeDeleting, foodIfSaved, twinsWithout } from './scan-records';
@@ -38,6 +45,19 @@ test('it is seen to go from a meal whose own scan of that barcode was deleted ea
   const kept = await changesBeforeDeleting(records, plain, 0);
   await records.write([...kept, { action: 'delete', type: 'scan', id: plain }]);
   expect((await twinsWithout(records, fuller)).flatMap(lifted)).toHaveLength(1);
+});
+
+test.each([
+  [
+    'is seen to lose what only the owner added',
+    [entry({ ingredients: ['lamb'] }), adding('chicken')],
+    1,
+  ],
+  ['loses nothing that the catalogue lists', [entry({ ingredients: ['lamb', 'chicken'] })], 0],
+])('the next scan of a barcode %s', async (_who, steps, count) => {
+  const data = await openTestData();
+  const id = await add(data, 'scan', { ...scanAfter(...steps), barcode: '12345670' });
+  expect((await twinsWithout(data.records, id)).flatMap(lifted)).toHaveLength(count);
 });
 
 test('a meal under a name that two foods share is still checked against both once it is saved', async () => {

@@ -2,12 +2,13 @@ import { alsoChecking, mergeVersions, withVersion } from '@pfs/core/food/current
 import type { Food } from '@pfs/core/food/food';
 import { withGathered } from '@pfs/core/reading/scan/add-source';
 import { foodOfScan } from '@pfs/core/reading/scan/label';
+import { foodOfListed } from '@pfs/core/reading/scan/listed-food';
 import {
   isProvisional,
   queuedScanSchema,
   type QueuedScan,
 } from '@pfs/core/reading/scan/queued-scan';
-import { evidenceOf, type Scan } from '@pfs/core/reading/scan/scan';
+import { evidenceOf, sourcesOfKind, type Scan } from '@pfs/core/reading/scan/scan';
 import { isSameValue } from '@pfs/core/sync/cells';
 import { withChange } from '@pfs/core/sync/record-fields';
 import { RECORD_TYPES, type RecordType, type Stored } from '@pfs/core/sync/record-types';
@@ -46,9 +47,9 @@ export async function foodIfSaved(records: Records, scanId: string, scan: Scan):
 }
 
 /** Deleted scans of the barcode that a plan, meal or trial still holds, each as it is by itself. */
-async function deletedScansOf(records: Records, { barcode }: Scan): Promise<Food[]> {
+async function deletedScansOf(records: Records, barcode: string): Promise<Food[]> {
   const foods: Food[] = [];
-  for (const { id, versions } of barcode === null ? [] : await records.list('keptFood')) {
+  for (const { id, versions } of await records.list('keptFood')) {
     const food = mergeVersions(versions);
     if (food?.barcode !== barcode || (await records.get('scan', id))) continue;
     if (await isInUse(records, id)) foods.push(food);
@@ -58,14 +59,20 @@ async function deletedScansOf(records: Records, { barcode }: Scan): Promise<Food
 
 /**
  * What the other foods of a scan's barcode would become if it were deleted or lost that barcode.
- * Live scans go on checking all the rest, so deleted ones matter only when none is left.
+ * A live twin stands for them all. With none, they are the copies in use and the next scan.
  */
 export async function twinsWithout(records: Records, scanId: string) {
   const scan = await records.get('scan', scanId);
-  if (!scan) return [];
+  if (!scan?.barcode) return [];
   const [twin, ...others] = await otherScansOf(records, scanId, scan);
-  const left = twin ? [alsoChecking(twin, others)] : await deletedScansOf(records, scan);
-  return left.map((after) => ({ before: alsoChecking(after, [foodOfScan(scanId, scan)]), after }));
+  const food = foodOfScan(scanId, scan);
+  const without = (after: Food) => ({ before: alsoChecking(after, [food]), after });
+  if (twin) return [without(alsoChecking(twin, others))];
+
+  const entry = sourcesOfKind(scan, 'catalogue').at(-1);
+  const nextScan = entry && foodOfListed({ ...entry, barcode: scan.barcode });
+  const copies = (await deletedScansOf(records, scan.barcode)).map(without);
+  return nextScan ? [{ before: food, after: nextScan }, ...copies] : copies;
 }
 
 export async function loadScan(
