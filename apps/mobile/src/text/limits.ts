@@ -47,7 +47,8 @@ export function roundedBeside(limit: Limit, figure: Figure): Figure {
 }
 
 /** What follows the nutrient's name: its figure against the limit, or why the label can't tell. */
-export function limitOutcomeText({ limit, figure, outcome }: LimitCheck): string {
+export function limitOutcomeText(check: LimitCheck): string {
+  const { limit, figure, outcome } = check;
   const name = limit.side === 'ceiling' ? 'limit' : 'minimum';
   if (typeof figure === 'string') {
     return `can’t be checked against the ${name} of ${withUnit(limit.value, limit.unit)}: ${MISSING[figure]}`;
@@ -60,7 +61,8 @@ export function limitOutcomeText({ limit, figure, outcome }: LimitCheck): string
     past,
     'cannot-tell': `so it may be ${past}`,
   }[outcome];
-  return `is ${amount}, ${relation} the ${name} of ${limit.value}`;
+  const source = check.isFromOtherSource ? ' in another source for this food' : '';
+  return `is ${amount}${source}, ${relation} the ${name} of ${limit.value}`;
 }
 
 export function limitCheckText(check: LimitCheck): string {

@@ -5,6 +5,7 @@ import { instantSchema } from '../values/schemas';
 import type { Species } from '../values/species';
 import { addingTo } from './coverage';
 import { foodSchema, type Food } from './food';
+import { figuresBesides, figuresIn } from './other-figures';
 import { allListed, type Product } from './product';
 
 const versionSchema = z.object({
@@ -74,6 +75,13 @@ export function alsoChecking(food: Food, others: readonly Food[]): Food {
     otherSpecies: speciesBesides(
       product.species,
       all.flatMap((each) => [each.product.species, ...each.otherSpecies]),
+    ),
+    otherFigures: figuresBesides(
+      product,
+      all.flatMap((each) => [
+        figuresIn(each.product, each.isEnergyEstimated ? ['kcalPerKg'] : []),
+        ...each.otherFigures,
+      ]),
     ),
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { fingerprint } from '../values/fingerprint';
 import { idSchema } from '../values/schemas';
 import { speciesSchema } from '../values/species';
+import { givenFiguresSchema } from './other-figures';
 import { BLANK_PRODUCT, ingredientListSchema, productSchema, type Product } from './product';
 
 /** With no cap, since a cap on what several sources add up to would drop an ingredient. */
@@ -34,6 +35,8 @@ export const foodSchema = z.object({
   disputed: itemsSchema,
   /** What another source says that it is made for. */
   otherSpecies: z.array(speciesSchema).default([]),
+  /** The figures of each source that disagrees with those shown. They count where past a limit. */
+  otherFigures: z.array(givenFiguresSchema).default([]),
 });
 export type Food = z.infer<typeof foodSchema>;
 

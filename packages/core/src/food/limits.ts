@@ -2,11 +2,15 @@ import type { Limit } from '../pets/vet-orders';
 import { MAIN_NUTRIENTS, type Nutrient } from '../vocabulary/pack/nutrients';
 import type { Food } from './food';
 import { amountOf, type Figure, type MissingFigure } from './nutrient-amounts';
+import { withFigures } from './other-figures';
+import type { Product } from './product';
 
 export interface LimitCheck {
   limit: Limit;
   figure: Figure | MissingFigure;
   outcome: 'within' | 'past' | 'cannot-tell';
+  /** The figure isn't the one that the label shows. */
+  isFromOtherSource?: true;
 }
 
 /** A guaranteed minimum can show that a food is over a ceiling, and never that it is under. */
@@ -19,8 +23,16 @@ export function againstLimit(figure: Figure | MissingFigure, limit: Limit): Limi
   return { limit, figure, outcome: isWithin(figure.low) ? 'within' : 'past' };
 }
 
+/** A food is past a limit if any of its sources says so, as it lists whatever any of them lists. */
 export function checkLimit(food: Food, limit: Limit): LimitCheck {
-  return againstLimit(amountOf(food, limit.nutrient, limit.unit), limit);
+  const check = (product: Product) =>
+    againstLimit(amountOf({ ...food, product }, limit.nutrient, limit.unit), limit);
+  const shown = check(food.product);
+  if (shown.outcome === 'past') return shown;
+  const other = food.otherFigures
+    .map((given) => check(withFigures(food.product, given)))
+    .find(({ outcome }) => outcome === 'past');
+  return other ? { ...other, isFromOtherSource: true } : shown;
 }
 
 /** The figure to ask the maker for, where the label can't tell. */

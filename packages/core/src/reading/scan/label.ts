@@ -3,6 +3,7 @@ import { isInStoreBarcode } from '../../food/barcode';
 import { speciesBesides } from '../../food/current-food';
 import { partlyRead, type Food } from '../../food/food';
 import { estimateKcalPerKg } from '../../food/food-energy';
+import { figuresBesides, figuresIn, type GivenFigures } from '../../food/other-figures';
 import { BLANK_PRODUCT, type Product } from '../../food/product';
 import { fingerprint } from '../../values/fingerprint';
 import { forEachNutrient, NUTRIENT_FIELDS } from '../../vocabulary/pack/nutrients';
@@ -80,6 +81,27 @@ function speciesClaims(scan: Scan, readings: Reading[]): Product['species'][] {
   ].map(({ species }) => species);
 }
 
+/** A correction overrules a figure only in the sources that its author saw. */
+function figureClaims({ corrections, sources }: Scan, readings: Reading[]): GivenFigures[] {
+  return readings
+    .filter(({ source, isPart }) => !isPart && source.kind !== 'model')
+    .flatMap(({ source, product }) => {
+      // The photos are read as one, under the first one's name.
+      const givers =
+        source.kind === 'photo' ? sources.filter(({ kind }) => kind === 'photo') : [source];
+      const overruled = corrections
+        .filter(({ field, seen }) =>
+          givers.every(
+            (giver) =>
+              seen.includes(giver.id) || (giver !== source && giver.product[field] === null),
+          ),
+        )
+        .map(({ field }) => field);
+      const rivals = source.kind === 'catalogue' ? source.listing.disagreeing : [];
+      return [product, ...rivals].map((each) => figuresIn(each, overruled));
+    });
+}
+
 function originOf(scan: Scan, [first]: Reading[]): Food['origin'] {
   const photos = sourcesOfKind(scan, 'photo');
   const kind = first?.source.kind;
@@ -138,6 +160,7 @@ function deriveLabel(scan: Scan): Label {
     otherLists,
     disputed,
     otherSpecies: speciesBesides(product.species, speciesClaims(scan, readings)),
+    otherFigures: figuresBesides(product, figureClaims(scan, readings)),
     confirmed,
     entry,
   };
