@@ -84,11 +84,11 @@ function speciesClaims(scan: Scan, readings: Reading[]): Product['species'][] {
 /** A correction overrules a figure only in the sources that its author saw. */
 function figureClaims({ corrections, sources }: Scan, readings: Reading[]): GivenFigures[] {
   return readings
-    .filter(({ source, isPart }) => !isPart && source.kind !== 'model')
-    .flatMap(({ source, product }) => {
-      // The photos are read as one, under the first one's name.
-      const givers =
-        source.kind === 'photo' ? sources.filter(({ kind }) => kind === 'photo') : [source];
+    .filter(({ source }) => source.kind !== 'model')
+    .flatMap(({ source, product, isPart }) => {
+      // The photos are also read as one, under the first one's name.
+      const isJoint = source.kind === 'photo' && !isPart;
+      const givers = isJoint ? sources.filter(({ kind }) => kind === 'photo') : [source];
       const overruled = corrections
         .filter(({ field, seen }) =>
           givers.every(

@@ -21,6 +21,7 @@ const PAST_BY_ANOTHER = { outcome: 'past', figure: { value: 2 }, isFromOtherSour
 test.each([
   ['a photo that typing replaced', food(photo(analysis(HIGH)), typing(analysis(LOW)))],
   ['an entry that a photo replaced', food(entry(listed(HIGH)), photo(analysis(LOW)))],
+  ['one photo of two', food(photo(analysis(LOW)), photo(analysis(HIGH)))],
   ['an outvoted entry', food(entry(listed(LOW), { disagreeing: [listed(HIGH)] }))],
   [
     'a photo added after a correction',
