@@ -35,6 +35,8 @@ export function stageText(stage: TrialStage): string {
 export function trialDatesText(trial: Trial, formats: Formats): string {
   const lastDay =
     trial.endedAt === null ? lastEliminationDay(trial) : dayOf(trial.endedAt, formats.timeZone);
+  // One that ended at once can seem, from another time zone, to have ended the day before.
+  if (lastDay < trial.startDay) return formats.date(trial.startDay);
   return `${formats.date(trial.startDay)} to ${formats.date(lastDay)}`;
 }
 
