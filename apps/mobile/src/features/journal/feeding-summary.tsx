@@ -5,10 +5,10 @@ import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { loadFeedingToday, type FeedingToday } from '../../data/feeding/meals';
+import type { FeedingToday } from '../../data/feeding/meals';
 import { useData } from '../../hooks/use-data';
+import { useFeedingToday } from '../../hooks/use-feeding-today';
 import { useFormats, useToday } from '../../hooks/use-formats';
-import { useLiveQuery } from '../../hooks/use-live-query';
 import { useOnline } from '../../hooks/use-platform';
 import { useProGate } from '../../hooks/use-pro-gate';
 import { useAuthorName, useProfile } from '../../hooks/use-session';
@@ -28,13 +28,7 @@ import { useOneTapMeal } from './use-one-tap-meal';
 const ADD_MEAL = { label: 'Add meal', spoken: 'Add meal', caption: null };
 
 export function FeedingSummary({ pet }: { pet: Stored<'pet'> }) {
-  const today = useToday();
-  const { timeZone } = useFormats();
-  const query = useLiveQuery({
-    key: ['feeding-today', pet, today, timeZone],
-    load: ({ records }) => loadFeedingToday(records, pet, today, timeZone),
-    keepPrevious: true,
-  });
+  const query = useFeedingToday(pet);
   return <Loaded query={query}>{(feeding) => <Summary pet={pet} {...feeding} />}</Loaded>;
 }
 

@@ -2,9 +2,8 @@ import type { Stored } from '@pfs/core/sync/record-types';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
-import { loadPlan } from '../../data/feeding/plans';
-import { useFormats, useToday } from '../../hooks/use-formats';
-import { useLiveQuery } from '../../hooks/use-live-query';
+import { useFeedingToday } from '../../hooks/use-feeding-today';
+import { useFormats } from '../../hooks/use-formats';
 import { switchDayText } from '../../text/food-switch';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
@@ -17,12 +16,7 @@ import { OutlivedTarget } from './outlived-target';
 export function PlanStatus({ pet }: { pet: Stored<'pet'> }) {
   const navigation = useNavigation();
   const formats = useFormats();
-  const today = useToday();
-  const { data: plan } = useLiveQuery({
-    key: ['plan-status', pet, today],
-    load: ({ records }) => loadPlan(records, pet, today),
-    keepPrevious: true,
-  });
+  const plan = useFeedingToday(pet).data?.plan;
   if (!plan) return null;
 
   const switchDay = plan.switching && `Switch, ${switchDayText(plan.switching, formats)}`;
