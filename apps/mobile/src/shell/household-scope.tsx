@@ -75,6 +75,8 @@ function LiveData({ data, children }: { data: HouseholdData; children: ReactNode
   const [queryClient] = useState(createQueryClient);
   const backupOn = useStore(data.sync.status, (status) => status.backupOn);
   useLayoutEffect(() => keepQueriesLive(queryClient, data), [queryClient, data]);
+  // The foods that are read now are remembered, so the cards needn't ask for them after the pets.
+  useLayoutEffect(() => void data.records.list('plan').catch(() => undefined), [data]);
   return (
     <DataContext value={data}>
       <QueryClientProvider client={queryClient}>

@@ -11,8 +11,10 @@ export function Screen(props: Omit<PageProps, 'leading'>) {
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const { title } = props;
 
-  // The browser shows this title on its tab and in its history.
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // The browser shows this title. A tab's is its name already, and setting it would redraw them all.
+  useEffect(() => {
+    if (!isTab) navigation.setOptions({ title });
+  }, [navigation, isTab, title]);
 
   const back = <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />;
   return <Page leading={isTab ? undefined : back} {...props} />;
