@@ -23,6 +23,8 @@ export async function createInviteCode(page: Page) {
 
 /** On the Pets tab: syncs, and waits until nothing is left to send. */
 export async function refresh(page: Page) {
-  await press(page, 'Refresh');
-  await expect(page.getByText(/^Last synced/).filter({ visible: true })).toBeVisible();
+  const button = page.getByRole('button', { name: 'Refresh', exact: true });
+  await button.click();
+  // The line beside it, since after a failed sync a pet's card has the same words.
+  await expect(button.locator('..')).toHaveText(/^Last synced/);
 }
