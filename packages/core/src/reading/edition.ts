@@ -1,2 +1,2 @@
 /** A digest of the rules' source, kept by `edition.test.ts`. What they derived is redone when it changes. */
-export const RULES_EDITION = '040cbfa3';
+export const RULES_EDITION = 'b8a218fa';

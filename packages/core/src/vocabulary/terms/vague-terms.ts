@@ -53,6 +53,7 @@ export const VAGUE_TERMS: Terms = {
       by-products of vegetable origin, by-products of plant origin, derivatives of plant origin,
       vegetable derivatives, vegetable by-products, vegetable byproducts, plant derivatives,
       plant by-products, plant byproducts, byproducts of vegetable origin,
+      plant-based by-products, plant-based derivatives,
       plant origin by-products, plant origin byproducts, vegetable origin derivatives`,
     de: 'pflanzliche Nebenerzeugnisse, pflanzliche Nebenprodukte',
     fr: `produits d'origine végétale, sous-produits d'origine végétale, dérivés d'origine végétale,
