@@ -2,11 +2,10 @@ import type { CareDetail, CareKind } from '@pfs/core/diary/care/care';
 import { repeated } from '@pfs/core/diary/care/vaccinations';
 import type { Stored } from '@pfs/core/sync/record-types';
 import { momentAt } from '@pfs/core/values/moment';
-import { useNavigation } from '@react-navigation/native';
-import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
+import { useMemo, useState, type Ref } from 'react';
 import { loadCareHabits, type CareHabits } from '../../data/care/care-log';
+import { useEntryExit } from '../../hooks/use-entry-exit';
 import { useFormats, useToday } from '../../hooks/use-formats';
-import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { useOpeningQuery } from '../../hooks/use-opening-query';
 import { usePlatform } from '../../hooks/use-platform';
 import { EntryPage } from '../../parts/entry-page';
@@ -46,7 +45,6 @@ function OpenCareForm({
   lastWalk,
   lastVaccinations,
 }: CareFormProps & CareHabits) {
-  const navigation = useNavigation();
   const formats = useFormats();
   const { clock } = usePlatform();
   const { save, remove } = useCareActions(pet, care);
@@ -69,14 +67,7 @@ function OpenCareForm({
       leaveIf(await save({ ...typed, petId: pet.id, detail }));
     },
   });
-  const release = useLeaveGuard(form.dirty);
-  useImperativeHandle(ref, () => ({ unsaved: form.dirty }));
-
-  function leaveIf(done: boolean) {
-    if (!done) return;
-    release();
-    navigation.goBack();
-  }
+  const leaveIf: (done: boolean) => void = useEntryExit(ref, form.dirty);
 
   return (
     <EntryPage form={form} record={care} onDelete={() => remove().then(leaveIf)}>

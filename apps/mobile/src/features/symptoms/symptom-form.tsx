@@ -1,9 +1,8 @@
 import type { Stored } from '@pfs/core/sync/record-types';
-import { useNavigation } from '@react-navigation/native';
-import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useMemo, useState, type ReactNode, type Ref } from 'react';
 import { FormWhen } from '../../fields/form-when';
+import { useEntryExit } from '../../hooks/use-entry-exit';
 import { useFormats, useToday } from '../../hooks/use-formats';
-import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { usePlatform } from '../../hooks/use-platform';
 import { useWrite } from '../../hooks/use-write';
 import { EntryPage } from '../../parts/entry-page';
@@ -27,7 +26,6 @@ interface SymptomFormProps {
 }
 
 export function SymptomForm({ ref, pet, symptom, children }: SymptomFormProps) {
-  const navigation = useNavigation();
   const { timeZone } = useFormats();
   const today = useToday();
   const { clock, newId } = usePlatform();
@@ -42,14 +40,7 @@ export function SymptomForm({ ref, pet, symptom, children }: SymptomFormProps) {
     onSubmit: (typed, { values }) =>
       save({ ...typed, petId: pet.id }, values.newPhoto).then(leaveIf),
   });
-  const release = useLeaveGuard(form.dirty);
-  useImperativeHandle(ref, () => ({ unsaved: form.dirty }));
-
-  function leaveIf(done: boolean) {
-    if (!done) return;
-    release();
-    navigation.goBack();
-  }
+  const leaveIf: (done: boolean) => void = useEntryExit(ref, form.dirty);
 
   const { values } = form;
   return (
